@@ -1,0 +1,47 @@
+import Big from 'big.js';
+import type { Bilingual, Language } from './language';
+import type { Unit } from './listing/terms';
+
+export const AMOUNT_CEILING = 1_000_000_000;
+export const PRICE_PLACES = 2;
+export const QUANTITY_PLACES = 3;
+
+export const quantityPlaces = (unit: Unit) => (unit === 'meter' || unit === 'kilo' ? QUANTITY_PLACES : 0);
+
+export const fitsPlaces = (amount: number, places: number) => Big(amount).round(places).eq(amount);
+
+const UNIT_NAMES: Record<Unit, { one: Bilingual; many: Bilingual }> = {
+    piece: { one: { es: 'pieza', en: 'piece' }, many: { es: 'piezas', en: 'pieces' } },
+    meter: { one: { es: 'metro', en: 'meter' }, many: { es: 'metros', en: 'meters' } },
+    kilo: { one: { es: 'kilo', en: 'kilo' }, many: { es: 'kilos', en: 'kilos' } },
+    roll: { one: { es: 'rollo', en: 'roll' }, many: { es: 'rollos', en: 'rolls' } },
+    service: { one: { es: 'servicio', en: 'service' }, many: { es: 'servicios', en: 'services' } },
+};
+
+export const PRICE_TO_AGREE: Bilingual = { es: 'A convenir', en: 'Negotiable' };
+const PER: Bilingual = { es: 'por', en: 'per' };
+
+const plain = new Intl.NumberFormat('es-MX', { maximumFractionDigits: QUANTITY_PLACES });
+const withCentavos = new Intl.NumberFormat('es-MX', { minimumFractionDigits: PRICE_PLACES });
+
+export const formatNumber = (amount: number) => plain.format(amount);
+
+/** $1,250.50. Whole amounts drop their centavos unless `exact`. */
+export function formatMoney(amount: number, { exact = false } = {}): string {
+    return `$${(exact || !Number.isInteger(amount) ? withCentavos : plain).format(amount)}`;
+}
+
+export const unitName = (unit: Unit, language: Language, count = 1) =>
+    UNIT_NAMES[unit][count === 1 ? 'one' : 'many'][language];
+
+/** "por metro" */
+export const perUnit = (unit: Unit, language: Language) => `${PER[language]} ${unitName(unit, language)}`;
+
+/** "$80 por metro", or "A convenir" */
+export function formatPrice(price: number | null, unit: Unit, language: Language, options?: { exact: boolean }) {
+    return price === null ? PRICE_TO_AGREE[language] : `${formatMoney(price, options)} ${perUnit(unit, language)}`;
+}
+
+/** "30 metros" */
+export const formatQuantity = (quantity: number, unit: Unit, language: Language) =>
+    `${formatNumber(quantity)} ${unitName(unit, language, quantity)}`;

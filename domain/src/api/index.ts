@@ -1,0 +1,53 @@
+import { authFailures, authRoutes } from './auth.api';
+import { commonFailures, commonRoutes } from './common.api';
+import { interestFailures, interestRoutes } from './interest.api';
+import { listingFailures, listingRoutes } from './listings.api';
+import { profileRoutes } from './profile.api';
+import { saleFailures, saleRoutes } from './sales.api';
+import { savedSearchFailures, savedSearchRoutes } from './savedSearches.api';
+import { searchFailures, searchRoutes } from './search.api';
+import { statisticsFailures, statisticsRoutes } from './statistics.api';
+import { trustFailures, trustRoutes } from './trust.api';
+
+export * from './auth.api';
+export * from './common.api';
+export * from './fields';
+export * from './interest.api';
+export * from './listingInput';
+export * from './listings.api';
+export * from './profile.api';
+export * from './route';
+export * from './sales.api';
+export * from './savedSearches.api';
+export * from './search.api';
+export * from './statistics.api';
+export * from './trust.api';
+export * from './validate';
+
+/** Every JSON route of the server. */
+export const api = {
+    ...commonRoutes,
+    ...authRoutes,
+    ...profileRoutes,
+    ...listingRoutes,
+    ...searchRoutes,
+    ...savedSearchRoutes,
+    ...interestRoutes,
+    ...saleRoutes,
+    ...statisticsRoutes,
+    ...trustRoutes,
+};
+
+/** Every expected failure, by the code that the error envelope carries. */
+export const FAILURES = {
+    ...commonFailures,
+    ...authFailures,
+    ...listingFailures,
+    ...searchFailures,
+    ...savedSearchFailures,
+    ...interestFailures,
+    ...saleFailures,
+    ...statisticsFailures,
+    ...trustFailures,
+};
+export type FailureCode = keyof typeof FAILURES;

@@ -1,0 +1,5 @@
+import type { FailureTable } from './route';
+
+export const interestRoutes = {};
+
+export const interestFailures = {} satisfies FailureTable;

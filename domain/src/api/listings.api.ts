@@ -1,0 +1,158 @@
+import { z } from 'zod';
+import { type Attributes, CATEGORIES, CONDITIONS, KINDS, STATUSES, UNITS } from '../listing';
+import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, stateField, textField } from './fields';
+import { listingChanges, newListing } from './listingInput';
+import { BUSINESS_TYPES } from './profile.api';
+import { type FailureTable, route } from './route';
+
+export const SEARCH_TEXT_MAX = 200;
+
+/** What a list shows of a listing. It is the same for every viewer. */
+export const listingCard = z.object({
+    id: idField,
+    ownerId: idField,
+    kind: z.enum(KINDS),
+    category: z.enum(CATEGORIES),
+    subcategory: z.string(),
+    title: z.string(),
+    /** The card-size copy of the first photo. */
+    thumbnail: z.string().nullable(),
+    price: z.number().nullable(),
+    unit: z.enum(UNITS),
+    quantityLeft: z.number().nullable(),
+    condition: z.enum(CONDITIONS),
+    state: stateField,
+    municipality: z.string(),
+    featured: z.boolean(),
+    /** The poster has the badge. */
+    verified: z.boolean(),
+    status: z.enum(STATUSES),
+    /** When it was published. */
+    createdAt: instantField,
+});
+export type ListingCard = z.output<typeof listingCard>;
+
+export const poster = z.object({
+    id: idField,
+    businessName: z.string(),
+    businessType: z.enum(BUSINESS_TYPES),
+    state: stateField,
+    municipality: z.string(),
+    logoUrl: z.string().nullable(),
+    verified: z.boolean(),
+    memberSince: instantField,
+});
+export type Poster = z.output<typeof poster>;
+
+const attributeValues: z.ZodType<Attributes> = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
+
+export const listing = listingCard.extend({
+    description: z.string(),
+    photos: z.array(z.string()),
+    quantityInitial: z.number().nullable(),
+    attributes: attributeValues,
+    poster,
+    canCall: z.boolean(),
+    viewCount: z.number(),
+    contactCount: z.number(),
+    favoriteCount: z.number(),
+    /** Why a hidden listing was hidden. */
+    hiddenReason: z.enum(['reports', 'moderator']).nullable(),
+    updatedAt: instantField,
+    /** When the owner last changed it, or said that it is still available. */
+    confirmedAt: instantField,
+});
+export type Listing = z.output<typeof listing>;
+
+export const listingRoutes = {
+    getListing: route({
+        method: 'get',
+        path: '/listings/:id',
+        summary: 'One listing, with its poster. Records nothing',
+        access: 'anyone',
+        response: listing,
+    }),
+    createListing: route({
+        method: 'post',
+        path: '/listings',
+        summary: 'Post a listing',
+        access: 'trader',
+        body: newListing,
+        idempotent: true,
+        created: true,
+        response: listing,
+    }),
+    updateListing: route({
+        method: 'patch',
+        path: '/listings/:id',
+        summary: 'Edit, feature, pause, resume or mark sold. Any call confirms that it is still available',
+        access: 'trader',
+        body: listingChanges,
+        response: listing,
+    }),
+    deleteListing: route({
+        method: 'delete',
+        path: '/listings/:id',
+        summary: 'Remove a listing',
+        access: 'trader',
+        response: listing,
+    }),
+    myListings: route({
+        method: 'get',
+        path: '/me/listings',
+        summary: 'My listings, newest first, with their counts',
+        access: 'member',
+        query: pageQuery.extend({
+            status: listParam(z.enum(STATUSES).exclude(['removed'])),
+            q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
+        }),
+        response: pageOf(listing),
+    }),
+    myListingCounts: route({
+        method: 'get',
+        path: '/me/listings/counts',
+        summary: 'How many listings I have in each status',
+        access: 'member',
+        response: z.record(z.enum(STATUSES).exclude(['removed']), z.number()),
+    }),
+    getPoster: route({
+        method: 'get',
+        path: '/posters/:id',
+        summary: 'A poster’s public card',
+        access: 'anyone',
+        response: poster,
+    }),
+};
+
+export const listingFailures = {
+    listing_not_found: {
+        status: 404,
+        es: 'Este anuncio ya no está disponible.',
+        en: 'This listing is no longer available.',
+    },
+    not_your_listing: {
+        status: 403,
+        es: 'Este anuncio es de otra persona.',
+        en: 'This listing belongs to someone else.',
+    },
+    status_move_refused: {
+        status: 409,
+        es: 'El anuncio no puede pasar a ese estado desde el que tiene ahora.',
+        en: 'The listing cannot move to that status from its current one.',
+    },
+    listing_closed: {
+        status: 409,
+        es: 'Un anuncio vendido u oculto ya no se puede editar.',
+        en: 'A sold or hidden listing cannot be edited.',
+    },
+    stale_stock: {
+        status: 409,
+        es: 'La existencia cambió mientras editabas: ahora es {quantity}. Revísala y guarda de nuevo.',
+        en: 'The stock changed while you were editing: it is now {quantity}. Check it and save again.',
+    },
+    fixed_by_sales: {
+        status: 409,
+        es: 'Este anuncio ya tiene ventas: debe seguir siendo una oferta con existencia y la misma unidad.',
+        en: 'This listing has sales: it must stay an offer with stock and the same unit.',
+    },
+} satisfies FailureTable;

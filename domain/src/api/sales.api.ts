@@ -1,0 +1,5 @@
+import type { FailureTable } from './route';
+
+export const saleRoutes = {};
+
+export const saleFailures = {} satisfies FailureTable;

@@ -1,0 +1,5 @@
+import type { FailureTable } from './route';
+
+export const statisticsRoutes = {};
+
+export const statisticsFailures = {} satisfies FailureTable;

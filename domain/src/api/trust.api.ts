@@ -1,0 +1,5 @@
+import type { FailureTable } from './route';
+
+export const trustRoutes = {};
+
+export const trustFailures = {} satisfies FailureTable;

@@ -1,0 +1,6 @@
+export const APP_NAME = 'Mercado Textil';
+export const APP_SCHEME = 'mercadotextil';
+
+/** The web app keeps its screens here, since the API has the root. */
+export const WEB_APP_PATH = '/app';
+export const publicListingPath = (listingId: string) => `/anuncio/${listingId}`;

@@ -1,0 +1,33 @@
+import type { Bilingual } from '../language';
+import type { Category, Condition, Unit } from '../listing/terms';
+import { SUBCATEGORIES } from './subcategories';
+
+export interface Subcategory {
+    category: Category;
+    /** Unique only within its category. */
+    slug: string;
+    name: Bilingual;
+    /** The usual unit and condition, which a new listing starts with. */
+    unit: Unit;
+    condition: Condition;
+    /** Words that point to this subcategory. They are not synonyms of each other. */
+    terms: readonly string[];
+}
+
+export const CATEGORY_NAMES: Record<Category, { short: Bilingual; full: Bilingual }> = {
+    machinery: {
+        short: { es: 'Máquinas', en: 'Machines' },
+        full: { es: 'Maquinaria y equipo', en: 'Machinery and equipment' },
+    },
+    fabrics: { short: { es: 'Telas', en: 'Fabrics' }, full: { es: 'Telas y pieles', en: 'Fabrics and leathers' } },
+    trims: { short: { es: 'Avíos', en: 'Trims' }, full: { es: 'Avíos y mercería', en: 'Trims and notions' } },
+    services: {
+        short: { es: 'Maquila', en: 'Services' },
+        full: { es: 'Maquila y servicios', en: 'Services and manufacturing' },
+    },
+};
+
+export const subcategoriesOf = (category: Category) => SUBCATEGORIES.filter((entry) => entry.category === category);
+
+export const findSubcategory = (category: Category, slug: string) =>
+    SUBCATEGORIES.find((entry) => entry.category === category && entry.slug === slug);

@@ -1,0 +1,6 @@
+export * from './amount';
+export * from './email';
+export * from './hidePhones';
+export * from './phone';
+export * from './problems';
+export * from './rfc';

@@ -1,0 +1,3 @@
+export * from './attributes';
+export * from './status';
+export * from './terms';

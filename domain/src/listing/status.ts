@@ -1,0 +1,19 @@
+import type { ListingStatus } from './terms';
+
+/** Where an owner may take a listing by hand. Sales and moderators have moves of their own. */
+const OWNER_MOVES: Record<ListingStatus, readonly ListingStatus[]> = {
+    draft: ['active', 'removed'],
+    active: ['paused', 'sold', 'removed'],
+    paused: ['active', 'sold', 'removed'],
+    sold: ['removed'],
+    hidden: ['removed'],
+    removed: [],
+};
+
+export const ownerMayMove = (from: ListingStatus, to: ListingStatus) => OWNER_MOVES[from].includes(to);
+
+/** A sold listing is a record, and a hidden one is evidence for its review. */
+export const isEditable = (status: ListingStatus) => status === 'draft' || status === 'active' || status === 'paused';
+
+/** What anyone but the owner may open. */
+export const PUBLIC_STATUSES = ['active', 'sold'] as const satisfies readonly ListingStatus[];

@@ -1,0 +1,22 @@
+/** Lower case without accents. The ñ stays, since paño is not pano. */
+export function foldText(text: string): string {
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/n\u0303/g, 'ñ')
+        .replace(/[\u0300-\u036f]/g, '');
+}
+
+export const countCharacters = (text: string) => Array.from(text).length;
+
+/** Cuts by code point, so that no emoji is left in halves. */
+export const cutText = (text: string, max: number) => Array.from(text).slice(0, max).join('');
+
+// Controls, lone surrogates, and the invisible marks that chat apps add to copied text.
+const UNPRINTABLE = /(?![\t\n])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
+
+export function cleanParagraphs(text: string): string {
+    return text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+}
+
+export const cleanLine = (text: string) => cleanParagraphs(text).replace(/\s+/g, ' ');
