@@ -1,1 +1,2 @@
-export {};
+export * from './readAdvert';
+export * from './types';

@@ -1,7 +1,17 @@
 import Big from 'big.js';
 import { AMOUNT_CEILING, PRICE_PLACES, fitsPlaces } from '../amounts';
-import { cleanLine, foldText } from '../text';
+import { foldText } from '../text';
 import type { InputProblem, Parsed } from './problems';
+import { plainLine } from './typed';
+
+const LONGEST_AMOUNT = 60;
+const CURRENCY_BEFORE = /^(?:mxn?|m\.?n\.?)? ?\$? ?/;
+const CURRENCY_AFTER = /(?: ?(?:\$|(?:de )?pesos?(?: mexicanos)?|mxn|mxp|m\.? ?n\.?))+$/;
+const UNIT_AFTER =
+    / ?(?:c\/u|cada un[oa]|(?:\/ ?|(?:el|la|por|x) )?(?:m|mts?|metros?|meters?|kgs?|kilos?|kilogramos?|pzs?|pzas?|piezas?|pieces?|pcs?|rollos?|rolls?|servicios?|unidad(?:es)?))$/;
+const FOREIGN_CURRENCY = /us\$|usd|dll?s|dolar|dollar|eur|€/;
+const RANGE = /\d ?(?:mil|k)? ?(?:-|~|al?|o|hasta) ?\$? ?\d/;
+const SCALED = /^(?:(.+?) ?(?:millon(?:es)?|mdp) ?)?(?:(.*?) ?(mil|k))?(?: (\d{3}|(?<=mil )\d\d))?$/;
 
 /** What is wrong with an amount, however it arrived. */
 export function amountProblem(amount: number, places: number): InputProblem | undefined {
@@ -11,25 +21,69 @@ export function amountProblem(amount: number, places: number): InputProblem | un
     return undefined;
 }
 
-function readDigits(digits: string, places: number): Parsed<Big> {
-    if (/^[1-9]\d{0,2}\.\d{3}$/.test(digits) && places < 3) return { error: 'amountAmbiguous' };
-    if (/^\d*\.?\d+$/.test(digits)) return { value: Big(digits) };
-    if (/^[1-9]\d{0,2}([, ]\d{3})+(\.\d+)?$/.test(digits)) return { value: Big(digits.replace(/[, ]/g, '')) };
-    if (/^(\d*|[1-9]\d{0,2}([. ]\d{3})+),\d+$/.test(digits)) {
-        return { value: Big(digits.replace(/[. ]/g, '').replace(',', '.')) };
+/** Every number that the digits can mean: none, one, or two for "15.000". */
+function readDigits(digits: string, places: number): Big[] {
+    const without = (marks: RegExp) => Big(digits.replace(marks, '').replace(',', '.'));
+    if (/^[1-9]\d{0,2}\.\d{3}$/.test(digits) && places < 3) return [Big(digits), without(/\./g)];
+    if (/^(\d+|\d*\.\d+)$/.test(digits)) return [Big(digits)];
+    if (/^[1-9]\d{0,2}([,' ]\d{3})+(\.\d+)?$/.test(digits)) return [without(/[,' ]/g)];
+    if (/^[1-9]\d{0,2}[.']\d{3}(\.\d{3})+$/.test(digits)) return [without(/[.']/g)];
+    if (/^\d{4,},\d{3}$/.test(digits)) return [without(/ /g), without(/,/g)];
+    if (/^(\d*|[1-9]\d{0,2}([.' ]\d{3})+),\d+$/.test(digits)) return [without(/[.' ]/g)];
+    return [];
+}
+
+/** "15 mil 500", "1.5 millones", "15k" */
+function readScaled(words: string): Big[] {
+    const [, millions, thousands, scale, rest] = SCALED.exec(words) ?? [];
+    if (!millions && (!scale || (scale === 'k' && !thousands))) return [];
+    const parts: [string | undefined, number][] = [
+        [millions === 'un' ? '1' : millions, 1_000_000],
+        [scale && (thousands || '1'), 1000],
+        [rest, 1],
+    ];
+    let total = Big(0);
+    let above = Infinity;
+    for (const [digits, factor] of parts) {
+        if (!digits) continue;
+        const count = readDigits(digits, Infinity)[0];
+        if (!count || count.times(factor).toNumber() >= above) return [];
+        // "15,000 mil" is usually a slip for fifteen thousand.
+        if (factor === 1000 && count.gte(1000)) return [count, count.times(factor)];
+        total = total.plus(count.times(factor));
+        above = count.mod(1).eq(0) ? factor : 0;
     }
-    return { error: /\d ?(-|a) ?\$?\d/.test(digits) ? 'amountIsRange' : 'amountUnreadable' };
+    return [total];
 }
 
 /** Reads an amount as people type it, with at most `places` decimals. */
 export function parseAmount(text: string, places = PRICE_PLACES): Parsed<number> {
-    const bare = foldText(cleanLine(text)).replace(/^\$ ?| ?(pesos?|mxn)$/g, '');
-    if (!bare) return { error: 'amountMissing' };
-    if (bare.startsWith('-')) return { error: 'amountNegative' };
-    const digits = bare.replace(/ ?mil$/, '');
-    const read = readDigits(digits, places);
-    if ('error' in read) return read;
-    const value = read.value.times(digits === bare ? 1 : 1000).toNumber();
+    const line = plainLine(text);
+    if (line.length > LONGEST_AMOUNT || /[²³¹¼-¾⁰-₉⅐-⅞]/.test(line)) return { error: 'amountUnreadable' };
+    const typed = foldText(line);
+    if (FOREIGN_CURRENCY.test(typed)) return { error: 'amountForeign' };
+    const bare = typed
+        .replace(/(?<=\S)(?:\.-|[.,])$/, '')
+        .replace(UNIT_AFTER, '')
+        .replace(CURRENCY_AFTER, '')
+        .replace(/(?<=\d)\.oo$/, '.00')
+        .replace(CURRENCY_BEFORE, '');
+    if (!bare) return { error: /^\$?$/.test(typed) ? 'amountMissing' : 'amountUnreadable' };
+    if (/^- ?\$? ?[\d.]/.test(bare)) return { error: 'amountNegative' };
+
+    const readings = (/[a-z]/.test(bare) ? readScaled(bare) : readDigits(bare, places)).map(Number);
+    const [value] = readings;
+    if (value === undefined) return { error: RANGE.test(bare) ? 'amountIsRange' : 'amountUnreadable' };
+    // "$1.5M" may be meters or millions.
+    if (/^\$.*\d ?M$/.test(line)) readings.push(Big(value).times(1_000_000).toNumber());
+    const possible = readings.filter((reading) => !amountProblem(reading, places));
+    if (readings.length > 1 && possible.length > 0) return { error: 'amountAmbiguous', readings: possible };
     const error = amountProblem(value, places);
     return error ? { error } : { value };
+}
+
+/** An amount as the text of a form field, which `parseAmount` reads back as the same amount. */
+export function amountToText(value: number, places = PRICE_PLACES): string {
+    const amount = Big(value);
+    return places === PRICE_PLACES && !amount.mod(1).eq(0) ? amount.toFixed(PRICE_PLACES) : amount.toFixed();
 }

@@ -1,13 +1,28 @@
-import { cleanLine } from '../text';
 import type { Parsed } from './problems';
+import { plainLine } from './typed';
+
+const LONGEST_PASTE = 400;
+const CHAT_LINK = /(?:wa\.me\/|whatsapp[^ ]{0,20}[?&]phone=)(?:\+|%2b)?(\d+)/i;
+const LABEL = /^[^\d+(]*(?:\((?=\+))?/;
+// 044, 045, 01 and the 1 after +52 were dialled until 2019, and are still in many address books.
+const MEXICAN = /^(?:(?:\+|00)?52)?(?:04[45]|01|(?<=52)1)?([2-9]\d{9})$/;
 
 /** Reads a Mexican number into its one stored form: +52 and 10 digits. */
 export function parsePhone(text: string): Parsed<string> {
-    const dialled = cleanLine(text).replace(/[\s().-]/g, '');
-    const national = /^(?:(?:\+|00)?521?|04[45]|01)?([1-9]\d{9})$/.exec(dialled)?.[1];
-    const foreign = /^\+(?!52)/.test(dialled);
-    if (foreign) return { error: 'phoneForeign' };
-    return national && !/^\+52\d{8}$/.test(dialled) ? { value: `+52${national}` } : { error: 'phoneLength' };
+    const line = plainLine(text);
+    if (line.length > LONGEST_PASTE) return { error: 'phoneLength' };
+    const linked = CHAT_LINK.exec(line)?.[1];
+    // A chat link carries the country code without its plus sign, unless its writer forgot the code.
+    const typed = linked ? `${linked.length > 10 ? '+' : ''}${linked}` : line.replace(/%2b/i, '+').replace(/%20/g, '');
+    const dialled = typed
+        .replace(LABEL, '')
+        .replace(/[ ()./·_-]/g, '')
+        .replace(/(?<=\d)\D+$/, '');
+    if (/^(?:\+|00)(?!52)\d\d/.test(dialled)) return { error: 'phoneForeign' };
+    if (dialled.replace(/\D/g, '').length >= 20) return { error: 'phoneSeveral' };
+    const national = MEXICAN.exec(dialled)?.[1];
+    // No area code begins with 52, so ten digits that do are a country code and a short number.
+    return national && !national.startsWith('52') ? { value: `+52${national}` } : { error: 'phoneLength' };
 }
 
 /** 55 5000 1234 or 222 500 1234, from the stored form. */

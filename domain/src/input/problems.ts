@@ -14,6 +14,8 @@ export const INPUT_PROBLEMS = {
     amountTooLarge: { es: 'Debe ser menos de mil millones.', en: 'It must be under one billion.' },
     amountTooPrecise: { es: 'Tiene demasiados decimales.', en: 'It has too many decimals.' },
     amountNotWhole: { es: 'Debe ser un número entero.', en: 'It must be a whole number.' },
+    amountForeign: { es: 'Escribe la cantidad en pesos mexicanos.', en: 'Enter the amount in Mexican pesos.' },
+    phoneSeveral: { es: 'Escribe un solo número.', en: 'Enter just one number.' },
     phoneLength: { es: 'Escribe los 10 dígitos, con lada.', en: 'Enter all 10 digits, with the area code.' },
     phoneForeign: { es: 'Solo se aceptan números de México (+52).', en: 'Only Mexican numbers (+52) are accepted.' },
     emailIncomplete: {
@@ -24,4 +26,5 @@ export const INPUT_PROBLEMS = {
 } as const satisfies Record<string, Bilingual>;
 
 export type InputProblem = keyof typeof INPUT_PROBLEMS;
-export type Parsed<Value> = { value: Value } | { error: InputProblem };
+/** An ambiguous text comes back with its `readings`, so that the form can ask which was meant. */
+export type Parsed<Value> = { value: Value } | { error: InputProblem; readings?: Value[] };

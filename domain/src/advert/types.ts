@@ -1,0 +1,59 @@
+import type { Bilingual } from '../language';
+import type { Attributes, Category, Condition, Kind, Unit } from '../listing';
+import type { StateCode } from '../states';
+
+/** The listing fields that a message stated. What it left unclear is absent. */
+export interface AdvertDraft {
+    kind?: Kind;
+    category?: Category;
+    subcategory?: string;
+    title?: string;
+    description?: string;
+    price?: number;
+    unit?: Unit;
+    quantity?: number;
+    condition?: Condition;
+    state?: StateCode;
+    attributes?: Attributes;
+}
+
+/** What the trade prices by, but a listing cannot. */
+export const PRICE_BASIS_NAMES = {
+    gross: { es: 'por gruesa', en: 'per gross' },
+    thousand: { es: 'por millar', en: 'per thousand' },
+    hundred: { es: 'por ciento de piezas', en: 'per hundred' },
+    dozen: { es: 'por docena', en: 'per dozen' },
+    pair: { es: 'por par', en: 'per pair' },
+    decimeter: { es: 'por decímetro', en: 'per decimeter' },
+    yard: { es: 'por yarda', en: 'per yard' },
+    ton: { es: 'por tonelada', en: 'per ton' },
+    box: { es: 'por caja', en: 'per box' },
+    pack: { es: 'por paquete', en: 'per pack' },
+    lot: { es: 'por el lote', en: 'for the lot' },
+    other: { es: 'por otra medida', en: 'by another measure' },
+} as const satisfies Record<string, Bilingual>;
+export type PriceBasis = keyof typeof PRICE_BASIS_NAMES;
+
+export interface PriceChoice {
+    price: number;
+    unit?: Unit;
+}
+
+/** A price that only the poster can settle. `choices` are the answers to offer, and may be none. */
+export type PriceQuestion =
+    /** "$120 la docena". The one choice is the price per unit, when that is exact to the centavo. */
+    | { reason: 'basis'; amount: number; basis: PriceBasis; choices: PriceChoice[] }
+    /** "15.000": the choices are its readings. */
+    | { reason: 'ambiguous'; choices: PriceChoice[] }
+    /** "Mayoreo $80, menudeo $95", a range, or "desde $80". */
+    | { reason: 'several'; choices: PriceChoice[] };
+
+/** One line of a price list, with its own question if it raises one. */
+export type AdvertProduct = AdvertDraft & { priceQuestion?: PriceQuestion };
+
+export interface Advert {
+    draft: AdvertDraft;
+    priceQuestion?: PriceQuestion;
+    /** Present when the message is a price list. `draft` then has no price. */
+    products?: AdvertProduct[];
+}
