@@ -1,0 +1,18 @@
+import { accounts } from './001_accounts';
+import { listings } from './002_listings';
+import { search } from './003_search';
+import { interest } from './004_interest';
+import { sales } from './005_sales';
+import { statistics } from './006_statistics';
+import { trust } from './007_trust';
+
+/** Applied in order, once each. A released migration never changes: add another. */
+export const MIGRATIONS: Record<string, string> = {
+    '001_accounts': accounts,
+    '002_listings': listings,
+    '003_search': search,
+    '004_interest': interest,
+    '005_sales': sales,
+    '006_statistics': statistics,
+    '007_trust': trust,
+};

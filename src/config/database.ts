@@ -1,0 +1,57 @@
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import type { Logger } from 'pino';
+import { MIGRATIONS } from '../../migrations';
+import type { TaskTables } from '../jobs/tasks';
+import type { AccountTables } from '../services/accounts/accounts.tables';
+import type { InterestTables } from '../services/interest/interest.tables';
+import type { ListingTables } from '../services/listings/listings.tables';
+import type { MediaTables } from '../services/media/media.tables';
+import type { SaleTables } from '../services/sales/sales.tables';
+import type { SearchTables } from '../services/search/search.tables';
+import type { StatisticsTables } from '../services/statistics/statistics.tables';
+import type { TrustTables } from '../services/trust/trust.tables';
+import { openPostgresPool } from './postgresPool';
+import type { Settings } from './settings';
+
+export interface Tables
+    extends
+        AccountTables,
+        MediaTables,
+        ListingTables,
+        TaskTables,
+        SearchTables,
+        InterestTables,
+        SaleTables,
+        StatisticsTables,
+        TrustTables {}
+
+/** The pool, or a transaction on it. */
+export type Database = Kysely<Tables>;
+
+/** Kysely's migrator holds a database lock, so servers that start together migrate once. */
+async function migrate(db: Database): Promise<void> {
+    const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => {
+        const up = async (trx: Kysely<unknown>) => void (await sql.raw(statements).execute(trx));
+        return [name, { up }] as const;
+    });
+    const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+    const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+    if (error) throw error;
+}
+
+export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+    const pool = settings.DATABASE_URL
+        ? openPostgresPool(settings.DATABASE_URL, settings.DATABASE_POOL, log)
+        : await (await import('./embeddedDatabase')).openEmbeddedPool(settings.DATA_DIR);
+    const db = new Kysely<Tables>({
+        dialect: new PostgresDialect({ pool }),
+        plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+    try {
+        await migrate(db);
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+    return db;
+}

@@ -1,0 +1,41 @@
+import { type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { COLUMN_PARSERS } from './columnTypes';
+
+const PREPARED_MARK = '/* prepared */';
+/** End a hot query with this (`.modifyEnd(PREPARED)`), and each connection parses it only once. */
+export const PREPARED = sql.raw(PREPARED_MARK);
+
+// Every connection keeps its prepared statements, so their number is bounded.
+const MAX_PREPARED = 200;
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string | undefined {
+    if (!text.endsWith(PREPARED_MARK)) return undefined;
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) {
+        statementNames.set(text, `statement_${statementNames.size}`);
+    }
+    return statementNames.get(text);
+}
+
+export function openPostgresPool(connectionString: string, size: number, log: Logger): PostgresPool {
+    const types = new pg.TypeOverrides();
+    for (const [oid, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(oid), parse);
+
+    const pool = new pg.Pool({ connectionString, max: size, types, connectionTimeoutMillis: 5000, keepAlive: true });
+    // Without these listeners, a dropped connection would end the process.
+    pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
+    pool.on('connect', (client) => client.on('error', () => undefined));
+
+    return {
+        async connect() {
+            const client = await pool.connect();
+            return {
+                query: (text: string, values: unknown[]) => client.query({ text, values, name: statementName(text) }),
+                release: () => client.release(),
+            } as unknown as PostgresPoolClient;
+        },
+        end: () => pool.end(),
+    };
+}

@@ -1,0 +1,74 @@
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import { z } from 'zod';
+import { StartupError } from './startupError';
+
+const url = (...protocols: string[]) =>
+    z.url({ protocol: new RegExp(`^(${protocols.join('|')})$`), error: `must be a ${protocols.join(' or ')} URL` });
+const webUrl = url('http', 'https');
+const count = z.coerce.number().int().min(0);
+
+const environment = z.object({
+    NODE_ENV: z.string().optional(),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: count.max(65535).default(3000),
+    PUBLIC_URL: webUrl
+        .refine((address) => !URL.canParse(address) || new URL(address).pathname === '/', 'must not have a path')
+        .transform((address) => new URL(address).origin)
+        .optional(),
+    TRUST_PROXY: count.optional(),
+    CORS_ORIGINS: z
+        .string()
+        .transform((list) => list.split(',').map((origin) => origin.trim()))
+        .pipe(z.array(webUrl))
+        .default([]),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    DATA_DIR: z.string().default('./data'),
+    SIGNING_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+    DATABASE_URL: url('postgres', 'postgresql').optional(),
+    DATABASE_POOL: count.min(2).default(10),
+    SMS_GATEWAY_URL: webUrl
+        .refine((address) => address.includes('{to}') && address.includes('{text}'), 'must contain {to} and {text}')
+        .optional(),
+    SMS_DAILY_BUDGET: count.default(2000),
+    SMTP_URL: url('smtp', 'smtps').optional(),
+    MAIL_FROM: z.email().optional(),
+    AI_BASE_URL: webUrl.optional(),
+    AI_MODEL: z.string().optional(),
+    AI_API_KEY: z.string().optional(),
+    AI_TIMEOUT_SECONDS: z.coerce.number().positive().default(90),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_ADDRESS: z.string().optional(),
+    OPERATOR_EMAIL: z.email().optional(),
+    DEMO: z.stringbool().default(false),
+});
+
+export type Settings = z.output<typeof environment> & {
+    /** Open to the world: codes are never printed, and a sign-in route without its gateway is off. */
+    isPublic: boolean;
+};
+
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+    const stated = Object.fromEntries(Object.entries(variables).filter(([, value]) => value?.trim()));
+    const parsed = environment.safeParse(stated);
+    if (!parsed.success) {
+        const lines = parsed.error.issues.map((issue) => `Setting ${String(issue.path[0])}: ${issue.message}`);
+        throw new StartupError(lines.join('\n'));
+    }
+    const settings = parsed.data;
+    const isPublic = settings.NODE_ENV === 'production' || Boolean(settings.PUBLIC_URL?.startsWith('https:'));
+    if (isPublic && settings.TRUST_PROXY === undefined) {
+        throw new StartupError('Setting TRUST_PROXY: a public server must state how many proxies stand before it');
+    }
+    return { ...settings, DATA_DIR: path.resolve(settings.DATA_DIR), isPublic };
+}
+
+function reachableHost(host: string): string {
+    if (host !== '0.0.0.0' && host !== '::') return host.includes(':') ? `[${host}]` : host;
+    // A phone cannot open a wildcard, so name this machine's address on the network.
+    const addresses = Object.values(networkInterfaces()).flat();
+    return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? '127.0.0.1';
+}
+
+export const publicUrlOf = (settings: Settings, port = settings.PORT) =>
+    settings.PUBLIC_URL ?? `http://${reachableHost(settings.HOST)}:${port}`;

@@ -1,0 +1,26 @@
+import type { api } from '@mercado-textil/domain';
+import { updateListing } from '../services/listings/editing.service';
+import { createListing } from '../services/listings/posting.service';
+import { countOwnListings, getListing, getPoster, listOwnListings } from '../services/listings/reading.service';
+import type { Controller } from './controller';
+
+export const show: Controller<typeof api.getListing> = ({ context, viewer, params }) =>
+    getListing(context, viewer, params.id);
+
+export const create: Controller<typeof api.createListing> = ({ context, viewer, body, idempotencyKey }) =>
+    createListing(context, viewer.id, body, idempotencyKey);
+
+export const update: Controller<typeof api.updateListing> = ({ context, viewer, params, body, language }) =>
+    updateListing(context, viewer, params.id, body, language);
+
+export const remove: Controller<typeof api.deleteListing> = ({ context, viewer, params, language }) =>
+    updateListing(context, viewer, params.id, { status: 'removed' }, language);
+
+export const listOwn: Controller<typeof api.myListings> = ({ context, viewer, query }) =>
+    listOwnListings(context, viewer.id, query);
+
+export const countOwn: Controller<typeof api.myListingCounts> = ({ context, viewer }) =>
+    countOwnListings(context, viewer.id);
+
+export const showPoster: Controller<typeof api.getPoster> = ({ context, viewer, params }) =>
+    getPoster(context, viewer, params.id);

@@ -1,0 +1,6 @@
+import { accountJobs } from './accounts.jobs';
+import { interestJobs } from './interest.jobs';
+import { searchJobs } from './search.jobs';
+import { upkeepJobs } from './upkeep.jobs';
+
+export const JOBS = [accountJobs, interestJobs, searchJobs, upkeepJobs];

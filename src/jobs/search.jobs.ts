@@ -1,0 +1,3 @@
+import type { Jobs } from './tasks';
+
+export const searchJobs: Jobs = {};

@@ -1,0 +1,38 @@
+import type { Unit } from '@mercado-textil/domain';
+import type { Generated, JSONColumnType } from 'kysely';
+import type { Context, Transaction } from '../context';
+
+/** Work that follows a request without delaying it. */
+export interface TaskPayloads {
+    listing_published: { listingId: string };
+    /** An active listing was edited, resumed or confirmed. */
+    listing_changed: { listingId: string; previousPrice: number | null; previousUnit: Unit };
+}
+export type TaskType = keyof TaskPayloads;
+
+export interface TaskTables {
+    tasks: {
+        id: Generated<number>;
+        type: TaskType;
+        payload: JSONColumnType<TaskPayloads[TaskType]>;
+        attempts: Generated<number>;
+        runAt: Generated<Date>;
+    };
+    jobRuns: { name: string; slot: Date };
+}
+
+/** What one area does in the background. A task may run twice after a crash, so its handler must be repeatable. */
+export interface Jobs {
+    onTask?: { [Type in TaskType]?: (context: Context, payload: TaskPayloads[Type]) => Promise<void> };
+    /** By name. Each runs on one server at its cron time, in the market's time zone. */
+    scheduled?: Record<string, { cron: string; run: (context: Context) => Promise<void> }>;
+}
+
+/** The task commits with the change that caused it, so a restart loses neither. */
+export async function enqueue<Type extends TaskType>(trx: Transaction, type: Type, payload: TaskPayloads[Type]) {
+    await trx.db
+        .insertInto('tasks')
+        .values({ type, payload: JSON.stringify(payload) })
+        .execute();
+    trx.afterCommit(() => trx.signals.emit('task'));
+}

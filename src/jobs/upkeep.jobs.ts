@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { sweepUnusedPhotos } from '../services/media/photos.service';
+import type { Jobs } from './tasks';
+
+/** The embedded database runs no autovacuum. */
+async function vacuumEmbedded({ settings, db }: Context): Promise<void> {
+    if (!settings.DATABASE_URL) await sql`vacuum analyze`.execute(db);
+}
+
+export const upkeepJobs: Jobs = {
+    scheduled: {
+        sweepPhotos: { cron: '20 3 * * *', run: sweepUnusedPhotos },
+        vacuum: { cron: '40 * * * *', run: vacuumEmbedded },
+    },
+};

@@ -1,0 +1,64 @@
+import { type Route, idField } from '@mercado-textil/domain';
+import type { Request, RequestHandler, Router } from 'express';
+import type { Context } from '../context';
+import type { Call, Controller } from '../controllers/controller';
+import { Failure } from '../failure';
+import { readJson, readUpload } from '../middleware/body.middleware';
+import { guard, viewerOf } from '../middleware/guard.middleware';
+import { languageOf } from '../middleware/language';
+import { type RateLimit, limitRate } from '../middleware/rateLimit.middleware';
+import { validOrFail } from '../validation';
+
+export interface Endpoint {
+    route: Route;
+    mount(router: Router, context: Context): void;
+}
+
+/** Something that is not an id names nothing. */
+function idsIn({ params }: Request) {
+    const ids = Object.entries(params).map(([name, value]) => [name, idField.safeParse(value).data]);
+    if (ids.some(([, id]) => !id)) throw new Failure('not_found');
+    return Object.fromEntries(ids) as Record<string, string>;
+}
+
+function idempotencyKeyOf(request: Request): string | null {
+    const key = request.get('Idempotency-Key');
+    if (key && key.length > 200) throw new Failure('invalid_input', { field: 'Idempotency-Key' });
+    return key || null;
+}
+
+function answer<R extends Route>(context: Context, route: R, controller: Controller<R>): RequestHandler {
+    return async (request, response) => {
+        const language = languageOf(request);
+        const reply = await controller({
+            context,
+            viewer: viewerOf(response),
+            language,
+            params: idsIn(request),
+            query: route.query && validOrFail(route.query, request.query, language),
+            body: route.body && validOrFail(route.body, request.body ?? {}, language),
+            file: request.file?.buffer,
+            idempotencyKey: route.idempotent ? idempotencyKeyOf(request) : null,
+            request,
+            response,
+        } as Call<R>);
+        if (response.headersSent) return;
+        response.setHeader('Cache-Control', 'no-store');
+        if (route.response) response.status(route.created ? 201 : 200).json(reply);
+        else response.status(204).end();
+    };
+}
+
+/** Joins a route's contract to its controller: guard, rate limit, body, schemas, then the reply. */
+export function endpoint<R extends Route>(route: R, controller: Controller<R>, limit?: RateLimit): Endpoint {
+    return {
+        route,
+        mount(router, context) {
+            const steps = [guard(context, route.access)];
+            if (limit) steps.push(limitRate(context, `${route.method} ${route.path}`, limit));
+            if (route.upload) steps.push(readUpload);
+            else if (route.body) steps.push(readJson);
+            router[route.method](route.path, ...steps, answer(context, route, controller));
+        },
+    };
+}

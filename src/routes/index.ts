@@ -1,0 +1,23 @@
+import { accountEndpoints } from './accounts.routes';
+import type { Endpoint } from './endpoint';
+import { interestEndpoints } from './interest.routes';
+import { listingEndpoints } from './listings.routes';
+import { mediaEndpoints } from './media.routes';
+import { saleEndpoints } from './sales.routes';
+import { searchEndpoints } from './search.routes';
+import { statisticsEndpoints } from './statistics.routes';
+import { systemEndpoints } from './system.routes';
+import { trustEndpoints } from './trust.routes';
+
+/** Express tries them in order, so the busiest come first. */
+export const ENDPOINTS: Endpoint[] = [
+    ...searchEndpoints,
+    ...listingEndpoints,
+    ...interestEndpoints,
+    ...accountEndpoints,
+    ...mediaEndpoints,
+    ...saleEndpoints,
+    ...statisticsEndpoints,
+    ...trustEndpoints,
+    ...systemEndpoints,
+];

@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { buildApp } from './app';
+import { type Settings, publicUrlOf } from './config/settings';
+import { StartupError } from './config/startupError';
+import { type Context, closeContext, openContext } from './context';
+import { JOBS } from './jobs';
+import { startScheduler } from './jobs/scheduler';
+import { startWorker } from './jobs/worker';
+import { checkAccess } from './services/accounts/access';
+import { identify } from './services/accounts/sessions.service';
+import { ensureSearchIndex } from './services/search/indexing.service';
+
+export interface RunningServer {
+    context: Context;
+    port: number;
+    /** Resolves when the background tasks that are due have run. */
+    settle(): Promise<void>;
+    /** Finishes the requests and the task under way, then lets go of everything. */
+    stop(): Promise<void>;
+}
+
+async function listen(context: Context): Promise<RunningServer> {
+    const { settings } = context;
+    await ensureSearchIndex(context);
+    if (settings.DEMO) await (await import('./demo')).seedDemo(context);
+
+    const http = createServer().listen(settings.PORT, settings.HOST);
+    await once(http, 'listening').catch((error: Error) => {
+        throw new StartupError(`Settings HOST and PORT: ${error.message}`);
+    });
+    // With PORT=0 the address is known only now.
+    const { port } = http.address() as AddressInfo;
+    context.publicUrl = publicUrlOf(settings, port);
+
+    http.on('request', buildApp(context));
+    context.realtime.attach(http, async (token) => {
+        const viewer = await identify(context, token);
+        checkAccess('member', viewer);
+        return viewer;
+    });
+    const worker = startWorker(context, JOBS);
+    const scheduler = startScheduler(context, JOBS);
+
+    return {
+        context,
+        port,
+        settle: worker.drain,
+        async stop() {
+            context.realtime.close();
+            await Promise.all([new Promise((closed) => http.close(closed)), worker.stop(), scheduler.stop()]);
+            await closeContext(context);
+        },
+    };
+}
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+    const context = await openContext(settings);
+    try {
+        return await listen(context);
+    } catch (error) {
+        await closeContext(context);
+        throw error;
+    }
+}

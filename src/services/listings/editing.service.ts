@@ -1,0 +1,106 @@
+import {
+    type Language,
+    type Listing,
+    type ListingStatus,
+    type Received,
+    type api,
+    checkRelatedFields,
+    foldText,
+    formatNumber,
+    isEditable,
+    ownerMayMove,
+} from '@mercado-textil/domain';
+import Big from 'big.js';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { type Context, transact } from '../../context';
+import { Failure } from '../../failure';
+import { enqueue } from '../../jobs/tasks';
+import { validOrFail } from '../../validation';
+import type { Viewer } from '../accounts/sessions.service';
+import { claimPhotos } from '../media/photos.service';
+import { indexListing } from '../search/indexing.service';
+import type { ListingRow } from './listings.tables';
+import { lockOwnListing, presentListing } from './reading.service';
+
+type Changes = Received<typeof api.updateListing, 'body'>;
+
+const relatedFields = z.custom<Parameters<typeof checkRelatedFields>[0]>().superRefine(checkRelatedFields);
+
+/** `quantity` is the stock left, so the initial quantity moves with it and recorded sales stay accounted for. */
+function stockAfter(current: ListingRow, changes: Changes) {
+    const { quantity = current.quantityLeft, kind = current.kind, unit = current.unit, expectedQuantity } = changes;
+    if (expectedQuantity !== undefined && expectedQuantity !== current.quantityLeft) {
+        throw new Failure('stale_stock', {
+            field: 'quantity',
+            values: { quantity: formatNumber(current.quantityLeft ?? 0) },
+        });
+    }
+    const sold = Big(current.quantityInitial ?? 0).minus(current.quantityLeft ?? 0);
+    if (sold.gt(0) && (quantity === null || kind !== current.kind || unit !== current.unit)) {
+        throw new Failure('fixed_by_sales');
+    }
+    return { quantityLeft: quantity, quantityInitial: quantity === null ? null : sold.plus(quantity).toNumber() };
+}
+
+function statusAfter(current: ListingStatus, wanted: ListingStatus | undefined): ListingStatus {
+    if (wanted && wanted !== current && !ownerMayMove(current, wanted)) throw new Failure('status_move_refused');
+    return wanted ?? current;
+}
+
+export function updateListing(
+    context: Context,
+    viewer: Viewer,
+    id: string,
+    changes: Changes,
+    language: Language,
+): Promise<Listing> {
+    const { status: wanted, expectedQuantity, ...edits } = changes;
+    const { quantity, photos, attributes, ...columns } = edits;
+
+    return transact(context, async (trx) => {
+        const current = await lockOwnListing(trx, viewer, id);
+        if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
+        let status = statusAfter(current.status, wanted);
+        const stock = stockAfter(current, changes);
+
+        if (Object.keys(edits).length > 0) {
+            if (!isEditable(current.status)) throw new Failure('listing_closed');
+            const edited = { ...current, ...edits };
+            const soldOut = quantity === 0 && edited.kind === 'offer' && current.status !== 'draft';
+            validOrFail(relatedFields, { ...edited, quantity: soldOut ? null : stock.quantityLeft }, language);
+            if (soldOut && status !== 'removed') status = 'sold';
+        }
+
+        const published = current.status === 'draft' && status === 'active';
+        const listing = await trx.db
+            .updateTable('listings')
+            .set({
+                ...columns,
+                ...stock,
+                status,
+                foldedTitle: columns.title && foldText(columns.title),
+                photos: photos && (await claimPhotos(trx, viewer.id, photos, 'photos')),
+                attributes: attributes && JSON.stringify(attributes),
+                createdAt: published ? sql`now()` : undefined,
+                updatedAt: sql`now()`,
+                confirmedAt: sql`now()`,
+                // Letting go of its photos is what has them swept.
+                ...(status === 'removed' && { photos: [], statusBeforeHiding: null, hiddenReason: null }),
+            })
+            .where('id', '=', id)
+            .returningAll()
+            .executeTakeFirstOrThrow();
+
+        await indexListing(trx, listing);
+        if (published) await enqueue(trx, 'listing_published', { listingId: id });
+        else if (status === 'active') {
+            await enqueue(trx, 'listing_changed', {
+                listingId: id,
+                previousPrice: current.price,
+                previousUnit: current.unit,
+            });
+        }
+        return presentListing(trx, id);
+    });
+}

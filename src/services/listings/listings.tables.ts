@@ -1,0 +1,52 @@
+import type {
+    Attributes,
+    Category,
+    Condition,
+    Kind,
+    Listing,
+    ListingStatus,
+    StateCode,
+    Unit,
+} from '@mercado-textil/domain';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+
+interface ListingTable {
+    id: Generated<string>;
+    ownerId: string;
+    kind: Kind;
+    category: Category;
+    subcategory: string;
+    title: string;
+    /** The title without case or accents, which My listings searches. */
+    foldedTitle: string;
+    description: string;
+    /** Photo keys, the cover first. */
+    photos: string[];
+    price: number | null;
+    unit: Unit;
+    /** What is left plus what was sold. */
+    quantityInitial: number | null;
+    quantityLeft: number | null;
+    condition: Condition;
+    state: StateCode;
+    municipality: string;
+    attributes: JSONColumnType<Attributes>;
+    featured: Generated<boolean>;
+    status: ListingStatus;
+    /** These two are set only while it is hidden. */
+    statusBeforeHiding: ListingStatus | null;
+    hiddenReason: Listing['hiddenReason'];
+    viewCount: Generated<number>;
+    contactCount: Generated<number>;
+    favoriteCount: Generated<number>;
+    idempotencyKey: string | null;
+    /** When it was published. A draft gets a new one then. */
+    createdAt: Generated<Date>;
+    updatedAt: Generated<Date>;
+    confirmedAt: Generated<Date>;
+}
+export type ListingRow = Selectable<ListingTable>;
+
+export interface ListingTables {
+    listings: ListingTable;
+}

@@ -1,0 +1,35 @@
+import { PUBLIC_STATUSES } from '@mercado-textil/domain';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Viewer } from '../accounts/sessions.service';
+
+// Who may see whom and what. Every query takes its answer from this file.
+
+type Member = string | Expression<string>;
+type Looker = Pick<Viewer, 'id' | 'role'> | null;
+
+export const notBlocked = (one: Member, other: Member) => sql<boolean>`(
+    not exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
+    and not exists (select from blocks where blocker_id = ${other} and blocked_id = ${one}))`;
+
+/** The poster is not suspended, and neither they nor the viewer has blocked the other. A guest is null. */
+export function posterIsOpenTo(viewer: Member | null, poster: Expression<string> = sql.ref('listings.ownerId')) {
+    const inGoodStanding = sql<boolean>`not exists (
+        select from users barred where barred.id = ${poster} and barred.status <> 'active')`;
+    return viewer ? sql<boolean>`(${inGoodStanding} and ${notBlocked(viewer, poster)})` : inGoodStanding;
+}
+
+/** Listings that Browse shows, and that can be contacted, saved and matched. */
+export const isBrowsable = (viewer: Member | null) =>
+    sql<boolean>`(listings.status = 'active' and ${posterIsOpenTo(viewer)})`;
+
+const publicStatuses = sql.join(PUBLIC_STATUSES.map((status) => sql.lit(status)));
+
+/** Listings that the viewer may open. */
+export function isOpenable(viewer: Looker): RawBuilder<boolean> {
+    const isPublic = sql<boolean>`(listings.status in (${publicStatuses}) and ${posterIsOpenTo(viewer?.id ?? null)})`;
+    if (!viewer) return isPublic;
+    const isOwn = sql`(listings.owner_id = ${viewer.id} and listings.status <> 'removed')`;
+    if (viewer.role !== 'moderator') return sql`(${isPublic} or ${isOwn})`;
+    // Neither a block nor a suspension keeps a moderator from reviewing.
+    return sql`(listings.status in (${publicStatuses}, 'hidden') or ${isOwn})`;
+}

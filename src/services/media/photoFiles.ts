@@ -1,0 +1,23 @@
+import { randomBytes } from 'node:crypto';
+import type { Context } from '../../context';
+
+export const MEDIA_PATH = '/media';
+
+export const newPhotoKey = () => randomBytes(12).toString('hex');
+
+export const fullFile = (key: string) => `${key}.jpg`;
+export const cardFile = (key: string) => `${key}.webp`;
+export const privateFile = (key: string) => `private-${key}.jpg`;
+
+/** The names that anyone may fetch. A private file's name never fits. */
+export const PUBLIC_FILE = /^[0-9a-f]{24}\.(jpg|webp)$/;
+
+export const filesOf = (photo: { key: string; private: boolean }) =>
+    photo.private ? [privateFile(photo.key)] : [fullFile(photo.key), cardFile(photo.key)];
+
+type Site = Pick<Context, 'publicUrl'>;
+export const photoUrl = ({ publicUrl }: Site, key: string) => `${publicUrl}${MEDIA_PATH}/${fullFile(key)}`;
+export const thumbnailUrl = ({ publicUrl }: Site, key: string) => `${publicUrl}${MEDIA_PATH}/${cardFile(key)}`;
+
+/** Reads only the path, so that an address still counts after the server has moved. */
+export const keyInUrl = (url: string) => /\/media\/([0-9a-f]{24})\.(?:jpg|webp)$/.exec(url)?.[1];
