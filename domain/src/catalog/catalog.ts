@@ -1,18 +1,6 @@
 import type { Bilingual } from '../language';
-import type { Category, Condition, Unit } from '../listing/terms';
+import type { Category } from '../listing/terms';
 import { SUBCATEGORIES } from './subcategories';
-
-export interface Subcategory {
-    category: Category;
-    /** Unique only within its category. */
-    slug: string;
-    name: Bilingual;
-    /** The usual unit and condition, which a new listing starts with. */
-    unit: Unit;
-    condition: Condition;
-    /** Words that point to this subcategory. They are not synonyms of each other. */
-    terms: readonly string[];
-}
 
 export const CATEGORY_NAMES: Record<Category, { short: Bilingual; full: Bilingual }> = {
     machinery: {

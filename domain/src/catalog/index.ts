@@ -1,2 +1,3 @@
 export * from './catalog';
 export * from './subcategories';
+export type { Subcategory } from './subcategory';

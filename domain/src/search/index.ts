@@ -1,1 +1,9 @@
-export {};
+export * from './guessSubcategory';
+export * from './lexicon';
+export * from './measures';
+export * from './searchSubcategories';
+export * from './synonyms';
+export * from './terms';
+export * from './tokens';
+export * from './wordKeys';
+export * from './wordLists';
