@@ -5,7 +5,7 @@ import { Failure } from '../../failure';
 
 const CARD_EDGE = 288;
 const CARD_BYTES = 15_000;
-const CARD_QUALITIES = [70, 50, 30, 10];
+const CARD_QUALITIES = [70, 50, 30, 10, 1];
 
 sharp.cache(false);
 

@@ -1,0 +1,88 @@
+import { randomBytes } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { subDays } from 'date-fns/subDays';
+import sharp from 'sharp';
+import { storePhoto, sweepUnusedPhotos } from '../../src/services/media/photos.service';
+import { samplePhoto } from '../support/samples';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+const download = (url: string) => server.guest.get(new URL(url).pathname);
+const storedFiles = () => readdir(path.join(server.context.settings.DATA_DIR, 'photos'));
+
+it('turns a photo upright, caps it at 1600 px and drops its metadata', async () => {
+    const sideways = await sharp(await samplePhoto('navy', 3200, 2400))
+        .withMetadata({ orientation: 6 })
+        .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '18/1 27/1 0/1' } })
+        .toBuffer();
+    const { body } = await download(await (await server.member()).upload(sideways)).expect(
+        'Content-Type',
+        'image/jpeg',
+    );
+
+    const { width, height, exif, orientation } = await sharp(body).metadata();
+    expect({ width, height, exif, orientation }).toEqual({ width: 1200, height: 1600 });
+});
+
+it('keeps the card copy of a grainy photo within 15 kB', async () => {
+    const grain = sharp(randomBytes(400 * 400 * 3), { raw: { width: 400, height: 400, channels: 3 } });
+    const seller = await server.member();
+    const { thumbnail } = await seller.publish({ photos: [await seller.upload(await grain.png().toBuffer())] });
+    expect((await download(thumbnail).expect('Content-Type', 'image/webp')).body.length).toBeLessThanOrEqual(15_000);
+});
+
+it.each([
+    ['text', 415, 'photo_format', async () => Buffer.from('no soy una foto')],
+    [
+        'an SVG',
+        415,
+        'photo_format',
+        async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    ],
+    [
+        'a GIF',
+        415,
+        'photo_format',
+        async () =>
+            sharp(await samplePhoto())
+                .gif()
+                .toBuffer(),
+    ],
+    ['an empty file', 400, 'photo_missing', async () => Buffer.alloc(0)],
+    ['a photo cut short', 400, 'photo_damaged', async () => (await samplePhoto()).subarray(0, 1200)],
+    ['more than 15 MB', 413, 'photo_too_large', async () => Buffer.alloc(15 * 1024 * 1024 + 1)],
+    ['more than 50 megapixels', 413, 'photo_too_large', () => samplePhoto('white', 7100, 7100)],
+])('refuses %s and stores nothing', async (_name, status, code, make) => {
+    const before = await storedFiles();
+    const [seller, file] = [await server.member(), await make()];
+    const { body } = await seller.post('/media').attach('file', file, 'photo.jpg').expect(status);
+    expect(body.error.code).toBe(code);
+    expect(await storedFiles()).toEqual(before);
+});
+
+it('serves no private photo and nothing outside the store', async () => {
+    const key = await storePhoto(server.context, (await server.member()).id, await samplePhoto(), { isPrivate: true });
+    for (const name of [`${key}.jpg`, `private-${key}.jpg`, '..%2Fsigning.key']) {
+        await server.guest.get(`/media/${name}`).expect(404);
+    }
+});
+
+it('sweeps uploads that nothing has used for 30 days', async () => {
+    const seller = await server.member();
+    const [shown, abandoned, removed] = [await seller.upload(), await seller.upload(), await seller.upload()];
+    await seller.publish({ photos: [shown] });
+    await seller.delete(`/listings/${(await seller.publish({ photos: [removed] })).id}`);
+    await server.db
+        .updateTable('photos')
+        .set({ usedAt: subDays(new Date(), 31) })
+        .where('ownerId', '=', seller.id)
+        .execute();
+    const recent = await seller.upload();
+
+    await sweepUnusedPhotos(server.context);
+
+    const replies = await Promise.all([shown, recent, abandoned, removed].map(download));
+    expect(replies.map((reply) => reply.status)).toEqual([200, 200, 404, 404]);
+});
