@@ -1,0 +1,60 @@
+import { CATEGORIES } from '@mercado-textil/domain';
+import sharp from 'sharp';
+import { seedDemo } from '../../src/demo';
+import { startTestServer, useServer } from '../support/server';
+
+describe('the demo', () => {
+    const server = useServer({ DEMO: 'true' });
+    const stored = () => server.db.selectFrom('listings').selectAll().orderBy('id').execute();
+
+    it('opens on offers and requests in every category, posted over some weeks', async () => {
+        const listings = await stored();
+        expect(listings).toHaveLength(60);
+        expect(listings.every((listing) => listing.status === 'active')).toBe(true);
+        for (const kind of ['offer', 'request']) {
+            const categories = listings.filter((listing) => listing.kind === kind).map((listing) => listing.category);
+            expect(new Set(categories)).toEqual(new Set(CATEGORIES));
+        }
+        expect(listings.some((listing) => listing.featured)).toBe(true);
+        expect(listings.some((listing) => listing.price === null)).toBe(true);
+        expect(new Set(listings.map((listing) => listing.createdAt.toDateString())).size).toBeGreaterThan(20);
+    });
+
+    it('shows a guest a drawn cover on every offer', async () => {
+        for (const { id } of (await stored()).filter((listing) => listing.kind === 'offer')) {
+            const { body } = await server.guest.get(`/listings/${id}`).expect(200);
+            const cover = await server.guest.get(new URL(body.photos[0]).pathname).expect(200);
+            const { entropy } = await sharp(cover.body).stats();
+            expect(entropy).toBeGreaterThan(3);
+        }
+    });
+
+    it('marks every business as a sample, with numbers that reach nobody', async () => {
+        const businesses = await server.db.selectFrom('users').selectAll().execute();
+        expect(businesses).toHaveLength(12);
+        for (const { businessName, whatsapp, callPhone } of businesses) {
+            expect(businessName).toMatch(/ \(muestra\)$/);
+            expect(whatsapp).toMatch(/^\+52000\d{7}$/);
+            expect([whatsapp, null]).toContain(callPhone);
+        }
+        expect(new Set(businesses.map((business) => business.verified))).toEqual(new Set(['verified', 'none']));
+    });
+
+    it('changes nothing on a second start', async () => {
+        const before = await stored();
+        await seedDemo(server.context);
+        expect(await stored()).toEqual(before);
+    });
+});
+
+it('adds no samples to a database that has a real member', async () => {
+    const server = await startTestServer();
+    try {
+        const { id } = await server.member();
+        await seedDemo(server.context);
+        expect(await server.db.selectFrom('users').select('id').execute()).toEqual([{ id }]);
+        expect(await server.db.selectFrom('listings').select('id').execute()).toEqual([]);
+    } finally {
+        await server.stop();
+    }
+});
