@@ -1,5 +1,145 @@
-import type { FailureTable } from './route';
+import { z } from 'zod';
+import { QUICK_QUESTIONS } from '../interest';
+import { CATEGORIES, UNITS } from '../listing';
+import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
+import { SEARCH_TEXT_MAX, listingCard } from './listings.api';
+import { ALERT_TYPES } from './profile.api';
+import { type FailureTable, route } from './route';
 
-export const interestRoutes = {};
+export * from '../interest';
 
-export const interestFailures = {} satisfies FailureTable;
+export const CONTACT_TYPES = ['contact_whatsapp', 'contact_call'] as const;
+export const NOTIFICATION_TYPES = [...ALERT_TYPES, 'verification', 'moderation', 'reminder'] as const;
+export const FAVORITE_NOTE_MAX = 300;
+export const POSTERS_A_DAY = 100;
+/** Counting unread notifications stops here. */
+export const UNREAD_CAP = 100;
+
+export type ContactType = (typeof CONTACT_TYPES)[number];
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const favoriteNote = textField({ max: FAVORITE_NOTE_MAX, multiline: true });
+
+/** A listing that can no longer be opened shows as it was when it was saved. */
+export const favorite = listingCard.extend({
+    /** Only the member who saved it reads this. */
+    note: z.string(),
+    savedPrice: z.number().nullable(),
+    savedUnit: z.enum(UNITS),
+    savedAt: instantField,
+});
+export type Favorite = z.output<typeof favorite>;
+
+export const contactedListing = listingCard.extend({ contactedAt: instantField });
+export type ContactedListing = z.output<typeof contactedListing>;
+
+export const marks = z.object({ favorites: z.array(idField), contacted: z.array(idField) });
+export type Marks = z.output<typeof marks>;
+
+export const notification = z.object({
+    id: idField,
+    type: z.enum(NOTIFICATION_TYPES),
+    listingId: idField.nullable(),
+    text: z.string(),
+    read: z.boolean(),
+    createdAt: instantField,
+});
+export type Notification = z.output<typeof notification>;
+
+/** What the socket's `notification` event carries. `alert` says whether it may interrupt the member. */
+export type NotificationEvent = Notification & { alert: boolean };
+
+const unread = z.number();
+
+export const interestRoutes = {
+    recordEvent: route({
+        method: 'post',
+        path: '/events',
+        summary: 'Record a view or a contact. A contact needs a profile, and its reply carries the link to open',
+        access: 'anyone',
+        body: z.object({
+            listingId: idField,
+            type: z.enum(['view', ...CONTACT_TYPES]),
+            /** What a guest's views are counted by. */
+            installId: z.string().min(1).max(200).optional(),
+            question: z.enum(QUICK_QUESTIONS).optional(),
+        }),
+        response: z.object({ url: z.string().optional() }),
+    }),
+    myMarks: route({
+        method: 'get',
+        path: '/me/marks',
+        summary: 'The ids of the listings that I saved or contacted',
+        access: 'member',
+        response: marks,
+    }),
+    myContacted: route({
+        method: 'get',
+        path: '/me/contacted',
+        summary: 'Listings that I contacted, the latest first',
+        access: 'member',
+        query: pageQuery,
+        response: pageOf(contactedListing),
+    }),
+    listFavorites: route({
+        method: 'get',
+        path: '/favorites',
+        summary: 'My favorites, the latest first. `q` reads titles and my notes',
+        access: 'member',
+        query: pageQuery.extend({
+            q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
+            category: optionalParam(z.enum(CATEGORIES)),
+        }),
+        response: pageOf(favorite),
+    }),
+    saveFavorite: route({
+        method: 'put',
+        path: '/favorites/:listingId',
+        summary: 'Save a listing, or change its note. Within 10 minutes of a removal, it undoes that',
+        access: 'member',
+        body: z.object({ note: favoriteNote.optional() }),
+        response: favorite,
+    }),
+    removeFavorite: route({
+        method: 'delete',
+        path: '/favorites/:listingId',
+        summary: 'Remove a favorite',
+        access: 'member',
+    }),
+    listNotifications: route({
+        method: 'get',
+        path: '/notifications',
+        summary: `My notifications, newest first, and how many are unread (${UNREAD_CAP} at most)`,
+        access: 'account',
+        query: pageQuery,
+        response: pageOf(notification).extend({ unread }),
+    }),
+    markNotificationsRead: route({
+        method: 'post',
+        path: '/notifications/read',
+        summary: 'Mark one notification as read, or those up to an instant, or all',
+        access: 'account',
+        body: z.object({ id: idField.optional(), upTo: instantField.optional() }),
+        response: z.object({ unread }),
+    }),
+};
+
+export const interestFailures = {
+    install_id_required: {
+        status: 400,
+        es: 'Falta el identificador de la instalación.',
+        en: 'The install id is missing.',
+    },
+    own_listing: { status: 403, es: 'Este anuncio es tuyo.', en: 'This is your own listing.' },
+    listing_sold: { status: 409, es: 'Este anuncio ya se vendió.', en: 'This listing has been sold.' },
+    no_call_number: {
+        status: 409,
+        es: 'Este negocio no recibe llamadas. Escríbele por WhatsApp.',
+        en: 'This business takes no calls. Write to them on WhatsApp.',
+    },
+    too_many_contacts: {
+        status: 429,
+        es: `Hoy ya contactaste a ${POSTERS_A_DAY} negocios. Mañana podrás contactar a más.`,
+        en: `You have contacted ${POSTERS_A_DAY} businesses today. You can contact more tomorrow.`,
+    },
+} satisfies FailureTable;

@@ -1,1 +1,71 @@
-export type InterestTables = object;
+import type { ContactType, NotificationType, StateCode, Unit } from '@mercado-textil/domain';
+import type { Generated, JSONColumnType } from 'kysely';
+import type { ListingRow } from '../listings/listings.tables';
+import type { NotificationDetail } from './notices';
+
+interface EventTable {
+    id: Generated<number>;
+    /** These three become null when an account is deleted. A guest has no `actorId`. */
+    listingId: string | null;
+    ownerId: string | null;
+    actorId: string | null;
+    type: 'view' | 'favorite' | ContactType;
+    /** Null is "unknown". */
+    actorState: StateCode | null;
+    day: string;
+    /** A keyed hash, on the events that count once a day. */
+    onceKey: string | null;
+    createdAt: Generated<Date>;
+}
+
+/** What a listing showed when it was saved. */
+export type SavedListing = Pick<
+    ListingRow,
+    | 'kind'
+    | 'category'
+    | 'subcategory'
+    | 'title'
+    | 'foldedTitle'
+    | 'price'
+    | 'unit'
+    | 'condition'
+    | 'state'
+    | 'municipality'
+> & { cover: string | null };
+
+interface FavoriteTable {
+    userId: string;
+    listingId: string;
+    note: Generated<string>;
+    foldedNote: Generated<string>;
+    saved: JSONColumnType<SavedListing>;
+    /** The last price on public view, which the next one is compared with. */
+    knownPrice: number | null;
+    knownUnit: Unit;
+    createdAt: Generated<Date>;
+}
+
+/** It holds no name or title: its text is written when it is read. */
+interface NotificationTable {
+    id: Generated<string>;
+    userId: string;
+    type: NotificationType;
+    listingId: string | null;
+    actorId: string | null;
+    detail: JSONColumnType<NotificationDetail | null, string | null, never>;
+    dedupeKey: string | null;
+    read: Generated<boolean>;
+    createdAt: Generated<Date>;
+}
+
+export interface InterestTables {
+    events: EventTable;
+    /** A member's latest contact about each listing. */
+    contacts: { userId: string; listingId: string; day: string; contactedAt: Generated<Date> };
+    favorites: FavoriteTable;
+    /** Kept for a few minutes, so that a removal can be undone. */
+    droppedFavorites: FavoriteTable & { droppedAt: Generated<Date> };
+    notifications: NotificationTable;
+    hourlyAlerts: { userId: string; listingId: string; sentAt: Generated<Date> };
+    dailyAlerts: { userId: string; day: string; sent: number };
+}

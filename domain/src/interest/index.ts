@@ -1,0 +1,2 @@
+export * from './contactMessage';
+export * from './freshness';

@@ -1,0 +1,35 @@
+import type { Unit } from '@mercado-textil/domain';
+
+type VerificationDetail = { outcome: 'approved' | 'rejected'; note?: string | null };
+type ModerationDetail = {
+    action: 'listing_hidden' | 'listing_restored' | 'account_suspended' | 'account_restored';
+};
+type PriceDropDetail = { from: number; to: number; unit: Unit };
+
+export type NotificationDetail = VerificationDetail | ModerationDetail | PriceDropDetail;
+
+/** Something to tell one member. */
+export type Notice = { userId: string } & (
+    | { type: 'favorite' | 'contact'; listingId: string; actorId: string }
+    /** `listingId` is the other party's listing. */
+    | { type: 'match' | 'saved_search'; listingId: string }
+    | { type: 'price_drop'; listingId: string; detail: PriceDropDetail }
+    | { type: 'reminder'; listingId: string; confirmedAt: Date }
+    | { type: 'verification'; detail: VerificationDetail }
+    | { type: 'moderation'; listingId?: string | null; detail: ModerationDetail }
+);
+
+/** A member is told once for each key. */
+export function dedupeKeyOf(notice: Notice): string | null {
+    switch (notice.type) {
+        case 'match':
+        case 'saved_search':
+            return `${notice.type}:${notice.listingId}`;
+        case 'price_drop':
+            return `${notice.type}:${notice.listingId}:${notice.detail.to}:${notice.detail.unit}`;
+        case 'reminder':
+            return `${notice.type}:${notice.listingId}:${notice.confirmedAt.getTime()}`;
+        default:
+            return null;
+    }
+}
