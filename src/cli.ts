@@ -1,31 +1,42 @@
-import { APP_NAME } from '@mercado-textil/domain';
-import { type Settings, readSettings } from './config/settings';
+import { serve } from './commands/serve';
+import { readSettings } from './config/settings';
 import { StartupError } from './config/startupError';
-import { startServer } from './server';
+import { Failure } from './failure';
 
-async function serve(settings: Settings): Promise<void> {
-    const server = await startServer(settings);
-    console.log(`${APP_NAME} is running at ${server.context.publicUrl}`);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+const USAGE = `Usage: mercado-textil <command>
+
+  serve                        Migrate, then serve the API and the web app
+  demo                         Serve sample listings from a data folder of their own
+  moderator <e-mail or phone>  Give an existing account the moderator role
+  backup <folder>              Save the database and photos to a new folder
+  restore <folder>             Load a backup into an empty store
+
+Settings come from environment variables: see docs/operating.md.`;
+
+/** The demo takes only its address from the environment, so that it can reach no real store or gateway. */
+function demoSettings() {
+    const { HOST, PORT, PUBLIC_URL, TRUST_PROXY } = process.env;
+    return readSettings({ HOST, PORT, PUBLIC_URL, TRUST_PROXY, DATA_DIR: './data-demo', DEMO: 'true' });
 }
 
-async function main([command]: string[]): Promise<void> {
+async function run([command, ...words]: string[]): Promise<void> {
+    // A phone number may be typed with spaces.
+    const subject = words.join(' ');
     if (command === 'serve') return serve(readSettings(process.env));
-    if (command === 'demo') {
-        return serve(
-            readSettings({
-                HOST: process.env.HOST,
-                PORT: process.env.PORT,
-                PUBLIC_URL: process.env.PUBLIC_URL,
-                DATA_DIR: './data-demo',
-                DEMO: 'true',
-            }),
-        );
+    if (command === 'demo') return serve(demoSettings());
+    if (subject && (command === 'backup' || command === 'restore')) {
+        return (await import('./commands/upkeep'))[command](readSettings(process.env), subject);
     }
-    throw new StartupError('Usage: mercado-textil serve');
+    if (command === '--help' || command === 'help') return console.log(USAGE);
+    throw new StartupError(USAGE);
 }
 
-main(process.argv.slice(2)).catch((error: unknown) => {
-    console.error(error instanceof StartupError ? error.message : error);
-    process.exitCode = 1;
+function explain(error: unknown): unknown {
+    if (error instanceof Failure) return `${error.describe('en').message} ${String(error.cause ?? '')}`;
+    return error instanceof StartupError ? error.message : error;
+}
+
+run(process.argv.slice(2)).catch((error: unknown) => {
+    console.error(explain(error));
+    process.exit(1);
 });

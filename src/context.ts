@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { type Database, openDatabase } from './config/database';
 import { createLogger } from './config/logging';
 import { type Realtime, createRealtime } from './config/realtime';
+import { type Redis, openRedis } from './config/redis';
 import { type Settings, publicUrlOf } from './config/settings';
 import { loadSigningKey } from './config/signingKey';
 import { type FileStore, openFileStore } from './config/storage';
@@ -17,6 +18,7 @@ export interface Context {
     db: Database;
     files: FileStore;
     signingKey: KeyObject;
+    redis: Redis | undefined;
     realtime: Realtime;
     /** Tells this process's worker that a task is waiting. */
     signals: EventEmitter<{ task: [] }>;
@@ -27,23 +29,27 @@ export interface Transaction extends Context {
     afterCommit(action: () => void): void;
 }
 
-export async function openContext(settings: Settings): Promise<Context> {
+export async function openContext(settings: Settings, migrateUpTo?: string): Promise<Context> {
     await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
     const log = createLogger(settings);
+    const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
     return {
         settings,
         publicUrl: publicUrlOf(settings),
         log,
         signingKey: await loadSigningKey(settings),
         files: await openFileStore(settings),
-        db: await openDatabase(settings, log),
-        realtime: createRealtime(),
+        db: await openDatabase(settings, log, migrateUpTo),
+        redis,
+        realtime: createRealtime(redis),
         signals: new EventEmitter(),
     };
 }
 
-export async function closeContext(context: Context): Promise<void> {
-    await context.db.destroy();
+export async function closeContext({ db, redis }: Context): Promise<void> {
+    redis?.commands.destroy();
+    redis?.subscriber.destroy();
+    await db.destroy();
 }
 
 export async function transact<Result>(context: Context, work: (trx: Transaction) => Promise<Result>): Promise<Result> {

@@ -8,6 +8,8 @@ interface Details {
     values?: Record<string, string | number>;
     /** Seconds, for a 429. */
     retryAfter?: number;
+    /** For the log. */
+    cause?: unknown;
 }
 
 /** An expected failure, which the caller sees with its code and a message in their language. */
@@ -16,7 +18,7 @@ export class Failure extends Error {
         readonly code: FailureCode,
         readonly details: Details = {},
     ) {
-        super(code);
+        super(code, { cause: details.cause });
     }
 
     get status(): number {

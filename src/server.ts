@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { type Server, createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buildApp } from './app';
 import { type Settings, publicUrlOf } from './config/settings';
@@ -19,6 +19,18 @@ export interface RunningServer {
     settle(): Promise<void>;
     /** Finishes the requests and the task under way, then lets go of everything. */
     stop(): Promise<void>;
+}
+
+const DRAIN_MS = 25_000;
+
+/** Stops taking connections, and closes each open one once its request is answered. */
+async function drain(http: Server): Promise<void> {
+    http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+    const sweep = setInterval(() => http.closeIdleConnections(), 100);
+    const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+    await new Promise((closed) => http.close(closed));
+    clearInterval(sweep);
+    clearTimeout(deadline);
 }
 
 async function listen(context: Context): Promise<RunningServer> {
@@ -49,7 +61,7 @@ async function listen(context: Context): Promise<RunningServer> {
         settle: worker.drain,
         async stop() {
             context.realtime.close();
-            await Promise.all([new Promise((closed) => http.close(closed)), worker.stop(), scheduler.stop()]);
+            await Promise.all([drain(http), worker.stop(), scheduler.stop()]);
             await closeContext(context);
         },
     };

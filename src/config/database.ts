@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import type { Logger } from 'pino';
 import { MIGRATIONS } from '../../migrations';
+import { Failure } from '../failure';
 import type { TaskTables } from '../jobs/tasks';
 import type { AccountTables } from '../services/accounts/accounts.tables';
 import type { InterestTables } from '../services/interest/interest.tables';
@@ -12,6 +13,7 @@ import type { StatisticsTables } from '../services/statistics/statistics.tables'
 import type { TrustTables } from '../services/trust/trust.tables';
 import { openPostgresPool } from './postgresPool';
 import type { Settings } from './settings';
+import { StartupError } from './startupError';
 
 export interface Tables
     extends
@@ -29,17 +31,20 @@ export interface Tables
 export type Database = Kysely<Tables>;
 
 /** Kysely's migrator holds a database lock, so servers that start together migrate once. */
-async function migrate(db: Database): Promise<void> {
+export async function migrate(db: Database, upTo?: string): Promise<void> {
     const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => {
         const up = async (trx: Kysely<unknown>) => void (await sql.raw(statements).execute(trx));
         return [name, { up }] as const;
     });
     const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-    const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+    const migrator = new Migrator({ db: db.withoutPlugins(), provider });
+    const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+    if (error instanceof Failure) throw new StartupError(`Setting DATABASE_URL: ${(error.cause as Error).message}`);
     if (error) throw error;
 }
 
-export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+/** Opens the database and migrates it: to the newest layout, or to the one named by `upTo`. */
+export async function openDatabase(settings: Settings, log: Logger, upTo?: string): Promise<Database> {
     const pool = settings.DATABASE_URL
         ? openPostgresPool(settings.DATABASE_URL, settings.DATABASE_POOL, log)
         : await (await import('./embeddedDatabase')).openEmbeddedPool(settings.DATA_DIR);
@@ -48,7 +53,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
         plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
     });
     try {
-        await migrate(db);
+        await migrate(db, upTo);
     } catch (error) {
         await db.destroy();
         throw error;

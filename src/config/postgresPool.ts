@@ -1,6 +1,7 @@
 import { type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { Failure } from '../failure';
 import { COLUMN_PARSERS } from './columnTypes';
 
 const PREPARED_MARK = '/* prepared */';
@@ -19,6 +20,18 @@ function statementName(text: string): string | undefined {
     return statementNames.get(text);
 }
 
+// Error classes that blame the connection or the server, and not the statement.
+const OUTAGE_CLASS = /^(08|53|57P)/;
+
+function rethrowOutage(cause: unknown): never {
+    throw new Failure('unavailable', { cause });
+}
+
+function rethrow(error: unknown): never {
+    if (error instanceof pg.DatabaseError && !OUTAGE_CLASS.test(error.code ?? '')) throw error;
+    rethrowOutage(error);
+}
+
 export function openPostgresPool(connectionString: string, size: number, log: Logger): PostgresPool {
     const types = new pg.TypeOverrides();
     for (const [oid, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(oid), parse);
@@ -30,9 +43,10 @@ export function openPostgresPool(connectionString: string, size: number, log: Lo
 
     return {
         async connect() {
-            const client = await pool.connect();
+            const client = await pool.connect().catch(rethrowOutage);
             return {
-                query: (text: string, values: unknown[]) => client.query({ text, values, name: statementName(text) }),
+                query: (text: string, values: unknown[]) =>
+                    client.query({ text, values, name: statementName(text) }).catch(rethrow),
                 release: () => client.release(),
             } as unknown as PostgresPoolClient;
         },

@@ -27,6 +27,16 @@ const environment = z.object({
     SIGNING_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
     DATABASE_URL: url('postgres', 'postgresql').optional(),
     DATABASE_POOL: count.min(2).default(10),
+    REDIS_URL: url('redis', 'rediss').optional(),
+    WORKERS: count.min(1).default(1),
+    S3_ENDPOINT: webUrl.optional(),
+    S3_BUCKET: z
+        .string()
+        .regex(/^[a-z0-9.-]{3,63}$/, 'must be a bucket name')
+        .optional(),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    S3_REGION: z.string().default('us-east-1'),
     SMS_GATEWAY_URL: webUrl
         .refine((address) => address.includes('{to}') && address.includes('{text}'), 'must contain {to} and {text}')
         .optional(),
@@ -43,7 +53,21 @@ const environment = z.object({
     DEMO: z.stringbool().default(false),
 });
 
-export type Settings = z.output<typeof environment> & {
+type Environment = z.output<typeof environment>;
+
+const S3_SETTINGS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+
+/** What must be set because of what else is set, each with its reason. */
+function dependentSettings(given: Environment, isPublic: boolean) {
+    const rules: [boolean, readonly (keyof Environment)[], string][] = [
+        [isPublic, ['TRUST_PROXY'], 'a public server must state how many proxies stand before it'],
+        [given.WORKERS > 1, ['DATABASE_URL', 'REDIS_URL'], 'needed when WORKERS is above 1'],
+        [S3_SETTINGS.some((name) => given[name]), S3_SETTINGS, 'needed with the other S3 settings'],
+    ];
+    return rules.flatMap(([applies, names, reason]) => (applies ? names.map((name) => ({ name, reason })) : []));
+}
+
+export type Settings = Environment & {
     /** Open to the world: codes are never printed, and a sign-in route without its gateway is off. */
     isPublic: boolean;
 };
@@ -57,9 +81,9 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     }
     const settings = parsed.data;
     const isPublic = settings.NODE_ENV === 'production' || Boolean(settings.PUBLIC_URL?.startsWith('https:'));
-    if (isPublic && settings.TRUST_PROXY === undefined) {
-        throw new StartupError('Setting TRUST_PROXY: a public server must state how many proxies stand before it');
-    }
+    const missing = dependentSettings(settings, isPublic).filter(({ name }) => settings[name] === undefined);
+    if (missing.length > 0)
+        throw new StartupError(missing.map(({ name, reason }) => `Setting ${name}: ${reason}`).join('\n'));
     return { ...settings, DATA_DIR: path.resolve(settings.DATA_DIR), isPublic };
 }
 

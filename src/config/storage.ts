@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { openDiskStore } from './diskStore';
+import { openS3Store } from './s3Store';
 import type { Settings } from './settings';
 
 /** Where photo files live. Names are flat and made by the server. */
@@ -11,33 +11,5 @@ export interface FileStore {
     remove(name: string): Promise<void>;
 }
 
-async function syncFolder(folder: string): Promise<void> {
-    // Windows cannot sync a folder.
-    if (process.platform === 'win32') return;
-    const handle = await open(folder, 'r');
-    await handle.sync().finally(() => handle.close());
-}
-
-async function openDiskStore(folder: string): Promise<FileStore> {
-    await mkdir(folder, { recursive: true });
-    return {
-        async put(name, bytes) {
-            const unfinished = path.join(folder, `${randomUUID()}.part`);
-            try {
-                await writeFile(unfinished, bytes, { flush: true });
-                await rename(unfinished, path.join(folder, name));
-            } finally {
-                await rm(unfinished, { force: true });
-            }
-            await syncFolder(folder);
-        },
-        get: (name) =>
-            readFile(path.join(folder, name)).catch((error: NodeJS.ErrnoException) => {
-                if (error.code === 'ENOENT') return null;
-                throw error;
-            }),
-        remove: (name) => rm(path.join(folder, name), { force: true }),
-    };
-}
-
-export const openFileStore = (settings: Settings) => openDiskStore(path.join(settings.DATA_DIR, 'photos'));
+export const openFileStore = (settings: Settings) =>
+    settings.S3_ENDPOINT ? openS3Store(settings) : openDiskStore(path.join(settings.DATA_DIR, 'photos'));

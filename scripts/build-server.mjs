@@ -1,0 +1,16 @@
+import { readFileSync, rmSync } from 'node:fs';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+rmSync('dist', { recursive: true, force: true });
+// The domain workspace and the migrations go into the bundle; installed packages stay outside it.
+await build({
+    entryPoints: ['src/cli.ts'],
+    outfile: 'dist/cli.js',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: [...Object.keys(dependencies), 'mercado-textil'],
+    banner: { js: '#!/usr/bin/env node' },
+});
