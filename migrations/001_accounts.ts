@@ -24,11 +24,36 @@ create table users (
     constraint profile_is_whole check (num_nulls(business_name, business_type, state, municipality, whatsapp) in (0, 5))
 );
 create index users_barred on users (id) where status <> 'active';
+create index users_by_place on users (state, municipality);
+
+create table passwords (
+    user_id uuid primary key references users on delete cascade,
+    hash text not null
+);
 
 create table sessions (
     id uuid primary key default gen_random_uuid(),
     user_id uuid not null references users on delete cascade,
-    created_at timestamptz(3) not null default now()
+    generation integer not null default 0,
+    created_at timestamptz(3) not null default now(),
+    refreshed_at timestamptz(3) not null default now()
 );
 create index sessions_by_user on sessions (user_id);
+
+create table sign_in_codes (
+    subject text primary key,
+    hash text not null,
+    wrong_tries integer not null default 0,
+    expires_at timestamptz(3) not null
+);
+
+create table allowances (
+    subject text not null,
+    scope text not null,
+    used integer not null check (used >= 0),
+    resets_at timestamptz(3) not null,
+    primary key (subject, scope)
+);
+
+create table barred_identities (subject text primary key);
 `;

@@ -1,3 +1,6 @@
+import { removeExpiredSignIns } from '../services/accounts/sessions.service';
 import type { Jobs } from './tasks';
 
-export const accountJobs: Jobs = {};
+export const accountJobs: Jobs = {
+    scheduled: { removeExpiredSignIns: { cron: '10 * * * *', run: removeExpiredSignIns } },
+};

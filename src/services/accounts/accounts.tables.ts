@@ -21,13 +21,41 @@ interface UserTable {
 }
 export type UserRow = Selectable<UserTable>;
 
+interface PasswordTable {
+    userId: string;
+    hash: string;
+}
+
 interface SessionTable {
     id: Generated<string>;
     userId: string;
+    /** The number of the newest refresh token handed out. */
+    generation: Generated<number>;
     createdAt: Generated<Date>;
+    refreshedAt: Generated<Date>;
+}
+
+// A `subject` is a keyed hash of a phone number, e-mail address or IP; see subjects.ts.
+
+interface SignInCodeTable {
+    subject: string;
+    hash: string;
+    wrongTries: Generated<number>;
+    expiresAt: Date;
+}
+
+interface AllowanceTable {
+    subject: string;
+    scope: string;
+    used: number;
+    resetsAt: Date;
 }
 
 export interface AccountTables {
     users: UserTable;
+    passwords: PasswordTable;
     sessions: SessionTable;
+    signInCodes: SignInCodeTable;
+    allowances: AllowanceTable;
+    barredIdentities: { subject: string };
 }

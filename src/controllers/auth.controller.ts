@@ -1,0 +1,64 @@
+import { type Language, SIGN_IN_CODE, type Tokens, type api } from '@mercado-textil/domain';
+import { parse as parseCookies } from 'cookie';
+import type { CookieOptions, Request, Response } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
+import type { Context } from '../context';
+import type { Visitor } from '../services/accounts/codes.service';
+import { IDLE_DAYS, endSession, renewSession } from '../services/accounts/sessions.service';
+import * as signIn from '../services/accounts/signIn.service';
+import type { Call, Controller } from './controller';
+
+const COOKIE = 'refresh_token';
+const CODE_SENT = { resendAfter: SIGN_IN_CODE.resendSeconds };
+
+const cookieOptions = ({ publicUrl }: Context): CookieOptions => ({
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: publicUrl.startsWith('https:'),
+    path: '/auth',
+});
+
+/** An IPv6 customer has a whole network, which counts as one address. */
+const visitorOf = ({ request, language }: { request: Request; language: Language }): Visitor => ({
+    ip: ipKeyGenerator(request.ip ?? ''),
+    language,
+});
+
+function handOver(call: { context: Context; response: Response; body: { useCookie?: boolean } }, tokens: Tokens) {
+    if (!call.body.useCookie) return tokens;
+    call.response.cookie(COOKIE, tokens.refreshToken, {
+        ...cookieOptions(call.context),
+        maxAge: IDLE_DAYS * 86_400_000,
+    });
+    return { accessToken: tokens.accessToken };
+}
+
+const heldToken = ({ body, request }: Call<typeof api.refresh | typeof api.logout>) =>
+    body.refreshToken ?? (body.useCookie ? parseCookies(request.headers.cookie ?? '')[COOKIE] : undefined);
+
+export const requestSmsCode: Controller<typeof api.requestSmsCode> = async (call) => {
+    await signIn.requestSmsCode(call.context, call.body.phone, visitorOf(call));
+    return CODE_SENT;
+};
+
+export const verifySmsCode: Controller<typeof api.verifySmsCode> = async (call) =>
+    handOver(call, await signIn.signInBySms(call.context, call.body.phone, call.body.code, visitorOf(call)));
+
+export const login: Controller<typeof api.login> = async (call) =>
+    handOver(call, await signIn.signInByEmail(call.context, call.body, visitorOf(call)));
+
+export const requestPasswordReset: Controller<typeof api.requestPasswordReset> = async (call) => {
+    await signIn.requestPasswordReset(call.context, call.body.email, visitorOf(call));
+    return CODE_SENT;
+};
+
+export const resetPassword: Controller<typeof api.resetPassword> = async (call) =>
+    handOver(call, await signIn.resetPassword(call.context, call.body, visitorOf(call)));
+
+export const refresh: Controller<typeof api.refresh> = async (call) =>
+    handOver(call, await renewSession(call.context, heldToken(call)));
+
+export const logout: Controller<typeof api.logout> = async (call) => {
+    await endSession(call.context, heldToken(call));
+    if (call.body.useCookie) call.response.clearCookie(COOKIE, cookieOptions(call.context));
+};

@@ -1,0 +1,22 @@
+import { type Context, transact } from '../../context';
+import { removeOwnerlessPhotos } from '../media/photos.service';
+import { barIdentities } from './barred';
+import { subjectOf } from './subjects';
+
+/** The foreign keys remove what was the member's own, and anonymize what others still count on. */
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+    await transact(context, async (trx) => {
+        const user = await trx.db
+            .deleteFrom('users')
+            .where('id', '=', userId)
+            .returning(['authId', 'whatsapp', 'status'])
+            .executeTakeFirst();
+        if (!user) return;
+        const subject = subjectOf(trx, user.authId);
+        await trx.db.deleteFrom('signInCodes').where('subject', '=', subject).execute();
+        await trx.db.deleteFrom('allowances').where('subject', '=', subject).execute();
+        if (user.status === 'suspended') await barIdentities(trx, [user.authId, user.whatsapp ?? user.authId]);
+    });
+    context.realtime.disconnect(userId);
+    await removeOwnerlessPhotos(context);
+}

@@ -1,0 +1,82 @@
+import {
+    ALERT_TYPES,
+    type Language,
+    type Received,
+    type User,
+    type api,
+    parseEmail,
+    parsePhone,
+    profileInput,
+} from '@mercado-textil/domain';
+import { type Context, transact } from '../../context';
+import { Failure } from '../../failure';
+import { validOrFail } from '../../validation';
+import { photoUrl } from '../media/photoFiles';
+import { claimPhotos } from '../media/photos.service';
+import type { UserRow } from './accounts.tables';
+import { refuseIfBarred } from './barred';
+
+type Changes = Received<typeof api.updateMe, 'body'>;
+
+function presentUser(context: Context, { logoKey, mutedAlerts, createdAt, ...row }: UserRow): User {
+    const alerts = Object.fromEntries(ALERT_TYPES.map((type) => [type, !mutedAlerts.includes(type)]));
+    return {
+        ...row,
+        logoUrl: logoKey && photoUrl(context, logoKey),
+        alerts: alerts as User['alerts'],
+        createdAt: createdAt.toISOString(),
+    };
+}
+
+const userById = ({ db }: Context, userId: string) => db.selectFrom('users').selectAll().where('id', '=', userId);
+/** The account can go between the guard and the query. */
+const signedOut = () => new Failure('sign_in_required');
+
+export async function getUser(context: Context, userId: string): Promise<User> {
+    return presentUser(context, await userById(context, userId).executeTakeFirstOrThrow(signedOut));
+}
+
+async function logoKeyFor(context: Context, user: UserRow, logoUrl: Changes['logoUrl']) {
+    if (logoUrl === undefined) return user.logoKey;
+    return logoUrl ? (await claimPhotos(context, user.id, [logoUrl], 'logoUrl'))[0] : null;
+}
+
+export function updateUser(context: Context, userId: string, changes: Changes, language: Language): Promise<User> {
+    const { alerts, language: chosenLanguage, ...profile } = changes;
+    const { logoUrl, ...columns } = profile;
+    return transact(context, async (trx) => {
+        const user = await userById(trx, userId).forNoKeyUpdate().executeTakeFirstOrThrow(signedOut);
+        // A profile is set up whole, so the first one must name every field.
+        if (user.businessName === null && Object.keys(profile).length > 0) validOrFail(profileInput, profile, language);
+        for (const field of ['whatsapp', 'callPhone'] as const) {
+            const phone = profile[field];
+            if (phone && phone !== user[field]) await refuseIfBarred(trx, phone, field);
+        }
+        const isRenamed = profile.businessName !== undefined && profile.businessName !== user.businessName;
+        const updated = await trx.db
+            .updateTable('users')
+            .set({
+                ...columns,
+                language: chosenLanguage,
+                logoKey: await logoKeyFor(trx, user, logoUrl),
+                verified: isRenamed ? 'none' : user.verified,
+                mutedAlerts: ALERT_TYPES.filter((type) => !(alerts?.[type] ?? !user.mutedAlerts.includes(type))),
+            })
+            .where('id', '=', userId)
+            .returningAll()
+            .executeTakeFirstOrThrow();
+        return presentUser(trx, updated);
+    });
+}
+
+/** Gives the role to an existing account. False when nobody signs in with that address or number. */
+export async function grantModerator({ db }: Context, emailOrPhone: string): Promise<boolean> {
+    const authId = emailOrPhone.includes('@') ? parseEmail(emailOrPhone) : parsePhone(emailOrPhone);
+    if ('error' in authId) return false;
+    const { numUpdatedRows } = await db
+        .updateTable('users')
+        .set({ role: 'moderator' })
+        .where('authId', '=', authId.value)
+        .executeTakeFirst();
+    return numUpdatedRows > 0;
+}
