@@ -1,5 +1,214 @@
-import type { FailureTable } from './route';
+import { z } from 'zod';
+import { parseRfc } from '../input';
+import { idField, instantField, pageOf, pageQuery, textField, typedField } from './fields';
+import { listing, listingCard, poster } from './listings.api';
+import { type FailureTable, route } from './route';
 
-export const trustRoutes = {};
+export const REPORT_REASONS = ['fraud', 'spam', 'offensive', 'wrong_category', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export const trustFailures = {} satisfies FailureTable;
+/** The longest note of a reporter or a reviewer. */
+export const TRUST_NOTE_MAX = 500;
+
+const noteField = textField({ max: TRUST_NOTE_MAX, multiline: true })
+    .nullish()
+    .transform((note) => note ?? '');
+
+export const newReport = z.object({
+    targetUserId: idField,
+    listingId: idField.nullish(),
+    reason: z.enum(REPORT_REASONS),
+    note: noteField,
+});
+
+const report = z.object({
+    id: idField,
+    reporterId: idField,
+    targetUserId: idField,
+    listingId: idField.nullable(),
+    reason: z.enum(REPORT_REASONS),
+    note: z.string(),
+    status: z.enum(['open', 'actioned', 'dismissed']),
+    createdAt: instantField,
+});
+export type Report = z.output<typeof report>;
+
+const block = z.object({ blockerId: idField, blockedId: idField, blocked: poster, createdAt: instantField });
+export type Block = z.output<typeof block>;
+
+export const verificationInput = z.object({ rfc: typedField(parseRfc) });
+
+const verificationRequest = z.object({
+    id: idField,
+    userId: idField,
+    rfc: z.string(),
+    /** Needs a token. Null after review, when the document is deleted. */
+    docPhotoUrl: z.string().nullable(),
+    status: z.enum(['pending', 'approved', 'rejected']),
+    reviewerNote: z.string().nullable(),
+    createdAt: instantField,
+});
+export type VerificationRequest = z.output<typeof verificationRequest>;
+
+export const verificationReview = z.object({ status: z.enum(['approved', 'rejected']), note: noteField });
+
+/** What a moderator is told about an account. */
+const standing = poster.extend({
+    suspended: z.boolean(),
+    /** Reports about the member or their listings. */
+    reports: z.record(report.shape.status, z.number()),
+});
+export type Standing = z.output<typeof standing>;
+
+const reviewedListing = listingCard.extend({ hiddenReason: listing.shape.hiddenReason });
+export type ReviewedListing = z.output<typeof reviewedListing>;
+
+const pendingVerification = verificationRequest.extend({
+    member: standing,
+    /** Another account is verified with this RFC, or is asking to be. */
+    rfcInUse: z.boolean(),
+});
+export type PendingVerification = z.output<typeof pendingVerification>;
+
+/** The open reports about one listing, or about one member. */
+const reportCase = z.object({
+    /** The id of its first report. */
+    id: idField,
+    member: standing,
+    listing: reviewedListing.nullable(),
+    reportCount: z.number(),
+    /** The latest few. */
+    reports: z.array(
+        report.pick({ id: true, reason: true, note: true, createdAt: true }).extend({
+            reporterName: z.string().nullable(),
+        }),
+    ),
+});
+export type ReportCase = z.output<typeof reportCase>;
+
+const hiddenListing = reviewedListing.extend({ member: standing });
+export type HiddenListing = z.output<typeof hiddenListing>;
+
+const queue = <const Path extends string, Item extends z.ZodType>(path: Path, summary: string, item: Item) =>
+    route({ method: 'get', path, summary, access: 'moderator', query: pageQuery, response: pageOf(item) });
+
+export const trustRoutes = {
+    report: route({
+        method: 'post',
+        path: '/reports',
+        summary: 'Report a member, or one of their listings',
+        access: 'member',
+        body: newReport,
+        created: true,
+        response: report,
+    }),
+    blocks: route({
+        method: 'get',
+        path: '/blocks',
+        summary: 'The members I have blocked, newest first',
+        access: 'member',
+        query: pageQuery,
+        response: pageOf(block),
+    }),
+    block: route({
+        method: 'post',
+        path: '/blocks',
+        summary: 'Block a member. Blocking again changes nothing',
+        access: 'member',
+        body: z.object({ userId: idField }),
+        created: true,
+        response: block,
+    }),
+    unblock: route({ method: 'delete', path: '/blocks/:userId', summary: 'Lift my block', access: 'member' }),
+    myVerification: route({
+        method: 'get',
+        path: '/verification',
+        summary: 'My latest verification request',
+        access: 'member',
+        response: z.object({ request: verificationRequest.nullable() }),
+    }),
+    requestVerification: route({
+        method: 'post',
+        path: '/verification',
+        summary: 'Ask for the badge. A new request replaces one that is pending or rejected',
+        access: 'trader',
+        upload: true,
+        body: verificationInput,
+        created: true,
+        response: verificationRequest,
+    }),
+    verificationDocument: route({
+        method: 'get',
+        path: '/verification/:id/document',
+        summary: 'A pending request’s document, for its owner and moderators. A JPEG, unless JSON is asked for',
+        access: 'member',
+        response: z.object({ dataUrl: z.string() }),
+    }),
+    pendingVerifications: queue('/moderation/verifications', 'Verification requests to review', pendingVerification),
+    reviewVerification: route({
+        method: 'patch',
+        path: '/moderation/verifications/:id',
+        summary: 'Approve or reject a request, and delete its document',
+        access: 'moderator',
+        body: verificationReview,
+        response: verificationRequest,
+    }),
+    reportCases: queue('/moderation/reports', 'Open reports, grouped by what they are about', reportCase),
+    dismissReports: route({
+        method: 'post',
+        path: '/moderation/reports/:id/dismiss',
+        summary: 'Dismiss every open report on this report’s target, and restore a listing that they hid',
+        access: 'moderator',
+    }),
+    hiddenListings: queue('/moderation/hidden', 'Hidden listings', hiddenListing),
+    hideListing: route({
+        method: 'put',
+        path: '/moderation/hidden/:listingId',
+        summary: 'Hide a listing, and uphold its reports',
+        access: 'moderator',
+    }),
+    restoreListing: route({
+        method: 'delete',
+        path: '/moderation/hidden/:listingId',
+        summary: 'Return a listing to its status before hiding, and dismiss its reports',
+        access: 'moderator',
+    }),
+    suspendedMembers: queue('/moderation/suspended', 'Suspended members', standing),
+    suspendMember: route({
+        method: 'put',
+        path: '/moderation/suspended/:userId',
+        summary: 'Suspend a member, and uphold the reports about them',
+        access: 'moderator',
+    }),
+    reinstateMember: route({
+        method: 'delete',
+        path: '/moderation/suspended/:userId',
+        summary: 'Lift a suspension',
+        access: 'moderator',
+    }),
+};
+
+export const trustFailures = {
+    own_account: {
+        status: 400,
+        es: 'No puedes hacer esto con tu propia cuenta ni con tus anuncios.',
+        en: 'You cannot do this to your own account or listings.',
+    },
+    report_target_mismatch: {
+        status: 400,
+        es: 'Ese anuncio no es de este usuario.',
+        en: 'That listing does not belong to this user.',
+    },
+    already_reported: {
+        status: 409,
+        es: 'Ya recibimos tu reporte de hoy. Lo vamos a revisar.',
+        en: 'We already have your report from today. We will review it.',
+    },
+    already_verified: { status: 409, es: 'Tu negocio ya está verificado.', en: 'Your business is already verified.' },
+    already_reviewed: { status: 409, es: 'Esto ya fue revisado.', en: 'This has already been reviewed.' },
+    request_withdrawn: {
+        status: 404,
+        es: 'Esta solicitud cambió o fue retirada.',
+        en: 'This request has changed or was withdrawn.',
+    },
+} satisfies FailureTable;

@@ -1,0 +1,83 @@
+import { type VerificationRequest, api } from '@mercado-textil/domain';
+import { type Context, type Transaction, transact } from '../../context';
+import { Failure } from '../../failure';
+import type { Viewer } from '../accounts/sessions.service';
+import { discardPhotos, readPrivatePhoto, removeOwnerlessPhotos, storePhoto } from '../media/photos.service';
+import { lockMember } from './locks';
+import type { VerificationRow } from './trust.tables';
+
+export function toVerificationRequest({ publicUrl }: Context, row: VerificationRow): VerificationRequest {
+    return {
+        id: row.id,
+        userId: row.userId,
+        rfc: row.rfc,
+        docPhotoUrl: row.documentKey && publicUrl + api.verificationDocument.path.replace(':id', row.id),
+        status: row.status,
+        reviewerNote: row.reviewerNote,
+        createdAt: row.createdAt.toISOString(),
+    };
+}
+
+/** Marks the document for removal, in the same commit as the change that ends its use. */
+async function releaseDocument({ db }: Transaction, key: string | null | undefined): Promise<void> {
+    if (key) await db.updateTable('photos').set({ ownerId: null }).where('key', '=', key).execute();
+}
+
+/**
+ * Takes away the badge and the request, whatever its status, so that nobody is approved under a name that the
+ * moderator did not see. After the commit, `removeOwnerlessPhotos` removes the document's file.
+ */
+export async function withdrawVerification(trx: Transaction, userId: string): Promise<void> {
+    await trx.db.updateTable('users').set({ verified: 'none' }).where('id', '=', userId).execute();
+    const request = await trx.db
+        .deleteFrom('verificationRequests')
+        .where('userId', '=', userId)
+        .returning('documentKey')
+        .executeTakeFirst();
+    await releaseDocument(trx, request?.documentKey);
+}
+
+export async function requestVerification(
+    context: Context,
+    userId: string,
+    rfc: string,
+    document: Buffer,
+): Promise<VerificationRequest> {
+    const documentKey = await storePhoto(context, userId, document, { isPrivate: true });
+    const request = await transact(context, async (trx) => {
+        if ((await lockMember(trx, userId)).verified === 'verified') throw new Failure('already_verified');
+        await withdrawVerification(trx, userId);
+        await trx.db.updateTable('users').set({ verified: 'pending' }).where('id', '=', userId).execute();
+        return trx.db
+            .insertInto('verificationRequests')
+            .values({ userId, rfc, documentKey })
+            .returningAll()
+            .executeTakeFirstOrThrow();
+    }).catch(async (error: unknown) => {
+        await discardPhotos(context, [documentKey]);
+        throw error;
+    });
+    await removeOwnerlessPhotos(context);
+    return toVerificationRequest(context, request);
+}
+
+export async function findVerification(context: Context, userId: string): Promise<VerificationRequest | null> {
+    const row = await context.db
+        .selectFrom('verificationRequests')
+        .selectAll()
+        .where('userId', '=', userId)
+        .executeTakeFirst();
+    return row ? toVerificationRequest(context, row) : null;
+}
+
+export async function readDocument(context: Context, viewer: Viewer, requestId: string): Promise<Buffer> {
+    const request = await context.db
+        .selectFrom('verificationRequests')
+        .select('documentKey')
+        .where('id', '=', requestId)
+        .$if(viewer.role !== 'moderator', (query) => query.where('userId', '=', viewer.id))
+        .executeTakeFirst();
+    const document = request?.documentKey && (await readPrivatePhoto(context, request.documentKey));
+    if (!document) throw new Failure('not_found');
+    return document;
+}
