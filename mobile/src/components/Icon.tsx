@@ -1,0 +1,34 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, TONES, type Tone, iconSize, radius } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+type IconSize = keyof typeof iconSize;
+
+/** Decoration: screen readers skip it, so its control carries the label. */
+export function Icon({ name, size = 'md', color = 'text' }: { name: IconName; size?: IconSize; color?: ColorName }) {
+    const { colors } = useTheme();
+    const side = iconSize[size];
+    return (
+        <View aria-hidden style={[styles.centered, { width: side, height: side }]}>
+            <Ionicons name={name} size={side} color={colors[color]} />
+        </View>
+    );
+}
+
+export function IconDisc({ name, size = 'md', tone = 'brand' }: { name: IconName; size?: IconSize; tone?: Tone }) {
+    const { colors } = useTheme();
+    const { ink, tint } = TONES[tone];
+    const side = iconSize[size] * 2;
+    return (
+        <View style={[styles.centered, styles.disc, { width: side, height: side, backgroundColor: colors[tint] }]}>
+            <Icon name={name} size={size} color={ink} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    centered: { alignItems: 'center', justifyContent: 'center' },
+    disc: { borderRadius: radius.pill },
+});

@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadow, size, space } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { useTexts } from '../i18n';
+import { haptics } from '../services/haptics';
+import { toast, useToast } from '../stores/toast';
+import { Appear } from './Appear';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const LOOKS = {
+    success: { fill: 'successFill', icon: 'checkmark-circle' },
+    error: { fill: 'dangerFill', icon: 'alert-circle' },
+    info: { fill: 'night', icon: 'information-circle' },
+} as const;
+
+const BRIEF_MS = 3500;
+const LONG_MS = 7000;
+
+export function ToastHost() {
+    const shown = useToast((state) => state.shown);
+    const { colors } = useTheme();
+    const { common } = useTexts();
+    const { top } = useSafeAreaInsets();
+
+    useEffect(() => {
+        if (!shown) return;
+        AccessibilityInfo.announceForAccessibility(shown.message);
+        if (shown.tone !== 'info') haptics[shown.tone]();
+        const timer = setTimeout(toast.hide, shown.action || shown.tone === 'error' ? LONG_MS : BRIEF_MS);
+        return () => clearTimeout(timer);
+    }, [shown]);
+
+    if (!shown) return null;
+    const { message, action, tone } = shown;
+    const act = () => {
+        toast.hide();
+        action?.onPress();
+    };
+
+    // It sits under the header, so that the back button stays within reach.
+    return (
+        <View style={[styles.stage, { top: top + size.touch + space.md }]}>
+            <Appear from="above" role="alert" style={[styles.toast, { backgroundColor: colors[LOOKS[tone].fill] }]}>
+                <Icon name={LOOKS[tone].icon} color="onBrand" />
+                <Text variant="label" color="onBrand" style={styles.message}>
+                    {message}
+                </Text>
+                {action ? (
+                    <Button
+                        compact
+                        variant="onBrand"
+                        label={action.label}
+                        onPress={act}
+                        style={[styles.action, { backgroundColor: colors.shade }]}
+                    />
+                ) : (
+                    <IconButton icon="close" color="onBrand" label={common.close} onPress={toast.hide} />
+                )}
+            </Appear>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stage: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
+    toast: {
+        width: '100%',
+        maxWidth: size.dialog,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        padding: space.xs,
+        paddingLeft: space.smd,
+        borderRadius: radius.lg,
+        boxShadow: shadow.raised,
+    },
+    message: { flex: 1, paddingVertical: space.sm },
+    action: { maxWidth: '45%' },
+});

@@ -1,0 +1,4 @@
+/** Mounted once, above every screen and inside the navigation container. */
+export function InterestHost() {
+    return null;
+}

@@ -1,0 +1,142 @@
+import {
+    CONDITION_NAMES,
+    type ListingCard,
+    PRICE_TO_AGREE,
+    formatMoney,
+    formatQuantity,
+    perUnit,
+    stateName,
+} from '@mercado-textil/domain';
+import { type ReactNode, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Pill, VerifiedBadge } from '../Pill';
+import { Pressable } from '../Pressable';
+import { Divider } from '../Row';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
+import { Text } from '../Text';
+import { STATUS_TONES } from './categoryLook';
+import { ListingThumbnail } from './ListingThumbnail';
+
+/** What the card draws, which a draft also has before it is published. */
+export type CardFacts = Omit<ListingCard, 'id' | 'ownerId' | 'subcategory' | 'createdAt'>;
+
+interface ListingCardViewProps<Facts> {
+    listing: Facts;
+    /** Left out for a preview. */
+    onPress?: (listing: Facts) => void;
+    /** A 48 dp button at the top right, beside the card's own button rather than inside it. */
+    corner?: ReactNode;
+    /** More pills, as "contacted". */
+    tags?: ReactNode;
+    /** Under a rule, with no padding of its own. */
+    footer?: ReactNode;
+}
+
+function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, footer }: ListingCardViewProps<Facts>) {
+    const { common } = useTexts();
+    const language = useLanguage();
+    const { title, price, unit, quantityLeft, condition, status } = listing;
+    const active = status === 'active';
+    const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
+    const details = [
+        condition !== 'na' && CONDITION_NAMES[condition][language],
+        quantityLeft && status !== 'sold' && describeQuantity(formatQuantity(quantityLeft, unit, language)),
+    ].filter(Boolean);
+
+    const content = (
+        <>
+            <View>
+                <ListingThumbnail
+                    thumbnail={listing.thumbnail}
+                    category={listing.category}
+                    faded={!active}
+                    style={styles.photo}
+                />
+                <View style={styles.flag}>
+                    {active ? (
+                        listing.featured && <Pill label={common.featured} tone="featured" />
+                    ) : (
+                        <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />
+                    )}
+                </View>
+            </View>
+            <View style={styles.facts}>
+                <Text
+                    variant="bodyStrong"
+                    color={active ? 'text' : 'muted'}
+                    numberOfLines={2}
+                    style={!!corner && styles.besideCorner}
+                >
+                    {title}
+                </Text>
+                <Text variant="heading" color={active ? 'brand' : 'muted'}>
+                    {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
+                    {price !== null && <Text variant="small" color="muted">{` ${perUnit(unit, language)}`}</Text>}
+                </Text>
+                {details.length > 0 && (
+                    <Text variant="small" color={active ? 'secondary' : 'muted'}>
+                        {details.join(' · ')}
+                    </Text>
+                )}
+                <View style={styles.place}>
+                    <Icon name="location-outline" size="xs" color="muted" />
+                    <Text variant="caption" color="muted" style={styles.placeName}>
+                        {`${listing.municipality}, ${stateName(listing.state)}`}
+                    </Text>
+                    {listing.verified && <VerifiedBadge />}
+                </View>
+                {tags}
+            </View>
+        </>
+    );
+
+    return (
+        <Card flush testID="listing-card">
+            {onPress ? (
+                <Pressable onPress={() => onPress(listing)} style={styles.body}>
+                    {content}
+                </Pressable>
+            ) : (
+                <View style={styles.body}>{content}</View>
+            )}
+            {corner ? <View style={styles.corner}>{corner}</View> : null}
+            {footer ? <Divider /> : null}
+            {footer}
+        </Card>
+    );
+}
+
+export const ListingCardView = memo(CardView) as typeof CardView;
+
+export function ListingCardSkeleton({ count = 4 }: { count?: number }) {
+    return (
+        <SkeletonGroup>
+            {Array.from({ length: count }, (_, index) => (
+                <Card key={index} flush style={styles.body}>
+                    <Skeleton width={size.thumbnail} height={size.thumbnail} round="lg" />
+                    <View style={[styles.facts, styles.bones]}>
+                        <Skeleton width="85%" />
+                        <Skeleton width="45%" height={space.lg} />
+                        <Skeleton width="65%" height={space.smd} />
+                    </View>
+                </Card>
+            ))}
+        </SkeletonGroup>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { flexDirection: 'row', gap: space.smd, padding: space.sm, paddingRight: space.smd },
+    photo: { width: size.thumbnail, minHeight: size.thumbnail, flexGrow: 1 },
+    flag: { position: 'absolute', top: space.xs, left: space.xs, right: space.xs },
+    facts: { flex: 1, justifyContent: 'center', gap: space.xxs },
+    besideCorner: { marginRight: space.xl },
+    place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    placeName: { flex: 1 },
+    corner: { position: 'absolute', top: 0, right: 0 },
+    bones: { gap: space.smd },
+});

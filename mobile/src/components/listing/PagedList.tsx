@@ -1,0 +1,139 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useOnline } from '../../hooks/useOnline';
+import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
+import { useTheme } from '../../hooks/useTheme';
+import { useTexts } from '../../i18n';
+import { errorMessage } from '../../services/ApiError';
+import { Button } from '../Button';
+import { QueryView } from '../QueryView';
+import { ErrorBox } from '../TipBox';
+import { ListingCardSkeleton } from './ListingCardView';
+
+// A reload fetches every loaded page again, which deep in a list would waste prepaid data.
+const MAX_PAGES_RELOADED = 5;
+// A new first row should show, not be scrolled past.
+const KEEP_OFFSET = { disabled: true };
+
+interface PagedListProps<Item> {
+    query: UseInfiniteQueryResult<{ pages: { items: Item[] }[] }>;
+    /** The list adds the side padding and the gap. Rows are recycled, so they keep no state of their own. */
+    renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
+    /** An `EmptyState`. */
+    empty: ReactNode;
+    /** Scrolls with the list, from edge to edge. */
+    header?: ReactNode;
+    /** After the last page. */
+    footer?: ReactNode;
+    /** Listing cards by default. */
+    skeleton?: ReactNode;
+    ref?: Ref<FlashListRef<Item>>;
+}
+
+const idOf = (item: { id: string }) => item.id;
+
+/** An endless list over an infinite query, with all of its states. */
+export function PagedList<Item extends { id: string }>({
+    query,
+    renderItem,
+    empty,
+    header,
+    footer,
+    skeleton = <ListingCardSkeleton />,
+    ref,
+}: PagedListProps<Item>) {
+    const { colors } = useTheme();
+    const { common } = useTexts();
+    const online = useOnline();
+    const [pulling, setPulling] = useState(false);
+    const pages = query.data?.pages;
+    // A listing edited between two pages can come in both.
+    const items = useMemo(
+        () => [...new Map(pages?.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
+        [pages],
+    );
+
+    useReloadOnFocus(() => {
+        if (query.isEnabled && (pages?.length ?? 0) <= MAX_PAGES_RELOADED) void query.refetch({ cancelRefetch: false });
+    });
+
+    async function pull() {
+        setPulling(true);
+        await query.refetch();
+        setPulling(false);
+    }
+
+    function loadMore() {
+        // Joins a reload in progress rather than cancelling it, then asks again.
+        if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+        if (query.isFetching)
+            void query.refetch({ cancelRefetch: false }).then(() => query.fetchNextPage({ cancelRefetch: false }));
+        else void query.fetchNextPage();
+    }
+
+    const renderRow = useCallback(
+        ({ item, index }: { item: Item; index: number }) => (
+            <View style={styles.row}>{renderItem(item, index, items)}</View>
+        ),
+        [renderItem, items],
+    );
+
+    const failure = (message: string, retry: () => unknown) => (
+        <View style={styles.row}>
+            <ErrorBox message={message}>
+                <Button compact variant="secondary" label={common.retry} onPress={() => retry()} />
+            </ErrorBox>
+        </View>
+    );
+
+    function ending() {
+        if (items.length === 0) return null;
+        if (query.isFetchNextPageError && !query.isFetching)
+            return failure(errorMessage(query.error), query.fetchNextPage);
+        if (!query.hasNextPage) return <View style={styles.row}>{footer}</View>;
+        return online ? <View style={styles.row}>{skeleton}</View> : null;
+    }
+
+    return (
+        <FlashList
+            ref={ref}
+            data={items}
+            keyExtractor={idOf}
+            renderItem={renderRow}
+            onEndReached={loadMore}
+            onEndReachedThreshold={2}
+            maintainVisibleContentPosition={KEEP_OFFSET}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+                <RefreshControl
+                    refreshing={pulling && online}
+                    onRefresh={pull}
+                    colors={[colors.brandFill]}
+                    tintColor={colors.brand}
+                />
+            }
+            ListHeaderComponent={
+                <>
+                    {header ?? <View style={styles.top} />}
+                    {query.isRefetchError && online && !query.isFetching && failure(common.errors.stale, query.refetch)}
+                </>
+            }
+            ListEmptyComponent={
+                <View style={styles.row}>
+                    <QueryView query={query} skeleton={skeleton}>
+                        {() => empty}
+                    </QueryView>
+                </View>
+            }
+            ListFooterComponent={ending()}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    top: { height: space.md },
+    row: { paddingHorizontal: space.md, paddingBottom: space.smd },
+});

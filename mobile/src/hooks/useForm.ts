@@ -1,0 +1,68 @@
+import { type FieldErrors, validate } from '@mercado-textil/domain';
+import { useRef, useState } from 'react';
+import type { z } from 'zod';
+import { useLanguage } from '../i18n';
+import { ApiError, errorMessage } from '../services/ApiError';
+import { haptics } from '../services/haptics';
+
+type TextKeys<Values> = { [Key in keyof Values]-?: Values[Key] extends string ? Key : never }[keyof Values] & string;
+
+/**
+ * A form over one of the domain's schemas. What was typed stays after any failure. A problem, ours or the server's,
+ * goes to its field in `errors`, or to `problem` when it names none of this form's fields.
+ */
+export function useForm<Schema extends z.ZodType, Values extends object>(schema: Schema, initial: Values) {
+    const language = useLanguage();
+    const [values, setValues] = useState(initial);
+    const [errors, setErrors] = useState<FieldErrors>({});
+    const [problem, setProblem] = useState<string>();
+    const [busy, setBusy] = useState(false);
+    // State is too slow to stop a double tap.
+    const sending = useRef(false);
+
+    function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
+        setValues((before) => ({ ...before, [name]: value }));
+        setErrors(({ [name]: _mended, ...others }) => others);
+        setProblem(undefined);
+    }
+
+    function fail(fields: FieldErrors, message?: string) {
+        const hasField = Object.keys(fields).some((name) => name.replace(/\..*/, '') in values);
+        setErrors(fields);
+        setProblem(hasField ? undefined : (Object.values(fields)[0] ?? message));
+        haptics.error();
+    }
+
+    /** Validates, then runs `save` with the schema's output. Answers whether it all went well. */
+    async function submit(save: (valid: z.output<Schema>) => unknown): Promise<boolean> {
+        if (sending.current) return false;
+        const checked = validate(schema, values, language);
+        if ('fields' in checked) {
+            fail(checked.fields);
+            return false;
+        }
+        sending.current = true;
+        setBusy(true);
+        setErrors({});
+        setProblem(undefined);
+        try {
+            await save(checked.value);
+            return true;
+        } catch (error) {
+            fail(error instanceof ApiError ? error.fields : {}, errorMessage(error));
+            return false;
+        } finally {
+            sending.current = false;
+            setBusy(false);
+        }
+    }
+
+    /** The props of a `TextField`. */
+    const field = (name: TextKeys<Values>) => ({
+        value: values[name] as string,
+        onChangeText: (text: string) => set(name, text as Values[typeof name]),
+        error: errors[name],
+    });
+
+    return { values, errors, problem, busy, set, field, submit };
+}

@@ -1,0 +1,11 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { create } from 'zustand';
+
+export const useReducedMotion = create(() => false);
+
+const follow = (reduced: boolean) => useReducedMotion.setState(reduced, true);
+void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+
+/** The `useNativeDriver` of every animation: browsers have none. */
+export const NATIVE_DRIVER = Platform.OS !== 'web';

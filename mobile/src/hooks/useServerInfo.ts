@@ -1,0 +1,13 @@
+import { api } from '@mercado-textil/domain';
+import { useQuery } from '@tanstack/react-query';
+import { call } from '../services/client';
+
+const FRESH_MS = 10 * 60 * 1000;
+
+export const useServerInfo = () =>
+    useQuery({
+        queryKey: ['serverInfo'],
+        queryFn: ({ signal }) => call(api.serverInfo, { signal }),
+        staleTime: FRESH_MS,
+        meta: { persist: true },
+    });

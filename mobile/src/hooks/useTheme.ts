@@ -1,0 +1,28 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { PALETTES, type Palette } from '../constants/theme';
+import { usePreferences } from '../stores/preferences';
+
+export interface Theme {
+    scheme: 'light' | 'dark';
+    colors: Palette;
+}
+
+const THEMES: Record<Theme['scheme'], Theme> = {
+    light: { scheme: 'light', colors: PALETTES.light },
+    dark: { scheme: 'dark', colors: PALETTES.dark },
+};
+
+export function useTheme(): Theme {
+    const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const chosen = usePreferences((preferences) => preferences.theme);
+    return THEMES[chosen === 'system' ? system : chosen];
+}
+
+/** `const useStyles = makeStyles(({ colors }) => ({ … }))`. Each theme's sheet is built once. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
+    const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
+    return function useStyles(): Styles {
+        const theme = useTheme();
+        return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+    };
+}

@@ -1,0 +1,3 @@
+import type { account as source } from '../es/account';
+
+export const account: typeof source = {};

@@ -1,0 +1,3 @@
+import type { favorites as source } from '../es/favorites';
+
+export const favorites: typeof source = {};

@@ -1,0 +1,3 @@
+import type { listing as source } from '../es/listing';
+
+export const listing: typeof source = {};

@@ -1,0 +1,3 @@
+import type { myListings as source } from '../es/myListings';
+
+export const myListings: typeof source = {};

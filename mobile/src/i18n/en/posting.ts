@@ -1,0 +1,3 @@
+import type { posting as source } from '../es/posting';
+
+export const posting: typeof source = {};

@@ -1,0 +1,3 @@
+import type { sales as source } from '../es/sales';
+
+export const sales: typeof source = {};

@@ -1,0 +1,3 @@
+import type { statistics as source } from '../es/statistics';
+
+export const statistics: typeof source = {};

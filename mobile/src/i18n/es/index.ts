@@ -1,0 +1,27 @@
+import { account } from './account';
+import { auth } from './auth';
+import { browse } from './browse';
+import { common } from './common';
+import { favorites } from './favorites';
+import { listing } from './listing';
+import { myListings } from './myListings';
+import { notifications } from './notifications';
+import { posting } from './posting';
+import { sales } from './sales';
+import { statistics } from './statistics';
+import { trust } from './trust';
+
+export const es = {
+    account,
+    auth,
+    browse,
+    common,
+    favorites,
+    listing,
+    myListings,
+    notifications,
+    posting,
+    sales,
+    statistics,
+    trust,
+};

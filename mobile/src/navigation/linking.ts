@@ -1,0 +1,40 @@
+import { APP_SCHEME, WEB_APP_PATH } from '@mercado-textil/domain';
+import { type LinkingOptions, findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { API_URL } from '../constants/server';
+import { ALL_SCREENS, STACK_SCREENS } from './registry';
+import { tabScreens } from './routes/tabs.routes';
+import type { ScreenEntry } from './screenTable';
+import type { RootParams } from './types';
+
+const pathsOf = (table: Record<string, ScreenEntry>) =>
+    Object.fromEntries(
+        Object.entries(table).map(([name, { path, aliases }]) => [
+            name,
+            { path: `${WEB_APP_PATH}/${path}`.slice(1), alias: aliases },
+        ]),
+    );
+
+const KEPT_IN_ADDRESS = new Set(Object.values(ALL_SCREENS).flatMap(({ query = [] }) => query));
+
+/** Keeps phone numbers and drafts out of the browser's history, and a link's stray parameters out of screens. */
+function withDeclaredQuery(address: string): string {
+    const [path = '', query = ''] = address.split('?');
+    const kept = query
+        .split('&')
+        .filter((pair) => KEPT_IN_ADDRESS.has(pair.replace(/=.*/, '')) && !pair.endsWith('=undefined'));
+    return kept.length > 0 ? `${path}?${kept.join('&')}` : path;
+}
+
+export const linking: LinkingOptions<RootParams> = {
+    prefixes: [`${APP_SCHEME}://`, API_URL],
+    config: {
+        initialRouteName: 'Tabs',
+        screens: { Tabs: { screens: pathsOf(tabScreens) }, ...pathsOf(STACK_SCREENS) },
+    },
+    getPathFromState: (state, config) => withDeclaredQuery(getPathFromState(state, config)),
+    getStateFromPath(address, config) {
+        const state = getStateFromPath(withDeclaredQuery(address), config);
+        const opened = state && findFocusedRoute(state);
+        return opened && ALL_SCREENS[opened.name]?.transient ? undefined : state;
+    },
+};

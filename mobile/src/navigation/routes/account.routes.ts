@@ -1,0 +1,37 @@
+import { lazyScreen } from '../lazyScreen';
+import type { ScreenTable } from '../screenTable';
+
+export type AccountParams = {
+    Welcome: undefined;
+    CodeEntry: { phone: string };
+    EmailSignIn: undefined;
+    PasswordReset: { email?: string } | undefined;
+    ProfileSetup: undefined;
+    EditProfile: undefined;
+    Legal: { page: 'terms' | 'privacy' };
+};
+
+export const accountScreens: ScreenTable<AccountParams> = {
+    Welcome: { screen: lazyScreen(() => import('../../screens/auth/WelcomeScreen')), path: 'entrar', fromBelow: true },
+    CodeEntry: {
+        screen: lazyScreen(() => import('../../screens/auth/CodeEntryScreen')),
+        path: 'entrar/codigo',
+        transient: true,
+    },
+    EmailSignIn: { screen: lazyScreen(() => import('../../screens/auth/EmailSignInScreen')), path: 'entrar/correo' },
+    PasswordReset: {
+        screen: lazyScreen(() => import('../../screens/auth/PasswordResetScreen')),
+        path: 'entrar/contrasena',
+    },
+    ProfileSetup: {
+        screen: lazyScreen(() => import('../../screens/auth/ProfileSetupScreen')),
+        path: 'entrar/negocio',
+        needsAccount: true,
+    },
+    EditProfile: {
+        screen: lazyScreen(() => import('../../screens/EditProfileScreen')),
+        path: 'cuenta/perfil',
+        needsAccount: true,
+    },
+    Legal: { screen: lazyScreen(() => import('../../screens/LegalScreen')), path: 'legal/:page' },
+};

@@ -1,0 +1,24 @@
+import type { NewListing } from '@mercado-textil/domain';
+import { lazyScreen } from '../lazyScreen';
+import type { ScreenTable } from '../screenTable';
+
+export type PostingParams = {
+    Post: { editId?: string; copyId?: string; prefill?: Partial<NewListing> } | undefined;
+    Matches: { id: string };
+};
+
+export const postingScreens: ScreenTable<PostingParams> = {
+    Post: {
+        screen: lazyScreen(() => import('../../screens/PostScreen')),
+        path: 'publicar',
+        query: ['editId', 'copyId'],
+        needsAccount: true,
+        preload: true,
+        fromBelow: true,
+    },
+    Matches: {
+        screen: lazyScreen(() => import('../../screens/MatchesScreen')),
+        path: 'coincidencias/:id',
+        needsAccount: true,
+    },
+};

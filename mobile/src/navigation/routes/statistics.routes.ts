@@ -1,0 +1,22 @@
+import { lazyScreen } from '../lazyScreen';
+import type { ScreenTable } from '../screenTable';
+
+export type StatisticsParams = {
+    Statistics: undefined;
+    ListingStats: { id: string };
+    Summary: undefined;
+};
+
+export const statisticsScreens: ScreenTable<StatisticsParams> = {
+    Statistics: {
+        screen: lazyScreen(() => import('../../screens/StatisticsScreen')),
+        path: 'estadisticas',
+        needsAccount: true,
+    },
+    ListingStats: {
+        screen: lazyScreen(() => import('../../screens/ListingStatsScreen')),
+        path: 'estadisticas/:id',
+        needsAccount: true,
+    },
+    Summary: { screen: lazyScreen(() => import('../../screens/SummaryScreen')), path: 'resumen', needsAccount: true },
+};

@@ -1,0 +1,25 @@
+import HomeScreen from '../../screens/tabs/HomeScreen';
+import { lazyScreen } from '../lazyScreen';
+import type { ScreenTable } from '../screenTable';
+
+export type TabParams = {
+    Home: undefined;
+    Favorites: undefined;
+    MyListings: undefined;
+    Account: undefined;
+};
+
+export const tabScreens: ScreenTable<TabParams> = {
+    Home: { screen: HomeScreen, path: 'inicio' },
+    Favorites: {
+        screen: lazyScreen(() => import('../../screens/tabs/FavoritesScreen')),
+        path: 'favoritos',
+        preload: true,
+    },
+    MyListings: {
+        screen: lazyScreen(() => import('../../screens/tabs/MyListingsScreen')),
+        path: 'mis-anuncios',
+        preload: true,
+    },
+    Account: { screen: lazyScreen(() => import('../../screens/tabs/AccountScreen')), path: 'cuenta', preload: true },
+};

@@ -1,0 +1,26 @@
+import { lazyScreen } from '../lazyScreen';
+import type { ScreenTable } from '../screenTable';
+
+export type TrustParams = {
+    Verification: undefined;
+    Blocked: undefined;
+    Moderation: undefined;
+};
+
+export const trustScreens: ScreenTable<TrustParams> = {
+    Verification: {
+        screen: lazyScreen(() => import('../../screens/VerificationScreen')),
+        path: 'cuenta/verificacion',
+        needsAccount: true,
+    },
+    Blocked: {
+        screen: lazyScreen(() => import('../../screens/BlockedScreen')),
+        path: 'cuenta/bloqueados',
+        needsAccount: true,
+    },
+    Moderation: {
+        screen: lazyScreen(() => import('../../screens/ModerationScreen')),
+        path: 'moderacion',
+        needsAccount: true,
+    },
+};

@@ -1,0 +1,5 @@
+import { Screen } from '../components';
+
+export default function ContactedScreen() {
+    return <Screen title="Contacted" />;
+}

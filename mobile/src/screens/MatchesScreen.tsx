@@ -1,0 +1,5 @@
+import { Screen } from '../components';
+
+export default function MatchesScreen() {
+    return <Screen title="Matches" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components';
+
+export default function SavedSearchesScreen() {
+    return <Screen title="SavedSearches" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components';
+
+export default function PasswordResetScreen() {
+    return <Screen title="PasswordReset" />;
+}

@@ -1,0 +1,22 @@
+import { api } from '@mercado-textil/domain';
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { API_URL } from '../constants/server';
+
+/** Tells the query cache when the server can be reached and when the app is in front. */
+export function watchConnectivity(): void {
+    // Prepaid data that ran out still looks connected, so ask our own server.
+    NetInfo.configure({
+        useNativeReachability: false,
+        reachabilityUrl: API_URL + api.live.path,
+        reachabilityTest: async (response) => response.status === 200,
+    });
+    onlineManager.setEventListener((setOnline) =>
+        NetInfo.addEventListener((net) => setOnline(net.isConnected !== false && net.isInternetReachable !== false)),
+    );
+    focusManager.setEventListener((setFocused) => {
+        const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+        return () => subscription.remove();
+    });
+}

@@ -1,0 +1,26 @@
+import { type Listing, type Page, api } from '@mercado-textil/domain';
+import { queryOptions } from '@tanstack/react-query';
+import { call } from './client';
+import { queryClient } from './queryClient';
+
+/** The key of every query that shows listings starts with this, so that one change refreshes them all. */
+export const LISTINGS = 'listings';
+
+export const listingQuery = (id: string) =>
+    queryOptions({
+        queryKey: [LISTINGS, 'detail', id],
+        queryFn: ({ signal }) => call(api.getListing, { params: { id }, signal }),
+        meta: { persist: true },
+    });
+
+/** Call after anything that changes which listings show, or how. Pass the changed listing when the reply has it. */
+export function refreshListings(changed?: Listing): Promise<void> {
+    if (changed) queryClient.setQueryData(listingQuery(changed.id).queryKey, changed);
+    return queryClient.invalidateQueries({ queryKey: [LISTINGS] });
+}
+
+/** Spread into the options of an infinite query over `{ items, nextCursor }`. */
+export const byCursor = {
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (last: Pick<Page<unknown>, 'nextCursor'>) => last.nextCursor ?? undefined,
+};

@@ -1,0 +1,34 @@
+import { type Tokens, type User, api } from '@mercado-textil/domain';
+import { setUser, useSession } from '../stores/session';
+import { call } from './client';
+import { dropTokens, heldToken, holdTokens } from './credentials';
+import { queryClient } from './queryClient';
+import { tokenVault } from './tokenVault';
+import { send } from './transport';
+
+/** Spread into the body of every call that returns tokens. */
+export const tokenDelivery = tokenVault.delivery;
+
+/** Starts a sign-in with the tokens that the server gave. */
+export async function signIn(tokens: Tokens): Promise<User> {
+    const user = await send<User>(api.me, {}, tokens.accessToken);
+    await holdTokens(tokens);
+    useSession.setState({ user });
+    // What a guest saw may not be what this member may see.
+    void queryClient.invalidateQueries();
+    return user;
+}
+
+/** Signs out here at once, and tells the server if it can be reached. */
+export async function signOut(): Promise<void> {
+    const body = heldToken();
+    await dropTokens();
+    send(api.logout, { body }).catch(() => undefined);
+}
+
+/** Reads the account again, as after a change of badge or status. */
+export async function reloadUser(): Promise<User> {
+    const user = await call(api.me);
+    setUser(user);
+    return user;
+}

@@ -1,0 +1,66 @@
+import type { Route } from '@mercado-textil/domain';
+import axios, { isAxiosError } from 'axios';
+import { API_URL } from '../constants/server';
+import { currentLanguage } from '../i18n';
+import { toApiError } from './ApiError';
+import { type UploadFile, filePart } from './filePart';
+
+const TIMEOUT_MS = 15_000;
+// A photo needs longer than that on a weak signal.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export interface RequestParts {
+    params?: Record<string, string>;
+    query?: object;
+    body?: unknown;
+    file?: UploadFile;
+    idempotencyKey?: string;
+    signal?: AbortSignal;
+    /** The share of an upload that has been sent, from 0 to 1. */
+    onProgress?: (share: number) => void;
+}
+
+export const http = axios.create({
+    baseURL: API_URL,
+    timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+});
+
+/** Values as text, with lists joined by commas. Half an emoji is dropped, since it cannot be encoded. */
+const textEntries = (values: object) =>
+    Object.entries(values)
+        .filter(([, value]) => value != null)
+        .map(([name, value]) => [name, String(value).replace(/\p{Cs}/gu, '')] as const);
+
+async function multipart(file: UploadFile, fields: unknown): Promise<FormData> {
+    const form = new FormData();
+    for (const [name, value] of textEntries(fields ?? {})) form.append(name, value);
+    form.append('file', await filePart(file));
+    return form;
+}
+
+/** One HTTP exchange. */
+export async function send<Reply>(route: Route, parts: RequestParts, accessToken?: string): Promise<Reply> {
+    const { params, query = {}, body, file, idempotencyKey, signal, onProgress } = parts;
+    try {
+        const response = await http.request({
+            method: route.method,
+            url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
+            params: Object.fromEntries(textEntries(query)),
+            data: file ? await multipart(file, body) : body,
+            headers: {
+                'Accept-Language': currentLanguage(),
+                ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+                ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+                // Left to itself, axios labels form data as url-encoded on Android.
+                ...(file && { 'Content-Type': 'multipart/form-data' }),
+            },
+            ...(file && { timeout: UPLOAD_TIMEOUT_MS }),
+            signal,
+            onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+        });
+        return route.response ? response.data : (undefined as Reply);
+    } catch (error) {
+        throw isAxiosError(error) ? toApiError(error) : error;
+    }
+}
