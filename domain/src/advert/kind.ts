@@ -1,0 +1,32 @@
+import type { Kind } from '../listing';
+import { words } from './passage';
+
+const SEEKS = words`[bv]us[ck](?:o|amos|a|an|ando)|ne[cs]e[cs]it(?:o|amos|a|an|ando)|ocup(?:o|amos|a|an|ando)
+    |soli[cs]it(?:o|amos|a|an|ando)|requier(?:o|e|en)|requerimos|en busca de`;
+
+// A workshop that seeks work offers a service, and a brand that offers work seeks one.
+const SEEKS_WORK = words`\b${SEEKS} (?:mas |nuevos )?(?:trabajo|chamba|clientes?|clientela|compradore?s?|distribuidores|marcas|pedidos|cortes)\b
+    |\b${SEEKS} (?:ma[qk]u?ila|produccion)[^.\n]{0,50}\b(?:(?:mi|nuestro) taller|(?:tengo|tenemos|somos|con) (?:un )?(?:taller|\d+ maquinas))
+    |\b(?:taller|maquiladora|costurera)(?: [^.\n]{0,50})? (?<!se )${SEEKS} (?:ma[qk]u?ila|produccion)\b`;
+const OFFERS_WORK = words`\b(?:(?:doy|damos|se da) (?:trabajo|maquila)|(?:ofrezco|ofrecemos|tengo|tenemos|hay) (?:trabajo|cortes?|maquila) [^.\n]{0,40}para (?:taller|maquil|costurer))`;
+
+const REQUEST = words`\b(?:${SEEKS}(?! (?:el |la |mas )?(?:espacio|dinero|lana\b|vender|venderl|desocupar|sacar|liquidar))(?<!(?:no l[ao]s?|no se|no|lo que|usted|si) [a-z]+)
+    |compro|compramos|se compran?|(?:quiero|quisiera|interesa|interesad[oa] en|para) (?:comprar|cotizar|conseguir|adquirir|mandar)
+    |(?:me|nos) urgen?(?! (?:vender|sacar|el dinero|desocupar))|urgen?(?= (?:taller|mecanico|maquil|costurer|proveedor))
+    |al[gq]ui?en(?! (?:le )?(?:interes|quiere|ocupa|necesita|busca|que (?:le|quiera|ocupe|necesite|busque)))(?<!\ba alguien|si alguien)
+    |(?:quien(?:es)?|kien) (?:me |nos )?(?:[vb]end|tien|teng|manej|ha[cg]|surt|fabri|maquil|pued|repar|arregl|bord|sabe|distrib|sublim|estamp|rent)[a-z]*
+    |donde (?:puedo |se )?(?:consig|conseguir|compr|vend|encuentr|encontrar)[a-z]*|recomiendan|recomienden|algun (?:proveedor|taller|mecanico|contacto)
+    |(?:conocen|saben de) (?:a |un|algun)[a-z]*|me (?:hacen? falta|cotizan|pueden cotizar))\b`;
+const OFFER = words`\b(?:[vb]endo|vendemos|se venden?|venta|remato|rematamos|remate|ofre[zs]co|ofrecemos|liquido|liquidacion|traspaso
+    |hacemos|realizamos|manejamos|fabricamos|maquilamos|rento|buscas|necesitas|ocupas)\b`;
+
+/** The kind that a message states. Where it has words of both, the first decides. */
+export function statedKind(folded: string): Kind | undefined {
+    if (SEEKS_WORK.test(folded)) return 'offer';
+    if (OFFERS_WORK.test(folded)) return 'request';
+    const [request, offer] = [folded.search(REQUEST), folded.search(OFFER)];
+    if (request < 0) return offer < 0 ? undefined : 'offer';
+    // "Fabricamos uniformes y buscamos gabardina" introduces the buyer.
+    const introduces = /^(?:fabricamos|hacemos|manejamos|maquilamos)/.test(folded.slice(offer));
+    return offer < 0 || request < offer || introduces ? 'request' : 'offer';
+}

@@ -1,0 +1,92 @@
+import Big from 'big.js';
+import { PRICE_PLACES, fitsPlaces } from '../amounts';
+import type { Subcategory } from '../catalog';
+import type { Unit } from '../listing';
+import { LOT, MEASURE_NAME, type Measure, PIECE, measureNamed } from './measures';
+import { everyMatch, words } from './passage';
+import type { PriceMention } from './priceMentions';
+import type { Count } from './stock';
+import type { PriceChoice, PriceQuestion } from './types';
+
+export interface PriceReading {
+    price?: number;
+    unit?: Unit;
+    question?: PriceQuestion;
+}
+
+interface Context {
+    folded: string;
+    counts: Count[];
+    subject?: Subcategory;
+}
+
+const SOLD_BY = words`(?<!\d ?[a-z]{0,8}\.? |\brinde .{0,20})\b(?:por|x|precio del?(?: la)?) (${MEASURE_NAME})`;
+const WHOLE_LOT = /\b(?:lote|paquete de|todo junto|todas juntas|en conjunto|taller completo)\b/;
+/** Above these, a price with no unit beside a quantity is more likely that of the whole. */
+const USUAL_CEILING: Record<Unit, number> = { meter: 600, kilo: 600, piece: 60, roll: 8000, service: Infinity };
+/** Hides cost hundreds, so a smaller price for leather is by the decimeter. */
+const CHEAPEST_HIDE = 40;
+
+/** What the message says that the goods are sold by, away from any price: "venta por kilo". */
+function soldBy(folded: string): Measure | undefined {
+    const named = everyMatch(folded, SOLD_BY).flatMap(([, name]) => measureNamed(name) ?? []);
+    return named.find(
+        (measure) => measure.basis !== 'other' && measure.unit !== 'service' && !/\bpor tod/.test(folded),
+    );
+}
+
+/** What a price is for, when its own words do not say. */
+function impliedMeasure(mention: PriceMention, { folded, counts, subject }: Context): Measure | undefined {
+    const amount = mention.readings[0] ?? 0;
+    const stock = counts.find(({ holder }) => !holder);
+    const holder = counts.find((count) => count.holder)?.holder;
+    if (mention.isEach) return stock?.measure ?? holder ?? (subject?.unit === 'roll' ? undefined : PIECE);
+    const general = soldBy(folded);
+    if (general) return general;
+    if (/(?:^|[^\d.,])\d{1,2} ?(?:x|por) ?$/.test(mention.before)) return LOT;
+    if (holder && !stock) return holder;
+    if (subject?.slug === 'piel' && amount < CHEAPEST_HIDE) return measureNamed('decimetro');
+    const isRate = /\ba(?: solo)? $/.test(mention.before);
+    if (WHOLE_LOT.test(folded) && !(isRate && stock)) return LOT;
+    if (!stock || stock.amount === 1 || stock.measure.basis) return stock?.measure;
+
+    const unit = stock.measure.unit ?? 'piece';
+    const isDear = amount > USUAL_CEILING[unit];
+    const isTotal =
+        /\bpor(?: solo)? $/.test(mention.before) || (isDear && (!isRate || unit === 'meter' || unit === 'kilo'));
+    // "Recta Juki $6,500, tengo 3" prices one machine before it counts them.
+    return isTotal && (stock.start < mention.start || unit !== 'piece') ? LOT : stock.measure;
+}
+
+/** The price by the listing's unit, when it comes to whole centavos. */
+function choicesFor(amount: number, per: Measure | undefined, counts: Count[]): PriceChoice[] {
+    if (!per?.basis) return [{ price: amount, ...(per?.unit && { unit: per.unit }) }];
+    const within = counts.find(({ holder }) => (per === LOT ? !holder : holder === per));
+    const unit = per.unit ?? within?.measure.unit;
+    const size = per.size ?? (within && within.amount * (within.measure.size ?? 1));
+    if (!unit || !size) return [];
+    const price = Big(amount).div(size).toNumber();
+    return price > 0 && fitsPlaces(price, PRICE_PLACES) ? [{ price, unit }] : [];
+}
+
+/** The one price of a message, or the question that its figures raise. */
+export function readPrice(mentions: PriceMention[], context: Context): PriceReading {
+    const measured = mentions.map((mention) => ({ ...mention, per: mention.per ?? impliedMeasure(mention, context) }));
+    const [first] = measured;
+    if (!first) {
+        const general = soldBy(context.folded);
+        return { unit: general?.basis ? undefined : general?.unit };
+    }
+    const [amount = 0] = first.readings;
+    const unit = first.per?.basis ? undefined : first.per?.unit;
+    const everyChoice = measured.flatMap(({ readings, per }) =>
+        readings.flatMap((value) => choicesFor(value, per, context.counts)),
+    );
+    const choices = [...new Map(everyChoice.map((choice) => [`${choice.price} ${choice.unit}`, choice])).values()];
+
+    const isOne = measured.every(({ readings, per }) => readings[0] === amount && per?.basis === first.per?.basis);
+    if (!isOne || first.isBound) return { unit, question: { reason: 'several', choices } };
+    if (first.readings.length > 1) return { unit, question: { reason: 'ambiguous', choices } };
+    if (first.per?.basis) return { question: { reason: 'basis', amount, basis: first.per.basis, choices } };
+    return { price: amount, unit };
+}
