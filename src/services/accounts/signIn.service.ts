@@ -40,15 +40,12 @@ async function openAccount(trx: Transaction, authId: string, field: 'phone' | 'e
     return { ...created, isNew: true };
 }
 
-async function signInWithNewPassword(trx: Transaction, userId: string, hash: string): Promise<Tokens> {
-    await trx.db
+const storePassword = ({ db }: Context, userId: string, hash: string) =>
+    db
         .insertInto('passwords')
         .values({ userId, hash })
         .onConflict((conflict) => conflict.column('userId').doUpdateSet({ hash }))
         .execute();
-    await endSessionsOf(trx, userId);
-    return startSession(trx, userId);
-}
 
 export async function requestSmsCode(context: Context, phone: string, visitor: Visitor): Promise<void> {
     requireChannel(context, 'sms');
@@ -69,35 +66,43 @@ async function setPasswordByCode(context: Context, { email, password, code }: Re
     return redeemCode(context, email, code, async (trx) => {
         const account = await openAccount(trx, email, 'email', visitor);
         await restore(trx, wrongPasswordAllowance(trx, email, visitor.ip));
-        return signInWithNewPassword(trx, account.id, hash);
+        await storePassword(trx, account.id, hash);
+        await endSessionsOf(trx, account.id);
+        return startSession(trx, account.id);
     });
 }
 
 /** With no mail server there is no way to confirm the address, and the first to ask gets it. */
-async function createUnconfirmed(context: Context, { email, password }: Login, visitor: Visitor): Promise<Tokens> {
+async function createUnconfirmed(context: Context, { email, password }: Login, visitor: Visitor): Promise<void> {
     const hash = await hashPassword(password);
-    return transact(context, async (trx) => {
+    await transact(context, async (trx) => {
         const account = await openAccount(trx, email, 'email', visitor);
-        if (!account.isNew) throw new Failure('email_taken', { field: 'email' });
-        return signInWithNewPassword(trx, account.id, hash);
+        if (account.isNew) await storePassword(trx, account.id, hash);
     });
 }
 
-export async function signInByEmail(context: Context, login: Login, visitor: Visitor): Promise<Tokens> {
-    requireChannel(context, 'email');
-    const { email, password, create, code } = login;
-    if (create && code && context.settings.SMTP_URL) return setPasswordByCode(context, { ...login, code }, visitor);
-
+/** The account's id, if the password is its own. */
+async function checkPassword(context: Context, { email, password, create }: Login, { ip }: Visitor) {
     // Spent before the check, so that guesses sent at once get no extra tries.
-    const wrongPassword = wrongPasswordAllowance(context, email, visitor.ip);
+    const wrongPassword = wrongPasswordAllowance(context, email, ip);
     await transact(context, (trx) => spend(trx, wrongPassword));
     const account = await findAccount(context, email);
     const matches = await passwordMatches(password, account?.hash);
     if (matches || (create && !account)) await refund(context, wrongPassword);
+    return matches ? account?.id : undefined;
+}
 
-    if (account && matches) return startSession(context, account.id);
+export async function signInByEmail(context: Context, login: Login, visitor: Visitor): Promise<Tokens> {
+    requireChannel(context, 'email');
+    const { email, create, code } = login;
+    const confirmsAddress = Boolean(context.settings.SMTP_URL);
+    if (create && confirmsAddress && code) return setPasswordByCode(context, { ...login, code }, visitor);
+    if (create && !confirmsAddress) await createUnconfirmed(context, login, visitor);
+
+    const userId = await checkPassword(context, login, visitor);
+    if (userId) return startSession(context, userId);
     if (!create) throw new Failure('wrong_credentials');
-    if (!context.settings.SMTP_URL) return createUnconfirmed(context, login, visitor);
+    if (!confirmsAddress) throw new Failure('email_taken', { field: 'email' });
     await issueCode(context, 'email', email, visitor);
     throw new Failure('code_required', { field: 'code' });
 }
