@@ -44,8 +44,9 @@ services:
   photos:
     image: chrislusf/seaweedfs:4.18
     restart: unless-stopped
-    command:
-      [server, -s3, -ip=127.0.0.1, -ip.bind=127.0.0.1, -s3.ip.bind=0.0.0.0, -master.telemetry=false, -s3.port.iceberg=0]
+    command: >-
+      server -s3 -ip=127.0.0.1 -ip.bind=127.0.0.1 -s3.ip.bind=0.0.0.0 -s3.port.iceberg=0
+      -master.telemetry=false -master.volumeSizeLimitMB=256 -volume.max=0
     environment:
       AWS_ACCESS_KEY_ID: mercado-textil
       AWS_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?}

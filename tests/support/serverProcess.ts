@@ -1,19 +1,32 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { freePort } from './ports';
 
 const ROOT = path.resolve(__dirname, '../..');
 
+const CLI = ['--import', 'tsx', 'src/cli.ts'];
+
+type Variables = Record<string, string | undefined>;
+
+/** Runs a command of the command line to its end. It rejects, with `stderr`, when the command fails. */
+export const runCommand = (variables: Variables, ...words: string[]) =>
+    promisify(execFile)(process.execPath, [...CLI, ...words], {
+        cwd: ROOT,
+        env: { PATH: process.env.PATH, ...variables },
+    });
+
 /** The real server as its own process. After `stop`, `start` brings it back at the same address. */
-export async function spawnServer(variables: Record<string, string | undefined>) {
+export async function spawnServer(variables: Variables, launcher: string[] = []) {
     const PORT = variables.PORT ?? String(await freePort());
     let output = '';
     let child: ReturnType<typeof spawn>;
 
     function start() {
         const from = output.length;
-        child = spawn(process.execPath, ['--import', 'tsx', 'src/cli.ts', 'serve'], {
+        const [program, ...input] = [...launcher, process.execPath, ...CLI, 'serve'];
+        child = spawn(program, input, {
             cwd: ROOT,
             env: { PATH: process.env.PATH, ...variables, PORT },
         });
