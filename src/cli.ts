@@ -24,7 +24,7 @@ async function run([command, ...words]: string[]): Promise<void> {
     const subject = words.join(' ');
     if (command === 'serve') return serve(readSettings(process.env));
     if (command === 'demo') return serve(demoSettings());
-    if (subject && (command === 'backup' || command === 'restore')) {
+    if (subject && (command === 'moderator' || command === 'backup' || command === 'restore')) {
         return (await import('./commands/upkeep'))[command](readSettings(process.env), subject);
     }
     if (command === '--help' || command === 'help') return console.log(USAGE);

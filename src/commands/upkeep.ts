@@ -1,5 +1,7 @@
 import type { Settings } from '../config/settings';
+import { StartupError } from '../config/startupError';
 import { type Context, closeContext, openContext } from '../context';
+import { grantModerator } from '../services/accounts/profile.service';
 import { backUp } from '../services/backup/backup.service';
 import type { Manifest } from '../services/backup/layout';
 import { restore as restoreBackup } from '../services/backup/restore.service';
@@ -7,6 +9,12 @@ import { restore as restoreBackup } from '../services/backup/restore.service';
 async function withContext<Result>(settings: Settings, work: (context: Context) => Promise<Result>) {
     const context = await openContext(settings);
     return work(context).finally(() => closeContext(context));
+}
+
+export async function moderator(settings: Settings, emailOrPhone: string): Promise<void> {
+    const granted = await withContext(settings, (context) => grantModerator(context, emailOrPhone));
+    if (!granted) throw new StartupError(`No account signs in as ${emailOrPhone}. They must sign in once first.`);
+    console.log(`${emailOrPhone} is now a moderator.`);
 }
 
 const contentsOf = ({ rows, files }: Manifest) =>
