@@ -1,0 +1,51 @@
+import { INPUT_PROBLEMS, PRICE_PLACES, amountToText, parseAmount } from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+import { Chip, ChipRow } from '../Chip';
+import { TextField, type TextFieldProps } from '../TextField';
+
+interface AmountFieldProps extends TextFieldProps {
+    /** The text as typed. Read it with `parseAmount(value, places)`. */
+    value: string;
+    onChangeText: (text: string) => void;
+    /** The decimals allowed; a price's by default. */
+    places?: number;
+    /** How the amount is echoed, as "$15,000.00 por pieza". `hint` shows while the field is empty. */
+    describe: (amount: number) => string;
+}
+
+/** Takes an amount as people type it, says what it understood, and asks when the text can mean two. */
+export function AmountField({ places = PRICE_PLACES, describe, hint, error, style, ...field }: AmountFieldProps) {
+    const language = useLanguage();
+    const words = useTexts().posting.amount;
+    const parsed = field.value.trim() ? parseAmount(field.value, places) : undefined;
+    const unread = parsed && 'error' in parsed ? parsed : undefined;
+    const problem = unread && (unread.readings ? words.which : INPUT_PROBLEMS[unread.error][language]);
+
+    return (
+        <View style={[styles.field, style]}>
+            <TextField
+                inputMode={places > 0 ? 'decimal' : 'numeric'}
+                autoComplete="off"
+                autoCorrect={false}
+                {...field}
+                hint={parsed && 'value' in parsed ? describe(parsed.value) : hint}
+                error={problem ?? error}
+            />
+            {unread?.readings && (
+                <ChipRow>
+                    {unread.readings.map((reading) => (
+                        <Chip
+                            key={reading}
+                            label={describe(reading)}
+                            onPress={() => field.onChangeText(amountToText(reading, places))}
+                        />
+                    ))}
+                </ChipRow>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

@@ -1,0 +1,28 @@
+export type PhotoSource = 'camera' | 'gallery';
+
+export const PHOTO_PROBLEMS = ['notPicture', 'damaged', 'tooLarge'] as const;
+export type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];
+
+/** A file as the camera or the gallery gave it. */
+export interface Original {
+    uri: string;
+    bytes: number;
+    pixels: number;
+}
+
+export type Choice =
+    | { status: 'chosen'; originals: Original[] }
+    | { status: 'cancelled' }
+    | { status: 'denied' }
+    /** The device has no camera, or its picker failed. */
+    | { status: 'unavailable' };
+
+/** What each platform does its own way. */
+export interface PhotoDevice {
+    choose(source: PhotoSource, limit: number): Promise<Choice>;
+    /** What was chosen while Android had the app closed to free memory. */
+    recover(): Promise<Original[]>;
+    read(uri: string): Promise<Uint8Array>;
+    /** The address of an upright JPEG within `PHOTO_LIMITS`. */
+    shrink(uri: string): Promise<string>;
+}
