@@ -1,7 +1,8 @@
-import { type VerificationRequest, api } from '@mercado-textil/domain';
+import { type Received, type VerificationRequest, api } from '@mercado-textil/domain';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import type { Viewer } from '../accounts/sessions.service';
+import { notifyMembers } from '../interest/notifications.service';
 import { discardPhotos, readPrivatePhoto, removeOwnerlessPhotos, storePhoto } from '../media/photos.service';
 import { lockMember } from './locks';
 import type { VerificationRow } from './trust.tables';
@@ -80,4 +81,35 @@ export async function readDocument(context: Context, viewer: Viewer, requestId: 
     const document = request?.documentKey && (await readPrivatePhoto(context, request.documentKey));
     if (!document) throw new Failure('not_found');
     return document;
+}
+
+export async function reviewVerification(
+    context: Context,
+    requestId: string,
+    { status, note }: Received<typeof api.reviewVerification, 'body'>,
+): Promise<VerificationRequest> {
+    const reviewed = await transact(context, async (trx) => {
+        const request = trx.db.selectFrom('verificationRequests').selectAll().where('id', '=', requestId);
+        const read = () => request.executeTakeFirstOrThrow(() => new Failure('request_withdrawn'));
+        const { userId, documentKey } = await read();
+        await lockMember(trx, userId);
+        // Read again under the lock, since a change of name or another moderator may have come first.
+        if ((await read()).status !== 'pending') throw new Failure('already_reviewed');
+
+        await trx.db
+            .updateTable('users')
+            .set({ verified: status === 'approved' ? 'verified' : 'rejected' })
+            .where('id', '=', userId)
+            .execute();
+        await releaseDocument(trx, documentKey);
+        await notifyMembers(trx, [{ userId, type: 'verification', detail: { outcome: status, note } }]);
+        return trx.db
+            .updateTable('verificationRequests')
+            .set({ status, reviewerNote: note || null, documentKey: null })
+            .where('id', '=', requestId)
+            .returningAll()
+            .executeTakeFirstOrThrow();
+    });
+    await removeOwnerlessPhotos(context);
+    return toVerificationRequest(context, reviewed);
 }

@@ -1,0 +1,36 @@
+import type { api } from '@mercado-textil/domain';
+import { hideListing, restoreListing } from '../services/trust/hiding.service';
+import * as queue from '../services/trust/queue.service';
+import { dismissReports } from '../services/trust/reports.service';
+import { reinstateMember, suspendMember } from '../services/trust/suspension.service';
+import { reviewVerification } from '../services/trust/verification.service';
+import type { Controller } from './controller';
+
+export const listVerifications: Controller<typeof api.pendingVerifications> = ({ context, query }) =>
+    queue.listPendingVerifications(context, query);
+
+export const review: Controller<typeof api.reviewVerification> = ({ context, params, body }) =>
+    reviewVerification(context, params.id, body);
+
+export const listReports: Controller<typeof api.reportCases> = ({ context, query }) =>
+    queue.listReportCases(context, query);
+
+export const dismiss: Controller<typeof api.dismissReports> = ({ context, params }) =>
+    dismissReports(context, params.id);
+
+export const listHidden: Controller<typeof api.hiddenListings> = ({ context, query }) =>
+    queue.listHiddenListings(context, query);
+
+export const hide: Controller<typeof api.hideListing> = ({ context, params }) => hideListing(context, params.listingId);
+
+export const restore: Controller<typeof api.restoreListing> = ({ context, params }) =>
+    restoreListing(context, params.listingId);
+
+export const listSuspended: Controller<typeof api.suspendedMembers> = ({ context, query }) =>
+    queue.listSuspendedMembers(context, query);
+
+export const suspend: Controller<typeof api.suspendMember> = ({ context, viewer, params }) =>
+    suspendMember(context, viewer.id, params.userId);
+
+export const reinstate: Controller<typeof api.reinstateMember> = ({ context, params }) =>
+    reinstateMember(context, params.userId);

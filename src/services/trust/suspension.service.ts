@@ -1,0 +1,40 @@
+import { type Context, transact } from '../../context';
+import { Failure } from '../../failure';
+import { notifyMembers } from '../interest/notifications.service';
+import { lockMember } from './locks';
+
+export function suspendMember(context: Context, moderatorId: string, userId: string): Promise<void> {
+    return transact(context, async (trx) => {
+        if (userId === moderatorId) throw new Failure('own_account');
+        const { db } = trx;
+        const member = await lockMember(trx, userId);
+        await db
+            .updateTable('reports')
+            .set({ status: 'actioned' })
+            .where('targetUserId', '=', userId)
+            .where('status', '=', 'open')
+            .execute();
+        // Their reports were just upheld, so these no longer wait for a review.
+        await db
+            .updateTable('listings')
+            .set({ hiddenReason: 'moderator' })
+            .where('ownerId', '=', userId)
+            .where('hiddenReason', '=', 'reports')
+            .execute();
+        if (member.status === 'suspended') return;
+
+        await db.updateTable('users').set({ status: 'suspended' }).where('id', '=', userId).execute();
+        await db.insertInto('suspensions').values({ userId }).execute();
+        await notifyMembers(trx, [{ userId, type: 'moderation', detail: { action: 'account_suspended' } }]);
+        trx.afterCommit(() => trx.realtime.disconnect(userId));
+    });
+}
+
+export function reinstateMember(context: Context, userId: string): Promise<void> {
+    return transact(context, async (trx) => {
+        if ((await lockMember(trx, userId)).status !== 'suspended') return;
+        await trx.db.updateTable('users').set({ status: 'active' }).where('id', '=', userId).execute();
+        await trx.db.deleteFrom('suspensions').where('userId', '=', userId).execute();
+        await notifyMembers(trx, [{ userId, type: 'moderation', detail: { action: 'account_restored' } }]);
+    });
+}
