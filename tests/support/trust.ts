@@ -15,7 +15,7 @@ export const askForBadge = async (member: Pick<Member, 'post'>, rfc = 'XAXX01010
 /** Every item of one of the moderators' lists. */
 export async function readQueue(moderator: Member, name: string, limit = 50) {
     const items = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
         const { body } = await moderator.get(`/moderation/${name}`, { cursor, limit }).expect(200);
         items.push(...body.items);
         cursor = body.nextCursor;

@@ -132,5 +132,9 @@ export async function listHiddenListings(context: Context, page: PageQuery): Pro
 
 export async function listSuspendedMembers(context: Context, page: PageQuery): Promise<Page<Standing>> {
     const suspended = context.db.selectFrom('suspensions').select('userId');
-    return withStandings(context, await newestFirst(suspended, ['createdAt', 'userId'], page), (_row, member) => member);
+    return withStandings(
+        context,
+        await newestFirst(suspended, ['createdAt', 'userId'], page),
+        (_row, member) => member,
+    );
 }
