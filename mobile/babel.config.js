@@ -1,4 +1,5 @@
-module.exports = (api) => {
-    api.cache(true);
-    return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+    presets: ['babel-preset-expo'],
+    // Jest loads lazy screens with `require`.
+    plugins: api.env('test') ? ['./testing/requireLazily.js'] : [],
+});

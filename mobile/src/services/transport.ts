@@ -1,8 +1,8 @@
 import type { Route } from '@mercado-textil/domain';
 import axios, { isAxiosError } from 'axios';
 import { API_URL } from '../constants/server';
-import { currentLanguage } from '../i18n';
-import { toApiError } from './ApiError';
+import { currentLanguage, currentTexts } from '../i18n';
+import { ApiError, toApiError } from './ApiError';
 import { type UploadFile, filePart } from './filePart';
 
 const TIMEOUT_MS = 15_000;
@@ -59,7 +59,11 @@ export async function send<Reply>(route: Route, parts: RequestParts, accessToken
             signal,
             onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         });
-        return route.response ? response.data : (undefined as Reply);
+        if (!route.response) return undefined as Reply;
+        // A Wi-Fi portal, or a carrier out of data, answers with a page of its own.
+        if (typeof response.data !== 'object')
+            throw new ApiError(currentTexts().common.errors.offline, { kind: 'offline' });
+        return response.data;
     } catch (error) {
         throw isAxiosError(error) ? toApiError(error) : error;
     }
