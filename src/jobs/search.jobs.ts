@@ -1,3 +1,8 @@
+import { announceListing } from '../services/search/alerts.service';
+import { foldTallies } from '../services/search/indexing.service';
 import type { Jobs } from './tasks';
 
-export const searchJobs: Jobs = {};
+export const searchJobs: Jobs = {
+    onTask: { listing_published: announceListing, listing_changed: announceListing },
+    scheduled: { foldTallies: { cron: '*/5 * * * *', run: foldTallies } },
+};

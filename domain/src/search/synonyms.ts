@@ -6,7 +6,7 @@ import { STATE_CODES, stateAliases, stateName } from '../states';
  * apart, so that "cama plana" is not a "plana".
  */
 const MACHINES = `
-    máquina, maquinaria, maq
+    máquina, maquinaria
     recta, plana, lockstitch
     cama plana, base plana
     overlock, over, over lock, sobrehiladora, remalladora, fileteadora, serger, orilladora

@@ -1,8 +1,111 @@
-import type { Context, Transaction } from '../../context';
+import { sql } from 'kysely';
+import type { Database } from '../../config/database';
+import { type Context, type Transaction, transact } from '../../context';
 import type { ListingRow } from '../listings/listings.tables';
+import { writeAnchors } from './anchors';
+import { toEntry } from './index/entries';
 
-/** Called in the transaction that posts, edits or removes a listing. Sales and moderators change only `status`. */
-export async function indexListing(_trx: Transaction, _listing: ListingRow): Promise<void> {}
+/** Raise this with any change to the vocabulary, the tokeniser or the entries, and the next start rebuilds the index. */
+const INDEX_VERSION = 1;
+const BATCH = 1000;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+async function writeEntries(db: Database, listings: ListingRow[]): Promise<void> {
+    const entries = listings.map((listing) => {
+        const { lexemes, amounts, priceAsc, priceDesc, words } = toEntry(listing);
+        return { id: listing.id, lexemes, amounts, cheap: priceAsc, dear: priceDesc, words };
+    });
+    await db
+        .deleteFrom('searchEntries')
+        .where(sql<boolean>`id = any(${entries.map(({ id }) => id)}::uuid[])`)
+        .execute();
+    await sql`
+        with entry as (
+            select * from jsonb_to_recordset(${JSON.stringify(entries)}::text::jsonb)
+                as entry (id uuid, lexemes text[], amounts jsonb, cheap bigint, dear bigint, words jsonb)
+        ), written as (
+            insert into search_entries
+                (id, owner_id, newest, price_asc, price_desc, kind, status, category, subcategory, amounts, terms)
+            select id, owner_id, search_rank(featured, created_at), cheap, dear, kind, status, category, subcategory,
+                amounts, array_to_tsvector(lexemes)
+            from entry, lateral (select owner_id, featured, created_at, kind, status, category, subcategory
+                from listings where listings.id = entry.id and status <> 'removed' offset 0) listing
+            returning id
+        )
+        insert into search_words
+        select id, word.* from entry, jsonb_to_recordset(words) as word (key text, sound text, spelling text)
+        where id in (select id from written)`.execute(db);
+}
+
+/** Called in the transaction that posts, edits or removes a listing. A trigger follows changes of `status` alone. */
+export const indexListing = (trx: Transaction, listing: ListingRow) => writeEntries(trx.db, [listing]);
+
+/** Oldest first, so that listings of like age lie together, which the index's slots rely on for speed. */
+async function reindexListings(context: Context): Promise<void> {
+    let after: Pick<ListingRow, 'createdAt' | 'id'> | undefined = { createdAt: new Date(0), id: FIRST_ID };
+    while (after) {
+        const position = sql<boolean>`(created_at, id) > (${after.createdAt}, ${after.id})`;
+        after = await transact(context, async ({ db }): Promise<ListingRow | undefined> => {
+            const listings = await db
+                .selectFrom('listings')
+                .selectAll()
+                .where(position)
+                .orderBy('createdAt')
+                .orderBy('id')
+                .limit(BATCH)
+                .forNoKeyUpdate()
+                .execute();
+            await writeEntries(db, listings);
+            return listings.at(-1);
+        });
+    }
+}
+
+async function reindexSavedSearches(context: Context): Promise<void> {
+    let after: string | undefined = FIRST_ID;
+    while (after) {
+        const position: string = after;
+        after = await transact(context, async ({ db }): Promise<string | undefined> => {
+            const searches = await db
+                .selectFrom('savedSearches')
+                .select(['id', 'filters'])
+                .where('id', '>', position)
+                .orderBy('id')
+                .limit(BATCH)
+                .forNoKeyUpdate()
+                .execute();
+            await writeAnchors(db, searches);
+            return searches.at(-1)?.id;
+        });
+    }
+}
+
+/** Sums each subcategory's appended changes into one row. */
+export async function foldTallies({ db }: Context): Promise<void> {
+    await sql`
+        with folded as (delete from search_tallies returning *)
+        insert into search_tallies
+        select kind, category, subcategory, sum(change) from folded group by 1, 2, 3 having sum(change) <> 0`.execute(
+        db,
+    );
+}
+
+/** Rebuilds the index in small transactions, so that other servers can go on searching and posting meanwhile. */
+export async function reindexAll(context: Context): Promise<void> {
+    await context.db.deleteFrom('searchVersion').execute();
+    await reindexListings(context);
+    await reindexSavedSearches(context);
+    await foldTallies(context);
+    await context.db.insertInto('searchVersion').values({ version: INDEX_VERSION }).execute();
+}
 
 /** Called at start and after a restore. Rebuilds the index if it is missing or out of date. */
-export async function ensureSearchIndex(_context: Context): Promise<void> {}
+export async function ensureSearchIndex(context: Context): Promise<void> {
+    const { rows } = await sql<{ current: boolean }>`
+        select exists (select from search_version where version = ${INDEX_VERSION})
+            and exists (select from search_entries) = exists (select from listings where status <> 'removed')
+            and exists (select from search_anchors) = exists (select from saved_searches) as current`.execute(
+        context.db,
+    );
+    if (!rows[0]?.current) await reindexAll(context);
+}

@@ -1,0 +1,67 @@
+import {
+    CATEGORIES,
+    CATEGORY_NAMES,
+    type Category,
+    type Kind,
+    type Language,
+    type ReplyOf,
+    type api,
+    attributesFor,
+    subcategoriesOf,
+} from '@mercado-textil/domain';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { isBrowsable } from '../listings/visibility';
+import { statement } from './statement';
+
+/** All active listings, less those that the viewer cannot see. Only a few posters can have any of these. */
+const tally = statement<
+    { viewer: string | null; kind: Kind },
+    { category: Category; subcategory: string; count: number }
+>((value) => {
+    const [viewer, kind] = [value<string>('viewer', 'uuid'), value('kind', 'text')];
+    return sql`
+            select category, subcategory, sum(change) as count from (
+                select category, subcategory, change from search_tallies where kind = ${kind}
+                union all
+                select unseen.*, -1 from (
+                    select id from users where status <> 'active'
+                    union select blocked_id from blocks where blocker_id = ${viewer}
+                    union select blocker_id from blocks where blocked_id = ${viewer}
+                ) poster, lateral (
+                    select category, subcategory from listings
+                    where owner_id = poster.id and kind = ${kind} and status = 'active'
+                        and not (select ${isBrowsable(viewer)}) offset 0
+                ) unseen
+            ) changes group by 1, 2`;
+});
+
+export async function listCategories(
+    { db }: Context,
+    viewer: string | null,
+    kind: Kind,
+    language: Language,
+): Promise<ReplyOf<typeof api.categories>> {
+    const rows = await tally(db, { viewer, kind });
+    const counts = new Map(rows.map((row) => [`${row.category}/${row.subcategory}`, row.count]));
+
+    const items = CATEGORIES.map((category) => {
+        const attributes = attributesFor(category, kind).map((attribute) => ({
+            key: attribute.key,
+            type: attribute.type,
+            label: attribute.label[language],
+            options: attribute.type === 'choice' ? attribute.options.map((option) => option.value) : undefined,
+        }));
+        const subcategories = subcategoriesOf(category).map(({ slug, name, unit, condition }) => ({
+            slug,
+            name: name[language],
+            unit,
+            condition,
+            count: counts.get(`${category}/${slug}`) ?? 0,
+            attributes,
+        }));
+        const count = subcategories.reduce((sum, subcategory) => sum + subcategory.count, 0);
+        return { category, name: CATEGORY_NAMES[category].full[language], count, subcategories };
+    });
+    return { items, nextCursor: null };
+}

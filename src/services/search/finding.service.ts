@@ -1,0 +1,131 @@
+import { COUNT_CAP, SORTS, type Sort } from '@mercado-textil/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../../config/database';
+import { type CardRow, selectCards } from '../listings/presentation';
+import { isBrowsable } from '../listings/visibility';
+import { HALF, ladderOf } from './index/ladder';
+import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
+import type { Criteria } from './reading/criteria';
+import { type ValueOf, statement } from './statement';
+
+// An entry has its listing's id, owner and status, so under the name `listings` the one visibility rule applies to it.
+
+/** How far a search without words reads in order before it turns to the inverted index. */
+const NEAR_ROWS = 600;
+
+interface Wanted extends Criteria {
+    viewer: string | null;
+    steps: string;
+}
+
+interface Paging {
+    limit: number;
+    afterBucket: number;
+    afterRank: number;
+    afterId: string;
+}
+
+export const fromVerified = (required: RawBuilder<unknown>) => sql<boolean>`(not ${required}
+    or (select poster.verified = 'verified' from users poster where poster.id = listings.owner_id))`;
+
+const isWanted = (value: ValueOf<Wanted>) => sql`${isBrowsable(value<string>('viewer', 'uuid'))}
+    and ${fromVerified(value('verifiedOnly', 'boolean'))}
+    and listings.owner_id <> all(${value('exceptOwners', 'uuid[]')}::uuid[])`;
+
+const fitsAmounts = (value: ValueOf<Wanted>) => sql`amounts @@ ${value('amounts', 'text::jsonpath')}`;
+
+/** Each step's matches, step after step. A nested loop keeps that order, and stops when no more rows are asked for. */
+function climb(value: ValueOf<Wanted>, rank: RawBuilder<unknown>, rest: RawBuilder<unknown>) {
+    const kind = value('kind', 'text');
+    return sql`
+        select step.bucket, listings.*
+        from jsonb_to_recordset(${value('steps', 'text::jsonb')})
+            as step (bucket integer, query tsquery, floor bigint, shift integer, covered integer),
+        lateral (
+            select case when shift >= ${sql.lit(HALF)} and covered is null then floor else (
+                select newest from search_entries
+                where status = 'active' and kind = ${kind} and newest >= floor order by newest limit 1) end as first
+            offset 0
+        ) rung,
+        lateral (
+            select id, owner_id, status, ${rank} as rank from search_entries
+            where status = 'active' and terms @@ step.query and ${fitsAmounts(value)}
+                and slots && array[
+                    search_slot(${kind}, first, shift),
+                    search_slot(${kind}, first + case when shift < ${sql.lit(HALF)} then 1::bigint << shift else 0 end, shift)]
+                and first >> ${sql.lit(HALF)} = floor >> ${sql.lit(HALF)}
+                and (covered is null or newest >> covered > (first >> covered) + 1)
+                ${rest} offset 0
+        ) listings`;
+}
+
+const visible = (value: ValueOf<Wanted>, rows: RawBuilder<unknown>) => sql`
+    select bucket, rank, id from (${rows} offset 0) listings where (select ${isWanted(value)})`;
+
+export type FoundRow = CardRow & { bucket: number; rank: number };
+
+function pageStatement(sort: Sort, readsNear: boolean) {
+    return statement<Wanted & Paging, FoundRow>((value, db) => {
+        const rank = sql.ref(sort);
+        const limit = value('limit', 'integer');
+        const after = sql`(${value('afterRank', 'bigint')}, ${value('afterId', 'uuid')})`;
+        const isAhead = sql`step.bucket > ${value('afterBucket', 'integer')} or (${rank}, id) > ${after}`;
+        const climbed = visible(value, climb(value, rank, sql`and (${isAhead}) order by ${rank} + 0, id`));
+        const near = sql`
+            select 0 as bucket, * from (
+                select id, owner_id, status, ${rank} as rank, terms, amounts from search_entries
+                where status = 'active' and kind = ${value('kind', 'text')} and (${rank}, id) > ${after}
+                order by ${rank}, id limit ${sql.lit(NEAR_ROWS)}
+            ) near where terms @@ ${value('query', 'text::tsquery')} and ${fitsAmounts(value)}`;
+        const page = readsNear
+            ? sql`with near as materialized (${visible(value, near)} limit ${limit})
+                select * from near where (select count(*) from near) = ${limit}
+                union all
+                select * from (${climbed} limit ${limit}) climbed where (select count(*) from near) < ${limit}`
+            : sql`${climbed} limit ${limit}`;
+        const card = selectCards(db)
+            .where(sql<boolean>`listings.id = page.id`)
+            .modifyEnd(sql`offset 0`);
+        return sql`select page.bucket, page.rank, card.* from (${page}) page, lateral ${card} card`;
+    });
+}
+
+const pageStatements = Object.fromEntries(
+    SORTS.map((sort) => [sort, { withWords: pageStatement(sort, false), plain: pageStatement(sort, true) }]),
+) as Record<Sort, Record<'withWords' | 'plain', ReturnType<typeof pageStatement>>>;
+
+interface PageRequest {
+    buckets: Bucket[];
+    limit: number;
+    sort?: Sort;
+    after?: Position;
+    /** The buckets follow the sort's own order, as they do without words, so the nearest rows are tried first. */
+    plain?: boolean;
+}
+
+/** The next listings in order, in one statement. */
+export function findListings(db: Database, viewer: string | null, criteria: Criteria, request: PageRequest) {
+    const { buckets, limit, sort = 'newest', after = START, plain } = request;
+    const [afterBucket, afterRank, afterId] = after;
+    return pageStatements[sort][plain ? 'plain' : 'withWords'](db, {
+        ...criteria,
+        viewer,
+        steps: JSON.stringify(stepsFrom(buckets, after)),
+        limit,
+        afterBucket,
+        afterRank,
+        afterId,
+    });
+}
+
+const countStatement = statement<Wanted, { total: number }>(
+    (value) => sql`select count(*) as total from (
+        ${visible(value, climb(value, sql`newest`, sql``))} limit ${sql.lit(COUNT_CAP)}) found`,
+);
+
+/** How many listings there are, up to the cap. */
+export async function countListings(db: Database, viewer: string | null, criteria: Criteria): Promise<number> {
+    const buckets = bucketsByAge([[criteria.query]], await ladderOf(db, criteria.kind));
+    const [row] = await countStatement(db, { ...criteria, viewer, steps: JSON.stringify(stepsFrom(buckets, START)) });
+    return row?.total ?? 0;
+}

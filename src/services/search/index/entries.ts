@@ -1,0 +1,164 @@
+import {
+    ATTRIBUTES,
+    type Attribute,
+    type AttributeValue,
+    CONDITION_NAMES,
+    type Term,
+    type Unit,
+    foldText,
+    formatAttribute,
+    readTerms,
+    soundKey,
+    stateName,
+    termKey,
+    wordKey,
+} from '@mercado-textil/domain';
+import type { ListingRow } from '../../listings/listings.tables';
+import { filingOf } from '../vocabulary/filing';
+import { lexicon } from '../vocabulary/lexicon';
+import {
+    LONGEST_START,
+    PLACES,
+    type Place,
+    bandLexeme,
+    centavos,
+    facetLexeme,
+    keysOfTerm,
+    priceBand,
+    settingKey,
+    startKey,
+    wordLexeme,
+} from './lexemes';
+
+/** Beyond any price, so that "a convenir" sorts last in both directions. */
+const UNPRICED = 1e12;
+const UNIT_WORDS: Partial<Record<Unit, string>> = { kilo: 'kilo', meter: 'metro' };
+
+/** A poster's misspellings are put right as a searcher's are, so that each finds the other. */
+export const termsOf = (text: string) => readTerms(lexicon.respell(text));
+
+const attributesOf = ({ attributes }: ListingRow) =>
+    ATTRIBUTES.flatMap((attribute) => {
+        const value = attributes[attribute.key];
+        return value === undefined || value === false ? [] : [{ attribute, value }];
+    });
+
+function attributeText(attribute: Attribute, value: AttributeValue): string {
+    if (attribute.key === 'shipsNationwide') return 'envío nacional';
+    if (attribute.key === 'width') return `ancho ${value} m`;
+    return attribute.type === 'number' ? '' : formatAttribute(attribute, value, 'es');
+}
+
+/** Which of its subcategory's products a listing's title names. */
+export function productsOf({ category, subcategory, title }: ListingRow): string[] {
+    const { products } = filingOf(category, subcategory);
+    const subject = termsOf(title).filter((term) => !term.tokens[0]?.purpose);
+    return subject.map(termKey).filter((key) => products.has(key));
+}
+
+const isMeasure = (term: Term) => term.tokens[0]?.type === 'measure';
+
+function startsOf(terms: Term[]): string[] {
+    return terms
+        .flatMap((term) => term.tokens)
+        .flatMap(({ type, key }) => {
+            if (type === 'word') return [key.slice(0, 1), key.slice(0, LONGEST_START)];
+            return /^\d{3,5}$/.test(key)
+                ? [2, 3, 4].filter((end) => end < key.length).map((end) => key.slice(0, end))
+                : [];
+        })
+        .map(startKey);
+}
+
+function keysByPlace(listing: ListingRow, fieldTexts: string[], namesProduct: boolean): Record<Place, string[]> {
+    const filing = filingOf(listing.category, listing.subcategory);
+    const title = termsOf(listing.title);
+    const subject = title.filter((term) => !term.tokens[0]?.purpose);
+    const fields = fieldTexts.flatMap(termsOf);
+    const filed = [...filing.always, ...(namesProduct ? [] : filing.byDefault)];
+    const setting = [...filing.setting, ...readTerms(UNIT_WORDS[listing.unit] ?? '')];
+    // These count only as a whole: Nuevo León is neither new nor León, and vinipiel is not piel.
+    const wholes = [...filed, ...readTerms(stateName(listing.state))];
+    const asWhole = (term: Term) => (term.tokens.length > 1 || isMeasure(term) ? [termKey(term)] : keysOfTerm(term));
+
+    return {
+        title: [
+            ...subject.flatMap(keysOfTerm),
+            ...startsOf(subject),
+            ...setting.map((term) => settingKey(termKey(term))),
+        ],
+        fields: [
+            ...fields.flatMap(keysOfTerm),
+            ...wholes.flatMap(asWhole),
+            ...(['CMX', 'MEX'].includes(listing.state) ? [wordKey('mexico')] : []),
+            ...startsOf([...fields, ...filed]),
+        ],
+        purpose: [...title.flatMap(keysOfTerm), ...startsOf(title)],
+        description: termsOf(listing.description).flatMap(keysOfTerm),
+    };
+}
+
+function attributeFacets(attribute: Attribute, value: AttributeValue): string[] {
+    if (attribute.type === 'number') return [facetLexeme(attribute.key)];
+    if (attribute.type !== 'text') return [facetLexeme(attribute.key, value)];
+    return termsOf(String(value))
+        .flatMap(keysOfTerm)
+        .map((key) => facetLexeme(attribute.key, key));
+}
+
+const SHORTEST_WORD = 3;
+
+function unknownWords(texts: string[]) {
+    const spellings =
+        texts
+            .join(' ')
+            .toLowerCase()
+            .match(/\p{L}+/gu) ?? [];
+    const words = [...new Set(spellings)].flatMap((spelling) => {
+        const folded = foldText(spelling);
+        const isWord = folded.length >= SHORTEST_WORD && /^\p{L}{1,30}$/u.test(folded);
+        if (!isWord || lexicon.has(folded) || lexicon.soundAlike(folded)) return [];
+        return [{ key: wordKey(folded), sound: soundKey(folded), spelling }];
+    });
+    return [...new Map(words.map((word) => [word.key, word])).values()];
+}
+
+/** Everything that search knows of a listing. */
+export function toEntry(listing: ListingRow) {
+    const { price } = listing;
+    const attributes = attributesOf(listing);
+    const products = productsOf(listing);
+    const fieldTexts = [
+        listing.municipality,
+        listing.condition === 'na' ? '' : CONDITION_NAMES[listing.condition].es,
+        ...attributes.map(({ attribute, value }) => attributeText(attribute, value)),
+    ];
+
+    const places = new Map<string, Place>();
+    const keys = keysByPlace(listing, fieldTexts, products.length > 0);
+    for (const place of PLACES) for (const key of keys[place]) if (!places.has(key)) places.set(key, place);
+
+    const facets = [
+        ...(['kind', 'category', 'subcategory', 'condition', 'unit', 'state', 'ownerId'] as const).map((field) =>
+            facetLexeme(field, listing[field]),
+        ),
+        bandLexeme(price === null ? null : priceBand(price)),
+        ...(listing.photos.length > 0 ? [facetLexeme('photos')] : []),
+        ...(products.length > 0 ? products : ['']).map((product) => facetLexeme('product', product)),
+        ...attributes.flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
+    ];
+    const numbers = attributes.filter(({ attribute }) => attribute.type === 'number');
+
+    return {
+        keys: [...places.keys()],
+        facets,
+        lexemes: [...[...places].map(([key, place]) => wordLexeme(place, key)), ...facets],
+        amounts: {
+            ...(price !== null && { price }),
+            ...Object.fromEntries(numbers.map(({ attribute, value }) => [attribute.key, value])),
+        },
+        priceAsc: price === null ? UNPRICED : centavos(price),
+        priceDesc: price === null ? UNPRICED : UNPRICED - 1 - centavos(price),
+        words: unknownWords([listing.title, listing.description, ...fieldTexts]),
+    };
+}

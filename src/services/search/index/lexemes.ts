@@ -1,0 +1,39 @@
+import type { Term } from '@mercado-textil/domain';
+
+// How a listing's words and fields are named in `search_entries.terms`, and how queries over them are written.
+
+/** Where a word stands in a listing, best first. Each word is kept only in its best place. */
+export const PLACES = ['title', 'fields', 'purpose', 'description'] as const;
+export type Place = (typeof PLACES)[number];
+
+export const wordLexeme = (place: Place, key: string) => `${PLACES.indexOf(place)}${key}`;
+export const facetLexeme = (field: string, value: string | number | boolean = '') => `${field}:${value}`;
+
+/** The first letters of a word or digits of a model, for text too short to be completed from a list. */
+export const startKey = (start: string) => `^${start}`;
+export const LONGEST_START = 2;
+export const settingKey = (key: string) => `~${key}`;
+
+/** Every key that finds a term. */
+export const keysOfTerm = ({ concept, tokens }: Term) => [
+    ...(concept ? [concept] : []),
+    ...tokens.flatMap((token) => [token.key, ...token.parts]),
+];
+
+/** A tsquery in its text form. It is cast, never parsed as language, so the database's locale plays no part. */
+export type Query = string;
+
+export const has = (lexeme: string): Query => `'${lexeme.replace(/['\\]/g, '$&$&')}'`;
+export const allOf = (queries: Query[]): Query => `(${queries.join('&')})`;
+export const anyOf = (queries: Query[]): Query => `(${queries.join('|')})`;
+export const not = (query: Query): Query => `!${query}`;
+
+const LOWEST_BAND = 6;
+const HIGHEST_BAND = 26;
+export const PRICE_BANDS = Array.from({ length: HIGHEST_BAND - LOWEST_BAND + 1 }, (_, at) => LOWEST_BAND + at);
+export const centavos = (price: number) => Math.round(price * 100);
+
+/** Prices within a factor of two share a band, which lets the index narrow by price. */
+export const priceBand = (price: number) =>
+    Math.min(Math.max(centavos(price).toString(2).length, LOWEST_BAND), HIGHEST_BAND);
+export const bandLexeme = (band: number | null) => facetLexeme('price', band ?? 'none');

@@ -1,0 +1,110 @@
+import { ATTRIBUTES, type Attribute, type AttributeValue, type Kind, type SearchFilters } from '@mercado-textil/domain';
+import { termsOf } from '../index/entries';
+import {
+    PLACES,
+    PRICE_BANDS,
+    type Place,
+    type Query,
+    allOf,
+    anyOf,
+    bandLexeme,
+    facetLexeme,
+    has,
+    not,
+    priceBand,
+    wordLexeme,
+} from '../index/lexemes';
+import { type Need, needOf } from './searchText';
+
+/** Which listings are wanted. Browse, counts, matches and saved searches all ask in these terms. */
+export interface Criteria {
+    kind: Kind;
+    /** Matches any listing that is wanted. */
+    query: Query;
+    /** A JSON path test of the listing's price and numeric attributes. */
+    amounts: string;
+    verifiedOnly: boolean;
+    exceptOwners: string[];
+}
+
+/** `query` split into groups of tiers that share no listing. Featured listings lead each group, tier by tier. */
+export type Ranking = Query[][];
+
+const hasAny = (lexemes: string[]) => anyOf(lexemes.map(has));
+
+export const meets = (need: Need, places: readonly Place[]) =>
+    hasAny(need.flatMap((key) => places.map((place) => wordLexeme(place, key))));
+
+function attributeFacets(attribute: Attribute, value: AttributeValue): string[][] {
+    if (attribute.type === 'number') return [[facetLexeme(attribute.key)]];
+    if (attribute.type !== 'text') return value === false ? [] : [[facetLexeme(attribute.key, value)]];
+    return termsOf(String(value)).map((term) => needOf(term).map((key) => facetLexeme(attribute.key, key)));
+}
+
+const attributeFilters = (filters: SearchFilters) =>
+    ATTRIBUTES.flatMap((attribute) => {
+        const value = filters[attribute.key];
+        return value === undefined ? [] : [{ attribute, value }];
+    });
+
+/** The bands that a price filter leaves, cheapest first, or nothing without one. */
+export function bandsWithin({ priceMin, priceMax }: SearchFilters): number[] | undefined {
+    if (priceMin === undefined && priceMax === undefined) return undefined;
+    const [lowest, highest] = [priceBand(priceMin ?? 0), priceMax === undefined ? Infinity : priceBand(priceMax)];
+    return PRICE_BANDS.filter((band) => band >= lowest && band <= highest);
+}
+
+/** For each filter, the lexemes of which a listing must have one. The most selective come first. */
+export function facetsOf(filters: SearchFilters): string[][] {
+    const exact = (field: 'ownerId' | 'subcategory' | 'category' | 'unit' | 'condition') => {
+        const value = filters[field];
+        return value === undefined || (field === 'condition' && value === 'any') ? [] : [facetLexeme(field, value)];
+    };
+    return [
+        exact('ownerId'),
+        exact('subcategory'),
+        ...attributeFilters(filters).flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
+        [...new Set(filters.states)].map((state) => facetLexeme('state', state)),
+        exact('category'),
+        exact('unit'),
+        exact('condition'),
+        bandsWithin(filters)?.map(bandLexeme) ?? [],
+        filters.withPhotos ? [facetLexeme('photos')] : [],
+    ].filter((lexemes) => lexemes.length > 0);
+}
+
+function amountsTest(filters: SearchFilters): string {
+    const tests = attributeFilters(filters).flatMap(({ attribute, value }) =>
+        attribute.type === 'number'
+            ? `$.${attribute.key} ${attribute.filter === 'atLeast' ? '>=' : '<='} ${Number(value)}`
+            : [],
+    );
+    if (filters.priceMin !== undefined) tests.push(`$.price >= ${filters.priceMin}`);
+    if (filters.priceMax !== undefined) tests.push(`$.price <= ${filters.priceMax}`);
+    return tests.join(' && ') || 'true';
+}
+
+function queryOf(filters: SearchFilters, needs: Need[], places: readonly Place[]): Query {
+    const parts = [...needs.map((need) => meets(need, places)), ...facetsOf(filters).map(hasAny)];
+    return parts.length > 0 ? allOf(parts) : has(facetLexeme('kind', filters.kind));
+}
+
+export const criteriaOf = (filters: SearchFilters, needs: Need[]): Criteria => ({
+    kind: filters.kind,
+    query: queryOf(filters, needs, PLACES),
+    amounts: amountsTest(filters),
+    verifiedOnly: filters.verified ?? false,
+    exceptOwners: [],
+});
+
+/** Listings that need their description to match form the second group. Sorting by price keeps only that split. */
+export function rankingOf(filters: SearchFilters, needs: Need[]): Ranking {
+    if (needs.length === 0) return [[queryOf(filters, needs, PLACES)]];
+    const tier = (from: number, to: number) => {
+        const within = queryOf(filters, needs, PLACES.slice(0, to));
+        if (from === 0) return within;
+        return allOf([within, not(allOf(needs.map((need) => meets(need, PLACES.slice(0, from)))))]);
+    };
+    const byPrice = filters.sort !== undefined && filters.sort !== 'newest';
+    return [byPrice ? [tier(0, 3)] : [tier(0, 1), tier(1, 2), tier(2, 3)], [tier(3, 4)]];
+}

@@ -1,0 +1,116 @@
+import {
+    type KnownWord,
+    type Term,
+    type Token,
+    UNIT_WORDS,
+    readTerms,
+    replaceWords,
+    termKey,
+    tokenize,
+} from '@mercado-textil/domain';
+import type { Database } from '../../../config/database';
+import { LONGEST_START, settingKey, startKey } from '../index/lexemes';
+import { SETTING_KEYS } from '../vocabulary/filing';
+import { keysIn, lexicon, mayBeUnfinished, mayNameModel } from '../vocabulary/lexicon';
+import { findListedNear, findListedWords } from './listedWords';
+import { completionsOf, nearestWord } from './spelling';
+
+/** One thing that a listing must have: any of these keys. */
+export type Need = string[];
+
+export interface SearchText {
+    needs: Need[];
+    /** The text as it was understood, when a word was changed. */
+    corrected?: string;
+}
+
+// These bound the work that one text can cause.
+const MOST_TERMS = 12;
+const MOST_TYPOS = 3;
+const MOST_COMPLETIONS = 40;
+
+/** They say how goods are sold, and few titles repeat them. */
+const OPTIONAL_KEYS = new Set(keysIn('rollo pieza mayoreo menudeo lote remate remato textil servicio'));
+
+const isShort = (word: string) => word.length <= LONGEST_START;
+export const isUnknown = ({ type, text }: Token) => type === 'word' && !isShort(text) && !lexicon.has(text);
+
+/** The last word, when it may be only the start of what the person means. */
+export function unfinishedWord(tokens: Token[]): string | undefined {
+    const last = tokens.at(-1);
+    return last?.type === 'word' && mayBeUnfinished(last.text) ? last.text : undefined;
+}
+
+/** A sound-alike is put right, unless it is the start of a word as it stands: "pol" is not "poll". */
+export function respell(text: string): string {
+    const start = unfinishedWord(tokenize(text));
+    const isStart = (word: string) => word === start && lexicon.words.some(({ folded }) => folded.startsWith(word));
+    return replaceWords(text, (word) => (isStart(word) ? undefined : lexicon.soundAlike(word)));
+}
+
+const keysOfWord = (word: KnownWord) => [word.key, ...readTerms(word.spelling).flatMap((term) => term.concept ?? [])];
+
+function endingKeys(tokens: Token[], completions: KnownWord[]): string[] {
+    const [last, before] = [tokens.at(-1), tokens.at(-2)];
+    if (last?.type === 'number')
+        return before?.type === 'word' && mayNameModel(before.text) ? [startKey(last.key)] : [];
+    const start = unfinishedWord(tokens);
+    if (start && isShort(start)) return [startKey(start)];
+    return start ? completions.slice(0, MOST_COMPLETIONS).flatMap(keysOfWord) : [];
+}
+
+/** "5 hil" is on its way to "5 hilos", which the number alone already finds. */
+function endsInHalfUnit(tokens: Token[]): boolean {
+    const start = unfinishedWord(tokens);
+    return !!start && tokens.at(-2)?.type === 'number' && UNIT_WORDS.some((unit) => unit.startsWith(start));
+}
+
+export function needOf({ concept, tokens }: Term): Need {
+    const literal = tokens.length === 1 ? tokens.map((token) => token.key) : [];
+    return concept ? [concept, ...literal] : literal;
+}
+
+/** What a text that is spelled right asks for. `completions` are the words that its last one may grow into. */
+export function needsOf(text: string, completions: KnownWord[] = []): Need[] {
+    const all = readTerms(text);
+    const tokens = all.flatMap((term) => term.tokens);
+    const last = all.at(-1);
+    const finished = all.filter((term) => term !== last || term.tokens.length > 1 || !endsInHalfUnit(tokens));
+    const telling = finished.filter((term) => !OPTIONAL_KEYS.has(termKey(term)));
+    const terms = (telling.length > 0 ? telling : finished).slice(0, MOST_TERMS);
+
+    // A listing's setting answers for a general word only while some other word says what is wanted.
+    const keys = terms.map(termKey);
+    const subject = keys.find((key) => !SETTING_KEYS.includes(key)) ?? SETTING_KEYS.find((key) => keys.includes(key));
+
+    return terms.map((term) => {
+        const key = termKey(term);
+        const inSetting = key !== subject && SETTING_KEYS.includes(key) ? [settingKey(key)] : [];
+        const ending = term === last && term.tokens.length === 1 ? endingKeys(tokens, completions) : [];
+        return [...new Set([...needOf(term), ...inSetting, ...ending])];
+    });
+}
+
+/** Reads what someone typed. The database is asked only about words that the vocabulary lacks. */
+export async function readSearchText(db: Database, viewer: string | null, typed: string): Promise<SearchText> {
+    let text = respell(typed);
+    const tokens = tokenize(text);
+    const unfinished = unfinishedWord(tokens);
+    const start = unfinished && !isShort(unfinished) && !endsInHalfUnit(tokens) ? unfinished : undefined;
+    const unknown = tokens.filter(isUnknown).slice(0, MOST_TERMS);
+
+    const asked = unknown.map((token) => token.text);
+    const listed = asked.length > 0 || start ? await findListedWords(db, viewer, asked, start) : [];
+    const completions = start ? [...listed.filter(({ key }) => key.startsWith(start)), ...completionsOf(start)] : [];
+
+    const isHalfTyped = (word: string) => word === unfinished && (!start || completions.length > 0);
+    const typos = unknown
+        .filter(({ key, text: word }) => !listed.some((known) => known.key === key) && !isHalfTyped(word))
+        .slice(0, MOST_TYPOS)
+        .map((token) => token.text);
+    if (typos.length > 0) {
+        const near = await findListedNear(db, viewer, typos);
+        text = replaceWords(text, (word) => (typos.includes(word) ? nearestWord(word, near)?.spelling : undefined));
+    }
+    return { needs: needsOf(text, completions), corrected: text === typed ? undefined : text };
+}

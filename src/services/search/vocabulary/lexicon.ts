@@ -1,0 +1,15 @@
+import { SUBCATEGORIES, createLexicon, foldText, tradeTexts, wordKey, wordsIn } from '@mercado-textil/domain';
+import { COMMON_WORDS, TOWNS, WORD_STARTS } from './commonWords';
+
+/** Every word that the server knows without asking the database, trade words first. */
+export const lexicon = createLexicon([...tradeTexts(), COMMON_WORDS, TOWNS]);
+
+export const keysIn = (list: string) => wordsIn(foldText(list)).map(wordKey);
+
+const wordStarts = new Set(keysIn(WORD_STARTS));
+export const mayBeUnfinished = (word: string) => !lexicon.has(word) || wordStarts.has(wordKey(word));
+
+const brandTerms = SUBCATEGORIES.flatMap((entry) => entry.terms).filter((term) => /^[A-Z]/.test(term));
+const brands = new Set(keysIn(brandTerms.join(' ').replace(/-/g, ' ')));
+/** Whether a number after this word is likely a model's. */
+export const mayNameModel = (word: string) => !lexicon.has(word) || brands.has(wordKey(word));
