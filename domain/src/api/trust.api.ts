@@ -8,13 +8,13 @@ export const REPORT_REASONS = ['fraud', 'spam', 'offensive', 'wrong_category', '
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /** The longest note of a reporter or a reviewer. */
-export const TRUST_NOTE_MAX = 500;
+const NOTE_MAX = 500;
 
-const noteField = textField({ max: TRUST_NOTE_MAX, multiline: true })
+const noteField = textField({ max: NOTE_MAX, multiline: true })
     .nullish()
     .transform((note) => note ?? '');
 
-export const newReport = z.object({
+const newReport = z.object({
     targetUserId: idField,
     listingId: idField.nullish(),
     reason: z.enum(REPORT_REASONS),

@@ -1,0 +1,66 @@
+import { REPORT_REASONS, type ReportReason, api } from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { Button, ErrorBox, Field, Icon, Row, TextField, toast } from '..';
+import { space } from '../../constants/theme';
+import { useForm } from '../../hooks/useForm';
+import { useOnline } from '../../hooks/useOnline';
+import { useTexts } from '../../i18n';
+import { call } from '../../services/client';
+
+interface ReportFormProps {
+    targetUserId: string;
+    listingId?: string;
+    onSent: () => void;
+}
+
+const schema = api.report.body.pick({ reason: true, note: true });
+
+export function ReportForm({ targetUserId, listingId, onSent }: ReportFormProps) {
+    const { common, trust } = useTexts();
+    const texts = trust.report;
+    const online = useOnline();
+    const form = useForm(schema, { reason: null as ReportReason | null, note: '' });
+    const reasons = REPORT_REASONS.filter((reason) => listingId || reason !== 'wrong_category');
+
+    const send = () =>
+        form.submit(async (report) => {
+            await call(api.report, { body: { ...report, targetUserId, listingId } });
+            toast.success(texts.sent);
+            onSent();
+        });
+
+    return (
+        <>
+            <Field label={texts.question}>
+                <View role="radiogroup" aria-label={texts.question} style={styles.rows}>
+                    {reasons.map((reason) => {
+                        const chosen = reason === form.values.reason;
+                        const mark = chosen ? 'radio-button-on' : 'radio-button-off';
+                        return (
+                            <Row
+                                key={reason}
+                                role="radio"
+                                aria-checked={chosen}
+                                label={texts.reasons[reason]}
+                                leading={<Icon name={mark} color={chosen ? 'brand' : 'muted'} />}
+                                trailing={null}
+                                onPress={() => form.set('reason', reason)}
+                            />
+                        );
+                    })}
+                </View>
+            </Field>
+            <TextField {...form.field('note')} label={texts.note} hint={texts.noteHint} optional multiline />
+            <ErrorBox message={form.problem} />
+            <Button
+                label={texts.send}
+                onPress={send}
+                loading={form.busy}
+                disabledReason={online ? !form.values.reason && texts.pickReason : common.noConnection}
+            />
+        </>
+    );
+}
+
+// Rows bring side padding of their own.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

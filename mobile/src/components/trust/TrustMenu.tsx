@@ -1,0 +1,32 @@
+import { type ComponentType, useState } from 'react';
+import { useTexts } from '../../i18n';
+import { useUser } from '../../stores/session';
+import { toast } from '../../stores/toast';
+import { IconButton } from '../IconButton';
+import type { TrustSheetsProps, TrustTarget } from './TrustSheets';
+
+/** The "…" button of a listing or a poster's page. It shows nothing on one's own. */
+export function TrustMenu(target: TrustTarget) {
+    const { common } = useTexts();
+    const user = useUser();
+    const [visible, setVisible] = useState(false);
+    const [Sheets, setSheets] = useState<ComponentType<TrustSheetsProps>>();
+    if (user?.id === target.posterId) return null;
+
+    async function open() {
+        try {
+            const { TrustSheets } = await import('./TrustSheets');
+            setSheets(() => TrustSheets);
+            setVisible(true);
+        } catch {
+            toast.error(common.errors.offline);
+        }
+    }
+
+    return (
+        <>
+            <IconButton icon="ellipsis-horizontal" label={common.moreOptions} onPress={open} />
+            {Sheets && <Sheets {...target} visible={visible} onClose={() => setVisible(false)} />}
+        </>
+    );
+}

@@ -1,0 +1,74 @@
+import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActionSheet, Sheet } from '..';
+import { useOnline } from '../../hooks/useOnline';
+import { useTexts } from '../../i18n';
+import { navigationRef } from '../../navigation/navigationRef';
+import { useRequireAccount } from '../../navigation/signInFlow';
+import { block } from '../../services/blocks';
+import { decide } from '../../services/moderation';
+import { currentUser, useUser } from '../../stores/session';
+import { ReportForm } from './ReportForm';
+
+export interface TrustTarget {
+    posterId: string;
+    posterName: string;
+    listingId?: string;
+}
+
+export interface TrustSheetsProps extends TrustTarget {
+    visible: boolean;
+    onClose: () => void;
+}
+
+// All the way, since the screens in between may show the blocked member too.
+const backToTabs = () => navigationRef.dispatch(StackActions.popTo('Tabs'));
+
+export function TrustSheets({ posterId, posterName, listingId, visible, onClose }: TrustSheetsProps) {
+    const { common, trust } = useTexts();
+    const requireAccount = useRequireAccount();
+    const isModerator = useUser()?.role === 'moderator';
+    const disabledReason = !useOnline() && common.noConnection;
+    const [reporting, setReporting] = useState(false);
+    const reportLabel = listingId ? trust.report.listing : trust.report.user;
+
+    // A guest may turn out to be the poster.
+    const asMember = (action: () => void) => () => requireAccount(() => currentUser()?.id !== posterId && action());
+
+    const sanction = (decision: 'hide' | 'suspend', targetId: string) => ({
+        label: trust.moderation[decision].label,
+        onPress: () => decide(decision, targetId),
+        danger: true,
+        disabledReason,
+    });
+
+    return (
+        <>
+            <ActionSheet
+                visible={visible}
+                onClose={onClose}
+                title={posterName}
+                actions={[
+                    {
+                        label: reportLabel,
+                        icon: 'flag-outline',
+                        onPress: asMember(() => setReporting(true)),
+                        disabledReason,
+                    },
+                    {
+                        label: trust.blocks.block,
+                        icon: 'ban-outline',
+                        onPress: asMember(() => block(posterId, posterName, backToTabs)),
+                        danger: true,
+                        disabledReason,
+                    },
+                    isModerator && listingId ? { ...sanction('hide', listingId), icon: 'eye-off-outline' } : null,
+                    isModerator && { ...sanction('suspend', posterId), icon: 'hand-left-outline' },
+                ]}
+            />
+            <Sheet visible={reporting} title={reportLabel} onClose={() => setReporting(false)}>
+                <ReportForm targetUserId={posterId} listingId={listingId} onSent={() => setReporting(false)} />
+            </Sheet>
+        </>
+    );
+}

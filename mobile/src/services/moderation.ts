@@ -1,0 +1,34 @@
+import { api } from '@mercado-textil/domain';
+import { currentTexts } from '../i18n';
+import { confirm } from '../stores/dialog';
+import { toast } from '../stores/toast';
+import { call } from './client';
+import { refreshListings } from './listings';
+import { queryClient } from './queryClient';
+
+/** The key of every list in the moderators' queue starts with this. */
+export const MODERATION = 'moderation';
+
+/** Also after a refusal, which usually means that another moderator came first. */
+export function refreshModeration(): void {
+    void queryClient.invalidateQueries({ queryKey: [MODERATION] });
+    void refreshListings();
+}
+
+const DECISIONS = {
+    hide: { danger: true, send: (listingId: string) => call(api.hideListing, { params: { listingId } }) },
+    restore: { danger: false, send: (listingId: string) => call(api.restoreListing, { params: { listingId } }) },
+    dismiss: { danger: false, send: (id: string) => call(api.dismissReports, { params: { id } }) },
+    suspend: { danger: true, send: (userId: string) => call(api.suspendMember, { params: { userId } }) },
+    reinstate: { danger: false, send: (userId: string) => call(api.reinstateMember, { params: { userId } }) },
+};
+export type Decision = keyof typeof DECISIONS;
+
+/** Asks the moderator to confirm, then applies the decision and says how it went. */
+export async function decide(decision: Decision, targetId: string): Promise<void> {
+    const { danger, send } = DECISIONS[decision];
+    const { label, question, effect, done } = currentTexts().trust.moderation[decision];
+    if (!(await confirm({ title: question, message: effect, confirmLabel: label, danger }))) return;
+    await send(targetId).then(() => toast.success(done), toast.error);
+    refreshModeration();
+}
