@@ -1,4 +1,8 @@
+import { publicListingPath } from '@mercado-textil/domain';
 import type { Router } from 'express';
 import type { Context } from '../context';
+import { showListingPage } from '../controllers/publicPage.controller';
 
-export function mountPublicPages(_router: Router, _context: Context): void {}
+export function mountPublicPages(router: Router, context: Context): void {
+    router.get(publicListingPath(':id'), showListingPage(context));
+}

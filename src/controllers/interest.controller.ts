@@ -1,0 +1,35 @@
+import type { api } from '@mercado-textil/domain';
+import { listContacted, recordContact } from '../services/interest/contacts.service';
+import { recordView } from '../services/interest/events.service';
+import { listFavorites } from '../services/interest/favoriteCards.service';
+import { removeFavorite, saveFavorite } from '../services/interest/favorites.service';
+import { listNotifications, markRead } from '../services/interest/inbox.service';
+import { readMarks } from '../services/interest/marks.service';
+import type { Controller } from './controller';
+
+export const record: Controller<typeof api.recordEvent> = async ({ context, viewer, body, language }) => {
+    const { type, listingId, installId, question } = body;
+    if (type !== 'view') return { url: await recordContact(context, viewer, { type, listingId, question, language }) };
+    await recordView(context, viewer, listingId, installId);
+    return {};
+};
+
+export const marks: Controller<typeof api.myMarks> = ({ context, viewer }) => readMarks(context, viewer.id);
+
+export const contacted: Controller<typeof api.myContacted> = ({ context, viewer, query }) =>
+    listContacted(context, viewer.id, query);
+
+export const favorites: Controller<typeof api.listFavorites> = ({ context, viewer, query }) =>
+    listFavorites(context, viewer.id, query);
+
+export const save: Controller<typeof api.saveFavorite> = ({ context, viewer, params, body }) =>
+    saveFavorite(context, viewer, params.listingId, body.note);
+
+export const unsave: Controller<typeof api.removeFavorite> = ({ context, viewer, params }) =>
+    removeFavorite(context, viewer, params.listingId);
+
+export const notifications: Controller<typeof api.listNotifications> = ({ context, viewer, query, language }) =>
+    listNotifications(context, viewer.id, query, language);
+
+export const read: Controller<typeof api.markNotificationsRead> = ({ context, viewer, body }) =>
+    markRead(context, viewer.id, body);

@@ -1,0 +1,147 @@
+import { APP_NAME, type Language } from '@mercado-textil/domain';
+import { type Markup, html } from './html';
+
+// The app's look, in system fonts: the page must show after one round trip.
+const STYLE = html`<style>
+    :root {
+        color-scheme: light dark;
+        --page: #fafafa;
+        --surface: #fff;
+        --line: #e5e5e5;
+        --text: #1a1a1a;
+        --soft: #4a4a4a;
+        --brand: #8d1b3d;
+        --fill: linear-gradient(135deg, #8d1b3d, #6b1530);
+    }
+    @media (prefers-color-scheme: dark) {
+        :root {
+            --page: #0a0a0b;
+            --surface: #141416;
+            --line: #2c2c30;
+            --text: #fafafa;
+            --soft: #a1a1aa;
+            --brand: #e8799b;
+        }
+    }
+    * {
+        box-sizing: border-box;
+        margin: 0;
+    }
+    body {
+        background: var(--page);
+        color: var(--text);
+        font:
+            1rem/1.5 Inter,
+            system-ui,
+            sans-serif;
+        overflow-wrap: anywhere;
+    }
+    header {
+        background: var(--fill);
+        border-bottom: 2px solid #c9a227;
+        text-align: center;
+    }
+    header a {
+        display: inline-block;
+        padding: 12px 16px;
+        color: #fff;
+        font-weight: 700;
+        text-decoration: none;
+    }
+    main {
+        max-width: 520px;
+        margin: auto;
+        padding: 16px 16px 0;
+    }
+    article {
+        background: var(--surface);
+        border: 1px solid var(--line);
+        border-radius: 24px;
+        overflow: hidden;
+    }
+    article div {
+        display: grid;
+        gap: 8px;
+        padding: 16px;
+    }
+    img {
+        display: block;
+        width: 100%;
+        aspect-ratio: 4/3;
+        object-fit: cover;
+        background: center/cover;
+    }
+    h1 {
+        font-size: 1.25rem;
+        line-height: 1.3;
+    }
+    p {
+        color: var(--soft);
+        white-space: pre-line;
+    }
+    b {
+        color: var(--text);
+    }
+    .price {
+        color: var(--brand);
+        font-size: 1.5rem;
+        font-weight: 700;
+        line-height: 1.2;
+    }
+    .tag {
+        justify-self: start;
+        padding: 2px 12px;
+        border: 1px solid;
+        border-radius: 16px;
+        font-weight: 600;
+    }
+    .poster {
+        border-top: 1px solid var(--line);
+        padding-top: 12px;
+        margin-top: 4px;
+    }
+    nav {
+        position: sticky;
+        bottom: 0;
+        display: grid;
+        padding: 12px 0 4px;
+        background: var(--page);
+    }
+    nav a {
+        padding: 14px 16px;
+        border-radius: 16px;
+        color: var(--brand);
+        font-weight: 600;
+        text-align: center;
+        text-decoration: none;
+    }
+    nav a:first-child {
+        background: var(--fill);
+        color: #fff;
+    }
+    nav a:active {
+        opacity: 0.8;
+    }
+</style>`;
+
+interface Page {
+    language: Language;
+    title: string;
+    head?: Markup;
+    body: Markup;
+}
+
+export const layout = ({ language, title, head, body }: Page): string =>
+    html`<!doctype html>
+        <html lang="${language}">
+            <head>
+                <meta charset="utf-8" />
+                <meta name="viewport" content="width=device-width, initial-scale=1" />
+                <title>${title} · ${APP_NAME}</title>
+                ${head} ${STYLE}
+            </head>
+            <body>
+                <header><a href="/">${APP_NAME}</a></header>
+                <main>${body}</main>
+            </body>
+        </html>`.html;

@@ -1,0 +1,57 @@
+import { type Favorite, type Page, type Received, type api, foldText } from '@mercado-textil/domain';
+import { type InferResult, sql } from 'kysely';
+import type { Context } from '../../context';
+import { type CardRow, selectCards, toCard } from '../listings/presentation';
+import { isOpenable, posterIsOpenTo } from '../listings/visibility';
+import { mapPage, newestFirst } from '../paging';
+
+const openTo = (userId: string) => isOpenable({ id: userId, role: 'member' });
+
+const selectFavorites = ({ db }: Context, userId: string) =>
+    selectCards(db)
+        .innerJoin('favorites', 'favorites.listingId', 'listings.id')
+        .select(['favorites.note', 'favorites.saved', 'favorites.createdAt as savedAt', openTo(userId).as('openable')])
+        .where('favorites.userId', '=', userId)
+        .where(posterIsOpenTo(userId));
+
+type FavoriteRow = InferResult<ReturnType<typeof selectFavorites>>[number];
+
+/** What the owner has done out of public view stays private, and a hidden listing shows no photo. */
+function asLastSeen(row: FavoriteRow): CardRow {
+    const cover = row.status === 'paused' && row.cover === row.saved.cover ? row.cover : null;
+    return { ...row, ...row.saved, cover, quantityLeft: null, featured: false };
+}
+
+const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
+    ...toCard(context, row.openable ? row : asLastSeen(row)),
+    note: row.note,
+    savedPrice: row.saved.price,
+    savedUnit: row.saved.unit,
+    savedAt: row.savedAt.toISOString(),
+});
+
+export async function presentFavorite(context: Context, userId: string, listingId: string): Promise<Favorite> {
+    const row = await selectFavorites(context, userId).where('listings.id', '=', listingId).executeTakeFirstOrThrow();
+    return toFavorite(context, row);
+}
+
+export async function listFavorites(
+    context: Context,
+    userId: string,
+    { q = '', category, ...page }: Received<typeof api.listFavorites, 'query'>,
+): Promise<Page<Favorite>> {
+    // Filters read what the card shows.
+    const shown = (field: 'foldedTitle' | 'category') => sql<string>`
+        case when ${openTo(userId)} then ${sql.ref(`listings.${field}`)} else favorites.saved ->> ${sql.lit(field)} end`;
+    const words = foldText(q).split(' ').filter(Boolean);
+
+    let query = selectFavorites(context, userId);
+    if (category) query = query.where(shown('category'), '=', category);
+    if (words.length > 0) {
+        query = query.where(sql<boolean>`not exists (
+            select from unnest(${words}::text[]) word
+            where strpos(${shown('foldedTitle')} || ' ' || favorites.folded_note, word) = 0)`);
+    }
+    const rows = await newestFirst(query, ['favorites.createdAt', 'favorites.listingId'], page);
+    return mapPage(rows, (row) => toFavorite(context, row));
+}

@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import { PREPARED } from '../../config/postgresPool';
+import type { Transaction } from '../../context';
+import { Failure } from '../../failure';
+import type { Viewer } from '../accounts/sessions.service';
+import type { ListingRow } from '../listings/listings.tables';
+import { isOpenable, posterIsOpenTo } from '../listings/visibility';
+
+/**
+ * Locks a listing before its counters change, and says how the viewer stands to it. The members' rows come first, as
+ * they do when an account is deleted, so that the two cannot deadlock.
+ */
+export async function lockTarget({ db }: Transaction, viewer: Viewer | null, listingId: string) {
+    const owner = db.selectFrom('listings').select('ownerId').where('id', '=', listingId);
+    const members = await db
+        .selectFrom('users')
+        .select('id')
+        .where(sql<boolean>`id = any (array[${viewer?.id ?? null}::uuid, ${owner}])`)
+        .forKeyShare()
+        .modifyEnd(PREPARED)
+        .execute();
+    if (viewer && !members.some(({ id }) => id === viewer.id)) throw new Failure('sign_in_required');
+
+    return (
+        db
+            .selectFrom('listings')
+            .selectAll()
+            // A moderator shows interest as any member does.
+            .select(isOpenable(viewer && { id: viewer.id, role: 'member' }).as('openable'))
+            .select(posterIsOpenTo(viewer?.id ?? null).as('posterIsOpen'))
+            .where('id', '=', listingId)
+            .forNoKeyUpdate()
+            .modifyEnd(PREPARED)
+            .executeTakeFirst()
+    );
+}
+
+/** Only another member's active listing can be contacted or saved. */
+export function requireOnOffer(listing: (ListingRow & { openable: boolean }) | undefined, viewer: Viewer): ListingRow {
+    if (!listing?.openable) throw new Failure('listing_not_found');
+    if (listing.ownerId === viewer.id) throw new Failure('own_listing');
+    if (listing.status !== 'active') throw new Failure('listing_sold');
+    return listing;
+}

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import { type Context, transact } from '../../context';
+import { isBrowsable } from '../listings/visibility';
+import type { Notice } from './notices';
+import { notifyMembers } from './notifications.service';
+
+/**
+ * Compares the price with the last one that each saver could see. So a cut made while the listing was paused is told on
+ * resuming, and whoever saved it after the cut is told nothing.
+ */
+export function announcePriceDrop(context: Context, { listingId }: { listingId: string }): Promise<void> {
+    return transact(context, async (trx) => {
+        const listing = await trx.db
+            .selectFrom('listings')
+            .select(['price', 'unit'])
+            .where('id', '=', listingId)
+            .where(isBrowsable(null))
+            .executeTakeFirst();
+        if (!listing) return;
+        const { price, unit } = listing;
+        const outdated = sql<boolean>`
+            listing_id = ${listingId} and (known_price, known_unit) is distinct from (${price}::numeric, ${unit}::text)`;
+
+        const savers = await trx.db
+            .selectFrom('favorites')
+            .select(['userId', 'knownPrice', 'knownUnit'])
+            .where(outdated)
+            .execute();
+        const notices = savers.flatMap(({ userId, knownPrice, knownUnit }): Notice[] =>
+            price !== null && knownPrice !== null && knownUnit === unit && price < knownPrice
+                ? [{ userId, type: 'price_drop', listingId, detail: { from: knownPrice, to: price, unit } }]
+                : [],
+        );
+        await notifyMembers(trx, notices);
+        await trx.db.updateTable('favorites').set({ knownPrice: price, knownUnit: unit }).where(outdated).execute();
+    });
+}
