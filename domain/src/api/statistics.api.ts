@@ -1,5 +1,163 @@
-import type { FailureTable } from './route';
+import { z } from 'zod';
+import type { Bilingual, Language } from '../language';
+import { CATEGORIES, STATUSES, UNITS } from '../listing';
+import { STATE_CODES, stateName } from '../states';
+import { idField, instantField, pageOf, pageQuery } from './fields';
+import { type FailureTable, route } from './route';
+import { complain } from './validate';
 
-export const statisticsRoutes = {};
+export const PERIODS = [7, 30, 90] as const;
+export type Period = (typeof PERIODS)[number];
+export const DEFAULT_PERIOD: Period = 30;
+export const SUMMARY_WAIT_HOURS = 24;
 
-export const statisticsFailures = {} satisfies FailureTable;
+export const periodQuery = z.object({
+    days: z.coerce
+        .number<number | string>()
+        .superRefine((days, context) => {
+            if (PERIODS.some((period) => period === days)) return;
+            complain(context, { es: 'Elige 7, 30 o 90 días.', en: 'Choose 7, 30 or 90 days.' });
+        })
+        .meta({ enum: [...PERIODS] })
+        .default(DEFAULT_PERIOD),
+});
+
+const interest = z.object({ views: z.number(), contacts: z.number() });
+const figures = interest.extend({ soldValue: z.number() });
+export type Figures = z.output<typeof figures>;
+
+/** A guest has no state, and neither has a member without a profile. */
+const stateFigures = interest.extend({ state: z.enum([...STATE_CODES, 'unknown']) });
+export type StateFigures = z.output<typeof stateFigures>;
+
+const UNKNOWN_STATE: Bilingual = { es: 'Visitantes sin cuenta', en: 'Guests' };
+export const originName = (state: StateFigures['state'], language: Language) =>
+    state === 'unknown' ? UNKNOWN_STATE[language] : stateName(state);
+
+const categoryFigures = figures.extend({
+    category: z.enum(CATEGORIES),
+    listings: z.number(),
+    contactsPerListing: z.number(),
+});
+export type CategoryFigures = z.output<typeof categoryFigures>;
+
+const listingHeading = z.object({ id: idField, title: z.string(), status: z.enum(STATUSES) });
+
+const listingFigures = listingHeading.extend(figures.shape);
+export type ListingFigures = z.output<typeof listingFigures>;
+
+const statistics = z.object({
+    days: z.number(),
+    totals: figures,
+    /** Only the states that had activity, the busiest first. */
+    byState: z.array(stateFigures),
+    /** By contacts per listing. */
+    byCategory: z.array(categoryFigures),
+    /** Those that are active or had activity, the most contacted first. `cursor` and `limit` page this list. */
+    listings: pageOf(listingFigures),
+});
+export type Statistics = z.output<typeof statistics>;
+
+const dailyStat = figures.extend({ day: z.iso.date() });
+export type DailyStat = z.output<typeof dailyStat>;
+
+const listingStatistics = z.object({
+    days: z.number(),
+    listing: listingHeading.extend({ unit: z.enum(UNITS), quantityLeft: z.number().nullable() }),
+    totals: figures,
+    /** Every day of the period, ending today. */
+    daily: z.array(dailyStat),
+});
+export type ListingStatistics = z.output<typeof listingStatistics>;
+
+const summaryWriter = z.enum(['model', 'rules']);
+
+const aiSummary = z.object({
+    id: idField,
+    userId: idField,
+    periodDays: z.number(),
+    markdown: z.string(),
+    writer: summaryWriter,
+    createdAt: instantField,
+});
+export type AiSummary = z.output<typeof aiSummary>;
+
+const summaryStatus = z.object({
+    last: aiSummary.nullable(),
+    /** What would write the next one. */
+    writer: summaryWriter,
+    enoughData: z.boolean(),
+    /** Until another may be asked for; 0 when it may. */
+    waitSeconds: z.number(),
+    /** How long the server gives the model. */
+    timeoutSeconds: z.number(),
+});
+export type SummaryStatus = z.output<typeof summaryStatus>;
+
+/** "23 h 5 min", rounded up. It reads the same in both languages. */
+export function formatWait(seconds: number): string {
+    const minutes = Math.ceil(seconds / 60);
+    const hours = Math.floor(minutes / 60);
+    return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(' ');
+}
+
+export const statisticsRoutes = {
+    statistics: route({
+        method: 'get',
+        path: '/stats',
+        summary: 'My views, contacts and value sold: in total, by state, by category and by listing',
+        access: 'member',
+        query: pageQuery.extend(periodQuery.shape),
+        response: statistics,
+    }),
+    listingStatistics: route({
+        method: 'get',
+        path: '/listings/:id/stats',
+        summary: 'One of my listings, day by day',
+        access: 'member',
+        query: periodQuery,
+        response: listingStatistics,
+    }),
+    lastSummary: route({
+        method: 'get',
+        path: '/ai-summary',
+        summary: 'My last summary',
+        access: 'member',
+        response: aiSummary,
+    }),
+    summaryStatus: route({
+        method: 'get',
+        path: '/ai-summary/status',
+        summary: 'My last summary, if any, and whether I may ask for another',
+        access: 'member',
+        response: summaryStatus,
+    }),
+    generateSummary: route({
+        method: 'post',
+        path: '/ai-summary',
+        summary: `Write a summary of my business, once in ${SUMMARY_WAIT_HOURS} hours`,
+        access: 'member',
+        created: true,
+        response: aiSummary,
+    }),
+};
+
+export const statisticsFailures = {
+    no_summary: { status: 404, es: 'Todavía no tienes un resumen.', en: 'You have no summary yet.' },
+    not_enough_data: { status: 409, es: 'Aún no hay datos suficientes', en: 'Not enough data yet' },
+    summary_too_soon: {
+        status: 429,
+        es: 'Podrás generar otro resumen en {wait}.',
+        en: 'You can generate another summary in {wait}.',
+    },
+    summary_in_progress: {
+        status: 429,
+        es: 'Tu resumen ya se está escribiendo. Espera un momento.',
+        en: 'Your summary is already being written. Wait a moment.',
+    },
+    summary_failed: {
+        status: 503,
+        es: 'No pudimos escribir tu resumen. Puedes intentarlo de nuevo.',
+        en: 'We could not write your summary. You can try again.',
+    },
+} satisfies FailureTable;

@@ -1,0 +1,158 @@
+import {
+    INPUT_PROBLEMS,
+    type Language,
+    type Page,
+    type Received,
+    type ReplyOf,
+    type Sale,
+    type SaleReceipt,
+    type api,
+    canDeleteSale,
+    canRecordSale,
+    formatQuantity,
+    marketDay,
+    saleTotal,
+    stockAfterSale,
+} from '@mercado-textil/domain';
+import { sql } from 'kysely';
+import { type Context, type Transaction, transact } from '../../context';
+import { Failure } from '../../failure';
+import { enqueue } from '../../jobs/tasks';
+import type { Viewer } from '../accounts/sessions.service';
+import type { ListingRow } from '../listings/listings.tables';
+import { lockOwnListing } from '../listings/reading.service';
+import { mapPage, newestFirst } from '../paging';
+import { getOwnListing } from '../statistics/ownListing';
+import { firstDayOf } from '../statistics/period';
+import type { SaleRow } from './sales.tables';
+
+type NewSale = Received<typeof api.recordSale, 'body'>;
+
+function toSale(listing: ListingRow, { id, quantity, unitPrice, total, createdAt }: SaleRow): Sale {
+    const { id: listingId, ownerId } = listing;
+    return { id, listingId, ownerId, quantity, unitPrice, total, createdAt: createdAt.toISOString() };
+}
+
+function stockLeftAfter(listing: ListingRow, quantity: number, language: Language): number {
+    if (listing.status === 'removed') throw new Failure('listing_not_found');
+    if (!canRecordSale(listing)) throw new Failure('sale_not_allowed');
+    const stock = stockAfterSale(listing, quantity);
+    if ('left' in stock) return stock.left;
+    if (stock.problem !== 'oversold') {
+        throw new Failure('invalid_input', { fields: { quantity: INPUT_PROBLEMS[stock.problem][language] } });
+    }
+    const left = formatQuantity(listing.quantityLeft ?? 0, listing.unit, language);
+    throw new Failure('oversold', { field: 'quantity', values: { quantity: left } });
+}
+
+async function sell({ db }: Transaction, listing: ListingRow, input: NewSale, language: Language) {
+    const { quantity } = input;
+    const quantityLeft = stockLeftAfter(listing, quantity, language);
+    const unitPrice = input.unitPrice ?? listing.price;
+    if (unitPrice === null) throw new Failure('sale_needs_price', { field: 'unitPrice' });
+
+    const status = quantityLeft === 0 ? 'sold' : listing.status;
+    await db
+        .updateTable('listings')
+        .set({ quantityLeft, status, updatedAt: sql`now()`, confirmedAt: sql`now()` })
+        .where('id', '=', listing.id)
+        .execute();
+    const sale = await db
+        .insertInto('sales')
+        .values({
+            listingId: listing.id,
+            ownerId: listing.ownerId,
+            quantity,
+            unitPrice,
+            total: saleTotal(quantity, unitPrice),
+            day: marketDay(new Date()),
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    return { sale: toSale(listing, sale), quantityLeft, status };
+}
+
+export function recordSale(
+    context: Context,
+    viewer: Viewer,
+    listingId: string,
+    input: NewSale,
+    language: Language,
+    idempotencyKey: string | null = null,
+): Promise<SaleReceipt> {
+    return transact(context, async (trx) => {
+        // The member before the listing, as deleting an account locks them.
+        await trx.db.selectFrom('users').select('id').where('id', '=', viewer.id).forKeyShare().execute();
+        // A twin request waits here until the first has committed.
+        const listing = await lockOwnListing(trx, viewer, listingId);
+        if (!idempotencyKey) return sell(trx, listing, input, language);
+
+        const first = await trx.db
+            .selectFrom('saleReceipts')
+            .select('receipt')
+            .where('listingId', '=', listingId)
+            .where('idempotencyKey', '=', idempotencyKey)
+            .executeTakeFirst();
+        if (first) return first.receipt;
+
+        const receipt = await sell(trx, listing, input, language);
+        await trx.db
+            .insertInto('saleReceipts')
+            .values({ listingId, idempotencyKey, receipt: JSON.stringify(receipt) })
+            .execute();
+        return receipt;
+    });
+}
+
+export function deleteSale(context: Context, viewer: Viewer, id: string): Promise<ReplyOf<typeof api.deleteSale>> {
+    return transact(context, async (trx) => {
+        const sale = await trx.db
+            .selectFrom('sales')
+            .selectAll()
+            .where('id', '=', id)
+            .where('ownerId', '=', viewer.id)
+            .executeTakeFirst();
+        if (!sale?.listingId) throw new Failure('sale_not_found');
+        if (!canDeleteSale(sale.createdAt)) throw new Failure('sale_too_old');
+
+        const listing = await lockOwnListing(trx, viewer, sale.listingId);
+        // A twin request may have deleted it while this one waited for the lock.
+        const deleted = await trx.db.deleteFrom('sales').where('id', '=', id).returning('id').executeTakeFirst();
+        if (!deleted) throw new Failure('sale_not_found');
+
+        const reopens = listing.status === 'sold';
+        const stock = await trx.db
+            .updateTable('listings')
+            .set((eb) => ({
+                quantityLeft: eb('quantityLeft', '+', sale.quantity),
+                status: reopens ? 'active' : undefined,
+                // A hidden listing stays hidden, and comes back on sale if the moderator undoes that.
+                statusBeforeHiding: listing.statusBeforeHiding === 'sold' ? 'active' : undefined,
+                updatedAt: sql`now()`,
+            }))
+            .where('id', '=', listing.id)
+            .returning(['quantityLeft', 'status'])
+            .$narrowType<{ quantityLeft: number }>()
+            .executeTakeFirstOrThrow();
+        if (reopens) {
+            const { id: listingId, price: previousPrice, unit: previousUnit } = listing;
+            await enqueue(trx, 'listing_changed', { listingId, previousPrice, previousUnit });
+        }
+        return stock;
+    });
+}
+
+export async function listSales(
+    context: Context,
+    viewer: Viewer,
+    listingId: string,
+    { days, ...page }: Received<typeof api.listSales, 'query'>,
+): Promise<Page<Sale>> {
+    const listing = await getOwnListing(context, viewer, listingId);
+    const query = context.db
+        .selectFrom('sales')
+        .selectAll()
+        .where('listingId', '=', listingId)
+        .where('day', '>=', firstDayOf(days));
+    return mapPage(await newestFirst(query, ['createdAt', 'id'], page), (row) => toSale(listing, row));
+}

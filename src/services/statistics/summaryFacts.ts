@@ -1,0 +1,74 @@
+import {
+    CATEGORY_NAMES,
+    DEFAULT_PERIOD,
+    HIDDEN_PHONE,
+    type Figures,
+    type Language,
+    hidePhones,
+    stateName,
+} from '@mercado-textil/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../config/database';
+import { type RankedListing, sellerFigures } from './figures';
+
+const TOP = 3;
+const SHORT_DESCRIPTION = 40;
+
+const SPELLED_AT = /\s*[([]?\barroba\b[)\]]?\s*|\s*[([]at[)\]]\s*|\s+@\s+/giu;
+const SPELLED_DOT = /\s+(?:punto|dot|\.)\s*(?=(?:com|net|org|mx)\b)/giu;
+const ADDRESS = /\S*(?:@|:\/\/|www\.|[\p{L}\d]\.(?:com|net|org|mx)|\p{L}\.[a-z]{2,}\b|\d\.[a-z]{2,}\/)\S*/giu;
+const LOCAL_NUMBER = /\d(?:[ .-]?\d){6,}/g;
+
+/** Stricter than what is published: whatever might be a phone, an e-mail address, a handle or a link goes. */
+export function withoutContactData(title: string): string {
+    const plain = title.normalize('NFKC').replace(SPELLED_AT, '@').replace(SPELLED_DOT, '.');
+    return hidePhones(plain.replace(ADDRESS, HIDDEN_PHONE)).replace(LOCAL_NUMBER, HIDDEN_PHONE);
+}
+
+const nameless = ({ title, views, contacts, soldValue }: RankedListing) => ({
+    title: withoutContactData(title),
+    views,
+    contacts,
+    soldValue,
+});
+
+const hasInterest = ({ views, contacts }: Figures) => views + contacts > 0;
+
+function countActiveListings(db: Database, ownerId: string) {
+    const count = db.fn.countAll<number>();
+    const isOffer = sql`kind = 'offer'`;
+    return db
+        .selectFrom('listings')
+        .select([
+            count.as('total'),
+            count.filterWhere(sql<boolean>`featured`).as('featured'),
+            count.filterWhere(sql<boolean>`${isOffer} and cardinality(photos) = 0`).as('offersWithoutPhotos'),
+            count.filterWhere(sql<boolean>`${isOffer} and price is null`).as('offersWithoutPrice'),
+            count.filterWhere(sql<boolean>`char_length(description) < ${SHORT_DESCRIPTION}`).as('barelyDescribed'),
+        ])
+        .where('ownerId', '=', ownerId)
+        .where('status', '=', 'active')
+        .executeTakeFirstOrThrow();
+}
+
+/** All that a summary is written from: aggregates and a few titles. Null when there is too little to say. */
+export async function gatherFacts(db: Database, ownerId: string, language: Language) {
+    const { totals, byState, byCategory, listings } = await sellerFigures(db, ownerId, DEFAULT_PERIOD);
+    const active = listings.filter((listing) => listing.status === 'active');
+    if (active.length === 0 || !hasInterest(totals)) return null;
+
+    const best = listings.filter(hasInterest).slice(0, Math.min(TOP, Math.ceil(listings.length / 2)));
+    const worst = active.filter((listing) => !best.includes(listing)).slice(-TOP);
+    return {
+        periodDays: DEFAULT_PERIOD,
+        totals,
+        activeListings: await countActiveListings(db, ownerId),
+        topStates: byState
+            .flatMap(({ state, ...figures }) => (state === 'unknown' ? [] : { state: stateName(state), ...figures }))
+            .slice(0, TOP),
+        topCategories: byCategory.map((row) => ({ ...row, category: CATEGORY_NAMES[row.category].full[language] })),
+        bestListings: best.map(nameless),
+        worstListings: worst.reverse().map(nameless),
+    };
+}
+export type SummaryFacts = NonNullable<Awaited<ReturnType<typeof gatherFacts>>>;
