@@ -69,10 +69,13 @@ describe('recording a sale', () => {
         expect(await sales()).toEqual([]);
     });
 
-    it.each([{ kind: 'request' }, { quantity: null }, { status: 'draft' }])('refuses a listing of %j', async (changes) => {
-        const { sell } = await stocked(changes);
-        expect((await sell(1).expect(409)).body.error.code).toBe('sale_not_allowed');
-    });
+    it.each([{ kind: 'request' }, { quantity: null }, { status: 'draft' }])(
+        'refuses a listing of %j',
+        async (changes) => {
+            const { sell } = await stocked(changes);
+            expect((await sell(1).expect(409)).body.error.code).toBe('sale_not_allowed');
+        },
+    );
 
     it('refuses a hidden listing, a removed one and other people', async () => {
         const { id, seller, sell } = await stocked();

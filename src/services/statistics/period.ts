@@ -2,7 +2,8 @@ import { marketDay } from '@mercado-textil/domain';
 
 const DAY_MS = 86_400_000;
 
-const daysBefore = (day: string, count: number) => new Date(Date.parse(day) - count * DAY_MS).toISOString().slice(0, 10);
+const daysBefore = (day: string, count: number) =>
+    new Date(Date.parse(day) - count * DAY_MS).toISOString().slice(0, 10);
 
 /** A period includes today. */
 export const firstDayOf = (days: number) => daysBefore(marketDay(new Date()), days - 1);

@@ -1,1 +1,22 @@
-export const sales = {};
+export const sales = {
+    record: 'Registrar venta',
+    quantity: 'Cantidad vendida',
+    sellAll: 'Vendí todo',
+    unitPrice: (perUnit: string) => `Precio ${perUnit}`,
+    total: 'Total',
+    remaining: 'Te quedan',
+    sellsOut: 'Con esta venta, tu anuncio pasa a Vendido.',
+    confirm: 'Confirmar venta',
+    recorded: (quantity: string, total: string) => `Venta registrada: ${quantity} por ${total}.`,
+    title: 'Ventas',
+    none: 'No hay ventas en estos días.',
+    columns: { sale: 'Venta', total: 'Total' },
+    quantityAt: (quantity: string, price: string) => `${quantity} a ${price}`,
+    undoWindow: (hours: number) => `Si te equivocaste, puedes borrar una venta en sus primeras ${hours} horas.`,
+    deleteLabel: (quantity: string) => `Borrar la venta de ${quantity}`,
+    deleteTitle: '¿Borrar esta venta?',
+    deleteMessage: (quantity: string) => `Tu existencia sube ${quantity}.`,
+    reopens: 'El anuncio vuelve a estar activo.',
+    deleteConfirm: 'Borrar venta',
+    deleted: 'Venta borrada.',
+};

@@ -1,0 +1,96 @@
+import { type Listing, formatMoney, formatQuantity, perUnit, quantityPlaces, unitName } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Chip, ErrorBox, Sheet, Text, TextField } from '..';
+import { radius, space } from '../../constants/theme';
+import { useOnline } from '../../hooks/useOnline';
+import { makeStyles } from '../../hooks/useTheme';
+import { useLanguage, useTexts } from '../../i18n';
+import { useSaleForm } from './useSaleForm';
+
+const NOT_YET = '—';
+
+function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () => void }) {
+    const styles = useStyles();
+    const { common, sales } = useTexts();
+    const language = useLanguage();
+    const online = useOnline();
+    const form = useSaleForm(listing, onRecorded);
+    const { unit } = listing;
+    const outcome = [
+        [sales.remaining, form.left === undefined ? NOT_YET : formatQuantity(form.left, unit, language)],
+        [sales.total, form.total === undefined ? NOT_YET : formatMoney(form.total, { exact: true })],
+    ];
+
+    return (
+        <View style={styles.form}>
+            <View style={styles.line}>
+                <View style={styles.listing}>
+                    <Text variant="bodyStrong" numberOfLines={2}>
+                        {listing.title}
+                    </Text>
+                    <Text variant="small" color="secondary">
+                        {common.stockLeft(formatQuantity(listing.quantityLeft ?? 0, unit, language))}
+                    </Text>
+                </View>
+                <Chip label={sales.sellAll} onPress={form.sellAll} />
+            </View>
+            <TextField
+                {...form.quantityField}
+                label={sales.quantity}
+                suffix={unitName(unit, language, 0)}
+                inputMode={quantityPlaces(unit) > 0 ? 'decimal' : 'numeric'}
+            />
+            <TextField
+                {...form.priceField}
+                label={sales.unitPrice(perUnit(unit, language))}
+                prefix="$"
+                inputMode="decimal"
+            />
+            <View aria-live="polite" style={styles.outcome}>
+                {outcome.map(([label, value]) => (
+                    <View key={label} accessible style={styles.line}>
+                        <Text color="secondary">{label}</Text>
+                        <Text variant="bodyStrong">{value}</Text>
+                    </View>
+                ))}
+                {form.left === 0 && <Text variant="small">{sales.sellsOut}</Text>}
+            </View>
+            <ErrorBox message={form.problem} />
+            <Button
+                label={sales.confirm}
+                onPress={form.submit}
+                loading={form.busy}
+                disabledReason={!online && common.noConnection}
+            />
+        </View>
+    );
+}
+
+/** Open while `listing` is set. */
+export function RecordSaleSheet({ listing, onClose }: { listing: Listing | null; onClose: () => void }) {
+    const { sales } = useTexts();
+    // The form stays while the sheet slides away, and starts afresh each time that it opens.
+    const [shown, setShown] = useState({ listing, open: Boolean(listing), opening: 0 });
+    if (Boolean(listing) !== shown.open) {
+        setShown(listing ? { listing, open: true, opening: shown.opening + 1 } : { ...shown, open: false });
+    }
+    return (
+        <Sheet visible={shown.open} title={sales.record} onClose={onClose}>
+            {shown.listing && <SaleForm key={shown.opening} listing={shown.listing} onRecorded={onClose} />}
+        </Sheet>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    form: { gap: space.md },
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: space.sm,
+    },
+    listing: { flex: 1 },
+    outcome: { gap: space.sm, padding: space.md, borderRadius: radius.lg, backgroundColor: colors.brandTint },
+}));

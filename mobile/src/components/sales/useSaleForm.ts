@@ -1,0 +1,82 @@
+import {
+    FAILURES,
+    INPUT_PROBLEMS,
+    type Language,
+    type Listing,
+    amountToText,
+    complain,
+    formatMoney,
+    formatQuantity,
+    parseAmount,
+    quantityPlaces,
+    saleTotal,
+    stockAfterSale,
+    typedField,
+    validate,
+} from '@mercado-textil/domain';
+import { useState } from 'react';
+import { z } from 'zod';
+import { useForm } from '../../hooks/useForm';
+import { useLanguage, useTexts } from '../../i18n';
+import { newId } from '../../services/newId';
+import { recordSale } from '../../services/sales';
+import { toast } from '../../stores/toast';
+
+function saleFields(listing: Listing) {
+    const oversold = (language: Language) =>
+        FAILURES.oversold[language].replace(
+            '{quantity}',
+            formatQuantity(listing.quantityLeft ?? 0, listing.unit, language),
+        );
+    return z.object({
+        quantity: typedField((text) => parseAmount(text, quantityPlaces(listing.unit))).transform((sold, context) => {
+            const stock = stockAfterSale(listing, sold);
+            if ('left' in stock) return { sold, left: stock.left };
+            const { problem } = stock;
+            const text = problem === 'oversold' ? { es: oversold('es'), en: oversold('en') } : INPUT_PROBLEMS[problem];
+            complain(context, text);
+            return z.NEVER;
+        }),
+        unitPrice: typedField(parseAmount),
+    });
+}
+
+export function useSaleForm(listing: Listing, onRecorded: () => void) {
+    const { sales } = useTexts();
+    const language = useLanguage();
+    const schema = saleFields(listing);
+    const form = useForm(schema, {
+        quantity: '',
+        unitPrice: listing.price === null ? '' : amountToText(listing.price),
+    });
+    // One key for as long as the sheet is open, so that trying again after a lost reply counts once.
+    const [idempotencyKey] = useState(newId);
+
+    const quantity = schema.shape.quantity.safeParse(form.values.quantity).data;
+    const unitPrice = schema.shape.unitPrice.safeParse(form.values.unitPrice).data;
+    const checked = validate(schema, form.values, language);
+    // "12." or "1,2" may be on its way to a good amount, so only a finished one is judged while typing.
+    const finished = /^\d+(\.\d+)?$/.test(form.values.quantity) && Number(form.values.quantity) > 0;
+    const typedProblem = finished && 'fields' in checked ? checked.fields.quantity : undefined;
+
+    const submit = () =>
+        form.submit(async (valid) => {
+            const body = { quantity: valid.quantity.sold, unitPrice: valid.unitPrice };
+            const { sale } = await recordSale(listing.id, body, idempotencyKey);
+            onRecorded();
+            toast.success(
+                sales.recorded(formatQuantity(sale.quantity, listing.unit, language), formatMoney(sale.total)),
+            );
+        });
+
+    return {
+        quantityField: { ...form.field('quantity'), error: form.errors.quantity ?? typedProblem },
+        priceField: form.field('unitPrice'),
+        left: quantity?.left,
+        total: quantity && unitPrice !== undefined ? Number(saleTotal(quantity.sold, unitPrice)) : undefined,
+        sellAll: () => form.set('quantity', amountToText(listing.quantityLeft ?? 0, quantityPlaces(listing.unit))),
+        problem: form.problem,
+        busy: form.busy,
+        submit,
+    };
+}
