@@ -104,7 +104,7 @@ it('stays exact when views, contacts and sales arrive at once, and after a buyer
             seller.post(`/listings/${id}/sales`, { quantity: 1 }),
         ]),
     );
-    expect((await Promise.all(calls)).filter((reply) => !reply.ok)).toEqual([]);
+    expect((await Promise.all(calls)).flatMap((reply) => (reply.ok ? [] : reply.text))).toEqual([]);
     const gone = buyers.slice(0, 2).map(({ id }) => id);
     await server.db.deleteFrom('users').where('id', 'in', gone).execute();
 

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { addEvents } from '../support/events';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ LOG_LEVEL: 'silent' });
 
 async function busySeller(changes: object = {}) {
     const seller = await server.member({ callPhone: '+522225001234' });
