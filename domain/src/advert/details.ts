@@ -59,7 +59,7 @@ const READERS: Partial<Record<AttributeKey, (passage: Passage) => AttributeValue
     color: (passage) => capitalized(only(passage, COLOR)),
     size: (passage) => only(passage, /(?<![\d./]|\d(?:,| y| a) )\d{1,3}(?:\.\d)? ?(?:cm|mm)\b(?! de ancho)/),
     weeklyCapacity: (passage) =>
-        amountIn(passage, words`(?<![$\d,.]|\d a )(${NUMBER}) (?:[a-z]+ )(?:(?:por|a la|x) semana|semanales)`),
+        amountIn(passage, words`(?<![$\d,.]|\d a )(${NUMBER}) (?:(?!mil )[a-z]+ )?(?:(?:por|a la|x) semana|semanales)`),
     minimumOrder: (passage) =>
         amountIn(
             passage,

@@ -21,6 +21,8 @@ interface Context {
 }
 
 const SOLD_BY = words`(?<!\d ?[a-z]{0,8}\.? |\brinde .{0,20})\b(?:por|x|precio del?(?: la)?) (${MEASURE_NAME})`;
+const BULK_OF_TRIMS = /\b(?:gruesas?|millar(?:es)?|docenas?|(?<!por )cientos?|cajas?|paquetes?|paq|bolsas?|par|yardas?)\b/;
+const BULK_OF_CLOTH = /\b(?:yardas?|decimetros?|pacas?|bultos?|costal|docenas?|millar)\b/;
 const WHOLE_LOT = /\b(?:lote|paquete de|todo junto|todas juntas|en conjunto|taller completo)\b/;
 /** Above these, a price with no unit beside a quantity is more likely that of the whole. */
 const USUAL_CEILING: Record<Unit, number> = { meter: 600, kilo: 600, piece: 60, roll: 8000, service: Infinity };
@@ -35,16 +37,25 @@ function soldBy(folded: string): Measure | undefined {
     );
 }
 
+/** Small goods come in bulk, so any word for a bulk measure makes a bare price doubtful. */
+function bulkMeasure(folded: string, subject?: Subcategory): Measure | undefined {
+    const isSmall = subject?.category === 'trims' || subject?.slug === 'agujas';
+    const name = (isSmall ? BULK_OF_TRIMS : BULK_OF_CLOTH).exec(folded)?.[0];
+    return subject?.slug === 'empaque' && /^bolsa|^caja/.test(name ?? '') ? undefined : measureNamed(name);
+}
+
 /** What a price is for, when its own words do not say. */
 function impliedMeasure(mention: PriceMention, { folded, counts, subject }: Context): Measure | undefined {
     const amount = mention.readings[0] ?? 0;
     const stock = counts.find(({ holder }) => !holder);
     const holder = counts.find((count) => count.holder)?.holder;
-    if (mention.isEach) return stock?.measure ?? holder ?? (subject?.unit === 'roll' ? undefined : PIECE);
+    const bulk = holder ?? (stock ? undefined : bulkMeasure(folded, subject));
+    if (stock?.measure.basis === 'ton' && amount < USUAL_CEILING.kilo) return measureNamed('kilo');
+    if (mention.isEach) return stock?.measure ?? bulk ?? (subject?.unit === 'roll' ? undefined : PIECE);
     const general = soldBy(folded);
     if (general) return general;
     if (/(?:^|[^\d.,])\d{1,2} ?(?:x|por) ?$/.test(mention.before)) return LOT;
-    if (holder && !stock) return holder;
+    if (bulk && !stock) return bulk;
     if (subject?.slug === 'piel' && amount < CHEAPEST_HIDE) return measureNamed('decimetro');
     const isRate = /\ba(?: solo)? $/.test(mention.before);
     if (WHOLE_LOT.test(folded) && !(isRate && stock)) return LOT;
@@ -61,7 +72,8 @@ function impliedMeasure(mention: PriceMention, { folded, counts, subject }: Cont
 /** The price by the listing's unit, when it comes to whole centavos. */
 function choicesFor(amount: number, per: Measure | undefined, counts: Count[]): PriceChoice[] {
     if (!per?.basis) return [{ price: amount, ...(per?.unit && { unit: per.unit }) }];
-    const within = counts.find(({ holder }) => (per === LOT ? !holder : holder === per));
+    const contents = counts.filter(({ holder }) => (per === LOT ? !holder : holder === per));
+    const within = contents.length === 1 ? contents[0] : undefined;
     const unit = per.unit ?? within?.measure.unit;
     const size = per.size ?? (within && within.amount * (within.measure.size ?? 1));
     if (!unit || !size) return [];

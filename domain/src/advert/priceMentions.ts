@@ -37,21 +37,23 @@ const OLD_PRICE = words`antes|anterior|costaba|me costo|nos costo|estaba|valia|v
 const PAYMENT = words`anticipo|enganche|apart[aeo][a-z]*|deposito|mensualidad(?:es)?|pagos de|abonos?|meses (?:sin intereses )?de|sueldo|salario
     |(?:compra|pedido|monto|inversion) minim[oa]|minimo de compra|(?:en|por) compras?|compras (?:mayores|arriba|de)`;
 const EXTRA = words`envios?|enviamos|flete|paqueteria|guia|entrega a domicilio|instalacion|maniobra`;
-const SET_UP = /ponchado|marco|muestra|revelado|digitalizacion/;
+/** The price when nothing else is priced, and an extra charge otherwise. */
+const SET_UP = /llevo|llevamos|domicilio|traslado|ponchado|marco|muestra|revelado|digitalizacion/;
 const LAST_CUE = words`\b(?:(${OLD_PRICE}|${PAYMENT})|(${EXTRA})|(${SET_UP})
     |precio|ahora|hoy|pido|remato|dejo|doy|vendo|queda|oferta|rebajad[oa]|(?:gratis|incluid[oa])(?! (?:en|a partir|desde|arriba|compr))|(?:con|incluye) (?:envio|flete|instalacion))\b`;
-const DISOWNED_AFTER = words`^ ?(?:usd|us\b|dll?s|dlrs|dolar|euro|€|%|(?:(?:de|del|por|el|para|para el) )(?:envio|flete|anticipo|enganche|descuento|apartado|deposito)(?! (?:gratis|incluido|es|va|corre|\$))
+const DISOWNED_AFTER = words`^ ?(?:usd|us\b|dll?s|dlrs|dolar|euro|€|%|(?:(?:de|del|por|el|para|para el) )(?:envio|flete|anticipo|enganche|descuento|apartado|deposito)(?! (?:gratis|incluido|(?:es|va|corre)\b|\$))
     |extras?\b|adicional|menos\b|mensual|semanal|quincenal|a la semana|(?:para |la |lo )?apartas?r?\b|de compra)`;
 const DISOWNED_BEFORE = /(?:\bus|\busd|\bdlls?|\bdolares:?|€|\+|\bmas) ?$/;
 const PRICED_IN_DOLLARS = /\bprecios? (?:es |son )?en (?:dolares|usd|dlls)/;
 const MEASURED =
-    /\b(?:ancho|largo|peso|gramaje|rinde|rendimiento|calibre|talla|modelo|mod|año|serie|capacidad|minimo|de|con|trae)[:.]? $/;
+    /\b(?:velocidad|puntadas|rpm|horas|memoria|potencia|produccion|hasta|ancho|largo|peso|gramaje|rinde|rendimiento|calibre|talla|modelo|mod|año|serie|capacidad|minimo|de|con|trae)[:.]? $/;
 
 const PER_AFTER = words`^ ?[(,]? ?(?:(?:precio |es )?(por|x|cada|[cp]?/) ?(?:el |la |cada |un |una )?|(el|la|al) )?(${MEASURE_NAME})`;
 const PER_MANY = words`^ ?(?:(?:(?:por|x) )?l[oa]s |(?:por|x|cada|/) ?)(?:\d(?![\d.,]* ?(?:%|de ancho))|dos|tres|cuatro|cinco|diez)`;
 const PER_UNKNOWN =
     /^ (?:por|x|cada) (?!mayoreo|menudeo|inbox|whats|cambio|cierre|urgencia|liquid|falta|no |que|motivo|viaje|mudanza|renov|tiempo|esta|hoy|solo|ser |un[oa]\b|fin )[a-z]/;
 const PER_BEFORE = words`\b(${MEASURE_NAME})(?: (?:completo|cerrad[oa]|lineal|junto|juntas))?(?: (?:esta|sale|cuesta|queda|te lo dejo|lo doy))?(?: (?:a|en|por|de|solo|desde))* ?[:=-]? ?$`;
+const BARE_UNIT = /^ ?(?:metro|mt|kilo|kg|pieza|pza|rollo|cono)\b/;
 const COUNTED = /(?:\d|\bmil|\bpara|\bde|\bcon|\ben|\bsu|\ba) ?$/;
 
 /** Whether the words before a figure give it to something other than the goods. */
@@ -84,20 +86,25 @@ function perBefore(before: string): Measure | undefined {
     return per?.unit === 'piece' && !per.basis && !/^p[iz]|^unidad|^cono/.test(found[0]) ? undefined : per;
 }
 
+/** A bare round number after "usada", or in a clause of its own, unless it is one of the round model numbers. */
+const isPastModel = ({ amount, before }: Figure) =>
+    /(?:^|usad[oa]|nuev[oa]|funcionando|estado|completa) ?$/.test(before) &&
+    (/\d{3}/.test(before) || !/^(?:[1-7]00|1900|7[23]00|8[1357]00|9000)$/.test(amount));
+
 function isMoney(figure: Figure, isPer: boolean, isMachine: boolean): boolean {
     const { amount, before, after } = figure;
     if (figure.hasSign || PESOS.test(after) || /^ ?centavos/.test(after)) return true;
     if (/^0\d|\d{7}/.test(amount)) return false;
     const standsAlone = CLAUSE_ENDS.test(after) || HAGGLING.test(after);
-    if (ASKS.test(before) && !/(?:hoy|mayoreo|menudeo)\b[^:]*$/.test(before)) return isPer || standsAlone;
+    if (ASKS.test(before) && !/(?:hoy|mayoreo|menudeo)\b[^:]*$/.test(before)) return isPer || standsAlone || BARE_UNIT.test(after);
     if (MEASURED.test(before)) return false;
-    const isRound = /(?:mil|k)\b|,\d{3}/.test(amount);
+    const isRound = /(?:mil|k)\b|,\d{3}/.test(amount) || (/^\d+00$/.test(amount) && isPastModel(figure));
     // After a brand, a bare number is a model whatever follows it.
     if (isMachine && !isRound && !LEADS_TO_PRICE.test(before) && before.trim()) return false;
-    if (isPer || HAGGLING.test(after)) return true;
+    if (isPer || HAGGLING.test(after) || (BARE_UNIT.test(after) && /\ba $/.test(before) && !RANGE_CAME.test(before))) return true;
     if (!standsAlone || /^(?:19[89]\d|20[0-3]\d|110|127|220|440|100)$/.test(amount)) return false;
     if (isMachine) return isRound || (LEADS_TO_PRICE.test(before) && Number(amount) >= 200);
-    return /\b(?:metros?|mts?|kilos?|kgs?|piezas|pzas?|rollos) a $/.test(before);
+    return /\b(?:metros?|mts?|kilos?|kgs?|piezas|pzas?|rollos?|docena|gruesa|millar|ciento|caja) a $/.test(before);
 }
 
 /** The figures that read as money asked for the goods: not old prices, shipping, deposits or dollars. */

@@ -17,7 +17,7 @@ export function scan(passage: Passage, subject: Subject) {
     const priceStarts = new Set(mentions.map(({ start }) => start));
     const counts = findCounts(
         figures.filter(({ start }) => !priceStarts.has(start)),
-        subject.category,
+        subject,
     );
     const spans = [...mentions, ...counts.filter(({ holder }) => !holder)].sort(
         (one, other) => one.start - other.start,
@@ -35,7 +35,7 @@ export function readProduct(passage: Passage, subject: Subject, kind: Kind, shar
     const stated = isService && kind === 'offer' ? [] : counts;
     const { price, unit, question } = readPrice(mentions, {
         folded: `${folded}\n${shared}`,
-        counts: stated,
+        counts,
         subject: subcategory,
     });
     const stock = readStock(stated, unit);

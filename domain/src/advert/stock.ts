@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import { quantityPlaces } from '../amounts';
 import { amountProblem } from '../input';
-import type { Category, Unit } from '../listing';
+import type { Unit } from '../listing';
 import { type Figure, readingsOf } from './figures';
 import { MEASURE_NAME, type Measure, PIECE, measureNamed } from './measures';
 import { type Span, words } from './passage';
-import { namesGoods } from './subject';
+import { type Subject, namesGoods } from './subject';
 
 /** "300 metros", "5 cajas", "3 rectas" */
 export interface Count extends Span {
@@ -30,10 +30,11 @@ const STOCK_AFTER = /^ (?:disponibles|en existencia|en stock|iguales)\b/;
 const PACK_BEFORE = /\b(?:cajas?|paquetes?|paq\.?|bolsas?) (?:de |con |c\/ ?)$/;
 const FEATURE = /^ ?(?:hilos|agujas|cabez|estaciones|brazos|colores|hoyos|puntadas|pulg|hp\b|mesas)/;
 
-export function findCounts(figures: Figure[], category?: Category): Count[] {
+export function findCounts(figures: Figure[], { category, subcategory }: Subject): Count[] {
     return figures.flatMap((figure) => {
         const { start, before, after } = figure;
-        const [unitText = '', name] = MEASURE_AFTER.exec(after) ?? [];
+        const isPackaging = subcategory?.slug === 'empaque' && /^ (?:bolsas|cajas)/.test(after);
+        const [unitText = '', name] = (!isPackaging && MEASURE_AFTER.exec(after)) || [];
         const isKilos = !name && /^\d+ ?k$/.test(figure.amount) && category === 'fabrics';
         const named = isKilos
             ? measureNamed('kg')
@@ -55,7 +56,8 @@ export function findCounts(figures: Figure[], category?: Category): Count[] {
         const isPackSize = PACK_BEFORE.test(before) && !/^ ?(?:x|cm|mm|")/.test(after);
         const measure = named ?? ((countsGoods || isBare || isPackSize) && category !== 'fabrics' ? PIECE : undefined);
         if (figure.hasSign || !measure || measure.basis === 'other' || measure.basis === 'lot') return [];
-        if (category === 'machinery' && measure.unit && measure.unit !== 'piece') return [];
+        const isSpecification = (measure.unit ?? 'piece') !== 'piece' || (/\b(?:con|incluye) $/.test(before) && !isPackSize);
+        if (category === 'machinery' && isSpecification) return [];
 
         const rest = named ? after.slice(unitText.length) : after;
         const readings = isKilos ? [parseFloat(figure.amount)] : readingsOf(figure, measure.size ? 3 : 2);
@@ -77,6 +79,8 @@ export function findCounts(figures: Figure[], category?: Category): Count[] {
 /** How much there is, in the price's unit when there is one. */
 export function readStock(counts: Count[], priceUnit?: Unit): { quantity: number; unit: Unit } | undefined {
     const stated = counts.filter(({ holder }) => !holder);
+    // "4 rectas y 2 over" is no one stock.
+    if (stated.filter(({ isPartOfName }) => isPartOfName).length > 1) return undefined;
     const contents = counts.find(({ holder }) => holder);
     const totals = stated.map(({ amount, measure }) => ({ amount: Big(amount), measure }));
     if (contents && stated[0] && (priceUnit || !stated[0].measure.unit)) {

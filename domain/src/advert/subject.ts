@@ -53,6 +53,7 @@ const CATEGORY_CUES: readonly [Category, RegExp][] = [
 ];
 const FALLBACKS: Partial<Record<Category, string>> = { fabrics: 'otras-telas', services: 'confeccion' };
 const GARMENT_WORK = /^(?:maquila-|uniformes|deportiva-intima|sastreria|blancos|confeccion)/;
+const MACHINE_PART = /^(?:motores|refacciones|agujas)$/;
 const PROCESS = /^(?:bordado|serigrafia|sublimacion-dtf|paquete-completo)$/;
 /** The subject is named early; further on come uses and terms. */
 const OPENING = 400;
@@ -65,7 +66,9 @@ const inCatalogWords = (folded: string) =>
 
 const matchesIn = (text: string) => matchSubcategories(text).map(({ subcategory }) => subcategory);
 
-export const namesGoods = (word: string) => matchesIn(word).length > 0;
+export const isExact = ({ slug }: Subcategory) => !/^otr|^confeccion$/.test(slug);
+
+export const namesGoods = (folded: string) => matchesIn(folded).length > 0;
 
 /** The category that a message names before it names any goods: "taller para pantalón de mezclilla". */
 function leadingCategory(text: string): Category | undefined {
@@ -88,8 +91,11 @@ export function readSubject(folded: string): Subject {
             : {};
 
     const candidates = matches.filter((match) => match.category === category);
-    const exact = candidates.filter(({ slug }) => !/^otr|^confeccion$/.test(slug));
-    let subcategory = exact[0] ?? candidates[0] ?? findSubcategory(category, FALLBACKS[category] ?? '');
+    // The motor and the pedal of a "máquina" are not what is sold.
+    const isWholeMachine = leadingCategory(text) === 'machinery';
+    const exact = candidates.filter((match) => isExact(match) && !(isWholeMachine && MACHINE_PART.test(match.slug)));
+    const mixed = candidates.find(({ slug }) => slug === 'otra-maquinaria' && exact.length > 1);
+    let subcategory = mixed ?? exact[0] ?? candidates[0] ?? findSubcategory(category, FALLBACKS[category] ?? '');
     if (category === 'services' && GARMENT_WORK.test(subcategory?.slug ?? '')) {
         const isSewing = /\b(?:maquila|confeccion|costur|fabrica)/.test(text);
         const process = exact.find(({ slug }) => PROCESS.test(slug) && (!isSewing || slug === 'paquete-completo'));
