@@ -3,7 +3,7 @@ import { words } from './passage';
 const EITHER = /\b(?:nuev[oa]s?,? (?:o|y|u|y\/o) (?:usad|semi|de uso)|usad[oa]s?,? (?:o|y) nuev|no importa si)/;
 const NEVER_USED = words`\b(?:sin (?:usar|uso|estrenar|abrir)|nunca (?:se |la |lo |fue )?(?:us|ocup)[a-z]+|(?:a|para) estrenar|cero uso)\b`;
 const USED = words`\b(?:u[sz]ad(?:it)?[oa]s?|semi[ -]?nuev[oa]s?|(?:como|casi) nuev[oa]s?|(?:poco|poquito|medio|de|con) uso(?! (?:rudo|industrial|domestico|pesado))
-    |(?:segunda|2da) mano|de segunda(?! calidad)|reacondicionad[oa]s?|reconstruid[oa]s?|ya no l[ao]s? (?:uso|ocupo))\b`;
+    |(?:segunda|2da) mano|de segunda(?! calidad)|reacondicionad[oa]s?|reconstruid[oa]s?|(?:use|uso|ocupe|ocupo) (?:muy )?poco|ya no l[ao]s? (?:uso|ocupo))\b`;
 // Nobody says of a new machine that it still works.
 const WORKS = words`\b(?:funcion(?:ando|a|an|al)|trabaja(?:ndo|n)?|jala(?:ndo)?|al (?:100|cien)|(?:buen|excelente|perfecto)[ao]?s? (?:estado|condiciones)
     |recien (?:ajustada|afinada|reparada)|servicio recien|mantenimiento (?:reciente|recien|al dia)|para (?:refacciones|reparar|piezas))\b`;

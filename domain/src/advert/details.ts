@@ -13,7 +13,7 @@ import { properNames } from './title';
 
 const BRAND = words`\b(?:juki|jack|brother|zoje|typical|singer|futura|siruba|pegasus|yamato|rimoldi|kansai|reece|pfaff|adler|consew|janome|bernina
     |tajima|barudan|swf|ricoma|melco|feiya|eastman|gerber|lectra|epson|mimaki|roland|stoll|lonati|picanol|tonello)\b`;
-const MODEL = words`(?<!para )${BRAND} (?:mod(?:elo)?\.? )?((?:[a-z]{1,4}-?|(?:ddl|mo|lh|lk|lbh) )?\d{1,4}[a-z\d-]{0,10})(?![\d.,]\d| ?(?:hilos|agujas|cabez|mil\b|pesos|pulg|v\b|volt))`;
+const MODEL = words`(?:(?<!para )${BRAND} (?:mod(?:elo)?\.? )?|\bmodelo:? )((?:[a-z]{1,4}-?|(?:ddl|mo|lh|lk|lbh) )?\d{1,4}[a-z\d-]{0,10})(?![\d.,]\d| ?(?:hilos|agujas|cabez|mil\b|pesos|pulg|v\b|volt))`;
 const COLOR = words`\b(?:azul (?:marino|rey|cielo)|verde (?:militar|botella|bandera)|gris (?:oxford|jaspe|perla)|negr[oa]|blanc[oa]|roj[oa]|azul|marino|verde|gris|beige|caqui|kaki|cafe|rosa|vino|amarill[oa]|naranja|morad[oa])(?=s?\b)`;
 const FIBER =
     /\d{1,3} ?% ?(?:de )?(?:algodon|poliester|elastano|spandex|l[iy]cra|nylon|lino|lana|rayon|viscosa|acrilico|seda)/;

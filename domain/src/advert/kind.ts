@@ -16,7 +16,7 @@ const REQUEST = words`\b(?:${SEEKS}(?! (?:el |la |mas )?(?:espacio|dinero|lana\b
     |al[gq]ui?en(?! (?:le )?(?:interes|quiere|ocupa|necesita|busca|que (?:le|quiera|ocupe|necesite|busque)))(?<!\ba alguien|si alguien)
     |(?:quien(?:es)?|kien) (?:me |nos )?(?:[vb]end|tien|teng|manej|ha[cg]|surt|fabri|maquil|pued|repar|arregl|bord|sabe|distrib|sublim|estamp|rent)[a-z]*
     |donde (?:puedo |se )?(?:consig|conseguir|compr|vend|encuentr|encontrar)[a-z]*|recomiendan|recomienden|algun (?:proveedor|taller|mecanico|contacto)
-    |tendran?|de casualidad|(?<=^\W{0,3})proveedor(?:es)? de(?=[^$]{1,80}\?)|(?:conocen|saben de) (?:a |un|algun)[a-z]*|me (?:hacen? falta|cotizan|pueden cotizar))\b`;
+    |(?<=^\W{0,3})cotizacion (?:de|para)|tendran?|de casualidad|(?<=^\W{0,3})proveedor(?:es)? de(?=[^$]{1,80}\?)|(?:conocen|saben de) (?:a |un|algun)[a-z]*|me (?:hacen? falta|cotizan|pueden cotizar))\b`;
 const OFFER = words`\b(?:[vb]endo|vendemos|se venden?|venta|remato|rematamos|remate|ofre[zs]co|ofrecemos|liquido|liquidacion|traspaso
     |hacemos|realizamos|manejamos|fabricamos|maquilamos|rento|buscas|necesitas|ocupas)\b`;
 

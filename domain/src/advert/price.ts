@@ -21,7 +21,8 @@ interface Context {
 }
 
 const SOLD_BY = words`(?<!\d ?[a-z]{0,8}\.? |\brinde .{0,20})\b(?:por|x|precio del?(?: la)?) (${MEASURE_NAME})`;
-const BULK_OF_TRIMS = /\b(?:gruesas?|millar(?:es)?|docenas?|(?<!por )cientos?|cajas?|paquetes?|paq|bolsas?|par|yardas?)\b/;
+const BULK_OF_TRIMS =
+    /\b(?:gruesas?|millar(?:es)?|docenas?|(?<!por )cientos?|cajas?|paquetes?|paq|bolsas?|par|yardas?)\b/;
 const BULK_OF_CLOTH = /\b(?:yardas?|decimetros?|pacas?|bultos?|costal|docenas?|millar)\b/;
 const WHOLE_LOT = /\b(?:lote|paquete de|todo junto|todas juntas|en conjunto|taller completo)\b/;
 /** Above these, a price with no unit beside a quantity is more likely that of the whole. */

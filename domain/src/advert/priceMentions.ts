@@ -43,7 +43,7 @@ const LAST_CUE = words`\b(?:(${OLD_PRICE}|${PAYMENT})|(${EXTRA})|(${SET_UP})
     |precio|ahora|hoy|pido|remato|dejo|doy|vendo|queda|oferta|rebajad[oa]|(?:gratis|incluid[oa])(?! (?:en|a partir|desde|arriba|compr))|(?:con|incluye) (?:envio|flete|instalacion))\b`;
 const DISOWNED_AFTER = words`^ ?(?:usd|us\b|dll?s|dlrs|dolar|euro|€|%|(?:(?:de|del|por|el|para|para el) )(?:envio|flete|anticipo|enganche|descuento|apartado|deposito)(?! (?:gratis|incluido|(?:es|va|corre)\b|\$))
     |extras?\b|adicional|menos\b|mensual|semanal|quincenal|a la semana|(?:para |la |lo )?apartas?r?\b|de compra)`;
-const DISOWNED_BEFORE = /(?:\bus|\busd|\bdlls?|\bdolares:?|€|\+|\bmas) ?$/;
+const DISOWNED_BEFORE = /(?:\bus|\busd|\bdlls?|\bdolares:?|€|\+|(?<!\bo )\bmas) ?$/;
 const PRICED_IN_DOLLARS = /\bprecios? (?:es |son )?en (?:dolares|usd|dlls)/;
 const MEASURED =
     /\b(?:velocidad|puntadas|rpm|horas|memoria|potencia|produccion|hasta|ancho|largo|peso|gramaje|rinde|rendimiento|calibre|talla|modelo|mod|año|serie|capacidad|minimo|de|con|trae)[:.]? $/;
@@ -96,12 +96,14 @@ function isMoney(figure: Figure, isPer: boolean, isMachine: boolean): boolean {
     if (figure.hasSign || PESOS.test(after) || /^ ?centavos/.test(after)) return true;
     if (/^0\d|\d{7}/.test(amount)) return false;
     const standsAlone = CLAUSE_ENDS.test(after) || HAGGLING.test(after);
-    if (ASKS.test(before) && !/(?:hoy|mayoreo|menudeo)\b[^:]*$/.test(before)) return isPer || standsAlone || BARE_UNIT.test(after);
+    if (ASKS.test(before) && !/(?:hoy|mayoreo|menudeo)\b[^:]*$/.test(before))
+        return isPer || standsAlone || BARE_UNIT.test(after);
     if (MEASURED.test(before)) return false;
     const isRound = /(?:mil|k)\b|,\d{3}/.test(amount) || (/^\d+00$/.test(amount) && isPastModel(figure));
     // After a brand, a bare number is a model whatever follows it.
     if (isMachine && !isRound && !LEADS_TO_PRICE.test(before) && before.trim()) return false;
-    if (isPer || HAGGLING.test(after) || (BARE_UNIT.test(after) && /\ba $/.test(before) && !RANGE_CAME.test(before))) return true;
+    if (isPer || HAGGLING.test(after) || (BARE_UNIT.test(after) && /\ba $/.test(before) && !RANGE_CAME.test(before)))
+        return true;
     if (!standsAlone || /^(?:19[89]\d|20[0-3]\d|110|127|220|440|100)$/.test(amount)) return false;
     if (isMachine) return isRound || (LEADS_TO_PRICE.test(before) && Number(amount) >= 200);
     return /\b(?:metros?|mts?|kilos?|kgs?|piezas|pzas?|rollos?|docena|gruesa|millar|ciento|caja) a $/.test(before);

@@ -18,7 +18,7 @@ export interface Count extends Span {
 }
 
 const MEASURE_AFTER = words`^ ?(?:de )?(${MEASURE_NAME})`;
-const HOLDER_BEFORE = words`\b(ro(?:ll|y)os?|conos?|cajas?|paquetes?|paq|bolsas?|bultos?|pacas?|piezas?|carretes?|madejas?|cubetas?)\b[^\d$]{0,40}?\b(?:de|con|c/|trae|traen)(?: aprox\.?)? ?$`;
+const HOLDER_BEFORE = words`\b(ro(?:ll|y)os?|conos?|cajas?|paquetes?|paq|bolsas?|bultos?|pacas?|piezas?|carretes?|madejas?|cubetas?)\b[^\d$]{0,40}?\b(?:de|con|c/|trae|traen)(?: aprox\.?)? ?$|\b(rollo|cono|caja|paquete|bolsa) $`;
 const HOLDER_AFTER = words`^\.? ?(?:aprox\.? )?(?:c/u|cada un[oa]|(?:por|x|cada|el|/) ?(${MEASURE_NAME}))`;
 const NOT_STOCK_BEFORE = words`\b(?:ancho|anchura|largo|alto|mide|medidas?|minim[oa]s?|min|desde|partir|mas de|arriba de|mayoreo|comprando|compra|llevando|llevas|rinde|rendimiento
     |capacidad|produccion|tallas?|calibre|numero|no\.|modelo|del|cortes de|tramos de|pedidos de|taller con|cada|los|las)(?: (?:de|es|compra|venta))*[:.]? ?$|\d ?[x-] ?$`;
@@ -56,7 +56,8 @@ export function findCounts(figures: Figure[], { category, subcategory }: Subject
         const isPackSize = PACK_BEFORE.test(before) && !/^ ?(?:x|cm|mm|")/.test(after);
         const measure = named ?? ((countsGoods || isBare || isPackSize) && category !== 'fabrics' ? PIECE : undefined);
         if (figure.hasSign || !measure || measure.basis === 'other' || measure.basis === 'lot') return [];
-        const isSpecification = (measure.unit ?? 'piece') !== 'piece' || (/\b(?:con|incluye) $/.test(before) && !isPackSize);
+        const isSpecification =
+            (measure.unit ?? 'piece') !== 'piece' || (/\b(?:con|incluye) $/.test(before) && !isPackSize);
         if (category === 'machinery' && isSpecification) return [];
 
         const rest = named ? after.slice(unitText.length) : after;
@@ -68,7 +69,8 @@ export function findCounts(figures: Figure[], { category, subcategory }: Subject
 
         const each = HOLDER_AFTER.exec(rest);
         const holder =
-            measureNamed(HOLDER_BEFORE.exec(before)?.[1]) ?? (each ? (measureNamed(each[1]) ?? PIECE) : undefined);
+            measureNamed(HOLDER_BEFORE.exec(before)?.slice(1).join('')) ??
+            (each ? (measureNamed(each[1]) ?? PIECE) : undefined);
         const end = figure.end + (named && !isGoods ? unitText.length : 0);
         return [
             { start, end, amount, measure, isPartOfName: isGoods, holder: holder === measure ? undefined : holder },

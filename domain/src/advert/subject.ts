@@ -11,7 +11,7 @@ export interface Subject {
 
 /** Trade words in their everyday sense: "por cierre de taller" sells no zippers. */
 const EVERYDAY = words`\b(?:(?:por|x) cierre|cierre de (?:taller|negocio|fabrica|maquila|año|bodega|temporada)|punto (?:medio|de (?:entrega|venta))|en (?:su )?caja
-    |(?:con|incluye) (?:su )?(?:(?:mesa|motor|servomotor|estante|pedal|cubierta)[, y]{0,3}){1,4}|(?:cajas?|bolsas?) (?:con|de) \d+|(?:por|la|x) (?:caja|bolsa)|(?:mi|nuestro|de un|tengo un|tenemos un) taller de [a-z]+|ropa de trabajo|fletes? (?:incluido|gratis|por)
+    |(?<!marca )(?:propi|privad)[oa]s?|(?:con|incluye) (?:su )?(?:(?:mesa|motor|servomotor|estante|pedal|cubierta)[, y]{0,3}){1,4}|(?:cajas?|bolsas?) (?:con|de) \d+|(?:por|la|x) (?:caja|bolsa)|(?:mi|nuestro|de un|tengo un|tenemos un) taller de [a-z]+|ropa de trabajo|fletes? (?:incluido|gratis|por)
     |(?:necesito|ocupo) (?:la )?lana\b(?= ?[,.\n]|$)|saldos? (?=de (?!tela))(?<!saldos )|tallas?(?= \d| ch| unica)|somos (?:fabricantes?|una? (?:marca|taller|fabrica|maquiladora)(?: de [a-z]+)?)(?=.{0,40}(?:busc|neces|ocup|solic|requ)))`;
 
 /** Adverts say with a verb what the catalog says with a noun. */

@@ -4,7 +4,7 @@ import { lazy } from '../search';
 import { hidePhones } from '../input';
 import { cleanLine, countCharacters, cutText } from '../text';
 import { MEASURE_NAME } from './measures';
-import { type Passage, type Span, everyMatch, slicePassage, words } from './passage';
+import { type Passage, type Span, everyMatch, slicePassage, textAfter, words } from './passage';
 import { PLACE_NAME } from './place';
 import { type Subject, namesGoods, readSubject } from './subject';
 
@@ -16,14 +16,14 @@ const OPENER = words`hola|buen[oa]s? (?:dias?|tardes?|noches?)|buenas|que tal|a 
     |urgente|urgen?|me|nos|les|le|te|se|ya|solo|por (?:cierre|cambio|mudanza)(?: de [a-z]+)?|[vb]end(?:o|emos|en?|er|an?)|(?:en |a la )?venta|remat(?:o+|amos|e|an?)|liquid(?:o|amos|acion)|traspaso
     |ofre(?:[zs]co|cemos|cen?)|[bv]us[ck](?:o|amos|an?|ando|as)|ando|estoy|estamos|compr(?:o|amos|an?|ar)|ne[cs]e[cs]it(?:o|amos|an?|as)|ocup(?:o|amos|an?)|solicit(?:o|amos|an?)|requier(?:o|en?)|requerimos
     |teng(?:o|an?)|tenemos|tienen?|hay|quedan?|manej(?:o|amos|an?|en?)|contamos con|cuento con|llego|llegaron|acaba de llegar|disponibles?|hacemos|hago|hacen?|hagan?|realiz(?:o|amos|an?)|pongo
-    |al[gq]ui?en|quien|sabe|conoce|conocen|recomiendan?|donde|puedo|puedan?|consigo|conseguir|encuentro|quiero|interesan?|interesad[oa]s? en|tendran?|sobraron|sobran|cotizar|si|no|casualidad|falta|a quien le interese|mandar|hacer|somos [a-zñ ]{1,40} y(?= (?:busc|neces|ocup|solic|requ))|somos|soy|fabricamos(?= (?:etiq|bot|cier|res|el|cint|hil|tela))|que|de|un|una|unos|unas|algun|alguna|mi|mis|el|la|los|las|esta|estas|este|y`;
+    |al[gq]ui?en|quien|sabe|conoce|conocen|recomiendan?|donde|puedo|puedan?|consigo|conseguir|encuentro|quiero|interesan?|interesad[oa]s? en|tendran?|sobraron|sobran|cotizar|cotizacion|en busca|si|no|casualidad|falta|a quien le interese|mandar|hacer|somos [a-zñ ]{1,40} y(?= (?:busc|neces|ocup|solic|requ))|somos|soy|fabricamos(?= (?:etiq|bot|cier|res|el|cint|hil|tela))|que|de|un|una|unos|unas|algun|alguna|mi|mis|el|la|los|las|esta|estas|este|y`;
 const LEAD_IN = words`^(?:[^a-zñ\d]+|\d\d?[.)-]+ |${OPENER}(?![a-zñ\d]))*`;
 const TAIL = words`\$|\b(?:precios?|a tratar|informes|inf|info|interesados|tel|cel|whats[a-z]*|inbox|llam[ae][a-z]*|envios?|entrego|entregas?|ubicad[oa]s?|estoy|estamos|desde|pido|pago|presupuesto|antes|ahora
     |por (?:cierre|cambio|falta|favor|mayoreo|no )|porque|porfa|gracias|urgen?|me urge|ocupo|necesito|tengo|tenemos|disponibles?|mayoreo|menudeo|minimo|en venta|se vende|vendo|remato|l[ao]s? (?:doy|dejo|vendo|remato)
     |(?:en|de|zona) ${PLACE_NAME})\b`;
 const LOOSE_END = words`(?:[^a-zñ\d%"]|(?<![a-zñ\d-])(?:a|al|en|de|del|el|la|los|las|por|x|y|o|con|para|que|solo|tan|us|entre|mas|cada|desde|hasta|me|es|son|sale|cuesta|esta|un|una)|\b(?:el|la|por|x) ${MEASURE_NAME})$`;
 const SERVICE_VERB =
-    /^(bord|estamp|maquil|repar|confeccion|sublim|fabric)(?:o|amos|an?|en?)\b(?<!^maquila)( (?:de|en|a|con|por|y)\b)?/i;
+    /^(bord|estamp|maquil|repar|confeccion|sublim|fabric)(?:o|amos|ar|an?|en?)\b(?<!^maquila|^fabrica)( (?:de|en|a|con|por|y)\b)?/i;
 const SERVICE_NOUNS: Record<string, string> = {
     bord: 'Bordado',
     estamp: 'Estampado',
@@ -45,7 +45,7 @@ export const properNames = lazy(() => {
 function inSentenceCase(text: string): string {
     const isShouted = text.replace(/\P{Lu}/gu, '').length > text.replace(/\P{Ll}/gu, '').length;
     const spelled = text.replace(/[\p{L}\d-]+/gu, (word) => {
-        const isCode = /^[a-z]{1,4}-?\d/i.test(word) && !/^D[A-Z]x/.test(word) || /^\d+[A-Z]$/.test(word);
+        const isCode = (/^[a-z]{1,4}-?\d/i.test(word) && !/^D[A-Z]x/.test(word)) || /^\d+[A-Z]$/.test(word);
         const calm = isShouted || /^\p{Lu}{5,}$/u.test(word) ? word.toLowerCase() : word;
         return isCode ? word.toUpperCase() : (properNames().get(word.toLowerCase()) ?? calm);
     });
@@ -59,8 +59,11 @@ function coreOf(passage: Passage, clause: Span, figures: LeftOut[]): Passage {
     let start = skipLeadIn(clause.start);
     let end = clause.end;
     for (const figure of figures.filter((span) => span.end > clause.start && span.start < clause.end)) {
-        const namesLater = () => !namesGoods(folded.slice(start, figure.start)) && namesGoods(folded.slice(figure.end, end));
-        if (figure.start <= start || (figure.start < end && namesLater())) start = skipLeadIn(Math.max(start, figure.end));
+        const namesLater = () =>
+            !namesGoods(folded.slice(start, Math.min(figure.start, start + COMFORTABLE_LENGTH))) &&
+            namesGoods(textAfter(folded, figure.end).slice(0, end - figure.end));
+        if (figure.start <= start || (figure.start < end && namesLater()))
+            start = skipLeadIn(Math.max(start, figure.end));
         else if (!figure.isPartOfName) end = Math.min(end, figure.start);
     }
     const tail = passage.folded.slice(start, end).search(TAIL);

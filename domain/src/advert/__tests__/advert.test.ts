@@ -1,0 +1,131 @@
+import fc from 'fast-check';
+import cases from '../../../../tests/fixtures/typed-inputs.json';
+import { listingFields, newListing } from '../../api';
+import { draftFromMessage, readAdvert } from '..';
+
+test.each(cases.messages)('reads $text', ({ text, want }) => {
+    expect({ price: null, ...draftFromMessage(text) }).toMatchObject(want);
+});
+
+test('a message about nothing fills in only the description', () => {
+    expect(draftFromMessage('Hola, buenos días')).toEqual({ description: 'Hola, buenos días' });
+    expect(draftFromMessage(' \n ')).toEqual({});
+});
+
+test.each([
+    ['Vendo 300 mts de mezclilla 12 oz a $85 el metro', 'Mezclilla 12 oz'],
+    ['🔥 *REMATO RECTA JUKI DDL-8700* 🔥 $6,500', 'Recta Juki DDL-8700'],
+    ['Buenas tardes grupo, alguien que tenga botones del 18? ocupo 5000', 'Botones del 18'],
+    ['Maquilamos chamarras y chalecos en Toluca', 'Maquila de chamarras y chalecos'],
+    ['Recta Jack con garantía de 1 año', 'Recta Jack con garantía de 1 año'],
+    ['Vendo over', 'Overlock'],
+])('titles "%s" as "%s"', (text, title) => {
+    expect(draftFromMessage(text).title).toBe(title);
+});
+
+test('the description is the message without headers, markup, struck-out text and phones', () => {
+    const pasted =
+        'Reenviado\n[06/01/27, 10:15 a. m.] +52 55 5000 1234: *Felpa* _negra_ 🧵\n~$140~ $120 kg\nCel. 222 500 1234';
+    expect(draftFromMessage(pasted).description).toBe('Felpa negra 🧵\n$120 kg\nCel. •••');
+});
+
+test('reads attributes and the state where they are plain', () => {
+    expect(draftFromMessage('Gabardina azul marino 100% algodón, ancho 150 cm, en Tehuacán. Facturamos')).toMatchObject(
+        {
+            state: 'PUE',
+            attributes: { color: 'Azul marino', composition: '100% algodón', width: 1.5, givesInvoice: true },
+        },
+    );
+    const doubtful = draftFromMessage('Gabardina negra o roja, no facturo, envíos a Puebla');
+    expect(Object.keys(doubtful)).toEqual(['kind', 'category', 'subcategory', 'title', 'description']);
+});
+
+test.each([
+    ['Botón a $45 la gruesa', { reason: 'basis', amount: 45, basis: 'gross', choices: [] }],
+    [
+        'Etiquetas $650 el millar',
+        { reason: 'basis', amount: 650, basis: 'thousand', choices: [{ price: 0.65, unit: 'piece' }] },
+    ],
+    [
+        'Manta, 500 metros por $9,000',
+        { reason: 'basis', amount: 9000, basis: 'lot', choices: [{ price: 18, unit: 'meter' }] },
+    ],
+    ['Recta Juki $4.500', { reason: 'ambiguous', choices: [{ price: 4.5 }, { price: 4500 }] }],
+    ['Chalis de $35 a $60', { reason: 'several', choices: [{ price: 35 }, { price: 60 }] }],
+])('asks about the price of "%s"', (text, question) => {
+    const { draft, priceQuestion } = readAdvert(text);
+    expect(draft).not.toHaveProperty('price');
+    expect(priceQuestion).toEqual(question);
+});
+
+test('a price list gives one draft a product, each with the heading and the closing lines', () => {
+    const { draft, products } = readAdvert(
+        'Ofertas:\n• Felpa $120 kg\n• Popelina $28 m\n• Botones $6 la docena\nEn Puebla',
+    );
+    expect(draft).not.toHaveProperty('price');
+    expect(products).toMatchObject([
+        { title: 'Felpa', price: 120, unit: 'kilo', state: 'PUE', description: 'Ofertas:\nFelpa $120 kg\nEn Puebla' },
+        { title: 'Popelina', subcategory: 'camiseria', price: 28, unit: 'meter' },
+        { title: 'Botones', category: 'trims', priceQuestion: { basis: 'dozen' } },
+    ]);
+});
+
+describe('any message', () => {
+    const fragments = fc.constantFrom(...cases.messages.flatMap(({ text }) => text.split(/(?<=\s)/)));
+    const shuffled = fc
+        .array(
+            fc.oneof(
+                { weight: 9, arbitrary: fragments },
+                { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 3 }) },
+            ),
+            { maxLength: 40, size: 'max' },
+        )
+        .map((parts) => parts.join(''));
+    const draftsOf = (text) => {
+        const { draft, products = [] } = readAdvert(text);
+        return [draft, ...products.map(({ priceQuestion, ...product }) => product)];
+    };
+
+    test('gives fields that the server takes unchanged', () => {
+        const rest = {
+            kind: 'offer',
+            title: 'Anuncio',
+            unit: 'piece',
+            condition: 'na',
+            state: 'PUE',
+            municipality: 'Puebla',
+        };
+        fc.assert(
+            fc.property(shuffled, fc.constantFrom(1, 1, 1, 1, 1, 1, 1, 30), (text, repeats) => {
+                for (const draft of draftsOf(text.repeat(repeats)).slice(0, 5)) {
+                    expect(listingFields.partial().parse(draft)).toEqual(draft);
+                    if (draft.subcategory) newListing.parse({ ...rest, ...draft });
+                }
+            }),
+            { numRuns: 300 },
+        );
+    });
+
+    test('loses its phone, which never changes the price', () => {
+        const phone = fc.constantFrom(
+            '5598761234',
+            '55 9876 1234',
+            '(222) 987-1234',
+            '+52 1 55 9876 1234',
+            'wa.me/525598761234',
+        );
+        fc.assert(
+            fc.property(
+                fc.constantFrom(...cases.messages),
+                phone,
+                fc.constantFrom(' ', '\n', '. Tel '),
+                ({ text, want }, number, gap) => {
+                    const drafts = draftsOf(text + gap + number);
+                    expect(JSON.stringify(drafts)).not.toMatch(/987|1234/);
+                    expect(drafts[0].price ?? null).toBe(want.price);
+                },
+            ),
+            { numRuns: 300 },
+        );
+    });
+});
