@@ -1,5 +1,17 @@
-import { Screen } from '../components';
+import { toast } from '../components';
+import { ProfileForm } from '../components/account/ProfileForm';
+import { useTexts } from '../i18n';
+import type { ScreenProps } from '../navigation/types';
+import { useUser } from '../stores/session';
 
-export default function EditProfileScreen() {
-    return <Screen title="EditProfile" />;
+export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+    const user = useUser();
+    const { profile } = useTexts().account;
+
+    function leave() {
+        toast.success(profile.saved);
+        navigation.goBack();
+    }
+
+    return user && <ProfileForm user={user} onSaved={leave} />;
 }

@@ -1,5 +1,6 @@
 import { type Tokens, type User, api } from '@mercado-textil/domain';
-import { setUser, useSession } from '../stores/session';
+import { currentLanguage } from '../i18n';
+import { currentUser, useSession } from '../stores/session';
 import { call } from './client';
 import { dropTokens, heldToken, holdTokens } from './credentials';
 import { queryClient } from './queryClient';
@@ -9,11 +10,21 @@ import { send } from './transport';
 /** Spread into the body of every call that returns tokens. */
 export const tokenDelivery = tokenVault.delivery;
 
+/** Tells the server which language to write notifications in. After a failure, the next reload of the account does. */
+export function syncLanguage(): void {
+    const user = currentUser();
+    const language = currentLanguage();
+    if (user?.status !== 'active' || user.language === language) return;
+    useSession.setState({ user: { ...user, language } });
+    call(api.updateMe, { body: { language } }).catch(() => undefined);
+}
+
 /** Starts a sign-in with the tokens that the server gave. */
 export async function signIn(tokens: Tokens): Promise<User> {
     const user = await send<User>(api.me, {}, tokens.accessToken);
     await holdTokens(tokens);
     useSession.setState({ user });
+    syncLanguage();
     // What a guest saw may not be what this member may see.
     void queryClient.invalidateQueries();
     return user;
@@ -28,7 +39,10 @@ export async function signOut(): Promise<void> {
 
 /** Reads the account again, as after a change of badge or status. */
 export async function reloadUser(): Promise<User> {
+    const before = currentUser();
     const user = await call(api.me);
-    setUser(user);
+    // A change or a sign-out made meanwhile is newer than this reply. The id can differ: a browser's tabs share one cookie.
+    if (before && currentUser() === before) useSession.setState({ user });
+    syncLanguage();
     return user;
 }

@@ -1,3 +1,47 @@
 import type { auth as source } from '../es/auth';
 
-export const auth: typeof source = {};
+export const auth: typeof source = {
+    tagline: 'Buy and sell directly, with no commission',
+    skip: 'Skip',
+    welcome: 'Sign in or create an account',
+    phone: 'Your mobile number',
+    phonePlaceholder: '10 digits',
+    phoneHint: 'We will text you a code.',
+    sendCode: 'Send code',
+    haveCode: 'I have the code',
+    useEmail: 'Sign in with e-mail',
+    closed: 'Signing in is not available right now. You can still see every listing.',
+    agreement: 'By continuing you accept:',
+    code: {
+        title: 'Enter the code',
+        label: '6-digit code',
+        sentTo: { sms: 'We sent it by SMS to', email: 'We mailed it to' },
+        ifAccountExists: 'If it has an account, we mailed it to',
+        printedFor: 'It is the code for',
+        printed: 'This server sends no messages: the code is in the terminal where you started it.',
+        checking: 'Checking the code',
+        resend: 'Send another code',
+        resendIn: (seconds) => `You can ask for another in ${seconds} s`,
+        resent: 'We sent you a new code.',
+        change: { sms: 'Change the number', email: 'Change the address' },
+    },
+    email: {
+        title: 'Sign in with e-mail',
+        intro: 'First time here? Enter your e-mail and choose a password.',
+        address: 'E-mail',
+        password: 'Password',
+        passwordHint: (length) => `At least ${length} characters.`,
+        showPassword: 'Show password',
+        hidePassword: 'Hide password',
+        signIn: 'Sign in',
+        forgot: 'I forgot my password',
+        offer: 'No account yet? Create it with these same details.',
+        create: 'Create my account',
+    },
+    reset: {
+        title: 'Change your password',
+        intro: 'Choose a new one and confirm it with the code that we send you.',
+        password: 'New password',
+        done: 'Your password was changed.',
+    },
+};

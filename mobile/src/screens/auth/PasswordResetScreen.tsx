@@ -1,5 +1,50 @@
-import { Screen } from '../../components';
+import { api } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { Button, ErrorBox, toast } from '../../components';
+import { AuthCard } from '../../components/auth/AuthCard';
+import { AuthFrame } from '../../components/auth/AuthFrame';
+import { CodeStep } from '../../components/auth/CodeStep';
+import { CredentialFields } from '../../components/auth/CredentialFields';
+import { useForm } from '../../hooks/useForm';
+import { useTexts } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { call } from '../../services/client';
+import { tokenDelivery } from '../../services/session';
 
-export default function PasswordResetScreen() {
-    return <Screen title="PasswordReset" />;
+const newCredentials = api.resetPassword.body.pick({ email: true, password: true });
+const requestCode = (email: string) => call(api.requestPasswordReset, { body: { email } });
+
+export default function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
+    const { auth } = useTexts();
+    const form = useForm(newCredentials, { email: route.params?.email ?? '', password: '' });
+    const [chosen, setChosen] = useState<typeof form.values>();
+    const send = () => form.submit((valid) => requestCode(valid.email).then(() => setChosen(valid)));
+
+    if (chosen) {
+        const redeem = async (code: string) => {
+            const tokens = await call(api.resetPassword, { body: { ...chosen, code, ...tokenDelivery } });
+            toast.success(auth.reset.done);
+            return tokens;
+        };
+        return (
+            <CodeStep
+                channel="email"
+                lead={auth.code.ifAccountExists}
+                destination={chosen.email}
+                redeem={redeem}
+                resend={() => requestCode(chosen.email)}
+                onBack={() => setChosen(undefined)}
+            />
+        );
+    }
+
+    return (
+        <AuthFrame>
+            <AuthCard title={auth.reset.title} intro={auth.reset.intro}>
+                <CredentialFields isNew field={form.field} onSubmit={send} />
+                <ErrorBox message={form.problem} />
+                <Button label={auth.sendCode} loading={form.busy} onPress={send} />
+            </AuthCard>
+        </AuthFrame>
+    );
 }

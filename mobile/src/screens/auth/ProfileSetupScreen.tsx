@@ -1,5 +1,8 @@
-import { Screen } from '../../components';
+import { ProfileForm } from '../../components/account/ProfileForm';
+import { finishSignIn } from '../../navigation/signInFlow';
+import { useUser } from '../../stores/session';
 
 export default function ProfileSetupScreen() {
-    return <Screen title="ProfileSetup" />;
+    const user = useUser();
+    return user && <ProfileForm user={user} onSaved={finishSignIn} />;
 }

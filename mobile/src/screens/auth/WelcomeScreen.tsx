@@ -1,5 +1,35 @@
-import { Screen } from '../../components';
+import { Button, TipBox } from '../../components';
+import { AuthCard } from '../../components/auth/AuthCard';
+import { AuthFrame } from '../../components/auth/AuthFrame';
+import { BrandIntro } from '../../components/auth/BrandIntro';
+import { LegalLinks } from '../../components/auth/LegalLinks';
+import { PhoneSignIn } from '../../components/auth/PhoneSignIn';
+import { useServerInfo } from '../../hooks/useServerInfo';
+import { useTexts } from '../../i18n';
+import { cancelSignIn } from '../../navigation/signInFlow';
+import type { ScreenProps } from '../../navigation/types';
 
-export default function WelcomeScreen() {
-    return <Screen title="Welcome" />;
+export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+    const { auth } = useTexts();
+    // Both ways show until the server says otherwise, so that a slow connection holds nobody up.
+    const { sms = true, email = true } = useServerInfo().data?.signIn ?? {};
+
+    return (
+        <AuthFrame action={<Button variant="onBrand" label={auth.skip} onPress={cancelSignIn} />}>
+            <BrandIntro />
+            <AuthCard title={auth.welcome}>
+                {sms && <PhoneSignIn />}
+                {email && (
+                    <Button
+                        variant={sms ? 'secondary' : 'primary'}
+                        icon="mail-outline"
+                        label={auth.useEmail}
+                        onPress={() => navigation.navigate('EmailSignIn')}
+                    />
+                )}
+                {!sms && !email && <TipBox icon="information-circle-outline" message={auth.closed} />}
+            </AuthCard>
+            <LegalLinks />
+        </AuthFrame>
+    );
 }

@@ -1,5 +1,34 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { Screen } from '../../components';
+import { AlertSwitches } from '../../components/account/AlertSwitches';
+import { DeviceSettings } from '../../components/account/DeviceSettings';
+import { GuestCard } from '../../components/account/GuestCard';
+import { LeavingRows } from '../../components/account/LeavingRows';
+import { MemberRows } from '../../components/account/MemberRows';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { SuspensionNotice } from '../../components/account/SuspensionNotice';
+import { useTexts } from '../../i18n';
+import { useUser } from '../../stores/session';
 
 export default function AccountScreen() {
-    return <Screen title="Account" />;
+    const { common } = useTexts();
+    const user = useUser();
+    const queries = useQueryClient();
+    const active = user?.status === 'active';
+    // A moderator may have changed the badge or the status meanwhile.
+    useFocusEffect(useCallback(() => void queries.invalidateQueries({ queryKey: ['me'] }), [queries]));
+
+    return (
+        // The key returns the page to its top when the member changes.
+        <Screen key={user?.id} title={common.tabs.Account}>
+            {user?.status === 'suspended' && <SuspensionNotice />}
+            {user ? <ProfileCard user={user} /> : <GuestCard />}
+            {active && <MemberRows user={user} />}
+            {active && <AlertSwitches user={user} />}
+            <DeviceSettings />
+            {user && <LeavingRows user={user} />}
+        </Screen>
+    );
 }

@@ -1,0 +1,43 @@
+import { parsePhone, whatsappLink } from '@mercado-textil/domain';
+import { openURL } from 'expo-linking';
+import type { useProfileForm } from '../../hooks/useProfileForm';
+import { useTexts } from '../../i18n';
+import { Button, RowGroup, SwitchRow, toast } from '..';
+import { PhoneField } from './PhoneField';
+
+export function ContactFields({ form }: { form: ReturnType<typeof useProfileForm> }) {
+    const { profile } = useTexts().account;
+    const whatsapp = parsePhone(form.values.whatsapp);
+
+    function chooseCalls(onSameNumber: boolean) {
+        form.set('takesCalls', onSameNumber);
+        // A hidden field must not hold up saving.
+        if ('error' in parsePhone(form.values.callPhone)) form.set('callPhone', '');
+    }
+
+    return (
+        <>
+            <PhoneField label={profile.whatsapp} hint={profile.whatsappHint} {...form.field('whatsapp')} />
+            {'value' in whatsapp && (
+                <Button
+                    compact
+                    variant="secondary"
+                    icon="logo-whatsapp"
+                    label={profile.tryWhatsapp}
+                    onPress={() => openURL(whatsappLink(whatsapp.value, profile.tryMessage)).catch(toast.error)}
+                />
+            )}
+            <RowGroup>
+                <SwitchRow label={profile.takesCalls} value={form.values.takesCalls} onChange={chooseCalls} />
+            </RowGroup>
+            {!form.values.takesCalls && (
+                <PhoneField
+                    optional
+                    label={profile.callPhone}
+                    hint={profile.callPhoneHint}
+                    {...form.field('callPhone')}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useOnline } from '../../hooks/useOnline';
+import { useTexts } from '../../i18n';
+import { goToTab } from '../../navigation/navigationRef';
+import { deleteAccount } from '../../services/account';
+import { errorMessage } from '../../services/ApiError';
+import { Button, Dialog, ErrorBox, Icon, Text, TextField, toast } from '..';
+
+const CONFIRMATION = 'ELIMINAR';
+
+export function DeleteAccountDialog({ suspended, onClose }: { suspended: boolean; onClose: () => void }) {
+    const { account, common } = useTexts();
+    const words = account.deletion;
+    const online = useOnline();
+    const [typed, setTyped] = useState('');
+    const deletion = useMutation({
+        mutationFn: deleteAccount,
+        onSuccess() {
+            toast.success(words.done);
+            goToTab('Home');
+        },
+    });
+
+    return (
+        <Dialog visible title={words.title} onClose={onClose}>
+            {[...words.consequences, ...(suspended ? [words.barred] : [])].map((consequence) => (
+                <View key={consequence} style={styles.consequence}>
+                    <Icon name="close-circle-outline" color="danger" />
+                    <Text style={styles.words}>{consequence}</Text>
+                </View>
+            ))}
+            <TextField
+                label={words.prompt(CONFIRMATION)}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                value={typed}
+                onChangeText={setTyped}
+                style={styles.field}
+            />
+            <ErrorBox message={deletion.error && errorMessage(deletion.error)} />
+            <Button
+                variant="danger"
+                label={words.confirm}
+                loading={deletion.isPending}
+                disabled={typed.trim().toUpperCase() !== CONFIRMATION}
+                disabledReason={!online && common.noConnection}
+                onPress={() => deletion.mutate()}
+            />
+            <Button variant="ghost" label={common.cancel} disabled={deletion.isPending} onPress={onClose} />
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    consequence: { flexDirection: 'row', gap: space.sm },
+    words: { flex: 1 },
+    field: { paddingVertical: space.sm },
+});

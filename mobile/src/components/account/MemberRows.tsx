@@ -1,0 +1,43 @@
+import type { User } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTexts } from '../../i18n';
+import { type IconName, Row, RowGroup } from '..';
+
+export function MemberRows({ user }: { user: User }) {
+    const { account } = useTexts();
+    const navigation = useNavigation();
+    const link = (screen: Exclude<keyof typeof account.rows, 'Poster'>, icon: IconName, hint?: string) => (
+        <Row icon={icon} label={account.rows[screen]} hint={hint} onPress={() => navigation.navigate(screen)} />
+    );
+
+    return (
+        <>
+            {user.role === 'moderator' && <RowGroup>{link('Moderation', 'flag-outline')}</RowGroup>}
+            {user.businessName && (
+                <>
+                    <RowGroup title={account.groups.business}>
+                        <Row
+                            icon="create-outline"
+                            label={account.profile.editTitle}
+                            onPress={() => navigation.navigate('EditProfile')}
+                        />
+                        {link('Statistics', 'bar-chart-outline')}
+                        {link('Summary', 'sparkles-outline')}
+                        {link('Verification', 'shield-checkmark-outline', account.verification[user.verified])}
+                        <Row
+                            icon="storefront-outline"
+                            label={account.rows.Poster}
+                            onPress={() => navigation.navigate('Poster', { id: user.id })}
+                        />
+                    </RowGroup>
+                    <RowGroup title={account.groups.activity}>
+                        {link('Notifications', 'notifications-outline')}
+                        {link('SavedSearches', 'bookmark-outline')}
+                        {link('Contacted', 'chatbubbles-outline')}
+                        {link('Blocked', 'ban-outline')}
+                    </RowGroup>
+                </>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,73 @@
+import { BUSINESS_TYPES, type User, cleanLine } from '@mercado-textil/domain';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { useTexts } from '../../i18n';
+import { Button, ChoiceTiles, ErrorBox, Field, Screen, StatePicker, TextField, TipBox } from '..';
+import { ContactFields } from './ContactFields';
+import { MunicipalityField } from './MunicipalityField';
+
+/** The whole page, for the first profile and for changes alike. */
+export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void }) {
+    const { common, account } = useTexts();
+    const words = account.profile;
+    const online = useOnline();
+    const form = useProfileForm(user, onSaved);
+    const { values, errors } = form;
+    const scroll = useRef<ScrollView>(null);
+    const isFirst = user.businessName === null;
+    const losesBadge =
+        ['verified', 'pending'].includes(user.verified) && cleanLine(values.businessName) !== user.businessName;
+
+    const errorAtTop = Boolean(errors.businessName ?? errors.businessType);
+    useEffect(() => {
+        if (errorAtTop) scroll.current?.scrollTo({ y: 0 });
+    }, [errorAtTop]);
+
+    const footer = (
+        <>
+            <ErrorBox message={Object.keys(errors).length > 0 ? words.checkFields : form.problem} />
+            <Button
+                label={isFirst ? common.continue : common.save}
+                loading={form.busy}
+                disabledReason={!online && common.noConnection}
+                onPress={form.save}
+            />
+        </>
+    );
+
+    return (
+        <Screen
+            title={isFirst ? words.setupTitle : words.editTitle}
+            back={isFirst ? 'close' : undefined}
+            scrollRef={scroll}
+            footer={footer}
+        >
+            {isFirst && <TipBox message={words.setupIntro} />}
+            <TextField
+                label={words.name}
+                hint={words.nameHint}
+                autoCapitalize="words"
+                {...form.field('businessName')}
+            />
+            {losesBadge && <TipBox tone="warning" icon="shield-outline" message={words.renameWarning} />}
+            <Field label={words.type} error={errors.businessType}>
+                <ChoiceTiles
+                    label={words.type}
+                    options={BUSINESS_TYPES.map((value) => ({ value, label: common.businessTypes[value] }))}
+                    value={values.businessType}
+                    onChange={(type) => form.set('businessType', type)}
+                />
+            </Field>
+            <StatePicker value={values.state} error={errors.state} onChange={(state) => form.set('state', state)} />
+            <MunicipalityField
+                state={values.state}
+                value={values.municipality}
+                error={errors.municipality}
+                onChange={(municipality) => form.set('municipality', municipality)}
+            />
+            <ContactFields form={form} />
+        </Screen>
+    );
+}

@@ -1,0 +1,17 @@
+import { useServerInfo } from '../../hooks/useServerInfo';
+import { useTexts } from '../../i18n';
+import { ErrorBox, Text } from '..';
+
+export function SuspensionNotice() {
+    const { account } = useTexts();
+    const email = useServerInfo().data?.operator.email;
+    return (
+        <ErrorBox message={account.suspended}>
+            {email && (
+                <Text selectable variant="small">
+                    {account.appeal(email)}
+                </Text>
+            )}
+        </ErrorBox>
+    );
+}

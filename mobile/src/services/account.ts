@@ -1,0 +1,31 @@
+import { type Sent, type StateCode, type User, api, cutText } from '@mercado-textil/domain';
+import { queryOptions } from '@tanstack/react-query';
+import { setUser } from '../stores/session';
+import { call } from './client';
+import { signOut } from './session';
+
+const MUNICIPALITY_MAX = 80;
+const SUGGESTIONS_FRESH_MS = 5 * 60 * 1000;
+
+export async function updateAccount(body: Sent<typeof api.updateMe, 'body'>): Promise<User> {
+    const user = await call(api.updateMe, { body });
+    setUser(user);
+    return user;
+}
+
+export async function deleteAccount(): Promise<void> {
+    await call(api.deleteMe);
+    await signOut();
+}
+
+export const municipalitiesQuery = (state: StateCode | null | undefined, typed: string) =>
+    queryOptions({
+        queryKey: ['municipalities', state, typed],
+        queryFn: async ({ signal }) =>
+            state
+                ? (await call(api.municipalities, { query: { state, q: cutText(typed, MUNICIPALITY_MAX) }, signal }))
+                      .items
+                : [],
+        staleTime: SUGGESTIONS_FRESH_MS,
+        gcTime: SUGGESTIONS_FRESH_MS,
+    });
