@@ -1,3 +1,33 @@
 import type { favorites as source } from '../es/favorites';
 
-export const favorites: typeof source = {};
+export const favorites: typeof source = {
+    heart: (title) => `Favorite: ${title}`,
+    removed: 'Removed from Favorites',
+    signInTitle: 'Keep what interests you',
+    signInMessage: 'Sign in to save listings and hear when their price drops.',
+    emptyTitle: 'Tap ♥ to save',
+    emptyMessage: 'Your saved listings show here. We tell you when their price drops.',
+    browse: 'See listings',
+    search: 'Search favorites and notes',
+    noneFound: 'No favorites match',
+    showAll: 'Show all',
+    cheaper: (by) => `Down ${by}`,
+    dearer: (by) => `Up ${by}`,
+    priceWas: (price) => `Was: ${price}`,
+    similar: 'See similar',
+    addNote: 'Add a note',
+    editNote: (note) => `Edit note: ${note}`,
+    note: 'Your note',
+    noteHint: 'Only you see it.',
+    noteExample: 'E.g. $75 if I take 100',
+    discardNote: 'Leave without saving the note?',
+    discard: 'Leave without saving',
+    keepWriting: 'Keep writing',
+    contacted: {
+        mark: 'Contacted',
+        title: 'Contacted',
+        when: (ago) => `Contacted ${ago}`,
+        emptyTitle: 'You have not contacted anyone yet',
+        emptyMessage: 'When you write or call about a listing, you will find it here.',
+    },
+};

@@ -1,1 +1,15 @@
-export const notifications = {};
+export const notifications = {
+    title: 'Avisos',
+    bell: (unread: number) => (unread > 0 ? `Avisos: ${unread} sin leer` : 'Avisos'),
+    unread: 'Nuevo',
+    emptyTitle: 'No tienes avisos',
+    emptyMessage: 'Aquí verás quién guarda tus anuncios o te contacta, y si tus favoritos bajan de precio.',
+    missed: (count: string) => `Tienes ${count} avisos nuevos`,
+    dismiss: 'Cerrar aviso',
+    permission: {
+        ask: 'Entérate al momento cuando alguien te contacte, aunque estés usando otra app.',
+        allow: 'Activar alertas',
+        denied: 'Las alertas están apagadas en tu teléfono. Tus avisos siguen llegando a esta lista.',
+        settings: 'Abrir ajustes',
+    },
+};

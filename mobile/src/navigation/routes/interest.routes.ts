@@ -1,10 +1,11 @@
-import { publicListingPath } from '@mercado-textil/domain';
+import { type ListingCard, publicListingPath } from '@mercado-textil/domain';
 import ListingScreen from '../../screens/ListingScreen';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type InterestParams = {
-    Listing: { id: string };
+    /** `card` shows while the rest loads. */
+    Listing: { id: string; card?: ListingCard };
     Contacted: undefined;
     Notifications: undefined;
 };

@@ -1,0 +1,35 @@
+import type { ListingCard as Card } from '@mercado-textil/domain';
+import { type ReactNode, memo } from 'react';
+import { useIsContacted } from '../../hooks/useMarks';
+import { useTexts } from '../../i18n';
+import { navigationRef } from '../../navigation/navigationRef';
+import { ListingCardView, Pill } from '..';
+import { Heart } from './Heart';
+
+/** The card goes along, so that the screen has something to show at once. */
+export const openListing = (card: Card) => navigationRef.navigate('Listing', { id: card.id, card });
+
+export function ContactedMark({ listingId }: { listingId: string }) {
+    const { contacted } = useTexts().favorites;
+    return useIsContacted(listingId) ? <Pill label={contacted.mark} tone="success" icon="checkmark-done" /> : null;
+}
+
+interface ListingCardProps {
+    listing: Card;
+    /** In place of the "contacted" mark. */
+    tags?: ReactNode;
+    footer?: ReactNode;
+}
+
+/** A listing in any list. The heart and the mark watch their own state, so a tap redraws nothing else. */
+export const ListingCard = memo(function ListingCard({ listing, tags, footer }: ListingCardProps) {
+    return (
+        <ListingCardView
+            listing={listing}
+            onPress={openListing}
+            corner={<Heart listing={listing} />}
+            tags={tags ?? <ContactedMark listingId={listing.id} />}
+            footer={footer}
+        />
+    );
+});
