@@ -32,7 +32,7 @@ const NOT_A_TAIL = words`(?![\d%/]|[.,]\d| ?(?:${MEASURE_NAME}|%|de |gr|g\b|oz|v
 const NUMBER_LABEL = /(?:talla|del|calibre|cal|numero|num|no|modelo|mod|linea|tex|ancho)[.:]? |# ?/;
 // "12 500" is one number, unless its first half numbers something or its second half counts something.
 const SPACED_THOUSANDS = words`(?<!${NUMBER_LABEL})\d{1,2} \d{3}(?:\.\d\d)?${NOT_A_TAIL}|\d{1,3} 000(?!\d)`;
-const SCALE = words` ?(?:millon(?:es)?|mil|k)(?![a-zñ])(?: \d{3}${NOT_A_TAIL})?`;
+const SCALE = words` ?(?:millon(?:es)?|mil|k(?! de | a \$?\d))(?![a-zñ])(?: \d{3}${NOT_A_TAIL})?`;
 const FIGURE = words`(\$ ?|(?<![a-zñ\d#]|(?<!\bc)/|\d[.,:']|[a-z]-))
     (${SPACED_THOUSANDS}|\d+(?:[.,']\d+)*|(?<=[$ ])\.\d+|(?<!y |cientos? )${SPELLED_NAME}\b|(?<=(?:\ba|\ben|precio:?) )(?=mil\b))
     (${SCALE})?`;

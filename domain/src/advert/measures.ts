@@ -17,17 +17,17 @@ export const PIECE: Measure = {
         |batas?|filipinas?|mandiles|mandil|mochilas?|leggings?|sueter(?:es)?|logos?|bordados?|impresion(?:es)?|estampados?
         |ojal(?:es)?|boton(?:es)?|cierres?|etiquetas?|parches?|madejas?|carretes?`,
 };
+export const OTHER: Measure = {
+    basis: 'other',
+    names: words`(?:millar(?:es)? de |mil |1,?000 )puntadas|metros? cuadrados?|m2|pies?|medio (?:kilo|metro)|cuarto
+        |horas?|hrs?|minutos?|min|dias?|semanas?|mes|tallas?|tintas?|litros?|galon|libras?|cm|centimetros?|gramos?
+        |tramo|corte|retazo|tira|carton|cartera|bote|frasco|sobre|pliego`,
+};
 export const LOT: Measure = { basis: 'lot', names: /lote|tod[oa]s?|amb[oa]s/ };
 
+// Longer names come first: "metro cuadrado" is no meter.
 const MEASURES: readonly Measure[] = [
-    {
-        basis: 'other',
-        names: /(?:millar(?:es)? de |mil |1,?000 )puntadas|metros? cuadrados?|m2|pies?|medio (?:kilo|metro)/,
-    },
-    {
-        basis: 'other',
-        names: /horas?|hrs?|minutos?|min|dias?|semanas?|mes|tallas?|tintas?|litros?|galon|libras?|cm|gramos?/,
-    },
+    OTHER,
     { unit: 'meter', names: /metros?|mtr?o?s?|m/ },
     { unit: 'kilo', names: /[kq]u?ilos?|kilogramos?|kgr?s?|kls?|k/ },
     { unit: 'roll', names: /ro(?:ll|y)os?/ },

@@ -11,7 +11,8 @@ export interface Span {
     end: number;
 }
 
-const PICTURES = /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}•●▪►➢➤→✓|]|\ufe0f|\u200d|\u20e3/gu;
+const PICTURES =
+    /[\p{Extended_Pictographic}•●▪►➢➤→✓|]|[\u{1f1e6}-\u{1f1ff}]|[\u{1f3fb}-\u{1f3ff}]|\ufe0f|\u200d|\u20e3/gu;
 const CLAUSE_BREAK = /[\n;!?|]|[,.](?= )/;
 const REACH = 70;
 

@@ -5,7 +5,7 @@ import type { Unit } from '../listing';
 import { LOT, MEASURE_NAME, type Measure, PIECE, measureNamed } from './measures';
 import { everyMatch, words } from './passage';
 import type { PriceMention } from './priceMentions';
-import type { Count } from './stock';
+import type { Count } from './counts';
 import type { PriceChoice, PriceQuestion } from './types';
 
 export interface PriceReading {

@@ -1,11 +1,12 @@
+import type { Kind } from '../listing';
 import { readCondition } from './condition';
+import { findCounts } from './counts';
 import { readAttributes } from './details';
 import { findFigures } from './figures';
-import type { Kind } from '../listing';
 import type { Passage } from './passage';
 import { readPrice } from './price';
 import { findPriceMentions } from './priceMentions';
-import { findCounts, readStock } from './stock';
+import { readStock } from './stock';
 import type { Subject } from './subject';
 import { namingWords } from './title';
 import type { AdvertProduct } from './types';

@@ -39,6 +39,7 @@ const AS_NOUNS: readonly [RegExp, string][] = [
     ],
     [/(?<=^\W{0,3}|(?:vendo|remato|busco|compro|vende|una|\d) )planchas?\b(?! de calor)/, 'plancha industrial'],
     [/\b(?:impresora|plotter|horno)s? (?:de |para )?(?:sublima[a-z]+|serigrafia|textil)/, 'sublimadora'],
+    [/\bhilos? [^,.\n]{0,24}para tej(?:er|ido)/, 'hilaza'],
     [/\b(lavadora|secadora)s?\b/, '$1 industrial'],
     [/\b(?:papel|tintas?) para sublima[a-z]+/, 'papel de sublimación'],
 ];

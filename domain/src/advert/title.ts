@@ -23,7 +23,7 @@ const TAIL = words`\$|\b(?:precios?|a tratar|informes|inf|info|interesados|tel|c
     |(?:en|de|zona) ${PLACE_NAME})\b`;
 const LOOSE_END = words`(?:[^a-zñ\d%"]|(?<![a-zñ\d-])(?:a|al|en|de|del|el|la|los|las|por|x|y|o|con|para|que|solo|tan|us|entre|mas|cada|desde|hasta|me|es|son|sale|cuesta|esta|un|una)|\b(?:el|la|por|x) ${MEASURE_NAME})$`;
 const SERVICE_VERB =
-    /^(bord|estamp|maquil|repar|confeccion|sublim|fabric)(?:o|amos|ar|an?|en?)\b(?<!^maquila|^fabrica)( (?:de|en|a|con|por|y)\b)?/i;
+    /^(bord|estamp|maquil|repar|confeccion|sublim|fabric|tiñ)(?:o|amos|ar|an?|en?)\b(?<!^maquila|^fabrica)( (?:de|en|a|con|por|y)\b)?/i;
 const SERVICE_NOUNS: Record<string, string> = {
     bord: 'Bordado',
     estamp: 'Estampado',
@@ -31,9 +31,10 @@ const SERVICE_NOUNS: Record<string, string> = {
     repar: 'Reparación',
     confeccion: 'Confección',
     sublim: 'Sublimación',
+    tiñ: 'Teñido',
     fabric: 'Fabricación',
 };
-const TOO_VAGUE = /^(?:maquila|taller|m[aá]quina|servicio|trabajo|proveedor|tela)(?:e?s)?$/i;
+const TOO_VAGUE = /^(?:maquila|taller|m[aá]quina|servicio|capacidad|trabajo|proveedor|tela)(?:e?s)?$/i;
 const COMFORTABLE_LENGTH = 64;
 
 /** Brands and acronyms as the catalog spells them. */
@@ -60,7 +61,7 @@ function coreOf(passage: Passage, clause: Span, figures: LeftOut[]): Passage {
     let end = clause.end;
     for (const figure of figures.filter((span) => span.end > clause.start && span.start < clause.end)) {
         const namesLater = () =>
-            !namesGoods(folded.slice(start, Math.min(figure.start, start + COMFORTABLE_LENGTH))) &&
+            !readSubject(folded.slice(start, Math.min(figure.start, start + COMFORTABLE_LENGTH))).category &&
             namesGoods(textAfter(folded, figure.end).slice(0, end - figure.end));
         if (figure.start <= start || (figure.start < end && namesLater()))
             start = skipLeadIn(Math.max(start, figure.end));
