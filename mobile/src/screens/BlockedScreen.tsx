@@ -1,5 +1,30 @@
-import { Screen } from '../components';
+import { api } from '@mercado-textil/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { EmptyState, PagedList, Screen, SkeletonGroup } from '../components';
+import { BlockedCard } from '../components/trust/BlockedCard';
+import { useTexts } from '../i18n';
+import { call } from '../services/client';
+import { byCursor } from '../services/listings';
 
 export default function BlockedScreen() {
-    return <Screen title="Blocked" />;
+    const texts = useTexts().trust.blocks;
+    const query = useInfiniteQuery({
+        ...byCursor,
+        queryKey: ['blocks'],
+        queryFn: async ({ pageParam, signal }) => {
+            const page = await call(api.blocks, { query: { cursor: pageParam }, signal });
+            return { ...page, items: page.items.map((block) => ({ ...block, id: block.blockedId })) };
+        },
+    });
+
+    return (
+        <Screen title={texts.title} scroll={false}>
+            <PagedList
+                query={query}
+                renderItem={(block) => <BlockedCard block={block} />}
+                skeleton={<SkeletonGroup />}
+                empty={<EmptyState icon="ban-outline" title={texts.emptyTitle} message={texts.emptyMessage} />}
+            />
+        </Screen>
+    );
 }

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Button, Field } from '..';
+import { space } from '../../constants/theme';
+import { useTexts } from '../../i18n';
+import type { UploadFile } from '../../services/filePart';
+import { type PhotoSource, type PickedPhoto, pickPhoto } from '../../services/photoPicker';
+import { DocumentPicture } from './DocumentPicture';
+
+const SOURCES = [
+    { source: 'camera', icon: 'camera-outline', text: 'takePhoto' },
+    { source: 'gallery', icon: 'images-outline', text: 'choosePhoto' },
+] as const;
+
+export function DocumentField({ value, onChange }: { value?: UploadFile; onChange: (file: UploadFile) => void }) {
+    const { trust, posting } = useTexts();
+    const texts = trust.verification;
+    const [picking, setPicking] = useState<PhotoSource>();
+    const [problem, setProblem] = useState<Extract<PickedPhoto, { message: string }>>();
+
+    async function pick(source: PhotoSource) {
+        setPicking(source);
+        const picked = await pickPhoto(source);
+        setPicking(undefined);
+        setProblem('message' in picked ? picked : undefined);
+        if (picked.status === 'picked') onChange(picked.file);
+    }
+
+    return (
+        <>
+            <Field label={texts.document} hint={texts.documentHint} error={problem?.message}>
+                <View style={styles.sources}>
+                    {SOURCES.map(({ source, icon, text }) => (
+                        <Button
+                            key={source}
+                            compact
+                            variant="secondary"
+                            icon={icon}
+                            label={texts[text]}
+                            loading={picking === source}
+                            onPress={() => pick(source)}
+                            style={styles.source}
+                        />
+                    ))}
+                </View>
+                {value && <DocumentPicture uri={value.uri} label={texts.document} />}
+            </Field>
+            {problem?.status === 'denied' && (
+                <Button variant="ghost" label={posting.picker.openSettings} onPress={() => Linking.openSettings()} />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    source: { flexGrow: 1 },
+});

@@ -1,0 +1,138 @@
+import type { HiddenListing, PendingVerification, ReportCase, ReviewedListing, Standing } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Card, Divider, ListingThumbnail, Pill, Row, Text } from '..';
+import { size, space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+import { formatAgo } from '../../i18n/dates';
+import { useUser } from '../../stores/session';
+import { CardAction, CardActions, DecisionAction } from './CardActions';
+
+function MemberRow({ member }: { member: Standing }) {
+    const texts = useTexts().trust.moderation;
+    const language = useLanguage();
+    const navigation = useNavigation();
+    const facts = [
+        texts.joined(formatAgo(member.memberSince, language)),
+        texts.history(member.reports.actioned, member.reports.dismissed),
+        ...(member.suspended ? [texts.suspendedTag] : []),
+    ];
+    return (
+        <Row
+            leading={<Avatar name={member.businessName} uri={member.logoUrl} />}
+            label={member.businessName}
+            hint={facts.join('\n')}
+            onPress={() => navigation.navigate('Poster', { id: member.id })}
+        />
+    );
+}
+
+function ListingRow({ listing }: { listing: ReviewedListing }) {
+    const { common, trust } = useTexts();
+    const navigation = useNavigation();
+    const { id, status, hiddenReason, thumbnail, category } = listing;
+    const opens = status === 'active' || status === 'sold' || status === 'hidden';
+    return (
+        <Row
+            leading={<ListingThumbnail thumbnail={thumbnail} category={category} style={styles.thumbnail} />}
+            label={listing.title}
+            hint={hiddenReason ? trust.moderation.hiddenBy[hiddenReason] : common.statuses[status]}
+            onPress={opens ? () => navigation.navigate('Listing', { id }) : undefined}
+        />
+    );
+}
+
+export function ReportCard({ reportCase: { id, member, listing, reports, reportCount } }: { reportCase: ReportCase }) {
+    const { trust } = useTexts();
+    const texts = trust.moderation;
+    const language = useLanguage();
+    const isOwn = useUser()?.id === member.id;
+    return (
+        <Card flush>
+            {listing && <ListingRow listing={listing} />}
+            <MemberRow member={member} />
+            <Divider />
+            <View style={styles.body}>
+                <Pill label={texts.openReports(reportCount)} tone="warning" icon="flag" />
+                {reports.map((report) => (
+                    <View key={report.id}>
+                        <Text variant="label">{trust.report.reasons[report.reason]}</Text>
+                        {report.note ? <Text variant="small">{report.note}</Text> : null}
+                        <Text variant="caption" color="muted">
+                            {`${report.reporterName ?? texts.anonymous} · ${formatAgo(report.createdAt, language)}`}
+                        </Text>
+                    </View>
+                ))}
+                {reportCount > reports.length && (
+                    <Text variant="small" color="muted">
+                        {texts.olderReports(reportCount - reports.length)}
+                    </Text>
+                )}
+            </View>
+            <CardActions>
+                <DecisionAction decision="dismiss" targetId={id} />
+                {listing && listing.status !== 'removed' && <DecisionAction decision="hide" targetId={listing.id} />}
+                {!member.suspended && !isOwn && <DecisionAction decision="suspend" targetId={member.id} />}
+            </CardActions>
+        </Card>
+    );
+}
+
+export function RfcLine({ request }: { request: PendingVerification }) {
+    const { verification, moderation } = useTexts().trust;
+    const language = useLanguage();
+    return (
+        <View style={styles.rfc}>
+            <Text variant="bodyStrong" selectable>{`${verification.rfc} ${request.rfc}`}</Text>
+            <Text variant="small" color="muted">
+                {moderation.asked(formatAgo(request.createdAt, language))}
+            </Text>
+            {request.rfcInUse && <Pill label={moderation.rfcInUse} tone="danger" icon="warning" />}
+        </View>
+    );
+}
+
+export function VerificationCard({ request, onReview }: { request: PendingVerification; onReview: () => void }) {
+    const texts = useTexts().trust.moderation;
+    return (
+        <Card flush>
+            <MemberRow member={request.member} />
+            <Divider />
+            <View style={styles.body}>
+                <RfcLine request={request} />
+            </View>
+            <CardActions>
+                <CardAction label={texts.review} icon="document-text-outline" onPress={onReview} />
+            </CardActions>
+        </Card>
+    );
+}
+
+export function HiddenCard({ listing }: { listing: HiddenListing }) {
+    return (
+        <Card flush>
+            <ListingRow listing={listing} />
+            <MemberRow member={listing.member} />
+            <CardActions>
+                <DecisionAction decision="restore" targetId={listing.id} />
+            </CardActions>
+        </Card>
+    );
+}
+
+export function SuspendedCard({ member }: { member: Standing }) {
+    return (
+        <Card flush>
+            <MemberRow member={member} />
+            <CardActions>
+                <DecisionAction decision="reinstate" targetId={member.id} />
+            </CardActions>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    thumbnail: { width: size.touch, height: size.touch },
+    body: { gap: space.smd, paddingHorizontal: space.md, paddingVertical: space.smd },
+    rfc: { gap: space.xs },
+});

@@ -1,0 +1,72 @@
+import { type PendingVerification, api } from '@mercado-textil/domain';
+import { type ReactElement, useState } from 'react';
+import { EmptyState, PagedList, Sheet, SkeletonGroup } from '..';
+import { type QueueLoader, type QueueName, useModerationQueue } from '../../hooks/useModerationQueue';
+import { useTexts } from '../../i18n';
+import { call } from '../../services/client';
+import { HiddenCard, ReportCard, SuspendedCard, VerificationCard } from './QueueCards';
+import { ReviewForm } from './ReviewForm';
+
+interface QueueProps<Item> {
+    name: QueueName;
+    load: QueueLoader<Item>;
+    renderItem: (item: Item) => ReactElement;
+}
+
+function Queue<Item extends { id: string }>({ name, load, renderItem }: QueueProps<Item>) {
+    const { empty, emptyDetail } = useTexts().trust.moderation;
+    return (
+        <PagedList
+            query={useModerationQueue(name, load)}
+            renderItem={renderItem}
+            skeleton={<SkeletonGroup />}
+            empty={<EmptyState icon="checkmark-done" tone="success" title={empty[name]} message={emptyDetail} />}
+        />
+    );
+}
+
+export const ReportQueue = () => (
+    <Queue
+        name="reports"
+        load={(page) => call(api.reportCases, page)}
+        renderItem={(reportCase) => <ReportCard reportCase={reportCase} />}
+    />
+);
+
+export const HiddenQueue = () => (
+    <Queue
+        name="hidden"
+        load={(page) => call(api.hiddenListings, page)}
+        renderItem={(listing) => <HiddenCard listing={listing} />}
+    />
+);
+
+export const SuspendedQueue = () => (
+    <Queue
+        name="suspended"
+        load={(page) => call(api.suspendedMembers, page)}
+        renderItem={(member) => <SuspendedCard member={member} />}
+    />
+);
+
+export function VerificationQueue() {
+    // The request stays while the sheet slides away.
+    const [review, setReview] = useState<{ request: PendingVerification; visible: boolean }>();
+    const close = () => setReview((open) => open && { ...open, visible: false });
+    return (
+        <>
+            <Queue
+                name="verifications"
+                load={(page) => call(api.pendingVerifications, page)}
+                renderItem={(request) => (
+                    <VerificationCard request={request} onReview={() => setReview({ request, visible: true })} />
+                )}
+            />
+            {review && (
+                <Sheet visible={review.visible} title={review.request.member.businessName} onClose={close}>
+                    <ReviewForm key={review.request.id} request={review.request} onReviewed={close} />
+                </Sheet>
+            )}
+        </>
+    );
+}
