@@ -25,7 +25,11 @@ export default function ModerationScreen() {
     if (!isModerator) {
         return (
             <Screen title={texts.title}>
-                <EmptyState icon="lock-closed-outline" title={texts.onlyModerators} message={texts.onlyModeratorsDetail} />
+                <EmptyState
+                    icon="lock-closed-outline"
+                    title={texts.onlyModerators}
+                    message={texts.onlyModeratorsDetail}
+                />
             </Screen>
         );
     }

@@ -20,7 +20,9 @@ export function CardActions({ children }: { children: ReactNode }) {
 export function CardAction(button: ButtonProps) {
     const { noConnection } = useTexts().common;
     const online = useOnline();
-    return <Button compact variant="ghost" disabledReason={!online && noConnection} style={styles.action} {...button} />;
+    return (
+        <Button compact variant="ghost" disabledReason={!online && noConnection} style={styles.action} {...button} />
+    );
 }
 
 export function DecisionAction({ decision, targetId }: { decision: Decision; targetId: string }) {

@@ -53,7 +53,9 @@ export function ReviewForm({ request, onReviewed }: { request: PendingVerificati
         <>
             <RfcLine request={request} />
             <QueryView query={document} skeleton={skeleton}>
-                {({ dataUrl }) => <DocumentPicture uri={dataUrl} label={texts.documentOf(request.member.businessName)} />}
+                {({ dataUrl }) => (
+                    <DocumentPicture uri={dataUrl} label={texts.documentOf(request.member.businessName)} />
+                )}
             </QueryView>
             <TextField {...form.field('note')} label={texts.note} optional />
             <ErrorBox message={form.problem} />
@@ -65,7 +67,9 @@ export function ReviewForm({ request, onReviewed }: { request: PendingVerificati
                         variant={variant}
                         loading={form.busy && verdict === status}
                         disabledReason={
-                            online ? status === 'approved' && !document.data && texts.documentUnseen : common.noConnection
+                            online
+                                ? status === 'approved' && !document.data && texts.documentUnseen
+                                : common.noConnection
                         }
                         onPress={() => review(status)}
                         style={styles.verdict}
