@@ -26,7 +26,7 @@ const STOCK_AFTER = /^ (?:disponibles|en existencia|en stock|iguales)\b/;
 const PACK_BEFORE = /\b(?:cajas?|paquetes?|paq\.?|bolsas?) (?:de |con |c\/ ?)$/;
 const FEATURE = /^ ?(?:hilos|agujas|cabez|estaciones|brazos|colores|hoyos|puntadas|pulg|hp\b|mesas)/;
 
-const OPENS_ADVERT = /(?:^|vendo|remato|busco|compro|venden|lote de) ?$/;
+const OPENS_ADVERT = /(?:^|tengo|necesito|ocupo|vendo|remato|busco|compro|venden|lote de) ?$/;
 const WIDEST_CLOTH = 3.5;
 
 interface Counted {

@@ -25,6 +25,7 @@ export function passageOf(message: string): Passage {
         .replace(/[\u{1d400}-\u{1d7ff}\uff01-\uff5e]/gu, (styled) => styled.normalize('NFKC'))
         .replace(/[\u2010-\u2015\u2212]/g, '-')
         .replace(/[´’]/g, "'")
+        .replace(/\b(gsa|doc|paq|pza|mill)\.(?= ?\$)/gi, '$1')
         .replace(PICTURES, '|')
         .replace(/\|[| ]*/g, '| ')
         .replace(/\$[$ ]+/g, '$');

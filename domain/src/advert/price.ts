@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { PRICE_PLACES, fitsPlaces } from '../amounts';
 import type { Subcategory } from '../catalog';
-import type { Unit } from '../listing';
+import type { Kind, Unit } from '../listing';
 import { LOT, MEASURE_NAME, type Measure, PIECE, measureNamed } from './measures';
 import { everyMatch, words } from './passage';
 import type { PriceMention } from './priceMentions';
@@ -17,6 +17,7 @@ export interface PriceReading {
 interface Context {
     folded: string;
     counts: Count[];
+    kind: Kind;
     subject?: Subcategory;
 }
 
@@ -27,6 +28,18 @@ const BULK_OF_CLOTH = /\b(?:yardas?|decimetros?|pacas?|bultos?|costal|docenas?|m
 const WHOLE_LOT = /\b(?:lote|paquete de|todo junto|todas juntas|en conjunto|taller completo)\b/;
 /** Above these, a price with no unit beside a quantity is more likely that of the whole. */
 const USUAL_CEILING: Record<Unit, number> = { meter: 600, kilo: 600, piece: 60, roll: 8000, service: Infinity };
+/** Above these, a bare price of small goods is seldom that of one piece. */
+const DEAREST_PIECE: Record<string, number> = {
+    botones: 8,
+    broches: 8,
+    'remaches-ojillos': 5,
+    etiquetas: 8,
+    agujas: 20,
+    pedreria: 10,
+    cierres: 45,
+    herrajes: 60,
+};
+const PRICE_ON_REQUEST = /\bprecios? (?:de l[a-z]+ [a-z]+ )?(?:por|x|en|al) (?:inbox|mensaje|privado|whats|dm\b)/;
 /** Hides cost hundreds, so a smaller price for leather is by the decimeter. */
 const CHEAPEST_HIDE = 40;
 
@@ -70,6 +83,13 @@ function impliedMeasure(mention: PriceMention, { folded, counts, subject }: Cont
     return isTotal && (stock.start < mention.start || unit !== 'piece') ? LOT : stock.measure;
 }
 
+/** An amount with no unit of its own that is likelier a budget, a side cost or the price of a pack. */
+function isDoubtful({ per, isEach, before, readings }: PriceMention, { folded, kind, subject }: Context): boolean {
+    if (per || isEach) return false;
+    if (kind === 'request') return !/\b(?:pag[oa]|ofrezco|precio)/.test(before);
+    return PRICE_ON_REQUEST.test(folded) || Number(readings[0]) > (DEAREST_PIECE[subject?.slug ?? ''] ?? Infinity);
+}
+
 /** The price by the listing's unit, when it comes to whole centavos. */
 function choicesFor(amount: number, per: Measure | undefined, counts: Count[]): PriceChoice[] {
     if (!per?.basis) return [{ price: amount, ...(per?.unit && { unit: per.unit }) }];
@@ -84,7 +104,13 @@ function choicesFor(amount: number, per: Measure | undefined, counts: Count[]): 
 
 /** The one price of a message, or the question that its figures raise. */
 export function readPrice(mentions: PriceMention[], context: Context): PriceReading {
-    const measured = mentions.map((mention) => ({ ...mention, per: mention.per ?? impliedMeasure(mention, context) }));
+    // "$8,200 cada una o las dos por 15 mil" has one price by the piece, and a deal.
+    const byUnit = mentions.filter(({ per }) => !per?.basis);
+    const isUnitStated = byUnit.length === 1 && byUnit.every(({ per, isEach }) => per || isEach);
+    const measured = (isUnitStated ? byUnit : mentions).map((mention) => ({
+        ...mention,
+        per: mention.per ?? impliedMeasure(mention, context),
+    }));
     const [first] = measured;
     if (!first) {
         const general = soldBy(context.folded);
@@ -98,7 +124,8 @@ export function readPrice(mentions: PriceMention[], context: Context): PriceRead
     const choices = [...new Map(everyChoice.map((choice) => [`${choice.price} ${choice.unit}`, choice])).values()];
 
     const isOne = measured.every(({ readings, per }) => readings[0] === amount && per?.basis === first.per?.basis);
-    if (!isOne || first.isBound) return { unit, question: { reason: 'several', choices } };
+    if (!isOne || first.isBound || (!first.per?.basis && mentions.every((mention) => isDoubtful(mention, context))))
+        return { unit, question: { reason: 'several', choices } };
     if (first.readings.length > 1) return { unit, question: { reason: 'ambiguous', choices } };
     if (first.per?.basis) return { question: { reason: 'basis', amount, basis: first.per.basis, choices } };
     return { price: amount, unit };

@@ -53,7 +53,8 @@ function entryAt(passage: Passage, span: Span, whole: Subject, family: string): 
     const { naming } = scan(part, subject);
     if (!naming || TIER.test(part.folded)) return undefined;
     if (isNamed) return { ...span, subject, naming };
-    const isVariant = naming.split(' ').length <= LONGEST_VARIANT;
+    const isSetApart = /\d/.test(naming) || /^[\n|]/.test(part.folded) || passage.folded[span.start - 1] === '\n';
+    const isVariant = isSetApart && naming.split(' ').length <= LONGEST_VARIANT;
     const variant = naming.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
     return isVariant ? { ...span, subject, naming: `${family} ${variant}` } : undefined;
 }

@@ -37,6 +37,7 @@ export function readProduct(passage: Passage, subject: Subject, kind: Kind, shar
     const { price, unit, question } = readPrice(mentions, {
         folded: `${folded}\n${shared}`,
         counts,
+        kind,
         subject: subcategory,
     });
     const stock = readStock(stated, unit);

@@ -45,7 +45,7 @@ export type PriceQuestion =
     | { reason: 'basis'; amount: number; basis: PriceBasis; choices: PriceChoice[] }
     /** "15.000": the choices are its readings. */
     | { reason: 'ambiguous'; choices: PriceChoice[] }
-    /** "Mayoreo $80, menudeo $95", a range, or "desde $80". */
+    /** "Mayoreo $80, menudeo $95", a range, "desde $80", or one amount that may not be the price. */
     | { reason: 'several'; choices: PriceChoice[] };
 
 /** One line of a price list, with its own question if it raises one. */
