@@ -22,12 +22,10 @@ create table state_stats (
     primary key (owner_id, day, state, shard)
 );
 
--- Events are only ever added or anonymized, so counting inserts is enough.
+-- Events are only ever added or anonymized, so counting inserts is enough. Whoever writes an event or a sale has
+-- locked its listing first, so the two cannot deadlock over its figures.
 create function roll_up_events() returns trigger language plpgsql as $$
 begin
-    -- Sales and events both lock the listing before its figures, which rules out a deadlock between them.
-    perform from listings where id = any (array(select distinct listing_id from added)) order by id for no key update;
-
     insert into daily_stats as kept (listing_id, day, owner_id, views, contacts)
     select listing_id, day, owner_id, count(*) filter (where type = 'view'), count(*) filter (where type <> 'view')
     from added where type <> 'favorite' and listing_id is not null and owner_id is not null

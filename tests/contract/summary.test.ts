@@ -115,7 +115,7 @@ describe('with a model', () => {
         const first = seller.post('/ai-summary').then((reply) => reply.status);
         const response = await pending;
         expect((await seller.post('/ai-summary').expect(429)).body.error.code).toBe('summary_in_progress');
-        await seller.publish();
+        expect((await seller.get('/ai-summary/status')).body).toMatchObject({ writing: true, last: null });
         saying('Listo')(response);
         expect(await first).toBe(201);
         expect(asked).toHaveLength(1);

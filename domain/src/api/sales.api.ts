@@ -7,6 +7,7 @@ import { type FailureTable, route } from './route';
 import { periodQuery } from './statistics.api';
 
 export * from '../sales/stock';
+export * from '../sales/wording';
 
 export const sale = z.object({
     id: idField,

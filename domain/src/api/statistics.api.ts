@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { Bilingual, Language } from '../language';
-import { CATEGORIES, STATUSES, UNITS } from '../listing';
-import { STATE_CODES, stateName } from '../states';
+import { CATEGORIES, KINDS, STATUSES, UNITS } from '../listing';
+import { STATE_CODES } from '../states';
 import { idField, instantField, pageOf, pageQuery } from './fields';
 import { type FailureTable, route } from './route';
 import { complain } from './validate';
@@ -29,10 +28,6 @@ export type Figures = z.output<typeof figures>;
 /** A guest has no state, and neither has a member without a profile. */
 const stateFigures = interest.extend({ state: z.enum([...STATE_CODES, 'unknown']) });
 export type StateFigures = z.output<typeof stateFigures>;
-
-const UNKNOWN_STATE: Bilingual = { es: 'Visitantes sin cuenta', en: 'Guests' };
-export const originName = (state: StateFigures['state'], language: Language) =>
-    state === 'unknown' ? UNKNOWN_STATE[language] : stateName(state);
 
 const categoryFigures = figures.extend({
     category: z.enum(CATEGORIES),
@@ -63,7 +58,7 @@ export type DailyStat = z.output<typeof dailyStat>;
 
 const listingStatistics = z.object({
     days: z.number(),
-    listing: listingHeading.extend({ unit: z.enum(UNITS), quantityLeft: z.number().nullable() }),
+    listing: listingHeading.extend({ kind: z.enum(KINDS), unit: z.enum(UNITS), quantityLeft: z.number().nullable() }),
     totals: figures,
     /** Every day of the period, ending today. */
     daily: z.array(dailyStat),
@@ -89,17 +84,10 @@ const summaryStatus = z.object({
     enoughData: z.boolean(),
     /** Until another may be asked for; 0 when it may. */
     waitSeconds: z.number(),
-    /** How long the server gives the model. */
-    timeoutSeconds: z.number(),
+    /** One is being written. It is saved even if its caller has stopped waiting. */
+    writing: z.boolean(),
 });
 export type SummaryStatus = z.output<typeof summaryStatus>;
-
-/** "23 h 5 min", rounded up. It reads the same in both languages. */
-export function formatWait(seconds: number): string {
-    const minutes = Math.ceil(seconds / 60);
-    const hours = Math.floor(minutes / 60);
-    return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(' ');
-}
 
 export const statisticsRoutes = {
     statistics: route({

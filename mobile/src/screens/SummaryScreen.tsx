@@ -1,5 +1,25 @@
-import { Screen } from '../components';
+import { Button, ErrorBox, QueryView, Screen } from '../components';
+import { SummaryCard } from '../components/statistics/SummaryCard';
+import { useSummary } from '../components/statistics/useSummary';
+import { useTexts } from '../i18n';
 
 export default function SummaryScreen() {
-    return <Screen title="Summary" />;
+    const { summary } = useTexts().statistics;
+    const { status, busy, generate, problem, disabledReason } = useSummary();
+    const footer = (
+        <>
+            <ErrorBox message={problem} />
+            <Button
+                label={busy ? summary.writing : summary.generate}
+                onPress={generate}
+                loading={busy}
+                disabledReason={!busy && disabledReason}
+            />
+        </>
+    );
+    return (
+        <Screen title={summary.title} footer={status.data && footer}>
+            <QueryView query={status}>{(data) => <SummaryCard {...data} />}</QueryView>
+        </Screen>
+    );
 }

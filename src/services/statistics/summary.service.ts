@@ -72,13 +72,20 @@ export async function getLastSummary(context: Context, userId: string): Promise<
 }
 
 export async function getSummaryStatus(context: Context, userId: string, language: Language): Promise<SummaryStatus> {
+    // The lease first: a summary is saved before its lease ends, so one of the two is always seen.
+    const lease = await context.db
+        .selectFrom('summaryLeases')
+        .select('userId')
+        .where('userId', '=', userId)
+        .where('expiresAt', '>', sql<Date>`now()`)
+        .executeTakeFirst();
     const last = await findLast(context, userId);
     return {
         last,
         writer: writerOf(context),
         enoughData: (await gatherFacts(context.db, userId, language)) !== null,
         waitSeconds: secondsToWait(last),
-        timeoutSeconds: context.settings.AI_TIMEOUT_SECONDS,
+        writing: lease !== undefined,
     };
 }
 

@@ -1,4 +1,4 @@
-import { type Language, formatMoney, formatNumber } from '@mercado-textil/domain';
+import { type Language, formatInterest, formatMoney, formatNumber, formatTally } from '@mercado-textil/domain';
 import type { SummaryFacts } from './summaryFacts';
 import { SUMMARY_TEXTS } from './summaryTexts';
 
@@ -12,8 +12,7 @@ const stated = (lines: unknown[]) => lines.filter((line) => typeof line === 'str
 
 function findings({ totals, bestListings, topStates, topCategories }: SummaryFacts, language: Language): string[] {
     const say = SUMMARY_TEXTS[language];
-    const interest = ({ views, contacts }: { views: number; contacts: number }) =>
-        `${say.views(views)} ${say.and} ${say.contacts(contacts)}`;
+    const interest = (figures: { views: number; contacts: number }) => formatInterest(figures, language);
     const [[listing], [state], [category, runnerUp]] = [bestListings, topStates, topCategories];
     return stated([
         say.totals(interest(totals)),
@@ -36,12 +35,15 @@ function tips(facts: SummaryFacts, language: Language): string[] {
     return stated([
         activeListings.offersWithoutPhotos > 0 && say.addPhotos(activeListings.offersWithoutPhotos),
         activeListings.offersWithoutPrice > 0 && say.addPrices(activeListings.offersWithoutPrice),
-        passedOver && say.seenNotContacted(escapeMarkdown(passedOver.title), say.views(passedOver.views)),
+        passedOver &&
+            say.seenNotContacted(escapeMarkdown(passedOver.title), formatTally(passedOver.views, 'views', language)),
         unseen && say.unseen(escapeMarkdown(unseen.title)),
         topStates[0] && say.shipTo(topStates[0].state),
         activeListings.barelyDescribed > 0 && say.describe(activeListings.barelyDescribed),
         activeListings.featured === 0 && say.feature,
-        totals.contacts > 0 && totals.soldValue === 0 && say.recordSales(say.contacts(totals.contacts)),
+        totals.contacts > 0 &&
+            totals.soldValue === 0 &&
+            say.recordSales(formatTally(totals.contacts, 'contacts', language)),
         say.share,
     ]).slice(0, MAX_TIPS);
 }

@@ -1,16 +1,6 @@
-import { type Language, formatNumber } from '@mercado-textil/domain';
-
-const counted = (one: string, many: string) => (count: number) => `${formatNumber(count)} ${count === 1 ? one : many}`;
-
-const ofertas = counted('oferta', 'ofertas');
-const anuncios = counted('anuncio', 'anuncios');
-const offers = counted('offer', 'offers');
-const listings = counted('listing', 'listings');
+import { type Language, formatTally } from '@mercado-textil/domain';
 
 const es = {
-    views: counted('vista', 'vistas'),
-    contacts: counted('contacto', 'contactos'),
-    and: 'y',
     overview: (days: number) => `Tus últimos ${days} días`,
     totals: (interest: string) => `Tus anuncios tuvieron **${interest}**.`,
     sold: (money: string) => `Registraste ventas por **${money}**.`,
@@ -20,16 +10,16 @@ const es = {
         `Tu mejor categoría es **${category}**. Contactos por anuncio: ${rate}.`,
     tips: 'Consejos para vender más',
     addPhotos: (count: number) =>
-        `**Sube fotos.** Tienes ${ofertas(count)} sin foto, y la foto es lo primero que ve el comprador.`,
+        `**Sube fotos.** Tienes ${formatTally(count, 'offers', 'es')} sin foto, y la foto es lo primero que ve el comprador.`,
     addPrices: (count: number) =>
-        `**Pon precio.** Tienes ${ofertas(count)} a convenir, y así no te encuentra quien filtra por precio.`,
+        `**Pon precio.** Tienes ${formatTally(count, 'offers', 'es')} a convenir, y así no te encuentra quien filtra por precio.`,
     seenNotContacted: (title: string, views: string) =>
         `**Revisa «${title}».** Tuvo ${views} y ningún contacto: compara su precio con anuncios parecidos.`,
     unseen: (title: string) =>
         `**Cambia el título de «${title}».** No tuvo vistas: usa las palabras que buscaría tu cliente, con marca o medida.`,
     shipTo: (state: string) => `**Aprovecha el interés de ${state}.** Di en tus anuncios si entregas o envías allá.`,
     describe: (count: number) =>
-        `**Da más detalles.** Tienes ${anuncios(count)} con poca descripción: agrega medidas y pedido mínimo.`,
+        `**Da más detalles.** Tienes ${formatTally(count, 'listings', 'es')} con poca descripción: agrega medidas y pedido mínimo.`,
     feature: '**Destaca tu mejor anuncio.** Es gratis y sale primero en Inicio.',
     recordSales: (contacts: string) =>
         `**Registra tus ventas.** Tuviste ${contacts} y ninguna venta anotada; al anotarlas, tu existencia queda al día.`,
@@ -37,9 +27,6 @@ const es = {
 };
 
 const en: typeof es = {
-    views: counted('view', 'views'),
-    contacts: counted('contact', 'contacts'),
-    and: 'and',
     overview: (days) => `Your last ${days} days`,
     totals: (interest) => `Your listings had **${interest}**.`,
     sold: (money) => `You recorded sales worth **${money}**.`,
@@ -47,16 +34,17 @@ const en: typeof es = {
     bestState: (state, interest) => `Most interest comes from **${state}**: ${interest}.`,
     bestCategory: (category, rate) => `Your best category is **${category}**. Contacts per listing: ${rate}.`,
     tips: 'Tips to sell more',
-    addPhotos: (count) => `**Add photos.** You have ${offers(count)} with none, and a photo is what buyers see first.`,
+    addPhotos: (count) =>
+        `**Add photos.** You have ${formatTally(count, 'offers', 'en')} with none, and a photo is what buyers see first.`,
     addPrices: (count) =>
-        `**State a price.** You have ${offers(count)} without one, which buyers who filter by price never see.`,
+        `**State a price.** You have ${formatTally(count, 'offers', 'en')} without one, which buyers who filter by price never see.`,
     seenNotContacted: (title, views) =>
         `**Review “${title}”.** It had ${views} and no contacts: compare its price with similar listings.`,
     unseen: (title) =>
         `**Change the title of “${title}”.** It had no views: use the words a buyer would search for, with brand or size.`,
     shipTo: (state) => `**Use the interest from ${state}.** Say in your listings whether you deliver or ship there.`,
     describe: (count) =>
-        `**Give more detail.** You have ${listings(count)} with little description: add sizes and the minimum order.`,
+        `**Give more detail.** You have ${formatTally(count, 'listings', 'en')} with little description: add sizes and the minimum order.`,
     feature: '**Feature your best listing.** It is free and shows first on Home.',
     recordSales: (contacts) =>
         `**Record your sales.** You had ${contacts} and no recorded sale; recording them keeps your stock up to date.`,

@@ -12,7 +12,6 @@ export const sales: typeof source = {
     recorded: (quantity, total) => `Sale recorded: ${quantity} for ${total}.`,
     title: 'Sales',
     none: 'No sales in these days.',
-    columns: { sale: 'Sale', total: 'Total' },
     quantityAt: (quantity, price) => `${quantity} at ${price}`,
     undoWindow: (hours) => `If you made a mistake, you can delete a sale in its first ${hours} hours.`,
     deleteLabel: (quantity) => `Delete the sale of ${quantity}`,

@@ -10,7 +10,6 @@ export const sales = {
     recorded: (quantity: string, total: string) => `Venta registrada: ${quantity} por ${total}.`,
     title: 'Ventas',
     none: 'No hay ventas en estos días.',
-    columns: { sale: 'Venta', total: 'Total' },
     quantityAt: (quantity: string, price: string) => `${quantity} a ${price}`,
     undoWindow: (hours: number) => `Si te equivocaste, puedes borrar una venta en sus primeras ${hours} horas.`,
     deleteLabel: (quantity: string) => `Borrar la venta de ${quantity}`,

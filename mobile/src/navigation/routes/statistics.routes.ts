@@ -1,9 +1,10 @@
+import type { Period } from '@mercado-textil/domain';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type StatisticsParams = {
     Statistics: undefined;
-    ListingStats: { id: string };
+    ListingStats: { id: string; days?: Period };
     Summary: undefined;
 };
 

@@ -1,0 +1,30 @@
+import { type ListingStatistics, formatQuantity } from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { Pill, STATUS_TONES, Text } from '..';
+import { space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+
+export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) {
+    const { common } = useTexts();
+    const language = useLanguage();
+    const { kind, status, quantityLeft, unit } = listing;
+    const describeQuantity = kind === 'offer' ? common.stockLeft : common.quantityWanted;
+    return (
+        <View style={styles.heading}>
+            <Text variant="heading">{listing.title}</Text>
+            <View style={styles.facts}>
+                <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />
+                {quantityLeft ? (
+                    <Text variant="small" color="secondary">
+                        {describeQuantity(formatQuantity(quantityLeft, unit, language))}
+                    </Text>
+                ) : null}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { gap: space.xs },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});
