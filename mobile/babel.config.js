@@ -1,5 +1,7 @@
 module.exports = (api) => ({
     presets: ['babel-preset-expo'],
-    // Jest loads lazy screens with `require`.
-    plugins: api.env('test') ? ['./testing/requireLazily.js'] : [],
+    plugins: [
+        api.env('test') && './testing/requireLazily.js',
+        api.caller((caller) => caller?.platform === 'web') && './bundling/importDomainParts.js',
+    ].filter(Boolean),
 });

@@ -38,6 +38,12 @@
                     700 18px system-ui,
                     sans-serif;
             }
+            /* A screen behind another keeps its layout, or its list would lose its place. */
+            [style*='display: none'][aria-hidden='true'],
+            [style*='display: none'][style*='z-index: -1'] {
+                display: flex !important;
+                visibility: hidden;
+            }
             /* Fields show focus on their own border. */
             input:focus,
             textarea:focus {

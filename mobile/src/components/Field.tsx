@@ -48,7 +48,7 @@ export function Field({ label, optional, hint, error, style, children }: FieldPr
 }
 
 export const useFieldStyles = makeStyles(({ colors }) => ({
-    field: { gap: space.sm },
+    field: { gap: space.xs + space.xxs },
     error: { flexDirection: 'row', gap: space.xs },
     grow: { flex: 1 },
     answer: { flex: 1, paddingVertical: space.smd },

@@ -9,7 +9,7 @@ const BADGE_MAX = 99;
 
 interface IconButtonProps extends Omit<PressableProps, 'children'> {
     icon: IconName;
-    /** What screen readers say. Include the count, if there is a badge. */
+    /** What screen readers say. A badge's count is added if it is missing. */
     label: string;
     color?: ColorName;
     /** The disc behind the icon. */
@@ -27,13 +27,15 @@ export function IconButton({
     ...props
 }: IconButtonProps) {
     const { colors } = useTheme();
+    const count = badge > BADGE_MAX ? `${BADGE_MAX}+` : String(badge);
+    const spoken = badge > 0 && !label.includes(count) ? `${label}, ${count}` : label;
     return (
-        <Pressable {...props} aria-label={label} style={[styles.button, { backgroundColor: colors[fill] }, style]}>
+        <Pressable {...props} aria-label={spoken} style={[styles.button, { backgroundColor: colors[fill] }, style]}>
             <Icon name={icon} color={props.disabled ? 'muted' : color} />
             {badge > 0 && (
                 <View style={[styles.badge, { backgroundColor: colors.gold }]}>
                     <Text variant="captionStrong" color="onGold" center maxFontSizeMultiplier={1.2}>
-                        {badge > BADGE_MAX ? `${BADGE_MAX}+` : badge}
+                        {count}
                     </Text>
                 </View>
             )}

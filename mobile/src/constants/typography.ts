@@ -1,14 +1,12 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { FontDisplay } from 'expo-font';
 import { Platform } from 'react-native';
+import { bold, regular, semibold } from './fontFiles';
 import { TYPE_SCALE, type TextVariant } from './theme';
 
 export const FONT_FILES = {
-    'Inter-regular': { uri: Inter_400Regular, display: FontDisplay.SWAP },
-    'Inter-semibold': { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
-    'Inter-bold': { uri: Inter_700Bold, display: FontDisplay.SWAP },
+    'Inter-regular': { uri: regular, display: FontDisplay.SWAP },
+    'Inter-semibold': { uri: semibold, display: FontDisplay.SWAP },
+    'Inter-bold': { uri: bold, display: FontDisplay.SWAP },
 };
 
 // The web shows text at once, in the system's font until Inter arrives.

@@ -8,16 +8,14 @@ import { useTexts } from '../i18n';
 import { navigationRef } from './navigationRef';
 import { requireAccount } from './signInFlow';
 
+// The shares make room for the longest label and keep Publicar in the middle.
 const TABS = [
-    { name: 'Home', icon: 'home-outline', activeIcon: 'home' },
-    { name: 'Favorites', icon: 'heart-outline', activeIcon: 'heart' },
-    { name: 'Publish', icon: 'add', activeIcon: 'add' },
-    { name: 'MyListings', icon: 'pricetags-outline', activeIcon: 'pricetags' },
-    { name: 'Account', icon: 'person-outline', activeIcon: 'person' },
-] as const satisfies { name: string; icon: IconName; activeIcon: IconName }[];
-
-// Five labels share one line, so they grow only as far as they still fit.
-const LABEL_SCALE_MAX = 1.15;
+    { name: 'Home', icon: 'home-outline', activeIcon: 'home', share: 0.77 },
+    { name: 'Favorites', icon: 'heart-outline', activeIcon: 'heart', share: 1.27 },
+    { name: 'Publish', icon: 'add', activeIcon: 'add', share: 0.87 },
+    { name: 'MyListings', icon: 'pricetags-outline', activeIcon: 'pricetags', share: 1.27 },
+    { name: 'Account', icon: 'person-outline', activeIcon: 'person', share: 0.77 },
+] as const satisfies { name: string; icon: IconName; activeIcon: IconName; share: number }[];
 
 function useKeyboardShown() {
     const [shown, setShown] = useState(false);
@@ -46,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
     return (
         <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-            {TABS.map(({ name, icon, activeIcon }) => {
+            {TABS.map(({ name, icon, activeIcon, share }) => {
                 const active = state.routes[state.index]?.name === name;
                 const ink = active ? 'brand' : 'muted';
                 return (
@@ -56,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                         aria-selected={active}
                         aria-label={tabs[name]}
                         onPress={() => open(name)}
-                        style={styles.tab}
+                        style={[styles.tab, { flex: share }]}
                     >
                         {name === 'Publish' ? (
                             <BrandGradient style={[styles.mark, styles.publish]}>
@@ -67,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                                 <Icon name={active ? activeIcon : icon} color={ink} />
                             </View>
                         )}
-                        <Text variant="captionStrong" color={ink} maxFontSizeMultiplier={LABEL_SCALE_MAX}>
+                        <Text variant="captionStrong" color={ink} numberOfLines={1} adjustsFontSizeToFit>
                             {tabs[name]}
                         </Text>
                     </Pressable>
@@ -85,8 +83,6 @@ const useStyles = makeStyles(({ colors }) => ({
         backgroundColor: colors.surface,
     },
     tab: {
-        flexGrow: 1,
-        minWidth: size.touch + space.sm,
         alignItems: 'center',
         gap: space.xxs,
         paddingVertical: space.xs + space.xxs,

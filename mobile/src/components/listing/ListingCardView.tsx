@@ -8,7 +8,7 @@ import {
     stateName,
 } from '@mercado-textil/domain';
 import { type ReactNode, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { Card } from '../Card';
@@ -20,6 +20,9 @@ import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { Text } from '../Text';
 import { STATUS_TONES } from './categoryLook';
 import { ListingThumbnail } from './ListingThumbnail';
+
+// On a narrower screen, or with large text, the photo gives way and the title is not cut.
+const ROOMY_WIDTH = 340;
 
 /** What the card draws, which a draft also has before it is published. */
 export type CardFacts = Omit<ListingCard, 'id' | 'ownerId' | 'subcategory' | 'createdAt'>;
@@ -39,6 +42,8 @@ interface ListingCardViewProps<Facts> {
 function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, footer }: ListingCardViewProps<Facts>) {
     const { common } = useTexts();
     const language = useLanguage();
+    const { width, fontScale } = useWindowDimensions();
+    const cramped = width / fontScale < ROOMY_WIDTH;
     const { title, price, unit, quantityLeft, condition, status } = listing;
     const active = status === 'active';
     const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
@@ -54,7 +59,7 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                     thumbnail={listing.thumbnail}
                     category={listing.category}
                     faded={!active}
-                    style={styles.photo}
+                    style={[styles.photo, cramped && styles.narrowPhoto]}
                 />
                 <View style={styles.flag}>
                     {active ? (
@@ -68,7 +73,7 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                 <Text
                     variant="bodyStrong"
                     color={active ? 'text' : 'muted'}
-                    numberOfLines={2}
+                    numberOfLines={cramped ? undefined : 2}
                     style={!!corner && styles.besideCorner}
                 >
                     {title}
@@ -132,7 +137,8 @@ export function ListingCardSkeleton({ count = 4 }: { count?: number }) {
 const styles = StyleSheet.create({
     body: { flexDirection: 'row', gap: space.smd, padding: space.sm, paddingRight: space.smd },
     photo: { width: size.thumbnail, minHeight: size.thumbnail, flexGrow: 1 },
-    flag: { position: 'absolute', top: space.xs, left: space.xs, right: space.xs },
+    narrowPhoto: { width: size.thumbnail - space.md },
+    flag: { position: 'absolute', top: space.xs, left: space.xs, right: 0 },
     facts: { flex: 1, justifyContent: 'center', gap: space.xxs },
     besideCorner: { marginRight: space.xl },
     place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
