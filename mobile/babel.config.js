@@ -2,6 +2,6 @@ module.exports = (api) => ({
     presets: ['babel-preset-expo'],
     plugins: [
         api.env('test') && './testing/requireLazily.js',
-        api.caller((caller) => caller?.platform === 'web') && './bundling/importDomainParts.js',
+        api.caller((caller) => caller?.platform === 'web') && './bundling/splitDomainImports.js',
     ].filter(Boolean),
 });

@@ -21,7 +21,7 @@ import { Text } from '../Text';
 import { STATUS_TONES } from './categoryLook';
 import { ListingThumbnail } from './ListingThumbnail';
 
-// On a narrower screen, or with large text, the photo gives way and the title is not cut.
+// On a narrower screen, or with large text, the photo gives way and the title gets more lines.
 const ROOMY_WIDTH = 340;
 
 /** What the card draws, which a draft also has before it is published. */
@@ -73,7 +73,7 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                 <Text
                     variant="bodyStrong"
                     color={active ? 'text' : 'muted'}
-                    numberOfLines={cramped ? undefined : 2}
+                    numberOfLines={cramped ? Math.ceil(3 * fontScale) : 2}
                     style={!!corner && styles.besideCorner}
                 >
                     {title}
