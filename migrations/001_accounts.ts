@@ -24,7 +24,7 @@ create table users (
     constraint profile_is_whole check (num_nulls(business_name, business_type, state, municipality, whatsapp) in (0, 5))
 );
 create index users_barred on users (id) where status <> 'active';
-create index users_by_place on users (state, municipality);
+create index users_by_place on users (state, municipality) where status = 'active';
 
 create table passwords (
     user_id uuid primary key references users on delete cascade,

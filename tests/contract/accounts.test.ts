@@ -135,9 +135,12 @@ describe('the profile', () => {
     });
 
     it('suggests each municipality of a state once, whatever its case and accents', async () => {
-        for (const municipality of ['acuna', 'Acuña', 'ACUÑA', 'Torreón', 'Ramos Arizpe']) {
+        for (const municipality of ['acuna', 'Acuña', 'ACUÑA', 'Torreón']) {
             await server.member({ state: 'COA', municipality });
         }
+        const seller = await server.member();
+        await seller.publish({ state: 'COA', municipality: 'Ramos Arizpe' });
+        await seller.publish({ state: 'COA', municipality: 'Saltillo', status: 'draft' });
         const suggest = async (q: string) =>
             (await server.guest.get('/municipalities', { state: 'COA', q })).body.items;
         expect(await suggest('')).toEqual(['Acuña', 'Ramos Arizpe', 'Torreón']);

@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
+import { reportCrash } from '../services/crashReports';
 import { ErrorState } from './EmptyState';
 
 interface Props {
     children: ReactNode;
-    onError?: (error: unknown) => void;
 }
 
 /** Turns a crash while drawing into a message with a retry button. */
@@ -15,7 +15,7 @@ export class ErrorBoundary extends Component<Props, { crashed: boolean }> {
     }
 
     override componentDidCatch(error: unknown) {
-        this.props.onError?.(error);
+        reportCrash(error);
     }
 
     override render() {

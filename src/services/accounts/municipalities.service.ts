@@ -1,7 +1,11 @@
 import { type StateCode, foldText } from '@mercado-textil/domain';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { isBrowsable } from '../listings/visibility';
 
 const SUGGESTIONS = 8;
+/** Profiles name nearly every place, so of the listings only the newest are read. */
+const NEWEST_LISTINGS = 2000;
 
 const fold = (name: string) => foldText(name).replaceAll('ñ', 'n');
 /** Of two spellings, the one with capitals and accents is the likelier to be right. */
@@ -9,12 +13,17 @@ const care = (name: string) => Number(/^\p{Lu}\p{Ll}/u.test(name)) * 2 + Number(
 
 /** The most used first, each place once, matched from the start of any word. */
 export async function suggestMunicipalities({ db }: Context, state: StateCode, typed: string): Promise<string[]> {
-    const spellings = await db
-        .selectFrom('users')
-        .select((row) => [row.ref('municipality').$notNull().as('name'), row.fn.countAll<number>().as('uses')])
-        .where('state', '=', state)
-        .groupBy('municipality')
-        .execute();
+    const { rows: spellings } = await sql<{ name: string; uses: number }>`
+        select municipality as name, count(*) as uses
+        from (
+            select state, municipality from users where status = 'active'
+            union all
+            (select state, municipality from listings where ${isBrowsable(null)}
+             order by created_at desc limit ${NEWEST_LISTINGS})
+        ) places
+        where state = ${state}
+        group by municipality
+    `.execute(db);
 
     const wanted = ` ${fold(typed)}`;
     const places = new Map<string, { name: string; uses: number }>();

@@ -12,7 +12,8 @@ import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { validOrFail } from '../../validation';
 import { photoUrl } from '../media/photoFiles';
-import { claimPhotos } from '../media/photos.service';
+import { claimPhotos, removeOwnerlessPhotos } from '../media/photos.service';
+import { withdrawVerification } from '../trust/verification.service';
 import type { UserRow } from './accounts.tables';
 import { refuseIfBarred } from './barred';
 
@@ -41,10 +42,16 @@ async function logoKeyFor(context: Context, user: UserRow, logoUrl: Changes['log
     return logoUrl ? (await claimPhotos(context, user.id, [logoUrl], 'logoUrl'))[0] : null;
 }
 
-export function updateUser(context: Context, userId: string, changes: Changes, language: Language): Promise<User> {
+export async function updateUser(
+    context: Context,
+    userId: string,
+    changes: Changes,
+    language: Language,
+): Promise<User> {
     const { alerts, language: chosenLanguage, ...profile } = changes;
     const { logoUrl, ...columns } = profile;
-    return transact(context, async (trx) => {
+    let documentReleased = false;
+    const saved = await transact(context, async (trx) => {
         const user = await userById(trx, userId).forNoKeyUpdate().executeTakeFirstOrThrow(signedOut);
         // A profile is set up whole, so the first one must name every field.
         if (user.businessName === null && Object.keys(profile).length > 0) validOrFail(profileInput, profile, language);
@@ -53,13 +60,16 @@ export function updateUser(context: Context, userId: string, changes: Changes, l
             if (phone && phone !== user[field]) await refuseIfBarred(trx, phone, field);
         }
         const isRenamed = profile.businessName !== undefined && profile.businessName !== user.businessName;
+        if (isRenamed && user.verified !== 'none') {
+            await withdrawVerification(trx, userId);
+            documentReleased = true;
+        }
         const updated = await trx.db
             .updateTable('users')
             .set({
                 ...columns,
                 language: chosenLanguage,
                 logoKey: await logoKeyFor(trx, user, logoUrl),
-                verified: isRenamed ? 'none' : user.verified,
                 mutedAlerts: ALERT_TYPES.filter((type) => !(alerts?.[type] ?? !user.mutedAlerts.includes(type))),
             })
             .where('id', '=', userId)
@@ -67,6 +77,8 @@ export function updateUser(context: Context, userId: string, changes: Changes, l
             .executeTakeFirstOrThrow();
         return presentUser(trx, updated);
     });
+    if (documentReleased) await removeOwnerlessPhotos(context);
+    return saved;
 }
 
 /** Gives the role to an existing account. False when nobody signs in with that address or number. */

@@ -1,11 +1,13 @@
 import { BUSINESS_TYPES, type User, cleanLine } from '@mercado-textil/domain';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { useLogoUpload } from '../../hooks/useLogoUpload';
 import { useOnline } from '../../hooks/useOnline';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useTexts } from '../../i18n';
 import { Button, ChoiceTiles, ErrorBox, Field, Screen, StatePicker, TextField, TipBox } from '..';
 import { ContactFields } from './ContactFields';
+import { LogoField } from './LogoField';
 import { MunicipalityField } from './MunicipalityField';
 
 /** The whole page, for the first profile and for changes alike. */
@@ -14,6 +16,7 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
     const words = account.profile;
     const online = useOnline();
     const form = useProfileForm(user, onSaved);
+    const logo = useLogoUpload((url) => form.set('logoUrl', url));
     const { values, errors } = form;
     const scroll = useRef<ScrollView>(null);
     const isFirst = user.businessName === null;
@@ -31,7 +34,7 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
             <Button
                 label={isFirst ? common.continue : common.save}
                 loading={form.busy}
-                disabledReason={!online && common.noConnection}
+                disabledReason={online ? logo.busy && words.logoUploading : common.noConnection}
                 onPress={form.save}
             />
         </>
@@ -68,6 +71,13 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
                 onChange={(municipality) => form.set('municipality', municipality)}
             />
             <ContactFields form={form} />
+            <LogoField
+                name={values.businessName}
+                url={values.logoUrl}
+                error={errors.logoUrl}
+                upload={logo}
+                onRemove={() => form.set('logoUrl', null)}
+            />
         </Screen>
     );
 }

@@ -1,0 +1,154 @@
+import { readdir } from 'node:fs/promises';
+import { sql } from 'kysely';
+import { clientFor } from '../support/client';
+import { startSmsGateway } from '../support/gateways';
+import { samplePhoto } from '../support/samples';
+import { useServer } from '../support/server';
+
+const server = useServer({ LOG_LEVEL: 'silent' });
+
+const ok = (reply: { ok: boolean; text: string }) => expect(reply.ok || reply.text).toBe(true);
+
+/** Every row of every table, as text. */
+async function everyRow(): Promise<string[]> {
+    const tables = await sql<{ name: string }>`
+        select tablename as name from pg_tables where schemaname = 'public'`.execute(server.db);
+    const rows = [];
+    for (const { name } of tables.rows) {
+        const found = await sql<{ row: string }>`select t::text as row from ${sql.id(name)} t`.execute(server.db);
+        rows.push(...found.rows.map(({ row }) => `${name} ${row}`));
+    }
+    return rows;
+}
+
+const storedFiles = async () =>
+    (await readdir(server.context.settings.DATA_DIR, { recursive: true })).filter((name) => /\.(jpg|webp)$/.test(name));
+
+async function signUpByEmail(email: string) {
+    return server.guest.post('/auth/login', { email, password: 'hilo y aguja', create: true });
+}
+
+async function signUpBySms(phone: string) {
+    const sms = await startSmsGateway();
+    const gateway = jest.replaceProperty(server.context, 'settings', {
+        ...server.context.settings,
+        SMS_GATEWAY_URL: sms.url,
+    });
+    await server.guest.post('/auth/sms/request', { phone });
+    gateway.restore();
+    await sms.stop();
+    return server.guest.post('/auth/sms/verify', { phone, code: sms.codeFor(phone) });
+}
+
+it.each([
+    ['an e-mail member', 'compras@example.com', signUpByEmail, false],
+    ['a suspended SMS member', '+522225007777', signUpBySms, true],
+])('leaves nothing of %s who used every feature', async (_who, authId, signUp, suspended) => {
+    const [other, blocked, moderator] = [
+        await server.member(),
+        await server.member(),
+        await server.member({ role: 'moderator' }),
+    ];
+    const theirs = await other.publish({ photos: [await other.upload()] });
+    const filesBefore = await storedFiles();
+
+    const member = clientFor(server.url, (await signUp(authId)).body.accessToken);
+    const profile = {
+        businessName: 'Textiles Xochiquetzal',
+        businessType: 'factory',
+        state: 'TLA',
+        municipality: 'Papalotla',
+    };
+    const numbers = { whatsapp: '2465001111', callPhone: '2465002222' };
+    const { id } = (await member.patch('/me', { ...profile, ...numbers, logoUrl: await member.upload() }).expect(200))
+        .body;
+    await other.post('/saved-searches', { filters: { q: 'mezclilla' } }).expect(ok);
+    const photos = [await member.upload(), await member.upload()];
+    const offer = await member.publish({
+        title: 'Mezclilla de Xochiquetzal',
+        description: 'Tel. 246 500 1111',
+        photos,
+    });
+    await member.publish({ kind: 'request', title: 'Mezclilla para Xochiquetzal' });
+    await member.publish({ status: 'draft', photos: [await member.upload()] });
+    await member.delete(`/listings/${(await member.publish({ photos: [await member.upload()] })).id}`).expect(ok);
+    await member.upload();
+    await member
+        .post('/verification')
+        .field('rfc', 'TXO010203AB4')
+        .attach('file', await samplePhoto(), 'rfc.jpg')
+        .expect(ok);
+
+    for (const [actor, listingId, targetUserId] of [
+        [member, theirs.id, other.id],
+        [other, offer.id, id],
+    ]) {
+        for (const type of ['view', 'contact_whatsapp']) await actor.post('/events', { listingId, type }).expect(ok);
+        await actor.put(`/favorites/${listingId}`).expect(ok);
+        await actor.delete(`/favorites/${listingId}`).expect(ok);
+        await actor.put(`/favorites/${listingId}`, { note: 'Llamar a Xochiquetzal' }).expect(ok);
+        await actor
+            .post('/reports', { targetUserId, listingId, reason: 'other', note: 'Caso Xochiquetzal' })
+            .expect(ok);
+    }
+    await member.post(`/listings/${offer.id}/sales`, { quantity: 20 }).set('Idempotency-Key', 'one').expect(ok);
+    await member.patch(`/listings/${offer.id}`, { price: 70 }).expect(ok);
+    await member.post('/saved-searches', { filters: { q: 'xochiquetzal' } }).expect(ok);
+    await member.post('/blocks', { userId: blocked.id }).expect(ok);
+    await blocked.post('/blocks', { userId: id }).expect(ok);
+    await member.post('/ai-summary').expect(ok);
+    await server.settle();
+    expect((await other.get('/notifications')).text).toContain('Xochiquetzal');
+    if (suspended) await moderator.put(`/moderation/suspended/${id}`).expect(ok);
+
+    const keys = (await server.db.selectFrom('photos').select('key').where('ownerId', '=', id).execute()).map(
+        ({ key }) => key,
+    );
+    const traces = [
+        'xochi',
+        'papalotla',
+        'txo010203ab4',
+        authId.replace('+52', ''),
+        id,
+        ...Object.values(numbers),
+        ...keys,
+    ];
+    const tracesIn = (rows: string[]) =>
+        traces.flatMap((trace) => rows.filter((row) => row.toLowerCase().includes(trace)));
+    const before = await everyRow();
+    expect(traces.filter((trace) => !before.join().toLowerCase().includes(trace))).toEqual([]);
+    expect(keys).toHaveLength(7);
+
+    await member.delete('/me').expect(204);
+    await server.settle();
+
+    expect(tracesIn(await everyRow())).toEqual([]);
+    expect(await storedFiles()).toEqual(filesBefore);
+    await server.guest.get(`/listings/${offer.id}`).expect(404);
+    expect((await other.get('/notifications').expect(200)).text).not.toContain('Xochiquetzal');
+    expect((await other.get('/favorites').expect(200)).body.items).toEqual([]);
+    expect((await other.get('/stats', { days: 7 })).body.totals).toMatchObject({ views: 1, contacts: 1 });
+    expect((await other.get(`/listings/${theirs.id}`)).body.favoriteCount).toBe(0);
+    expect(await server.db.selectFrom('sales').select('total').where('ownerId', 'is', null).execute()).toContainEqual({
+        total: 1600,
+    });
+    expect((await signUp(authId)).status).toBe(suspended ? 403 : 200);
+});
+
+it('succeeds while others are viewing, saving and contacting the listings', async () => {
+    const buyers = await Promise.all(Array.from({ length: 4 }, () => server.member()));
+    for (let round = 0; round < 8; round++) {
+        const seller = await server.member();
+        const { id: listingId } = await seller.publish();
+        const busy = () =>
+            buyers.flatMap((buyer) => [
+                buyer.post('/events', { listingId, type: 'contact_whatsapp' }),
+                buyer.put(`/favorites/${listingId}`),
+            ]);
+        const calls = busy();
+        calls.splice(round, 0, seller.delete('/me'), seller.post(`/listings/${listingId}/sales`, { quantity: 1 }));
+        const replies = await Promise.all(calls);
+        expect(replies[round]?.status).toBe(204);
+        expect(replies.filter((reply) => reply.status >= 500).map((reply) => reply.request.url)).toEqual([]);
+    }
+});
