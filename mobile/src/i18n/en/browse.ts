@@ -1,3 +1,3 @@
 import type { browse as source } from '../es/browse';
 
-export const browse: typeof source = {};
+export const browse: typeof source = { subcategory: 'Subcategory' };

@@ -1,1 +1,1 @@
-export const browse = {};
+export const browse = { subcategory: 'Subcategoría' };
