@@ -190,7 +190,7 @@ export const trustRoutes = {
 
 export const trustFailures = {
     own_account: {
-        status: 400,
+        status: 403,
         es: 'No puedes hacer esto con tu propia cuenta ni con tus anuncios.',
         en: 'You cannot do this to your own account or listings.',
     },

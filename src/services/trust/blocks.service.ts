@@ -26,7 +26,7 @@ export async function listBlocks(context: Context, blockerId: string, page: Page
 /** Nothing else is written: every query hides the pair from each other through `listings/visibility.ts`. */
 export function blockMember(context: Context, blockerId: string, blockedId: string): Promise<Block> {
     return transact(context, async (trx) => {
-        await holdBoth(trx, blockerId, blockedId, 'userId');
+        await holdBoth(trx, blockerId, blockedId);
         await trx.db
             .insertInto('blocks')
             .values({ blockerId, blockedId })

@@ -13,8 +13,8 @@ export const lockMember = (trx: Transaction, id: string) =>
         .executeTakeFirstOrThrow(() => new Failure('not_found'));
 
 /** Checks that one member can act on another, and keeps both accounts from being deleted meanwhile. */
-export async function holdBoth(trx: Transaction, actorId: string, targetId: string, field: string): Promise<void> {
-    if (actorId === targetId) throw new Failure('own_account', { field });
+export async function holdBoth(trx: Transaction, actorId: string, targetId: string): Promise<void> {
+    if (actorId === targetId) throw new Failure('own_account');
     await trx.db
         .selectFrom('users')
         .select('id')

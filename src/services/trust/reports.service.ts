@@ -39,7 +39,7 @@ export function fileReport(
     input: Received<typeof api.report, 'body'>,
 ): Promise<Report> {
     return transact(context, async (trx) => {
-        await holdBoth(trx, reporterId, input.targetUserId, 'targetUserId');
+        await holdBoth(trx, reporterId, input.targetUserId);
         const listing = input.listingId ? await lockReportable(trx, input.listingId, input.targetUserId) : null;
         const { day, createdAt, ...report } = await trx.db
             .insertInto('reports')

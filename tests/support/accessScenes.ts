@@ -1,0 +1,95 @@
+import type { api } from '@mercado-textil/domain';
+import { startSession } from '../../src/services/accounts/sessions.service';
+import { clientFor } from './client';
+import type { startMailServer, startSmsGateway } from './gateways';
+import { SAMPLE_OFFER } from './samples';
+import type { TestServer } from './server';
+import { SAMPLE_PASSWORD } from './signUp';
+import { type Member, askForBadge, reportListing } from './trust';
+
+export interface Scene {
+    server: TestServer;
+    sms: Awaited<ReturnType<typeof startSmsGateway>>;
+    mail: Awaited<ReturnType<typeof startMailServer>>;
+    moderator: Member;
+    /** Owns the listing, and whatever else the call names. */
+    owner: Member;
+    listing: { id: string; ownerId: string };
+    /** Who makes the call. They are still an ordinary member while the scene is set. */
+    caller: Member;
+}
+
+interface Input {
+    /** For the path's parameter. The listing's by default. */
+    id?: string;
+    query?: object;
+    body?: object;
+}
+
+async function mailedCode({ server, mail, caller }: Scene) {
+    const email = `${caller.id}@example.com`;
+    await server.db.updateTable('users').set({ authId: email }).where('id', '=', caller.id).execute();
+    await server.guest.post('/auth/password/request', { email }).expect(200);
+    return { email, password: SAMPLE_PASSWORD, code: mail.codeFor(email) };
+}
+
+const heldToken = async ({ server, caller }: Scene) => ({ body: await startSession(server.context, caller.id) });
+const theOwner = ({ owner }: Scene) => ({ id: owner.id });
+const pendingRequest = async ({ owner }: Scene) => ({ id: (await askForBadge(owner)).body.id });
+
+async function viewed({ server, listing }: Scene) {
+    await server.guest.post('/events', { listingId: listing.id, type: 'view', installId: 'phone' }).expect(200);
+}
+
+/** What makes each call valid, so that only who is calling can be the reason for a refusal. */
+export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | Promise<Input | undefined>>> = {
+    requestSmsCode: ({ caller }) => ({ body: { phone: caller.user.authId } }),
+    async verifySmsCode({ server, sms, caller }) {
+        const phone = caller.user.authId;
+        await server.guest.post('/auth/sms/request', { phone }).expect(200);
+        return { body: { phone, code: sms.codeFor(phone) } };
+    },
+    async login(scene) {
+        const { code, ...body } = await mailedCode(scene);
+        const { accessToken } = (await scene.server.guest.post('/auth/password/reset', { ...body, code })).body;
+        // The reset has ended the caller's earlier sign-in.
+        Object.assign(scene.caller, clientFor(scene.server.url, accessToken));
+        return { body };
+    },
+    requestPasswordReset: ({ caller }) => ({ body: { email: `${caller.id}@example.com` } }),
+    resetPassword: async (scene) => ({ body: await mailedCode(scene) }),
+    refresh: heldToken,
+    logout: heldToken,
+    updateMe: () => ({ body: { municipality: 'Puebla' } }),
+    municipalities: () => ({ query: { state: 'PUE' } }),
+
+    createListing: () => ({ body: SAMPLE_OFFER }),
+    updateListing: () => ({ body: { price: 75 } }),
+    getPoster: theOwner,
+    suggestions: () => ({ query: { q: 'mez' } }),
+    saveSearch: () => ({ body: { filters: { q: 'lino' } } }),
+    deleteSavedSearch: async ({ owner }) => (await owner.post('/saved-searches', { filters: { q: 'lino' } })).body,
+    recordEvent: ({ listing }) => ({ body: { listingId: listing.id, type: 'contact_whatsapp' } }),
+
+    recordSale: () => ({ body: { quantity: 1 } }),
+    deleteSale: async ({ owner, listing }) =>
+        (await owner.post(`/listings/${listing.id}/sales`, { quantity: 1 })).body.sale,
+    generateSummary: viewed,
+    async lastSummary(scene) {
+        await viewed(scene);
+        await scene.owner.post('/ai-summary').expect(201);
+    },
+
+    report: ({ owner, listing }) => ({ body: { targetUserId: owner.id, listingId: listing.id, reason: 'spam' } }),
+    block: ({ owner }) => ({ body: { userId: owner.id } }),
+    unblock: theOwner,
+    requestVerification: () => ({ body: { rfc: 'XAXX010101000' } }),
+    verificationDocument: pendingRequest,
+    reviewVerification: async (scene) => ({ ...(await pendingRequest(scene)), body: { status: 'approved' } }),
+    dismissReports: async ({ server, listing }) => (await reportListing(await server.member(), listing)).body,
+    async restoreListing({ moderator, listing }) {
+        await moderator.put(`/moderation/hidden/${listing.id}`).expect(204);
+    },
+    suspendMember: theOwner,
+    reinstateMember: theOwner,
+};
