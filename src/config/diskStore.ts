@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStore } from './storage';
@@ -12,9 +11,10 @@ async function syncFolder(folder: string): Promise<void> {
 
 export async function openDiskStore(folder: string): Promise<FileStore> {
     await mkdir(folder, { recursive: true });
+    const unfinishedCopy = (name: string) => path.join(folder, `${name}.part`);
     return {
         async put(name, bytes) {
-            const unfinished = path.join(folder, `${randomUUID()}.part`);
+            const unfinished = unfinishedCopy(name);
             try {
                 await writeFile(unfinished, bytes, { flush: true });
                 await rename(unfinished, path.join(folder, name));
@@ -28,6 +28,8 @@ export async function openDiskStore(folder: string): Promise<FileStore> {
                 if (error.code === 'ENOENT') return null;
                 throw error;
             }),
-        remove: (name) => rm(path.join(folder, name), { force: true }),
+        async remove(name) {
+            for (const file of [path.join(folder, name), unfinishedCopy(name)]) await rm(file, { force: true });
+        },
     };
 }

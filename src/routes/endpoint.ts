@@ -3,10 +3,11 @@ import type { Request, RequestHandler, Router } from 'express';
 import type { Context } from '../context';
 import type { Call, Controller } from '../controllers/controller';
 import { Failure } from '../failure';
-import { readJson, readUpload } from '../middleware/body.middleware';
+import { readJson } from '../middleware/body.middleware';
 import { guard, viewerOf } from '../middleware/guard.middleware';
 import { languageOf } from '../middleware/language';
 import { type RateLimit, limitRate } from '../middleware/rateLimit.middleware';
+import { readUpload } from '../middleware/upload.middleware';
 import { validOrFail } from '../validation';
 
 export interface Endpoint {
@@ -56,7 +57,7 @@ export function endpoint<R extends Route>(route: R, controller: Controller<R>, l
         mount(router, context) {
             const steps = [guard(context, route.access)];
             if (limit) steps.push(limitRate(context, `${route.method} ${route.path}`, limit));
-            if (route.upload) steps.push(readUpload);
+            if (route.upload) steps.push(readUpload(context));
             else if (route.body) steps.push(readJson);
             router[route.method](route.path, ...steps, answer(context, route, controller));
         },

@@ -9,30 +9,35 @@ const CARD_QUALITIES = [70, 50, 30, 10, 1];
 
 sharp.cache(false);
 
-// A decoded picture can take hundreds of megabytes.
-const decoding = new Semaphore(2);
+// Counted in pixels, since decoding the largest picture can take 300 MB.
+const decoding = new Semaphore(PHOTO_LIMITS.pixels);
 
-async function checkUpload(bytes: Buffer): Promise<void> {
+/** Reads the header alone, so that a refusal is quick. */
+async function pixelsIn(bytes: Buffer): Promise<number> {
     const header = await sharp(bytes, { limitInputPixels: false })
         .metadata()
         .catch((error: Error) => {
             throw new Failure(/unsupported image format/.test(error.message) ? 'photo_format' : 'photo_damaged');
         });
     if (!['jpeg', 'png', 'webp'].includes(header.format)) throw new Failure('photo_format');
-    if (header.width * header.height > PHOTO_LIMITS.pixels) throw new Failure('photo_too_large');
+    const pixels = header.width * header.height;
+    if (pixels > PHOTO_LIMITS.pixels) throw new Failure('photo_too_large');
+    return pixels;
 }
 
 /** An upright JPEG within the size limit, with no metadata. */
 export async function cleanPicture(bytes: Buffer): Promise<Buffer> {
-    await checkUpload(bytes);
-    return decoding.runExclusive(() =>
-        sharp(bytes, { failOn: 'error' })
-            .autoOrient()
-            .resize(PHOTO_LIMITS.longEdge, PHOTO_LIMITS.longEdge, { fit: 'inside', withoutEnlargement: true })
-            .flatten({ background: 'white' })
-            .jpeg({ quality: PHOTO_LIMITS.quality * 100, progressive: true })
-            .toBuffer()
-            .catch(() => Promise.reject(new Failure('photo_damaged'))),
+    const pixels = await pixelsIn(bytes);
+    return decoding.runExclusive(
+        () =>
+            sharp(bytes, { failOn: 'error' })
+                .autoOrient()
+                .resize(PHOTO_LIMITS.longEdge, PHOTO_LIMITS.longEdge, { fit: 'inside', withoutEnlargement: true })
+                .flatten({ background: 'white' })
+                .jpeg({ quality: PHOTO_LIMITS.quality * 100, progressive: true })
+                .toBuffer()
+                .catch(() => Promise.reject(new Failure('photo_damaged'))),
+        pixels,
     );
 }
 

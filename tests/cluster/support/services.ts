@@ -58,7 +58,15 @@ export async function startSeaweed() {
         ...Object.entries(ports).map(([flag, port]) => `-${flag}=${port}`),
     ];
     const keys = { AWS_ACCESS_KEY_ID: 'test', AWS_SECRET_ACCESS_KEY: 'test-secret' };
-    const seaweed = await service(folder, command, () => accepts(ports['s3.port']), keys);
+    async function takesFiles() {
+        await accepts(ports['s3.port']);
+        // A new SeaweedFS makes one volume at once, and holds back the next for some 20 seconds.
+        for (const collection of ['', 'photos']) {
+            const reply = await fetch(`http://127.0.0.1:${ports['master.port']}/dir/assign?collection=${collection}`);
+            expect(await reply.json()).toHaveProperty('fid');
+        }
+    }
+    const seaweed = await service(folder, command, takesFiles, keys);
     const variables = {
         S3_ENDPOINT: `http://127.0.0.1:${ports['s3.port']}`,
         S3_BUCKET: 'photos',
