@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.sm,
     },
     endsInButton: { paddingRight: space.xs },
-    cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-    what: { flexGrow: 1, flexShrink: 1 },
-    total: { flexShrink: 1 },
+    cells: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+    what: { flex: 1 },
+    total: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -8,7 +8,7 @@ import { useTexts } from '../../i18n';
 /** The two things that every chart draws. Lines also differ by their dashes, for those who cannot tell the colours. */
 export const SERIES: { name: 'views' | 'contacts'; color: ColorName; dashes?: number[] }[] = [
     { name: 'views', color: 'brand' },
-    { name: 'contacts', color: 'goldText', dashes: [space.xs, space.xxs] },
+    { name: 'contacts', color: 'info', dashes: [space.xs, space.xxs] },
 ];
 
 export function Legend({ of }: { of: 'bars' | 'lines' }) {

@@ -44,5 +44,5 @@ const useStyles = makeStyles(({ colors }) => ({
         borderTopWidth: border.hairline,
         borderColor: colors.gold,
     },
-    figure: { flexGrow: 1 },
+    figure: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -10,12 +10,12 @@ export type StatisticsParams = {
 
 export const statisticsScreens: ScreenTable<StatisticsParams> = {
     Statistics: {
-        screen: lazyScreen(() => import('../../screens/StatisticsScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../../screens/chartScreens')).StatisticsScreen })),
         path: 'estadisticas',
         needsAccount: true,
     },
     ListingStats: {
-        screen: lazyScreen(() => import('../../screens/ListingStatsScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../../screens/chartScreens')).ListingStatsScreen })),
         path: 'estadisticas/:id',
         needsAccount: true,
     },
