@@ -1,10 +1,8 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { APP_NAME, APP_SCHEME, publicListingPath } from '../domain/src/brand';
+import { APP_ID, APP_NAME, APP_SCHEME, publicListingPath } from '../domain/src/brand';
 import { BRAND, PALETTES } from './src/constants/theme';
-
-const APP_ID = 'mx.mercadotextil.app';
 
 // Shared links open the installed app only from an https address.
 const server = process.env.EXPO_PUBLIC_API_URL;

@@ -5,6 +5,7 @@ import { refuseUnknownPaths, sendErrors } from './middleware/errors.middleware';
 import { logRequests } from './middleware/requestLog.middleware';
 import { securityHeaders } from './middleware/security.middleware';
 import { ENDPOINTS } from './routes';
+import { mountAppLinks } from './routes/appLinks.routes';
 import { mountApiDocs } from './routes/docs.routes';
 import { mountMediaFiles } from './routes/media.routes';
 import { mountPublicPages } from './routes/publicPage.routes';
@@ -19,6 +20,7 @@ export function buildApp(context: Context): Express {
     for (const endpoint of ENDPOINTS) endpoint.mount(app, context);
     mountMediaFiles(app, context);
     mountPublicPages(app, context);
+    mountAppLinks(app, context);
     mountApiDocs(
         app,
         ENDPOINTS.map((endpoint) => endpoint.route),

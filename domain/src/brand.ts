@@ -1,4 +1,5 @@
 export const APP_NAME = 'Mercado Textil';
+export const APP_ID = 'mx.mercadotextil.app';
 export const APP_SCHEME = 'mercadotextil';
 
 /** The web app keeps its screens here, since the API has the root. */

@@ -50,6 +50,11 @@ const environment = z.object({
     OPERATOR_NAME: z.string().optional(),
     OPERATOR_ADDRESS: z.string().optional(),
     OPERATOR_EMAIL: z.email().optional(),
+    ANDROID_CERT_SHA256: z
+        .string()
+        .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 pairs such as 1A:2B:…')
+        .optional(),
+    APPLE_TEAM_ID: z.string().optional(),
     DEMO: z.stringbool().default(false),
 });
 

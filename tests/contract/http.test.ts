@@ -1,9 +1,10 @@
-import { api } from '@mercado-textil/domain';
+import { APP_ID, api } from '@mercado-textil/domain';
 import { claimRun } from '../../src/jobs/scheduler';
 import { SAMPLE_OFFER } from '../support/samples';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const fingerprint = Array(32).fill('1A').join(':');
+const server = useServer({ ANDROID_CERT_SHA256: fingerprint, APPLE_TEAM_ID: 'TEAM' });
 
 it('answers both health checks', async () => {
     await server.guest.get('/health/live').expect(200, { status: 'ok' });
@@ -42,6 +43,13 @@ it('describes every route in OpenAPI', async () => {
     }
     expect(body.paths['/listings'].post.requestBody.content['application/json'].schema.required).toContain('title');
     await server.guest.get('/docs/').expect(200).expect('Content-Type', /html/);
+});
+
+it('tells phones that the installed app opens shared links', async () => {
+    const android = await server.guest.get('/.well-known/assetlinks.json').expect(200);
+    expect(android.body[0].target).toMatchObject({ package_name: APP_ID, sha256_cert_fingerprints: [fingerprint] });
+    const apple = await server.guest.get('/.well-known/apple-app-site-association').expect(200);
+    expect(apple.body.applinks.details).toEqual([{ appIDs: [`TEAM.${APP_ID}`], components: [{ '/': '/anuncio/*' }] }]);
 });
 
 it('lets one server claim each run of a scheduled job', async () => {
