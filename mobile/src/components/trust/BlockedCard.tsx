@@ -1,20 +1,20 @@
 import type { Block } from '@mercado-textil/domain';
-import { Avatar, Card, Row } from '..';
+import { Avatar, Row } from '..';
 import { useLanguage, useTexts } from '../../i18n';
-import { formatDate } from '../../i18n/dates';
+import { formatAgo } from '../../i18n/dates';
 import { unblock } from '../../services/blocks';
-import { CardAction, CardActions } from './CardActions';
+import { CardAction, CardActions, RowsCard } from './RowsCard';
 
 export function BlockedCard({ block: { blocked, createdAt } }: { block: Block }) {
     const texts = useTexts().trust.blocks;
     const language = useLanguage();
     const name = blocked.businessName;
     return (
-        <Card flush>
+        <RowsCard>
             <Row
                 leading={<Avatar name={name} uri={blocked.logoUrl} />}
                 label={name}
-                hint={texts.since(formatDate(createdAt, language))}
+                hint={texts.since(formatAgo(createdAt, language))}
             />
             <CardActions>
                 <CardAction
@@ -23,6 +23,6 @@ export function BlockedCard({ block: { blocked, createdAt } }: { block: Block })
                     onPress={() => unblock(blocked.id, name)}
                 />
             </CardActions>
-        </Card>
+        </RowsCard>
     );
 }

@@ -1,12 +1,12 @@
 import type { HiddenListing, PendingVerification, ReportCase, ReviewedListing, Standing } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Divider, ListingThumbnail, Pill, Row, Text } from '..';
+import { Avatar, Divider, ListingThumbnail, Pill, Row, Text } from '..';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { useUser } from '../../stores/session';
-import { CardAction, CardActions, DecisionAction } from './CardActions';
+import { CardAction, CardActions, DecisionAction, RowsCard } from './RowsCard';
 
 function MemberRow({ member }: { member: Standing }) {
     const texts = useTexts().trust.moderation;
@@ -48,7 +48,7 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
     const language = useLanguage();
     const isOwn = useUser()?.id === member.id;
     return (
-        <Card flush>
+        <RowsCard>
             {listing && <ListingRow listing={listing} />}
             <MemberRow member={member} />
             <Divider />
@@ -59,7 +59,7 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
                         <Text variant="label">{trust.report.reasons[report.reason]}</Text>
                         {report.note ? <Text variant="small">{report.note}</Text> : null}
                         <Text variant="caption" color="muted">
-                            {`${report.reporterName ?? texts.anonymous} · ${formatAgo(report.createdAt, language)}`}
+                            {texts.reportedBy(report.reporterName, formatAgo(report.createdAt, language))}
                         </Text>
                     </View>
                 ))}
@@ -74,7 +74,7 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
                 {listing && listing.status !== 'removed' && <DecisionAction decision="hide" targetId={listing.id} />}
                 {!member.suspended && !isOwn && <DecisionAction decision="suspend" targetId={member.id} />}
             </CardActions>
-        </Card>
+        </RowsCard>
     );
 }
 
@@ -95,7 +95,7 @@ export function RfcLine({ request }: { request: PendingVerification }) {
 export function VerificationCard({ request, onReview }: { request: PendingVerification; onReview: () => void }) {
     const texts = useTexts().trust.moderation;
     return (
-        <Card flush>
+        <RowsCard>
             <MemberRow member={request.member} />
             <Divider />
             <View style={styles.body}>
@@ -104,30 +104,30 @@ export function VerificationCard({ request, onReview }: { request: PendingVerifi
             <CardActions>
                 <CardAction label={texts.review} icon="document-text-outline" onPress={onReview} />
             </CardActions>
-        </Card>
+        </RowsCard>
     );
 }
 
 export function HiddenCard({ listing }: { listing: HiddenListing }) {
     return (
-        <Card flush>
+        <RowsCard>
             <ListingRow listing={listing} />
             <MemberRow member={listing.member} />
             <CardActions>
                 <DecisionAction decision="restore" targetId={listing.id} />
             </CardActions>
-        </Card>
+        </RowsCard>
     );
 }
 
 export function SuspendedCard({ member }: { member: Standing }) {
     return (
-        <Card flush>
+        <RowsCard>
             <MemberRow member={member} />
             <CardActions>
                 <DecisionAction decision="reinstate" targetId={member.id} />
             </CardActions>
-        </Card>
+        </RowsCard>
     );
 }
 

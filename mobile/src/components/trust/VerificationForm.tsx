@@ -42,11 +42,16 @@ export function VerificationForm({ earlier, onSend }: VerificationFormProps) {
                 </TipBox>
             ) : (
                 <View style={styles.pitch}>
-                    <VerifiedBadge labelled />
                     <Text role="heading" variant="heading">
                         {texts.pitch}
                     </Text>
                     <Text color="secondary">{texts.pitchDetail}</Text>
+                    <View style={styles.sample}>
+                        <Text variant="small" color="muted">
+                            {texts.sample}
+                        </Text>
+                        <VerifiedBadge labelled />
+                    </View>
                 </View>
             )}
             <TextField
@@ -63,4 +68,7 @@ export function VerificationForm({ earlier, onSend }: VerificationFormProps) {
     );
 }
 
-const styles = StyleSheet.create({ pitch: { gap: space.sm } });
+const styles = StyleSheet.create({
+    pitch: { gap: space.sm },
+    sample: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

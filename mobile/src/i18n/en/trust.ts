@@ -25,7 +25,7 @@ export const trust: typeof source = {
         effect: 'Neither of you will see the other’s listings or be able to make contact here. You can undo it in Account.',
         blocked: (name) => `You blocked ${name}`,
         title: 'Blocked users',
-        since: (date) => `Blocked on ${date}`,
+        since: (ago) => `Blocked ${ago}`,
         unblock: 'Unblock',
         unblockName: (name) => `Unblock ${name}`,
         unblocked: (name) => `You unblocked ${name}`,
@@ -36,6 +36,7 @@ export const trust: typeof source = {
         title: 'Verification',
         pitch: 'Earn trust with the badge',
         pitchDetail: 'It is free. We check your tax ID (RFC), and the badge shows on all your listings.',
+        sample: 'It will look like this:',
         rfc: 'RFC',
         rfcHint: '12 or 13 letters and digits.',
         document: 'Photo of your document',
@@ -69,14 +70,14 @@ export const trust: typeof source = {
             suspended: 'No suspended accounts',
         },
         emptyDetail: 'New ones will show here.',
-        joined: (ago) => `Account created ${ago}`,
+        joined: (ago) => `Joined ${ago}`,
         history: (upheld, dismissed) =>
             upheld + dismissed === 0
                 ? 'No earlier reports'
                 : `Earlier reports: ${upheld} upheld, ${dismissed} dismissed`,
         openReports: (count) => (count === 1 ? '1 open report' : `${count} open reports`),
         olderReports: (count) => `And ${count} more`,
-        anonymous: 'Someone with no profile',
+        reportedBy: (name, ago) => `Reported by ${name ?? 'someone with no profile'}, ${ago}`,
         suspendedTag: 'Suspended account',
         hiddenBy: { reports: 'Hidden by reports', moderator: 'Hidden by a moderator' },
         rfcInUse: 'Another account uses this RFC',

@@ -23,7 +23,7 @@ export const trust = {
         effect: 'Ninguno de los dos verá los anuncios del otro ni podrá contactarlo aquí. Puedes deshacerlo en Cuenta.',
         blocked: (name: string) => `Bloqueaste a ${name}`,
         title: 'Usuarios bloqueados',
-        since: (date: string) => `Bloqueado el ${date}`,
+        since: (ago: string) => `Bloqueado ${ago}`,
         unblock: 'Desbloquear',
         unblockName: (name: string) => `Desbloquear a ${name}`,
         unblocked: (name: string) => `Desbloqueaste a ${name}`,
@@ -34,6 +34,7 @@ export const trust = {
         title: 'Verificación',
         pitch: 'Da confianza con la insignia',
         pitchDetail: 'Es gratis. Revisamos tu RFC y la insignia aparece en todos tus anuncios.',
+        sample: 'Se verá así:',
         rfc: 'RFC',
         rfcHint: '12 o 13 letras y números.',
         document: 'Foto de tu documento',
@@ -67,14 +68,14 @@ export const trust = {
             suspended: 'No hay cuentas suspendidas',
         },
         emptyDetail: 'Lo nuevo aparecerá aquí.',
-        joined: (ago: string) => `Cuenta creada ${ago}`,
+        joined: (ago: string) => `Se unió ${ago}`,
         history: (upheld: number, dismissed: number) =>
             upheld + dismissed === 0
                 ? 'Sin reportes anteriores'
                 : `Reportes anteriores: ${upheld} con sanción, ${dismissed} sin sanción`,
         openReports: (count: number) => (count === 1 ? '1 reporte abierto' : `${count} reportes abiertos`),
         olderReports: (count: number) => `Y ${count} más`,
-        anonymous: 'Alguien sin perfil',
+        reportedBy: (name: string | null, ago: string) => `Reportó ${name ?? 'alguien sin perfil'}, ${ago}`,
         suspendedTag: 'Cuenta suspendida',
         hiddenBy: { reports: 'Oculto por reportes', moderator: 'Oculto por un moderador' },
         rfcInUse: 'Otra cuenta usa este RFC',

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Divider } from '..';
+import { Button, Card, Divider } from '..';
 import { space } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import { useTexts } from '../../i18n';
 import { type Decision, decide } from '../../services/moderation';
 import type { ButtonProps } from '../Button';
 
-/** The divided footer of a card. */
+/** A card of rows, which ends in `CardActions`. */
+export const RowsCard = ({ children }: { children: ReactNode }) => (
+    <Card flush style={styles.card}>
+        {children}
+    </Card>
+);
+
 export function CardActions({ children }: { children: ReactNode }) {
     return (
         <>
@@ -31,6 +37,7 @@ export function DecisionAction({ decision, targetId }: { decision: Decision; tar
 }
 
 const styles = StyleSheet.create({
+    card: { paddingTop: space.sm },
     actions: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
     action: { flexGrow: 1 },
 });
