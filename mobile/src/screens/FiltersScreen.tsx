@@ -1,5 +1,47 @@
-import { Screen } from '../components';
+import { Button, Screen, Text } from '../components';
+import { CommonFilters } from '../components/browse/CommonFilters';
+import { MoreFilters } from '../components/browse/MoreFilters';
+import { useFilterForm } from '../hooks/useFilterForm';
+import { useLeaveQuestion } from '../hooks/useLeaveQuestion';
+import { useTexts } from '../i18n';
+import { goToTab } from '../navigation/navigationRef';
+import { formatCount } from '../services/browse/activeFilters';
+import { setSearch } from '../stores/search';
 
 export default function FiltersScreen() {
-    return <Screen title="Filters" />;
+    const { browse } = useTexts();
+    const words = browse.filters;
+    const form = useFilterForm();
+    const { filters, total, values } = form;
+    const allowLeaving = useLeaveQuestion(form.hasUnappliedText, words.leave);
+
+    function apply() {
+        if (!filters) return;
+        allowLeaving();
+        setSearch(filters);
+        goToTab('Home');
+    }
+
+    return (
+        <Screen
+            title={words.title}
+            back="close"
+            actions={<Button compact variant="ghost" label={words.clear} onPress={form.clear} />}
+            footer={
+                <Button
+                    label={total === undefined ? words.apply : `${words.apply} (${browse.count(formatCount(total))})`}
+                    disabledReason={!filters && words.fixFirst}
+                    onPress={apply}
+                />
+            }
+        >
+            {values.q ? (
+                <Text variant="small" color="secondary">
+                    {words.within(values.q)}
+                </Text>
+            ) : null}
+            <CommonFilters form={form} />
+            <MoreFilters form={form} />
+        </Screen>
+    );
 }

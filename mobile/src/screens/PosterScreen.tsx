@@ -1,5 +1,38 @@
-import { Screen } from '../components';
+import { useQuery } from '@tanstack/react-query';
+import { EmptyState, QueryView, Screen } from '../components';
+import { PosterListings } from '../components/browse/PosterListings';
+import { TrustMenu } from '../components/trust/TrustMenu';
+import { useTexts } from '../i18n';
+import { goToTab } from '../navigation/navigationRef';
+import type { ScreenProps } from '../navigation/types';
+import { failedWith } from '../services/ApiError';
+import { posterQuery } from '../services/browse/queries';
 
-export default function PosterScreen() {
-    return <Screen title="Poster" />;
+export default function PosterScreen({ route }: ScreenProps<'Poster'>) {
+    const words = useTexts().browse.poster;
+    const query = useQuery(posterQuery(route.params.id));
+    const poster = query.data;
+
+    // Blocked, suspended or deleted: what is cached of them must not show either.
+    if (failedWith(query.error, 'not_found')) {
+        return (
+            <Screen title={words.title}>
+                <EmptyState
+                    icon="storefront-outline"
+                    title={words.gone}
+                    action={{ label: words.browse, onPress: () => goToTab('Home') }}
+                />
+            </Screen>
+        );
+    }
+
+    return (
+        <Screen
+            title={words.title}
+            scroll={!poster}
+            actions={poster && <TrustMenu posterId={poster.id} posterName={poster.businessName} />}
+        >
+            <QueryView query={query}>{(loaded) => <PosterListings poster={loaded} />}</QueryView>
+        </Screen>
+    );
 }

@@ -1,5 +1,32 @@
-import { Screen } from '../components';
+import type { SavedSearch } from '@mercado-textil/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { EmptyState, PagedList, Screen, SkeletonGroup, TipBox } from '../components';
+import { SavedSearchCard } from '../components/browse/SavedSearchCard';
+import { useTexts } from '../i18n';
+import type { ScreenProps } from '../navigation/types';
+import { savedSearchesQuery } from '../services/browse/savedSearches';
 
-export default function SavedSearchesScreen() {
-    return <Screen title="SavedSearches" />;
+const renderSearch = (search: SavedSearch) => <SavedSearchCard search={search} />;
+
+export default function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>) {
+    const { common, browse } = useTexts();
+    const query = useInfiniteQuery(savedSearchesQuery);
+    return (
+        <Screen title={browse.saved.title} scroll={false}>
+            <PagedList
+                query={query}
+                renderItem={renderSearch}
+                skeleton={<SkeletonGroup />}
+                footer={<TipBox icon="notifications-outline" message={browse.saved.tip} />}
+                empty={
+                    <EmptyState
+                        icon="bookmarks-outline"
+                        title={browse.saved.emptyTitle}
+                        message={browse.saved.emptyMessage}
+                        action={{ label: common.search, onPress: () => navigation.popTo('Search') }}
+                    />
+                }
+            />
+        </Screen>
+    );
 }

@@ -1,5 +1,47 @@
-import { Screen } from '../components';
+import { SEARCH_TEXT_MAX, type Subcategory } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { Screen, SearchField } from '../components';
+import { SearchStart } from '../components/browse/SearchStart';
+import { Suggestions } from '../components/browse/Suggestions';
+import { useSuggestions } from '../hooks/useSuggestions';
+import { useTexts } from '../i18n';
+import { goToTab } from '../navigation/navigationRef';
+import { changeSearch, searchFor, useSearch } from '../stores/search';
 
 export default function SearchScreen() {
-    return <Screen title="Search" />;
+    const { common, browse } = useTexts();
+    const [typed, setTyped] = useState(() => useSearch.getState().q ?? '');
+    const suggestions = useSuggestions(typed);
+
+    function search(text: string) {
+        searchFor(text);
+        goToTab('Home');
+    }
+
+    function showSubcategory({ category, slug }: Subcategory) {
+        changeSearch({ q: undefined, category, subcategory: slug });
+        goToTab('Home');
+    }
+
+    const field = (
+        <SearchField
+            autoFocus
+            selectTextOnFocus
+            label={common.search}
+            placeholder={browse.search.placeholder}
+            maxLength={SEARCH_TEXT_MAX}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={() => search(typed)}
+        />
+    );
+    return (
+        <Screen headerContent={field}>
+            {suggestions.text ? (
+                <Suggestions {...suggestions} onSearch={search} onSubcategory={showSubcategory} />
+            ) : (
+                <SearchStart recent={suggestions.recent} onSearch={search} />
+            )}
+        </Screen>
+    );
 }

@@ -11,7 +11,11 @@ export type BrowseParams = {
 
 export const browseScreens: ScreenTable<BrowseParams> = {
     Search: { screen: lazyScreen(() => import('../../screens/SearchScreen')), path: 'buscar', preload: true },
-    Categories: { screen: lazyScreen(() => import('../../screens/CategoriesScreen')), path: 'categorias' },
+    Categories: {
+        screen: lazyScreen(() => import('../../screens/CategoriesScreen')),
+        path: 'categorias',
+        preload: true,
+    },
     Filters: {
         screen: lazyScreen(() => import('../../screens/FiltersScreen')),
         path: 'filtros',

@@ -1,22 +1,47 @@
-import { api } from '@mercado-textil/domain';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { PagedList, Screen } from '../../components';
-import { ListingCard } from '../../components/interest/ListingCard';
+import type { SearchResult } from '@mercado-textil/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { PagedList, Screen, Text } from '../../components';
+import { AwaitingConnection } from '../../components/browse/AwaitingConnection';
+import { HomeControls } from '../../components/browse/HomeControls';
+import { HomeHeader } from '../../components/browse/HomeHeader';
+import { NoResults } from '../../components/browse/NoResults';
+import { renderResult } from '../../components/browse/renderResult';
+import { useResults } from '../../hooks/useResults';
 import { useTexts } from '../../i18n';
-import { call } from '../../services/client';
-import { LISTINGS, byCursor } from '../../services/listings';
+import { useSearch } from '../../stores/search';
 
 export default function HomeScreen() {
-    const { common } = useTexts();
-    const query = useInfiniteQuery({
-        ...byCursor,
-        queryKey: [LISTINGS, 'browse'],
-        queryFn: ({ pageParam, signal }) => call(api.browse, { query: { cursor: pageParam }, signal }),
-        meta: { persist: true },
-    });
+    const { browse } = useTexts();
+    const filters = useSearch();
+    const { results, awaitsConnection, ...summary } = useResults(filters);
+    const list = useRef<FlashListRef<SearchResult>>(null);
+    useScrollToTop(list);
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+
+    const controls = <HomeControls filters={filters} {...summary} />;
     return (
-        <Screen title={common.tabs.Home} scroll={false}>
-            <PagedList query={query} renderItem={(listing) => <ListingCard listing={listing} />} empty={null} />
+        <Screen header={<HomeHeader filters={filters} />} scroll={awaitsConnection} padded={false}>
+            {awaitsConnection ? (
+                <>
+                    {controls}
+                    <AwaitingConnection />
+                </>
+            ) : (
+                <PagedList
+                    ref={list}
+                    query={results}
+                    renderItem={renderResult}
+                    header={controls}
+                    empty={<NoResults filters={filters} {...summary} />}
+                    footer={
+                        <Text variant="small" color="muted" center>
+                            {browse.end}
+                        </Text>
+                    }
+                />
+            )}
         </Screen>
     );
 }

@@ -1,0 +1,54 @@
+import { CATEGORY_NAMES, type Category, type ReplyOf, type Subcategory, type api } from '@mercado-textil/domain';
+import { Fragment } from 'react';
+import { useLanguage, useTexts } from '../../i18n';
+import { formatCount } from '../../services/browse/activeFilters';
+import { CATEGORY_LOOKS, Card, Divider, Icon, IconDisc, Row } from '..';
+
+interface CategoryCardProps {
+    category: Category;
+    /** Shown under the heading; none while the card is folded. */
+    subcategories: Subcategory[];
+    /** Missing while they load, or offline. */
+    counts?: ReplyOf<typeof api.categories>['items'][number];
+    /** Without it the card cannot fold, and has no row for the whole category. */
+    onToggle?: () => void;
+    onChoose: (subcategory?: string) => void;
+}
+
+export function CategoryCard({ category, subcategories, counts, onToggle, onChoose }: CategoryCardProps) {
+    const { browse } = useTexts();
+    const language = useLanguage();
+    const { icon, tone } = CATEGORY_LOOKS[category];
+    const { full, short } = CATEGORY_NAMES[category];
+    const open = subcategories.length > 0;
+    const countOf = (slug: string) => counts?.subcategories.find((entry) => entry.slug === slug)?.count;
+    const rows = [
+        ...(open && onToggle
+            ? [{ slug: undefined, label: browse.categories.everything(short[language]), count: counts?.count }]
+            : []),
+        ...subcategories.map(({ slug, name }) => ({ slug, label: name[language], count: countOf(slug) })),
+    ];
+
+    return (
+        <Card flush>
+            <Row
+                label={full[language]}
+                hint={counts && browse.count(formatCount(counts.count))}
+                leading={<IconDisc name={icon} size="lg" tone={tone} />}
+                trailing={onToggle && <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />}
+                aria-expanded={onToggle && open}
+                onPress={onToggle ?? (() => onChoose())}
+            />
+            {rows.map(({ slug, label, count }) => (
+                <Fragment key={label}>
+                    <Divider />
+                    <Row
+                        label={label}
+                        value={count === undefined ? undefined : formatCount(count)}
+                        onPress={() => onChoose(slug)}
+                    />
+                </Fragment>
+            ))}
+        </Card>
+    );
+}

@@ -1,0 +1,64 @@
+import type { ReplyOf, SearchFilters, api } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useServerInfo } from '../../hooks/useServerInfo';
+import { useTexts } from '../../i18n';
+import { changeSearch } from '../../stores/search';
+import { CategoryChip, CategoryStrip } from './CategoryStrip';
+import { FilterChips } from './FilterChips';
+import { KindToggle } from './KindToggle';
+import { Notice } from './Notice';
+import { SortButton } from './SortButton';
+import { SubcategoryChips } from './SubcategoryChips';
+
+interface HomeControlsProps {
+    filters: SearchFilters;
+    counts?: ReplyOf<typeof api.searchCounts>;
+    correctedQuery?: string;
+}
+
+/** What sits above the listings and scrolls away with them. */
+export function HomeControls({ filters, counts, correctedQuery }: HomeControlsProps) {
+    const { browse } = useTexts();
+    const navigation = useNavigation();
+    const demo = useServerInfo().data?.demo;
+
+    return (
+        <View style={styles.controls}>
+            <View style={[styles.inset, styles.choices]}>
+                <View style={styles.line}>
+                    <View style={styles.grow}>
+                        <KindToggle kind={filters.kind} counts={counts} onChange={(kind) => changeSearch({ kind })} />
+                    </View>
+                    <SortButton sort={filters.sort} />
+                </View>
+                <CategoryStrip value={filters.category} onChange={(category) => changeSearch({ category })}>
+                    <CategoryChip
+                        label={browse.categories.all}
+                        aria-label={browse.categories.allLabel}
+                        icon="grid-outline"
+                        ink="secondary"
+                        onPress={() => navigation.navigate('Categories')}
+                    />
+                </CategoryStrip>
+            </View>
+            {filters.category && !filters.subcategory && <SubcategoryChips category={filters.category} />}
+            <View style={styles.inset}>
+                <FilterChips filters={filters} />
+                {correctedQuery ? (
+                    <Notice icon="sparkles-outline" color="brand" message={browse.corrected(correctedQuery)} />
+                ) : null}
+                {demo && <Notice icon="information-circle-outline" color="goldText" message={browse.demo} />}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    controls: { paddingTop: space.sm, paddingBottom: space.xs },
+    inset: { paddingHorizontal: space.md },
+    choices: { gap: space.sm, paddingBottom: space.xs },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    grow: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { UNITS, unitName } from '@mercado-textil/domain';
+import { useState } from 'react';
+import type { FilterForm } from '../../hooks/useFilterForm';
+import { useLanguage, useTexts } from '../../i18n';
+import { capitalized } from '../../services/browse/activeFilters';
+import { filterAttributes } from '../../services/browse/filters';
+import { Card, Icon, Row, RowGroup, SwitchRow } from '..';
+import { AttributeFilter } from './AttributeFilter';
+import { ChoiceChips } from './ChoiceChips';
+
+/** The filters that few people need, folded unless one of them is in use. */
+export function MoreFilters({ form }: { form: FilterForm }) {
+    const words = useTexts().browse.filters;
+    const language = useLanguage();
+    const { values, errors, change } = form;
+    const attributes = filterAttributes(values);
+    const [unfolded, setUnfolded] = useState(() =>
+        Boolean(values.unit || values.verified || values.withPhotos || attributes.some(({ key }) => values[key])),
+    );
+    // A mistake is never hidden.
+    const open = unfolded || attributes.some(({ key }) => errors[key]);
+    const fields = (flags: boolean) =>
+        attributes
+            .filter(({ type }) => (type === 'flag') === flags)
+            .map((attribute) => <AttributeFilter key={attribute.key} attribute={attribute} form={form} />);
+
+    return (
+        <>
+            <Card flush>
+                <Row
+                    icon="options-outline"
+                    label={open ? words.fewer : words.more}
+                    aria-expanded={open}
+                    trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />}
+                    onPress={() => setUnfolded(!open)}
+                />
+            </Card>
+            {open && (
+                <>
+                    <RowGroup>
+                        <SwitchRow
+                            label={words.verified}
+                            value={values.verified ?? false}
+                            onChange={(verified) => change({ verified })}
+                        />
+                        <SwitchRow
+                            label={words.withPhotos}
+                            value={values.withPhotos ?? false}
+                            onChange={(withPhotos) => change({ withPhotos })}
+                        />
+                        {fields(true)}
+                    </RowGroup>
+                    <ChoiceChips
+                        label={words.unit}
+                        options={UNITS.map((value) => ({ value, label: capitalized(unitName(value, language)) }))}
+                        value={values.unit}
+                        onChange={(unit) => change({ unit })}
+                    />
+                    {fields(false)}
+                </>
+            )}
+        </>
+    );
+}

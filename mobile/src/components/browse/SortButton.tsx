@@ -1,0 +1,34 @@
+import { SORTS, type Sort } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { useTexts } from '../../i18n';
+import { changeSearch } from '../../stores/search';
+import { IconButton, OptionList, Sheet } from '..';
+
+export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
+    const { browse } = useTexts();
+    const [open, setOpen] = useState(false);
+    const options = SORTS.map((value) => ({
+        value,
+        label: browse.sorts[value],
+        hint: value === 'newest' ? browse.featuredFirst : undefined,
+    }));
+    function pick(picked: Sort) {
+        setOpen(false);
+        changeSearch({ sort: picked });
+    }
+
+    return (
+        <>
+            <IconButton
+                icon="swap-vertical"
+                color="brand"
+                fill="brandTint"
+                label={`${browse.sort}: ${browse.sorts[sort]}`}
+                onPress={() => setOpen(true)}
+            />
+            <Sheet visible={open} title={browse.sort} onClose={() => setOpen(false)} flush>
+                <OptionList label={browse.sort} options={options} chosen={[sort]} onPick={pick} />
+            </Sheet>
+        </>
+    );
+}

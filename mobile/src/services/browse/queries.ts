@@ -1,0 +1,65 @@
+import { type Kind, type ReplyOf, type SearchFilters, api } from '@mercado-textil/domain';
+import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { call } from '../client';
+import { LISTINGS, byCursor } from '../listings';
+import { queryClient } from '../queryClient';
+import { unsorted } from './filters';
+
+const RESULTS = [LISTINGS, 'browse'] as const;
+const SUGGESTIONS_FRESH_MS = 60_000;
+
+// Each search has its own key, so a late reply can only fill its own entry.
+export const resultsQuery = (filters: SearchFilters) =>
+    infiniteQueryOptions({
+        ...byCursor,
+        queryKey: [...RESULTS, filters],
+        queryFn: ({ pageParam, signal }) => call(api.browse, { query: { ...filters, cursor: pageParam }, signal }),
+        meta: { persist: true },
+    });
+
+export const countsQuery = (filters: SearchFilters) =>
+    queryOptions({
+        queryKey: [LISTINGS, 'searchCounts', unsorted(filters)],
+        queryFn: ({ signal }) => call(api.searchCounts, { query: unsorted(filters), signal }),
+    });
+
+export const suggestionsQuery = (q: string) =>
+    queryOptions({
+        queryKey: ['suggestions', q],
+        queryFn: ({ signal }) => call(api.suggestions, { query: { q }, signal }),
+        staleTime: SUGGESTIONS_FRESH_MS,
+        gcTime: SUGGESTIONS_FRESH_MS,
+    });
+
+export const categoriesQuery = (kind: Kind) =>
+    queryOptions({
+        queryKey: [LISTINGS, 'categories', kind],
+        queryFn: ({ signal }) => call(api.categories, { query: { kind }, signal }),
+    });
+
+export const posterQuery = (id: string) =>
+    queryOptions({
+        queryKey: [LISTINGS, 'poster', id],
+        queryFn: ({ signal }) => call(api.getPoster, { params: { id }, signal }),
+        meta: { persist: true },
+    });
+
+/** Running a search again would otherwise reload every page that was once scrolled through. */
+export function keepFirstPage(filters: SearchFilters): void {
+    const { queryKey } = resultsQuery(filters);
+    const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+    if (!data || data.pages.length < 2) return;
+    const first = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+    queryClient.setQueryData(queryKey, first, { updatedAt: dataUpdatedAt });
+}
+
+/** The latest search of Home whose results are on the device. */
+export function lastKeptSearch(): SearchFilters | undefined {
+    return queryClient
+        .getQueryCache()
+        .findAll({ queryKey: RESULTS })
+        .filter(({ state }) => (state.data as InfiniteData<ReplyOf<typeof api.browse>> | undefined)?.pages[0]?.items[0])
+        .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+        .map(({ queryKey }) => queryKey.at(-1) as SearchFilters)
+        .find(({ ownerId }) => !ownerId);
+}
