@@ -1,5 +1,6 @@
 import { parsePhone, whatsappLink } from '@mercado-textil/domain';
-import { openURL } from 'expo-linking';
+// On the web, expo-linking would replace this page, and the unsaved form with it.
+import { Linking } from 'react-native';
 import type { useProfileForm } from '../../hooks/useProfileForm';
 import { useTexts } from '../../i18n';
 import { Button, RowGroup, SwitchRow, toast } from '..';
@@ -24,7 +25,7 @@ export function ContactFields({ form }: { form: ReturnType<typeof useProfileForm
                     variant="secondary"
                     icon="logo-whatsapp"
                     label={profile.tryWhatsapp}
-                    onPress={() => openURL(whatsappLink(whatsapp.value, profile.tryMessage)).catch(toast.error)}
+                    onPress={() => Linking.openURL(whatsappLink(whatsapp.value, profile.tryMessage)).catch(toast.error)}
                 />
             )}
             <RowGroup>

@@ -54,7 +54,7 @@ export function ProfileCard({ user }: { user: User }) {
                             {user.municipality}, {stateName(user.state)}
                         </Text>
                     )}
-                    <Text variant="small" color="onBrandMuted">
+                    <Text variant="small" color="onBrandMuted" numberOfLines={1}>
                         {formatAuthId(user.authId)}
                     </Text>
                 </View>
