@@ -1,7 +1,7 @@
 import type { Category, Kind, SearchFilters } from '@mercado-textil/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
-/** Tables whose names start with `search_` are derived: `reindexAll` rebuilds them, and backups leave them out. */
+/** Tables whose names start with `search_` are derived: `reindexAll` rebuilds them. */
 export interface SearchTables {
     savedSearches: {
         id: Generated<string>;
