@@ -8,7 +8,18 @@ create function search_slot(kind text, rank bigint, shift integer) returns bigin
 
 create function search_slots(kind text, rank bigint) returns bigint[] language sql immutable
     return array(
-        select search_slot(kind, rank, shift) from unnest('{14,16,18,20,22,24,26,28,30,32,34,44,45}'::integer[]) shift);
+        select search_slot(kind, rank, shift) from unnest('{14,16,18,20,22,24,26,28,30,32,34}'::integer[]) shift);
+
+-- Declared to return one row, because a search seldom takes all its steps. A higher guess would switch on the JIT compiler.
+create function search_steps(buckets jsonb)
+returns table (bucket integer, written text, floor bigint, shift integer, covered integer)
+language plpgsql immutable rows 1 as $$
+begin
+    return query
+    select given.bucket, given.query, given.floor, shifts[rung], shifts[rung - 1]
+    from jsonb_to_recordset(buckets) as given (bucket integer, query text, floor bigint, shifts integer[]),
+        generate_series(1, cardinality(shifts) + 1) rung;
+end $$;
 
 create table search_entries (
     id uuid primary key references listings on delete cascade,
@@ -25,20 +36,22 @@ create table search_entries (
     slots bigint[] not null generated always as (search_slots(kind, newest)) stored
 );
 alter table search_entries alter terms set storage main;
-create index search_by_terms on search_entries using gin (terms, slots) with (fastupdate = off) where status = 'active';
+create index search_by_terms on search_entries using gin (slots, terms) with (fastupdate = off) where status = 'active';
 create index search_by_newest on search_entries (kind, newest, id) where status = 'active';
 create index search_by_price_asc on search_entries (kind, price_asc, id) where status = 'active';
 create index search_by_price_desc on search_entries (kind, price_desc, id) where status = 'active';
 
 create function search_follow_listing() returns trigger language plpgsql as $$
 begin
-    update search_entries set status = new.status, newest = search_rank(new.featured, new.created_at) where id = new.id;
+    update search_entries set status = new.status, newest = search_rank(newest >> 44 = 0, new.created_at)
+    where id = new.id;
     return null;
 end $$;
-create trigger search_follows after update of status, featured, created_at on listings for each row
-    when ((old.status, old.featured, old.created_at) <> (new.status, new.featured, new.created_at))
+create trigger search_follows after update of status, created_at on listings for each row
+    when ((old.status, old.created_at) <> (new.status, new.created_at))
     execute function search_follow_listing();
 create index listings_by_age on listings (created_at, id);
+create index users_verified on users (id) where verified = 'verified';
 
 create table search_words (
     listing_id uuid not null references search_entries on delete cascade,

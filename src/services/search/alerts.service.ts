@@ -7,6 +7,7 @@ import { isBrowsable } from '../listings/visibility';
 import { anchorsIn } from './anchors';
 import { fromVerified } from './finding.service';
 import { toEntry } from './index/entries';
+import { ofKind } from './index/lexemes';
 import { criteriaOf } from './reading/criteria';
 import { type Need, readSearchText } from './reading/searchText';
 import { findMatches } from './related.service';
@@ -33,7 +34,8 @@ async function membersSearchingFor(context: Context, listing: ListingRow): Promi
         const text = filters.q ?? '';
         const needs = readings.get(text) ?? (await readSearchText(context.db, null, text)).needs;
         readings.set(text, needs);
-        searches.push({ ...criteriaOf(filters, needs), members });
+        const { query, amounts, verifiedOnly } = criteriaOf(filters, needs);
+        searches.push({ query: ofKind(query, filters.kind), amounts, verifiedOnly, members });
     }
     if (searches.length === 0) return [];
 

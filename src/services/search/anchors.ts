@@ -2,7 +2,7 @@ import { type SearchFilters, replaceWords, soundKey, tokenize } from '@mercado-t
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import type { toEntry } from './index/entries';
-import { allOf, facetLexeme, has } from './index/lexemes';
+import { facetLexeme, ofKind } from './index/lexemes';
 import { criteriaOf, facetsOf } from './reading/criteria';
 import { type Need, isUnknown, needsOf, respell, unfinishedWord } from './reading/searchText';
 import { completionsOf, nearestWord } from './reading/spelling';
@@ -40,7 +40,7 @@ export async function writeAnchors(db: Database, searches: { id: string; filters
     const rows = searches.map(({ id, filters }) => ({
         id,
         anchors: anchorsOf(filters),
-        facets: allOf([criteriaOf(filters, []).query, has(facetLexeme('kind', filters.kind))]),
+        facets: ofKind(criteriaOf(filters, []).query, filters.kind),
     }));
     await db
         .deleteFrom('searchAnchors')

@@ -7,7 +7,7 @@ import { type FoundRow, countListings, findListings } from './finding.service';
 import { ladderOf } from './index/ladder';
 import { priceBand } from './index/lexemes';
 import { type Position, bucketsByAge, bucketsByPrice } from './index/steps';
-import { bandsWithin, criteriaOf, rankingOf } from './reading/criteria';
+import { criteriaOf, rankingOf } from './reading/criteria';
 import { readSearchText } from './reading/searchText';
 
 function readCursor(cursor: string, sort: string): Position {
@@ -27,9 +27,7 @@ export async function browse(
 
     const ranking = rankingOf(filters, needs);
     const buckets =
-        sort === 'newest'
-            ? bucketsByAge(ranking, await ladderOf(db, filters.kind))
-            : bucketsByPrice(ranking, sort, bandsWithin(filters));
+        sort === 'newest' ? bucketsByAge(ranking, await ladderOf(db, filters.kind)) : bucketsByPrice(ranking, filters);
     const plain = needs.length === 0;
     const rows = await findListings(db, viewer, criteriaOf(filters, needs), {
         buckets,

@@ -3,7 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type CardRow, selectCards } from '../listings/presentation';
 import { isBrowsable } from '../listings/visibility';
-import { HALF, ladderOf } from './index/ladder';
+import { ladderOf } from './index/ladder';
+import { ofKind } from './index/lexemes';
 import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
 import type { Criteria } from './reading/criteria';
 import { type ValueOf, statement } from './statement';
@@ -26,7 +27,7 @@ interface Paging {
 }
 
 export const fromVerified = (required: RawBuilder<unknown>) => sql<boolean>`(not ${required}
-    or (select poster.verified = 'verified' from users poster where poster.id = listings.owner_id))`;
+    or exists (select from users poster where poster.id = listings.owner_id and poster.verified = 'verified'))`;
 
 const isWanted = (value: ValueOf<Wanted>) => sql`${isBrowsable(value<string>('viewer', 'uuid'))}
     and ${fromVerified(value('verifiedOnly', 'boolean'))}
@@ -36,31 +37,34 @@ const fitsAmounts = (value: ValueOf<Wanted>) => sql`amounts @@ ${value('amounts'
 
 /** Each step's matches, step after step. A nested loop keeps that order, and stops when no more rows are asked for. */
 function climb(value: ValueOf<Wanted>, rank: RawBuilder<unknown>, rest: RawBuilder<unknown>) {
-    const kind = value('kind', 'text');
+    const matches = sql`
+        select id, owner_id, status, newest, amounts, ${rank} as rank from search_entries
+        where status = 'active' and terms @@ rung.query`;
     return sql`
-        select step.bucket, listings.*
-        from jsonb_to_recordset(${value('steps', 'text::jsonb')})
-            as step (bucket integer, query tsquery, floor bigint, shift integer, covered integer),
+        select step.bucket, found.*
+        from search_steps(${value('steps', 'text::jsonb')}) step,
         lateral (
-            select case when shift >= ${sql.lit(HALF)} and covered is null then floor else (
-                select newest from search_entries
-                where status = 'active' and kind = ${kind} and newest >= floor order by newest limit 1) end as first
-            offset 0
+            select kind, written::tsquery as query, case when coalesce(shift, covered) is not null then (
+                select newest from search_entries entry
+                where status = 'active' and entry.kind = wanted.kind and newest >= floor order by newest limit 1
+            ) end as first
+            from (select ${value('kind', 'text')} as kind) wanted offset 0
         ) rung,
         lateral (
-            select id, owner_id, status, ${rank} as rank from search_entries
-            where status = 'active' and terms @@ step.query and ${fitsAmounts(value)}
-                and slots && array[
-                    search_slot(${kind}, first, shift),
-                    search_slot(${kind}, first + case when shift < ${sql.lit(HALF)} then 1::bigint << shift else 0 end, shift)]
-                and first >> ${sql.lit(HALF)} = floor >> ${sql.lit(HALF)}
-                and (covered is null or newest >> covered > (first >> covered) + 1)
-                ${rest} offset 0
-        ) listings`;
+            select id, owner_id, status, rank from (
+                ${matches} and shift is not null and slots && array[
+                    search_slot(rung.kind, first, shift), search_slot(rung.kind, first + (1::bigint << shift), shift)]
+                union all
+                ${matches} and shift is null
+            ) matched
+            where ${fitsAmounts(value)} and (covered is null or newest >> covered > (first >> covered) + 1)
+            ${rest} offset 0
+        ) found`;
 }
 
+// "is true" keeps the rule a test of each row: as a join, it could change their order.
 const visible = (value: ValueOf<Wanted>, rows: RawBuilder<unknown>) => sql`
-    select bucket, rank, id from (${rows} offset 0) listings where (select ${isWanted(value)})`;
+    select bucket, rank, id from (${rows} offset 0) listings where (${isWanted(value)}) is true`;
 
 export type FoundRow = CardRow & { bucket: number; rank: number };
 
@@ -69,8 +73,8 @@ function pageStatement(sort: Sort, readsNear: boolean) {
         const rank = sql.ref(sort);
         const limit = value('limit', 'integer');
         const after = sql`(${value('afterRank', 'bigint')}, ${value('afterId', 'uuid')})`;
-        const isAhead = sql`step.bucket > ${value('afterBucket', 'integer')} or (${rank}, id) > ${after}`;
-        const climbed = visible(value, climb(value, rank, sql`and (${isAhead}) order by ${rank} + 0, id`));
+        const isAhead = sql`step.bucket > ${value('afterBucket', 'integer')} or (rank, id) > ${after}`;
+        const climbed = visible(value, climb(value, rank, sql`and (${isAhead}) order by rank + 0, id`));
         const near = sql`
             select 0 as bucket, * from (
                 select id, owner_id, status, ${rank} as rank, terms, amounts from search_entries
@@ -109,8 +113,9 @@ export function findListings(db: Database, viewer: string | null, criteria: Crit
     const [afterBucket, afterRank, afterId] = after;
     return pageStatements[sort][plain ? 'plain' : 'withWords'](db, {
         ...criteria,
+        query: ofKind(criteria.query, criteria.kind),
         viewer,
-        steps: JSON.stringify(stepsFrom(buckets, after)),
+        steps: stepsFrom(buckets, after),
         limit,
         afterBucket,
         afterRank,
@@ -125,7 +130,9 @@ const countStatement = statement<Wanted, { total: number }>(
 
 /** How many listings there are, up to the cap. */
 export async function countListings(db: Database, viewer: string | null, criteria: Criteria): Promise<number> {
-    const buckets = bucketsByAge([[criteria.query]], await ladderOf(db, criteria.kind));
-    const [row] = await countStatement(db, { ...criteria, viewer, steps: JSON.stringify(stepsFrom(buckets, START)) });
+    const { kind, featured, others } = await ladderOf(db, criteria.kind);
+    // The first rung is too short to reach the cap.
+    const buckets = bucketsByAge([[criteria.query]], { kind, featured: featured.slice(1), others: others.slice(1) });
+    const [row] = await countStatement(db, { ...criteria, viewer, steps: stepsFrom(buckets, START) });
     return row?.total ?? 0;
 }

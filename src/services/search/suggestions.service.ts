@@ -28,9 +28,9 @@ async function completeLastWord({ db }: Context, viewer: string | null, text: st
     if (!start) return [];
 
     const listed = start.length >= SHORTEST_LOOKUP ? await findListedWords(db, viewer, [start], start) : [];
-    const known = completionsOf(start);
+    const known = completionsOf(start, listed);
     const isTrade = (word: { folded: string }) => tradeLexicon().has(word.folded);
-    const words = [...known.filter(isTrade), ...listed, ...known.filter((word) => !isTrade(word))];
+    const words = [...known.filter(isTrade), ...known.filter((word) => !isTrade(word))];
     const nearest = words.length === 0 && !lexicon.has(start) ? nearestWord(start) : undefined;
     return (nearest ? [nearest] : words).map((word) => before + word.spelling);
 }

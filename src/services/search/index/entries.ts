@@ -26,6 +26,7 @@ import {
     keysOfTerm,
     priceBand,
     settingKey,
+    shelfOf,
     startKey,
     wordLexeme,
 } from './lexemes';
@@ -142,17 +143,22 @@ export function toEntry(listing: ListingRow) {
         ...(['kind', 'category', 'subcategory', 'condition', 'unit', 'state', 'ownerId'] as const).map((field) =>
             facetLexeme(field, listing[field]),
         ),
-        bandLexeme(price === null ? null : priceBand(price)),
+        ...['', listing.category, listing.subcategory].map((scope) =>
+            bandLexeme(scope, price === null ? null : priceBand(price)),
+        ),
         ...(listing.photos.length > 0 ? [facetLexeme('photos')] : []),
         ...(products.length > 0 ? products : ['']).map((product) => facetLexeme('product', product)),
         ...attributes.flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
     ];
+    const shelf = shelfOf(listing.kind, listing.featured);
     const numbers = attributes.filter(({ attribute }) => attribute.type === 'number');
 
     return {
         keys: [...places.keys()],
         facets,
-        lexemes: [...[...places].map(([key, place]) => wordLexeme(place, key)), ...facets],
+        lexemes: [...[...places].map(([key, place]) => wordLexeme(place, key)), ...facets].map(
+            (lexeme) => shelf + lexeme,
+        ),
         amounts: {
             ...(price !== null && { price }),
             ...Object.fromEntries(numbers.map(({ attribute, value }) => [attribute.key, value])),

@@ -11,14 +11,15 @@ const SHORTEST = 14;
 const LONGEST = 34;
 /** All featured listings have ranks below 2^44, and all others below 2^45. */
 export const HALF = 44;
-export const WHOLE = 45;
 
 const FIRST_RUNG_LISTINGS = 300;
 /** Each rung is 16 times as long as the one before. */
 const STRIDE = 4;
 const REFRESH_MS = 60_000;
 
+/** The shifts to climb before a last step takes in everything. */
 export interface Ladder {
+    kind: Kind;
     featured: number[];
     others: number[];
 }
@@ -29,7 +30,7 @@ function shiftsFor(recentSpan: number | null, wholeSpan: number | null): number[
         const first = Math.max(SHORTEST, 2 * Math.round(Math.log2(recentSpan + 1) / 2));
         for (let shift = first; shift <= LONGEST && 2 ** (shift + 2) < wholeSpan; shift += STRIDE) shifts.push(shift);
     }
-    return [...shifts, HALF];
+    return shifts;
 }
 
 async function measure(db: Database, kind: Kind): Promise<Ladder> {
@@ -40,8 +41,8 @@ async function measure(db: Database, kind: Kind): Promise<Ladder> {
     const { rows } = await sql<{ recent: number | null; whole: number | null }>`
         select ${rank('asc', FIRST_RUNG_LISTINGS)} - ${rank('asc', 0)} as recent, ${rank('desc', 0)} - ${rank('asc', 0)} as whole
         from generate_series(0::bigint, 1) half order by half`.execute(db);
-    const [featured = [HALF], others = [HALF]] = rows.map(({ recent, whole }) => shiftsFor(recent, whole));
-    return { featured, others };
+    const [featured = [], others = []] = rows.map(({ recent, whole }) => shiftsFor(recent, whole));
+    return { kind, featured, others };
 }
 
 const ladders = new WeakMap<Database, LRUCache<Kind, Ladder>>();

@@ -1,4 +1,4 @@
-import type { Term } from '@mercado-textil/domain';
+import type { Kind, Term } from '@mercado-textil/domain';
 
 // How a listing's words and fields are named in `search_entries.terms`, and how queries over them are written.
 
@@ -14,11 +14,11 @@ export const startKey = (start: string) => `^${start}`;
 export const LONGEST_START = 2;
 export const settingKey = (key: string) => `~${key}`;
 
-/** Every key that finds a term. */
-export const keysOfTerm = ({ concept, tokens }: Term) => [
-    ...(concept ? [concept] : []),
-    ...tokens.flatMap((token) => [token.key, ...token.parts]),
-];
+/** Every key that finds a term. A word with synonyms needs only its concept, while a phrase also keeps its words. */
+export function keysOfTerm({ concept, tokens }: Term): string[] {
+    const words = concept && tokens.length === 1 ? [] : tokens.map((token) => token.key);
+    return [...(concept ? [concept] : []), ...words, ...tokens.flatMap((token) => token.parts)];
+}
 
 /** A tsquery in its text form. It is cast, never parsed as language, so the database's locale plays no part. */
 export type Query = string;
@@ -28,6 +28,16 @@ export const allOf = (queries: Query[]): Query => `(${queries.join('&')})`;
 export const anyOf = (queries: Query[]): Query => `(${queries.join('|')})`;
 export const not = (query: Query): Query => `!${query}`;
 
+/** Starts every lexeme of a listing, so that offers, requests and the featured of each have lists of their own. */
+export function shelfOf(kind: Kind, featured: boolean): string {
+    const letter = kind.charAt(0);
+    return featured ? letter.toUpperCase() : letter;
+}
+
+export const onShelf = (query: Query, shelf: string): Query => query.replace(/'((?:[^']|'')*)'/g, `'${shelf}$1'`);
+export const ofKind = (query: Query, kind: Kind): Query =>
+    anyOf([true, false].map((featured) => onShelf(query, shelfOf(kind, featured))));
+
 const LOWEST_BAND = 6;
 const HIGHEST_BAND = 26;
 export const PRICE_BANDS = Array.from({ length: HIGHEST_BAND - LOWEST_BAND + 1 }, (_, at) => LOWEST_BAND + at);
@@ -36,4 +46,6 @@ export const centavos = (price: number) => Math.round(price * 100);
 /** Prices within a factor of two share a band, which lets the index narrow by price. */
 export const priceBand = (price: number) =>
     Math.min(Math.max(centavos(price).toString(2).length, LOWEST_BAND), HIGHEST_BAND);
-export const bandLexeme = (band: number | null) => facetLexeme('price', band ?? 'none');
+
+/** `scope` is a subcategory, a category or empty. Within one, most bands are empty and cost nothing to look at. */
+export const bandLexeme = (scope: string, band: number | null) => facetLexeme('price', `${scope}:${band ?? 'none'}`);

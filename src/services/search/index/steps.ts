@@ -1,7 +1,7 @@
-import type { Sort } from '@mercado-textil/domain';
-import type { Ranking } from '../reading/criteria';
-import { HALF, type Ladder, WHOLE } from './ladder';
-import { PRICE_BANDS, type Query, allOf, bandLexeme, has } from './lexemes';
+import type { SearchFilters } from '@mercado-textil/domain';
+import { type Ranking, bandsWithin, priceScope } from '../reading/criteria';
+import { HALF, type Ladder } from './ladder';
+import { PRICE_BANDS, type Query, allOf, bandLexeme, has, ofKind, onShelf, shelfOf } from './lexemes';
 
 /** A place in a list of results: the bucket, then the rank and id that order it. */
 export type Position = [bucket: number, rank: number, id: string];
@@ -18,46 +18,40 @@ export interface Bucket {
     shifts: number[];
 }
 
-/** One look into the index. Steps are taken in order, and only until the page is full. */
-export interface Step {
-    bucket: number;
-    query: Query;
-    floor: number;
-    shift: number;
-    /** The shift of the step before, whose listings this one leaves out. */
-    covered: number | null;
-}
-
-export const bucketsByAge = (ranking: Ranking, ladder: Ladder): Bucket[] =>
+export const bucketsByAge = (ranking: Ranking, { kind, featured, others }: Ladder): Bucket[] =>
     ranking.flatMap((tiers, group) => [
-        ...tiers.map((query) => ({ group, query, floor: 0, shifts: ladder.featured })),
-        ...tiers.map((query) => ({ group, query, floor: 2 ** HALF, shifts: ladder.others })),
+        ...tiers.map((tier) => ({ group, query: onShelf(tier, shelfOf(kind, true)), floor: 0, shifts: featured })),
+        ...tiers.map((tier) => ({
+            group,
+            query: onShelf(tier, shelfOf(kind, false)),
+            floor: 2 ** HALF,
+            shifts: others,
+        })),
     ]);
 
-/** Without a price filter, which `bands` reflects, "a convenir" comes last. */
-export function bucketsByPrice(ranking: Ranking, sort: Sort, bands: number[] | undefined): Bucket[] {
-    const priced = sort === 'price_desc' ? (bands ?? PRICE_BANDS).toReversed() : (bands ?? PRICE_BANDS);
+/** "A convenir" comes last, unless a price filter leaves it out. */
+export function bucketsByPrice(ranking: Ranking, filters: SearchFilters): Bucket[] {
+    const within = bandsWithin(filters);
+    const rising = within ?? PRICE_BANDS;
+    const bands = [...(filters.sort === 'price_desc' ? rising.toReversed() : rising), ...(within ? [] : [null])];
     return ranking.flatMap((tiers, group) =>
-        (bands ? priced : [...priced, null]).map((band) => ({
+        bands.map((band) => ({
             group,
             band,
-            query: allOf([...tiers, has(bandLexeme(band))]),
+            query: ofKind(allOf([has(bandLexeme(priceScope(filters), band)), ...tiers]), filters.kind),
             floor: 0,
-            shifts: [WHOLE],
+            shifts: [],
         })),
     );
 }
 
-export function stepsFrom(buckets: Bucket[], [firstBucket, rank]: Position): Step[] {
-    return buckets.flatMap(({ query, floor, shifts }, bucket) => {
-        if (bucket < firstBucket) return [];
-        const resumes = bucket === firstBucket && shifts[0] !== WHOLE;
-        return shifts.map((shift, rung) => ({
-            bucket,
-            query,
-            floor: resumes ? Math.max(floor, rank) : floor,
-            shift,
-            covered: shifts[rung - 1] ?? null,
-        }));
-    });
+/** What is left to read, for the database's search_steps: it takes a step for each shift, then one with no bound. */
+export function stepsFrom(buckets: Bucket[], [firstBucket, rank]: Position): string {
+    const left = buckets.map(({ query, floor, shifts }, bucket) => ({
+        bucket,
+        query,
+        floor: bucket === firstBucket ? Math.max(floor, rank) : floor,
+        shifts,
+    }));
+    return JSON.stringify(left.slice(firstBucket));
 }

@@ -47,6 +47,8 @@ const attributeFilters = (filters: SearchFilters) =>
         return value === undefined ? [] : [{ attribute, value }];
     });
 
+export const priceScope = ({ subcategory, category }: SearchFilters) => subcategory ?? category ?? '';
+
 /** The bands that a price filter leaves, cheapest first, or nothing without one. */
 export function bandsWithin({ priceMin, priceMax }: SearchFilters): number[] | undefined {
     if (priceMin === undefined && priceMax === undefined) return undefined;
@@ -68,7 +70,7 @@ export function facetsOf(filters: SearchFilters): string[][] {
         exact('category'),
         exact('unit'),
         exact('condition'),
-        bandsWithin(filters)?.map(bandLexeme) ?? [],
+        bandsWithin(filters)?.map((band) => bandLexeme(priceScope(filters), band)) ?? [],
         filters.withPhotos ? [facetLexeme('photos')] : [],
     ].filter((lexemes) => lexemes.length > 0);
 }

@@ -27,7 +27,7 @@ export interface SearchText {
 // These bound the work that one text can cause.
 const MOST_TERMS = 12;
 const MOST_TYPOS = 3;
-const MOST_COMPLETIONS = 40;
+const MOST_COMPLETIONS = 50;
 
 /** They say how goods are sold, and few titles repeat them. */
 const OPTIONAL_KEYS = new Set(keysIn('rollo pieza mayoreo menudeo lote remate remato textil servicio'));
@@ -101,7 +101,7 @@ export async function readSearchText(db: Database, viewer: string | null, typed:
 
     const asked = unknown.map((token) => token.text);
     const listed = asked.length > 0 || start ? await findListedWords(db, viewer, asked, start) : [];
-    const completions = start ? [...listed.filter(({ key }) => key.startsWith(start)), ...completionsOf(start)] : [];
+    const completions = start ? completionsOf(start, listed) : [];
 
     const isHalfTyped = (word: string) => word === unfinished && (!start || completions.length > 0);
     const typos = unknown

@@ -55,9 +55,9 @@ export function nearestWord(word: string, listed: KnownWord[] = []): KnownWord |
     return nearest;
 }
 
-/** Words of the vocabulary that start like this or, failing that, sound as if they did. */
-export function completionsOf(start: string): KnownWord[] {
-    const written = lexicon.words.filter((known) => known.folded.startsWith(start));
+/** These words and the vocabulary's that start like this or, failing any, the vocabulary's that sound as if they did. */
+export function completionsOf(start: string, listed: KnownWord[] = []): KnownWord[] {
+    const written = [...lexicon.words, ...listed].filter((known) => known.folded.startsWith(start));
     if (written.length > 0 || start.length < SHORTEST_TYPO) return written;
     const sound = soundOf(start);
     return lexicon.words.filter((known) => known.sound.startsWith(sound));
