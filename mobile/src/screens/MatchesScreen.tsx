@@ -1,5 +1,40 @@
-import { Screen } from '../components';
+import { PAGE_SIZE } from '@mercado-textil/domain';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+import { EmptyState, PagedList, Screen, Text } from '../components';
+import { ListingCard } from '../components/interest/ListingCard';
+import { space } from '../constants/theme';
+import { useTexts } from '../i18n';
+import type { ScreenProps } from '../navigation/types';
+import { listingQuery } from '../services/listings';
+import { matchesQuery } from '../services/myListings';
 
-export default function MatchesScreen() {
-    return <Screen title="Matches" />;
+export default function MatchesScreen({ route }: ScreenProps<'Matches'>) {
+    const words = useTexts().myListings.matches;
+    const { data: listing } = useQuery(listingQuery(route.params.id));
+    const matches = useInfiniteQuery(matchesQuery(route.params.id, PAGE_SIZE.max));
+    return (
+        <Screen title={listing ? words.title[listing.kind] : words.screenTitle} scroll={false}>
+            <PagedList
+                query={matches}
+                header={
+                    listing && (
+                        <Text variant="small" color="secondary" style={styles.about}>
+                            {words.about(listing.title)}
+                        </Text>
+                    )
+                }
+                renderItem={(match) => <ListingCard listing={match} />}
+                empty={
+                    <EmptyState
+                        icon="people-outline"
+                        title={words.noneTitle}
+                        message={listing && words.none[listing.kind]}
+                    />
+                }
+            />
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({ about: { padding: space.md } });

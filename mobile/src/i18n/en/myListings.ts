@@ -1,3 +1,88 @@
 import type { myListings as source } from '../es/myListings';
 
-export const myListings: typeof source = {};
+const counted = (count: number, noun: string) => `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+
+export const myListings: typeof source = {
+    title: 'My listings',
+    guestMessage: 'Post what you sell or need for free, with no commission.',
+    search: 'Search my listings',
+    shelves: { active: 'Active', sold: 'Sold', paused: 'Paused' },
+    empty: {
+        first: { title: 'Post your first listing', message: 'It is free, takes a minute, and there is no commission.' },
+        active: { title: 'You have no active listings', message: 'Post a new one or resume a paused one.' },
+        sold: { title: 'Nothing sold yet', message: 'What you finish selling stays here.' },
+        paused: {
+            title: 'You have no paused listings',
+            message: 'Pause one to hide it for a while without deleting it.',
+        },
+        search: { title: 'No listing here has that name', message: 'Try another word or another tab.' },
+        post: 'Post a listing',
+    },
+    drafts: {
+        unsent: 'Draft. Tap to finish it.',
+        unconfirmed: 'We could not tell if it was published. Open it and tap Publish: it will not be duplicated.',
+        edit: 'Unsaved changes. Tap to continue.',
+        discard: (title) => `Discard draft: ${title}`,
+        more: 'Show more drafts',
+    },
+    figures: (views, contacts) => `${counted(views, 'view')} · ${counted(contacts, 'contact')}`,
+    hidden: {
+        reports: 'Hidden after several reports. A moderator will review it.',
+        moderator: 'A moderator hid it for breaking the rules.',
+    },
+    actions: {
+        recordSale: 'Record sale',
+        terms: 'Price and quantity',
+        copy: 'Post a similar one',
+        statistics: 'See statistics',
+        feature: 'Feature',
+        featureHint: 'It comes first in searches. It is free.',
+        unfeature: 'Stop featuring',
+        pause: 'Pause',
+        pauseHint: 'Nobody sees it until you resume it.',
+        resume: 'Resume',
+        markSold: { offer: 'Mark sold', request: 'I found it' },
+    },
+    done: {
+        featured: 'Listing featured',
+        unfeatured: 'No longer featured',
+        paused: 'Listing paused',
+        resumed: 'Your listing is active again',
+        sold: 'The listing moved to Sold',
+        deleted: 'Listing deleted',
+        confirmed: 'Thank you. Your listing stays active.',
+    },
+    soldQuestion: {
+        title: 'Move it to Sold?',
+        message: (title) => `“${title}” stops showing in searches and can no longer be edited.`,
+        confirm: 'Yes, move to Sold',
+    },
+    deleteQuestion: {
+        title: 'Delete this listing?',
+        message: (title) => `“${title}” is deleted with its photos. This cannot be undone.`,
+        confirm: 'Yes, delete',
+    },
+    zeroSells: 'At 0, the listing moves to Sold.',
+    stillAvailable: {
+        question: { offer: 'Still available?', request: 'Still looking for it?' },
+        since: (ago) => `You updated it ${ago}.`,
+        yes: 'Yes',
+        sold: { offer: 'It is sold', request: 'I found it' },
+    },
+    matches: {
+        title: { offer: 'Who needs this', request: 'Who sells this' },
+        screenTitle: 'Matches',
+        about: (title) => `For your listing “${title}”. Those in your state come first.`,
+        seeAll: 'See all matches',
+        noneTitle: 'No matches yet',
+        none: {
+            offer: 'Nobody has asked for this yet. Your offer already shows in searches.',
+            request: 'Nobody offers this yet. Suppliers will see your listing under Requests.',
+        },
+    },
+    page: {
+        share: 'Share my page',
+        message: (business) => `See the listings of ${business}:`,
+        copied: 'Link copied. Paste it anywhere.',
+    },
+};

@@ -7,6 +7,7 @@ export const posting: typeof source = {
     next: 'Next',
     skipPhotos: 'Continue without photos',
     publish: 'Publish',
+    published: 'Done! Your listing is published.',
     saveChanges: 'Save changes',
     saved: 'Changes saved',
     waitingForPhotos: 'Wait for the photos to upload',
@@ -39,7 +40,6 @@ export const posting: typeof source = {
         hint: 'Touch and hold the box, then choose “Paste”.',
         fill: 'Fill in my listing',
         filled: 'Done, we filled in what your message said. Check it on each step.',
-        another: 'Paste another message',
         replaceTitle: 'Replace what you wrote?',
         replaceMessage: 'The text and price change to those of the message. The photos stay.',
         replace: 'Use the message',
@@ -48,8 +48,8 @@ export const posting: typeof source = {
     },
     kind: {
         label: 'Selling or looking?',
-        offer: { label: 'I sell', hint: 'It is an offer' },
-        request: { label: 'I need', hint: 'It is a request' },
+        offer: 'I sell',
+        request: 'I need',
         category: 'What is your listing about?',
         categoryMissing: 'Choose a category.',
         subcategoryMissing: 'Choose the type from the list.',
@@ -68,12 +68,14 @@ export const posting: typeof source = {
         },
         description: 'Description',
         count: (used, max) => `${used} of ${max} characters`,
+        noPhoneNeeded: 'No need for your phone number: the listing has a WhatsApp button.',
         phonesHidden:
             'Phone numbers typed here are hidden, to protect you. People reach you with the listing’s WhatsApp button.',
     },
     attributes: {
         title: 'More details',
         hint: (examples) => `Optional: ${examples}…`,
+        example: (example) => `E.g. ${example}`,
     },
     photos: {
         help: {

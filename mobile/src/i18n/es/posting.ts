@@ -5,6 +5,7 @@ export const posting = {
     next: 'Siguiente',
     skipPhotos: 'Seguir sin fotos',
     publish: 'Publicar',
+    published: '¡Listo! Tu anuncio ya está publicado.',
     saveChanges: 'Guardar cambios',
     saved: 'Cambios guardados',
     waitingForPhotos: 'Espera a que suban las fotos',
@@ -37,7 +38,6 @@ export const posting = {
         hint: 'Deja el dedo sobre el cuadro y elige «Pegar».',
         fill: 'Llenar mi anuncio',
         filled: 'Listo, llenamos lo que decía tu mensaje. Revísalo en cada paso.',
-        another: 'Pegar otro mensaje',
         replaceTitle: '¿Cambiar lo que ya escribiste?',
         replaceMessage: 'El texto y el precio se cambian por los del mensaje. Las fotos se quedan.',
         replace: 'Usar el mensaje',
@@ -46,8 +46,8 @@ export const posting = {
     },
     kind: {
         label: '¿Vendes o buscas?',
-        offer: { label: 'Vendo', hint: 'Es una oferta' },
-        request: { label: 'Busco', hint: 'Es una solicitud' },
+        offer: 'Vendo',
+        request: 'Busco',
         category: '¿De qué es tu anuncio?',
         categoryMissing: 'Elige una categoría.',
         subcategoryMissing: 'Elige el tipo de la lista.',
@@ -66,12 +66,14 @@ export const posting = {
         },
         description: 'Descripción',
         count: (used: string, max: string) => `${used} de ${max} letras`,
+        noPhoneNeeded: 'No hace falta tu teléfono: el anuncio lleva botón de WhatsApp.',
         phonesHidden:
             'Los teléfonos que escribas aquí se ocultan, para cuidarte. Te contactan con el botón de WhatsApp del anuncio.',
     },
     attributes: {
         title: 'Más detalles',
         hint: (examples: string) => `Opcional: ${examples}…`,
+        example: (example: string) => `Ej. ${example}`,
     },
     photos: {
         help: {

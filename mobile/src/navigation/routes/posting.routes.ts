@@ -2,8 +2,10 @@ import type { NewListing } from '@mercado-textil/domain';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
+export type PostParams = { editId?: string; copyId?: string; prefill?: Partial<NewListing> };
+
 export type PostingParams = {
-    Post: { editId?: string; copyId?: string; prefill?: Partial<NewListing> } | undefined;
+    Post: PostParams | undefined;
     Matches: { id: string };
 };
 

@@ -1,5 +1,21 @@
-import { Screen } from '../../components';
+import { Screen, SignInPrompt } from '../../components';
+import { OwnListings } from '../../components/myListings/OwnListings';
+import { useTexts } from '../../i18n';
+import { useUser } from '../../stores/session';
 
 export default function MyListingsScreen() {
-    return <Screen title="MyListings" />;
+    const { myListings } = useTexts();
+    const user = useUser();
+    if (!user) {
+        return (
+            <Screen title={myListings.title}>
+                <SignInPrompt icon="pricetags-outline" message={myListings.guestMessage} />
+            </Screen>
+        );
+    }
+    return (
+        <Screen title={myListings.title} scroll={false}>
+            <OwnListings key={user.id} ownerId={user.id} />
+        </Screen>
+    );
 }

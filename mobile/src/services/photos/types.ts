@@ -26,3 +26,11 @@ export interface PhotoDevice {
     /** The address of an upright JPEG within `PHOTO_LIMITS`. */
     shrink(uri: string): Promise<string>;
 }
+
+/** Where a draft's photos outlast the app. */
+export interface PhotoShelf {
+    keep(id: string, uri: string): Promise<void>;
+    /** An address to show or upload, or null if the photo is gone. */
+    open(id: string): Promise<string | null>;
+    remove(id: string): Promise<void>;
+}

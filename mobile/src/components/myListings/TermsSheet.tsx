@@ -1,0 +1,42 @@
+import type { Listing } from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useTermsForm } from '../../hooks/myListings/useTermsForm';
+import { useOnline } from '../../hooks/useOnline';
+import { useTexts } from '../../i18n';
+import { PriceField, QuantityField } from '../posting/TermFields';
+import { Button, ErrorBox, Sheet, Text } from '..';
+
+function TermsForm({ listing, onSaved }: { listing: Listing; onSaved: () => void }) {
+    const { common, myListings } = useTexts();
+    const online = useOnline();
+    const form = useTermsForm(listing, onSaved);
+    const sellsOut = listing.kind === 'offer' && form.values.quantity.trim() === '0';
+    return (
+        <View style={styles.form}>
+            <Text variant="bodyStrong">{listing.title}</Text>
+            <PriceField unit={listing.unit} {...form.field('price')} />
+            <QuantityField unit={listing.unit} {...form.field('quantity')} />
+            {sellsOut && <Text variant="small">{myListings.zeroSells}</Text>}
+            <ErrorBox message={form.problem} />
+            <Button
+                label={common.save}
+                loading={form.busy}
+                disabledReason={!online && common.noConnection}
+                onPress={form.save}
+            />
+        </View>
+    );
+}
+
+/** A new price or stock without opening the wizard. */
+export function TermsSheet({ listing, visible, onClose }: { listing: Listing; visible: boolean; onClose: () => void }) {
+    const { terms } = useTexts().myListings.actions;
+    return (
+        <Sheet visible={visible} title={terms} onClose={onClose}>
+            <TermsForm key={listing.id} listing={listing} onSaved={onClose} />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md } });

@@ -1,0 +1,115 @@
+import { type Attribute, attributesFor, formatAttribute, formatQuantity, type Unit } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import type { StepProps } from '../../hooks/posting/useWizard';
+import { useLanguage, useTexts } from '../../i18n';
+import { readForm, unitOf } from '../../services/posting/draftForm';
+import { Card, Chip, ChipRow, Divider, Field, Icon, Row, SwitchRow, TextField } from '..';
+import { AmountField } from './AmountField';
+
+const EXAMPLES_SHOWN = 3;
+
+interface AttributeFieldProps {
+    attribute: Attribute;
+    value: string | boolean | undefined;
+    /** Counts an amount that has no unit of its own. */
+    unit: Unit;
+    error?: string;
+    onChange: (value: string | boolean) => void;
+}
+
+function AttributeField({ attribute, value, unit, error, onChange }: AttributeFieldProps) {
+    const language = useLanguage();
+    const { example } = useTexts().posting.attributes;
+    const label = attribute.label[language];
+    const input = { label, error, value: typeof value === 'string' ? value : '', onChangeText: onChange };
+
+    switch (attribute.type) {
+        case 'text':
+            return <TextField {...input} placeholder={example(attribute.example)} style={styles.field} />;
+        case 'number':
+            return (
+                <AmountField
+                    {...input}
+                    places={attribute.places}
+                    suffix={attribute.unit?.[language]}
+                    describe={(amount) =>
+                        attribute.unit
+                            ? formatAttribute(attribute, amount, language)
+                            : formatQuantity(amount, unit, language)
+                    }
+                    style={styles.field}
+                />
+            );
+        case 'choice':
+            return (
+                <Field label={label} error={error} style={styles.field}>
+                    <ChipRow>
+                        {attribute.options.map((option) => (
+                            <Chip
+                                key={option.value}
+                                label={option.label[language]}
+                                selected={option.value === value}
+                                onPress={() => onChange(option.value === value ? '' : option.value)}
+                            />
+                        ))}
+                    </ChipRow>
+                </Field>
+            );
+        case 'flag':
+            return <SwitchRow label={label} value={value === true} onChange={onChange} />;
+    }
+}
+
+/** The category's optional details, folded away behind a line that sums them up. */
+export function AttributeFields({ draft: { form }, errors, change }: StepProps) {
+    const words = useTexts().posting.attributes;
+    const language = useLanguage();
+    const [open, setOpen] = useState(false);
+    const attributes = form.category ? attributesFor(form.category, form.kind) : [];
+    const errorOf = ({ key }: Attribute) => errors[`attributes.${key}`];
+    if (!open && attributes.some(errorOf)) setOpen(true);
+
+    const values = readForm(form, []).fields.attributes;
+    const stated = attributes.flatMap((attribute) => {
+        const value = values[attribute.key];
+        if (value === undefined) return [];
+        const text = formatAttribute(attribute, value, language);
+        return attribute.type === 'flag' ? text : `${attribute.label[language]}: ${text}`;
+    });
+    const examples = attributes.slice(0, EXAMPLES_SHOWN).map(({ label }) => label[language].toLowerCase());
+
+    return (
+        <Card flush>
+            <Row
+                icon="options-outline"
+                label={words.title}
+                hint={stated.join(' · ') || words.hint(examples.join(', '))}
+                trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />}
+                aria-expanded={open}
+                onPress={() => setOpen(!open)}
+            />
+            {open && <Divider />}
+            {open && (
+                <View style={styles.fields}>
+                    {attributes.map((attribute) => (
+                        <AttributeField
+                            key={attribute.key}
+                            attribute={attribute}
+                            value={form.attributes[attribute.key]}
+                            unit={unitOf(form)}
+                            error={errorOf(attribute)}
+                            onChange={(value) => change({ attributes: { ...form.attributes, [attribute.key]: value } })}
+                        />
+                    ))}
+                </View>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    fields: { paddingVertical: space.sm },
+    field: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -1,0 +1,31 @@
+import { cleanLine, hidePhones } from '@mercado-textil/domain';
+import { usePhotoUri } from '../../hooks/posting/usePhotoUri';
+import { useTexts } from '../../i18n';
+import { readForm } from '../../services/posting/draftForm';
+import { acceptedPhotos } from '../../services/posting/drafts';
+import type { Draft } from '../../services/posting/draftSchema';
+import { useUser } from '../../stores/session';
+import { Field, ListingCardView } from '..';
+
+/** The card as buyers will see it. */
+export function DraftPreview({ draft }: { draft: Draft }) {
+    const { preview } = useTexts().posting.terms;
+    const thumbnail = usePhotoUri(acceptedPhotos(draft)[0]);
+    const verified = useUser()?.verified === 'verified';
+    const { category, state, title, quantity, ...fields } = readForm(draft.form, []).fields;
+    if (!category || !state) return null;
+    return (
+        <Field label={preview}>
+            <ListingCardView
+                listing={{
+                    ...fields,
+                    ...{ category, state, thumbnail, verified },
+                    title: hidePhones(cleanLine(title)),
+                    quantityLeft: quantity,
+                    featured: false,
+                    status: 'active',
+                }}
+            />
+        </Field>
+    );
+}

@@ -1,0 +1,50 @@
+import { CATEGORIES, CATEGORY_NAMES, type Category, KINDS } from '@mercado-textil/domain';
+import type { StepProps } from '../../hooks/posting/useWizard';
+import { useLanguage, useTexts } from '../../i18n';
+import { SubcategoryPicker } from '../browse/SubcategoryPicker';
+import { CATEGORY_LOOKS, ChoiceTiles, Field, Segmented } from '..';
+import { PasteAdvert } from './PasteAdvert';
+
+export function KindStep({ draft, errors, change }: StepProps) {
+    const words = useTexts().posting.kind;
+    const language = useLanguage();
+    const { form } = draft;
+
+    function chooseCategory(category: Category) {
+        if (category !== form.category) change({ category, subcategory: null });
+    }
+
+    return (
+        <>
+            {!draft.editing && <PasteAdvert draft={draft} change={change} />}
+            <Field label={words.label}>
+                <Segmented
+                    label={words.label}
+                    options={KINDS.map((value) => ({ value, label: words[value] }))}
+                    value={form.kind}
+                    onChange={(kind) => change({ kind })}
+                />
+            </Field>
+            <Field label={words.category} error={errors.category}>
+                <ChoiceTiles
+                    label={words.category}
+                    options={CATEGORIES.map((value) => ({
+                        value,
+                        label: CATEGORY_NAMES[value].short[language],
+                        icon: CATEGORY_LOOKS[value].icon,
+                    }))}
+                    value={form.category}
+                    onChange={chooseCategory}
+                />
+            </Field>
+            {form.category && (
+                <SubcategoryPicker
+                    category={form.category}
+                    value={form.subcategory}
+                    error={errors.subcategory}
+                    onChange={({ category, slug }) => change({ category, subcategory: slug })}
+                />
+            )}
+        </>
+    );
+}

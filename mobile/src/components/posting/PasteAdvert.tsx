@@ -1,0 +1,80 @@
+import { type AdvertProduct, type Language, formatMoney, perUnit } from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { usePastedAdvert } from '../../hooks/posting/usePastedAdvert';
+import type { StepProps } from '../../hooks/posting/useWizard';
+import { useLanguage, useTexts } from '../../i18n';
+import { ActionSheet, Button, type MenuAction, TextField, TipBox } from '..';
+
+const priceOf = ({ price, unit }: AdvertProduct, language: Language) =>
+    price === undefined ? undefined : `${formatMoney(price)} ${unit ? perUnit(unit, language) : ''}`.trim();
+
+/** "Pega tu mensaje": fills the wizard from an advert already written in a chat. */
+export function PasteAdvert(props: Omit<StepProps, 'errors'>) {
+    const { posting } = useTexts();
+    const words = posting.paste;
+    const language = useLanguage();
+    const advert = usePastedAdvert(props);
+    const { priceList } = advert;
+
+    const products = (priceList?.products ?? []).map((product, index): MenuAction => ({
+        label: `${index + 1}. ${product.title ?? posting.draft.untitled}`,
+        hint: priceOf(product, language),
+        icon: 'pricetag-outline',
+        onPress: () => advert.fill(product),
+    }));
+
+    return (
+        <>
+            {advert.stage === 'offered' && (
+                <TipBox icon="logo-whatsapp" message={words.pitch}>
+                    <Button
+                        compact
+                        variant="secondary"
+                        icon="clipboard-outline"
+                        label={words.action}
+                        onPress={advert.paste}
+                    />
+                </TipBox>
+            )}
+            {advert.stage === 'typing' && (
+                <View style={styles.box}>
+                    <TextField
+                        multiline
+                        label={words.label}
+                        hint={words.hint}
+                        value={advert.message}
+                        onChangeText={advert.setMessage}
+                    />
+                    <Button
+                        variant="secondary"
+                        icon="sparkles-outline"
+                        label={words.fill}
+                        disabled={!advert.message.trim()}
+                        onPress={advert.fillFromMessage}
+                    />
+                </View>
+            )}
+            {advert.stage === 'filled' && (
+                <View role="status" aria-live="polite">
+                    <TipBox tone="success" icon="checkmark-circle-outline" message={words.filled} />
+                </View>
+            )}
+            <ActionSheet
+                visible={priceList !== undefined}
+                title={words.whichProduct}
+                onClose={advert.closePriceList}
+                actions={[
+                    ...products,
+                    priceList && {
+                        label: words.wholeList,
+                        icon: 'list-outline',
+                        onPress: () => advert.fill(priceList.draft),
+                    },
+                ]}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ box: { gap: space.sm } });

@@ -1,0 +1,88 @@
+import { MAX_PHOTOS } from '@mercado-textil/domain';
+import { openSettings } from 'expo-linking';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { border, radius, space } from '../../constants/theme';
+import type { StepProps } from '../../hooks/posting/useWizard';
+import { makeStyles } from '../../hooks/useTheme';
+import { useTexts } from '../../i18n';
+import type { PhotoSource } from '../../services/photoPicker';
+import { choosePhotos, roomForPhotos } from '../../services/posting/draftPhotos';
+import { acceptedPhotos } from '../../services/posting/drafts';
+import { Button, ErrorBox, Icon, type IconName, Pressable, Text, TipBox } from '..';
+import { PhotoGrid } from './PhotoGrid';
+
+const SOURCES: { source: PhotoSource; icon: IconName }[] = [
+    { source: 'camera', icon: 'camera-outline' },
+    { source: 'gallery', icon: 'images-outline' },
+];
+
+export function PhotosStep({ draft, errors }: StepProps) {
+    const styles = useStyles();
+    const { photos: words, picker } = useTexts().posting;
+    const [obstacle, setObstacle] = useState<{ status: 'denied' | 'unavailable'; source: PhotoSource }>();
+    const { kind } = draft.form;
+    const count = acceptedPhotos(draft).length;
+    const full = roomForPhotos(draft) === 0;
+
+    async function choose(source: PhotoSource) {
+        const status = await choosePhotos(draft, source);
+        setObstacle(status === 'denied' || status === 'unavailable' ? { status, source } : undefined);
+    }
+
+    return (
+        <>
+            <TipBox message={words.help[kind]} />
+            <ErrorBox message={errors.photos} />
+            {obstacle && (
+                <ErrorBox message={`${picker[obstacle.status][obstacle.source]} ${words.withoutPhotos}`}>
+                    {obstacle.status === 'denied' && (
+                        <Button
+                            compact
+                            variant="secondary"
+                            label={picker.openSettings}
+                            onPress={() => openSettings()}
+                        />
+                    )}
+                </ErrorBox>
+            )}
+            <View style={styles.sources}>
+                {SOURCES.map(({ source, icon }) => (
+                    <Pressable
+                        key={source}
+                        disabled={full}
+                        onPress={() => choose(source)}
+                        style={[styles.source, full && styles.unavailable]}
+                    >
+                        <Icon name={icon} size="lg" color={full ? 'muted' : 'brand'} />
+                        <Text variant="label" color={full ? 'muted' : 'brand'} center>
+                            {words[source]}
+                        </Text>
+                    </Pressable>
+                ))}
+            </View>
+            <Text variant="small" color="muted">
+                {words.count(count, MAX_PHOTOS[kind]) + (count > 1 ? `. ${words.arrangeHint}` : '')}
+            </Text>
+            <PhotoGrid draft={draft} />
+        </>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    sources: { flexDirection: 'row', gap: space.sm },
+    source: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.xs,
+        paddingHorizontal: space.sm,
+        paddingVertical: space.md,
+        borderRadius: radius.lg,
+        borderWidth: border.strong,
+        borderStyle: 'dashed',
+        borderColor: colors.brand,
+        backgroundColor: colors.brandTint,
+    },
+    unavailable: { borderColor: colors.hairline, backgroundColor: colors.inset },
+}));

@@ -1,0 +1,54 @@
+import {
+    DESCRIPTION_MAX,
+    HIDDEN_PHONE,
+    TITLE_LENGTH,
+    countCharacters,
+    formatNumber,
+    hidePhones,
+} from '@mercado-textil/domain';
+import type { StepProps } from '../../hooks/posting/useWizard';
+import { useTexts } from '../../i18n';
+import { TextField, TipBox } from '..';
+import { AttributeFields } from './AttributeFields';
+
+const COUNT_FROM_SHARE = 0.75;
+
+export function TextStep({ draft, errors, change }: StepProps) {
+    const words = useTexts().posting.text;
+    const { form } = draft;
+    const hasPhone = [form.title, form.description].some((text) => hidePhones(text).includes(HIDDEN_PHONE));
+
+    // A limit on the input itself would cut pasted text without a word.
+    function counter(text: string, max: number) {
+        const used = countCharacters(text);
+        return used >= max * COUNT_FROM_SHARE ? words.count(formatNumber(used), formatNumber(max)) : undefined;
+    }
+
+    return (
+        <>
+            <TipBox message={words.help[form.kind]} />
+            <TextField
+                label={words.title}
+                placeholder={form.category ? words.examples[form.category] : undefined}
+                value={form.title}
+                onChangeText={(title) => change({ title })}
+                hint={counter(form.title, TITLE_LENGTH.max)}
+                error={errors.title}
+                autoCapitalize="sentences"
+                returnKeyType="done"
+            />
+            <TextField
+                multiline
+                optional
+                label={words.description}
+                value={form.description}
+                onChangeText={(description) => change({ description })}
+                hint={counter(form.description, DESCRIPTION_MAX) ?? (hasPhone ? undefined : words.noPhoneNeeded)}
+                error={errors.description}
+                autoCapitalize="sentences"
+            />
+            {hasPhone && <TipBox tone="info" icon="lock-closed-outline" message={words.phonesHidden} />}
+            <AttributeFields draft={draft} errors={errors} change={change} />
+        </>
+    );
+}

@@ -1,0 +1,83 @@
+import type { Listing, User } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useBackThroughSteps } from '../../hooks/posting/useBackThroughSteps';
+import { useDraftUploads } from '../../hooks/posting/useDraftUploads';
+import { useWizard } from '../../hooks/posting/useWizard';
+import { useTexts } from '../../i18n';
+import { goToTab } from '../../navigation/navigationRef';
+import { discardDraft, holdsWork } from '../../services/posting/drafts';
+import type { Draft } from '../../services/posting/draftSchema';
+import { showPublished } from '../../stores/myListingsView';
+import { IconButton, Screen, toast } from '..';
+import { DraftNotice, WizardTitle } from './DraftStatus';
+import { KindStep } from './KindStep';
+import { PhotosStep } from './PhotosStep';
+import { StepIndicator } from './StepIndicator';
+import { TermsStep } from './TermsStep';
+import { TextStep } from './TextStep';
+import { WizardFooter } from './WizardFooter';
+
+const STEPS = [KindStep, TextStep, PhotosStep, TermsStep];
+
+export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; resumed: boolean }) {
+    const { common, posting } = useTexts();
+    const navigation = useNavigation();
+    const { step } = draft;
+    const uploads = useDraftUploads(draft);
+    const wizard = useWizard(draft, finish);
+    const allowLeaving = useBackThroughSteps(step, wizard.goTo);
+
+    function leave() {
+        allowLeaving();
+        if (navigation.canGoBack()) navigation.goBack();
+        else goToTab('MyListings');
+    }
+
+    function close() {
+        if (holdsWork(draft)) toast.info(posting.draft.kept);
+        leave();
+    }
+
+    function finish(listing: Listing | null) {
+        void discardDraft(draft.slot);
+        if (listing && !draft.editing?.published) {
+            toast.success(posting.published);
+            showPublished(listing);
+            allowLeaving();
+            goToTab('MyListings');
+        } else {
+            toast.success(posting.saved);
+            if (navigation.isFocused()) leave();
+        }
+    }
+
+    const scroller = useRef<ScrollView>(null);
+    useEffect(() => {
+        Keyboard.dismiss();
+        scroller.current?.scrollTo({ y: 0, animated: false });
+    }, [step]);
+
+    const Step = STEPS[step] ?? KindStep;
+    return (
+        <Screen
+            back={step > 0 ? 'arrow' : 'close'}
+            onBack={step > 0 ? () => wizard.goTo(step - 1) : close}
+            headerContent={<WizardTitle draft={draft} />}
+            actions={step > 0 && <IconButton icon="close" label={common.close} onPress={close} />}
+            scrollRef={scroller}
+            footer={<WizardFooter draft={draft} uploads={uploads} wizard={wizard} />}
+        >
+            <StepIndicator step={step} onSelect={wizard.goTo} />
+            <DraftNotice user={user} draft={draft} resumed={resumed} />
+            {/* What is typed while it is being sent would not be in the listing. */}
+            <View key={draft.idempotencyKey} pointerEvents={wizard.busy ? 'none' : undefined} style={styles.step}>
+                <Step draft={draft} errors={wizard.errors} change={wizard.change} />
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ step: { gap: space.md } });

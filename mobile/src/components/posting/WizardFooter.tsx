@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import type { useDraftUploads } from '../../hooks/posting/useDraftUploads';
+import { useTapGuard } from '../../hooks/posting/useTapGuard';
+import type { useWizard } from '../../hooks/posting/useWizard';
+import { useOnline } from '../../hooks/useOnline';
+import { useTexts } from '../../i18n';
+import { acceptedPhotos } from '../../services/posting/drafts';
+import type { Draft } from '../../services/posting/draftSchema';
+import { LAST_STEP, PHOTO_STEP } from '../../services/posting/steps';
+import { Button, ErrorBox } from '..';
+
+interface WizardFooterProps {
+    draft: Draft;
+    uploads: ReturnType<typeof useDraftUploads>;
+    wizard: ReturnType<typeof useWizard>;
+}
+
+/** Next, then Publish. An edit can be saved from any step. */
+export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
+    const { common, posting } = useTexts();
+    const online = useOnline();
+    // A double tap on Next must not skip a step, and least of all publish unseen.
+    const guard = useTapGuard();
+    const { step } = draft;
+    const saving = draft.editing?.published ?? false;
+    const skipping = step === PHOTO_STEP && !saving && acceptedPhotos(draft).length === 0;
+    const photosReason = { done: null, pending: posting.waitingForPhotos, failed: posting.photosFailed }[uploads];
+
+    function next() {
+        guard.hold();
+        wizard.goTo(step + 1);
+    }
+
+    return (
+        <>
+            <ErrorBox message={wizard.problem} />
+            <View pointerEvents={guard.pointerEvents} style={styles.buttons}>
+                {step < LAST_STEP && (
+                    <Button
+                        label={skipping ? posting.skipPhotos : posting.next}
+                        variant={saving ? 'secondary' : 'primary'}
+                        onPress={next}
+                        style={styles.button}
+                    />
+                )}
+                {(saving || step === LAST_STEP) && (
+                    <Button
+                        label={saving ? posting.saveChanges : posting.publish}
+                        loading={wizard.busy}
+                        disabledReason={online ? photosReason : common.noConnection}
+                        onPress={wizard.submit}
+                        style={styles.button}
+                    />
+                )}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    button: { flexGrow: 1, flexShrink: 1 },
+});

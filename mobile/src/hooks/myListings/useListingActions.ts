@@ -1,0 +1,84 @@
+import { type Listing, type ListingChanges, api } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTexts } from '../../i18n';
+import { call } from '../../services/client';
+import { listingQuery, refreshListings } from '../../services/listings';
+import { changeListing } from '../../services/posting/changeListing';
+import { discardDraft } from '../../services/posting/drafts';
+import { queryClient } from '../../services/queryClient';
+import { confirm } from '../../stores/dialog';
+import { slotOf } from '../../stores/drafts';
+import { type ToastAction, toast } from '../../stores/toast';
+
+export type ListingActions = ReturnType<typeof useListingActions>;
+
+/** What an owner can do to a listing from its row. Each says how it went, and what cannot be undone asks first. */
+export function useListingActions() {
+    const { common, myListings: words } = useTexts();
+    const navigation = useNavigation();
+
+    return useMemo(() => {
+        async function attempt(work: Promise<unknown>, done: string, undo?: ToastAction): Promise<boolean> {
+            try {
+                await work;
+                toast.success(done, undo);
+                return true;
+            } catch (error) {
+                toast.error(error);
+                // A refusal usually means that the row is out of date.
+                void refreshListings();
+                return false;
+            }
+        }
+        const change = ({ id }: Listing, changes: ListingChanges, done: string, undo?: ToastAction) =>
+            attempt(changeListing(id, changes), done, undo);
+        const resume = (listing: Listing) => change(listing, { status: 'active' }, words.done.resumed);
+        const dropEdit = ({ ownerId, id }: Listing) => discardDraft(slotOf(ownerId, id));
+        const agrees = (question: typeof words.soldQuestion, { title }: Listing, danger: boolean) =>
+            confirm({
+                title: question.title,
+                message: question.message(title),
+                confirmLabel: question.confirm,
+                danger,
+            });
+
+        /** The row has the whole listing, so the next screen shows it at once, even offline. */
+        function handOver(listing: Listing): string {
+            queryClient.setQueryData(listingQuery(listing.id).queryKey, listing);
+            return listing.id;
+        }
+
+        return {
+            open: (listing: Listing) => navigation.navigate('Listing', { id: handOver(listing) }),
+            edit: (listing: Listing) => navigation.navigate('Post', { editId: handOver(listing) }),
+            copy: (listing: Listing) => navigation.navigate('Post', { copyId: handOver(listing) }),
+            showMatches: (listing: Listing) => navigation.navigate('Matches', { id: handOver(listing) }),
+            showStatistics: ({ id }: Listing) => navigation.navigate('ListingStats', { id }),
+            confirmAvailable: (listing: Listing) => change(listing, {}, words.done.confirmed),
+            toggleFeatured: (listing: Listing) =>
+                change(
+                    listing,
+                    { featured: !listing.featured },
+                    words.done[listing.featured ? 'unfeatured' : 'featured'],
+                ),
+            resume,
+            pause: (listing: Listing) =>
+                change(listing, { status: 'paused' }, words.done.paused, {
+                    label: common.undo,
+                    onPress: () => resume(listing),
+                }),
+            async markSold(listing: Listing) {
+                if (!(await agrees(words.soldQuestion, listing, false))) return;
+                if (await change(listing, { status: 'sold' }, words.done.sold)) await dropEdit(listing);
+            },
+            async remove(listing: Listing) {
+                if (!(await agrees(words.deleteQuestion, listing, true))) return;
+                const removal = call(api.deleteListing, { params: { id: listing.id } }).then(
+                    () => void refreshListings(),
+                );
+                if (await attempt(removal, words.done.deleted)) await dropEdit(listing);
+            },
+        };
+    }, [common, words, navigation]);
+}

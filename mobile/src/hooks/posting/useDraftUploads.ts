@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { recoverPhotos } from '../../services/posting/draftPhotos';
+import { acceptedPhotos } from '../../services/posting/drafts';
+import type { Draft } from '../../services/posting/draftSchema';
+import { retryUploads, useTransfers } from '../../services/posting/uploads';
+import { useOnline } from '../useOnline';
+
+/** Keeps a draft's photos uploading on every step, and says where they stand. */
+export function useDraftUploads(draft: Draft): 'done' | 'pending' | 'failed' {
+    const { slot } = draft;
+    const online = useOnline();
+    useEffect(() => void recoverPhotos(slot), [slot]);
+    useEffect(() => {
+        if (online) void retryUploads(slot);
+    }, [slot, online]);
+
+    const unsent = acceptedPhotos(draft).filter(({ url }) => !url);
+    const failed = useTransfers((transfers) => unsent.some(({ id }) => transfers[id]?.phase === 'failed'));
+    return failed ? 'failed' : unsent.length > 0 ? 'pending' : 'done';
+}

@@ -1,0 +1,26 @@
+import { type ListingStatus, api } from '@mercado-textil/domain';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { call } from './client';
+import { LISTINGS, byCursor } from './listings';
+
+export const myListingsQuery = (status: Exclude<ListingStatus, 'removed'>[], q = '') =>
+    infiniteQueryOptions({
+        ...byCursor,
+        queryKey: [LISTINGS, 'mine', status.join(), q],
+        queryFn: ({ pageParam, signal }) =>
+            call(api.myListings, { query: { status, q: q || undefined, cursor: pageParam }, signal }),
+        meta: { persist: q === '' },
+    });
+
+export const myCountsQuery = queryOptions({
+    queryKey: [LISTINGS, 'myCounts'],
+    queryFn: ({ signal }) => call(api.myListingCounts, { signal }),
+    meta: { persist: true },
+});
+
+export const matchesQuery = (id: string, limit: number) =>
+    infiniteQueryOptions({
+        ...byCursor,
+        queryKey: [LISTINGS, 'matches', id, limit],
+        queryFn: ({ signal }) => call(api.listingMatches, { params: { id }, query: { limit }, signal }),
+    });

@@ -1,0 +1,106 @@
+import {
+    ATTRIBUTES,
+    type AdvertProduct,
+    type Attributes,
+    type Condition,
+    type FieldErrors,
+    INPUT_PROBLEMS,
+    type NewListing,
+    PRICE_PLACES,
+    QUANTITY_PLACES,
+    type Unit,
+    amountToText,
+    attributesFor,
+    findSubcategory,
+    newListing,
+    parseAmount,
+    quantityPlaces,
+    validate,
+} from '@mercado-textil/domain';
+import { currentLanguage, currentTexts } from '../../i18n';
+import { type DraftForm, draftForm } from './draftSchema';
+
+const chosenSubcategory = ({ category, subcategory }: DraftForm) =>
+    category && subcategory ? findSubcategory(category, subcategory) : undefined;
+
+export const unitOf = (form: DraftForm): Unit => form.unit ?? chosenSubcategory(form)?.unit ?? 'piece';
+
+export const conditionOf = (form: DraftForm): Condition =>
+    form.category === 'services' ? 'na' : (form.condition ?? chosenSubcategory(form)?.condition ?? 'new');
+
+function attributeTexts(attributes: NewListing['attributes'] = {}): DraftForm['attributes'] {
+    const texts: DraftForm['attributes'] = {};
+    for (const attribute of ATTRIBUTES) {
+        const value = attributes[attribute.key];
+        if (value == null) continue;
+        const places = attribute.type === 'number' ? attribute.places : QUANTITY_PLACES;
+        texts[attribute.key] = typeof value === 'number' ? amountToText(value, places) : value;
+    }
+    return texts;
+}
+
+/** The form that shows these fields, and that reads back as exactly them. */
+export function formFrom(fields: Partial<NewListing> & Pick<AdvertProduct, 'priceQuestion'>): DraftForm {
+    const { price, quantity, attributes, category, condition } = fields;
+    return draftForm.parse({
+        ...fields,
+        price: price == null ? '' : amountToText(price),
+        quantity: quantity ? amountToText(quantity, QUANTITY_PLACES) : '',
+        attributes: attributeTexts(attributes),
+        // A service has no condition to carry into another category.
+        condition: category === 'services' ? null : condition,
+    });
+}
+
+/** The listing's fields as the form has them, and the amounts that could not be read. */
+export function readForm(form: DraftForm, photos: string[]) {
+    const { kind, category, subcategory, title, description, state, municipality } = form;
+    const unread: FieldErrors = {};
+    function amount(field: string, text: string, places: number): number | null {
+        if (!text.trim()) return null;
+        const parsed = parseAmount(text, places);
+        if ('value' in parsed) return parsed.value;
+        unread[field] = INPUT_PROBLEMS[parsed.error][currentLanguage()];
+        return null;
+    }
+
+    // What was typed for another category stays in the form, in case the poster goes back to it.
+    const attributes: Attributes = {};
+    for (const attribute of category ? attributesFor(category, kind) : []) {
+        const typed = form.attributes[attribute.key];
+        const value =
+            attribute.type === 'number' && typed
+                ? amount(`attributes.${attribute.key}`, String(typed), attribute.places)
+                : typed || null;
+        if (value !== null) attributes[attribute.key] = value;
+    }
+
+    const unit = unitOf(form);
+    const fields = {
+        ...{ kind, category, subcategory, title, description, attributes, photos, unit, state, municipality },
+        price: amount('price', form.price, PRICE_PLACES),
+        quantity: amount('quantity', form.quantity, quantityPlaces(unit)),
+        condition: conditionOf(form),
+    };
+    return { fields, unread };
+}
+
+/** Checks the form by the server's own rules. */
+export function checkForm(form: DraftForm, photos: string[]) {
+    const words = currentTexts().posting;
+    const { fields, unread } = readForm(form, photos);
+    const checked = validate(newListing, fields, currentLanguage());
+    const errors: FieldErrors = { ...('fields' in checked && checked.fields), ...unread };
+    if (!form.category) errors.category = words.kind.categoryMissing;
+    if (!chosenSubcategory(form)) errors.subcategory = words.kind.subcategoryMissing;
+    if (form.priceQuestion) errors.price = words.priceQuestion.unanswered;
+    return { errors, valid: 'value' in checked && Object.keys(errors).length === 0 ? checked.value : undefined };
+}
+
+export const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
+
+export const changedKeys = <Fields extends object>(before: Fields, after: Fields) =>
+    (Object.keys(after) as (keyof Fields)[]).filter((key) => !isSame(before[key], after[key]));
+
+export const pick = <Fields, Key extends keyof Fields>(fields: Fields, keys: Key[]) =>
+    Object.fromEntries(keys.map((key) => [key, fields[key]])) as Partial<Pick<Fields, Key>>;

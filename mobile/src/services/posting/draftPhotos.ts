@@ -1,0 +1,70 @@
+import { MAX_PHOTOS } from '@mercado-textil/domain';
+import { currentTexts } from '../../i18n';
+import { findDraft, updateDraft } from '../../stores/drafts';
+import { toast } from '../../stores/toast';
+import { newId } from '../newId';
+import { preparePhoto } from '../photoPicker';
+import { photoDevice } from '../photos/photoDevice';
+import { photoShelf } from '../photos/photoShelf';
+import type { Choice, Original, PhotoSource } from '../photos/types';
+import { acceptedPhotos } from './drafts';
+import type { Draft, DraftPhoto } from './draftSchema';
+import { changePhoto, forgetPhoto, setTransfer, uploadPhotos } from './uploads';
+
+export const roomForPhotos = (draft: Draft) => Math.max(0, MAX_PHOTOS[draft.form.kind] - acceptedPhotos(draft).length);
+
+async function takeIn(slot: string, id: string, original: Original): Promise<void> {
+    const prepared = await preparePhoto(original);
+    if ('problem' in prepared) await changePhoto(slot, id, prepared);
+    // Without a kept copy it can still be uploaded, as long as the app stays open.
+    else await photoShelf.keep(id, prepared.uri).catch(() => toast.error(currentTexts().posting.photos.notKept));
+
+    setTransfer(id, { phase: undefined, uri: 'uri' in prepared ? prepared.uri : undefined });
+    if (!findDraft(slot)?.photos.some((photo) => photo.id === id)) await forgetPhoto({ id, local: true });
+    void uploadPhotos(slot);
+}
+
+async function addPhotos(slot: string, originals: Original[]): Promise<void> {
+    const draft = findDraft(slot);
+    if (!draft) return;
+    const room = roomForPhotos(draft);
+    if (originals.length > room) toast.info(currentTexts().posting.photos.leftOut(MAX_PHOTOS[draft.form.kind]));
+    const added = originals.slice(0, room).map((original) => ({ id: newId(), original }));
+    for (const { id } of added) setTransfer(id, { phase: 'preparing' });
+    await updateDraft(slot, ({ photos }) => ({
+        photos: [...photos, ...added.map(({ id }) => ({ id, url: null, local: true }))],
+    }));
+    // One at a time, since a cheap phone has no memory for two decoded photos.
+    for (const { id, original } of added) await takeIn(slot, id, original);
+}
+
+/** Opens the camera or the gallery and adds what was chosen. */
+export async function choosePhotos(draft: Draft, source: PhotoSource): Promise<Choice['status']> {
+    const { slot } = draft;
+    await updateDraft(slot, () => ({ picking: true }));
+    const choice = await photoDevice.choose(source, roomForPhotos(draft));
+    await updateDraft(slot, () => ({ picking: false }));
+    if (choice.status === 'chosen') void addPhotos(slot, choice.originals);
+    return choice.status;
+}
+
+/** Adds the photo that was being taken when Android closed the app. */
+export async function recoverPhotos(slot: string): Promise<void> {
+    if (!findDraft(slot)?.picking) return;
+    await updateDraft(slot, () => ({ picking: false }));
+    await addPhotos(slot, await photoDevice.recover());
+}
+
+export async function removePhoto(slot: string, photo: DraftPhoto): Promise<void> {
+    await updateDraft(slot, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== photo.id) }));
+    await forgetPhoto(photo);
+}
+
+/** Puts a photo where another one is. */
+export const movePhoto = (slot: string, id: string, targetId: string) =>
+    updateDraft(slot, ({ photos }) => {
+        const moved = photos.filter((photo) => photo.id === id);
+        const others = photos.filter((photo) => photo.id !== id);
+        const place = photos.findIndex((photo) => photo.id === targetId);
+        return { photos: [...others.slice(0, place), ...moved, ...others.slice(place)] };
+    });

@@ -1,0 +1,89 @@
+import type { Listing, NewListing, User } from '@mercado-textil/domain';
+import { draftsRestored, findDraft, slotOf, storeDraft, useDrafts } from '../../stores/drafts';
+import { newId } from '../newId';
+import { changedKeys, formFrom, isSame, pick } from './draftForm';
+import { DRAFT_VERSION, type Draft, type DraftForm, type DraftPhoto, type EditedListing } from './draftSchema';
+import { forgetPhoto } from './uploads';
+
+const publishedPhoto = (url: string): DraftPhoto => ({ id: url, url, local: false });
+
+/** The photos that go into the listing, uploaded or not. */
+export const acceptedPhotos = ({ photos }: Draft) => photos.filter((photo) => !photo.problem);
+
+/** Their addresses. One that is not uploaded yet is stood in for by its id. */
+export const photoUrls = (draft: Draft) => acceptedPhotos(draft).map(({ id, url }) => url ?? id);
+
+export function newDraft(owner: User, fields: Partial<NewListing> = {}): Draft {
+    const { state = owner.state ?? undefined } = fields;
+    // The profile's municipality is of no use in another state.
+    const { municipality = (state === owner.state && owner.municipality) || '' } = fields;
+    return {
+        version: DRAFT_VERSION,
+        slot: slotOf(owner.id),
+        ownerId: owner.id,
+        idempotencyKey: newId(),
+        sent: false,
+        picking: false,
+        step: 0,
+        form: formFrom({ ...fields, state, municipality }),
+        photos: (fields.photos ?? []).map(publishedPhoto),
+        editing: null,
+    };
+}
+
+export const fieldsOf = (listing: Listing, quantity = listing.quantityLeft): NewListing => ({
+    ...listing,
+    quantity,
+    status: undefined,
+});
+
+/** A sold listing is posted again with the stock that it started with. */
+export const copyDraft = (owner: User, listing: Listing): Draft =>
+    newDraft(owner, fieldsOf(listing, listing.quantityLeft || listing.quantityInitial));
+
+/** An edit of the listing as it is now. An edit left unfinished keeps what it changed, and takes the rest afresh. */
+export function editDraft(owner: User, listing: Listing, unfinished?: Draft): Draft {
+    const fresh = { ...newDraft(owner, fieldsOf(listing)), slot: slotOf(owner.id, listing.id) };
+    const editing: EditedListing = {
+        id: listing.id,
+        published: listing.status !== 'draft',
+        form: fresh.form,
+        photos: listing.photos,
+        expectedQuantity: listing.quantityLeft,
+    };
+    if (!unfinished?.editing) return { ...fresh, editing };
+
+    const before = unfinished.editing;
+    const changed = changedKeys(before.form, unfinished.form);
+    // A new stock was reckoned from the old one, so a sale since then must still be noticed.
+    if (changed.includes('quantity')) editing.expectedQuantity = before.expectedQuantity;
+    return {
+        ...unfinished,
+        form: { ...fresh.form, ...pick(unfinished.form, changed) },
+        photos: isSame(before.photos, photoUrls(unfinished)) ? fresh.photos : unfinished.photos,
+        editing,
+    };
+}
+
+export const hasWriting = ({ title, description, price, quantity, attributes }: DraftForm) =>
+    [title, description, price, quantity, ...Object.values(attributes)].some(Boolean);
+
+/** Whether dropping it would lose anything. */
+export function holdsWork(draft: Draft): boolean {
+    const { form, editing } = draft;
+    if (!editing) return hasWriting(form) || form.subcategory !== null || acceptedPhotos(draft).length > 0;
+    return !isSame(editing.form, form) || !isSame(editing.photos, photoUrls(draft));
+}
+
+/** Drops the draft in a slot with its photos, and puts `next` in its place. */
+export async function discardDraft(slot: string, next: Draft | null = null): Promise<void> {
+    const photos = findDraft(slot)?.photos ?? [];
+    await storeDraft(slot, next);
+    await Promise.all(photos.map(forgetPhoto));
+}
+
+/** For a deleted account. Signing out keeps drafts, which only their owner sees. */
+export async function discardDraftsOf(ownerId: string): Promise<void> {
+    await draftsRestored;
+    for (const draft of useDrafts.getState().drafts) if (draft.ownerId === ownerId) await discardDraft(draft.slot);
+}

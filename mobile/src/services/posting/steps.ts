@@ -1,0 +1,23 @@
+import type { FieldErrors } from '@mercado-textil/domain';
+
+const STEP_FIELDS = [
+    ['kind', 'category', 'subcategory'],
+    ['title', 'description', 'attributes'],
+    ['photos'],
+    ['price', 'unit', 'quantity', 'condition', 'state', 'municipality'],
+];
+
+export const PHOTO_STEP = 2;
+export const LAST_STEP = STEP_FIELDS.length - 1;
+
+/** `attributes.width` belongs to `attributes`. */
+export const fieldOf = (path: string) => path.replace(/\..*/, '');
+
+/** The first step with something to mend, and its errors alone: later steps are not scolded before they are seen. */
+export function firstTrouble(errors: FieldErrors): { step: number; errors: FieldErrors } | undefined {
+    for (const [step, fields] of STEP_FIELDS.entries()) {
+        const own = Object.entries(errors).filter(([path]) => fields.includes(fieldOf(path)));
+        if (own.length > 0) return { step, errors: Object.fromEntries(own) };
+    }
+    return undefined;
+}

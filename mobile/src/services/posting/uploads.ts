@@ -1,0 +1,108 @@
+import { api } from '@mercado-textil/domain';
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { findDraft, updateDraft } from '../../stores/drafts';
+import { currentUser } from '../../stores/session';
+import { ApiError } from '../ApiError';
+import { call } from '../client';
+import { photoShelf } from '../photos/photoShelf';
+import type { PhotoProblem } from '../photos/types';
+import type { DraftPhoto } from './draftSchema';
+
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
+
+const REFUSALS: Record<string, PhotoProblem> = {
+    photo_damaged: 'damaged',
+    photo_format: 'notPicture',
+    photo_too_large: 'tooLarge',
+};
+
+/** What is known of a photo only while the app runs. One that is not uploaded and has no phase waits its turn. */
+export interface Transfer {
+    uri?: string;
+    phase?: 'preparing' | 'uploading' | 'failed';
+    share?: number;
+}
+
+export const useTransfers = create<Record<string, Transfer>>(() => ({}));
+
+const transferOf = (id: string) => useTransfers.getState()[id];
+
+export const setTransfer = (id: string, change: Transfer) =>
+    useTransfers.setState({ [id]: { ...transferOf(id), ...change } });
+
+export const changePhoto = (slot: string, id: string, change: Partial<DraftPhoto>) =>
+    updateDraft(slot, ({ photos }) => ({
+        photos: photos.map((photo) => (photo.id === id ? { ...photo, ...change } : photo)),
+    }));
+
+/** The address of the copy on this device, if there still is one. */
+export async function openPhoto(id: string): Promise<string | undefined> {
+    const uri = transferOf(id)?.uri ?? (await photoShelf.open(id).catch(() => null));
+    if (uri && !transferOf(id)?.uri) setTransfer(id, { uri });
+    return transferOf(id)?.uri;
+}
+
+const inFlight = new Map<string, AbortController>();
+
+/** Stops its upload, which spends prepaid data, and frees its room on the device. */
+export async function forgetPhoto({ id, local }: Pick<DraftPhoto, 'id' | 'local'>): Promise<void> {
+    inFlight.get(id)?.abort();
+    useTransfers.setState(({ [id]: _gone, ...others }) => others, true);
+    // A file left behind harms nothing that the poster could mend.
+    if (local) await photoShelf.remove(id).catch(() => undefined);
+}
+
+/** The photos to send now. None while offline, or while someone else is signed in. */
+function unsent(slot: string): DraftPhoto[] {
+    const draft = findDraft(slot);
+    if (!draft || draft.ownerId !== currentUser()?.id || !onlineManager.isOnline()) return [];
+    return draft.photos.filter(({ url, problem }) => !url && !problem);
+}
+
+async function upload(slot: string, id: string): Promise<void> {
+    const uri = await openPhoto(id);
+    if (!uri) return changePhoto(slot, id, { problem: 'damaged' });
+    const stop = new AbortController();
+    inFlight.set(id, stop);
+    const onProgress = (share: number) => setTransfer(id, { share });
+    let phase: Transfer['phase'];
+
+    for (let attempt = 0; !phase && unsent(slot).some((photo) => photo.id === id); attempt++) {
+        setTransfer(id, { phase: 'uploading', share: 0 });
+        try {
+            const { url } = await call(api.uploadPhoto, { file: { uri }, signal: stop.signal, onProgress });
+            await changePhoto(slot, id, { url });
+        } catch (error) {
+            const failure = error instanceof ApiError ? error : undefined;
+            const problem = REFUSALS[failure?.code ?? ''];
+            const delay = failure?.transient && RETRY_DELAYS_MS[attempt];
+            if (problem) await changePhoto(slot, id, { problem });
+            else if (delay) await new Promise((resume) => setTimeout(resume, delay));
+            else phase = 'failed';
+        }
+    }
+    inFlight.delete(id);
+    if (!stop.signal.aborted) setTransfer(id, { phase });
+}
+
+async function uploadInOrder(slot: string): Promise<void> {
+    for (;;) {
+        const next = unsent(slot).find(({ id }) => transferOf(id)?.phase !== 'failed');
+        if (!next || transferOf(next.id)?.phase === 'preparing') return;
+        await upload(slot, next.id);
+    }
+}
+
+let queue = Promise.resolve();
+
+/** Uploads what the draft lacks, one photo at a time. It goes on after the wizard closes. */
+export const uploadPhotos = (slot: string) => (queue = queue.then(() => uploadInOrder(slot)));
+
+/** Gives failed photos another round: one of them, or all. */
+export function retryUploads(slot: string, only?: string): Promise<void> {
+    for (const { id } of unsent(slot)) {
+        if (transferOf(id)?.phase === 'failed' && (!only || id === only)) setTransfer(id, { phase: undefined });
+    }
+    return uploadPhotos(slot);
+}
