@@ -30,9 +30,6 @@ const OPENINGS: Record<Kind, Bilingual> = {
     request: { es: `Hola, vi en ${APP_NAME} que buscas:`, en: `Hello, I saw on ${APP_NAME} that you are looking for:` },
 };
 
-export const contactClosing = (kind: Kind, question: QuickQuestion | undefined, language: Language) =>
-    CLOSINGS[kind][question ?? 'none'][language];
-
 /** The text that a WhatsApp chat opens with. */
 export function contactMessage(
     { kind, title, price, unit }: Pick<ListingCard, 'kind' | 'title' | 'price' | 'unit'>,
@@ -41,7 +38,7 @@ export function contactMessage(
     return [
         OPENINGS[kind][language],
         `${title} (${formatPrice(price, unit, language)})`,
-        contactClosing(kind, question, language),
+        CLOSINGS[kind][question ?? 'none'][language],
         link,
     ].join('\n');
 }

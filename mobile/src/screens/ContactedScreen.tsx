@@ -1,5 +1,34 @@
-import { Screen } from '../components';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { EmptyState, PagedList, Pill, Screen } from '../components';
+import { ListingCard } from '../components/interest/ListingCard';
+import { useLanguage, useTexts } from '../i18n';
+import { formatAgo } from '../i18n/dates';
+import { goToTab } from '../navigation/navigationRef';
+import { contactedQuery } from '../services/events';
 
 export default function ContactedScreen() {
-    return <Screen title="Contacted" />;
+    const { browse, contacted } = useTexts().favorites;
+    const language = useLanguage();
+    const query = useInfiniteQuery(contactedQuery);
+    return (
+        <Screen title={contacted.title} scroll={false}>
+            <PagedList
+                query={query}
+                renderItem={(listing) => (
+                    <ListingCard
+                        listing={listing}
+                        tags={<Pill tone="success" label={contacted.when(formatAgo(listing.contactedAt, language))} />}
+                    />
+                )}
+                empty={
+                    <EmptyState
+                        icon="chatbubbles-outline"
+                        title={contacted.emptyTitle}
+                        message={contacted.emptyMessage}
+                        action={{ label: browse, onPress: () => goToTab('Home') }}
+                    />
+                }
+            />
+        </Screen>
+    );
 }

@@ -1,5 +1,70 @@
-import { Screen } from '../components';
+import { PUBLIC_STATUSES } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryView, Screen, TipBox } from '../components';
+import { ContactBar } from '../components/detail/ContactBar';
+import { GoneListing } from '../components/detail/GoneListing';
+import { ListingBody } from '../components/detail/ListingBody';
+import { ListingSummary } from '../components/detail/ListingSummary';
+import { OwnerButton } from '../components/detail/OwnerParts';
+import { PhotoCarousel } from '../components/detail/PhotoCarousel';
+import { ShareButton } from '../components/detail/ShareButton';
+import { useOpenedListing } from '../components/detail/useOpenedListing';
+import { Heart } from '../components/interest/Heart';
+import { TrustMenu } from '../components/trust/TrustMenu';
+import { size, space } from '../constants/theme';
+import { useTexts } from '../i18n';
+import type { ScreenProps } from '../navigation/types';
+import { useUser } from '../stores/session';
 
-export default function ListingScreen() {
-    return <Screen title="Listing" />;
+export default function ListingScreen({ route: { params } }: ScreenProps<'Listing'>) {
+    const { notices } = useTexts().listing;
+    const user = useUser();
+    const { query, gone } = useOpenedListing(params.id);
+    const [photoIndex, setPhotoIndex] = useState(0);
+    const listing = query.data;
+    const card = listing ?? params.card;
+    if (gone) return <GoneListing id={params.id} />;
+
+    const isOwn = card !== undefined && card.ownerId === user?.id;
+    const status = listing?.status;
+    const photos = listing?.photos ?? [];
+
+    const actions = card && (
+        <>
+            {PUBLIC_STATUSES.some((open) => open === card.status) && (
+                <ShareButton listing={card} photo={photos[photoIndex]} />
+            )}
+            <Heart listing={card} />
+            {listing ? (
+                <TrustMenu posterId={card.ownerId} posterName={listing.poster.businessName} listingId={card.id} />
+            ) : (
+                !isOwn && <View style={styles.menuPlace} />
+            )}
+        </>
+    );
+    const footer = isOwn ? (
+        <OwnerButton listing={card} />
+    ) : (
+        card?.status === 'active' && <ContactBar listingId={card.id} kind={card.kind} canCall={!!listing?.canCall} />
+    );
+
+    return (
+        <Screen padded={false} actions={actions} footer={footer}>
+            {card && <PhotoCarousel card={card} photos={photos} index={photoIndex} onIndex={setPhotoIndex} />}
+            <View style={styles.content}>
+                {status && status !== 'active' && status !== 'removed' && (
+                    <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
+                )}
+                {card && <ListingSummary card={card} confirmedAt={listing?.confirmedAt} />}
+                <QueryView query={query}>{(loaded) => <ListingBody listing={loaded} isOwn={isOwn} />}</QueryView>
+            </View>
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    // So that the heart does not move under a thumb when the menu arrives.
+    menuPlace: { width: size.touch },
+    content: { flexGrow: 1, gap: space.lg, padding: space.md },
+});

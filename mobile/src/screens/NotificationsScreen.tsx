@@ -1,5 +1,44 @@
-import { Screen } from '../components';
+import type { Notification } from '@mercado-textil/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { EmptyState, PagedList, Screen } from '../components';
+import { DeniedAlertsTip } from '../components/interest/DeniedAlertsTip';
+import { NotificationRow, NotificationSkeleton } from '../components/interest/NotificationRow';
+import { useTexts } from '../i18n';
+import { goToTab } from '../navigation/navigationRef';
+import { markRead, notificationsQuery } from '../services/notifications';
+
+const renderRow = (notification: Notification) => <NotificationRow notification={notification} />;
 
 export default function NotificationsScreen() {
-    return <Screen title="Notifications" />;
+    const { notifications, favorites } = useTexts();
+    const query = useInfiniteQuery(notificationsQuery);
+    const focused = useIsFocused();
+    const first = query.data?.pages[0];
+    const upTo = focused && first?.unread ? first.items[0]?.createdAt : undefined;
+
+    // Seeing them is reading them. They keep their "new" mark until the list loads again.
+    useEffect(() => {
+        if (upTo) void markRead({ upTo });
+    }, [upTo]);
+
+    return (
+        <Screen title={notifications.title} scroll={false}>
+            <PagedList
+                query={query}
+                header={<DeniedAlertsTip />}
+                renderItem={renderRow}
+                skeleton={<NotificationSkeleton />}
+                empty={
+                    <EmptyState
+                        icon="notifications-outline"
+                        title={notifications.emptyTitle}
+                        message={notifications.emptyMessage}
+                        action={{ label: favorites.browse, onPress: () => goToTab('Home') }}
+                    />
+                }
+            />
+        </Screen>
+    );
 }

@@ -1,8 +1,9 @@
-import { api } from '@mercado-textil/domain';
+import { type Notification, api } from '@mercado-textil/domain';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
-import { byCursor } from './listings';
+import { LISTINGS, byCursor } from './listings';
 import { queryClient } from './queryClient';
+import { reloadUser } from './session';
 
 const NOTIFICATIONS = 'notifications';
 
@@ -20,6 +21,16 @@ export const notificationsQuery = infiniteQueryOptions({
 });
 
 export const refreshNotifications = () => queryClient.invalidateQueries({ queryKey: [NOTIFICATIONS] });
+
+/** Reloads what a new notification tells of. Feeds are left alone, since reloading them costs the member's data. */
+export function refreshAfter({ type, listingId }: Notification): void {
+    void refreshNotifications();
+    if (type === 'verification' || type === 'moderation') reloadUser().catch(() => undefined);
+    if (!listingId) return;
+    for (const key of [['detail', listingId], [type === 'price_drop' ? 'favorites' : 'mine']]) {
+        void queryClient.invalidateQueries({ queryKey: [LISTINGS, ...key] });
+    }
+}
 
 /** A failure only leaves them unread, so it is not worth a message. */
 export async function markRead(which: { id: string } | { upTo: string }): Promise<void> {

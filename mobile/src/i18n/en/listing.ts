@@ -41,7 +41,6 @@ export const listing: typeof source = {
         photo: 'Share photo',
         copied: 'Link copied',
         failed: 'It could not be shared. Try again.',
-        copyByHand: 'Press and hold the link to copy it.',
     },
     contact: {
         whatsapp: 'WhatsApp',
@@ -62,14 +61,10 @@ export const listing: typeof source = {
         noWhatsapp: 'WhatsApp not installed',
         noWhatsappHint: 'This is their WhatsApp number:',
         openAnyway: 'Open anyway',
-        ready: 'Your message is ready',
-        readyHint: 'Tap the button to send it on WhatsApp to:',
-        openWhatsapp: 'Open WhatsApp',
+        dialing: (number) => `Calling ${number}`,
         dial: 'Dial this number',
         dialHint: 'This device cannot make calls. Dial it from a phone:',
         copyNumber: 'Copy number',
         numberCopied: 'Number copied',
-        sample: 'This is a sample listing',
-        sampleHint: 'Its number belongs to nobody. On a real listing, WhatsApp or the dialer would open.',
     },
 };

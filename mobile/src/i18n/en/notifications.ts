@@ -6,11 +6,10 @@ export const notifications: typeof source = {
     unread: 'New',
     emptyTitle: 'No notifications',
     emptyMessage: 'Here you will see who saves your listings or contacts you, and when your favorites drop in price.',
-    missed: (count) => `You have ${count} new notifications`,
+    missed: (count, capped) =>
+        count === 1 ? 'You have 1 new notification' : `You have ${count}${capped ? '+' : ''} new notifications`,
     dismiss: 'Dismiss notification',
     permission: {
-        ask: 'Know at once when someone contacts you, even while you use another app.',
-        allow: 'Turn on alerts',
         denied: 'Alerts are off on your phone. Your notifications still arrive in this list.',
         settings: 'Open settings',
     },

@@ -39,7 +39,6 @@ export const listing = {
         photo: 'Compartir foto',
         copied: 'Enlace copiado',
         failed: 'No se pudo compartir. Inténtalo de nuevo.',
-        copyByHand: 'Mantén presionado el enlace para copiarlo.',
     },
     contact: {
         whatsapp: 'WhatsApp',
@@ -60,14 +59,10 @@ export const listing = {
         noWhatsapp: 'WhatsApp no está instalado',
         noWhatsappHint: 'Este es su número de WhatsApp:',
         openAnyway: 'Abrir de todos modos',
-        ready: 'Tu mensaje está listo',
-        readyHint: 'Toca el botón para enviarlo por WhatsApp al:',
-        openWhatsapp: 'Abrir WhatsApp',
+        dialing: (number: string) => `Llamando al ${number}`,
         dial: 'Marca este número',
         dialHint: 'Este dispositivo no hace llamadas. Márcalo desde un teléfono:',
         copyNumber: 'Copiar número',
         numberCopied: 'Número copiado',
-        sample: 'Es un anuncio de muestra',
-        sampleHint: 'Su número no es de nadie. En un anuncio real se abriría WhatsApp o el marcador.',
     },
 };

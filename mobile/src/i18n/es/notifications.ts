@@ -4,11 +4,10 @@ export const notifications = {
     unread: 'Nuevo',
     emptyTitle: 'No tienes avisos',
     emptyMessage: 'Aquí verás quién guarda tus anuncios o te contacta, y si tus favoritos bajan de precio.',
-    missed: (count: string) => `Tienes ${count} avisos nuevos`,
+    missed: (count: number, capped: boolean) =>
+        count === 1 ? 'Tienes 1 aviso nuevo' : `Tienes ${count}${capped ? '+' : ''} avisos nuevos`,
     dismiss: 'Cerrar aviso',
     permission: {
-        ask: 'Entérate al momento cuando alguien te contacte, aunque estés usando otra app.',
-        allow: 'Activar alertas',
         denied: 'Las alertas están apagadas en tu teléfono. Tus avisos siguen llegando a esta lista.',
         settings: 'Abrir ajustes',
     },

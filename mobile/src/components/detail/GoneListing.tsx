@@ -1,0 +1,14 @@
+import { useTexts } from '../../i18n';
+import { goToTab } from '../../navigation/navigationRef';
+import { Button, EmptyState, Screen } from '..';
+import { SimilarListings } from './SimilarListings';
+
+export function GoneListing({ id }: { id: string }) {
+    const { gone } = useTexts().listing;
+    return (
+        <Screen footer={<Button label={gone.browse} onPress={() => goToTab('Home')} />}>
+            <EmptyState icon="pricetag-outline" tone="neutral" title={gone.title} message={gone.message} />
+            <SimilarListings listingId={id} />
+        </Screen>
+    );
+}

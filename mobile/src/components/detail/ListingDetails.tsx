@@ -1,0 +1,68 @@
+import {
+    CATEGORY_NAMES,
+    type Listing,
+    attributesFor,
+    findSubcategory,
+    formatAttribute,
+    formatQuantity,
+} from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
+import { Icon, RowGroup, Text } from '..';
+import { Section } from './Section';
+
+/** Without a value it is a yes. */
+function Detail({ label, value }: { label: string; value?: string }) {
+    return (
+        <View accessible style={styles.row}>
+            <Text color="secondary">{label}</Text>
+            {value === undefined ? (
+                <Icon name="checkmark-circle" color="success" />
+            ) : (
+                <Text variant="bodyStrong" selectable style={styles.value}>
+                    {value}
+                </Text>
+            )}
+        </View>
+    );
+}
+
+export function ListingDetails({ listing }: { listing: Listing }) {
+    const words = useTexts().listing;
+    const language = useLanguage();
+    const { category } = listing;
+    const group = findSubcategory(category, listing.subcategory)?.name ?? CATEGORY_NAMES[category].full;
+
+    return (
+        <Section title={words.details}>
+            <RowGroup>
+                <Detail label={words.category} value={group[language]} />
+                {attributesFor(category, listing.kind).map((attribute) => {
+                    const value = listing.attributes[attribute.key];
+                    if (value === undefined || value === false) return null;
+                    const text =
+                        attribute.key === 'minimumOrder'
+                            ? formatQuantity(Number(value), listing.unit, language)
+                            : formatAttribute(attribute, value, language);
+                    const label = attribute.label[language];
+                    return <Detail key={attribute.key} label={label} value={value === true ? undefined : text} />;
+                })}
+                <Detail label={words.posted} value={formatDate(listing.createdAt, language)} />
+            </RowGroup>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: space.md,
+        paddingHorizontal: space.md,
+        paddingVertical: space.smd,
+    },
+    value: { flexShrink: 1 },
+});

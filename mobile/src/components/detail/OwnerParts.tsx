@@ -1,0 +1,47 @@
+import { type Listing, type ListingCard, formatNumber, isEditable } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useTexts } from '../../i18n';
+import { Button, Card, Text } from '..';
+
+/** What the owner has in place of the contact bar. */
+export function OwnerButton({ listing: { id, status } }: { listing: ListingCard }) {
+    const words = useTexts().listing;
+    const navigation = useNavigation();
+    return isEditable(status) ? (
+        <Button icon="create-outline" label={words.edit} onPress={() => navigation.navigate('Post', { editId: id })} />
+    ) : (
+        <Button
+            icon="copy-outline"
+            label={words.postSimilar}
+            onPress={() => navigation.navigate('Post', { copyId: id })}
+        />
+    );
+}
+
+export function InterestFigures({ listing }: { listing: Listing }) {
+    const { interest } = useTexts().listing;
+    const figures = [
+        [interest.views, listing.viewCount],
+        [interest.contacts, listing.contactCount],
+        [interest.favorites, listing.favoriteCount],
+    ] as const;
+    return (
+        <Card style={styles.figures}>
+            {figures.map(([label, count]) => (
+                <View key={label} accessible style={styles.figure}>
+                    <Text variant="title">{formatNumber(count)}</Text>
+                    <Text variant="small" color="muted">
+                        {label}
+                    </Text>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    figures: { flexDirection: 'row', flexWrap: 'wrap' },
+    figure: { flexGrow: 1, alignItems: 'center', gap: space.xxs },
+});

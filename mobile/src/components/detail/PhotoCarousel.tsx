@@ -1,0 +1,93 @@
+import type { ListingCard } from '@mercado-textil/domain';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { motion, radius, size, space } from '../../constants/theme';
+import { makeStyles } from '../../hooks/useTheme';
+import { useTexts } from '../../i18n';
+import { Icon, ListingThumbnail, Pressable, Text } from '..';
+import { PhotoViewer } from './PhotoViewer';
+
+const ASPECT = 4 / 3;
+
+interface PhotoCarouselProps {
+    /** Its small picture shows until the first photo has loaded. */
+    card: ListingCard;
+    photos: string[];
+    index: number;
+    onIndex: (index: number) => void;
+}
+
+export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselProps) {
+    const styles = useStyles();
+    const words = useTexts().listing.photos;
+    const width = Math.min(useWindowDimensions().width, size.page);
+    const slide = { width, height: width / ASPECT };
+    const [enlarged, setEnlarged] = useState<number>();
+    // Data is prepaid, so a photo is fetched only once it starts to slide into view.
+    const [reached, setReached] = useState(0);
+    const backdrop = (thumbnail: string | null) => (
+        <ListingThumbnail thumbnail={thumbnail} category={card.category} style={[styles.backdrop, slide]} />
+    );
+
+    if (photos.length === 0) return card.thumbnail ? backdrop(card.thumbnail) : null;
+
+    function follow(offset: number) {
+        const position = Math.min(Math.max(offset / width, 0), photos.length - 1);
+        onIndex(Math.round(position));
+        setReached((before) => Math.max(before, Math.ceil(position - 0.01)));
+    }
+
+    return (
+        <View>
+            <View style={StyleSheet.absoluteFill}>{index === 0 && backdrop(card.thumbnail)}</View>
+            <ScrollView
+                horizontal
+                pagingEnabled
+                showsHorizontalScrollIndicator={false}
+                scrollEventThrottle={motion.quick}
+                onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+                onMomentumScrollEnd={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+            >
+                {photos.map((photo, at) => (
+                    <Pressable
+                        key={photo}
+                        aria-label={words.open(at + 1, photos.length)}
+                        onPress={() => setEnlarged(at)}
+                        style={slide}
+                    >
+                        {at > 0 && backdrop(null)}
+                        {at <= reached && (
+                            <Image source={photo} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+                        )}
+                    </Pressable>
+                ))}
+            </ScrollView>
+            <View aria-hidden style={styles.counter}>
+                <Icon name="expand-outline" size="xs" color="onBrand" />
+                {photos.length > 1 && (
+                    <Text variant="captionStrong" color="onBrand">{`${index + 1} / ${photos.length}`}</Text>
+                )}
+            </View>
+            {enlarged !== undefined && (
+                <PhotoViewer photos={photos} start={enlarged} onClose={() => setEnlarged(undefined)} />
+            )}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    backdrop: { borderRadius: 0 },
+    counter: {
+        position: 'absolute',
+        right: space.smd,
+        bottom: space.smd,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        padding: space.sm,
+        borderRadius: radius.pill,
+        backgroundColor: colors.night,
+        pointerEvents: 'none',
+    },
+}));

@@ -1,0 +1,38 @@
+import type { Poster } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
+import { Avatar, Card, Icon, Pressable, Text, VerifiedBadge } from '..';
+
+export function PosterCard({ poster }: { poster: Poster }) {
+    const { common, listing } = useTexts();
+    const language = useLanguage();
+    const navigation = useNavigation();
+    const since = listing.memberSince(formatDate(poster.memberSince, language, 'month'));
+    return (
+        <Card flush>
+            <Pressable
+                accessibilityHint={listing.seePoster}
+                onPress={() => navigation.navigate('Poster', { id: poster.id })}
+                style={styles.row}
+            >
+                <Avatar name={poster.businessName} uri={poster.logoUrl} />
+                <View style={styles.words}>
+                    <Text variant="bodyStrong">{poster.businessName}</Text>
+                    {poster.verified && <VerifiedBadge labelled />}
+                    <Text variant="small" color="muted">
+                        {`${common.businessTypes[poster.businessType]} · ${since}`}
+                    </Text>
+                </View>
+                <Icon name="chevron-forward" size="sm" color="muted" />
+            </Pressable>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.smd, padding: space.md },
+    words: { flex: 1, gap: space.xxs },
+});

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { Text } from '..';
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+    return (
+        <View style={styles.section}>
+            <Text role="heading" variant="heading">
+                {title}
+            </Text>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.smd } });

@@ -1,0 +1,46 @@
+import { type ListingCard, formatPrice, publicListingPath } from '@mercado-textil/domain';
+import { useState } from 'react';
+import { API_URL } from '../../constants/server';
+import { useOnline } from '../../hooks/useOnline';
+import { useServerInfo } from '../../hooks/useServerInfo';
+import { useLanguage, useTexts } from '../../i18n';
+import { copyText } from '../../services/clipboard';
+import { canShareText, sharePhoto, shareText } from '../../services/sharing';
+import { ActionSheet, IconButton, toast } from '..';
+
+/** `photo` is the one on view. */
+export function ShareButton({ listing, photo }: { listing: ListingCard; photo?: string }) {
+    const texts = useTexts();
+    const words = texts.listing.share;
+    const language = useLanguage();
+    const online = useOnline();
+    const [visible, setVisible] = useState(false);
+    const link = (useServerInfo().data?.publicUrl ?? API_URL) + publicListingPath(listing.id);
+    const message = `${listing.title} (${formatPrice(listing.price, listing.unit, language)})\n${link}`;
+    const copy = () => copyText(link, words.copied);
+
+    return (
+        <>
+            <IconButton icon="share-social-outline" label={words.title} onPress={() => setVisible(true)} />
+            <ActionSheet
+                visible={visible}
+                title={words.title}
+                onClose={() => setVisible(false)}
+                actions={[
+                    canShareText() && {
+                        label: words.link,
+                        icon: 'share-social-outline',
+                        onPress: () => shareText(message).catch(copy),
+                    },
+                    { label: words.copy, icon: 'link-outline', onPress: copy },
+                    photo !== undefined && {
+                        label: words.photo,
+                        icon: 'image-outline',
+                        disabledReason: !online && texts.common.noConnection,
+                        onPress: () => sharePhoto(photo).catch(() => toast.error(words.failed)),
+                    },
+                ]}
+            />
+        </>
+    );
+}

@@ -1,0 +1,47 @@
+import { type Favorite, api } from '@mercado-textil/domain';
+import { useForm } from '../../hooks/useForm';
+import { useOnline } from '../../hooks/useOnline';
+import { useTexts } from '../../i18n';
+import { saveNote } from '../../services/favorites';
+import { Button, Dialog, ErrorBox, TextField, confirm } from '..';
+
+export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose: () => void }) {
+    const { common, favorites } = useTexts();
+    const online = useOnline();
+    const form = useForm(api.saveFavorite.body, { note: favorite.note });
+
+    async function save() {
+        if (await form.submit(({ note = '' }) => saveNote(favorite.id, note))) onClose();
+    }
+
+    /** The system's back button is easy to press by mistake. */
+    async function leave() {
+        const question = {
+            title: favorites.discardNote,
+            confirmLabel: favorites.discard,
+            cancelLabel: favorites.keepWriting,
+        };
+        if (form.values.note === favorite.note || (await confirm(question))) onClose();
+    }
+
+    return (
+        <Dialog visible title={favorite.title} onClose={leave}>
+            <TextField
+                autoFocus
+                multiline
+                label={favorites.note}
+                hint={favorites.noteHint}
+                placeholder={favorites.noteExample}
+                {...form.field('note')}
+            />
+            <ErrorBox message={form.problem} />
+            <Button
+                label={common.save}
+                loading={form.busy}
+                disabledReason={!online && common.noConnection}
+                onPress={save}
+            />
+            <Button label={common.cancel} variant="ghost" onPress={onClose} />
+        </Dialog>
+    );
+}

@@ -1,0 +1,14 @@
+import type { NotificationType } from '@mercado-textil/domain';
+import type { Tone } from '../../constants/theme';
+import type { IconName } from '..';
+
+export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+    favorite: { icon: 'heart-outline', tone: 'brand' },
+    contact: { icon: 'chatbubble-ellipses-outline', tone: 'success' },
+    match: { icon: 'git-compare-outline', tone: 'gold' },
+    saved_search: { icon: 'search-outline', tone: 'info' },
+    price_drop: { icon: 'trending-down-outline', tone: 'success' },
+    reminder: { icon: 'time-outline', tone: 'warning' },
+    verification: { icon: 'shield-checkmark-outline', tone: 'info' },
+    moderation: { icon: 'flag-outline', tone: 'danger' },
+};

@@ -1,0 +1,12 @@
+import type { Notification } from '@mercado-textil/domain';
+import { goToTab, navigationRef } from '../../navigation/navigationRef';
+import { markRead } from '../../services/notifications';
+
+/** Goes to where the member can act on it. */
+export function openNotification({ id, type, listingId, read }: Notification): void {
+    if (!read) void markRead({ id });
+    if (type === 'reminder') goToTab('MyListings');
+    else if (type === 'verification') navigationRef.navigate('Verification');
+    else if (listingId) navigationRef.navigate('Listing', { id: listingId });
+    else goToTab('Account');
+}

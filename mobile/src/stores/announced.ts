@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { persistedStore } from './persistedStore';
+import { onSignOut } from './session';
+
+/** When the newest notification that this device knows of was written. Later ones were missed. */
+const useAnnounced = persistedStore('announced', z.object({ upTo: z.string().catch('') }));
+
+/** Answers whether it is news. */
+export function noteAnnounced(createdAt: string): boolean {
+    const isNews = createdAt > useAnnounced.getState().upTo;
+    if (isNews) useAnnounced.setState({ upTo: createdAt });
+    return isNews;
+}
+
+onSignOut(() => useAnnounced.setState({ upTo: '' }));
