@@ -1,8 +1,10 @@
 import { SEARCH_TEXT_MAX, type Subcategory } from '@mercado-textil/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Screen, SearchField } from '../components';
 import { SearchStart } from '../components/browse/SearchStart';
 import { Suggestions } from '../components/browse/Suggestions';
+import { space } from '../constants/theme';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { useTexts } from '../i18n';
 import { goToTab } from '../navigation/navigationRef';
@@ -33,6 +35,7 @@ export default function SearchScreen() {
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={() => search(typed)}
+            style={styles.field}
         />
     );
     return (
@@ -45,3 +48,5 @@ export default function SearchScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({ field: { marginVertical: space.xs } });

@@ -9,7 +9,7 @@ import { Chip, ChipRow } from '..';
 import { SaveSearchChip } from './SaveSearchChip';
 
 /** The filters in use, each removed by a tap, and the shortcuts that go with them. */
-export function FilterChips({ filters }: { filters: SearchFilters }) {
+export function FilterChips({ filters, canNarrow }: { filters: SearchFilters; canNarrow: boolean }) {
     const { browse } = useTexts();
     const navigation = useNavigation();
     const myState = useUser()?.state;
@@ -22,7 +22,7 @@ export function FilterChips({ filters }: { filters: SearchFilters }) {
             {removable.map(({ label, removal }) => (
                 <Chip key={label} removable label={label} onPress={() => changeSearch(removal)} />
             ))}
-            {myState && !filters.states && (
+            {canNarrow && myState && !filters.states && (
                 <Chip
                     icon="location-outline"
                     label={browse.myState(stateName(myState))}

@@ -2,13 +2,12 @@ import type { ReplyOf, SearchFilters, api } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
+import { Icon, Text } from '..';
 import { CategoryChip, CategoryStrip } from './CategoryStrip';
 import { FilterChips } from './FilterChips';
 import { KindToggle } from './KindToggle';
-import { Notice } from './Notice';
 import { SortButton } from './SortButton';
 import { SubcategoryChips } from './SubcategoryChips';
 
@@ -22,7 +21,8 @@ interface HomeControlsProps {
 export function HomeControls({ filters, counts, correctedQuery }: HomeControlsProps) {
     const { browse } = useTexts();
     const navigation = useNavigation();
-    const demo = useServerInfo().data?.demo;
+    // With nothing found, the ways to narrow further give their room to the ways out.
+    const canNarrow = counts?.total !== 0;
 
     return (
         <View style={styles.controls}>
@@ -43,13 +43,17 @@ export function HomeControls({ filters, counts, correctedQuery }: HomeControlsPr
                     />
                 </CategoryStrip>
             </View>
-            {filters.category && !filters.subcategory && <SubcategoryChips category={filters.category} />}
+            {canNarrow && filters.category && !filters.subcategory && <SubcategoryChips category={filters.category} />}
             <View style={styles.inset}>
-                <FilterChips filters={filters} />
+                <FilterChips filters={filters} canNarrow={canNarrow} />
                 {correctedQuery ? (
-                    <Notice icon="sparkles-outline" color="brand" message={browse.corrected(correctedQuery)} />
+                    <View aria-live="polite" style={[styles.line, styles.notice]}>
+                        <Icon name="sparkles-outline" size="sm" color="brand" />
+                        <Text variant="small" color="brand" style={styles.grow}>
+                            {browse.corrected(correctedQuery)}
+                        </Text>
+                    </View>
                 ) : null}
-                {demo && <Notice icon="information-circle-outline" color="goldText" message={browse.demo} />}
             </View>
         </View>
     );
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
     inset: { paddingHorizontal: space.md },
     choices: { gap: space.sm, paddingBottom: space.xs },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    notice: { paddingVertical: space.xs },
     grow: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { border, radius, size, space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/useActiveFilters';
+import { useServerInfo } from '../../hooks/useServerInfo';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
@@ -21,6 +22,7 @@ export function HomeHeader({ filters }: { filters: SearchFilters }) {
     const { top } = useSafeAreaInsets();
     const name = useUser()?.businessName ?? APP_NAME;
     const inUse = useActiveFilters(filters).length;
+    const demo = useServerInfo().data?.demo;
     const { q } = filters;
 
     return (
@@ -31,6 +33,7 @@ export function HomeHeader({ filters }: { filters: SearchFilters }) {
                 <View style={styles.grow}>
                     <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={TEXT_GROWTH}>
                         {browse.greeting(new Date().getHours())}
+                        {demo && <Text variant="caption" color="amber">{` · ${browse.demo}`}</Text>}
                     </Text>
                     <Text
                         role="heading"

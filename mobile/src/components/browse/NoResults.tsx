@@ -29,7 +29,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
     async function post() {
         try {
             // It needs the trade's vocabulary, which Home does not load.
-            const { listingFromSearch } = await import('../../services/browse/listingFromSearch');
+            const { listingFromSearch } = await import('../../screens/withVocabulary');
             const prefill = listingFromSearch({ ...filters, q: correctedQuery ?? filters.q }, language, empty);
             requireAccount(() => navigation.navigate('Post', { prefill }));
         } catch {
@@ -51,7 +51,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
 
     return (
         <View style={styles.ways}>
-            <Card>
+            <Card style={styles.card}>
                 <View style={styles.line}>
                     <IconDisc name="search-outline" />
                     <Text role="heading" variant="bodyStrong" style={styles.grow}>
@@ -93,6 +93,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
 
 const styles = StyleSheet.create({
     ways: { gap: space.smd },
+    card: { paddingBottom: space.smd },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.smd },
     grow: { flex: 1 },
 });

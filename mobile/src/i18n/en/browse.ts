@@ -7,7 +7,7 @@ export const browse: typeof source = {
     category: 'Category',
     subcategory: 'Subcategory',
     count: (count) => `${count} ${count === '1' ? 'listing' : 'listings'}`,
-    demo: 'Demo: these listings are samples.',
+    demo: 'Sample listings',
     myState: (state) => `In ${state}`,
     corrected: (text) => `Showing results for “${text}”`,
     mentions: 'Mentioned in the description',
@@ -16,7 +16,7 @@ export const browse: typeof source = {
     sorts: { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' },
     featuredFirst: 'Featured listings come first',
     search: {
-        placeholder: 'Fabric, machine, trim…',
+        placeholder: 'Search fabric, machine…',
         current: (text) => `Search: ${text}`,
         clear: 'Clear search',
         exactly: (text) => `Search for “${text}”`,

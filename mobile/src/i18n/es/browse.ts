@@ -6,7 +6,7 @@ export const browse = {
     category: 'Categoría',
     subcategory: 'Subcategoría',
     count: (count: string) => `${count} ${count === '1' ? 'anuncio' : 'anuncios'}`,
-    demo: 'Demostración: los anuncios son de muestra.',
+    demo: 'Anuncios de muestra',
     myState: (state: string) => `En ${state}`,
     corrected: (text: string) => `Mostrando resultados de «${text}»`,
     mentions: 'Lo mencionan en la descripción',
@@ -15,7 +15,7 @@ export const browse = {
     sorts: { newest: 'Más recientes', price_asc: 'Menor precio', price_desc: 'Mayor precio' },
     featuredFirst: 'Los destacados van primero',
     search: {
-        placeholder: 'Tela, máquina, avío…',
+        placeholder: 'Buscar tela, máquina…',
         current: (text: string) => `Buscar: ${text}`,
         clear: 'Borrar búsqueda',
         exactly: (text: string) => `Buscar «${text}»`,

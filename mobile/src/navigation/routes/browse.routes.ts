@@ -12,12 +12,12 @@ export type BrowseParams = {
 export const browseScreens: ScreenTable<BrowseParams> = {
     Search: { screen: lazyScreen(() => import('../../screens/SearchScreen')), path: 'buscar', preload: true },
     Categories: {
-        screen: lazyScreen(() => import('../../screens/CategoriesScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../../screens/withVocabulary')).CategoriesScreen })),
         path: 'categorias',
         preload: true,
     },
     Filters: {
-        screen: lazyScreen(() => import('../../screens/FiltersScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../../screens/withVocabulary')).FiltersScreen })),
         path: 'filtros',
         fromBelow: true,
         preload: true,

@@ -1,0 +1,148 @@
+import { en } from '../../i18n/en';
+import { es } from '../../i18n/es';
+import { activeFilters, filterOfFields, formatCount } from '../../services/browse/activeFilters';
+import { NO_FILTERS, isNarrowed } from '../../services/browse/filters';
+import { listingFromSearch } from '../../services/browse/listingFromSearch';
+import { signInAs } from '../../../testing/render';
+import {
+    changeSearch,
+    forgetSearch,
+    forgetSearches,
+    searchFor,
+    setSearch,
+    useRecentSearches,
+    useSearch,
+} from '../search';
+import { useSession } from '../session';
+
+const recent = () => useRecentSearches.getState().texts;
+
+beforeEach(() => {
+    setSearch(NO_FILTERS);
+    forgetSearches();
+});
+
+describe('the search of Home', () => {
+    it('keeps one form for equal searches, and a price of zero', () => {
+        setSearch({ kind: 'offer', q: '', condition: 'any', sort: 'newest', verified: false, states: [] });
+        expect(useSearch.getState()).toStrictEqual({ kind: 'offer' });
+        changeSearch({ states: ['PUE', 'JAL'], priceMin: 0 });
+        expect(useSearch.getState()).toStrictEqual({ kind: 'offer', states: ['JAL', 'PUE'], priceMin: 0 });
+    });
+
+    it('is not narrowed by its order', () => {
+        expect(isNarrowed({ kind: 'request', sort: 'price_asc' })).toBe(false);
+        expect(isNarrowed({ kind: 'request', priceMax: 0 })).toBe(true);
+    });
+
+    it('drops what no longer applies', () => {
+        const kept = { kind: 'offer', condition: 'used', givesInvoice: true };
+        setSearch({ ...kept, category: 'machinery', subcategory: 'overlock', brand: 'Juki' });
+        changeSearch({ category: 'fabrics' });
+        expect(useSearch.getState()).toStrictEqual({ ...kept, category: 'fabrics' });
+        changeSearch({ kind: 'request', category: 'services' });
+        expect(useSearch.getState()).toStrictEqual({ kind: 'request', category: 'services' });
+    });
+
+    it('looks for new words in every category, and keeps the other filters', () => {
+        setSearch({ kind: 'offer', q: 'lona', category: 'fabrics', subcategory: 'mezclilla', states: ['PUE'] });
+        searchFor('lona');
+        expect(useSearch.getState().subcategory).toBe('mezclilla');
+        searchFor('  over \n 5 hilos ');
+        expect(useSearch.getState()).toStrictEqual({ kind: 'offer', q: 'over 5 hilos', states: ['PUE'] });
+    });
+
+    it('remembers the last eight searches once each, until the member signs out', async () => {
+        await signInAs();
+        for (const text of [...'abcdefg', 'satín', 'lino', 'SATIN', '  ']) searchFor(text);
+        expect(recent()).toEqual(['SATIN', 'lino', ...'gfedcb']);
+        forgetSearch('lino');
+        expect(recent()).not.toContain('lino');
+
+        searchFor('lona');
+        useSession.setState({ user: null });
+        expect([recent(), useSearch.getState()]).toEqual([[], NO_FILTERS]);
+    });
+});
+
+describe('active filters', () => {
+    const filters = {
+        kind: 'offer',
+        q: 'stretch',
+        category: 'fabrics',
+        subcategory: 'mezclilla',
+        condition: 'new',
+        priceMin: 50,
+        priceMax: 1250.5,
+        unit: 'meter',
+        verified: true,
+        states: ['JAL', 'PUE'],
+        width: 1.5,
+        color: 'azul',
+        givesInvoice: true,
+    };
+    const active = activeFilters(filters, 'es', es.browse.filters);
+
+    it('read as people say them', () => {
+        expect(active.map(({ label }) => label)).toEqual([
+            'Telas',
+            'Mezclilla',
+            'Nuevo',
+            '$50 a $1,250.50',
+            'Por metro',
+            'Negocios verificados',
+            'Jalisco',
+            'Puebla',
+            'Ancho: desde 1.5 m',
+            'Color: azul',
+            'Da factura',
+        ]);
+        expect([999, 1000].map(formatCount)).toEqual(['999', '1,000+']);
+    });
+
+    it('can be removed one by one until only the text is left', () => {
+        setSearch(filters);
+        for (let left = active.length; left > 0; left--) {
+            const shown = activeFilters(useSearch.getState(), 'es', es.browse.filters);
+            expect(shown).toHaveLength(left);
+            changeSearch(shown.at(-1).removal);
+        }
+        expect(useSearch.getState()).toStrictEqual({ kind: 'offer', q: 'stretch' });
+    });
+
+    it('name what the server advises dropping', () => {
+        expect(filterOfFields(['states'], active)).toStrictEqual({
+            label: 'Jalisco, Puebla',
+            removal: { states: undefined },
+        });
+    });
+});
+
+describe('a listing made from a search', () => {
+    const make = (filters) => listingFromSearch({ kind: 'offer', ...filters }, 'es', es.browse.empty);
+
+    it('asks for the words, under the subcategory that they name', () => {
+        expect(make({ q: '¿Quién vende over Siruba?', condition: 'used', priceMax: 9000 })).toStrictEqual({
+            kind: 'request',
+            category: 'machinery',
+            subcategory: 'overlock',
+            title: 'Busco over Siruba',
+            unit: 'piece',
+            condition: 'used',
+        });
+    });
+
+    it('prefers the chosen category, and takes facts but not limits', () => {
+        expect(make({ category: 'fabrics', subcategory: 'mezclilla', color: 'negro', width: 1.5 })).toMatchObject({
+            title: 'Busco mezclilla',
+            unit: 'meter',
+        });
+        expect(make({ category: 'fabrics', color: 'negro', width: 1.5 }).attributes).toEqual({ color: 'negro' });
+        expect(make({ q: 'over', category: 'trims' })).not.toHaveProperty('subcategory');
+    });
+
+    it('offers what no request asked for, within the length of a title', () => {
+        const listing = listingFromSearch({ kind: 'request', q: '🧵'.repeat(100) }, 'en', en.browse.empty);
+        expect(listing).toStrictEqual({ kind: 'offer', title: `Selling ${'🧵'.repeat(72)}` });
+    });
+});
