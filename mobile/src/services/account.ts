@@ -2,6 +2,7 @@ import { type Sent, type StateCode, type User, api, cutText } from '@mercado-tex
 import { queryOptions } from '@tanstack/react-query';
 import { setUser } from '../stores/session';
 import { call } from './client';
+import { discardDraftsOf } from './posting/drafts';
 import { signOut } from './session';
 
 const MUNICIPALITY_MAX = 80;
@@ -13,9 +14,9 @@ export async function updateAccount(body: Sent<typeof api.updateMe, 'body'>): Pr
     return user;
 }
 
-export async function deleteAccount(): Promise<void> {
+export async function deleteAccount(userId: string): Promise<void> {
     await call(api.deleteMe);
-    await signOut();
+    await Promise.all([signOut(), discardDraftsOf(userId)]);
 }
 
 export const municipalitiesQuery = (state: StateCode | null | undefined, typed: string) =>

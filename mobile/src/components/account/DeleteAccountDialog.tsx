@@ -1,3 +1,4 @@
+import type { User } from '@mercado-textil/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,7 @@ import { Button, Dialog, ErrorBox, Icon, Text, TextField, toast } from '..';
 
 const CONFIRMATION = 'ELIMINAR';
 
-export function DeleteAccountDialog({ suspended, onClose }: { suspended: boolean; onClose: () => void }) {
+export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: () => void }) {
     const { account, common } = useTexts();
     const words = account.deletion;
     const online = useOnline();
@@ -26,7 +27,7 @@ export function DeleteAccountDialog({ suspended, onClose }: { suspended: boolean
 
     return (
         <Dialog visible title={words.title} onClose={onClose}>
-            {[...words.consequences, ...(suspended ? [words.barred] : [])].map((consequence) => (
+            {[...words.consequences, ...(user.status === 'suspended' ? [words.barred] : [])].map((consequence) => (
                 <View key={consequence} style={styles.consequence}>
                     <Icon name="close-circle-outline" color="danger" />
                     <Text style={styles.words}>{consequence}</Text>
@@ -48,7 +49,7 @@ export function DeleteAccountDialog({ suspended, onClose }: { suspended: boolean
                 loading={deletion.isPending}
                 disabled={typed.trim().toUpperCase() !== CONFIRMATION}
                 disabledReason={!online && common.noConnection}
-                onPress={() => deletion.mutate()}
+                onPress={() => deletion.mutate(user.id)}
             />
             <Button variant="ghost" label={common.cancel} disabled={deletion.isPending} onPress={onClose} />
         </Dialog>

@@ -34,9 +34,7 @@ export function LeavingRows({ user }: { user: User }) {
                     onPress={() => setDeleting(true)}
                 />
             </RowGroup>
-            {deleting && (
-                <DeleteAccountDialog suspended={user.status === 'suspended'} onClose={() => setDeleting(false)} />
-            )}
+            {deleting && <DeleteAccountDialog user={user} onClose={() => setDeleting(false)} />}
         </>
     );
 }

@@ -1,4 +1,4 @@
-import { type User, api, formatNumber, stateName } from '@mercado-textil/domain';
+import { type User, formatNumber, stateName } from '@mercado-textil/domain';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
@@ -6,19 +6,14 @@ import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { requireAccount } from '../../navigation/signInFlow';
-import { call } from '../../services/client';
-import { LISTINGS } from '../../services/listings';
+import { myCountsQuery } from '../../services/myListings';
 import { Avatar, BrandGradient, Button, Pill, Text, VerifiedBadge } from '..';
 import { formatAuthId } from './formatAuthId';
 
 function Figures() {
     const styles = useStyles();
     const { figures } = useTexts().account;
-    const counts = useQuery({
-        queryKey: [LISTINGS, 'counts'],
-        queryFn: ({ signal }) => call(api.myListingCounts, { signal }),
-        meta: { persist: true },
-    });
+    const counts = useQuery(myCountsQuery);
     useReloadOnFocus(counts.refetch);
     return (
         <View style={styles.figures}>

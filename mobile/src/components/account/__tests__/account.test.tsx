@@ -6,6 +6,8 @@ import CodeEntryScreen from '../../../screens/auth/CodeEntryScreen';
 import WelcomeScreen from '../../../screens/auth/WelcomeScreen';
 import EditProfileScreen from '../../../screens/EditProfileScreen';
 import AccountScreen from '../../../screens/tabs/AccountScreen';
+import { newDraft } from '../../../services/posting/drafts';
+import { draftsRestored, storeDraft, useDrafts } from '../../../stores/drafts';
 import { currentUser } from '../../../stores/session';
 
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: async () => ({ granted: false }) }));
@@ -63,7 +65,10 @@ describe('the Account tab', () => {
     it('tells a suspended member why, and still lets them delete the account', async () => {
         serveInfo();
         server.on('DELETE /me', () => ({ status: 204 }));
-        await signInAs({ status: 'suspended', role: 'moderator' });
+        const user = await signInAs({ status: 'suspended', role: 'moderator' });
+        const drafts = [newDraft(user), newDraft(sampleUser({ id: 'someone-else' }))];
+        await draftsRestored;
+        for (const draft of drafts) await storeDraft(draft.slot, draft);
         renderScreen(AccountScreen);
         await screen.findByText(/escribe a ayuda@example.com/);
         expect(screen.queryByText(/Editar perfil|Moderación/)).toBeNull();
@@ -73,6 +78,7 @@ describe('the Account tab', () => {
         press('Eliminar para siempre');
         await screen.findByText('Tu cuenta se eliminó.');
         expect(currentUser()).toBeNull();
+        expect(useDrafts.getState().drafts).toEqual([drafts[1]]);
     });
 
     it('turns an alert back on, and says so, when the change is not saved', async () => {
