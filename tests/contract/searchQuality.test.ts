@@ -1,9 +1,10 @@
 import sampleCases from '../fixtures/search-cases.json';
+import widerCases from '../fixtures/search-cases-wider.json';
 import { useServer } from '../support/server';
 
 const server = useServer();
 
-describe.each([['sample cases', sampleCases]])('%s', (_name, { listings, queries }) => {
+describe.each([['sample cases', sampleCases], ['wider cases', widerCases]])('%s', (_name, { listings, queries }) => {
     const keys = new Map();
     let seller;
 
