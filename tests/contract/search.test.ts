@@ -52,7 +52,11 @@ describe('filters', () => {
         const attributes = { brand: 'Juki', voltage: '220', givesInvoice: true };
         await seller.publish({ ...MACHINE, title: 'Nueva', state: 'JAL', price: 9000.5, attributes });
         await verified.publish({ ...MACHINE, title: 'Usada', condition: 'used', price: null });
-        await seller.publish({ attributes: { width: 1.5, color: 'Azul marino' }, title: 'Telas', photos: [await seller.upload()] });
+        await seller.publish({
+            attributes: { width: 1.5, color: 'Azul marino' },
+            title: 'Telas',
+            photos: [await seller.upload()],
+        });
 
         const cases: [object, string[]][] = [
             [{ category: 'machinery', condition: 'used', states: 'PUE' }, ['Usada']],
@@ -139,7 +143,9 @@ describe('words', () => {
         await seller.publish();
         const piece = fc.oneof(
             fc.string({ unit: 'grapheme', maxLength: 6 }),
-            fc.constantFrom(..."' \" \\ % & | ! : * ( ) <-> sin no de 14 oz 1/2 9,9.9 x ﷺ ½ İ mezcl a4 constructor".split(' ')),
+            fc.constantFrom(
+                ...'\' " \\ % & | ! : * ( ) <-> sin no de 14 oz 1/2 9,9.9 x ﷺ ½ İ mezcl a4 constructor'.split(' '),
+            ),
         );
         const texts = fc.tuple(fc.array(piece, { maxLength: 8 }), fc.constantFrom('', ' '));
         await fc.assert(
@@ -164,7 +170,10 @@ describe('freshness', () => {
             tree.items.find((item) => item.category === 'fabrics').count,
         ];
     };
-    const [SHOWN, GONE] = [[1, 1, 1, 1], [0, 0, 0, 0]];
+    const [SHOWN, GONE] = [
+        [1, 1, 1, 1],
+        [0, 0, 0, 0],
+    ];
 
     test('every change shows in the next reply', async () => {
         const listing = await seller.publish({ status: 'draft' });

@@ -31,7 +31,10 @@ async function toldOf(listing, type): Promise<string[]> {
 describe('saved searches', () => {
     test('are saved once, listed, and deleted only by their member', async () => {
         const filters = { kind: 'offer', q: 'mezclilla', states: ['JAL', 'PUE'], priceMax: 90 };
-        const [search, twin] = await Promise.all([save(buyer, filters), save(buyer, { ...filters, states: 'PUE,JAL' })]);
+        const [search, twin] = await Promise.all([
+            save(buyer, filters),
+            save(buyer, { ...filters, states: 'PUE,JAL' }),
+        ]);
         expect(twin.id).toBe(search.id);
         expect((await buyer.get('/saved-searches')).body.items).toEqual([{ ...search, filters }]);
 

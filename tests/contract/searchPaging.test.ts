@@ -55,7 +55,10 @@ function expectedIds({ q, sort, states, priceMax }) {
         .filter((row) => (!q || row.tier < 4) && (!states || row.state === states))
         .filter((row) => priceMax === undefined || (row.price !== null && row.price <= priceMax))
         .map((row) => ({ id: row.id, key: keyOf(row) }))
-        .sort((one, other) => one.key.map((part, at) => part - other.key[at]).find(Boolean) ?? (one.id < other.id ? -1 : 1))
+        .sort(
+            (one, other) =>
+                one.key.map((part, at) => part - other.key[at]).find(Boolean) ?? (one.id < other.id ? -1 : 1),
+        )
         .map(({ id }) => id);
 }
 

@@ -4,7 +4,10 @@ import { useServer } from '../support/server';
 
 const server = useServer();
 
-describe.each([['sample cases', sampleCases], ['wider cases', widerCases]])('%s', (_name, { listings, queries }) => {
+describe.each([
+    ['sample cases', sampleCases],
+    ['wider cases', widerCases],
+])('%s', (_name, { listings, queries }) => {
     const keys = new Map();
     let seller;
 

@@ -1,8 +1,8 @@
 import { SUBCATEGORIES } from '../catalog';
 import { foldText } from '../text';
-import { UNIT_WORDS } from './measures';
+import { NUMBER_WORDS, UNIT_WORDS } from './measures';
 import { synonymGroups } from './synonyms';
-import { soundKey, wordKey } from './wordKeys';
+import { soundKey, soundOf, wordKey } from './wordKeys';
 import { FILLER_WORDS, MISSPELLINGS, lazy } from './wordLists';
 
 export interface KnownWord {
@@ -42,14 +42,18 @@ export function createLexicon(texts: readonly string[]): Lexicon {
         return { spelling, folded, key: wordKey(folded), sound: soundKey(folded) };
     });
     const keys = new Set(words.map((word) => word.key));
-    const bySound = new Map([...words].reverse().map((word) => [word.sound, word.spelling]));
+    const bySound = new Map([
+        ...[...FILLER_WORDS].map((word) => [soundKey(word), word] as const),
+        ...[...words].reverse().map((word) => [word.sound, word.spelling] as const),
+    ]);
+    const byExactSound = new Map([...words].reverse().map((word) => [soundOf(word.folded), word.spelling]));
     const slips = new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), right]));
 
     const has = (word: string) => FILLER_WORDS.has(word) || keys.has(wordKey(word));
     const soundAlike = (word: string) => {
         if (word.length < SHORTEST_SOUND_ALIKE || has(word) || !/[aeiouy]/.test(word)) return undefined;
         const sound = soundKey(word);
-        return slips.get(sound) ?? bySound.get(sound);
+        return slips.get(sound) ?? byExactSound.get(soundOf(word)) ?? bySound.get(sound);
     };
     return { words, has, soundAlike, respell: (text) => replaceWords(text, soundAlike) };
 }
@@ -58,6 +62,7 @@ export const tradeTexts = () => [
     ...SUBCATEGORIES.flatMap((entry) => [...entry.terms, entry.name.es]),
     ...synonymGroups().flat(),
     ...UNIT_WORDS,
+    ...NUMBER_WORDS,
 ];
 
 export const tradeLexicon = lazy(() => createLexicon(tradeTexts()));

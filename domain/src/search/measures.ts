@@ -23,7 +23,7 @@ const UNIT_NAMES: readonly [names: string, symbol: string, factor?: number, max?
     ['w watt watts', 'w'],
     ['hp caballos', 'hp'],
     ['%', '%'],
-    ['hilos', 'hilo', 1, 6],
+    ['hilos h', 'hilo', 1, 6],
     ['agujas', 'aguja', 1, 33],
     ['cabezas cabezales', 'cabeza', 1, 56],
     ['colores', 'color', 1, 15],
@@ -42,7 +42,7 @@ const unitsByKey = lazy(
         ),
 );
 
-const NUMBER_WORDS = wordsIn('cero una dos tres cuatro cinco seis siete ocho nueve diez once doce');
+export const NUMBER_WORDS = wordsIn('cero una dos tres cuatro cinco seis siete ocho nueve diez once doce');
 
 /** A number in one spelling: "5,000" is 5000, "1,50" is 1.5, "cinco" is 5 and "40 / 2" is 40/2. */
 export function numberKey(word: string): string | undefined {
@@ -59,7 +59,9 @@ export function numberKey(word: string): string | undefined {
 /** One key for a number and the unit after it, or nothing if that word is no unit of it. */
 export function measureKey(number: string, word: string): string | undefined {
     const unit = unitsByKey().get(wordKey(word));
-    if (!unit || Number(number) > unit.max) return undefined;
+    // Neither "botón 14 color negro" nor "DBx1 agujas" counts anything.
+    if (!unit || word === 'color' || (unit.max < Infinity && number === '1' && word.endsWith('s'))) return undefined;
+    if (number.split(/[/x]/).some((part) => Number(part) > unit.max)) return undefined;
     const amount = Math.round(Number(number) * unit.factor * 1000) / 1000;
     return Number.isFinite(amount) ? `${amount}${unit.symbol}` : `${number}${unit.symbol}${unit.factor}`;
 }

@@ -45,7 +45,7 @@ const FABRICS = `
     dril, drill
     popelina, poplin
     lino, linen
-    cárdigan, rib, canalé, acanalado
+    cárdigan, rib, rip, canalé, acanalado
     polar, fleece
     micropolar, micro polar
     french terry, felpa francesa
@@ -137,14 +137,17 @@ const SERVICES = `
     diseño, diseñador, diseñadora
     ficha técnica, tech pack
     bordado, bordar, bordamos
+    corte, cortar, cortamos
+    plisado, plisar
+    planchado, planchar
     serigrafía, serigrafiado, screen
-    sublimación, sublimado, sublimar, sublimable
-    estampado, estampar
+    sublimación, sublimado, sublimar, sublimable, sublimamos, sublime
+    estampado, estampar, estampamos, estampe
     stone wash, stonewash
     teñido, teñir
     deshebrado, deshebre
-    reparación, reparar, reparo, repare, compostura
-    curso, capacitación, clases
+    reparación, reparar, reparo, repare, reparamos, arregle, compostura
+    curso, capacitación
     asesoría, consultoría
     flete, transporte
     renta, alquiler, rento

@@ -27,6 +27,8 @@ function split(text: string): string[] {
         .replace(/\bp\//g, 'para ')
         .replace(/\bc\/u?/g, ' ')
         .replace(/\bm2\b/g, ' ')
+        .replace(/\b(?:buen|excelente|perfect)[oa]?s? (?:estado|calidad|condicion(?:es)?)\b/g, ' ')
+        .replace(/\b(\d{2,3})-([1-4])\b/g, '$1/$2')
         .replace(/(\d,\d{2}),(?=\d)/g, '$1, ')
         // Needle systems: DBx1, DB x 1 and DB-1.
         .replace(/\b([a-z]{2})[ -]?x[ -]?(?=\d)/g, (whole, system) =>
@@ -43,6 +45,12 @@ function seriesMeasure(pieces: string[], at: number, number: string): string | u
     const end = ahead.findIndex((piece) => !isNumber(piece) && !/^[yoa]$/.test(piece));
     const isSeries = end > 1 && isNumber(ahead[end - 1]) && !isNumber(ahead[end - 2]);
     return isSeries ? measureKey(number, ahead[end] ?? '') : undefined;
+}
+
+/** "40x60 cm" and "3/5 hilos" hold two measures, while 1/2" is a fraction. */
+function sideMeasures(number: string, unit: string): string[] {
+    const sides = number.split(/^(hilo|aguja)/.test(unit) ? '/' : 'x');
+    return sides.length > 1 ? sides.flatMap((side) => measureKey(side, unit) ?? []) : [];
 }
 
 /** The A of "Jack A4" is part of a model, unlike the a of "de 3 a 5" or "a 50 metros". */
@@ -67,10 +75,12 @@ export function tokenize(text: string): Token[] {
         const numberParts = number ? [...new Set([number, ...number.split(/[/x]/)])] : [];
 
         if (measure) {
-            add('measure', `${piece} ${next}`, measure, numberParts);
+            add('measure', `${piece} ${next}`, measure, [...numberParts, ...sideMeasures(number, next)]);
             at++;
         } else if (number && !FILLER_WORDS.has(piece)) {
-            const shared = seriesMeasure(pieces, at, number);
+            // Widths of cloth are often written without their unit.
+            const shared =
+                seriesMeasure(pieces, at, number) ?? (/^[0-3]\.\d+$/.test(number) && measureKey(number, 'm'));
             add('number', piece, number, shared ? [...numberParts, shared] : numberParts);
         } else if (!/^\p{L}/u.test(piece)) {
             purpose &&= /["%]/.test(piece);

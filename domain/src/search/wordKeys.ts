@@ -1,13 +1,14 @@
 import { wordsIn } from './wordLists';
 
 // Gender is dropped only from adjectives, since lona, lana, manta and bolsa each have a different masculine.
-const ADJECTIVE_ENDING = /^.{3,}(?:ad|id|os|iv|tic|nic|lic|tric|dric|ian|can)a$/;
+const ADJECTIVE_ENDING = /^.{3,}(?:ad|id|os|iv|ic|ian|can|ean)a$/;
 const ADJECTIVES = new Set(
     wordsIn(`
         amarilla ancha angosta antigua blanca camisera casera china chica clara completa corta cruda dura fina gruesa
-        larga ligera lisa mediana mixta negra nueva obscura opaca oscura pequeña pura redonda roja usada vieja
+        alta baja bovina porcina vacuna curva fresca ignifuga larga ligera sencilla vaquera lisa mediana mixta negra nueva obscura opaca oscura pequeña pura redonda roja usada vieja
     `),
 );
+const NATIONALITIES = new Set(wordsIn('alemana escocesa española francesa inglesa japonesa'));
 const NOT_ADJECTIVES = new Set(wordsIn('elastica mecanica'));
 
 function singular(word: string): string {
@@ -22,6 +23,7 @@ function singular(word: string): string {
 /** What a folded word has in common with its plural and, for an adjective, its other gender. Not for display. */
 export function wordKey(word: string): string {
     const key = singular(word);
+    if (NATIONALITIES.has(key)) return singular(key.slice(0, -1));
     const feminine = (ADJECTIVE_ENDING.test(key) || ADJECTIVES.has(key)) && !NOT_ADJECTIVES.has(key);
     return feminine ? `${key.slice(0, -1)}o` : key;
 }
@@ -46,4 +48,9 @@ const SOUNDS: readonly [RegExp, string][] = [
 export const soundOf = (word: string) => SOUNDS.reduce((sound, [from, to]) => sound.replace(from, to), word);
 
 /** The same for all forms and sound-alike spellings of a word. */
-export const soundKey = (word: string) => soundOf(wordKey(word));
+export function soundKey(word: string): string {
+    const key = wordKey(word);
+    // The final e must still be there to sound the letter before it: encage, piqué.
+    const sound = soundOf(key.endsWith('o') ? key : word);
+    return sound.length > 3 ? sound.replace(/(?<=...)s?e?s?$/, '') : sound;
+}

@@ -5,7 +5,7 @@ import type { toEntry } from './index/entries';
 import { facetLexeme, ofKind } from './index/lexemes';
 import { criteriaOf, facetsOf } from './reading/criteria';
 import { type Need, isUnknown, needsOf, respell, unfinishedWord } from './reading/searchText';
-import { completionsOf, nearestWord } from './reading/spelling';
+import { nearestWord } from './reading/spelling';
 
 // A saved search is filed under anchors, of which any listing that it could find has at least one. They only pick the
 // searches worth running for a new listing: the search itself decides.
@@ -21,7 +21,7 @@ function anchorsOf(filters: SearchFilters): string[] {
     const tokens = tokenize(text);
     const start = unfinishedWord(tokens);
     const unknown = tokens.filter(isUnknown).map((token) => token.text);
-    const needs = needsOf(text, start ? completionsOf(start) : []);
+    const needs = needsOf(text);
 
     // How an unknown or unfinished word is read depends on the listings of the day, so each reading is anchored.
     const corrected = replaceWords(text, (word) => (unknown.includes(word) ? nearestWord(word)?.spelling : undefined));

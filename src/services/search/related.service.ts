@@ -1,4 +1,4 @@
-import { type Kind, type ListingCard, type Page, otherKind } from '@mercado-textil/domain';
+import { type Kind, type ListingCard, type Page, otherKind, termKey } from '@mercado-textil/domain';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
@@ -13,6 +13,7 @@ import { type Query, allOf, anyOf, facetLexeme, has, not } from './index/lexemes
 import { bucketsByAge } from './index/steps';
 import { meets } from './reading/criteria';
 import { needOf } from './reading/searchText';
+import { SETTING_KEYS } from './vocabulary/filing';
 
 const MOST_TITLE_WORDS = 4;
 
@@ -43,15 +44,13 @@ async function findInOrder(
 }
 
 /** Of the same subcategory, unless the two titles name different products of it: a request for lino gets no manta. */
-function fitting(listing: ListingRow, words: Query[]): Query {
+function fitting(listing: ListingRow): Query {
     const products = productsOf(listing).map((product) => has(facetLexeme('product', product)));
     const parts = [sameShelf(listing)];
     if (products.length > 0) parts.push(anyOf([...products, has(facetLexeme('product'))]));
     // The catch-all subcategories say nothing about what a listing is.
-    if (/^otr[ao]s?-/.test(listing.subcategory) && words.length > 0) {
-        const telling = termsOf(listing.title).filter(
-            (term) => !/^=?(tela|maquina|servicio|avio)$/.test(needOf(term)[0] ?? ''),
-        );
+    if (/^otr[ao]s?-/.test(listing.subcategory)) {
+        const telling = termsOf(listing.title).filter((term) => !SETTING_KEYS.includes(termKey(term)));
         if (telling.length > 0) parts.push(meets(telling.flatMap(needOf), ['title']));
     }
     return allOf(parts);
@@ -66,7 +65,7 @@ export function findMatches(
     exceptOwners: string[] = [],
 ) {
     const words = titleWords(listing);
-    const byState = preferring([fitting(listing, words)], shares(listing, 'state'));
+    const byState = preferring([fitting(listing)], shares(listing, 'state'));
     return findInOrder(context, viewer, {
         kind: otherKind(listing.kind),
         queries: words.length > 0 ? preferring(byState, allOf(words)) : byState,

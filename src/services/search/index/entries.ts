@@ -15,7 +15,7 @@ import {
 } from '@mercado-textil/domain';
 import type { ListingRow } from '../../listings/listings.tables';
 import { filingOf } from '../vocabulary/filing';
-import { lexicon } from '../vocabulary/lexicon';
+import { isShortNumber, lexicon } from '../vocabulary/lexicon';
 import {
     LONGEST_START,
     PLACES,
@@ -28,6 +28,7 @@ import {
     settingKey,
     shelfOf,
     startKey,
+    useKey,
     wordLexeme,
 } from './lexemes';
 
@@ -64,9 +65,7 @@ function startsOf(terms: Term[]): string[] {
         .flatMap((term) => term.tokens)
         .flatMap(({ type, key }) => {
             if (type === 'word') return [key.slice(0, 1), key.slice(0, LONGEST_START)];
-            return /^\d{3,5}$/.test(key)
-                ? [2, 3, 4].filter((end) => end < key.length).map((end) => key.slice(0, end))
-                : [];
+            return /^\d{3,5}$/.test(key) ? [key.slice(0, 2), key.slice(0, 3)].filter((start) => start !== key) : [];
         })
         .map(startKey);
 }
@@ -77,20 +76,17 @@ function keysByPlace(listing: ListingRow, fieldTexts: string[], namesProduct: bo
     const subject = title.filter((term) => !term.tokens[0]?.purpose);
     const fields = fieldTexts.flatMap(termsOf);
     const filed = [...filing.always, ...(namesProduct ? [] : filing.byDefault)];
-    const setting = [...filing.setting, ...readTerms(UNIT_WORDS[listing.unit] ?? '')];
+    const setting = [...filing.setting, ...readTerms(UNIT_WORDS[listing.unit] ?? '').map(termKey)];
     // These count only as a whole: Nuevo León is neither new nor León, and vinipiel is not piel.
     const wholes = [...filed, ...readTerms(stateName(listing.state))];
     const asWhole = (term: Term) => (term.tokens.length > 1 || isMeasure(term) ? [termKey(term)] : keysOfTerm(term));
 
     return {
-        title: [
-            ...subject.flatMap(keysOfTerm),
-            ...startsOf(subject),
-            ...setting.map((term) => settingKey(termKey(term))),
-        ],
+        title: [...subject.flatMap(keysOfTerm), ...startsOf(subject), ...setting.map(settingKey)],
         fields: [
             ...fields.flatMap(keysOfTerm),
             ...wholes.flatMap(asWhole),
+            ...filing.uses.map(useKey),
             ...(['CMX', 'MEX'].includes(listing.state) ? [wordKey('mexico')] : []),
             ...startsOf([...fields, ...filed]),
         ],
@@ -109,13 +105,15 @@ function attributeFacets(attribute: Attribute, value: AttributeValue): string[] 
 
 const SHORTEST_WORD = 3;
 
+/** Words that the vocabulary lacks, and short numbers, since the 900 of a listed model is not half of 9000. */
 function unknownWords(texts: string[]) {
     const spellings =
         texts
             .join(' ')
             .toLowerCase()
-            .match(/\p{L}+/gu) ?? [];
+            .match(/\p{L}+|\d+/gu) ?? [];
     const words = [...new Set(spellings)].flatMap((spelling) => {
+        if (isShortNumber(spelling)) return [{ key: spelling, sound: spelling, spelling }];
         const folded = foldText(spelling);
         const isWord = folded.length >= SHORTEST_WORD && /^\p{L}{1,30}$/u.test(folded);
         if (!isWord || lexicon.has(folded) || lexicon.soundAlike(folded)) return [];

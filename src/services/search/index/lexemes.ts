@@ -13,6 +13,7 @@ export const facetLexeme = (field: string, value: string | number | boolean = ''
 export const startKey = (start: string) => `^${start}`;
 export const LONGEST_START = 2;
 export const settingKey = (key: string) => `~${key}`;
+export const useKey = (key: string) => `~>${key}`;
 
 /** Every key that finds a term. A word with synonyms needs only its concept, while a phrase also keeps its words. */
 export function keysOfTerm({ concept, tokens }: Term): string[] {

@@ -1,17 +1,19 @@
 import {
     type KnownWord,
+    STATE_CODES,
     type Term,
     type Token,
     UNIT_WORDS,
     readTerms,
     replaceWords,
+    stateName,
     termKey,
     tokenize,
 } from '@mercado-textil/domain';
 import type { Database } from '../../../config/database';
-import { LONGEST_START, settingKey, startKey } from '../index/lexemes';
-import { SETTING_KEYS } from '../vocabulary/filing';
-import { keysIn, lexicon, mayBeUnfinished, mayNameModel } from '../vocabulary/lexicon';
+import { LONGEST_START, settingKey, startKey, useKey } from '../index/lexemes';
+import { SETTING_KEYS, USE_KEYS } from '../vocabulary/filing';
+import { isShortNumber, keysIn, lexicon, mayBeUnfinished, mayNameModel } from '../vocabulary/lexicon';
 import { findListedNear, findListedWords } from './listedWords';
 import { completionsOf, nearestWord } from './spelling';
 
@@ -50,13 +52,21 @@ export function respell(text: string): string {
 
 const keysOfWord = (word: KnownWord) => [word.key, ...readTerms(word.spelling).flatMap((term) => term.concept ?? [])];
 
-function endingKeys(tokens: Token[], completions: KnownWord[]): string[] {
+/** The last number, when it may be the start of a model's. */
+function unfinishedNumber(tokens: Token[]): string | undefined {
     const [last, before] = [tokens.at(-1), tokens.at(-2)];
-    if (last?.type === 'number')
-        return before?.type === 'word' && mayNameModel(before.text) ? [startKey(last.key)] : [];
+    const followsModel = before?.type === 'word' && mayNameModel(before.text);
+    return followsModel && last?.type === 'number' && isShortNumber(last.key) ? last.key : undefined;
+}
+
+function endingKeys(tokens: Token[], listed: KnownWord[]): string[] {
+    const number = unfinishedNumber(tokens);
+    if (number) return listed.some(({ key }) => key === number) ? [] : [startKey(number)];
     const start = unfinishedWord(tokens);
-    if (start && isShort(start)) return [startKey(start)];
-    return start ? completions.slice(0, MOST_COMPLETIONS).flatMap(keysOfWord) : [];
+    if (!start) return [];
+    return isShort(start)
+        ? [startKey(start)]
+        : completionsOf(start, listed).slice(0, MOST_COMPLETIONS).flatMap(keysOfWord);
 }
 
 /** "5 hil" is on its way to "5 hilos", which the number alone already finds. */
@@ -70,8 +80,18 @@ export function needOf({ concept, tokens }: Term): Need {
     return concept ? [concept, ...literal] : literal;
 }
 
-/** What a text that is spelled right asks for. `completions` are the words that its last one may grow into. */
-export function needsOf(text: string, completions: KnownWord[] = []): Need[] {
+/** Phrases whose words mean something else apart: Nuevo León, or "máquina de corte" beside "recta con corte". */
+const STATE_KEYS = new Set(STATE_CODES.flatMap((code) => readTerms(stateName(code)).map(termKey)));
+const isInseparable = (term: Term) => STATE_KEYS.has(termKey(term)) || term.tokens[0]?.key === 'maquina';
+
+/** A phrase is met by a synonym, or by all its words wherever they stand: "broche metálico de presión". */
+const needsOfPhrase = (phrase: Term): Need[] =>
+    isInseparable(phrase)
+        ? [needOf(phrase)]
+        : phrase.tokens.map((token) => [termKey(phrase), token.key, ...readTerms(token.text).flatMap(needOf)]);
+
+/** What a text that is spelled right asks for. `listed` are the words of listings that bear on its last one. */
+export function needsOf(text: string, listed: KnownWord[] = []): Need[] {
     const all = readTerms(text);
     const tokens = all.flatMap((term) => term.tokens);
     const last = all.at(-1);
@@ -82,28 +102,32 @@ export function needsOf(text: string, completions: KnownWord[] = []): Need[] {
     // A listing's setting answers for a general word only while some other word says what is wanted.
     const keys = terms.map(termKey);
     const subject = keys.find((key) => !SETTING_KEYS.includes(key)) ?? SETTING_KEYS.find((key) => keys.includes(key));
+    const firstTelling = keys.indexOf(subject ?? '');
 
-    return terms.map((term) => {
+    const needs = terms.flatMap((term, at) => {
+        if (term.tokens.length > 1) return needsOfPhrase(term);
         const key = termKey(term);
-        const inSetting = key !== subject && SETTING_KEYS.includes(key) ? [settingKey(key)] : [];
-        const ending = term === last && term.tokens.length === 1 ? endingKeys(tokens, completions) : [];
-        return [...new Set([...needOf(term), ...inSetting, ...ending])];
+        const isGeneral = SETTING_KEYS.includes(key);
+        const inSetting = isGeneral && key !== subject ? [settingKey(key)] : [];
+        const asUse = USE_KEYS.has(key) && at > (isGeneral ? firstTelling : 0) ? [useKey(key)] : [];
+        return [[...needOf(term), ...inSetting, ...asUse, ...(term === last ? endingKeys(tokens, listed) : [])]];
     });
+    return needs.map((need) => [...new Set(need)]);
 }
 
 /** Reads what someone typed. The database is asked only about words that the vocabulary lacks. */
 export async function readSearchText(db: Database, viewer: string | null, typed: string): Promise<SearchText> {
+    if (!typed) return { needs: [] };
     let text = respell(typed);
     const tokens = tokenize(text);
     const unfinished = unfinishedWord(tokens);
     const start = unfinished && !isShort(unfinished) && !endsInHalfUnit(tokens) ? unfinished : undefined;
     const unknown = tokens.filter(isUnknown).slice(0, MOST_TERMS);
 
-    const asked = unknown.map((token) => token.text);
+    const asked = [...unknown.map((token) => token.text), unfinishedNumber(tokens) ?? []].flat();
     const listed = asked.length > 0 || start ? await findListedWords(db, viewer, asked, start) : [];
-    const completions = start ? completionsOf(start, listed) : [];
 
-    const isHalfTyped = (word: string) => word === unfinished && (!start || completions.length > 0);
+    const isHalfTyped = (word: string) => word === unfinished && (!start || completionsOf(start, listed).length > 0);
     const typos = unknown
         .filter(({ key, text: word }) => !listed.some((known) => known.key === key) && !isHalfTyped(word))
         .slice(0, MOST_TYPOS)
@@ -112,5 +136,5 @@ export async function readSearchText(db: Database, viewer: string | null, typed:
         const near = await findListedNear(db, viewer, typos);
         text = replaceWords(text, (word) => (typos.includes(word) ? nearestWord(word, near)?.spelling : undefined));
     }
-    return { needs: needsOf(text, completions), corrected: text === typed ? undefined : text };
+    return { needs: needsOf(text, listed), corrected: text === typed ? undefined : text };
 }

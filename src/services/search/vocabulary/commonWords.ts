@@ -36,17 +36,18 @@ export const COMMON_WORDS = `
     trama urdimbre hebra fibra red rejilla panal panamá piola cuerda lazo mecate soga cadena cadeneta nudo trenza sedal
     crochet ganchillo macramé tejer hilar cortar planchar lavar pegar armar forrar imprimir fabricar vestir diseñar
     arreglar instalar instalación operador operaria ayudante costurero modista bordador tejedor tapicero zapatero
-    pelo pelón pluma ante cabrito becerro cordero oveja ternera avestruz cocodrilo víbora pitón conejo venado toro vaca
-    manto mando mano manto mata malta menta monta lana lino lona luna loma lina lima lila lata laca lada lama liga lija
-    pana pano panda pala papa pasa pavo paja pena pino piña pila pico pito poco polo pelo palo puro puma punta
+    pelo pluma ante cabrito becerro cordero oveja ternera avestruz cocodrilo víbora pitón conejo venado toro vaca
+    mono campana manto mando mano mata malta menta monta lana lino lona luna loma lina lima lila lata laca lada lama liga lija
+    pana panda pala papa pasa pavo paja pena pino piña pila pico pito poco polo pelo palo puro puma punta
     seda sede sed sena seca seco soda suda vela tema teja tecla tina tino tono toga tora tala talle tallo calle valle
-    raso vaso caso paso ramo rato rayo raya ropa roca rosca ruso foro forma gorra gorro torre zorro barro burro carro
+    raso vaso caso paso ramo rato rayo raya ropa roca rosca ruso forma gorra gorro torre zorro barro burro carro
     gasa masa taza grasa gala gota gata bota bote botana boca bolo bolsa balsa bata beta caja cama cana caña capa cara
     copa cola coco cono codo cubo cuna cuña cuerno cuervo cuento cuenta cuello sello suelo cielo hielo filo fila hijo higo
     miel fiel riel pie piso cierto ciervo cerro perro gato cinta quinta pinta tinto brocha coche noche leche parque
     marco barco arco banco blando cartón ratón bastón botín balón salón talón galón jalón melón colón cordel
     resorte reporte soporte deporte recorte norte porte corto costo costal postal plancha cancha mancha lancha
     receta renta resta recta secta reja aguda agua ajuste ojo hoja ojal lente diente puente fuente frente gente
+    canon piquete campaña caza uña doblez rodio capaz encima veta tasa seña peña brío cena ola vano toque
     bicicleta celular teléfono refrigerador estufa televisión camión camioneta terreno comida juguete libro
     entre sobre bajo contra todo todos otro varios solo mucho cualquier mismo mejor mayor menor rápido
 `;
