@@ -17,7 +17,7 @@ const TEXT_GROWTH = 1.3;
 
 export function HomeHeader({ filters }: { filters: SearchFilters }) {
     const styles = useStyles();
-    const { common, browse } = useTexts();
+    const { browse } = useTexts();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     const name = useUser()?.businessName ?? APP_NAME;
@@ -50,7 +50,7 @@ export function HomeHeader({ filters }: { filters: SearchFilters }) {
             <View style={styles.line}>
                 <View style={styles.bar}>
                     <Pressable
-                        aria-label={q ? browse.search.current(q) : common.search}
+                        aria-label={q && browse.search.current(q)}
                         onPress={() => navigation.navigate('Search')}
                         style={styles.field}
                     >
