@@ -72,8 +72,8 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                             label={words.title}
                             options={(Object.keys(SHELVES) as Shelf[]).map((value) => ({
                                 value,
-                                label: words.shelves[value],
-                                count: countOf(value),
+                                // Beside its name, a count would not fit a narrow phone.
+                                label: `${words.shelves[value]}\n${countOf(value) ?? '…'}`,
                             }))}
                             value={shelf}
                             onChange={(value) => useMyListingsView.setState({ shelf: value })}

@@ -6,6 +6,7 @@ import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { readForm, unitOf } from '../../services/posting/draftForm';
 import { Card, Chip, ChipRow, Divider, Field, Icon, Row, SwitchRow, TextField } from '..';
+import { Findable } from './Findable';
 import { AmountField } from './AmountField';
 
 const EXAMPLES_SHOWN = 3;
@@ -63,7 +64,7 @@ function AttributeField({ attribute, value, unit, error, onChange }: AttributeFi
 }
 
 /** The category's optional details, folded away behind a line that sums them up. */
-export function AttributeFields({ draft: { form }, errors, change }: StepProps) {
+export function AttributeFields({ draft: { form }, errors, change }: Omit<StepProps, 'seek'>) {
     const words = useTexts().posting.attributes;
     const language = useLanguage();
     const [open, setOpen] = useState(false);
@@ -94,14 +95,17 @@ export function AttributeFields({ draft: { form }, errors, change }: StepProps) 
             {open && (
                 <View style={styles.fields}>
                     {attributes.map((attribute) => (
-                        <AttributeField
-                            key={attribute.key}
-                            attribute={attribute}
-                            value={form.attributes[attribute.key]}
-                            unit={unitOf(form)}
-                            error={errorOf(attribute)}
-                            onChange={(value) => change({ attributes: { ...form.attributes, [attribute.key]: value } })}
-                        />
+                        <Findable field={`attributes.${attribute.key}`} key={attribute.key}>
+                            <AttributeField
+                                attribute={attribute}
+                                value={form.attributes[attribute.key]}
+                                unit={unitOf(form)}
+                                error={errorOf(attribute)}
+                                onChange={(value) =>
+                                    change({ attributes: { ...form.attributes, [attribute.key]: value } })
+                                }
+                            />
+                        </Findable>
                     ))}
                 </View>
             )}

@@ -3,15 +3,17 @@ import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { SubcategoryPicker } from '../browse/SubcategoryPicker';
 import { CATEGORY_LOOKS, ChoiceTiles, Field, Segmented } from '..';
+import { Findable } from './Findable';
 import { PasteAdvert } from './PasteAdvert';
 
-export function KindStep({ draft, errors, change }: StepProps) {
+export function KindStep({ draft, errors, change, seek }: StepProps) {
     const words = useTexts().posting.kind;
     const language = useLanguage();
     const { form } = draft;
 
     function chooseCategory(category: Category) {
         if (category !== form.category) change({ category, subcategory: null });
+        seek('subcategory');
     }
 
     return (
@@ -25,25 +27,29 @@ export function KindStep({ draft, errors, change }: StepProps) {
                     onChange={(kind) => change({ kind })}
                 />
             </Field>
-            <Field label={words.category} error={errors.category}>
-                <ChoiceTiles
-                    label={words.category}
-                    options={CATEGORIES.map((value) => ({
-                        value,
-                        label: CATEGORY_NAMES[value].short[language],
-                        icon: CATEGORY_LOOKS[value].icon,
-                    }))}
-                    value={form.category}
-                    onChange={chooseCategory}
-                />
-            </Field>
+            <Findable field="category">
+                <Field label={words.category} error={errors.category}>
+                    <ChoiceTiles
+                        label={words.category}
+                        options={CATEGORIES.map((value) => ({
+                            value,
+                            label: CATEGORY_NAMES[value].short[language],
+                            icon: CATEGORY_LOOKS[value].icon,
+                        }))}
+                        value={form.category}
+                        onChange={chooseCategory}
+                    />
+                </Field>
+            </Findable>
             {form.category && (
-                <SubcategoryPicker
-                    category={form.category}
-                    value={form.subcategory}
-                    error={errors.subcategory}
-                    onChange={({ category, slug }) => change({ category, subcategory: slug })}
-                />
+                <Findable field="subcategory">
+                    <SubcategoryPicker
+                        category={form.category}
+                        value={form.subcategory}
+                        error={errors.subcategory}
+                        onChange={({ category, slug }) => change({ category, subcategory: slug })}
+                    />
+                </Findable>
             )}
         </>
     );

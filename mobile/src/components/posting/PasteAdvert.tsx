@@ -10,7 +10,7 @@ const priceOf = ({ price, unit }: AdvertProduct, language: Language) =>
     price === undefined ? undefined : `${formatMoney(price)} ${unit ? perUnit(unit, language) : ''}`.trim();
 
 /** "Pega tu mensaje": fills the wizard from an advert already written in a chat. */
-export function PasteAdvert(props: Omit<StepProps, 'errors'>) {
+export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
     const { posting } = useTexts();
     const words = posting.paste;
     const language = useLanguage();

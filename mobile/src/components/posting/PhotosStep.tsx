@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { border, radius, space } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/posting/useTapGuard';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
@@ -10,6 +11,7 @@ import type { PhotoSource } from '../../services/photoPicker';
 import { choosePhotos, roomForPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
 import { Button, ErrorBox, Icon, type IconName, Pressable, Text, TipBox } from '..';
+import { Findable } from './Findable';
 import { PhotoGrid } from './PhotoGrid';
 
 const SOURCES: { source: PhotoSource; icon: IconName }[] = [
@@ -21,11 +23,13 @@ export function PhotosStep({ draft, errors }: StepProps) {
     const styles = useStyles();
     const { photos: words, picker } = useTexts().posting;
     const [obstacle, setObstacle] = useState<{ status: 'denied' | 'unavailable'; source: PhotoSource }>();
+    const guard = useTapGuard();
     const { kind } = draft.form;
     const count = acceptedPhotos(draft).length;
     const full = roomForPhotos(draft) === 0;
 
     async function choose(source: PhotoSource) {
+        guard.hold();
         const status = await choosePhotos(draft, source);
         setObstacle(status === 'denied' || status === 'unavailable' ? { status, source } : undefined);
     }
@@ -46,21 +50,23 @@ export function PhotosStep({ draft, errors }: StepProps) {
                     )}
                 </ErrorBox>
             )}
-            <View style={styles.sources}>
-                {SOURCES.map(({ source, icon }) => (
-                    <Pressable
-                        key={source}
-                        disabled={full}
-                        onPress={() => choose(source)}
-                        style={[styles.source, full && styles.unavailable]}
-                    >
-                        <Icon name={icon} size="lg" color={full ? 'muted' : 'brand'} />
-                        <Text variant="label" color={full ? 'muted' : 'brand'} center>
-                            {words[source]}
-                        </Text>
-                    </Pressable>
-                ))}
-            </View>
+            <Findable field="photos">
+                <View pointerEvents={guard.pointerEvents} style={styles.sources}>
+                    {SOURCES.map(({ source, icon }) => (
+                        <Pressable
+                            key={source}
+                            disabled={full}
+                            onPress={() => choose(source)}
+                            style={[styles.source, full && styles.unavailable]}
+                        >
+                            <Icon name={icon} size="lg" color={full ? 'muted' : 'brand'} />
+                            <Text variant="label" color={full ? 'muted' : 'brand'} center>
+                                {words[source]}
+                            </Text>
+                        </Pressable>
+                    ))}
+                </View>
+            </Findable>
             <Text variant="small" color="muted">
                 {words.count(count, MAX_PHOTOS[kind]) + (count > 1 ? `. ${words.arrangeHint}` : '')}
             </Text>

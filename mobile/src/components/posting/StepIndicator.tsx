@@ -18,7 +18,7 @@ export function StepIndicator({ step, onSelect }: { step: number; onSelect: (ste
                     key={name}
                     role="tab"
                     aria-selected={index === step}
-                    aria-label={stepName(index + 1, steps.length, name)}
+                    aria-label={stepName(index + 1, name)}
                     onPress={() => onSelect(index)}
                     style={styles.step}
                 >

@@ -3,7 +3,8 @@ import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { conditionOf, unitOf } from '../../services/posting/draftForm';
 import { MunicipalityField } from '../account/MunicipalityField';
-import { Chip, ChipRow, Field, Segmented, StatePicker, TipBox } from '..';
+import { Field, Segmented, StatePicker } from '..';
+import { Findable } from './Findable';
 import { DraftPreview } from './DraftPreview';
 import { PriceQuestionBox } from './PriceQuestionBox';
 import { PriceField, QuantityField } from './TermFields';
@@ -26,33 +27,34 @@ export function TermsStep({ draft, errors, change }: StepProps) {
             {form.priceQuestion ? (
                 <PriceQuestionBox question={form.priceQuestion} unit={unit} change={change} />
             ) : (
-                <TipBox message={words.help[form.kind]} />
+                <DraftPreview draft={draft} />
             )}
-            <PriceField
-                unit={unit}
-                value={form.price}
-                onChangeText={(price) => change({ price, priceQuestion: null })}
-                error={errors.price}
-            />
+            <Findable field="price">
+                <PriceField
+                    unit={unit}
+                    value={form.price}
+                    onChangeText={(price) => change({ price, priceQuestion: null })}
+                    hint={words.help[form.kind]}
+                    error={errors.price}
+                />
+            </Findable>
             <Field label={words.unit} error={errors.unit}>
-                <ChipRow>
-                    {UNITS.map((option) => (
-                        <Chip
-                            key={option}
-                            label={capitalized(unitName(option, language))}
-                            selected={option === unit}
-                            onPress={() => change({ unit: option })}
-                        />
-                    ))}
-                </ChipRow>
+                <Segmented
+                    label={words.unit}
+                    options={UNITS.map((value) => ({ value, label: capitalized(unitName(value, language)) }))}
+                    value={unit}
+                    onChange={(chosen) => change({ unit: chosen })}
+                />
             </Field>
-            <QuantityField
-                unit={unit}
-                value={form.quantity}
-                onChangeText={(quantity) => change({ quantity })}
-                hint={words.quantityHint[form.kind]}
-                error={errors.quantity}
-            />
+            <Findable field="quantity">
+                <QuantityField
+                    unit={unit}
+                    value={form.quantity}
+                    onChangeText={(quantity) => change({ quantity })}
+                    hint={words.quantityHint[form.kind]}
+                    error={errors.quantity}
+                />
+            </Findable>
             {form.category !== 'services' && (
                 <Field label={words.condition} error={errors.condition}>
                     <Segmented
@@ -68,13 +70,14 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                 onChange={(state) => state !== form.state && change({ state, municipality: '' })}
                 error={errors.state}
             />
-            <MunicipalityField
-                state={form.state}
-                value={form.municipality}
-                onChange={(municipality) => change({ municipality })}
-                error={errors.municipality}
-            />
-            <DraftPreview draft={draft} />
+            <Findable field="municipality">
+                <MunicipalityField
+                    state={form.state}
+                    value={form.municipality}
+                    onChange={(municipality) => change({ municipality })}
+                    error={errors.municipality}
+                />
+            </Findable>
         </>
     );
 }

@@ -9,6 +9,7 @@ import {
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useTexts } from '../../i18n';
 import { TextField, TipBox } from '..';
+import { Findable } from './Findable';
 import { AttributeFields } from './AttributeFields';
 
 const COUNT_FROM_SHARE = 0.75;
@@ -27,26 +28,30 @@ export function TextStep({ draft, errors, change }: StepProps) {
     return (
         <>
             <TipBox message={words.help[form.kind]} />
-            <TextField
-                label={words.title}
-                placeholder={form.category ? words.examples[form.category] : undefined}
-                value={form.title}
-                onChangeText={(title) => change({ title })}
-                hint={counter(form.title, TITLE_LENGTH.max)}
-                error={errors.title}
-                autoCapitalize="sentences"
-                returnKeyType="done"
-            />
-            <TextField
-                multiline
-                optional
-                label={words.description}
-                value={form.description}
-                onChangeText={(description) => change({ description })}
-                hint={counter(form.description, DESCRIPTION_MAX) ?? (hasPhone ? undefined : words.noPhoneNeeded)}
-                error={errors.description}
-                autoCapitalize="sentences"
-            />
+            <Findable field="title">
+                <TextField
+                    label={words.title}
+                    placeholder={form.category ? words.examples[form.category] : undefined}
+                    value={form.title}
+                    onChangeText={(title) => change({ title })}
+                    hint={counter(form.title, TITLE_LENGTH.max)}
+                    error={errors.title}
+                    autoCapitalize="sentences"
+                    returnKeyType="done"
+                />
+            </Findable>
+            <Findable field="description">
+                <TextField
+                    multiline
+                    optional
+                    label={words.description}
+                    value={form.description}
+                    onChangeText={(description) => change({ description })}
+                    hint={counter(form.description, DESCRIPTION_MAX) ?? (hasPhone ? undefined : words.noPhoneNeeded)}
+                    error={errors.description}
+                    autoCapitalize="sentences"
+                />
+            </Findable>
             {hasPhone && <TipBox tone="info" icon="lock-closed-outline" message={words.phonesHidden} />}
             <AttributeFields draft={draft} errors={errors} change={change} />
         </>

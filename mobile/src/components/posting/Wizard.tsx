@@ -1,10 +1,10 @@
 import type { Listing, User } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useBackThroughSteps } from '../../hooks/posting/useBackThroughSteps';
 import { useDraftUploads } from '../../hooks/posting/useDraftUploads';
+import { useStepScroll } from '../../hooks/posting/useStepScroll';
 import { useWizard } from '../../hooks/posting/useWizard';
 import { useTexts } from '../../i18n';
 import { goToTab } from '../../navigation/navigationRef';
@@ -13,6 +13,7 @@ import type { Draft } from '../../services/posting/draftSchema';
 import { showPublished } from '../../stores/myListingsView';
 import { IconButton, Screen, toast } from '..';
 import { DraftNotice, WizardTitle } from './DraftStatus';
+import { FinderContext } from './Findable';
 import { KindStep } from './KindStep';
 import { PhotosStep } from './PhotosStep';
 import { StepIndicator } from './StepIndicator';
@@ -43,23 +44,17 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
 
     function finish(listing: Listing | null) {
         void discardDraft(draft.slot);
-        if (listing && !draft.editing?.published) {
-            toast.success(posting.published);
-            showPublished(listing);
-            allowLeaving();
-            goToTab('MyListings');
-        } else {
-            toast.success(posting.saved);
-            if (navigation.isFocused()) leave();
-        }
+        const published = listing && !draft.editing?.published;
+        toast.success(published ? posting.published : posting.saved);
+        if (published) showPublished(listing);
+        // On a slow connection the poster may have gone elsewhere already.
+        if (!navigation.isFocused()) return;
+        if (!published) return leave();
+        allowLeaving();
+        goToTab('MyListings');
     }
 
-    const scroller = useRef<ScrollView>(null);
-    useEffect(() => {
-        Keyboard.dismiss();
-        scroller.current?.scrollTo({ y: 0, animated: false });
-    }, [step]);
-
+    const { scroller, stepView, scrollTo } = useStepScroll(step);
     const Step = STEPS[step] ?? KindStep;
     return (
         <Screen
@@ -73,8 +68,16 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
             <StepIndicator step={step} onSelect={wizard.goTo} />
             <DraftNotice user={user} draft={draft} resumed={resumed} />
             {/* What is typed while it is being sent would not be in the listing. */}
-            <View key={draft.idempotencyKey} pointerEvents={wizard.busy ? 'none' : undefined} style={styles.step}>
-                <Step draft={draft} errors={wizard.errors} change={wizard.change} />
+            <View
+                ref={stepView}
+                collapsable={false}
+                key={draft.idempotencyKey}
+                pointerEvents={wizard.busy ? 'none' : undefined}
+                style={styles.step}
+            >
+                <FinderContext value={{ sought: wizard.sought, scrollTo }}>
+                    <Step draft={draft} errors={wizard.errors} change={wizard.change} seek={wizard.seek} />
+                </FinderContext>
             </View>
         </Screen>
     );

@@ -9,7 +9,7 @@ import { confirm } from '../../stores/dialog';
 import type { StepProps } from './useWizard';
 
 /** From the clipboard or a typed message to a filled form, asking which product when it is a price list. */
-export function usePastedAdvert({ draft: { form }, change }: Omit<StepProps, 'errors'>) {
+export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'draft' | 'change'>) {
     const words = useTexts().posting.paste;
     const [stage, setStage] = useState<'offered' | 'typing' | 'filled'>('offered');
     const [message, setMessage] = useState('');

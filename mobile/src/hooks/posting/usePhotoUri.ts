@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { DraftPhoto } from '../../services/posting/draftSchema';
 import { openPhoto, useTransfers } from '../../services/posting/uploads';
 
-/** What to draw for a photo. The copy on the device costs no data and shows offline. */
+/** What to draw for a photo: its copy on the device, which costs no data and shows offline, or else the server's. */
 export function usePhotoUri(photo: DraftPhoto | undefined): string | null {
     const keptId = photo?.local ? photo.id : undefined;
+    const [soughtId, setSoughtId] = useState<string>();
     useEffect(() => {
-        if (keptId) void openPhoto(keptId);
+        if (keptId) void openPhoto(keptId).then(() => setSoughtId(keptId));
     }, [keptId]);
     const kept = useTransfers((transfers) => (keptId ? transfers[keptId]?.uri : undefined));
-    return kept ?? (keptId ? null : (photo?.url ?? null));
+    const stillLooking = keptId !== undefined && keptId !== soughtId;
+    return kept ?? (stillLooking ? null : (photo?.url ?? null));
 }

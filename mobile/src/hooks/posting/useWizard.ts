@@ -15,6 +15,8 @@ export interface StepProps {
     draft: Draft;
     errors: FieldErrors;
     change: (changes: Partial<DraftForm>) => void;
+    /** Scrolls a field into view. */
+    seek: (field: string) => void;
 }
 
 /** The wizard's answers, steps and errors. Every change is saved to the draft as it is made. */
@@ -22,11 +24,12 @@ export function useWizard(draft: Draft, onDone: (listing: Listing | null) => voi
     const words = useTexts().posting;
     const [errors, setErrors] = useState<FieldErrors>({});
     const [problem, setProblem] = useState<string>();
-    const [refusals, setRefusals] = useState(0);
+    const [sought, setSought] = useState<{ field: string }>();
     const [busy, setBusy] = useState(false);
     // State is too slow to stop a double tap.
     const sending = useRef(false);
     const { slot } = draft;
+    const seek = (field: string) => setSought({ field });
     const showStep = (step: number) => void updateDraft(slot, () => ({ step }));
 
     function change(changes: Partial<DraftForm>) {
@@ -39,7 +42,7 @@ export function useWizard(draft: Draft, onDone: (listing: Listing | null) => voi
         if (trouble) showStep(trouble.step);
         setErrors(trouble?.errors ?? {});
         setProblem(trouble ? undefined : message);
-        if (trouble) setRefusals((count) => count + 1);
+        if (trouble) seek(trouble.field);
         haptics.error();
     }
 
@@ -50,6 +53,7 @@ export function useWizard(draft: Draft, onDone: (listing: Listing | null) => voi
         if (step > draft.step && (firstTrouble(found)?.step ?? step) < step) return refuse(found);
         setErrors({});
         setProblem(undefined);
+        setSought(undefined);
         showStep(step);
     }
 
@@ -71,5 +75,5 @@ export function useWizard(draft: Draft, onDone: (listing: Listing | null) => voi
         }
     }
 
-    return { errors, problem, refusals, busy, change, goTo, submit };
+    return { errors, problem, sought, busy, seek, change, goTo, submit };
 }

@@ -19,9 +19,9 @@ export const myListings: typeof source = {
         post: 'Post a listing',
     },
     drafts: {
-        unsent: 'Draft. Tap to finish it.',
+        unsent: 'Unpublished draft',
         unconfirmed: 'We could not tell if it was published. Open it and tap Publish: it will not be duplicated.',
-        edit: 'Unsaved changes. Tap to continue.',
+        edit: 'Unsaved changes',
         discard: (title) => `Discard draft: ${title}`,
         more: 'Show more drafts',
     },

@@ -3,7 +3,7 @@ import type { posting as source } from '../es/posting';
 export const posting: typeof source = {
     titles: { new: 'Post a listing', edit: 'Edit listing' },
     steps: ['Type', 'Text', 'Photos', 'Price'],
-    stepName: (step, total, name) => `Step ${step} of ${total}: ${name}`,
+    stepName: (step, name) => `Step ${step}: ${name}`,
     next: 'Next',
     skipPhotos: 'Continue without photos',
     publish: 'Publish',

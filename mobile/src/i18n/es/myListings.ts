@@ -15,9 +15,9 @@ export const myListings = {
         post: 'Publicar anuncio',
     },
     drafts: {
-        unsent: 'Borrador. Toca para terminarlo.',
+        unsent: 'Borrador sin publicar',
         unconfirmed: 'No supimos si se publicó. Ábrelo y toca Publicar: no se duplica.',
-        edit: 'Cambios sin guardar. Toca para seguir.',
+        edit: 'Cambios sin guardar',
         discard: (title: string) => `Borrar borrador: ${title}`,
         more: 'Ver más borradores',
     },

@@ -1,7 +1,7 @@
 export const posting = {
     titles: { new: 'Publicar anuncio', edit: 'Editar anuncio' },
     steps: ['Tipo', 'Texto', 'Fotos', 'Precio'],
-    stepName: (step: number, total: number, name: string) => `Paso ${step} de ${total}: ${name}`,
+    stepName: (step: number, name: string) => `Paso ${step}: ${name}`,
     next: 'Siguiente',
     skipPhotos: 'Seguir sin fotos',
     publish: 'Publicar',

@@ -1,5 +1,6 @@
 import { Screen, SignInPrompt } from '../../components';
 import { OwnListings } from '../../components/myListings/OwnListings';
+import { SharePageButton } from '../../components/myListings/SharePageButton';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
 
@@ -14,7 +15,7 @@ export default function MyListingsScreen() {
         );
     }
     return (
-        <Screen title={myListings.title} scroll={false}>
+        <Screen title={myListings.title} actions={<SharePageButton user={user} />} scroll={false}>
             <OwnListings key={user.id} ownerId={user.id} />
         </Screen>
     );

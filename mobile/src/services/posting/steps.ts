@@ -14,10 +14,10 @@ export const LAST_STEP = STEP_FIELDS.length - 1;
 export const fieldOf = (path: string) => path.replace(/\..*/, '');
 
 /** The first step with something to mend, and its errors alone: later steps are not scolded before they are seen. */
-export function firstTrouble(errors: FieldErrors): { step: number; errors: FieldErrors } | undefined {
+export function firstTrouble(errors: FieldErrors) {
     for (const [step, fields] of STEP_FIELDS.entries()) {
-        const own = Object.entries(errors).filter(([path]) => fields.includes(fieldOf(path)));
-        if (own.length > 0) return { step, errors: Object.fromEntries(own) };
+        const own = fields.flatMap((field) => Object.entries(errors).filter(([path]) => fieldOf(path) === field));
+        if (own[0]) return { step, field: own[0][0], errors: Object.fromEntries(own) };
     }
     return undefined;
 }
