@@ -139,7 +139,7 @@ describe('words', () => {
         expect(await traces(server.guest)).toEqual([undefined, undefined]);
     });
 
-    test('any text gets an answer', async () => {
+    test('any text can be searched for, saved and posted', async () => {
         await seller.publish();
         const piece = fc.oneof(
             fc.string({ unit: 'grapheme', maxLength: 6 }),
@@ -154,6 +154,9 @@ describe('words', () => {
                 await get('/listings', { q, color: pieces[0], subcategory: pieces[1] });
                 await get('/search/counts', { q });
                 await get('/search/suggestions', { q });
+                const saved = await buyer.post('/saved-searches', { filters: { q } }).expect(201);
+                await seller.publish({ description: q, municipality: `Villa ${pieces[0] ?? ''}` });
+                await buyer.delete(`/saved-searches/${saved.body.id}`).expect(204);
             }),
             { numRuns: 80 },
         );

@@ -21,6 +21,8 @@ const LONGEST_SERIES = 12;
 
 function split(text: string): string[] {
     const plain = foldText(text)
+        // Keys get cut and edited by position, which would split a character of two code units.
+        .replace(/[\ud800-\udfff]/g, ' ')
         .replace(/[”″]|''/g, '"')
         .replace(/\u2044/g, '/')
         .replace(/\b(?:no|num|mod|cal)\./g, 'num ')

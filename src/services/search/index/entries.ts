@@ -11,6 +11,7 @@ import {
     soundKey,
     stateName,
     termKey,
+    tokenize,
     wordKey,
 } from '@mercado-textil/domain';
 import type { ListingRow } from '../../listings/listings.tables';
@@ -115,7 +116,7 @@ function unknownWords(texts: string[]) {
     const words = [...new Set(spellings)].flatMap((spelling) => {
         if (isShortNumber(spelling)) return [{ key: spelling, sound: spelling, spelling }];
         const folded = foldText(spelling);
-        const isWord = folded.length >= SHORTEST_WORD && /^\p{L}{1,30}$/u.test(folded);
+        const isWord = folded.length >= SHORTEST_WORD && tokenize(folded)[0]?.text === folded;
         if (!isWord || lexicon.has(folded) || lexicon.soundAlike(folded)) return [];
         return [{ key: wordKey(folded), sound: soundKey(folded), spelling }];
     });

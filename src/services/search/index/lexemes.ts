@@ -15,6 +15,12 @@ export const LONGEST_START = 2;
 export const settingKey = (key: string) => `~${key}`;
 export const useKey = (key: string) => `~>${key}`;
 
+/** Those of these places where such a key can stand. Each lexeme of a query costs time, even one that no listing has. */
+export function placesOf(key: string, places: readonly Place[]): readonly Place[] {
+    if (key.startsWith(useKey(''))) return places.filter((place) => place === 'fields');
+    return key.startsWith(settingKey('')) ? ['title'] : places;
+}
+
 /** Every key that finds a term. A word with synonyms needs only its concept, while a phrase also keeps its words. */
 export function keysOfTerm({ concept, tokens }: Term): string[] {
     const words = concept && tokens.length === 1 ? [] : tokens.map((token) => token.key);

@@ -11,6 +11,7 @@ import {
     facetLexeme,
     has,
     not,
+    placesOf,
     priceBand,
     wordLexeme,
 } from '../index/lexemes';
@@ -33,7 +34,7 @@ export type Ranking = Query[][];
 const hasAny = (lexemes: string[]) => anyOf(lexemes.map(has));
 
 export const meets = (need: Need, places: readonly Place[]) =>
-    hasAny(need.flatMap((key) => places.map((place) => wordLexeme(place, key))));
+    hasAny(need.flatMap((key) => placesOf(key, places).map((place) => wordLexeme(place, key))));
 
 function attributeFacets(attribute: Attribute, value: AttributeValue): string[][] {
     if (attribute.type === 'number') return [[facetLexeme(attribute.key)]];

@@ -7,6 +7,7 @@ import {
     readTerms,
     replaceWords,
     stateName,
+    synonymGroups,
     termKey,
     tokenize,
 } from '@mercado-textil/domain';
@@ -50,7 +51,7 @@ export function respell(text: string): string {
     return replaceWords(text, (word) => (isStart(word) ? undefined : lexicon.soundAlike(word)));
 }
 
-const keysOfWord = (word: KnownWord) => [word.key, ...readTerms(word.spelling).flatMap((term) => term.concept ?? [])];
+const keysOfWord = (word: KnownWord) => readTerms(word.spelling).flatMap(needOf);
 
 /** The last number, when it may be the start of a model's. */
 function unfinishedNumber(tokens: Token[]): string | undefined {
@@ -75,9 +76,17 @@ function endsInHalfUnit(tokens: Token[]): boolean {
     return !!start && tokens.at(-2)?.type === 'number' && UNIT_WORDS.some((unit) => unit.startsWith(start));
 }
 
+/** A word with synonyms is indexed as itself only inside one of these phrases. */
+const PHRASE_WORDS = new Set(
+    synonymGroups()
+        .flat()
+        .map(tokenize)
+        .flatMap((tokens) => (tokens.length > 1 ? tokens.map((token) => token.key) : [])),
+);
+
 export function needOf({ concept, tokens }: Term): Need {
     const literal = tokens.length === 1 ? tokens.map((token) => token.key) : [];
-    return concept ? [concept, ...literal] : literal;
+    return concept ? [concept, ...literal.filter((key) => PHRASE_WORDS.has(key))] : literal;
 }
 
 /** Phrases whose words mean something else apart: Nuevo León, or "máquina de corte" beside "recta con corte". */
