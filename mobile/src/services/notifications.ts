@@ -22,14 +22,28 @@ export const notificationsQuery = infiniteQueryOptions({
 
 export const refreshNotifications = () => queryClient.invalidateQueries({ queryKey: [NOTIFICATIONS] });
 
-/** Reloads what a new notification tells of. Feeds are left alone, since reloading them costs the member's data. */
-export function refreshAfter({ type, listingId }: Notification): void {
+const BURST_MS = 300;
+let burst: Notification[] = [];
+
+function refreshAfterBurst(): void {
+    const types = new Set(burst.map(({ type }) => type));
+    const listingIds = new Set<unknown>(burst.map(({ listingId }) => listingId));
+    burst = [];
     void refreshNotifications();
-    if (type === 'verification' || type === 'moderation') reloadUser().catch(() => undefined);
-    if (!listingId) return;
-    for (const key of [['detail', listingId], [type === 'price_drop' ? 'favorites' : 'mine']]) {
-        void queryClient.invalidateQueries({ queryKey: [LISTINGS, ...key] });
-    }
+    if (types.has('verification') || types.has('moderation')) reloadUser().catch(() => undefined);
+    // Feeds are left alone, since reloading them costs the member's data.
+    void queryClient.invalidateQueries({
+        queryKey: [LISTINGS],
+        predicate: ({ queryKey: [, list, id] }) =>
+            list === 'mine' ||
+            (list === 'detail' && listingIds.has(id)) ||
+            (list === 'favorites' && types.has('price_drop')),
+    });
+}
+
+/** Reloads what a new notification tells of, once for many that arrive together, as the daily reminders do. */
+export function refreshAfter(received: Notification): void {
+    if (burst.push(received) === 1) setTimeout(refreshAfterBurst, BURST_MS);
 }
 
 /** A failure only leaves them unread, so it is not worth a message. */

@@ -40,7 +40,7 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
                 {!active && <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />}
                 {isRequest && <Pill label={words.wanted} tone="brand" icon="megaphone-outline" />}
                 {active && card.featured && <Pill label={common.featured} tone="featured" />}
-                {condition !== 'na' && <Pill label={CONDITION_NAMES[condition][language]} tone="gold" />}
+                {condition !== 'na' && <Pill label={CONDITION_NAMES[condition][language]} />}
                 <ContactedMark listingId={card.id} />
             </View>
             <Text role="heading" variant="title" selectable>

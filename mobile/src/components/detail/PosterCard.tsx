@@ -23,7 +23,10 @@ export function PosterCard({ poster }: { poster: Poster }) {
                     <Text variant="bodyStrong">{poster.businessName}</Text>
                     {poster.verified && <VerifiedBadge labelled />}
                     <Text variant="small" color="muted">
-                        {`${common.businessTypes[poster.businessType]} · ${since}`}
+                        {common.businessTypes[poster.businessType]}
+                    </Text>
+                    <Text variant="caption" color="muted">
+                        {since}{' '}
                     </Text>
                 </View>
                 <Icon name="chevron-forward" size="sm" color="muted" />

@@ -4,7 +4,7 @@ import { currentTexts } from '../../i18n';
 
 const CHANNEL = 'alerts';
 
-/** Asks only a member who has never answered. */
+/** Asks, unless the system would no longer show its prompt. */
 export async function allowSystemAlerts(): Promise<boolean> {
     // In front, the app shows a card of its own instead of the system's banner.
     Notifications.setNotificationHandler({
@@ -20,8 +20,9 @@ export async function allowSystemAlerts(): Promise<boolean> {
         name: currentTexts().notifications.title,
         importance: Notifications.AndroidImportance.HIGH,
     });
-    const { status, granted } = await Notifications.getPermissionsAsync();
-    if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+    // Android calls it denied before the first prompt too, so the status cannot decide.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted || !canAskAgain) return granted;
     return (await Notifications.requestPermissionsAsync()).granted;
 }
 

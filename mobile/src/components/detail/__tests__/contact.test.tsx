@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { canOpenURL, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Image, Share } from 'react-native';
 import { localServer } from '../../../../testing/localServer';
 import { renderScreen, signInAs } from '../../../../testing/render';
 import { sampleCard } from '../../../../testing/samples';
@@ -88,6 +88,15 @@ it('disables contact without a connection', async () => {
     for (const name of ['WhatsApp', 'Llamar']) {
         expect(screen.getByRole('button', { name, disabled: true })).toHaveTextContent(/Sin conexión/);
     }
+});
+
+it('opens the tapped photo in the viewer, and closes it', async () => {
+    await openListing({ photos: ['a', 'b'].map((name) => `https://mercado.example/media/${name}.jpg`) });
+    jest.spyOn(Image, 'getSizeWithHeaders').mockReturnValue(new Promise(() => undefined));
+    await press('Ampliar foto 2 de 2');
+    await screen.findByText('Foto 2 de 2');
+    await press('Cerrar');
+    expect(screen.queryByText('Foto 2 de 2')).toBeNull();
 });
 
 it('shares the public link, and the photo as a local file', async () => {

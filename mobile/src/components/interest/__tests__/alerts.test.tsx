@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { localServer } from '../../../../testing/localServer';
 import { recordingPushGateway } from '../../../../testing/recordingPushGateway';
 import { currentRoute, renderScreen, renderWithProviders, signInAs } from '../../../../testing/render';
@@ -13,7 +14,7 @@ import { LiveAlerts } from '../LiveAlerts';
 jest.mock('../../../services/push/notificationSocket', () => ({ openNotificationSocket: jest.fn(() => jest.fn()) }));
 jest.mock('expo-notifications', () => ({
     AndroidImportance: { HIGH: 6 },
-    PermissionStatus: { UNDETERMINED: 'undetermined', DENIED: 'denied' },
+    PermissionStatus: { DENIED: 'denied' },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
@@ -38,9 +39,10 @@ const contact = {
 
 /** The member has not been asked yet, and will answer this. */
 function answerPromptWith(status: 'granted' | 'denied') {
-    system.getPermissionsAsync.mockResolvedValue({ status: 'undetermined', granted: false });
+    const unasked = Platform.OS === 'android' ? 'denied' : 'undetermined';
+    system.getPermissionsAsync.mockResolvedValue({ status: unasked, granted: false, canAskAgain: true });
     system.requestPermissionsAsync.mockImplementation(async () => {
-        system.getPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
+        system.getPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted', canAskAgain: false });
         return system.getPermissionsAsync();
     });
 }
