@@ -18,19 +18,22 @@ export function confirmDiscard(): Promise<boolean> {
     });
 }
 
-/** The header's title, with the assurance that the work is saved. */
+// The header never scrolls away, so with large text it must leave room for the form.
+const HEADER_SCALE_MAX = 1.3;
+
+/** The header's title, with the assurance that the work is saved. In an edit, that would read as done. */
 export function WizardTitle({ draft }: { draft: Draft }) {
     const { posting } = useTexts();
     const failing = useDraftStorage((storage) => storage.failing);
     return (
         <>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={HEADER_SCALE_MAX}>
                 {draft.editing?.published ? posting.titles.edit : posting.titles.new}
             </Text>
-            {holdsWork(draft) && !failing && (
+            {holdsWork(draft) && !failing && !draft.editing?.published && (
                 <View style={styles.line}>
                     <Icon name="checkmark-circle-outline" size="xs" color="success" />
-                    <Text variant="caption" color="muted" style={styles.words}>
+                    <Text variant="caption" color="muted" maxFontSizeMultiplier={HEADER_SCALE_MAX} style={styles.words}>
                         {posting.draft.saved}
                     </Text>
                 </View>

@@ -38,7 +38,7 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
     }
 
     function close() {
-        if (holdsWork(draft)) toast.info(posting.draft.kept);
+        if (holdsWork(draft)) toast.info(draft.editing?.published ? posting.draft.editKept : posting.draft.kept);
         leave();
     }
 

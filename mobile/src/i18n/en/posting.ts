@@ -17,6 +17,7 @@ export const posting: typeof source = {
         saved: 'Draft saved',
         notSaved: 'Your phone has no room to save the draft. Keep the app open until you publish.',
         kept: 'Your draft is waiting in My listings.',
+        editKept: 'Your changes are not saved yet. They are waiting in My listings.',
         resumed: 'You are back where you left off.',
         startOver: 'Start over',
         untitled: 'Untitled listing',

@@ -15,6 +15,7 @@ export const posting = {
         saved: 'Borrador guardado',
         notSaved: 'No hay espacio en tu teléfono para guardar el borrador. No cierres la app hasta publicar.',
         kept: 'Tu borrador te espera en Mis anuncios.',
+        editKept: 'Aún no guardas tus cambios. Te esperan en Mis anuncios.',
         resumed: 'Sigues donde te quedaste.',
         startOver: 'Empezar de nuevo',
         untitled: 'Anuncio sin título',

@@ -1,0 +1,79 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { failure, localServer } from '../../../../testing/localServer';
+import { ownListing } from '../../../../testing/ownListing';
+import { currentRoute, renderScreen, signInAs } from '../../../../testing/render';
+import MyListingsScreen from '../../../screens/tabs/MyListingsScreen';
+
+const server = localServer();
+const listing = ownListing({ viewCount: 1200, contactCount: 1 });
+const patchRoute = `PATCH /listings/${listing.id}`;
+
+const press = async (name, role = 'button') => {
+    const control = await screen.findByRole(role, { name });
+    await act(async () => void fireEvent.press(control));
+};
+
+async function show(...listings) {
+    const withStatus = (statuses) => listings.filter(({ status }) => statuses.includes(status));
+    const counts = ['draft', 'active', 'paused', 'sold', 'hidden'].map((name) => [name, withStatus([name]).length]);
+    server.on('GET /me/listings', ({ query }) => ({ body: { items: withStatus(query.status), nextCursor: null } }));
+    server.on('GET /me/listings/counts', () => ({ body: Object.fromEntries(counts) }));
+    server.on('GET /info', () => ({ body: { publicUrl: 'https://mercado.example' } }));
+    await signInAs();
+    renderScreen(MyListingsScreen);
+}
+
+test('a guest is asked to sign in', async () => {
+    renderScreen(MyListingsScreen);
+    await press('Entrar o crear cuenta');
+    expect(currentRoute().name).toBe('Welcome');
+});
+
+test('a row’s figures lead to its statistics', async () => {
+    await show(listing);
+    await press('1,200 vistas · 1 contacto. Ver estadísticas');
+    expect(currentRoute()).toMatchObject({ name: 'ListingStats', params: { id: listing.id } });
+});
+
+test('a hidden listing is under Paused with the reason, and cannot be resumed or edited', async () => {
+    await show({ ...listing, status: 'hidden', hiddenReason: 'reports' });
+    await press(/^Pausados\s1$/, 'tab');
+    expect(await screen.findByText(/Se ocultó por varios reportes/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Reanudar|Editar|Registrar venta/ })).toBeNull();
+});
+
+test('a stock typed over a sale is refused with the real one, and saving again goes through', async () => {
+    await show(listing);
+    const refusal = failure(409, 'stale_stock', { fields: { quantity: 'Ahora es 30.' } });
+    server.on(patchRoute, ({ body }) => (body.expectedQuantity === 30 ? { body: listing } : refusal));
+    server.on(`GET /listings/${listing.id}`, () => ({ body: { ...listing, quantityLeft: 30 } }));
+    await press('Precio y cantidad');
+    fireEvent.changeText(screen.getByLabelText('Cantidad'), '45');
+    await press('Guardar');
+    expect(await screen.findByText('Ahora es 30.')).toBeOnTheScreen();
+    await press('Guardar');
+    expect(await screen.findByText('Cambios guardados')).toBeOnTheScreen();
+    expect(server.received(patchRoute).at(-1).body).toEqual({ quantity: 45, expectedQuantity: 30 });
+});
+
+test('Delete asks first, and a failure is shown', async () => {
+    await show(listing);
+    const route = `DELETE /listings/${listing.id}`;
+    server.on(route, () => 'drop');
+    for (const answer of ['Cancelar', 'Sí, eliminar']) {
+        await press(/^Más opciones/);
+        await press('Eliminar');
+        await press(answer);
+    }
+    expect(await screen.findByText(/No hay conexión/)).toBeOnTheScreen();
+    expect(server.received(route)).toHaveLength(1);
+});
+
+test('my page is shared as an address on the public server', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await show(listing);
+    await press('Compartir mi página');
+    const message = `Mira los anuncios de Taller de muestra: https://mercado.example/app/negocio/${listing.ownerId}`;
+    await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
+});

@@ -1,0 +1,117 @@
+import { expect, expectAccessible, test } from './support';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function myListingsOn(page) {
+    const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+    const row = (title: string) => page.getByTestId('listing-card').filter({ hasText: title });
+    return {
+        button,
+        row,
+        tab: (name: string) => page.getByRole('tab', { name }),
+        async choose(title: string, action: string) {
+            await button(`Más opciones: ${title}`).click();
+            await page.getByRole('dialog').getByRole('button', { name: action }).click();
+        },
+    };
+}
+
+test('a seller features, reprices, pauses, resumes, marks sold and deletes from the row', async ({ server, open }) => {
+    const member = await server.member();
+    const { id, title } = await member.publish();
+    const page = await open('/app/mis-anuncios', { as: member });
+    const { button, row, tab, choose } = myListingsOn(page);
+    await expect(row(title)).toContainText('0 vistas · 0 contactos');
+
+    await choose(title, 'Destacar');
+    await expect(row(title)).toContainText('Destacado');
+
+    await button('Precio y cantidad').click();
+    await page.getByRole('textbox', { name: 'Precio' }).fill('$1,250.5');
+    await page.getByRole('textbox', { name: 'Cantidad' }).fill('7,5');
+    await expect(page.getByText('$1,250.50 por metro')).toBeVisible();
+    await expectAccessible(page);
+    await button('Guardar').click();
+    await expect(row(title)).toContainText('Hay 7.5 metros');
+
+    await choose(title, 'Pausar');
+    await tab('Pausados 1').click();
+    await expect(row(title)).toBeVisible();
+    await expectAccessible(page);
+    await button('Reanudar').click();
+    await tab('Activos 1').click();
+
+    await page.context().setOffline(true);
+    await expect(button('Registrar venta Sin conexión')).toBeDisabled();
+    await page.context().setOffline(false);
+
+    await choose(title, 'Marcar como vendido');
+    await button('Sí, pasar a Vendidos').click();
+    await tab('Vendidos 1').click();
+    await expect(button(/^Registrar venta/)).toBeDisabled();
+    expect((await member.get(`/listings/${id}`)).body).toMatchObject({ status: 'sold', price: 1250.5, featured: true });
+
+    await choose(title, 'Eliminar');
+    await button('Sí, eliminar').click();
+    await tab('Activos 0').click();
+    await expect(page.getByText('Publica tu primer anuncio')).toBeVisible();
+    await expectAccessible(page);
+});
+
+test('a seller with many listings searches them, finishes a server draft, sees matches and shares their page', async ({
+    server,
+    open,
+}) => {
+    const [member, buyer] = [await server.member(), await server.member()];
+    await member.publish({ title: 'Mezclilla elástica índigo' });
+    for (let lot = 1; lot <= 24; lot++) await member.publish({ title: `Mezclilla lote ${lot}` });
+    await member.publish({ title: 'Mezclilla por terminar', status: 'draft' });
+    await buyer.publish({ kind: 'request', title: 'Busco mezclilla elástica' });
+    const page = await open('/app/mis-anuncios', { as: member, permissions: ['clipboard-read', 'clipboard-write'] });
+    const { button, row, tab, choose } = myListingsOn(page);
+
+    await button(/^Mezclilla por terminar Borrador/).click();
+    await tab('Paso 4').click();
+    await button('Publicar').click();
+    await expect(tab('Activos 26')).toBeVisible();
+
+    await page.getByRole('searchbox').pressSequentially('elastica');
+    await expect(row('Mezclilla lote')).toHaveCount(0);
+    await choose('Mezclilla elástica índigo', 'Quién busca esto');
+    await expect(button(/^Busco mezclilla elástica/)).toBeVisible();
+    await expectAccessible(page);
+    await page.goBack();
+
+    await button('Compartir mi página').click();
+    await expect(page.getByText('Enlace copiado')).toBeVisible();
+    const visitor = await open(await page.evaluate(() => navigator.clipboard.readText()));
+    await expect(visitor.getByRole('button', { name: /^Mezclilla lote 24/ })).toBeVisible();
+});
+
+test('after 30 days the owner is asked whether it is still available, and yes confirms it', async ({
+    server,
+    open,
+}) => {
+    const member = await server.member();
+    const { id, title, confirmedAt } = await member.publish();
+    const page = await open('/app/mis-anuncios', { as: member });
+    const { button, row } = myListingsOn(page);
+    const question = page.getByText('¿Sigue disponible?');
+    async function comeBackAfter(days: number) {
+        await page.clock.setSystemTime(Date.parse(confirmedAt) + days * DAY_MS);
+        await page.reload();
+        await expect(row(title)).toBeVisible();
+    }
+
+    await comeBackAfter(29.5);
+    await expect(question).toBeHidden();
+    await comeBackAfter(30.5);
+    await expect(question).toBeVisible();
+    await expectAccessible(page);
+
+    await button('Sí, sigue').click();
+    await expect(page.getByText('Tu anuncio sigue activo')).toBeVisible();
+    const { body } = await member.get(`/listings/${id}`);
+    expect(body.status).toBe('active');
+    expect(body.confirmedAt > confirmedAt).toBe(true);
+});
