@@ -25,7 +25,7 @@ async function* inBatches<Row>(snapshot: Database, query: RawBuilder<Row>): Asyn
 async function copyRows(snapshot: Database, table: string, file: string): Promise<number> {
     let count = 0;
     // The database writes the JSON, so that amounts never pass through a float.
-    const query = sql<{ line: string }>`select to_jsonb(saved)::text as line from ${sql.id(table)} saved`;
+    const query = sql<{ line: string }>`select to_jsonb(source.*)::text as line from ${sql.id(table)} source`;
     async function* lines() {
         for await (const rows of inBatches(snapshot, query)) {
             count += rows.length;

@@ -77,8 +77,10 @@ async function load(context: Context, folder: string, manifest: Manifest): Promi
             const file = paths.rowsOf(table.name);
             // The backup already holds the rows that triggers would derive.
             await sql`alter table ${sql.id(table.name)} disable trigger user`.execute(db);
-            if (!existsSync(file) || (await loadRows(db, table, file)) !== manifest.rows[table.name])
-                throw damaged(file);
+            const loaded = await loadRows(db, table, file).catch((error: Error) => {
+                throw damaged(`${file} (${error.message})`);
+            });
+            if (loaded !== manifest.rows[table.name]) throw damaged(file);
             await sql`alter table ${sql.id(table.name)} enable trigger user`.execute(db);
         }
         for (const name of photos) await context.files.put(name, await readFile(path.join(paths.photos, name)));
