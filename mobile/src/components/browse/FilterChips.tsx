@@ -1,5 +1,7 @@
 import { type SearchFilters, stateName } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/useActiveFilters';
 import { useTexts } from '../../i18n';
 import { isNarrowed } from '../../services/browse/filters';
@@ -16,30 +18,36 @@ export function FilterChips({ filters, canNarrow }: { filters: SearchFilters; ca
     // The category already shows in its strip.
     const removable = useActiveFilters(filters).filter(({ removal }) => !('category' in removal));
     if (filters.sort) removable.push({ label: browse.sorts[filters.sort], removal: { sort: undefined } });
+    // Several filters wrap, so that none is in force out of sight.
+    const oneLine = removable.length <= 1;
 
     return (
-        <ChipRow>
-            {removable.map(({ label, removal }) => (
-                <Chip key={label} removable label={label} onPress={() => changeSearch(removal)} />
-            ))}
-            {canNarrow && myState && !filters.states && (
-                <Chip
-                    icon="location-outline"
-                    label={browse.myState(stateName(myState))}
-                    onPress={() => changeSearch({ states: [myState] })}
-                />
-            )}
-            {isNarrowed(filters) ? (
-                <SaveSearchChip filters={filters} />
-            ) : (
-                myState && (
+        <View style={!oneLine && styles.inset}>
+            <ChipRow scroll={oneLine}>
+                {removable.map(({ label, removal }) => (
+                    <Chip key={label} removable label={label} onPress={() => changeSearch(removal)} />
+                ))}
+                {canNarrow && myState && !filters.states && (
                     <Chip
-                        icon="bookmarks-outline"
-                        label={browse.saved.title}
-                        onPress={() => navigation.navigate('SavedSearches')}
+                        icon="location-outline"
+                        label={browse.myState(stateName(myState))}
+                        onPress={() => changeSearch({ states: [myState] })}
                     />
-                )
-            )}
-        </ChipRow>
+                )}
+                {isNarrowed(filters) ? (
+                    <SaveSearchChip filters={filters} />
+                ) : (
+                    myState && (
+                        <Chip
+                            icon="bookmarks-outline"
+                            label={browse.saved.title}
+                            onPress={() => navigation.navigate('SavedSearches')}
+                        />
+                    )
+                )}
+            </ChipRow>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.md } });

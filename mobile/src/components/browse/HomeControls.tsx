@@ -44,17 +44,15 @@ export function HomeControls({ filters, counts, correctedQuery }: HomeControlsPr
                 </CategoryStrip>
             </View>
             {canNarrow && filters.category && !filters.subcategory && <SubcategoryChips category={filters.category} />}
-            <View style={styles.inset}>
-                <FilterChips filters={filters} canNarrow={canNarrow} />
-                {correctedQuery ? (
-                    <View aria-live="polite" style={[styles.line, styles.notice]}>
-                        <Icon name="sparkles-outline" size="sm" color="brand" />
-                        <Text variant="small" color="brand" style={styles.grow}>
-                            {browse.corrected(correctedQuery)}
-                        </Text>
-                    </View>
-                ) : null}
-            </View>
+            <FilterChips filters={filters} canNarrow={canNarrow} />
+            {correctedQuery ? (
+                <View aria-live="polite" style={[styles.inset, styles.line, styles.notice]}>
+                    <Icon name="sparkles-outline" size="sm" color="brand" />
+                    <Text variant="small" color="brand" style={styles.grow}>
+                        {browse.corrected(correctedQuery)}
+                    </Text>
+                </View>
+            ) : null}
         </View>
     );
 }
