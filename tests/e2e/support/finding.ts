@@ -1,0 +1,42 @@
+import { type Page, expect } from '@playwright/test';
+
+/** Home's controls, as a Spanish-speaking buyer finds them. */
+export function homeOn(page: Page) {
+    const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+    const cards = page.getByTestId('listing-card').filter({ visible: true });
+    const box = page.getByRole('searchbox', { name: 'Buscar', exact: true });
+    const openSearch = () => button(/^Buscar(:| tela)/).click();
+
+    /** The titles on screen from top to bottom, which in a recycling list is not the order of the elements. */
+    const titles = () =>
+        cards.evaluateAll((all: HTMLElement[]) =>
+            all
+                .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
+                .map((card) => /^(?:[^\p{L}\p{N}]|Destacado)*(.*)/u.exec(card.innerText)[1]),
+        );
+
+    return {
+        button,
+        cards,
+        box,
+        openSearch,
+        titles,
+        expectTitles: (...expected: string[]) => expect.poll(titles).toEqual(expected),
+        openFilters: () => button(/^Filtros/).click(),
+        apply: (count: string) => button(`Aplicar (${count})`).click(),
+
+        async search(text: string) {
+            await openSearch();
+            await box.fill(text);
+            await box.press('Enter');
+        },
+
+        /** On the Filters screen. */
+        async chooseState(name: string) {
+            await button(/^Estados/).click();
+            await page.getByRole('dialog').getByRole('checkbox', { name, exact: true }).click();
+            await button('Listo').click();
+            await expect(page.getByRole('dialog')).toHaveCount(0);
+        },
+    };
+}
