@@ -37,6 +37,7 @@ describe('posting', () => {
         ['subcategory', { subcategory: 'overlock' }],
         ['state', { state: 'Puebla' }],
         ['condition', { category: 'services', subcategory: 'bordado' }],
+        ['condition', { condition: undefined }],
         ['attributes.brand', { attributes: { brand: 'Juki' } }],
         ['photos', { photos: ['https://example.com/a.jpg'] }],
         ['status', { status: 'sold' }],
@@ -44,6 +45,17 @@ describe('posting', () => {
         const seller = await server.member();
         const { body } = await seller.post('/listings', { ...SAMPLE_OFFER, ...changes }).expect(400);
         expect(Object.keys(body.error.fields)).toEqual([field]);
+    });
+
+    it('asks no condition or quantity of a service or a request', async () => {
+        const seller = await server.member();
+        const service = { category: 'services', subcategory: 'bordado', unit: 'service' };
+        for (const fields of [service, { kind: 'request' }]) {
+            const posted = await seller.publish({ ...fields, condition: undefined, quantity: undefined });
+            expect(posted).toMatchObject({ condition: 'na', quantityLeft: null });
+        }
+        const { body } = await seller.patch(`/listings/${(await seller.publish()).id}`, service).expect(200);
+        expect(body.condition).toBe('na');
     });
 
     it('ignores counters and an owner sent by the caller', async () => {

@@ -100,7 +100,14 @@ export function checkRelatedFields(listing: Related, context: z.RefinementCtx): 
     }
 }
 
-const { description, photos, price, quantity, attributes } = listingFields.shape;
+/** A service has no condition, and a request that states none takes either. */
+function requireCondition(listing: Partial<ListingFields>, context: z.RefinementCtx): void {
+    if (listing.condition === undefined && listing.kind === 'offer' && listing.category !== 'services') {
+        context.addIssue({ code: 'custom', input: '', path: ['condition'] });
+    }
+}
+
+const { description, photos, price, quantity, condition, attributes } = listingFields.shape;
 
 export const newListing = listingFields
     .extend({
@@ -108,10 +115,13 @@ export const newListing = listingFields
         photos: photos.default([]),
         price: price.default(null),
         quantity: quantity.default(null),
+        condition: condition.optional(),
         attributes: attributes.default({}),
         status: z.enum(['active', 'draft']).default('active'),
         featured: z.boolean().default(false),
     })
+    .superRefine(requireCondition, { when: ({ value }) => value instanceof Object })
+    .transform((listing) => ({ ...listing, condition: listing.condition ?? 'na' }))
     .superRefine(checkRelatedFields, { when: ({ issues }) => issues.length === 0 });
 export type NewListing = z.input<typeof newListing>;
 

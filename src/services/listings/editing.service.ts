@@ -56,6 +56,7 @@ export function updateListing(
     language: Language,
 ): Promise<Listing> {
     const { status: wanted, expectedQuantity, ...edits } = changes;
+    if (edits.category === 'services') edits.condition ??= 'na';
     const { quantity, photos, attributes, ...columns } = edits;
 
     return transact(context, async (trx) => {
