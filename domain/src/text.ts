@@ -15,8 +15,11 @@ export const cutText = (text: string, max: number) => Array.from(text).slice(0, 
 // Controls, lone surrogates, and the invisible marks that chat apps add to copied text.
 const UNPRINTABLE = /(?![\t\n])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
 
+// Word processors and note apps have line breaks of their own.
+const LINE_BREAK = /\r\n?|[\f\v\u0085\u2028\u2029]/g;
+
 export function cleanParagraphs(text: string): string {
-    return text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+    return text.replace(LINE_BREAK, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
 }
 
 export const cleanLine = (text: string) => cleanParagraphs(text).replace(/\s+/g, ' ');

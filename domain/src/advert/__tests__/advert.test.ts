@@ -129,3 +129,15 @@ describe('any message', () => {
         );
     });
 });
+
+it.each([
+    ['CRLF and a BOM', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
+    ['no-break spaces', (text) => text.replaceAll(' ', '\u00a0')],
+    ['decomposed accents', (text) => text.normalize('NFD')],
+    ['vertical tabs for line breaks', (text) => text.replaceAll('\n', '\v')],
+    ['Unicode line separators', (text) => text.replaceAll('\n', '\u2028')],
+])('reads a message alike with %s', (_form, rewrite) => {
+    const message = 'Vendo licra de algodón negra\nTengo 120 kg\n$140 x kilo';
+    expect(draftFromMessage(rewrite(message))).toEqual(draftFromMessage(message));
+    expect(draftFromMessage(message)).toMatchObject({ price: 140, quantity: 120 });
+});
