@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { clientFor } from '../support/client';
 import { startSmsGateway } from '../support/gateways';
-import { samplePhoto } from '../support/samples';
+import { SAMPLE_OFFER, samplePhoto } from '../support/samples';
 import { useServer } from '../support/server';
 
 const server = useServer({ LOG_LEVEL: 'silent' });
@@ -150,5 +150,31 @@ it('succeeds while others are viewing, saving and contacting the listings', asyn
         const replies = await Promise.all(calls);
         expect(replies[round]?.status).toBe(204);
         expect(replies.filter((reply) => reply.status >= 500).map((reply) => reply.request.url)).toEqual([]);
+    }
+});
+
+it('succeeds while the member is posting and editing with photos', async () => {
+    for (let round = 0; round < 8; round++) {
+        const seller = await server.member();
+        const photos = [await seller.upload()];
+        const { id } = await seller.publish();
+        const calls = [0, 1].flatMap(() => [
+            seller.post('/listings', { ...SAMPLE_OFFER, photos }),
+            seller.patch(`/listings/${id}`, { photos }),
+        ]);
+        calls.splice(round % 4, 0, seller.delete('/me'));
+        for (const { status } of await Promise.all(calls)) expect([200, 201, 204, 401]).toContain(status);
+    }
+});
+
+it('succeeds for members who saved each other’s listings and leave at once', async () => {
+    for (let round = 0; round < 4; round++) {
+        const members = await Promise.all([1, 2, 3].map(() => server.member()));
+        for (const seller of members) {
+            const { id } = await seller.publish();
+            for (const buyer of members.filter((one) => one !== seller))
+                await buyer.put(`/favorites/${id}`).expect(200);
+        }
+        await Promise.all(members.map((member) => member.delete('/me').expect(204)));
     }
 });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { removeOwnerlessPhotos } from '../media/photos.service';
 import { barIdentities } from './barred';
@@ -6,6 +7,8 @@ import { subjectOf } from './subjects';
 /** The foreign keys remove what was the member's own, and anonymize what others still count on. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
     await transact(context, async (trx) => {
+        // One at a time: two members who saved each other's listings would each wait for the other's rows.
+        await sql`select pg_advisory_xact_lock(hashtextextended('account deletion', 0))`.execute(trx.db);
         const user = await trx.db
             .deleteFrom('users')
             .where('id', '=', userId)

@@ -17,6 +17,7 @@ import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { validOrFail } from '../../validation';
+import { holdMember } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
@@ -60,6 +61,7 @@ export function updateListing(
     const { quantity, photos, attributes, ...columns } = edits;
 
     return transact(context, async (trx) => {
+        await holdMember(trx, viewer.id);
         const current = await lockOwnListing(trx, viewer, id);
         if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
         let status = statusAfter(current.status, wanted);

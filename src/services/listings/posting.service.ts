@@ -1,6 +1,7 @@
 import { type Listing, type Received, type api, foldText } from '@mercado-textil/domain';
 import { type Context, transact } from '../../context';
 import { enqueue } from '../../jobs/tasks';
+import { holdMember } from '../accounts/holdMember';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
 import { presentListing } from './reading.service';
@@ -12,6 +13,7 @@ export function createListing(
     idempotencyKey: string | null = null,
 ): Promise<Listing> {
     return transact(context, async (trx) => {
+        await holdMember(trx, ownerId);
         const listing = await trx.db
             .insertInto('listings')
             .values({

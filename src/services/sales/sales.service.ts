@@ -18,6 +18,7 @@ import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
+import { holdMember } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { lockOwnListing } from '../listings/reading.service';
@@ -81,8 +82,7 @@ export function recordSale(
     idempotencyKey: string | null = null,
 ): Promise<SaleReceipt> {
     return transact(context, async (trx) => {
-        // The member before the listing, as deleting an account locks them.
-        await trx.db.selectFrom('users').select('id').where('id', '=', viewer.id).forKeyShare().execute();
+        await holdMember(trx, viewer.id);
         // A twin request waits here until the first has committed.
         const listing = await lockOwnListing(trx, viewer, listingId);
         if (!idempotencyKey) return sell(trx, listing, input, language);

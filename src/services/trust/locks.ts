@@ -1,5 +1,6 @@
 import type { Transaction } from '../../context';
 import { Failure } from '../../failure';
+import { holdMember } from '../accounts/holdMember';
 
 // Members are locked before their listings and requests, as deleting an account does, so that the two never deadlock.
 
@@ -15,12 +16,7 @@ export const lockMember = (trx: Transaction, id: string) =>
 /** Checks that one member can act on another, and keeps both accounts from being deleted meanwhile. */
 export async function holdBoth(trx: Transaction, actorId: string, targetId: string): Promise<void> {
     if (actorId === targetId) throw new Failure('own_account');
-    await trx.db
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', actorId)
-        .forKeyShare()
-        .executeTakeFirstOrThrow(() => new Failure('sign_in_required'));
+    await holdMember(trx, actorId);
     await withProfile(trx, targetId)
         .forKeyShare()
         .executeTakeFirstOrThrow(() => new Failure('not_found'));
