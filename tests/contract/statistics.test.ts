@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addEvents, dayAgo } from '../support/events';
 import { useServer } from '../support/server';
 
@@ -111,4 +112,20 @@ it('stays exact when views, contacts and sales arrive at once, and after a buyer
     const { body } = await seller.get('/stats');
     expect(body.totals).toEqual({ views: 24, contacts: 24, soldValue: 1920 });
     expect(body.byState).toEqual([{ state: 'JAL', views: 24, contacts: 24 }]);
+});
+
+it('reads a listing’s figures and sales without locking it', async () => {
+    const owner = await server.member();
+    const { id } = await owner.publish();
+    // A row lock leaves its transaction's number in xmax.
+    const lastLocker = () =>
+        server.db
+            .selectFrom('listings')
+            .select(sql`xmax::text`.as('by'))
+            .where('id', '=', id)
+            .execute();
+    await server.settle();
+    const before = await lastLocker();
+    for (const part of ['stats', 'sales']) await owner.get(`/listings/${id}/${part}`).expect(200);
+    expect(await lastLocker()).toEqual(before);
 });

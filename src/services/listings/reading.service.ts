@@ -32,19 +32,28 @@ export async function presentListing(context: Context, id: string): Promise<List
     return toListing(context, await selectListings(context.db).where('listings.id', '=', id).executeTakeFirstOrThrow());
 }
 
-/** The viewer's own listing, locked until the transaction ends. */
-export async function lockOwnListing({ db }: Transaction, viewer: Viewer, id: string): Promise<ListingRow> {
+/** The viewer's own listing, in any status. */
+export async function getOwnListing(
+    { db }: Context,
+    viewer: Viewer,
+    id: string,
+    { lock = false } = {},
+): Promise<ListingRow> {
     const listing = await db
         .selectFrom('listings')
         .selectAll()
         .where('id', '=', id)
         .where((eb) => eb.or([eb('ownerId', '=', viewer.id), isOpenable(viewer)]))
-        .forNoKeyUpdate()
+        .$if(lock, (query) => query.forNoKeyUpdate())
         .executeTakeFirst();
     if (!listing) throw new Failure('listing_not_found');
     if (listing.ownerId !== viewer.id) throw new Failure('not_your_listing');
     return listing;
 }
+
+/** The same, locked until the transaction ends. */
+export const lockOwnListing = (trx: Transaction, viewer: Viewer, id: string) =>
+    getOwnListing(trx, viewer, id, { lock: true });
 
 export async function listOwnListings(
     context: Context,

@@ -21,9 +21,8 @@ import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/sessions.service';
 import type { ListingRow } from '../listings/listings.tables';
-import { lockOwnListing } from '../listings/reading.service';
+import { getOwnListing, lockOwnListing } from '../listings/reading.service';
 import { mapPage, newestFirst } from '../paging';
-import { getOwnListing } from '../statistics/ownListing';
 import { firstDayOf } from '../statistics/period';
 import type { SaleRow } from './sales.tables';
 

@@ -2,9 +2,9 @@ import { type ListingStatistics, type Received, type Statistics, type api, idFie
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Viewer } from '../accounts/sessions.service';
+import { getOwnListing } from '../listings/reading.service';
 import { decodeCursor, mapPage, toPage } from '../paging';
 import { type RankedListing, addUp, sellerFigures } from './figures';
-import { getOwnListing } from './ownListing';
 import { daysOf } from './period';
 
 const rankPosition = z.tuple([z.int(), z.int(), idField]);
