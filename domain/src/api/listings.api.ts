@@ -135,6 +135,11 @@ export const listingFailures = {
         es: 'Este anuncio es de otra persona.',
         en: 'This listing belongs to someone else.',
     },
+    title_is_phone: {
+        status: 400,
+        es: 'Escribe en el título qué vendes o buscas. Tu número no se publica.',
+        en: 'Say in the title what you sell or seek. Your number is not published.',
+    },
     status_move_refused: {
         status: 409,
         es: 'El anuncio no puede pasar a ese estado desde el que tiene ahora.',

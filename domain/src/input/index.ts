@@ -1,5 +1,6 @@
 export * from './amount';
 export * from './email';
+export * from './hideOwnPhones';
 export * from './hidePhones';
 export * from './phone';
 export * from './problems';

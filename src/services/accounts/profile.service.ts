@@ -16,6 +16,7 @@ import { claimPhotos, removeOwnerlessPhotos } from '../media/photos.service';
 import { withdrawVerification } from '../trust/verification.service';
 import type { UserRow } from './accounts.tables';
 import { refuseIfBarred } from './barred';
+import { withoutOwnPhones } from './ownPhones';
 
 type Changes = Received<typeof api.updateMe, 'body'>;
 
@@ -59,8 +60,10 @@ export async function updateUser(
             const phone = profile[field];
             if (phone && phone !== user[field]) await refuseIfBarred(trx, phone, field);
         }
-        const isRenamed = profile.businessName !== undefined && profile.businessName !== user.businessName;
-        if (isRenamed && user.verified !== 'none') {
+        // A new number is also masked in the name that was already there.
+        const edited = { ...user, ...columns };
+        const { businessName, municipality } = withoutOwnPhones(edited, edited, ['businessName', 'municipality']);
+        if (businessName !== user.businessName && user.verified !== 'none') {
             await withdrawVerification(trx, userId);
             documentReleased = true;
         }
@@ -68,6 +71,8 @@ export async function updateUser(
             .updateTable('users')
             .set({
                 ...columns,
+                businessName,
+                municipality,
                 language: chosenLanguage,
                 logoKey: await logoKeyFor(trx, user, logoUrl),
                 mutedAlerts: ALERT_TYPES.filter((type) => !(alerts?.[type] ?? !user.mutedAlerts.includes(type))),

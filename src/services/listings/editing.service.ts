@@ -22,6 +22,7 @@ import type { Viewer } from '../accounts/sessions.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
 import type { ListingRow } from './listings.tables';
+import { withPublicTexts } from './publicTexts';
 import { lockOwnListing, presentListing } from './reading.service';
 
 type Changes = Received<typeof api.updateListing, 'body'>;
@@ -56,12 +57,12 @@ export function updateListing(
     changes: Changes,
     language: Language,
 ): Promise<Listing> {
-    const { status: wanted, expectedQuantity, ...edits } = changes;
-    if (edits.category === 'services') edits.condition ??= 'na';
-    const { quantity, photos, attributes, ...columns } = edits;
-
     return transact(context, async (trx) => {
-        await holdMember(trx, viewer.id);
+        const poster = await holdMember(trx, viewer.id);
+        const { status: wanted, expectedQuantity, ...edits } = withPublicTexts(poster, changes);
+        if (edits.category === 'services') edits.condition ??= 'na';
+        const { quantity, photos, attributes, ...columns } = edits;
+
         const current = await lockOwnListing(trx, viewer, id);
         if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
         let status = statusAfter(current.status, wanted);

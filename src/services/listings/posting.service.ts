@@ -4,16 +4,17 @@ import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
+import { withPublicTexts } from './publicTexts';
 import { presentListing } from './reading.service';
 
 export function createListing(
     context: Context,
     ownerId: string,
-    { quantity, photos, attributes, ...fields }: Received<typeof api.createListing, 'body'>,
+    input: Received<typeof api.createListing, 'body'>,
     idempotencyKey: string | null = null,
 ): Promise<Listing> {
     return transact(context, async (trx) => {
-        await holdMember(trx, ownerId);
+        const { quantity, photos, attributes, ...fields } = withPublicTexts(await holdMember(trx, ownerId), input);
         const listing = await trx.db
             .insertInto('listings')
             .values({

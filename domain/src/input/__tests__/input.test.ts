@@ -6,6 +6,7 @@ import {
     INPUT_PROBLEMS,
     amountToText,
     formatPhone,
+    hideOwnPhones,
     hidePhones,
     parseAmount,
     parseEmail,
@@ -155,4 +156,32 @@ describe('hidePhones', () => {
             { numRuns: 1000 },
         );
     });
+});
+
+describe('a writer’s own numbers', () => {
+    const hide = (text: string) => hideOwnPhones(text, ['+522385002951', '+525550008390']);
+
+    it.each([
+        '5002951',
+        '500 29 51',
+        '5000-8390',
+        '238\n500\n2951',
+        '2,385,002,951',
+        '238|500|2951',
+        '238x500x2951',
+        '238📞500📞2951',
+        '55 5OOO 839O',
+        '⁵⁰⁰²⁹⁵¹',
+        '𝟓𝟎𝟎𝟐𝟗𝟓𝟏',
+        'Cinco cero cero 29 cinco uno',
+    ])('are masked when typed as %j', (typed) => {
+        expect(hide(`Con Lupita: ${typed}, de 9 a 6`)).toBe(`Con Lupita: ${HIDDEN_PHONE}, de 9 a 6`);
+    });
+
+    it.each(['500 metros a $29.51', 'Modelo 5002952', 'Serie 2385002950, ½ rollo de 5 m²'])(
+        'leave %j alone',
+        (text) => {
+            expect(hide(text)).toBe(text);
+        },
+    );
 });

@@ -1,0 +1,35 @@
+import { HIDDEN_PHONE } from './hidePhones';
+import { formatPhone } from './phone';
+
+const SPELLED = ['cero|o', 'uno', 'dos', 'tres', 'cuatro', 'cinco', 'seis', 'siete', 'ocho', 'nueve'];
+/** Between two digits: any few signs, spaces or emoji, and one letter at most. */
+const GAP = '[^\\p{L}\\d]{0,6}(?:\\p{L}[^\\p{L}\\d]{0,3})??';
+
+const digitPattern = (digit: string) => `(?:${digit}|${SPELLED[Number(digit)]})`;
+const digitsPattern = (digits: string) => [...digits].map(digitPattern).join(GAP);
+
+function phonePattern(phone: string): string {
+    const [area = '', ...local] = formatPhone(phone).split(' ');
+    return `(?:${digitsPattern(area)}${GAP})?${digitsPattern(local.join(''))}`;
+}
+
+/** The text at the same length, with circled, raised and other fancy digits as plain ones. */
+const withPlainDigits = (text: string) =>
+    text.replace(/\p{N}/gu, (sign) => (/^\d$/.exec(sign.normalize('NFKC'))?.[0] ?? '_').padStart(sign.length, '_'));
+
+/**
+ * Masks a writer's own numbers, given in their stored form. Knowing the digits, it can go where `hidePhones` would take
+ * sizes and prices too: a number without its area code, broken up in any way, or spelled digit by digit.
+ */
+export function hideOwnPhones(text: string, phones: string[]): string {
+    if (phones.length === 0) return text;
+    const plain = withPlainDigits(text);
+    let masked = '';
+    let copied = 0;
+    for (const { 0: phone, index } of plain.matchAll(new RegExp(phones.map(phonePattern).join('|'), 'giu'))) {
+        // A fancy digit can take two code units, and the match begins at its second.
+        masked += text.slice(copied, index).replace(/[\ud800-\udbff]$/, '') + HIDDEN_PHONE;
+        copied = index + phone.length;
+    }
+    return masked + text.slice(copied);
+}
