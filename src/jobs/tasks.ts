@@ -1,12 +1,11 @@
-import type { Unit } from '@mercado-textil/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { Context, Transaction } from '../context';
 
 /** Work that follows a request without delaying it. */
 export interface TaskPayloads {
     listing_published: { listingId: string };
-    /** An active listing was edited, resumed or confirmed. */
-    listing_changed: { listingId: string; previousPrice: number | null; previousUnit: Unit };
+    /** A listing is back on sale, or changed in something that searches or savers go by. */
+    listing_changed: { listingId: string };
 }
 export type TaskType = keyof TaskPayloads;
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
     type Language,
     type Listing,
@@ -50,6 +51,20 @@ function statusAfter(current: ListingStatus, wanted: ListingStatus | undefined):
     return wanted ?? current;
 }
 
+/** Featuring, confirming, restocking and reordering photos change nothing that anyone is waiting for. */
+function isNews(before: ListingRow, after: ListingRow): boolean {
+    const substance = ({
+        featured,
+        quantityInitial,
+        quantityLeft,
+        photos,
+        updatedAt,
+        confirmedAt,
+        ...rest
+    }: ListingRow) => ({ ...rest, hasPhotos: photos.length > 0 });
+    return !isDeepStrictEqual(substance(before), substance(after));
+}
+
 export function updateListing(
     context: Context,
     viewer: Viewer,
@@ -98,13 +113,8 @@ export function updateListing(
 
         await indexListing(trx, listing);
         if (published) await enqueue(trx, 'listing_published', { listingId: id });
-        else if (status === 'active') {
-            await enqueue(trx, 'listing_changed', {
-                listingId: id,
-                previousPrice: current.price,
-                previousUnit: current.unit,
-            });
-        }
+        else if (status === 'active' && isNews(current, listing))
+            await enqueue(trx, 'listing_changed', { listingId: id });
         return presentListing(trx, id);
     });
 }

@@ -133,10 +133,7 @@ export function deleteSale(context: Context, viewer: Viewer, id: string): Promis
             .returning(['quantityLeft', 'status'])
             .$narrowType<{ quantityLeft: number }>()
             .executeTakeFirstOrThrow();
-        if (reopens) {
-            const { id: listingId, price: previousPrice, unit: previousUnit } = listing;
-            await enqueue(trx, 'listing_changed', { listingId, previousPrice, previousUnit });
-        }
+        if (reopens) await enqueue(trx, 'listing_changed', { listingId: listing.id });
         return stock;
     });
 }
