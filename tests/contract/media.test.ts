@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { storePhoto, sweepUnusedPhotos } from '../../src/services/media/photos.service';
 import { samplePhoto } from '../support/samples';
 import { useServer } from '../support/server';
+import { askForBadge } from '../support/trust';
 
 const server = useServer();
 
@@ -85,4 +86,36 @@ it('sweeps uploads that nothing has used for 30 days', async () => {
 
     const replies = await Promise.all([shown, recent, abandoned, removed].map(download));
     expect(replies.map((reply) => reply.status)).toEqual([200, 200, 404, 404]);
+});
+
+it('sweeps a document that no request holds, but not one that is still arriving', async () => {
+    const seller = await server.member();
+    const store = async () => storePhoto(server.context, seller.id, await samplePhoto(), { isPrivate: true });
+    const { docPhotoUrl } = (await askForBadge(seller)).body;
+    const stranded = await store();
+    await server.db
+        .updateTable('photos')
+        .set({ usedAt: subDays(new Date(), 1) })
+        .where('ownerId', '=', seller.id)
+        .execute();
+    const arriving = await store();
+
+    await sweepUnusedPhotos(server.context);
+    const files = (await storedFiles()).join();
+    expect([files.includes(stranded), files.includes(arriving)]).toEqual([false, true]);
+    await seller.get(new URL(docPhotoUrl).pathname).expect(200);
+});
+
+it.each([
+    ['a CMYK JPEG', (image) => image.toColourspace('cmyk').jpeg(), 'ff0000', [255, 0, 0]],
+    ['a 16-bit PNG', (image) => image.toColourspace('rgb16').png(), 'ff0000', [255, 0, 0]],
+    ['a grey PNG', (image) => image.toColourspace('b-w').png(), '808080', [128, 128, 128]],
+    ['a transparent PNG', (image) => image.png(), '00000000', [255, 255, 255]],
+])('keeps the look of %s, whatever its file is called', async (_kind, encode, color, expected) => {
+    const file = await encode(
+        sharp({ create: { width: 60, height: 40, channels: 4, background: `#${color}` } }),
+    ).toBuffer();
+    const { body } = await (await server.member()).post('/media').attach('file', file, 'notas.txt').expect(201);
+    const { channels } = await sharp((await download(body.url)).body).stats();
+    expected.forEach((level, index) => expect(Math.abs(channels[index].mean - level)).toBeLessThan(45));
 });

@@ -86,5 +86,12 @@ export async function sweepUnusedPhotos(context: Context): Promise<void> {
           and not exists (select from users where logo_key = photos.key)
           and not exists (select from (select unnest(photos) as key from listings) shown where shown.key = photos.key)
     `.execute(context.db);
+    // A crash between storing a document and saving its request leaves one that nothing holds.
+    await sql`
+        update photos set owner_id = null
+        where private
+          and used_at < now() - interval '1 hour'
+          and not exists (select from verification_requests where document_key = photos.key)
+    `.execute(context.db);
     await removeOwnerlessPhotos(context);
 }
