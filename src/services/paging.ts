@@ -27,20 +27,31 @@ export const mapPage = <Row, Item>(page: Page<Row>, present: (row: Row) => Item)
 
 const timePosition = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), idField]);
 
-/** Pages a query newest first, by a timestamptz(3) column and a uuid column that breaks ties. */
-export async function newestFirst<DB, Table extends keyof DB, Row>(
-    query: SelectQueryBuilder<DB, Table, Row>,
-    [timeColumn, idColumn]: [string, string],
-    { cursor, limit }: PageQuery,
-): Promise<Page<Row>> {
-    const [time, id] = [sql.ref<Date>(timeColumn), sql.ref<string>(idColumn)];
-    const after = cursor ? decodeCursor(timePosition, cursor) : undefined;
-    const rest = after ? query.where(sql<boolean>`(${time}, ${id}) < (${new Date(after[0])}, ${after[1]})`) : query;
-    const rows = await rest
-        .select([time.as('pageTime'), id.as('pageId')])
-        .orderBy(time, 'desc')
-        .orderBy(id, 'desc')
-        .limit(limit + 1)
-        .execute();
-    return toPage(rows as (Row & { pageTime: Date; pageId: string })[], limit, (row) => [+row.pageTime, row.pageId]);
-}
+/** Pages a query by a timestamptz(3) column, and a uuid column that breaks ties. */
+const pageByTime =
+    (order: 'asc' | 'desc') =>
+    async <DB, Table extends keyof DB, Row>(
+        query: SelectQueryBuilder<DB, Table, Row>,
+        [timeColumn, idColumn]: [string, string],
+        { cursor, limit }: PageQuery,
+    ): Promise<Page<Row>> => {
+        const [time, id] = [sql.ref<Date>(timeColumn), sql.ref<string>(idColumn)];
+        const after = cursor ? decodeCursor(timePosition, cursor) : undefined;
+        const past = sql.raw(order === 'asc' ? '>' : '<');
+        const rest = after
+            ? query.where(sql<boolean>`(${time}, ${id}) ${past} (${new Date(after[0])}, ${after[1]})`)
+            : query;
+        const rows = await rest
+            .select([time.as('pageTime'), id.as('pageId')])
+            .orderBy(time, order)
+            .orderBy(id, order)
+            .limit(limit + 1)
+            .execute();
+        return toPage(rows as (Row & { pageTime: Date; pageId: string })[], limit, (row) => [
+            +row.pageTime,
+            row.pageId,
+        ]);
+    };
+
+export const newestFirst = pageByTime('desc');
+export const oldestFirst = pageByTime('asc');

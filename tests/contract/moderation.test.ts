@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { io } from 'socket.io-client';
 import { useServer } from '../support/server';
-import { type Member, notificationsOf, readQueue, reportListing } from '../support/trust';
+import { type Member, askForBadge, notificationsOf, readQueue, reportListing } from '../support/trust';
 
 const server = useServer();
 
@@ -203,4 +203,16 @@ describe('suspension', () => {
         ]);
         for (const { status } of replies) expect([201, 204, 404]).toContain(status);
     });
+});
+
+it('serves first the request and the report that have waited longest', async () => {
+    const members = await newMembers(3);
+    for (const member of members) {
+        await askForBadge(member);
+        await seller.post('/reports', { targetUserId: member.id, reason: 'spam' }).expect(201);
+    }
+    for (const name of ['verifications', 'reports']) {
+        const last = (await readQueue(moderator, name, 2)).slice(-3);
+        expect(last.map(({ member }) => member.id)).toEqual(members.map(({ id }) => id));
+    }
 });

@@ -144,7 +144,11 @@ export const trustRoutes = {
         access: 'member',
         response: z.object({ dataUrl: z.string() }),
     }),
-    pendingVerifications: queue('/moderation/verifications', 'Verification requests to review', pendingVerification),
+    pendingVerifications: queue(
+        '/moderation/verifications',
+        'Verification requests to review, oldest first',
+        pendingVerification,
+    ),
     reviewVerification: route({
         method: 'patch',
         path: '/moderation/verifications/:id',
@@ -153,7 +157,7 @@ export const trustRoutes = {
         body: verificationReview,
         response: verificationRequest,
     }),
-    reportCases: queue('/moderation/reports', 'Open reports, grouped by what they are about', reportCase),
+    reportCases: queue('/moderation/reports', 'Open reports, grouped by what they are about, oldest first', reportCase),
     dismissReports: route({
         method: 'post',
         path: '/moderation/reports/:id/dismiss',

@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import { selectCards, selectPosters, toCard, toPoster } from '../listings/presentation';
-import { newestFirst } from '../paging';
+import { newestFirst, oldestFirst } from '../paging';
 import { targetOf } from './reports.service';
 import { toVerificationRequest } from './verification.service';
 
@@ -61,7 +61,7 @@ export async function listPendingVerifications(context: Context, page: PageQuery
         .selectAll()
         .select(rfcInUse.as('rfcInUse'))
         .where('status', '=', 'pending');
-    return withStandings(context, await newestFirst(pending, ['createdAt', 'id'], page), (row, member) => ({
+    return withStandings(context, await oldestFirst(pending, ['createdAt', 'id'], page), (row, member) => ({
         ...toVerificationRequest(context, row),
         rfcInUse: row.rfcInUse,
         member,
@@ -100,7 +100,7 @@ export async function listReportCases(context: Context, page: PageQuery): Promis
         .where('opening.status', '=', 'open')
         .where((eb) => eb.not(eb.exists(earlier)));
 
-    const rows = await newestFirst(cases, ['opening.createdAt', 'opening.id'], page);
+    const rows = await oldestFirst(cases, ['opening.createdAt', 'opening.id'], page);
     const listings = await readReviewedListings(
         context,
         rows.items.map((row) => row.listingId),
