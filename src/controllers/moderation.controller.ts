@@ -9,22 +9,22 @@ import type { Controller } from './controller';
 export const listVerifications: Controller<typeof api.pendingVerifications> = ({ context, query }) =>
     queue.listPendingVerifications(context, query);
 
-export const review: Controller<typeof api.reviewVerification> = ({ context, params, body }) =>
-    reviewVerification(context, params.id, body);
+export const review: Controller<typeof api.reviewVerification> = ({ context, viewer, params, body }) =>
+    reviewVerification(context, viewer.id, params.id, body);
 
 export const listReports: Controller<typeof api.reportCases> = ({ context, query }) =>
     queue.listReportCases(context, query);
 
-export const dismiss: Controller<typeof api.dismissReports> = ({ context, params }) =>
-    dismissReports(context, params.id);
+export const dismiss: Controller<typeof api.dismissReports> = ({ context, viewer, params }) =>
+    dismissReports(context, viewer.id, params.id);
 
 export const listHidden: Controller<typeof api.hiddenListings> = ({ context, query }) =>
     queue.listHiddenListings(context, query);
 
 export const hide: Controller<typeof api.hideListing> = ({ context, params }) => hideListing(context, params.listingId);
 
-export const restore: Controller<typeof api.restoreListing> = ({ context, params }) =>
-    restoreListing(context, params.listingId);
+export const restore: Controller<typeof api.restoreListing> = ({ context, viewer, params }) =>
+    restoreListing(context, viewer.id, params.listingId);
 
 export const listSuspended: Controller<typeof api.suspendedMembers> = ({ context, query }) =>
     queue.listSuspendedMembers(context, query);

@@ -216,3 +216,21 @@ it('serves first the request and the report that have waited longest', async () 
         expect(last.map(({ member }) => member.id)).toEqual(members.map(({ id }) => id));
     }
 });
+
+it('leaves a moderator’s own case to another, unless there is none', async () => {
+    const own = await moderator.publish();
+    const request = (await askForBadge(moderator)).body;
+    const report = (await seller.post('/reports', { targetUserId: moderator.id, reason: 'spam' })).body;
+    const colleague = await server.member({ role: 'moderator' });
+    await colleague.put(`/moderation/hidden/${own.id}`).expect(204);
+    await moderator.put(`/moderation/suspended/${colleague.id}`).expect(204);
+    const decideAlone = async () => [
+        (await moderator.patch(`/moderation/verifications/${request.id}`, { status: 'approved' })).status,
+        (await dismiss(report.id)).status,
+        (await moderator.delete(`/moderation/hidden/${own.id}`)).status,
+    ];
+
+    expect(await decideAlone()).toEqual([403, 403, 403]);
+    await colleague.delete('/me').expect(204);
+    expect(await decideAlone()).toEqual([200, 204, 204]);
+});

@@ -198,6 +198,11 @@ export const trustFailures = {
         es: 'No puedes hacer esto con tu propia cuenta ni con tus anuncios.',
         en: 'You cannot do this to your own account or listings.',
     },
+    own_case: {
+        status: 403,
+        es: 'Este caso es tuyo, así que debe revisarlo otro moderador.',
+        en: 'This case is your own, so another moderator must review it.',
+    },
     report_target_mismatch: {
         status: 400,
         es: 'Ese anuncio no es de este usuario.',

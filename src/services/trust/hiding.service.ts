@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { notifyMembers } from '../interest/notifications.service';
+import { refuseOwnCase } from './impartiality';
 import { type LockedListing, lockListing } from './locks';
 
 const tellOwner = (trx: Transaction, { id, ownerId }: LockedListing, action: 'listing_hidden' | 'listing_restored') =>
@@ -47,11 +48,12 @@ export function hideListing(context: Context, id: string): Promise<void> {
 }
 
 /** Undoing a hide says that its reports were wrong, so even those that were upheld end as dismissed. */
-export function restoreListing(context: Context, id: string): Promise<void> {
+export function restoreListing(context: Context, moderatorId: string, id: string): Promise<void> {
     return transact(context, async (trx) => {
         const listing = await lockListing(trx, id);
         if (listing.status === 'removed') throw new Failure('listing_not_found');
         if (listing.status !== 'hidden') return;
+        await refuseOwnCase(trx, moderatorId, listing.ownerId);
         await trx.db.updateTable('reports').set({ status: 'dismissed' }).where('listingId', '=', id).execute();
         await restore(trx, listing);
     });

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { hide, restore } from './hiding.service';
+import { refuseOwnCase } from './impartiality';
 import { holdBoth, lockListing, lockMember } from './locks';
 
 const REPORTERS_TO_HIDE = 3;
@@ -55,11 +56,12 @@ export function fileReport(
     });
 }
 
-export function dismissReports(context: Context, reportId: string): Promise<void> {
+export function dismissReports(context: Context, moderatorId: string, reportId: string): Promise<void> {
     return transact(context, async (trx) => {
         const report = trx.db.selectFrom('reports').select(['listingId', 'targetUserId', 'status']);
         const read = () => report.where('id', '=', reportId).executeTakeFirstOrThrow(() => new Failure('not_found'));
         const { listingId, targetUserId } = await read();
+        await refuseOwnCase(trx, moderatorId, targetUserId);
         await lockMember(trx, targetUserId);
         // Read again under the lock, since another moderator may have decided meanwhile.
         if ((await read()).status !== 'open') throw new Failure('already_reviewed');

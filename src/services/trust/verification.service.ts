@@ -4,6 +4,7 @@ import { Failure } from '../../failure';
 import type { Viewer } from '../accounts/sessions.service';
 import { notifyMembers } from '../interest/notifications.service';
 import { discardPhotos, readPrivatePhoto, removeOwnerlessPhotos, storePhoto } from '../media/photos.service';
+import { refuseOwnCase } from './impartiality';
 import { lockMember } from './locks';
 import type { VerificationRow } from './trust.tables';
 
@@ -85,6 +86,7 @@ export async function readDocument(context: Context, viewer: Viewer, requestId: 
 
 export async function reviewVerification(
     context: Context,
+    moderatorId: string,
     requestId: string,
     { status, note }: Received<typeof api.reviewVerification, 'body'>,
 ): Promise<VerificationRequest> {
@@ -92,6 +94,7 @@ export async function reviewVerification(
         const request = trx.db.selectFrom('verificationRequests').selectAll().where('id', '=', requestId);
         const read = () => request.executeTakeFirstOrThrow(() => new Failure('request_withdrawn'));
         const { userId, documentKey } = await read();
+        await refuseOwnCase(trx, moderatorId, userId);
         await lockMember(trx, userId);
         // Read again under the lock, since a change of name or another moderator may have come first.
         if ((await read()).status !== 'pending') throw new Failure('already_reviewed');
