@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { sweepUnusedPhotos } from '../services/media/photos.service';
+import { dropSpentRows } from './retention';
 import type { Jobs } from './tasks';
 
 /** The embedded database runs no autovacuum. */
@@ -11,6 +12,7 @@ async function vacuumEmbedded({ settings, db }: Context): Promise<void> {
 export const upkeepJobs: Jobs = {
     scheduled: {
         sweepPhotos: { cron: '20 3 * * *', run: sweepUnusedPhotos },
+        dropSpentRows: { cron: '30 3 * * *', run: dropSpentRows },
         vacuum: { cron: '40 * * * *', run: vacuumEmbedded },
     },
 };

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { dropSpentRows } from '../../src/jobs/retention';
+import { useServer } from '../support/server';
+import { notificationsOf, reportListing } from '../support/trust';
+
+const server = useServer();
+
+it('drops old rows that nothing reads, and keeps those that something still does', async () => {
+    const [seller, buyer, moderator] = [
+        await server.member(),
+        await server.member(),
+        await server.member({ role: 'moderator' }),
+    ];
+    await buyer.post('/saved-searches', { filters: { q: 'mezclilla' } }).expect(201);
+    const [active, sold] = [await seller.publish(), await seller.publish()];
+    await server.settle();
+    await seller.patch(`/listings/${sold.id}`, { status: 'sold' }).expect(200);
+    await reportListing(buyer, active, { note: 'Sigue abierto' }).expect(201);
+    const closed = (await reportListing(buyer, sold, { note: 'Ya se revisó' })).body;
+    await moderator.post(`/moderation/reports/${closed.id}/dismiss`).expect(204);
+    async function useTheApp() {
+        await buyer.post('/events', { listingId: active.id, type: 'contact_whatsapp' }).expect(200);
+        return (await seller.post('/ai-summary').expect(201)).body;
+    }
+
+    await useTheApp();
+    for (const table of ['notifications', 'reports', 'ai_summaries']) {
+        await sql`update ${sql.id(table)} set created_at = created_at - interval '181 days'`.execute(server.db);
+    }
+    await sql`update state_stats set day = day - 90`.execute(server.db);
+    const summary = await useTheApp();
+    await dropSpentRows(server.context);
+
+    const column = async (table, name) =>
+        (await server.db.selectFrom(table).select(name).execute()).map((row) => row[name]);
+    expect(await notificationsOf(seller)).toMatchObject([{ type: 'contact' }]);
+    expect(await notificationsOf(buyer)).toMatchObject([{ type: 'saved_search', listingId: active.id }]);
+    expect((await column('reports', 'note')).sort()).toEqual(['', 'Sigue abierto']);
+    expect(await column('stateStats', 'contacts')).toEqual([1]);
+    expect(await column('aiSummaries', 'id')).toEqual([summary.id]);
+});
