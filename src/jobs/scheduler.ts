@@ -17,6 +17,9 @@ export async function claimRun({ db }: Context, name: string, due: Date): Promis
 }
 
 export function startScheduler(context: Context, areas: Jobs[]) {
+    const started = Promise.all(areas.map((area) => area.atStart?.(context))).catch((err: unknown) =>
+        context.log.error({ err, job: 'atStart' }, 'job failed'),
+    );
     const timers = areas
         .flatMap((area) => Object.entries(area.scheduled ?? {}))
         .map(([name, { cron, run }]) =>
@@ -32,5 +35,5 @@ export function startScheduler(context: Context, areas: Jobs[]) {
                 { timezone: MARKET_TIME_ZONE, noOverlap: true },
             ),
         );
-    return { stop: () => Promise.all(timers.map((timer) => timer.destroy())) };
+    return { stop: () => Promise.all([started, ...timers.map((timer) => timer.destroy())]) };
 }

@@ -23,6 +23,8 @@ export interface TaskTables {
 /** What one area does in the background. A task may run twice after a crash, so its handler must be repeatable. */
 export interface Jobs {
     onTask?: { [Type in TaskType]?: (context: Context, payload: TaskPayloads[Type]) => Promise<void> };
+    /** Runs on every server, as it starts. */
+    atStart?: (context: Context) => Promise<void>;
     /** By name. Each runs on one server at its cron time, in the market's time zone. */
     scheduled?: Record<string, { cron: string; run: (context: Context) => Promise<void> }>;
 }

@@ -1,5 +1,8 @@
+import { createSecretKey, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
+import { JOBS } from '../../src/jobs';
 import { dropSpentRows } from '../../src/jobs/retention';
+import { startScheduler } from '../../src/jobs/scheduler';
 import { useServer } from '../support/server';
 import { notificationsOf, reportListing } from '../support/trust';
 
@@ -38,4 +41,16 @@ it('drops old rows that nothing reads, and keeps those that something still does
     expect((await column('reports', 'note')).sort()).toEqual(['', 'Sigue abierto']);
     expect(await column('stateStats', 'contacts')).toEqual([1]);
     expect(await column('aiSummaries', 'id')).toEqual([summary.id]);
+});
+
+it('warns once when a server starts with another signing key', async () => {
+    async function warningsOnStart(signingKey) {
+        const log = { warn: jest.fn() };
+        await startScheduler({ ...server.context, signingKey, log }, JOBS).stop();
+        return log.warn.mock.calls.flat();
+    }
+    const otherKey = createSecretKey(randomBytes(32));
+    expect(await warningsOnStart(server.context.signingKey)).toEqual([]);
+    expect(await warningsOnStart(otherKey)).toEqual([expect.stringContaining('SIGNING_KEY')]);
+    expect(await warningsOnStart(otherKey)).toEqual([]);
 });
