@@ -18,6 +18,23 @@ const UNIT_NAMES: Record<Unit, { one: Bilingual; many: Bilingual }> = {
     service: { one: { es: 'servicio', en: 'service' }, many: { es: 'servicios', en: 'services' } },
 };
 
+/** What the trade prices by, but a listing cannot. */
+export const PRICE_BASIS_NAMES = {
+    gross: { es: 'por gruesa', en: 'per gross' },
+    thousand: { es: 'por millar', en: 'per thousand' },
+    hundred: { es: 'por ciento de piezas', en: 'per hundred' },
+    dozen: { es: 'por docena', en: 'per dozen' },
+    pair: { es: 'por par', en: 'per pair' },
+    decimeter: { es: 'por decímetro', en: 'per decimeter' },
+    yard: { es: 'por yarda', en: 'per yard' },
+    ton: { es: 'por tonelada', en: 'per ton' },
+    box: { es: 'por caja', en: 'per box' },
+    pack: { es: 'por paquete', en: 'per pack' },
+    lot: { es: 'por el lote', en: 'for the lot' },
+    other: { es: 'por otra medida', en: 'by another measure' },
+} as const satisfies Record<string, Bilingual>;
+export type PriceBasis = keyof typeof PRICE_BASIS_NAMES;
+
 export const PRICE_TO_AGREE: Bilingual = { es: 'A convenir', en: 'Negotiable' };
 const PER: Bilingual = { es: 'por', en: 'per' };
 

@@ -146,6 +146,7 @@ test('endless scroll shows each listing once, and keeps its place after one is o
     const page = await open('/');
     const home = homeOn(page);
     await home.cards.first().hover();
+    await seller.publish({ title: 'Mezclilla recién llegada' });
 
     const seen = new Set<string>();
     await expect(async () => {
@@ -162,6 +163,7 @@ test('endless scroll shows each listing once, and keeps its place after one is o
     await card.click({ trial: true });
     const place = await card.boundingBox();
     await card.click();
+    await seller.publish({ title: 'Mezclilla de último minuto' });
     const reloaded = page.waitForResponse(
         async (reply) => reply.url().includes('/listings?') && !(await reply.json()).nextCursor,
     );

@@ -1,6 +1,6 @@
+import type { PriceBasis } from '../amounts';
 import type { Unit } from '../listing';
 import { words } from './passage';
-import type { PriceBasis } from './types';
 
 /** What goods are counted or priced by. `size` is how many of `unit` it holds, where that is fixed. */
 export interface Measure {

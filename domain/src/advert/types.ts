@@ -1,4 +1,4 @@
-import type { Bilingual } from '../language';
+import type { PriceBasis } from '../amounts';
 import type { Attributes, Category, Condition, Kind, Unit } from '../listing';
 import type { StateCode } from '../states';
 
@@ -16,23 +16,6 @@ export interface AdvertDraft {
     state?: StateCode;
     attributes?: Attributes;
 }
-
-/** What the trade prices by, but a listing cannot. */
-export const PRICE_BASIS_NAMES = {
-    gross: { es: 'por gruesa', en: 'per gross' },
-    thousand: { es: 'por millar', en: 'per thousand' },
-    hundred: { es: 'por ciento de piezas', en: 'per hundred' },
-    dozen: { es: 'por docena', en: 'per dozen' },
-    pair: { es: 'por par', en: 'per pair' },
-    decimeter: { es: 'por decímetro', en: 'per decimeter' },
-    yard: { es: 'por yarda', en: 'per yard' },
-    ton: { es: 'por tonelada', en: 'per ton' },
-    box: { es: 'por caja', en: 'per box' },
-    pack: { es: 'por paquete', en: 'per pack' },
-    lot: { es: 'por el lote', en: 'for the lot' },
-    other: { es: 'por otra medida', en: 'by another measure' },
-} as const satisfies Record<string, Bilingual>;
-export type PriceBasis = keyof typeof PRICE_BASIS_NAMES;
 
 export interface PriceChoice {
     price: number;

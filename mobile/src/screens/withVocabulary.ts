@@ -2,3 +2,4 @@
 export { listingFromSearch } from '../services/browse/listingFromSearch';
 export { default as CategoriesScreen } from './CategoriesScreen';
 export { default as FiltersScreen } from './FiltersScreen';
+export { default as PostScreen } from './PostScreen';

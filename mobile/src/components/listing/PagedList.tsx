@@ -15,8 +15,9 @@ import { ListingCardSkeleton } from './ListingCardView';
 
 // A reload fetches every loaded page again, which deep in a list would waste prepaid data.
 const MAX_PAGES_RELOADED = 5;
-// A new first row should show, not be scrolled past.
+// At the top a new first row should show. Further down it should not push away the rows being read.
 const KEEP_OFFSET = { disabled: true };
+const KEEP_ROWS = { disabled: false };
 
 interface PagedListProps<Item> {
     query: UseInfiniteQueryResult<{ pages: { items: Item[] }[] }>;
@@ -49,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
     const { common } = useTexts();
     const online = useOnline();
     const [pulling, setPulling] = useState(false);
+    const [scrolled, setScrolled] = useState(false);
     const pages = query.data?.pages;
     // A listing edited between two pages can come in both.
     const items = useMemo(
@@ -105,7 +107,8 @@ export function PagedList<Item extends { id: string }>({
             renderItem={renderRow}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
-            maintainVisibleContentPosition={KEEP_OFFSET}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            maintainVisibleContentPosition={scrolled ? KEEP_ROWS : KEEP_OFFSET}
             keyboardShouldPersistTaps="handled"
             refreshControl={
                 <RefreshControl

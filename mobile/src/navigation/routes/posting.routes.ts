@@ -11,7 +11,7 @@ export type PostingParams = {
 
 export const postingScreens: ScreenTable<PostingParams> = {
     Post: {
-        screen: lazyScreen(() => import('../../screens/PostScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../../screens/withVocabulary')).PostScreen })),
         path: 'publicar',
         query: ['editId', 'copyId'],
         needsAccount: true,
