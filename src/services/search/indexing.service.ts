@@ -6,11 +6,11 @@ import { writeAnchors } from './anchors';
 import { toEntry } from './index/entries';
 
 /** Raise this with any change to the vocabulary, the tokeniser or the entries, and the next start rebuilds the index. */
-const INDEX_VERSION = 3;
+export const INDEX_VERSION = 3;
 const BATCH = 1000;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
-async function writeEntries(db: Database, listings: ListingRow[]): Promise<void> {
+export async function writeEntries(db: Database, listings: ListingRow[]): Promise<void> {
     const entries = listings.map((listing) => {
         const { lexemes, amounts, priceAsc, priceDesc, words } = toEntry(listing);
         return { id: listing.id, lexemes, amounts, cheap: priceAsc, dear: priceDesc, words };
