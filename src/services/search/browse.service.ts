@@ -4,10 +4,10 @@ import type { Context } from '../../context';
 import { toCard } from '../listings/presentation';
 import { decodeCursor, toPage } from '../paging';
 import { type FoundRow, countListings, findListings } from './finding.service';
-import { ladderOf } from './index/ladder';
+import { fromSecondRung, ladderOf } from './index/ladder';
 import { priceBand } from './index/lexemes';
 import { type Position, bucketsByAge, bucketsByPrice } from './index/steps';
-import { criteriaOf, rankingOf } from './reading/criteria';
+import { criteriaOf, facetsOf, rankingOf } from './reading/criteria';
 import { readSearchText } from './reading/searchText';
 
 function readCursor(cursor: string, sort: string): Position {
@@ -27,8 +27,12 @@ export async function browse(
 
     const ranking = rankingOf(filters, needs);
     const buckets =
-        sort === 'newest' ? bucketsByAge(ranking, await ladderOf(db, filters.kind)) : bucketsByPrice(ranking, filters);
-    const plain = needs.length === 0;
+        sort === 'newest'
+            ? bucketsByAge(ranking, fromSecondRung(await ladderOf(db, filters.kind)))
+            : bucketsByPrice(ranking, filters);
+    // Past a category, too few of the newest listings fit for reading them in order to pay.
+    const isNarrow = sort === 'newest' && facetsOf({ ...filters, category: undefined }).length > 0;
+    const plain = needs.length === 0 && !isNarrow;
     const rows = await findListings(db, viewer, criteriaOf(filters, needs), {
         buckets,
         limit: limit + 1,

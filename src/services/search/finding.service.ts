@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type CardRow, selectCards } from '../listings/presentation';
 import { isBrowsable } from '../listings/visibility';
-import { ladderOf } from './index/ladder';
+import { fromSecondRung, ladderOf } from './index/ladder';
 import { ofKind } from './index/lexemes';
 import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
 import type { Criteria } from './reading/criteria';
@@ -11,7 +11,7 @@ import { type ValueOf, statement } from './statement';
 
 // An entry has its listing's id, owner and status, so under the name `listings` the one visibility rule applies to it.
 
-/** How far a search without words reads in order before it turns to the inverted index. */
+/** How far a plain search reads in order before it turns to the inverted index. */
 const NEAR_ROWS = 600;
 
 interface Wanted extends Criteria {
@@ -103,7 +103,7 @@ interface PageRequest {
     limit: number;
     sort?: Sort;
     after?: Position;
-    /** The buckets follow the sort's own order, as they do without words, so the nearest rows are tried first. */
+    /** Tries the nearest rows first. The buckets must follow the sort's own order, as they do without words. */
     plain?: boolean;
 }
 
@@ -130,9 +130,7 @@ const countStatement = statement<Wanted, { total: number }>(
 
 /** How many listings there are, up to the cap. */
 export async function countListings(db: Database, viewer: string | null, criteria: Criteria): Promise<number> {
-    const { kind, featured, others } = await ladderOf(db, criteria.kind);
-    // The first rung is too short to reach the cap.
-    const buckets = bucketsByAge([[criteria.query]], { kind, featured: featured.slice(1), others: others.slice(1) });
+    const buckets = bucketsByAge([[criteria.query]], fromSecondRung(await ladderOf(db, criteria.kind)));
     const [row] = await countStatement(db, { ...criteria, viewer, steps: stepsFrom(buckets, START) });
     return row?.total ?? 0;
 }

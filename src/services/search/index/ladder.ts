@@ -45,6 +45,13 @@ async function measure(db: Database, kind: Kind): Promise<Ladder> {
     return { kind, featured, others };
 }
 
+/** For searches that few of the newest listings satisfy, or that need many of them: the first rung is a wasted step. */
+export const fromSecondRung = ({ kind, featured, others }: Ladder): Ladder => ({
+    kind,
+    featured: featured.slice(1),
+    others: others.slice(1),
+});
+
 const ladders = new WeakMap<Database, LRUCache<Kind, Ladder>>();
 
 /** Rungs that suit how fast listings arrive. Any ladder finds the same listings, so an old one costs only time. */
