@@ -5,6 +5,7 @@ import { interest } from './004_interest';
 import { sales } from './005_sales';
 import { statistics } from './006_statistics';
 import { trust } from './007_trust';
+import { speed } from './008_speed';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
     '005_sales': sales,
     '006_statistics': statistics,
     '007_trust': trust,
+    '008_speed': speed,
 };

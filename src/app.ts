@@ -15,9 +15,11 @@ export function buildApp(context: Context): Express {
     const app = express();
     app.set('trust proxy', context.settings.TRUST_PROXY ?? 0);
     app.set('etag', false);
-    app.use(logRequests(context), securityHeaders(context), compression());
+    app.use(logRequests(context), securityHeaders(context));
 
     for (const endpoint of ENDPOINTS) endpoint.mount(app, context);
+    // Endpoints pack their own replies.
+    app.use(compression());
     mountMediaFiles(app, context);
     mountPublicPages(app, context);
     mountAppLinks(app, context);

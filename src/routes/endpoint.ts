@@ -1,5 +1,5 @@
 import { type Route, idField } from '@mercado-textil/domain';
-import type { Request, RequestHandler, Router } from 'express';
+import type { Request, RequestHandler, Response, Router } from 'express';
 import type { Context } from '../context';
 import type { Call, Controller } from '../controllers/controller';
 import { Failure } from '../failure';
@@ -7,6 +7,8 @@ import { readJson } from '../middleware/body.middleware';
 import { guard, viewerOf } from '../middleware/guard.middleware';
 import { languageOf } from '../middleware/language';
 import { type RateLimit, limitRate } from '../middleware/rateLimit.middleware';
+import { packReply, sendReply, takesGzip } from '../middleware/reply';
+import { searchCache } from '../middleware/searchCache';
 import { readUpload } from '../middleware/upload.middleware';
 import { validOrFail } from '../validation';
 
@@ -28,24 +30,28 @@ function idempotencyKeyOf(request: Request): string | null {
     return key || null;
 }
 
+function callOf<R extends Route>(context: Context, route: R, request: Request, response: Response): Call<R> {
+    const language = languageOf(request);
+    return {
+        context,
+        viewer: viewerOf(response),
+        language,
+        params: idsIn(request),
+        query: route.query && validOrFail(route.query, request.query, language),
+        body: route.body && validOrFail(route.body, request.body ?? {}, language),
+        file: request.file?.buffer,
+        idempotencyKey: route.idempotent ? idempotencyKeyOf(request) : null,
+        request,
+        response,
+    } as Call<R>;
+}
+
 function answer<R extends Route>(context: Context, route: R, controller: Controller<R>): RequestHandler {
     return async (request, response) => {
-        const language = languageOf(request);
-        const reply = await controller({
-            context,
-            viewer: viewerOf(response),
-            language,
-            params: idsIn(request),
-            query: route.query && validOrFail(route.query, request.query, language),
-            body: route.body && validOrFail(route.body, request.body ?? {}, language),
-            file: request.file?.buffer,
-            idempotencyKey: route.idempotent ? idempotencyKeyOf(request) : null,
-            request,
-            response,
-        } as Call<R>);
+        const reply = await controller(callOf(context, route, request, response));
         if (response.headersSent) return;
         response.setHeader('Cache-Control', 'no-store');
-        if (route.response) response.status(route.created ? 201 : 200).json(reply);
+        if (route.response) sendReply(response, route.created ? 201 : 200, packReply(reply, takesGzip(request)));
         else response.status(204).end();
     };
 }
@@ -60,6 +66,22 @@ export function endpoint<R extends Route>(route: R, controller: Controller<R>, l
             if (route.upload) steps.push(readUpload(context));
             else if (route.body) steps.push(readJson);
             router[route.method](route.path, ...steps, answer(context, route, controller));
+        },
+    };
+}
+
+/** A read whose reply depends only on its address, the language and the listings that the viewer can browse. */
+export function searchEndpoint<R extends Route & { method: 'get' }>(route: R, controller: Controller<R>): Endpoint {
+    return {
+        route,
+        mount(router, context) {
+            const reuse = searchCache(context);
+            router.get(route.path, guard(context, route.access), async (request, response) => {
+                const reply = await reuse(request, response, async () =>
+                    packReply(await controller(callOf(context, route, request, response)), takesGzip(request)),
+                );
+                sendReply(response.setHeader('Cache-Control', 'no-store'), 200, reply);
+            });
         },
     };
 }

@@ -1,12 +1,12 @@
 import { api } from '@mercado-textil/domain';
 import * as search from '../controllers/search.controller';
-import { endpoint } from './endpoint';
+import { endpoint, searchEndpoint } from './endpoint';
 
 export const searchEndpoints = [
-    endpoint(api.browse, search.list),
-    endpoint(api.searchCounts, search.count),
-    endpoint(api.suggestions, search.suggestions),
-    endpoint(api.categories, search.categories),
+    searchEndpoint(api.browse, search.list),
+    searchEndpoint(api.searchCounts, search.count),
+    searchEndpoint(api.suggestions, search.suggestions),
+    searchEndpoint(api.categories, search.categories),
     endpoint(api.similarListings, search.similar),
     endpoint(api.listingMatches, search.matches),
     endpoint(api.savedSearches, search.listSaved),

@@ -1,0 +1,30 @@
+import { gzipSync } from 'node:zlib';
+import type { Request, Response } from 'express';
+
+/** A JSON reply as it travels. */
+export interface PackedReply {
+    bytes: Buffer;
+    gzipped: boolean;
+}
+
+const SMALLEST_WORTH_PACKING = 1024;
+/** Sized for a page of cards: zlib's defaults spend longer clearing their tables than packing it. */
+const GZIP = { level: 3, windowBits: 13, memLevel: 6, chunkSize: 4096 };
+
+export const takesGzip = (request: Request) => request.acceptsEncodings('gzip') === 'gzip';
+
+/** Replies are small, so packing one in place costs a fraction of streaming it through the thread pool. */
+export function packReply(reply: unknown, mayGzip: boolean): PackedReply {
+    const bytes = Buffer.from(JSON.stringify(reply));
+    const gzipped = mayGzip && bytes.length >= SMALLEST_WORTH_PACKING;
+    return { bytes: gzipped ? gzipSync(bytes, GZIP) : bytes, gzipped };
+}
+
+export function sendReply(response: Response, status: number, { bytes, gzipped }: PackedReply): void {
+    response.statusCode = status;
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.setHeader('Content-Length', bytes.length);
+    if (gzipped) response.setHeader('Content-Encoding', 'gzip');
+    response.appendHeader('Vary', 'Accept-Encoding');
+    response.end(bytes);
+}
