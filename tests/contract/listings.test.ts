@@ -203,6 +203,13 @@ describe('my listings', () => {
         expect((await seller.get('/me/listings/counts')).body).toMatchObject({ active: 1, draft: 1, sold: 0 });
     });
 
+    it('takes an empty parameter as none', async () => {
+        const seller = await server.member();
+        await seller.publish();
+        const { body } = await seller.get('/me/listings', { limit: '', cursor: '', status: '', q: '' }).expect(200);
+        expect(body.items).toHaveLength(1);
+    });
+
     it('pages each listing once, whatever the page size and with tied times', async () => {
         const seller = await server.member();
         const ids = [];

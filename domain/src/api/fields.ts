@@ -82,7 +82,9 @@ export const PAGE_SIZE = { default: 20, max: 50 } as const;
 
 export const pageQuery = z.object({
     cursor: optionalParam(z.string().max(500)),
-    limit: z.coerce.number<number | string>().int().min(1).max(PAGE_SIZE.max).default(PAGE_SIZE.default),
+    limit: optionalParam(z.coerce.number<number | string>().int().min(1).max(PAGE_SIZE.max)).transform(
+        (limit) => limit ?? PAGE_SIZE.default,
+    ),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
