@@ -5,7 +5,7 @@ import { listingFailures, listingRoutes } from './listings.api';
 import { profileRoutes } from './profile.api';
 import { saleFailures, saleRoutes } from './sales.api';
 import { savedSearchFailures, savedSearchRoutes } from './savedSearches.api';
-import { searchFailures, searchRoutes } from './search.api';
+import { searchRoutes } from './search.api';
 import { statisticsFailures, statisticsRoutes } from './statistics.api';
 import { trustFailures, trustRoutes } from './trust.api';
 
@@ -43,7 +43,6 @@ export const FAILURES = {
     ...commonFailures,
     ...authFailures,
     ...listingFailures,
-    ...searchFailures,
     ...savedSearchFailures,
     ...interestFailures,
     ...saleFailures,

@@ -14,7 +14,7 @@ import {
 } from './fields';
 import { attributeShape } from './listingInput';
 import { SEARCH_TEXT_MAX, listingCard } from './listings.api';
-import { type FailureTable, route } from './route';
+import { route } from './route';
 import { complain } from './validate';
 
 export const SORTS = ['newest', 'price_asc', 'price_desc'] as const;
@@ -155,5 +155,3 @@ export const searchRoutes = {
         response: pageOf(listingCard),
     }),
 };
-
-export const searchFailures = {} satisfies FailureTable;
