@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { io } from 'socket.io-client';
+import { presentFavorite } from '../../src/services/interest/favoriteCards.service';
 import { useServer } from '../support/server';
 import { type Member, askForBadge, notificationsOf, readQueue, reportListing } from '../support/trust';
 
@@ -186,6 +187,13 @@ describe('suspension', () => {
         await seller.patch(`/listings/${listing.id}`, { price: 1 }).expect(200);
         expect(await queued('suspended')).toEqual([]);
         expect(await notificationsOf(seller)).toHaveLength(2);
+    });
+
+    it('gives a 404 to a favorite whose poster is suspended just before its reply is read', async () => {
+        const buyer = await server.member();
+        await buyer.put(`/favorites/${listing.id}`).expect(200);
+        await moderator.put(`/moderation/suspended/${seller.id}`).expect(204);
+        await expect(presentFavorite(server.context, buyer.id, listing.id)).rejects.toMatchObject({ status: 404 });
     });
 
     it('refuses the moderator’s own account, and an unknown one', async () => {

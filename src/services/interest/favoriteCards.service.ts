@@ -1,6 +1,7 @@
 import { type Favorite, type Page, type Received, type api, foldText } from '@mercado-textil/domain';
 import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context';
+import { Failure } from '../../failure';
 import { type CardRow, selectCards, toCard } from '../listings/presentation';
 import { isOpenable, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
@@ -31,7 +32,10 @@ const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
 });
 
 export async function presentFavorite(context: Context, userId: string, listingId: string): Promise<Favorite> {
-    const row = await selectFavorites(context, userId).where('listings.id', '=', listingId).executeTakeFirstOrThrow();
+    // A block or a suspension can land after the caller's own check.
+    const row = await selectFavorites(context, userId)
+        .where('listings.id', '=', listingId)
+        .executeTakeFirstOrThrow(() => new Failure('listing_not_found'));
     return toFavorite(context, row);
 }
 
