@@ -1,5 +1,8 @@
 import { readdir } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { transact } from '../../src/context';
+import { notifyMembers } from '../../src/services/interest/notifications.service';
 import { clientFor } from '../support/client';
 import { startSmsGateway } from '../support/gateways';
 import { SAMPLE_OFFER, samplePhoto } from '../support/samples';
@@ -177,4 +180,24 @@ it('succeeds for members who saved each other’s listings and leave at once', a
         }
         await Promise.all(members.map((member) => member.delete('/me').expect(204)));
     }
+});
+
+it('does not keep other members from being notified meanwhile', async () => {
+    const [leaver, seller, buyer] = [await server.member(), await server.member(), await server.member()];
+    const [going, staying] = [await leaver.publish(), await seller.publish()];
+    await server.settle();
+    let telling;
+    await transact(server.context, async ({ db }) => {
+        await db.deleteFrom('users').where('id', '=', leaver.id).execute();
+        telling = transact(server.context, (trx) =>
+            notifyMembers(trx, [
+                { userId: leaver.id, type: 'match', listingId: staying.id },
+                { userId: buyer.id, type: 'match', listingId: going.id },
+                { userId: buyer.id, type: 'match', listingId: staying.id },
+            ]),
+        );
+        // The embedded database has one connection, so there the batch waits for the commit.
+        await Promise.race([telling, sleep(500)]);
+    });
+    expect(await telling).toBe(1);
 });

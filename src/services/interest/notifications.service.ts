@@ -8,6 +8,7 @@ import { type NotificationRow, toNotification } from './notificationText';
 
 type Written = NotificationRow & { userId: string; language: Language; muted: boolean };
 
+/** Only a deletion's lock makes it skip a row. Waiting for that would fail the whole batch on a foreign key. */
 async function write({ db }: Transaction, notices: Notice[]): Promise<Written[]> {
     const items = JSON.stringify(notices.map((notice) => ({ ...notice, dedupeKey: dedupeKeyOf(notice) })));
     const { rows } = await sql<Written>`
@@ -16,11 +17,14 @@ async function write({ db }: Transaction, notices: Notice[]): Promise<Written[]>
             select item.* from jsonb_to_recordset(${items}::text::jsonb)
                 as item ("userId" uuid, type text, "listingId" uuid, "actorId" uuid, detail jsonb, "dedupeKey" text)
             join users on users.id = item."userId"
-            left join listings on listings.id = item."listingId"
+            left join lateral (
+                select id, owner_id from listings where id = item."listingId" for key share skip locked
+            ) listings on true
             where (item."listingId" is null) = (listings.id is null)
                 and (users.status = 'active' or item.type in ('verification', 'moderation'))
                 and ${notBlocked(sql.ref('users.id'), sql`coalesce(item."actorId", listings.owner_id)`)}
             order by item."userId"
+            for key share of users skip locked
             on conflict (user_id, dedupe_key) where dedupe_key is not null do nothing
             returning *
         )
