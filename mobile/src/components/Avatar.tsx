@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image } from './Image';
 import { View } from 'react-native';
 import { border, radius, size as sizes } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';

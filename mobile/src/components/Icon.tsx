@@ -1,9 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { StyleSheet, View } from 'react-native';
+import glyphs from '../../assets/fonts/Ionicons.json';
 import { type ColorName, TONES, type Tone, iconSize, radius } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+const Ionicons = createIconSet(glyphs, 'ionicons', require('../../assets/fonts/Ionicons.ttf'));
+
+/** The font holds only the icons in use. To use another, write its name and run mobile/assets/cutIcons.mjs. */
+export type IconName = keyof typeof glyphs;
 type IconSize = keyof typeof iconSize;
 
 /** Decoration: screen readers skip it, so its control carries the label. */

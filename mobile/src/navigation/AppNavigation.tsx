@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useMemo } from 'react';
 import { useTheme } from '../hooks/useTheme';
+import { keepAppOnDevice } from '../services/appCode';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { ALL_SCREENS } from './registry';
@@ -12,7 +13,8 @@ import { forgetAbandonedSignIn } from './signInFlow';
 const PRELOAD_AFTER_MS = 1500;
 const DOCUMENT_TITLE = { formatter: (options?: { title?: string }) => options?.title ?? APP_NAME };
 
-function preloadScreens() {
+async function preloadScreens() {
+    await keepAppOnDevice();
     for (const { preload, screen } of Object.values(ALL_SCREENS)) if (preload) screen.preload?.();
 }
 

@@ -3,6 +3,7 @@ import { ErrorState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { SkeletonGroup } from '../components/Skeleton';
 import { useOnline } from '../hooks/useOnline';
+import { reloadIfUpgraded } from '../services/appCode';
 import type { ScreenComponent } from './screenTable';
 
 /** A screen whose code the web fetches when first needed. Unlike `React.lazy`, it tries again after a failure. */
@@ -20,7 +21,10 @@ export function lazyScreen(load: () => Promise<{ default: ComponentType<never> }
             if (status !== 'loading') return;
             fetchCode().then(
                 () => setStatus('ready'),
-                () => setStatus('failed'),
+                () => {
+                    setStatus('failed');
+                    void reloadIfUpgraded();
+                },
             );
         }, [status]);
 

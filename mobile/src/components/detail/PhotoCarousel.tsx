@@ -1,5 +1,5 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { Image } from 'expo-image';
+import { Image } from '../Image';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { motion, radius, size, space } from '../../constants/theme';

@@ -1,9 +1,9 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { Image } from 'expo-image';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TONES, opacity, radius } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
+import { Image } from '../Image';
 import { CATEGORY_LOOKS } from './categoryLook';
 
 interface ListingThumbnailProps extends Pick<ListingCard, 'thumbnail' | 'category'> {

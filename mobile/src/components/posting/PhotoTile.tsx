@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image } from '../Image';
 import { StyleSheet, View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { usePhotoUri } from '../../hooks/posting/usePhotoUri';

@@ -1,3 +1,4 @@
+import WelcomeScreen from '../../screens/auth/WelcomeScreen';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
@@ -12,7 +13,7 @@ export type AccountParams = {
 };
 
 export const accountScreens: ScreenTable<AccountParams> = {
-    Welcome: { screen: lazyScreen(() => import('../../screens/auth/WelcomeScreen')), path: 'entrar', fromBelow: true },
+    Welcome: { screen: WelcomeScreen, path: 'entrar', fromBelow: true },
     CodeEntry: {
         screen: lazyScreen(() => import('../../screens/auth/CodeEntryScreen')),
         path: 'entrar/codigo',

@@ -1,0 +1,40 @@
+declare global {
+    /** Metro fetches the chunk of every `import()` through this. */
+    var __loadBundleAsync: (address: string) => Promise<void>;
+}
+
+/** Reads a tag that scripts/build-web.mjs writes. The development server's page has none. */
+const stamped = (name: 'build' | 'shared-code', page = document) =>
+    page.querySelector<HTMLMetaElement>(`meta[name="${name}"]`)?.content;
+
+/** Home needs nothing of the chunk that lazy screens share, so it is fetched before the first of them. */
+export function prepareLazyCode(): void {
+    const shared = stamped('shared-code');
+    const load = globalThis.__loadBundleAsync;
+    // In turn: Metro would remember for good the failure of a module that arrived without what it imports.
+    if (shared) globalThis.__loadBundleAsync = (address) => load(shared).then(() => load(address));
+}
+
+/** Settles once the service worker keeps what is fetched, or cannot: browsers allow one only over https or locally. */
+export async function keepAppOnDevice(): Promise<void> {
+    if (!stamped('build')) return;
+    const registration = await navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+    const worker = registration?.installing;
+    while (worker && worker.state !== 'activated' && worker.state !== 'redundant') {
+        await new Promise((changed) => worker.addEventListener('statechange', changed, { once: true }));
+    }
+}
+
+async function servedBuild(): Promise<string | undefined> {
+    const page = await (await fetch('/')).text();
+    return stamped('build', new DOMParser().parseFromString(page, 'text/html'));
+}
+
+/** A chunk that failed to load may have gone in an upgrade. The new app then opens at the same address. */
+export async function reloadIfUpgraded(): Promise<void> {
+    const served = await servedBuild().catch(() => undefined);
+    if (!served || served === stamped('build')) return;
+    // Or it might answer with the old page again.
+    await (await navigator.serviceWorker?.getRegistration())?.unregister();
+    location.reload();
+}
