@@ -21,7 +21,7 @@ function stamp() {
 
     const scripts = Array.from(page.matchAll(/<script src="([^"]+)"/g), ([, address]) => address);
     const ownAssets = filesIn(`${OUTPUT}/assets/assets`).map((file) => `/${path.relative(OUTPUT, file)}`);
-    const constants = `const BUILD = '${build}';\nconst SHELL = ${JSON.stringify([...scripts, ...ownAssets])};\n`;
+    const constants = `const BUILD = '${build}';\nconst SHELL = ${JSON.stringify([...scripts, shared, ...ownAssets])};\n`;
     writeFileSync(WORKER, constants + readFileSync(WORKER, 'utf8'));
 }
 

@@ -1,4 +1,4 @@
-/* global BUILD, SHELL -- scripts/build-web.mjs puts both in front: the build's name, and the files that Home needs */
+/* global BUILD, SHELL -- scripts/build-web.mjs puts both in front: the build's name, and the files that all screens need */
 
 // Keeps the web app's own files, so that it starts with no connection. It leaves every other request alone.
 

@@ -1,14 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientOptions, PersistedClient } from '@tanstack/react-query-persist-client';
 import { onSignOut } from '../stores/session';
-import { CACHE_LIFE_MS } from './queryClient';
+import { CACHE_LIFE_MS, isPaged } from './queryClient';
 
 const MAX_QUERIES = 60;
-
-const isPaged = (data: unknown): data is InfiniteData<unknown> =>
-    typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 
 const firstPage = (data: unknown) =>
     isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;

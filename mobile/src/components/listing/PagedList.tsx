@@ -8,13 +8,14 @@ import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
 import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { errorMessage } from '../../services/ApiError';
+import { cheapToReload } from '../../services/queryClient';
 import { Button } from '../Button';
 import { QueryView } from '../QueryView';
 import { ErrorBox } from '../TipBox';
 import { ListingCardSkeleton } from './ListingCardView';
 
-// A reload fetches every loaded page again, which deep in a list would waste prepaid data.
-const MAX_PAGES_RELOADED = 5;
+// The phones' default. On the web it would be twice this, and every card drawn ahead downloads its picture.
+const DRAWN_AHEAD = 250;
 // At the top a new first row should show. Further down it should not push away the rows being read.
 const KEEP_OFFSET = { disabled: true };
 const KEEP_ROWS = { disabled: false };
@@ -59,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
     );
 
     useReloadOnFocus(() => {
-        if (query.isEnabled && (pages?.length ?? 0) <= MAX_PAGES_RELOADED) void query.refetch({ cancelRefetch: false });
+        if (query.isEnabled && cheapToReload(query.data)) void query.refetch({ cancelRefetch: false });
     });
 
     async function pull() {
@@ -105,6 +106,7 @@ export function PagedList<Item extends { id: string }>({
             data={items}
             keyExtractor={idOf}
             renderItem={renderRow}
+            drawDistance={DRAWN_AHEAD}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
