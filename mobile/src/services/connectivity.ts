@@ -10,13 +10,21 @@ export function watchConnectivity(): void {
     NetInfo.configure({
         useNativeReachability: false,
         reachabilityUrl: API_URL + api.live.path,
-        reachabilityTest: async (response) => response.status === 200,
+        async reachabilityTest({ status }) {
+            // NetInfo reports only a change of this answer, which would leave Android's own verdict standing.
+            if (status === 200) onlineManager.setOnline(true);
+            return status === 200;
+        },
     });
     onlineManager.setEventListener((setOnline) =>
         NetInfo.addEventListener((net) => setOnline(net.isConnected !== false && net.isInternetReachable !== false)),
     );
     focusManager.setEventListener((setFocused) => {
-        const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+        const subscription = AppState.addEventListener('change', (state) => {
+            setFocused(state === 'active');
+            // iOS tells a sleeping app nothing of the network, and cuts the question that it was asking.
+            if (state === 'active') void NetInfo.refresh();
+        });
         return () => subscription.remove();
     });
 }

@@ -1,7 +1,10 @@
 import { type Tokens, tokens } from '@mercado-textil/domain';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { reportCrash } from './crashReports';
 
 const KEY = 'tokens';
+// A refresh can end just after the phone locks, and by then the server has retired the old token.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Keeps the tokens between starts. */
 export const tokenVault = {
@@ -16,5 +19,7 @@ export const tokenVault = {
             return null;
         }
     },
-    write: (held: Tokens | null) => (held ? setItemAsync(KEY, JSON.stringify(held)) : deleteItemAsync(KEY)),
+    /** With a broken keystore, the sign-in lasts until the app closes. */
+    write: (held: Tokens | null) =>
+        (held ? setItemAsync(KEY, JSON.stringify(held), OPTIONS) : deleteItemAsync(KEY)).catch(reportCrash),
 };
