@@ -31,7 +31,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@gorhom/bottom-sheet', () => {
     const { Fragment, useImperativeHandle, useState } = require('react');
     const { ScrollView, TextInput } = require('react-native');
-    function BottomSheetModal({ ref, children, onDismiss }) {
+    function BottomSheetModal({ ref, children, handleComponent: Handle, onDismiss }) {
         const [shown, setShown] = useState(false);
         useImperativeHandle(ref, () => ({
             present: () => setShown(true),
@@ -40,9 +40,15 @@ jest.mock('@gorhom/bottom-sheet', () => {
                 onDismiss();
             },
         }));
-        return shown ? children : null;
+        return shown ? (
+            <>
+                <Handle />
+                {children}
+            </>
+        ) : null;
     }
     return {
+        BottomSheetHandle: () => null,
         BottomSheetModal,
         BottomSheetModalProvider: Fragment,
         BottomSheetScrollView: ScrollView,
