@@ -1,5 +1,9 @@
-// The sum of the marks changes with every commit that could change a search's reply. docs/speed.md says why.
+// docs/speed.md explains the cache that search_changes keeps true.
 export const speed = `
+-- Answers a seller's counts, and the listings that category counts leave out, without reading the table.
+create index listings_by_owner_and_status on listings (owner_id, status) include (kind, category, subcategory);
+
+-- The sum of the marks changes with every commit that could change a search's reply.
 create table search_changes (
     id uuid primary key default gen_random_uuid(),
     mark bigint not null default hashtextextended(gen_random_uuid()::text, 0)

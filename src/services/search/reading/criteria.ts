@@ -1,4 +1,11 @@
-import { ATTRIBUTES, type Attribute, type AttributeValue, type Kind, type SearchFilters } from '@mercado-textil/domain';
+import {
+    ATTRIBUTES,
+    SUBCATEGORIES,
+    type Attribute,
+    type AttributeValue,
+    type Kind,
+    type SearchFilters,
+} from '@mercado-textil/domain';
 import { termsOf } from '../index/entries';
 import {
     PLACES,
@@ -57,6 +64,12 @@ export function bandsWithin({ priceMin, priceMax }: SearchFilters): number[] | u
     return PRICE_BANDS.filter((band) => band >= lowest && band <= highest);
 }
 
+/** No other category has that subcategory, so the index need not read the category's long list. */
+function isCategoryImplied({ category, subcategory }: SearchFilters): boolean {
+    const named = SUBCATEGORIES.filter(({ slug }) => slug === subcategory);
+    return named.length === 1 && named[0]?.category === category;
+}
+
 /** For each filter, the lexemes of which a listing must have one. The most selective come first. */
 export function facetsOf(filters: SearchFilters): string[][] {
     const exact = (field: 'ownerId' | 'subcategory' | 'category' | 'unit' | 'condition') => {
@@ -68,7 +81,7 @@ export function facetsOf(filters: SearchFilters): string[][] {
         exact('subcategory'),
         ...attributeFilters(filters).flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
         [...new Set(filters.states)].map((state) => facetLexeme('state', state)),
-        exact('category'),
+        isCategoryImplied(filters) ? [] : exact('category'),
         exact('unit'),
         exact('condition'),
         bandsWithin(filters)?.map((band) => bandLexeme(priceScope(filters), band)) ?? [],
