@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { border, radius, space } from '../constants/theme';
+import { useLargeText } from '../hooks/useTextScale';
 import { makeStyles } from '../hooks/useTheme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -20,9 +21,10 @@ export interface ChoiceProps<Value> {
     onChange: (value: Value) => void;
 }
 
-/** One choice among a few, as large tiles, two to a line. */
+/** One choice among a few, as large tiles, two to a line, or one with large text. */
 export function ChoiceTiles<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
     const styles = useStyles();
+    const large = useLargeText();
     return (
         <View role="radiogroup" aria-label={label} style={styles.grid}>
             {options.map((option) => {
@@ -33,7 +35,7 @@ export function ChoiceTiles<Value extends string>({ label, options, value, onCha
                         role="radio"
                         aria-checked={chosen}
                         onPress={() => onChange(option.value)}
-                        style={[styles.tile, chosen && styles.chosen]}
+                        style={[styles.tile, large && styles.alone, chosen && styles.chosen]}
                     >
                         {option.icon && <IconDisc name={option.icon} />}
                         <Text variant="bodyStrong" color={chosen ? 'brand' : 'text'} center style={styles.words}>
@@ -70,6 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
         borderColor: colors.hairline,
         backgroundColor: colors.surface,
     },
+    alone: { flexBasis: '100%' },
     chosen: { borderColor: colors.brand, backgroundColor: colors.brandTint },
     words: { alignSelf: 'stretch' },
     tick: { position: 'absolute', top: space.xs, right: space.xs },

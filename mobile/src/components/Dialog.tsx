@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { size, space } from '../constants/theme';
+import { useBackCloses } from '../hooks/useBackCloses';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
 import { useQuestion } from '../stores/dialog';
@@ -21,6 +22,7 @@ interface DialogProps {
 /** For a yes or no, call `confirm` instead. */
 export function Dialog({ visible, title, message, onClose, children }: DialogProps) {
     const styles = useStyles();
+    useBackCloses(visible, onClose);
     return (
         <Modal
             transparent

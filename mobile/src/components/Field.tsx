@@ -47,6 +47,9 @@ export function Field({ label, optional, hint, error, style, children }: FieldPr
     );
 }
 
+// Phones grow a multiline input by themselves.
+const GROWS_IN_BROWSERS = { fieldSizing: 'content' };
+
 export const useFieldStyles = makeStyles(({ colors }) => ({
     field: { gap: space.xs + space.xxs },
     error: { flexDirection: 'row', gap: space.xs },
@@ -75,5 +78,6 @@ export const useFieldStyles = makeStyles(({ colors }) => ({
         paddingVertical: space.smd,
         color: colors.text,
     },
-    multiline: { minHeight: size.touch * 2.5, textAlignVertical: 'top' },
+    growing: { ...GROWS_IN_BROWSERS, maxHeight: size.touch * 6, textAlignVertical: 'top' },
+    multiline: { minHeight: size.touch * 2.5 },
 }));

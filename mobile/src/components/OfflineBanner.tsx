@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, space } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
 import { Icon } from './Icon';
@@ -13,7 +13,12 @@ export function OfflineBanner() {
     return (
         <View role="alert" aria-live="polite" style={[styles.strip, { paddingTop: top + space.sm }]}>
             <Icon name="cloud-offline-outline" size="sm" color="onBrand" />
-            <Text variant="captionStrong" color="onBrand" style={styles.message}>
+            <Text
+                variant="captionStrong"
+                color="onBrand"
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
+                style={styles.message}
+            >
                 {common.offlineBanner}
             </Text>
         </View>

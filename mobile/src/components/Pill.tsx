@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { TONES, type Tone, radius, space } from '../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, TONES, type Tone, radius, space } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+// It cannot wrap, and may have only a photo's width.
+const ONE_WORD = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: FIXED_TEXT_SCALE_MAX };
 
 export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; icon?: IconName }) {
     const { colors } = useTheme();
@@ -11,7 +14,7 @@ export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: 
     return (
         <View style={[styles.pill, { backgroundColor: colors[tint] }]}>
             {icon && <Icon name={icon} size="xs" color={ink} />}
-            <Text variant="captionStrong" color={ink} style={styles.label}>
+            <Text variant="captionStrong" color={ink} style={styles.label} {...(!label.includes(' ') && ONE_WORD)}>
                 {label}
             </Text>
         </View>

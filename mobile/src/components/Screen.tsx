@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { border, size, space } from '../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, border, size, space } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
 import { IconButton } from './IconButton';
@@ -34,7 +34,7 @@ function Header({ title, back = 'arrow', onBack, actions, headerContent }: Heade
     const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
 
     return (
-        <View style={[styles.header, { paddingTop: top + space.xs }]}>
+        <View style={[styles.header, insideTab && styles.wrapping, { paddingTop: top + space.xs }]}>
             {hasBack && (
                 <IconButton
                     icon={back === 'close' ? 'close' : 'arrow-back'}
@@ -42,10 +42,15 @@ function Header({ title, back = 'arrow', onBack, actions, headerContent }: Heade
                     onPress={onBack ?? goBack}
                 />
             )}
-            <View style={[styles.title, !hasBack && styles.titleAlone]}>
+            <View style={[styles.title, insideTab ? styles.wholeTitle : styles.fill, !hasBack && styles.titleAlone]}>
                 {headerContent ??
                     (title ? (
-                        <Text role="heading" variant={insideTab ? 'title' : 'heading'} numberOfLines={2}>
+                        <Text
+                            role="heading"
+                            variant={insideTab ? 'title' : 'heading'}
+                            numberOfLines={2}
+                            maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
+                        >
                             {title}
                         </Text>
                     ) : null)}
@@ -112,7 +117,10 @@ const useStyles = makeStyles(({ colors }) => ({
         borderColor: colors.hairline,
         backgroundColor: colors.surface,
     },
-    title: { flex: 1, minHeight: size.touch, justifyContent: 'center', paddingLeft: space.xs, paddingRight: space.smd },
+    // With large text, a tab's actions go under its title.
+    wrapping: { flexWrap: 'wrap' },
+    wholeTitle: { flexGrow: 1, flexShrink: 1 },
+    title: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.xs, paddingRight: space.smd },
     titleAlone: { paddingLeft: space.smd },
     content: { flexGrow: 1 },
     padded: { gap: space.md, padding: space.md, paddingBottom: space.lg },

@@ -19,10 +19,13 @@ export function Segmented<Value extends string | number>({
     tabs,
 }: SegmentedProps<Value>) {
     const styles = useStyles();
+    // Three names with their counts beside them do not fit a narrow phone.
+    const stacked = options.length > 2;
     return (
         <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
             {options.map((option) => {
                 const chosen = option.value === value;
+                const counted = stacked ? `${option.label}\n${option.count}` : `${option.label} (${option.count})`;
                 return (
                     <Pressable
                         key={option.value}
@@ -34,7 +37,7 @@ export function Segmented<Value extends string | number>({
                     >
                         <View style={[styles.segment, chosen && styles.chosen]}>
                             <Text variant="label" color={chosen ? 'brand' : 'secondary'} center>
-                                {option.count === undefined ? option.label : `${option.label} (${option.count})`}
+                                {option.count === undefined ? option.label : counted}
                             </Text>
                         </View>
                     </Pressable>

@@ -11,10 +11,23 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
     suffix?: string;
     /** An `IconButton` at the end of the box. */
     trailing?: ReactNode;
+    /** One line of text that shows whole, on as many lines as it takes. */
+    wraps?: boolean;
     ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, optional, hint, error, style, prefix, suffix, trailing, ...input }: TextFieldProps) {
+export function TextField({
+    label,
+    optional,
+    hint,
+    error,
+    style,
+    prefix,
+    suffix,
+    trailing,
+    wraps,
+    ...input
+}: TextFieldProps) {
     const styles = useFieldStyles();
     const { colors, scheme } = useTheme();
     const Input = useContext(InputContext);
@@ -38,6 +51,11 @@ export function TextField({ label, optional, hint, error, style, prefix, suffix,
                     placeholderTextColor={colors.muted}
                     keyboardAppearance={scheme}
                     {...input}
+                    {...(wraps && {
+                        multiline: true,
+                        blurOnSubmit: true,
+                        onChangeText: (text) => input.onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+                    })}
                     onFocus={(event) => {
                         setFocused(true);
                         input.onFocus?.(event);
@@ -46,7 +64,11 @@ export function TextField({ label, optional, hint, error, style, prefix, suffix,
                         setFocused(false);
                         input.onBlur?.(event);
                     }}
-                    style={[styles.input, input.multiline && styles.multiline]}
+                    style={[
+                        styles.input,
+                        (wraps || input.multiline) && styles.growing,
+                        input.multiline && styles.multiline,
+                    ]}
                 />
                 {suffix ? <Text color="secondary">{suffix}</Text> : null}
                 {trailing}

@@ -1,9 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, size, space } from '../constants/theme';
+import { useOnline } from '../hooks/useOnline';
 import { useTheme } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
+import { navigationRef } from '../navigation/navigationRef';
 import { haptics } from '../services/haptics';
 import { toast, useToast } from '../stores/toast';
 import { Appear } from './Appear';
@@ -21,11 +23,22 @@ const LOOKS = {
 const BRIEF_MS = 3500;
 const LONG_MS = 7000;
 
+const followNavigation = (onChange: () => void) => navigationRef.addListener('state', onChange);
+const isOnTabs = () => navigationRef.isReady() && navigationRef.getRootState()?.index === 0;
+
+/** Over a tab's title, which nobody taps; elsewhere under the header, so that the back button stays within reach. */
+function useToastTop(): number {
+    const { top } = useSafeAreaInsets();
+    const underHeader = !useSyncExternalStore(followNavigation, isOnTabs);
+    const offlineStrip = useOnline() ? 0 : space.xl;
+    return top + offlineStrip + (underHeader ? size.touch + space.md : space.xxs);
+}
+
 export function ToastHost() {
     const shown = useToast((state) => state.shown);
     const { colors } = useTheme();
     const { common } = useTexts();
-    const { top } = useSafeAreaInsets();
+    const top = useToastTop();
 
     useEffect(() => {
         if (!shown) return;
@@ -42,9 +55,8 @@ export function ToastHost() {
         action?.onPress();
     };
 
-    // It sits under the header, so that the back button stays within reach.
     return (
-        <View style={[styles.stage, { top: top + size.touch + space.md }]}>
+        <View style={[styles.stage, { top }]}>
             <Appear from="above" role="alert" style={[styles.toast, { backgroundColor: colors[LOOKS[tone].fill] }]}>
                 <Icon name={LOOKS[tone].icon} color="onBrand" />
                 <Text variant="label" color="onBrand" style={styles.message}>

@@ -113,3 +113,6 @@ export const TYPE_SCALE = {
     captionStrong: { weight: 'semibold', fontSize: 12, lineHeight: 16 },
 } as const;
 export type TextVariant = keyof typeof TYPE_SCALE;
+
+/** How far text grows in what never scrolls away, as a header, which must leave room for the content. */
+export const FIXED_TEXT_SCALE_MAX = 1.3;

@@ -1,6 +1,7 @@
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/theme';
+import { useBackCloses } from '../../hooks/useBackCloses';
 import { Appear } from '../Appear';
 import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
 
@@ -8,6 +9,7 @@ import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
 export function Sheet({ visible, title, closeLabel, onClose, onClosed, tall, flush, children }: SheetProps) {
     const styles = useSheetStyles();
     const { bottom } = useSafeAreaInsets();
+    useBackCloses(visible, onClose);
     return (
         <Modal transparent visible={visible} aria-label={title} onRequestClose={onClose} onDismiss={onClosed}>
             <View style={styles.stage}>

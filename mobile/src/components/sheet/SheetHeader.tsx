@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, size, space } from '../../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { Button } from '../Button';
@@ -29,7 +29,13 @@ export function SheetHeader({ title, closeLabel, onClose }: Pick<SheetProps, 'ti
     const { common } = useTexts();
     return (
         <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
+                style={styles.title}
+            >
                 {title}
             </Text>
             {closeLabel ? (
@@ -51,7 +57,7 @@ export const useSheetStyles = makeStyles(({ colors }) => ({
         paddingRight: space.xs,
         paddingBottom: space.xs,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: space.sm },
     padded: { gap: space.md, paddingHorizontal: space.md },
     stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },

@@ -1,0 +1,40 @@
+import { type NavigationAction, NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { navigationRef } from '../navigation/navigationRef';
+
+const currentScreen = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.key : undefined);
+
+/** Android's button, the swipe on iOS, and a browser's button. */
+export const isBack = ({ type }: NavigationAction) => ['GO_BACK', 'POP', 'RESET'].includes(type);
+
+let overlays = 0;
+
+/** While it is, going back is for the sheet or dialog, and the screen under it should let it be. */
+export const isCovered = () => overlays > 0;
+
+/** Makes a browser's Back button close a sheet or a dialog, which would otherwise stay over another screen. */
+export function useBackCloses(visible: boolean, onClose: () => void): void {
+    const navigation = useContext(NavigationContext);
+    const close = useEffectEvent(onClose);
+
+    useEffect(() => {
+        if (!visible || !navigation) return;
+        overlays++;
+        const stop = navigation.addListener('beforeRemove', (leaving) => {
+            if (!isBack(leaving.data.action)) return;
+            leaving.preventDefault();
+            close();
+        });
+        return () => {
+            overlays--;
+            stop();
+        };
+    }, [visible, navigation]);
+
+    // A change of tab cannot be prevented.
+    useEffect(() => {
+        if (!visible) return;
+        const openedOver = currentScreen();
+        return navigationRef.addListener('state', () => currentScreen() !== openedOver && close());
+    }, [visible]);
+}

@@ -1,0 +1,103 @@
+import { askForBadge, reportListing } from '../support/trust';
+import { expect, test } from './support';
+import { expectFits, scaleText } from './support/layout';
+import { wizardOn } from './support/wizard';
+
+const BUSINESS = { businessName: 'Distribuidora de Telas y Mezclillas Hermanos Villaseñor de Tehuacán' };
+const PLACE = { state: 'BCS', municipality: 'San José del Cabo' };
+const OFFER = {
+    title: 'Mezclilla rígida de 14 oz azul índigo para pantalón de caballero',
+    price: 12500.5,
+    quantity: 12000,
+    ...PLACE,
+};
+
+/** A moderator who also sells, saves, contacts and blocks, so that every screen has something on it. */
+async function busyMarket(server) {
+    const me = await server.moderator();
+    await me.patch('/me', { ...BUSINESS, ...PLACE }).expect(200);
+    const [other, blocked] = [await server.member({ ...BUSINESS, ...PLACE }), await server.member(BUSINESS)];
+    const mine = await me.publish({ ...OFFER, photos: [await me.upload(), await me.upload()] });
+    const theirs = await other.publish({ ...OFFER, kind: 'request', attributes: { composition: 'Algodón' } });
+    await me.patch(`/listings/${mine.id}`, { featured: true }).expect(200);
+    for (const [member, { id }] of [
+        [me, theirs],
+        [other, mine],
+    ]) {
+        await member.put(`/favorites/${id}`);
+        for (const type of ['view', 'contact_whatsapp']) await member.post('/events', { listingId: id, type });
+    }
+    await me.post(`/listings/${mine.id}/sales`, { quantity: 99.5 }).expect(201);
+    await me.post('/saved-searches', { filters: { q: 'mezclilla', category: 'fabrics' } });
+    await me.post('/ai-summary');
+    await me.post('/notifications/read', {});
+    await reportListing(blocked, theirs, { note: 'Pide anticipo y no entrega' });
+    await me.post('/blocks', { userId: blocked.id });
+    await askForBadge(other);
+    return { me, mine, theirs };
+}
+
+for (const [width, scale] of [
+    [320, 1],
+    [360, 2],
+]) {
+    test(`every screen fits ${width} dp with text at ${scale * 100}%`, async ({ server, open }) => {
+        test.slow();
+        const { me, mine, theirs } = await busyMarket(server);
+        const device = { viewport: { width, height: 740 }, reducedMotion: 'reduce' } as const;
+        let page = await open('/health/live', device);
+
+        /** Opens an address, then taps the named controls in turn, and looks at the page after each. */
+        async function visit(path: string, ...taps: (string | RegExp)[]) {
+            await page.goto(`/app/${path}`);
+            await expect(page.getByRole('button').first()).toBeVisible();
+            await expectFits(page, path);
+            for (const name of taps) {
+                const named = (role) => page.getByRole(role, { name, exact: true });
+                await named('button').or(named('tab')).or(named('radio')).first().click();
+                await expectFits(page, `${path} > ${name}`);
+            }
+        }
+
+        await scaleText(page, scale);
+        await visit('entrar', 'Entrar con correo', 'Entrar', 'Olvidé mi contraseña');
+        await expect(page.getByText('Contraseña nueva')).toHaveCSS('font-size', `${14 * scale}px`);
+        await visit('entrar');
+        await page.getByLabel('Tu celular').fill('238 123 4567');
+        await page.getByRole('button', { name: 'Enviar código' }).click();
+        await expect(page.getByLabel('Código de 6 dígitos')).toBeVisible();
+        await expectFits(page, 'code');
+        await page.getByLabel('Código de 6 dígitos').fill(await server.lastCode());
+        await page.getByRole('button', { name: 'Continuar' }).click();
+        await expectFits(page, 'profile setup');
+
+        page = await open('/health/live', { ...device, as: me });
+        await scaleText(page, scale);
+        await visit('inicio', 'Favoritos', 'Cuenta', 'Eliminar cuenta');
+        await visit(
+            'mis-anuncios',
+            'Registrar venta',
+            'Vendí todo',
+            'Cerrar',
+            'Precio y cantidad',
+            'Cerrar',
+            /^Más opciones/,
+            'Eliminar',
+        );
+        await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
+        await visit(`anuncio/${mine.id}`, /^Ampliar foto 1/);
+        await visit(`publicar?editId=${mine.id}`, /^Paso 2/, /^Más detalles/, /^Paso 3/, /^Paso 4/, /^Estado/);
+        await visit('publicar');
+        await wizardOn(page).describe();
+        await expectFits(page, 'no photos');
+        await visit('moderacion', 'Sanciones', 'Verificaciones', 'Revisar documento');
+        await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
+        for (const path of [
+            ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
+            ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'legal/privacy'],
+            ...[`negocio/${theirs.ownerId}`, `coincidencias/${mine.id}`],
+        ]) {
+            await visit(path);
+        }
+    });
+}
