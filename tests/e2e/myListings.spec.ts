@@ -21,7 +21,7 @@ test('a seller features, reprices, pauses, resumes, marks sold and deletes from 
     const { id, title } = await member.publish();
     const page = await open('/app/mis-anuncios', { as: member });
     const { button, row, tab, choose } = myListingsOn(page);
-    await expect(row(title)).toContainText('0 vistas · 0 contactos');
+    await expect(row(title)).toContainText('0 vistas y 0 contactos');
 
     await choose(title, 'Destacar');
     await expect(row(title)).toContainText('Destacado');

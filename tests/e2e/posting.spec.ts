@@ -18,6 +18,21 @@ async function countTaps(page) {
     return () => page.evaluate(() => window.taps);
 }
 
+test('the browser’s Back button closes a picker, and only then goes back a step', async ({ server, open }) => {
+    const page = await open('/', { as: await server.member() });
+    const wizard = wizardOn(page);
+    await page.getByRole('tab', { name: 'Publicar' }).click();
+    await wizard.describe();
+    await wizard.next();
+    await wizard.button(/^Estado/).click();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(wizard.step(4)).toHaveAttribute('aria-selected', 'true');
+    await expect(page).toHaveURL('/app/publicar');
+    await page.goBack();
+    await expect(wizard.step(3)).toHaveAttribute('aria-selected', 'true');
+});
+
 test('acceptance 9: a request for buttons with no photo appears under Requests with a WhatsApp button', async ({
     server,
     open,
@@ -95,7 +110,6 @@ for (const [clipboard, permissions] of [
         if (clipboard === 'refused') {
             await wizard.field('Tu mensaje').click();
             await page.keyboard.insertText(ADVERT);
-            await wizard.button('Llenar mi anuncio').click();
         }
         await expect(wizard.button('Subcategoría: Overlock')).toBeVisible();
         for (let step = 1; step < 4; step++) await wizard.next();

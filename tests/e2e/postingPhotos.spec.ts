@@ -101,3 +101,18 @@ test('an old draft whose uploads the server no longer has sends them again from 
     await page.reload();
     expect(await Promise.all((await publishedPhotos(page, member)).map(cornerColor))).toEqual(['green']);
 });
+
+test('a photo added offline uploads when the signal returns, with the wizard closed', async ({ server, open }) => {
+    const page = await open('/app/publicar', { as: await server.member() });
+    const wizard = wizardOn(page);
+    await wizard.describe();
+    await page.context().setOffline(true);
+    await wizard.addPhotos(await samplePhoto());
+    await expect(wizard.tiles).toContainText('Subirá al volver la señal');
+    await wizard.button('Cerrar').first().click();
+    await expect(wizard.tiles).toHaveCount(0);
+
+    const upload = page.waitForResponse('**/media');
+    await page.context().setOffline(false);
+    expect((await upload).status()).toBe(201);
+});

@@ -73,6 +73,9 @@ test('a sale is disabled offline, and counts once when its reply is lost', async
     await quantity.fill('1.5');
     await confirm.click();
     await expect(price).toHaveAttribute('aria-invalid', 'true');
+    await price.fill('15.000');
+    await sheet.getByRole('button', { name: '$15,000.00 por metro' }).click();
+    await expect(sheet).toContainText('$22,500.00');
     await price.fill('1,200.50');
     await expect(sheet).toContainText('$1,800.75');
 
@@ -87,6 +90,16 @@ test('a sale is disabled offline, and counts once when its reply is lost', async
     await confirm.click();
     await expect(sheet).toBeHidden();
     expect((await seller.get(`/listings/${id}/sales`)).body.items).toMatchObject([{ total: 1800.75 }]);
+});
+
+test('the browser’s Back button leaves no sheet over another tab', async ({ server, open }) => {
+    const seller = await server.member();
+    await seller.publish();
+    const page = await open('/', { as: seller });
+    const { sheet } = await openSaleSheet(page);
+    await expect(sheet).toBeVisible();
+    await page.goBack();
+    await expect(sheet).toBeHidden();
 });
 
 test('deleting a sale restores the stock and reopens the listing', async ({ server, open }) => {

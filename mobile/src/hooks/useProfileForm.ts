@@ -1,7 +1,6 @@
 import { type User, formatPhone, profileInput } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useTexts } from '../i18n';
 import { updateAccount } from '../services/account';
 import { refreshListings } from '../services/listings';
 import { useForm } from './useForm';
@@ -28,10 +27,9 @@ const profileAnswers = profileInput
     .transform(({ takesCalls, ...profile }) => (takesCalls ? { ...profile, callPhone: profile.whatsapp } : profile));
 
 export function useProfileForm(user: User, onSaved: () => void) {
-    const { profile } = useTexts().account;
     const [initial] = useState(() => answersOf(user));
     const form = useForm(profileAnswers, initial);
-    const markSaved = useLeaveQuestion(JSON.stringify(form.values) !== JSON.stringify(initial), profile.leave);
+    const markSaved = useLeaveQuestion(JSON.stringify(form.values) !== JSON.stringify(initial));
 
     const save = () =>
         form.submit(async (changes) => {

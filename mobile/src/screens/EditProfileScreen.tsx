@@ -6,10 +6,10 @@ import { useUser } from '../stores/session';
 
 export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     const user = useUser();
-    const { profile } = useTexts().account;
+    const { common } = useTexts();
 
     function leave() {
-        toast.success(profile.saved);
+        toast.success(common.saved);
         navigation.goBack();
     }
 

@@ -10,6 +10,11 @@ export const SHELVES = {
 } satisfies Record<string, ListingStatus[]>;
 export type Shelf = keyof typeof SHELVES;
 
+export const SHELF_NAMES = Object.keys(SHELVES) as Shelf[];
+
+export const shelfCount = (shelf: Shelf, counts: Record<(typeof SHELVES)[Shelf][number], number>) =>
+    SHELVES[shelf].reduce((sum, status) => sum + counts[status], 0);
+
 interface MyListingsView {
     shelf: Shelf;
     search: string;

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { goToTab } from '../../navigation/navigationRef';
 import { deleteAccount } from '../../services/account';
@@ -15,7 +15,7 @@ const CONFIRMATION = 'ELIMINAR';
 export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: () => void }) {
     const { account, common } = useTexts();
     const words = account.deletion;
-    const online = useOnline();
+    const offline = useOfflineReason();
     const [typed, setTyped] = useState('');
     const deletion = useMutation({
         mutationFn: deleteAccount,
@@ -48,7 +48,7 @@ export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: ()
                 label={words.confirm}
                 loading={deletion.isPending}
                 disabled={typed.trim().toUpperCase() !== CONFIRMATION}
-                disabledReason={!online && common.noConnection}
+                disabledReason={offline}
                 onPress={() => deletion.mutate(user.id)}
             />
             <Button variant="ghost" label={common.cancel} disabled={deletion.isPending} onPress={onClose} />

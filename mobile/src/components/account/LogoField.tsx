@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { useLogoUpload } from '../../hooks/useLogoUpload';
 import { useTexts } from '../../i18n';
+import { PHOTO_SOURCES } from '../posting/photoSources';
 import { ActionSheet, Avatar, Button, Field } from '..';
 
 interface LogoFieldProps {
@@ -46,8 +47,11 @@ export function LogoField({ name, url, error, upload, onRemove }: LogoFieldProps
                 title={words.logo}
                 onClose={() => setChoosing(false)}
                 actions={[
-                    { icon: 'images-outline', label: words.gallery, onPress: () => upload.pick('gallery') },
-                    { icon: 'camera-outline', label: words.camera, onPress: () => upload.pick('camera') },
+                    ...PHOTO_SOURCES.map(({ source, icon }) => ({
+                        icon,
+                        label: posting.picker.sources[source],
+                        onPress: () => upload.pick(source),
+                    })),
                     url !== null && { icon: 'trash-outline', label: words.removeLogo, danger: true, onPress: onRemove },
                 ]}
             />

@@ -21,8 +21,8 @@ export function MemberRows({ user }: { user: User }) {
                             label={account.profile.editTitle}
                             onPress={() => navigation.navigate('EditProfile')}
                         />
-                        {link('Statistics', 'bar-chart-outline')}
-                        {link('Summary', 'sparkles-outline')}
+                        {link('Statistics', 'stats-chart-outline')}
+                        {link('Summary', 'bulb-outline')}
                         {link('Verification', 'shield-checkmark-outline', account.verification[user.verified])}
                         <Row
                             icon="storefront-outline"

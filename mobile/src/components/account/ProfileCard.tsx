@@ -7,23 +7,24 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { requireAccount } from '../../navigation/signInFlow';
 import { myCountsQuery } from '../../services/myListings';
+import { SHELF_NAMES, shelfCount } from '../../stores/myListingsView';
 import { Avatar, BrandGradient, Button, Pill, Text, VerifiedBadge } from '..';
 import { formatAuthId } from './formatAuthId';
 
 function Figures() {
     const styles = useStyles();
-    const { figures } = useTexts().account;
+    const { shelves } = useTexts().myListings;
     const counts = useQuery(myCountsQuery);
     useReloadOnFocus(counts.refetch);
     return (
         <View style={styles.figures}>
-            {(['active', 'sold', 'paused'] as const).map((status) => (
-                <View key={status} accessible style={styles.figure}>
+            {SHELF_NAMES.map((shelf) => (
+                <View key={shelf} accessible style={styles.figure}>
                     <Text variant="title" color="onBrand">
-                        {counts.data ? formatNumber(counts.data[status]) : '–'}
+                        {counts.data ? formatNumber(shelfCount(shelf, counts.data)) : '–'}
                     </Text>
                     <Text variant="small" color="onBrandMuted">
-                        {figures[status]}
+                        {shelves[shelf]}
                     </Text>
                 </View>
             ))}
@@ -49,7 +50,7 @@ export function ProfileCard({ user }: { user: User }) {
                             {user.municipality}, {stateName(user.state)}
                         </Text>
                     )}
-                    <Text variant="small" color="onBrandMuted" numberOfLines={1}>
+                    <Text variant="small" color="onBrandMuted">
                         {formatAuthId(user.authId)}
                     </Text>
                 </View>

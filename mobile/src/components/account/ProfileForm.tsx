@@ -1,8 +1,8 @@
-import { BUSINESS_TYPES, type User, cleanLine } from '@mercado-textil/domain';
+import { BUSINESS_TYPES, type StateCode, type User, cleanLine } from '@mercado-textil/domain';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useLogoUpload } from '../../hooks/useLogoUpload';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useTexts } from '../../i18n';
 import { Button, ChoiceTiles, ErrorBox, Field, Screen, StatePicker, TextField, TipBox } from '..';
@@ -14,7 +14,7 @@ import { MunicipalityField } from './MunicipalityField';
 export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void }) {
     const { common, account } = useTexts();
     const words = account.profile;
-    const online = useOnline();
+    const offline = useOfflineReason();
     const form = useProfileForm(user, onSaved);
     const logo = useLogoUpload((url) => form.set('logoUrl', url));
     const { values, errors } = form;
@@ -28,13 +28,18 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
         if (errorAtTop) scroll.current?.scrollTo({ y: 0 });
     }, [errorAtTop]);
 
+    function chooseState(state: StateCode) {
+        if (values.state && state !== values.state) form.set('municipality', '');
+        form.set('state', state);
+    }
+
     const footer = (
         <>
             <ErrorBox message={Object.keys(errors).length > 0 ? words.checkFields : form.problem} />
             <Button
                 label={isFirst ? common.continue : common.save}
                 loading={form.busy}
-                disabledReason={online ? logo.busy && words.logoUploading : common.noConnection}
+                disabledReason={offline || (logo.busy && words.logoUploading)}
                 onPress={form.save}
             />
         </>
@@ -49,6 +54,7 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
         >
             {isFirst && <TipBox message={words.setupIntro} />}
             <TextField
+                wraps
                 label={words.name}
                 hint={words.nameHint}
                 autoCapitalize="words"
@@ -63,7 +69,7 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
                     onChange={(type) => form.set('businessType', type)}
                 />
             </Field>
-            <StatePicker value={values.state} error={errors.state} onChange={(state) => form.set('state', state)} />
+            <StatePicker value={values.state} error={errors.state} onChange={chooseState} />
             <MunicipalityField
                 state={values.state}
                 value={values.municipality}

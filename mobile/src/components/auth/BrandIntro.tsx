@@ -1,10 +1,15 @@
 import { APP_NAME } from '@mercado-textil/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import { Logo, Text } from '..';
 
+// A browser's page is shorter than this while the keyboard is open, and the form needs the room.
+const ROOMY_HEIGHT = 480;
+
 export function BrandIntro() {
+    const { tagline } = useTexts().auth;
+    if (useWindowDimensions().height < ROOMY_HEIGHT) return null;
     return (
         <View style={styles.intro}>
             <Logo size={size.touch + space.xl} />
@@ -12,7 +17,7 @@ export function BrandIntro() {
                 {APP_NAME}
             </Text>
             <Text color="onBrandMuted" center>
-                {useTexts().auth.tagline}
+                {tagline}
             </Text>
         </View>
     );

@@ -1,6 +1,6 @@
 import { type Listing, ownerMayMove } from '@mercado-textil/domain';
 import type { ListingActions } from '../../hooks/myListings/useListingActions';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { ActionSheet } from '..';
 
@@ -14,7 +14,7 @@ interface ListingMenuProps {
 export function ListingMenu({ listing, visible, actions, onClose }: ListingMenuProps) {
     const { common, myListings } = useTexts();
     const words = myListings.actions;
-    const disabledReason = !useOnline() && common.noConnection;
+    const disabledReason = useOfflineReason();
     const { kind, status, featured } = listing;
     const active = status === 'active';
 

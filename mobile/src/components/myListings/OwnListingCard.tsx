@@ -1,12 +1,12 @@
-import { type Listing, canRecordSale, isEditable } from '@mercado-textil/domain';
+import { type Listing, canRecordSale, formatInterest, isEditable } from '@mercado-textil/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { ListingActions } from '../../hooks/myListings/useListingActions';
-import { useOnline } from '../../hooks/useOnline';
-import { useTexts } from '../../i18n';
-import { Divider, Icon, IconButton, ListingCardView, Pill, Pressable, Text, TipBox } from '..';
-import { type RowAction, RowActions } from './RowActions';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useLanguage, useTexts } from '../../i18n';
+import { type CardAction, CardActions } from '../CardActions';
+import { Icon, IconButton, ListingCardView, Pill, Pressable, Text, TipBox } from '..';
 import { StillAvailable, isStale } from './StillAvailable';
 
 export type RowSheet = 'menu' | 'sale' | 'terms';
@@ -18,12 +18,12 @@ interface OwnListingCardProps {
 }
 
 /** The two or three things that a seller most needs in this status. The rest is in the menu. */
-function useRowActions({ listing, actions, onOpenSheet }: OwnListingCardProps): RowAction[] {
+function useRowActions({ listing, actions, onOpenSheet }: OwnListingCardProps): (CardAction | false)[] {
     const { common, myListings } = useTexts();
     const words = myListings.actions;
-    const offline = !useOnline() && common.noConnection;
+    const offline = useOfflineReason();
     const { kind, status } = listing;
-    const candidates: (RowAction | false)[] = [
+    return [
         status === 'paused' && {
             label: words.resume,
             icon: 'play-outline',
@@ -44,14 +44,13 @@ function useRowActions({ listing, actions, onOpenSheet }: OwnListingCardProps): 
         isEditable(status) && { label: common.edit, icon: 'create-outline', onPress: () => actions.edit(listing) },
         status === 'sold' && { label: words.copy, icon: 'copy-outline', onPress: () => actions.copy(listing) },
     ];
-    return candidates.filter((action) => action !== false);
 }
 
 export const OwnListingCard = memo(function OwnListingCard(props: OwnListingCardProps) {
     const { listing, actions, onOpenSheet } = props;
     const { common, myListings: words } = useTexts();
     const rowActions = useRowActions(props);
-    const figures = words.figures(listing.viewCount, listing.contactCount);
+    const figures = formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, useLanguage());
 
     return (
         <ListingCardView
@@ -89,8 +88,7 @@ export const OwnListingCard = memo(function OwnListingCard(props: OwnListingCard
                             <StillAvailable listing={listing} actions={actions} />
                         </View>
                     )}
-                    {rowActions.length > 0 && <Divider />}
-                    <RowActions actions={rowActions} />
+                    <CardActions actions={rowActions} />
                 </>
             }
         />

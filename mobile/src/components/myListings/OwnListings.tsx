@@ -8,7 +8,7 @@ import { useMyListings } from '../../hooks/myListings/useMyListings';
 import { useTexts } from '../../i18n';
 import { navigationRef } from '../../navigation/navigationRef';
 import { requireAccount } from '../../navigation/signInFlow';
-import { SHELVES, type Shelf, useMyListingsView } from '../../stores/myListingsView';
+import { SHELF_NAMES, useMyListingsView } from '../../stores/myListingsView';
 import { RecordSaleSheet } from '../sales/RecordSaleSheet';
 import { EmptyState, PagedList, SearchField, Segmented } from '..';
 import { DraftRows } from './DraftRows';
@@ -70,10 +70,10 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                         <Segmented
                             tabs
                             label={words.title}
-                            options={(Object.keys(SHELVES) as Shelf[]).map((value) => ({
+                            options={SHELF_NAMES.map((value) => ({
                                 value,
-                                // Beside its name, a count would not fit a narrow phone.
-                                label: `${words.shelves[value]}\n${countOf(value) ?? '…'}`,
+                                label: words.shelves[value],
+                                count: countOf(value) ?? '…',
                             }))}
                             value={shelf}
                             onChange={(value) => useMyListingsView.setState({ shelf: value })}

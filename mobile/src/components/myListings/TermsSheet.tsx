@@ -2,14 +2,14 @@ import type { Listing } from '@mercado-textil/domain';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTermsForm } from '../../hooks/myListings/useTermsForm';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { PriceField, QuantityField } from '../posting/TermFields';
 import { Button, ErrorBox, Sheet, Text } from '..';
 
 function TermsForm({ listing, onSaved }: { listing: Listing; onSaved: () => void }) {
     const { common, myListings } = useTexts();
-    const online = useOnline();
+    const offline = useOfflineReason();
     const form = useTermsForm(listing, onSaved);
     const sellsOut = listing.kind === 'offer' && form.values.quantity.trim() === '0';
     return (
@@ -19,12 +19,7 @@ function TermsForm({ listing, onSaved }: { listing: Listing; onSaved: () => void
             <QuantityField unit={listing.unit} {...form.field('quantity')} />
             {sellsOut && <Text variant="small">{myListings.zeroSells}</Text>}
             <ErrorBox message={form.problem} />
-            <Button
-                label={common.save}
-                loading={form.busy}
-                disabledReason={!online && common.noConnection}
-                onPress={form.save}
-            />
+            <Button label={common.save} loading={form.busy} disabledReason={offline} onPress={form.save} />
         </View>
     );
 }

@@ -5,6 +5,9 @@ import { useLanguage, useTexts } from '../../i18n';
 import { Chip, ChipRow } from '../Chip';
 import { TextField, type TextFieldProps } from '../TextField';
 
+// "12." and "1," are on their way to an amount, and are not scolded yet.
+const UNFINISHED = /\d[.,]$/;
+
 interface AmountFieldProps extends TextFieldProps {
     /** The text as typed. Read it with `parseAmount(value, places)`. */
     value: string;
@@ -21,7 +24,10 @@ export function AmountField({ places = PRICE_PLACES, describe, hint, error, styl
     const words = useTexts().posting.amount;
     const parsed = field.value.trim() ? parseAmount(field.value, places) : undefined;
     const unread = parsed && 'error' in parsed ? parsed : undefined;
-    const problem = unread && (unread.readings ? words.which : INPUT_PROBLEMS[unread.error][language]);
+    const problem =
+        unread &&
+        !UNFINISHED.test(field.value) &&
+        (unread.readings ? words.which : INPUT_PROBLEMS[unread.error][language]);
 
     return (
         <View style={[styles.field, style]}>
@@ -31,7 +37,7 @@ export function AmountField({ places = PRICE_PLACES, describe, hint, error, styl
                 autoCorrect={false}
                 {...field}
                 hint={parsed && 'value' in parsed ? describe(parsed.value) : hint}
-                error={problem ?? error}
+                error={problem || error}
             />
             {unread?.readings && (
                 <ChipRow>

@@ -1,7 +1,7 @@
 import type { User } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, space } from '../../constants/theme';
 import { currentTexts, useTexts } from '../../i18n';
 import { discardDraft, holdsWork, newDraft } from '../../services/posting/drafts';
 import type { Draft } from '../../services/posting/draftSchema';
@@ -18,22 +18,24 @@ export function confirmDiscard(): Promise<boolean> {
     });
 }
 
-// The header never scrolls away, so with large text it must leave room for the form.
-const HEADER_SCALE_MAX = 1.3;
-
 /** The header's title, with the assurance that the work is saved. In an edit, that would read as done. */
 export function WizardTitle({ draft }: { draft: Draft }) {
     const { posting } = useTexts();
     const failing = useDraftStorage((storage) => storage.failing);
     return (
         <>
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={HEADER_SCALE_MAX}>
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}>
                 {draft.editing?.published ? posting.titles.edit : posting.titles.new}
             </Text>
             {holdsWork(draft) && !failing && !draft.editing?.published && (
                 <View style={styles.line}>
                     <Icon name="checkmark-circle-outline" size="xs" color="success" />
-                    <Text variant="caption" color="muted" maxFontSizeMultiplier={HEADER_SCALE_MAX} style={styles.words}>
+                    <Text
+                        variant="caption"
+                        color="muted"
+                        maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
+                        style={styles.words}
+                    >
                         {posting.draft.saved}
                     </Text>
                 </View>

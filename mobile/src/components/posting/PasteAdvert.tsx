@@ -1,10 +1,10 @@
-import { type AdvertProduct, type Language, formatMoney, perUnit } from '@mercado-textil/domain';
+import { type AdvertProduct, type Language, formatMoney, perUnit, stateName } from '@mercado-textil/domain';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { usePastedAdvert } from '../../hooks/posting/usePastedAdvert';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
-import { ActionSheet, Button, type MenuAction, TextField, TipBox } from '..';
+import { ActionSheet, Button, type MenuAction, Text, TextField, TipBox } from '..';
 
 const priceOf = ({ price, unit }: AdvertProduct, language: Language) =>
     price === undefined ? undefined : `${formatMoney(price)} ${unit ? perUnit(unit, language) : ''}`.trim();
@@ -44,7 +44,7 @@ export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
                         label={words.label}
                         hint={words.hint}
                         value={advert.message}
-                        onChangeText={advert.setMessage}
+                        onChangeText={advert.write}
                     />
                     <Button
                         variant="secondary"
@@ -57,7 +57,9 @@ export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
             )}
             {advert.stage === 'filled' && (
                 <View role="status" aria-live="polite">
-                    <TipBox tone="success" icon="checkmark-circle-outline" message={words.filled} />
+                    <TipBox tone="success" icon="checkmark-circle-outline" message={words.filled}>
+                        {advert.movedTo && <Text variant="label">{words.otherState(stateName(advert.movedTo))}</Text>}
+                    </TipBox>
                 </View>
             )}
             <ActionSheet

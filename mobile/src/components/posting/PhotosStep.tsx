@@ -10,14 +10,10 @@ import { useTexts } from '../../i18n';
 import type { PhotoSource } from '../../services/photoPicker';
 import { choosePhotos, roomForPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import { Button, ErrorBox, Icon, type IconName, Pressable, Text, TipBox } from '..';
+import { Button, ErrorBox, Icon, Pressable, Text, TipBox } from '..';
 import { Findable } from './Findable';
 import { PhotoGrid } from './PhotoGrid';
-
-const SOURCES: { source: PhotoSource; icon: IconName }[] = [
-    { source: 'camera', icon: 'camera-outline' },
-    { source: 'gallery', icon: 'images-outline' },
-];
+import { PHOTO_SOURCES } from './photoSources';
 
 export function PhotosStep({ draft, errors }: StepProps) {
     const styles = useStyles();
@@ -52,7 +48,7 @@ export function PhotosStep({ draft, errors }: StepProps) {
             )}
             <Findable field="photos">
                 <View pointerEvents={guard.pointerEvents} style={styles.sources}>
-                    {SOURCES.map(({ source, icon }) => (
+                    {PHOTO_SOURCES.map(({ source, icon }) => (
                         <Pressable
                             key={source}
                             disabled={full}
@@ -61,7 +57,7 @@ export function PhotosStep({ draft, errors }: StepProps) {
                         >
                             <Icon name={icon} size="lg" color={full ? 'muted' : 'brand'} />
                             <Text variant="label" color={full ? 'muted' : 'brand'} center>
-                                {words[source]}
+                                {picker.sources[source]}
                             </Text>
                         </Pressable>
                     ))}

@@ -30,6 +30,7 @@ export function TextStep({ draft, errors, change }: StepProps) {
             <TipBox message={words.help[form.kind]} />
             <Findable field="title">
                 <TextField
+                    wraps
                     label={words.title}
                     placeholder={form.category ? words.examples[form.category] : undefined}
                     value={form.title}

@@ -45,7 +45,7 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
     function finish(listing: Listing | null) {
         void discardDraft(draft.slot);
         const published = listing && !draft.editing?.published;
-        toast.success(published ? posting.published : posting.saved);
+        toast.success(published ? posting.published : common.saved);
         if (published) showPublished(listing);
         // On a slow connection the poster may have gone elsewhere already.
         if (!navigation.isFocused()) return;

@@ -3,7 +3,7 @@ import { space } from '../../constants/theme';
 import type { useDraftUploads } from '../../hooks/posting/useDraftUploads';
 import { useTapGuard } from '../../hooks/posting/useTapGuard';
 import type { useWizard } from '../../hooks/posting/useWizard';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { acceptedPhotos } from '../../services/posting/drafts';
 import type { Draft } from '../../services/posting/draftSchema';
@@ -18,8 +18,8 @@ interface WizardFooterProps {
 
 /** Next, then Publish. An edit can be saved from any step. */
 export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
-    const { common, posting } = useTexts();
-    const online = useOnline();
+    const { posting } = useTexts();
+    const offline = useOfflineReason();
     // A double tap on Next must not skip a step, and least of all publish unseen.
     const guard = useTapGuard();
     const { step } = draft;
@@ -48,7 +48,7 @@ export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
                     <Button
                         label={saving ? posting.saveChanges : posting.publish}
                         loading={wizard.busy}
-                        disabledReason={online ? photosReason : common.noConnection}
+                        disabledReason={offline || photosReason}
                         onPress={wizard.submit}
                         style={styles.button}
                     />

@@ -1,9 +1,18 @@
-import { type Listing, formatMoney, formatQuantity, perUnit, quantityPlaces, unitName } from '@mercado-textil/domain';
+import {
+    type Listing,
+    formatMoney,
+    formatPrice,
+    formatQuantity,
+    perUnit,
+    quantityPlaces,
+    unitName,
+} from '@mercado-textil/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, ErrorBox, Sheet, Text, TextField } from '..';
+import { AmountField } from '../posting/AmountField';
+import { Button, Chip, ErrorBox, Sheet, Text } from '..';
 import { radius, space } from '../../constants/theme';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { useSaleForm } from './useSaleForm';
@@ -14,7 +23,7 @@ function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () =>
     const styles = useStyles();
     const { common, sales } = useTexts();
     const language = useLanguage();
-    const online = useOnline();
+    const offline = useOfflineReason();
     const form = useSaleForm(listing, onRecorded);
     const { unit } = listing;
     const outcome = [
@@ -35,17 +44,18 @@ function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () =>
                 </View>
                 <Chip label={sales.sellAll} onPress={form.sellAll} />
             </View>
-            <TextField
+            <AmountField
                 {...form.quantityField}
                 label={sales.quantity}
                 suffix={unitName(unit, language, 0)}
-                inputMode={quantityPlaces(unit) > 0 ? 'decimal' : 'numeric'}
+                places={quantityPlaces(unit)}
+                describe={(sold) => formatQuantity(sold, unit, language)}
             />
-            <TextField
+            <AmountField
                 {...form.priceField}
                 label={sales.unitPrice(perUnit(unit, language))}
                 prefix="$"
-                inputMode="decimal"
+                describe={(price) => formatPrice(price, unit, language, { exact: true })}
             />
             <View aria-live="polite" style={styles.outcome}>
                 {outcome.map(([label, value]) => (
@@ -57,12 +67,7 @@ function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () =>
                 {form.left === 0 && <Text variant="small">{sales.sellsOut}</Text>}
             </View>
             <ErrorBox message={form.problem} />
-            <Button
-                label={sales.confirm}
-                onPress={form.submit}
-                loading={form.busy}
-                disabledReason={!online && common.noConnection}
-            />
+            <Button label={sales.confirm} onPress={form.submit} loading={form.busy} disabledReason={offline} />
         </View>
     );
 }
@@ -91,6 +96,6 @@ const useStyles = makeStyles(({ colors }) => ({
         justifyContent: 'space-between',
         columnGap: space.sm,
     },
-    listing: { flex: 1 },
+    listing: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
     outcome: { gap: space.sm, padding: space.md, borderRadius: radius.lg, backgroundColor: colors.brandTint },
 }));

@@ -30,9 +30,7 @@ export function SaleRow({ sale, listing }: { sale: Sale; listing: ListingStatist
                         {formatDate(sale.createdAt, language, 'dayAndTime')}
                     </Text>
                 </View>
-                <Text variant="bodyStrong" style={styles.total}>
-                    {formatMoney(sale.total)}
-                </Text>
+                <Text variant="bodyStrong">{formatMoney(sale.total)}</Text>
             </View>
             {deletable && (
                 <IconButton
@@ -55,7 +53,6 @@ const styles = StyleSheet.create({
         paddingVertical: space.sm,
     },
     endsInButton: { paddingRight: space.xs },
-    cells: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
-    what: { flex: 1 },
-    total: { maxWidth: '55%', textAlign: 'right' },
+    cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    what: { flexGrow: 1, flexShrink: 1 },
 });

@@ -55,9 +55,10 @@ export function useSaleForm(listing: Listing, onRecorded: () => void) {
     const quantity = schema.shape.quantity.safeParse(form.values.quantity).data;
     const unitPrice = schema.shape.unitPrice.safeParse(form.values.unitPrice).data;
     const checked = validate(schema, form.values, language);
-    // "12." or "1,2" may be on its way to a good amount, so only a finished one is judged while typing.
-    const finished = /^\d+(\.\d+)?$/.test(form.values.quantity) && Number(form.values.quantity) > 0;
-    const typedProblem = finished && 'fields' in checked ? checked.fields.quantity : undefined;
+    // An oversell shows while typing, but a zero may be on its way to "0.5".
+    const typed = parseAmount(form.values.quantity, quantityPlaces(listing.unit));
+    const typedProblem =
+        'value' in typed && typed.value > 0 && 'fields' in checked ? checked.fields.quantity : undefined;
 
     const submit = () =>
         form.submit(async (valid) => {

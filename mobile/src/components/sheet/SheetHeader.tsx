@@ -57,7 +57,7 @@ export const useSheetStyles = makeStyles(({ colors }) => ({
         paddingRight: space.xs,
         paddingBottom: space.xs,
     },
-    title: { flex: 1, paddingVertical: space.sm },
+    title: { flex: 1, marginVertical: space.sm },
     padded: { gap: space.md, paddingHorizontal: space.md },
     stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },

@@ -9,10 +9,19 @@ import { formatDate } from '../../i18n/dates';
 import { DailyLines } from './DailyLines';
 import { Legend } from './Legend';
 
+// Three columns share one line.
+const TEXT_SCALE_MAX = 1.5;
+
 function Cells({ cells, heading }: { cells: string[]; heading?: boolean }) {
     const styles = useStyles();
     return cells.map((cell, column) => (
-        <Text key={column} variant={heading ? 'label' : 'small'} style={[styles.cell, column > 0 && styles.number]}>
+        <Text
+            key={column}
+            variant={heading ? 'captionStrong' : 'small'}
+            color={heading ? 'muted' : 'text'}
+            maxFontSizeMultiplier={TEXT_SCALE_MAX}
+            style={[styles.cell, column > 0 && styles.number]}
+        >
             {cell}
         </Text>
     ));
@@ -71,6 +80,7 @@ export function DailyCard({ daily }: { daily: DailyStat[] }) {
 const useStyles = makeStyles(({ colors }) => ({
     row: {
         flexDirection: 'row',
+        gap: space.sm,
         paddingVertical: space.sm,
         borderTopWidth: border.hairline,
         borderColor: colors.hairline,

@@ -22,20 +22,18 @@ export function Totals({ totals }: { totals: Figures }) {
     const styles = useStyles();
     const { statistics } = useTexts();
     return (
-        <View style={styles.card}>
-            <BrandGradient style={styles.gradient} />
+        <BrandGradient style={styles.card}>
             <Figure large label={statistics.soldValue} value={formatMoney(totals.soldValue)} />
             <View style={styles.pair}>
                 <Figure label={statistics.views} value={formatNumber(totals.views)} />
                 <Figure label={statistics.contacts} value={formatNumber(totals.contacts)} />
             </View>
-        </View>
+        </BrandGradient>
     );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    card: { gap: space.smd, padding: space.md, borderRadius: radius.xl, backgroundColor: colors.brandFill },
-    gradient: { position: 'absolute', inset: 0, borderRadius: radius.xl },
+    card: { gap: space.smd, padding: space.md, borderRadius: radius.xl },
     pair: {
         flexDirection: 'row',
         flexWrap: 'wrap',

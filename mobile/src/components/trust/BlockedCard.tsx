@@ -1,28 +1,34 @@
 import type { Block } from '@mercado-textil/domain';
-import { Avatar, Row } from '..';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { Avatar, Card, Row } from '..';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { unblock } from '../../services/blocks';
-import { CardAction, CardActions, RowsCard } from './RowsCard';
+import { CardActions } from '../CardActions';
 
 export function BlockedCard({ block: { blocked, createdAt } }: { block: Block }) {
     const texts = useTexts().trust.blocks;
     const language = useLanguage();
+    const disabledReason = useOfflineReason();
     const name = blocked.businessName;
     return (
-        <RowsCard>
+        <Card flush>
             <Row
                 leading={<Avatar name={name} uri={blocked.logoUrl} />}
                 label={name}
                 hint={texts.since(formatAgo(createdAt, language))}
             />
-            <CardActions>
-                <CardAction
-                    label={texts.unblock}
-                    aria-label={texts.unblockName(name)}
-                    onPress={() => unblock(blocked.id, name)}
-                />
-            </CardActions>
-        </RowsCard>
+            <CardActions
+                actions={[
+                    {
+                        label: texts.unblock,
+                        'aria-label': texts.unblockName(name),
+                        icon: 'checkmark-circle-outline',
+                        disabledReason,
+                        onPress: () => unblock(blocked.id, name),
+                    },
+                ]}
+            />
+        </Card>
     );
 }

@@ -1,16 +1,12 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
+import { PHOTO_SOURCES } from '../posting/photoSources';
 import { Button, Field } from '..';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import type { UploadFile } from '../../services/filePart';
 import { type PhotoSource, type PickedPhoto, pickPhoto } from '../../services/photoPicker';
 import { DocumentPicture } from './DocumentPicture';
-
-const SOURCES = [
-    { source: 'camera', icon: 'camera-outline', text: 'takePhoto' },
-    { source: 'gallery', icon: 'images-outline', text: 'choosePhoto' },
-] as const;
 
 export function DocumentField({ value, onChange }: { value?: UploadFile; onChange: (file: UploadFile) => void }) {
     const { trust, posting } = useTexts();
@@ -30,13 +26,13 @@ export function DocumentField({ value, onChange }: { value?: UploadFile; onChang
         <>
             <Field label={texts.document} hint={texts.documentHint} error={problem?.message}>
                 <View style={styles.sources}>
-                    {SOURCES.map(({ source, icon, text }) => (
+                    {PHOTO_SOURCES.map(({ source, icon }) => (
                         <Button
                             key={source}
                             compact
                             variant="secondary"
                             icon={icon}
-                            label={texts[text]}
+                            label={posting.picker.sources[source]}
                             loading={picking === source}
                             onPress={() => pick(source)}
                             style={styles.source}

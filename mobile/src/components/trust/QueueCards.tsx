@@ -5,8 +5,8 @@ import { Avatar, Divider, ListingThumbnail, Pill, Row, Text } from '..';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
-import { useUser } from '../../stores/session';
-import { CardAction, CardActions, DecisionAction, RowsCard } from './RowsCard';
+import { CaseCard } from './CaseCard';
+import { decisionAction } from './decisionAction';
 
 function MemberRow({ member }: { member: Standing }) {
     const texts = useTexts().trust.moderation;
@@ -46,9 +46,13 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
     const { trust } = useTexts();
     const texts = trust.moderation;
     const language = useLanguage();
-    const isOwn = useUser()?.id === member.id;
+    const actions = [
+        decisionAction('dismiss', id),
+        listing && listing.status !== 'removed' && decisionAction('hide', listing.id),
+        !member.suspended && decisionAction('suspend', member.id),
+    ];
     return (
-        <RowsCard>
+        <CaseCard memberId={member.id} actions={actions}>
             {listing && <ListingRow listing={listing} />}
             <MemberRow member={member} />
             <Divider />
@@ -69,12 +73,7 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
                     </Text>
                 )}
             </View>
-            <CardActions>
-                <DecisionAction decision="dismiss" targetId={id} />
-                {listing && listing.status !== 'removed' && <DecisionAction decision="hide" targetId={listing.id} />}
-                {!member.suspended && !isOwn && <DecisionAction decision="suspend" targetId={member.id} />}
-            </CardActions>
-        </RowsCard>
+        </CaseCard>
     );
 }
 
@@ -95,39 +94,33 @@ export function RfcLine({ request }: { request: PendingVerification }) {
 export function VerificationCard({ request, onReview }: { request: PendingVerification; onReview: () => void }) {
     const texts = useTexts().trust.moderation;
     return (
-        <RowsCard>
+        <CaseCard
+            memberId={request.member.id}
+            actions={[{ label: texts.review, icon: 'document-text-outline', onPress: onReview }]}
+        >
             <MemberRow member={request.member} />
             <Divider />
             <View style={styles.body}>
                 <RfcLine request={request} />
             </View>
-            <CardActions>
-                <CardAction label={texts.review} icon="document-text-outline" onPress={onReview} />
-            </CardActions>
-        </RowsCard>
+        </CaseCard>
     );
 }
 
 export function HiddenCard({ listing }: { listing: HiddenListing }) {
     return (
-        <RowsCard>
+        <CaseCard memberId={listing.member.id} actions={[decisionAction('restore', listing.id)]}>
             <ListingRow listing={listing} />
             <MemberRow member={listing.member} />
-            <CardActions>
-                <DecisionAction decision="restore" targetId={listing.id} />
-            </CardActions>
-        </RowsCard>
+        </CaseCard>
     );
 }
 
 export function SuspendedCard({ member }: { member: Standing }) {
     return (
-        <RowsCard>
+        <CaseCard memberId={member.id} actions={[decisionAction('reinstate', member.id)]}>
             <MemberRow member={member} />
-            <CardActions>
-                <DecisionAction decision="reinstate" targetId={member.id} />
-            </CardActions>
-        </RowsCard>
+        </CaseCard>
     );
 }
 

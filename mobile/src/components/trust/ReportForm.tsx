@@ -1,25 +1,34 @@
 import { REPORT_REASONS, type ReportReason, api } from '@mercado-textil/domain';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ErrorBox, Field, Icon, Row, TextField, toast } from '..';
 import { space } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
+
+export interface ReportAnswers {
+    reason: ReportReason | null;
+    note: string;
+}
 
 interface ReportFormProps {
     targetUserId: string;
     listingId?: string;
+    initial: ReportAnswers;
+    onChange: (answers: ReportAnswers) => void;
     onSent: () => void;
 }
 
 const schema = api.report.body.pick({ reason: true, note: true });
 
-export function ReportForm({ targetUserId, listingId, onSent }: ReportFormProps) {
-    const { common, trust } = useTexts();
+export function ReportForm({ targetUserId, listingId, initial, onChange, onSent }: ReportFormProps) {
+    const { trust } = useTexts();
     const texts = trust.report;
-    const online = useOnline();
-    const form = useForm(schema, { reason: null as ReportReason | null, note: '' });
+    const offline = useOfflineReason();
+    const form = useForm(schema, initial);
+    useEffect(() => onChange(form.values), [form.values, onChange]);
     const reasons = REPORT_REASONS.filter((reason) => listingId || reason !== 'wrong_category');
 
     const send = () =>
@@ -56,7 +65,7 @@ export function ReportForm({ targetUserId, listingId, onSent }: ReportFormProps)
                 label={texts.send}
                 onPress={send}
                 loading={form.busy}
-                disabledReason={online ? !form.values.reason && texts.pickReason : common.noConnection}
+                disabledReason={offline || (!form.values.reason && texts.pickReason)}
             />
         </>
     );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ErrorBox, QueryView, Skeleton, SkeletonGroup, TextField, toast } from '..';
 import { space } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
 import { refreshModeration } from '../../services/moderation';
@@ -21,9 +21,9 @@ type Verdict = (typeof VERDICTS)[number]['status'];
 const noteOnly = verificationReview.pick({ note: true });
 
 export function ReviewForm({ request, onReviewed }: { request: PendingVerification; onReviewed: () => void }) {
-    const { common, trust } = useTexts();
+    const { trust } = useTexts();
     const texts = trust.moderation;
-    const online = useOnline();
+    const offline = useOfflineReason();
     const params = { id: request.id };
     const form = useForm(noteOnly, { note: '' });
     const [verdict, setVerdict] = useState<Verdict>();
@@ -66,11 +66,7 @@ export function ReviewForm({ request, onReviewed }: { request: PendingVerificati
                         label={texts[text]}
                         variant={variant}
                         loading={form.busy && verdict === status}
-                        disabledReason={
-                            online
-                                ? status === 'approved' && !document.data && texts.documentUnseen
-                                : common.noConnection
-                        }
+                        disabledReason={offline || (status === 'approved' && !document.data && texts.documentUnseen)}
                         onPress={() => review(status)}
                         style={styles.verdict}
                     />

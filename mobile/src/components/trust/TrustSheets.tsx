@@ -1,14 +1,15 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActionSheet, Sheet } from '..';
-import { useOnline } from '../../hooks/useOnline';
+import { ActionSheet } from '..';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useRequireAccount } from '../../navigation/signInFlow';
 import { block } from '../../services/blocks';
-import { decide } from '../../services/moderation';
+import type { Decision } from '../../services/moderation';
 import { currentUser, useUser } from '../../stores/session';
-import { ReportForm } from './ReportForm';
+import { decisionAction } from './decisionAction';
+import { ReportSheet } from './ReportSheet';
 
 export interface TrustTarget {
     posterId: string;
@@ -25,19 +26,18 @@ export interface TrustSheetsProps extends TrustTarget {
 const backToTabs = () => navigationRef.dispatch(StackActions.popTo('Tabs'));
 
 export function TrustSheets({ posterId, posterName, listingId, visible, onClose }: TrustSheetsProps) {
-    const { common, trust } = useTexts();
+    const { trust } = useTexts();
     const requireAccount = useRequireAccount();
     const isModerator = useUser()?.role === 'moderator';
-    const disabledReason = !useOnline() && common.noConnection;
+    const disabledReason = useOfflineReason();
     const [reporting, setReporting] = useState(false);
     const reportLabel = listingId ? trust.report.listing : trust.report.user;
 
     // A guest may turn out to be the poster.
     const asMember = (action: () => void) => () => requireAccount(() => currentUser()?.id !== posterId && action());
 
-    const sanction = (decision: 'hide' | 'suspend', targetId: string) => ({
-        label: trust.moderation[decision].label,
-        onPress: () => decide(decision, targetId),
+    const sanction = (decision: Decision, targetId: string) => ({
+        ...decisionAction(decision, targetId),
         danger: true,
         disabledReason,
     });
@@ -62,13 +62,17 @@ export function TrustSheets({ posterId, posterName, listingId, visible, onClose 
                         danger: true,
                         disabledReason,
                     },
-                    isModerator && listingId ? { ...sanction('hide', listingId), icon: 'eye-off-outline' } : null,
-                    isModerator && { ...sanction('suspend', posterId), icon: 'hand-left-outline' },
+                    isModerator && listingId ? sanction('hide', listingId) : null,
+                    isModerator && sanction('suspend', posterId),
                 ]}
             />
-            <Sheet visible={reporting} title={reportLabel} onClose={() => setReporting(false)}>
-                <ReportForm targetUserId={posterId} listingId={listingId} onSent={() => setReporting(false)} />
-            </Sheet>
+            <ReportSheet
+                title={reportLabel}
+                targetUserId={posterId}
+                listingId={listingId}
+                visible={reporting}
+                setVisible={setReporting}
+            />
         </>
     );
 }

@@ -1,10 +1,11 @@
 import { type VerificationRequest, verificationInput } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { Button, ErrorBox, Screen, Text, TextField, TipBox, VerifiedBadge } from '..';
 import { space } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import type { UploadFile } from '../../services/filePart';
 import { DocumentField } from './DocumentField';
@@ -16,11 +17,12 @@ interface VerificationFormProps {
 }
 
 export function VerificationForm({ earlier, onSend }: VerificationFormProps) {
-    const { common, trust } = useTexts();
+    const { trust } = useTexts();
     const texts = trust.verification;
-    const online = useOnline();
+    const offline = useOfflineReason();
     const form = useForm(verificationInput, { rfc: earlier?.rfc ?? '' });
     const [document, setDocument] = useState<UploadFile>();
+    useLeaveQuestion(document !== undefined || form.values.rfc !== (earlier?.rfc ?? ''));
 
     const footer = (
         <>
@@ -29,7 +31,7 @@ export function VerificationForm({ earlier, onSend }: VerificationFormProps) {
                 label={texts.send}
                 onPress={() => document && form.submit(({ rfc }) => onSend(rfc, document))}
                 loading={form.busy}
-                disabledReason={online ? !document && texts.needsDocument : common.noConnection}
+                disabledReason={offline || (!document && texts.needsDocument)}
             />
         </>
     );

@@ -1,7 +1,7 @@
 import { SEARCH_TEXT_MAX, cutText } from '@mercado-textil/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { myCountsQuery, myListingsQuery } from '../../services/myListings';
-import { SHELVES, type Shelf, useMyListingsView } from '../../stores/myListingsView';
+import { SHELVES, type Shelf, shelfCount, useMyListingsView } from '../../stores/myListingsView';
 import { useDebounced } from '../useDebounced';
 import { useReloadOnFocus } from '../useReloadOnFocus';
 
@@ -17,7 +17,7 @@ export function useMyListings() {
     return {
         listings,
         searching: searched !== '',
-        countOf: (name: Shelf) => counts && SHELVES[name].reduce((sum, status) => sum + counts[status], 0),
+        countOf: (name: Shelf) => counts && shelfCount(name, counts),
         total: counts && counts.active + counts.sold + counts.paused + counts.hidden,
         serverDrafts: counts?.draft ?? 0,
     };

@@ -21,7 +21,7 @@ const textOf = (amount: number | null, places: number) => (amount === null ? '' 
 
 /** Changes a listing's price or stock from its row. */
 export function useTermsForm(listing: Listing, onSaved: () => void) {
-    const { posting, myListings } = useTexts();
+    const { common, myListings } = useTexts();
     const places = quantityPlaces(listing.unit);
     const [expectedQuantity, setExpectedQuantity] = useState(listing.quantityLeft);
     const form = useForm(z.object({ price: optionalAmount(PRICE_PLACES), quantity: optionalAmount(places) }), {
@@ -41,7 +41,7 @@ export function useTermsForm(listing: Listing, onSaved: () => void) {
                     if (error instanceof StaleStock) setExpectedQuantity(error.quantityLeft);
                     throw error;
                 });
-                toast.success(saved.status === 'sold' ? myListings.done.sold : posting.saved);
+                toast.success(saved.status === 'sold' ? myListings.done.sold : common.saved);
             }
             onSaved();
         });

@@ -3,16 +3,13 @@ import { recoverPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
 import type { Draft } from '../../services/posting/draftSchema';
 import { retryUploads, useTransfers } from '../../services/posting/uploads';
-import { useOnline } from '../useOnline';
 
 /** Keeps a draft's photos uploading on every step, and says where they stand. */
 export function useDraftUploads(draft: Draft): 'done' | 'pending' | 'failed' {
     const { slot } = draft;
-    const online = useOnline();
+
     useEffect(() => void recoverPhotos(slot), [slot]);
-    useEffect(() => {
-        if (online) void retryUploads(slot);
-    }, [slot, online]);
+    useEffect(() => void retryUploads(slot), [slot]);
 
     const unsent = acceptedPhotos(draft).filter(({ url }) => !url);
     const failed = useTransfers((transfers) => unsent.some(({ id }) => transfers[id]?.phase === 'failed'));

@@ -1,4 +1,4 @@
-import { type Advert, type AdvertProduct, readAdvert } from '@mercado-textil/domain';
+import { type Advert, type AdvertProduct, type StateCode, readAdvert } from '@mercado-textil/domain';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
@@ -8,20 +8,31 @@ import { hasWriting } from '../../services/posting/drafts';
 import { confirm } from '../../stores/dialog';
 import type { StepProps } from './useWizard';
 
+// More letters than a keyboard adds in one go.
+const PASTED_AT_ONCE = 20;
+
 /** From the clipboard or a typed message to a filled form, asking which product when it is a price list. */
 export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'draft' | 'change'>) {
     const words = useTexts().posting.paste;
     const [stage, setStage] = useState<'offered' | 'typing' | 'filled'>('offered');
     const [message, setMessage] = useState('');
+    const [movedTo, setMovedTo] = useState<StateCode | null>(null);
     const [priceList, setPriceList] = useState<Advert>();
 
     async function fill(product: AdvertProduct) {
         const question = { title: words.replaceTitle, message: words.replaceMessage, confirmLabel: words.replace };
         if (hasWriting(form) && !(await confirm(question))) return;
-        // The place stays the profile's, and a choice already made stays unless the message makes another.
+        // A choice already made, as the profile's place, stays unless the message makes another.
         const { state, municipality, ...read } = formFrom(product);
         const { kind, category, subcategory } = form;
-        change({ ...read, kind: product.kind ?? kind, ...(!product.category && { category, subcategory }) });
+        const elsewhere = state !== form.state ? state : null;
+        change({
+            ...read,
+            kind: product.kind ?? kind,
+            ...(!product.category && { category, subcategory }),
+            ...(elsewhere && { state: elsewhere, municipality }),
+        });
+        setMovedTo(elsewhere);
         haptics.success();
         setMessage('');
         setStage('filled');
@@ -32,18 +43,28 @@ export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'dr
         else void fill({ ...advert.draft, priceQuestion: advert.priceQuestion });
     }
 
+    /** Whatever else was pasted stays in the box, for the poster to judge. */
+    function takeIfAdvert(text: string) {
+        const advert = readAdvert(text);
+        if (advert.draft.category || advert.products) take(advert);
+    }
+
+    function write(text: string) {
+        setMessage(text);
+        // The keyboard hides the button that would do it.
+        if (!message && text.length >= PASTED_AT_ONCE) takeIfAdvert(text);
+    }
+
     async function paste() {
         // The box shows at once, since a browser may refuse the clipboard or have none over plain HTTP.
         setStage('typing');
         const copied = await getStringAsync().catch(() => '');
         setMessage((typed) => typed || copied);
-        const advert = readAdvert(copied);
-        // Whatever else was on the clipboard stays in the box, for the poster to judge.
-        if (advert.draft.category || advert.products) take(advert);
+        takeIfAdvert(copied);
     }
 
     return {
-        ...{ stage, message, setMessage, paste, fill, priceList },
+        ...{ stage, message, write, paste, fill, priceList, movedTo },
         fillFromMessage: () => take(readAdvert(message)),
         closePriceList: () => setPriceList(undefined),
     };

@@ -6,6 +6,7 @@ export const common: typeof source = {
     close: 'Close',
     cancel: 'Cancel',
     save: 'Save',
+    saved: 'Changes saved',
     done: 'Done',
     continue: 'Continue',
     edit: 'Edit',
@@ -45,6 +46,7 @@ export const common: typeof source = {
         supplier: 'Supplier',
         other: 'Other',
     },
+    leaveUnsaved: { title: 'Leave without saving?', confirmLabel: 'Leave without saving', cancelLabel: 'Stay here' },
     signInPrompt: {
         title: 'Sign in to your account',
         message: 'It is free and takes a minute.',

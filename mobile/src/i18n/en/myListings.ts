@@ -1,7 +1,5 @@
 import type { myListings as source } from '../es/myListings';
 
-const counted = (count: number, noun: string) => `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-
 export const myListings: typeof source = {
     title: 'My listings',
     guestMessage: 'Post what you sell or need for free, with no commission.',
@@ -25,7 +23,6 @@ export const myListings: typeof source = {
         discard: (title) => `Discard draft: ${title}`,
         more: 'Show more drafts',
     },
-    figures: (views, contacts) => `${counted(views, 'view')} · ${counted(contacts, 'contact')}`,
     hidden: {
         reports: 'Hidden after several reports. A moderator will review it.',
         moderator: 'A moderator hid it for breaking the rules.',

@@ -9,10 +9,9 @@ export const posting: typeof source = {
     publish: 'Publish',
     published: 'Done! Your listing is published.',
     saveChanges: 'Save changes',
-    saved: 'Changes saved',
     waitingForPhotos: 'Wait for the photos to upload',
     photosFailed: 'Retry or remove the photos that failed',
-    safeToRetry: 'Your listing is still here. You can try again: it will not be duplicated.',
+    safeToRetry: 'Your listing is still here, and will not be duplicated.',
     draft: {
         saved: 'Draft saved',
         notSaved: 'Your phone has no room to save the draft. Keep the app open until you publish.',
@@ -41,6 +40,7 @@ export const posting: typeof source = {
         hint: 'Touch and hold the box, then choose “Paste”.',
         fill: 'Fill in my listing',
         filled: 'Done, we filled in what your message said. Check it on each step.',
+        otherState: (state) => `We placed the listing in ${state}, as your message says.`,
         replaceTitle: 'Replace what you wrote?',
         replaceMessage: 'The text and price change to those of the message. The photos stay.',
         replace: 'Use the message',
@@ -83,8 +83,6 @@ export const posting: typeof source = {
             offer: 'Up close and in good light. The first photo is the cover.',
             request: 'If you have a sample, take a photo of it. You can also go on without photos.',
         },
-        camera: 'Take a photo',
-        gallery: 'Choose from gallery',
         count: (used, max) => `${used} of ${max} photos`,
         arrangeHint: 'Tap one to move it or make it the cover.',
         leftOut: (max) => `Only ${max} photos fit. We added the first ones.`,
@@ -103,6 +101,7 @@ export const posting: typeof source = {
         withoutPhotos: 'You can also post without photos.',
     },
     picker: {
+        sources: { camera: 'Take a photo', gallery: 'Choose from gallery' },
         denied: {
             camera: 'To take the photo we need permission to use the camera. You can allow it in Settings.',
             gallery: 'To choose a photo we need permission to see your gallery. You can allow it in Settings.',

@@ -7,7 +7,7 @@ export const sales: typeof source = {
     unitPrice: (perUnit) => `Price ${perUnit}`,
     total: 'Total',
     remaining: 'Stock remaining',
-    sellsOut: 'With this sale, your listing becomes Sold.',
+    sellsOut: 'With this sale, your listing moves to Sold.',
     confirm: 'Confirm sale',
     recorded: (quantity, total) => `Sale recorded: ${quantity} for ${total}.`,
     title: 'Sales',
@@ -19,5 +19,5 @@ export const sales: typeof source = {
     deleteMessage: (quantity) => `Your stock goes up by ${quantity}.`,
     reopens: 'The listing becomes active again.',
     deleteConfirm: 'Delete sale',
-    deleted: 'Sale deleted.',
+    deleted: 'Sale deleted',
 };

@@ -25,8 +25,8 @@ export const statistics: typeof source = {
     dailyChart: (from, to) => `Chart of views and contacts by day, from ${from} to ${to}.`,
     busiestDay: (day, figures) => `The best day was ${day}: ${figures}.`,
     summary: {
-        title: 'Your business summary',
-        teaser: 'Tips to sell more',
+        title: 'Summary and tips',
+        teaser: 'What works for you, and how to sell more',
         writers: { model: 'AI summary', rules: 'Automatic summary' },
         intro: (days) => `We look at your last ${days} days and give you tips to sell more.`,
         modelCaution: 'AI can be wrong. It gets only your figures and a few titles, with no contact data.',

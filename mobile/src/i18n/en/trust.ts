@@ -16,6 +16,11 @@ export const trust: typeof source = {
         noteHint: 'Only moderators read this. We will not say who reported.',
         send: 'Send report',
         pickReason: 'Choose a reason',
+        discard: {
+            title: 'Leave without sending the report?',
+            confirmLabel: 'Leave without sending',
+            cancelLabel: 'Keep writing',
+        },
         sent: 'Thank you. We will review your report.',
     },
     blocks: {
@@ -42,8 +47,6 @@ export const trust: typeof source = {
         document: 'Photo of your document',
         documentHint: 'Your tax status certificate, with the RFC and the name in view.',
         privacy: 'Only moderators see the photo. We delete it when the review ends.',
-        takePhoto: 'Take photo',
-        choosePhoto: 'Choose photo',
         enlarge: 'Enlarge photo',
         shrink: 'Shrink photo',
         send: 'Request verification',

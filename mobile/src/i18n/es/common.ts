@@ -10,6 +10,7 @@ export const common = {
     close: 'Cerrar',
     cancel: 'Cancelar',
     save: 'Guardar',
+    saved: 'Cambios guardados',
     done: 'Listo',
     continue: 'Continuar',
     edit: 'Editar',
@@ -49,6 +50,7 @@ export const common = {
         supplier: 'Proveedor',
         other: 'Otro',
     },
+    leaveUnsaved: { title: '¿Salir sin guardar?', confirmLabel: 'Salir sin guardar', cancelLabel: 'Seguir aquí' },
     signInPrompt: {
         title: 'Entra a tu cuenta',
         message: 'Es gratis y solo toma un minuto.',

@@ -1,6 +1,3 @@
-const counted = (count: number, one: string, many: string) =>
-    `${count.toLocaleString('es-MX')} ${count === 1 ? one : many}`;
-
 export const myListings = {
     title: 'Mis anuncios',
     guestMessage: 'Publica gratis lo que vendes o lo que buscas, sin comisiones.',
@@ -21,8 +18,6 @@ export const myListings = {
         discard: (title: string) => `Borrar borrador: ${title}`,
         more: 'Ver más borradores',
     },
-    figures: (views: number, contacts: number) =>
-        `${counted(views, 'vista', 'vistas')} · ${counted(contacts, 'contacto', 'contactos')}`,
     hidden: {
         reports: 'Se ocultó por varios reportes. Un moderador lo va a revisar.',
         moderator: 'Un moderador lo ocultó por no cumplir las reglas.',

@@ -7,10 +7,9 @@ export const posting = {
     publish: 'Publicar',
     published: '¡Listo! Tu anuncio ya está publicado.',
     saveChanges: 'Guardar cambios',
-    saved: 'Cambios guardados',
     waitingForPhotos: 'Espera a que suban las fotos',
     photosFailed: 'Reintenta o quita las fotos que no subieron',
-    safeToRetry: 'Tu anuncio sigue aquí. Puedes intentarlo otra vez: no se duplica.',
+    safeToRetry: 'Tu anuncio sigue aquí y no se duplica.',
     draft: {
         saved: 'Borrador guardado',
         notSaved: 'No hay espacio en tu teléfono para guardar el borrador. No cierres la app hasta publicar.',
@@ -39,6 +38,7 @@ export const posting = {
         hint: 'Deja el dedo sobre el cuadro y elige «Pegar».',
         fill: 'Llenar mi anuncio',
         filled: 'Listo, llenamos lo que decía tu mensaje. Revísalo en cada paso.',
+        otherState: (state: string) => `Pusimos el anuncio en ${state}, como dice tu mensaje.`,
         replaceTitle: '¿Cambiar lo que ya escribiste?',
         replaceMessage: 'El texto y el precio se cambian por los del mensaje. Las fotos se quedan.',
         replace: 'Usar el mensaje',
@@ -81,8 +81,6 @@ export const posting = {
             offer: 'Con buena luz y de cerca. La primera foto es la portada.',
             request: 'Si tienes una muestra, tómale foto. También puedes seguir sin fotos.',
         },
-        camera: 'Tomar foto',
-        gallery: 'Elegir de la galería',
         count: (used: number, max: number) => `${used} de ${max} fotos`,
         arrangeHint: 'Toca una para moverla o hacerla portada.',
         leftOut: (max: number) => `Solo caben ${max} fotos. Agregamos las primeras.`,
@@ -101,6 +99,7 @@ export const posting = {
         withoutPhotos: 'También puedes publicar sin fotos.',
     },
     picker: {
+        sources: { camera: 'Tomar foto', gallery: 'Elegir de la galería' },
         denied: {
             camera: 'Para tomar la foto necesitamos permiso de usar la cámara. Puedes darlo en Ajustes.',
             gallery: 'Para elegir una foto necesitamos permiso de ver tu galería. Puedes darlo en Ajustes.',

@@ -5,7 +5,7 @@ export const sales = {
     unitPrice: (perUnit: string) => `Precio ${perUnit}`,
     total: 'Total',
     remaining: 'Te quedan',
-    sellsOut: 'Con esta venta, tu anuncio pasa a Vendido.',
+    sellsOut: 'Con esta venta, tu anuncio pasa a Vendidos.',
     confirm: 'Confirmar venta',
     recorded: (quantity: string, total: string) => `Venta registrada: ${quantity} por ${total}.`,
     title: 'Ventas',
@@ -17,5 +17,5 @@ export const sales = {
     deleteMessage: (quantity: string) => `Tu existencia sube ${quantity}.`,
     reopens: 'El anuncio vuelve a estar activo.',
     deleteConfirm: 'Borrar venta',
-    deleted: 'Venta borrada.',
+    deleted: 'Venta borrada',
 };

@@ -23,8 +23,8 @@ export const statistics = {
     dailyChart: (from: string, to: string) => `Gráfica de vistas y contactos por día, del ${from} al ${to}.`,
     busiestDay: (day: string, figures: string) => `El mejor día fue el ${day}: ${figures}.`,
     summary: {
-        title: 'Resumen de tu negocio',
-        teaser: 'Consejos para vender más',
+        title: 'Resumen y consejos',
+        teaser: 'Qué te funciona y cómo vender más',
         writers: { model: 'Resumen con IA', rules: 'Resumen automático' },
         intro: (days: number) => `Revisamos tus últimos ${days} días y te damos consejos para vender más.`,
         modelCaution: 'La IA puede equivocarse. Solo recibe tus cifras y algunos títulos, sin datos de contacto.',

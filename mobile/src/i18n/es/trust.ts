@@ -14,6 +14,11 @@ export const trust = {
         noteHint: 'Solo lo leen los moderadores. No diremos quién reportó.',
         send: 'Enviar reporte',
         pickReason: 'Elige un motivo',
+        discard: {
+            title: '¿Salir sin enviar el reporte?',
+            confirmLabel: 'Salir sin enviar',
+            cancelLabel: 'Seguir escribiendo',
+        },
         sent: 'Gracias. Vamos a revisar tu reporte.',
     },
     blocks: {
@@ -40,15 +45,13 @@ export const trust = {
         document: 'Foto de tu documento',
         documentHint: 'Tu constancia de situación fiscal, con el RFC y el nombre a la vista.',
         privacy: 'Solo los moderadores ven la foto. La borramos al terminar la revisión.',
-        takePhoto: 'Tomar foto',
-        choosePhoto: 'Elegir foto',
         enlarge: 'Ampliar foto',
         shrink: 'Reducir foto',
         send: 'Pedir verificación',
         needsDocument: 'Falta la foto del documento',
         pending: 'En revisión',
         pendingDetail: (rfc: string, date: string) =>
-            `Recibimos tu solicitud con el RFC ${rfc} el ${date}. Te avisaremos en Notificaciones.`,
+            `Recibimos tu solicitud con el RFC ${rfc} el ${date}. La respuesta te llegará a Avisos.`,
         correct: 'Corregir mi solicitud',
         approved: 'Tu negocio está verificado',
         approvedDetail: 'La insignia ya aparece en tus anuncios. Si cambias el nombre del negocio, la pierdes.',

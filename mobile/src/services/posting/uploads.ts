@@ -1,7 +1,7 @@
 import { api } from '@mercado-textil/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { findDraft, updateDraft } from '../../stores/drafts';
+import { draftsRestored, findDraft, updateDraft, useDrafts } from '../../stores/drafts';
 import { currentUser } from '../../stores/session';
 import { ApiError } from '../ApiError';
 import { call } from '../client';
@@ -106,3 +106,11 @@ export function retryUploads(slot: string, only?: string): Promise<void> {
     }
     return uploadPhotos(slot);
 }
+
+/** Takes up what a lost signal or a closed app left unsent, whatever screen is open. */
+function resumeUploads(): void {
+    for (const { slot } of useDrafts.getState().drafts) void retryUploads(slot);
+}
+
+onlineManager.subscribe(resumeUploads);
+void draftsRestored.then(resumeUploads);

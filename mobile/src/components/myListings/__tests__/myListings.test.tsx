@@ -4,6 +4,7 @@ import { failure, localServer } from '../../../../testing/localServer';
 import { ownListing } from '../../../../testing/ownListing';
 import { currentRoute, renderScreen, signInAs } from '../../../../testing/render';
 import MyListingsScreen from '../../../screens/tabs/MyListingsScreen';
+import { queryClient } from '../../../services/queryClient';
 
 const server = localServer();
 const listing = ownListing({ viewCount: 1200, contactCount: 1 });
@@ -22,6 +23,10 @@ async function show(...listings) {
     server.on('GET /info', () => ({ body: { publicUrl: 'https://mercado.example' } }));
     await signInAs();
     renderScreen(MyListingsScreen);
+    await screen.findByRole('button', { name: 'Compartir mi página' });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    // The list lays itself out a frame after its rows arrive.
+    await act(() => new Promise(requestAnimationFrame));
 }
 
 test('a guest is asked to sign in', async () => {
@@ -32,7 +37,7 @@ test('a guest is asked to sign in', async () => {
 
 test('a row’s figures lead to its statistics', async () => {
     await show(listing);
-    await press('1,200 vistas · 1 contacto. Ver estadísticas');
+    await press('1,200 vistas y 1 contacto. Ver estadísticas');
     expect(currentRoute()).toMatchObject({ name: 'ListingStats', params: { id: listing.id } });
 });
 

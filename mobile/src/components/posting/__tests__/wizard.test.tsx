@@ -62,6 +62,18 @@ test('going forward stops at the first step that lacks something, and says what'
     expect(screen.getByText('El máximo es 10.')).toBeOnTheScreen();
 });
 
+test('a message from another state moves the listing there, and asks for the municipality', async () => {
+    await paste('Vendo mezclilla 14 oz a $80 el metro. Estamos en Monterrey, Nuevo León');
+    expect(screen.getByText('Pusimos el anuncio en Nuevo León, como dice tu mensaje.')).toBeOnTheScreen();
+    expect(findDraft(slot).form).toMatchObject({ state: 'NLE', municipality: '' });
+});
+
+test('a message pasted into the box fills the form without another tap', async () => {
+    await paste('');
+    await type('Tu mensaje', 'Vendo mezclilla 14 oz a $80 el metro');
+    expect(findDraft(slot).form).toMatchObject({ subcategory: 'mezclilla', price: '80' });
+});
+
 test('a price per dozen is not published until the poster answers', async () => {
     await paste('Vendo cierres de latón de 15 cm a $120 la docena');
     await press(step(4), 'tab');

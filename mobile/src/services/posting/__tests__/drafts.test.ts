@@ -167,8 +167,8 @@ describe('uploads', () => {
     test('wait for a connection, and for their owner to be the one signed in', async () => {
         onlineManager.setOnline(false);
         await add('a');
-        onlineManager.setOnline(true);
         await signInAs({ id: 'other' });
+        onlineManager.setOnline(true);
         await retryUploads(slot);
         expect(sent).toEqual([]);
         await signInAs();
