@@ -117,7 +117,7 @@ for (const [clipboard, permissions] of [
         await wizard.publish.click();
 
         await expect(page.getByText(PUBLISHED)).toBeVisible();
-        expect(await taps()).toBe(clipboard === 'allowed' ? 6 : 8);
+        expect(await taps()).toBe(clipboard === 'allowed' ? 6 : 7);
         const listings = await mine(member);
         expect(listings).toMatchObject([
             { subcategory: 'overlock', price: 8500, quantityLeft: 2, condition: 'used', municipality: 'Tehuacán' },

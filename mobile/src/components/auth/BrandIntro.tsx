@@ -1,6 +1,7 @@
 import { APP_NAME } from '@mercado-textil/domain';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useTexts } from '../../i18n';
 import { Logo, Text } from '..';
 
@@ -9,7 +10,8 @@ const ROOMY_HEIGHT = 480;
 
 export function BrandIntro() {
     const { tagline } = useTexts().auth;
-    if (useWindowDimensions().height < ROOMY_HEIGHT) return null;
+    const short = useWindowDimensions().height < ROOMY_HEIGHT;
+    if (useKeyboardShown() || short) return null;
     return (
         <View style={styles.intro}>
             <Logo size={size.touch + space.xl} />
