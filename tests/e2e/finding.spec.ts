@@ -86,6 +86,9 @@ test('a misspelled search says what it looked for, and labels mere mentions', as
     await home.expectTitles('Busco mezclilla negra');
 
     await page.reload();
+    await home.expectTitles('Busco mezclilla negra');
+    await home.button('Terminar la búsqueda').click();
+    await page.getByRole('tab', { name: 'Ofertas' }).click();
     await home.openSearch();
     await expect(home.button('Quitar mesclilla')).toBeVisible();
     await expectAccessible(page);
@@ -177,7 +180,7 @@ test('with no results, one tap drops the filter in the way, or starts a request'
     await (await server.member()).publish(IN_JALISCO);
     const page = await open('/', { as: await server.member() });
     const home = homeOn(page);
-    await home.button('En Puebla').click();
+    await home.button('Mi estado: Puebla').click();
     await home.search('mezclilla');
     await expect(page.getByText('Ningún anuncio coincide: quita los filtros')).toBeVisible();
     await expectAccessible(page);

@@ -8,13 +8,14 @@ test('a saved search tells its member of a new match, and runs again in a tap', 
     const [seller, buyer] = [await server.member(), await server.member()];
     const page = await open('/', { as: buyer });
     const home = homeOn(page);
-    await home.button('En Puebla').click();
+    await home.button('Mi estado: Puebla').click();
     await home.search('mezclilla');
     await home.button('Guardar búsqueda').click();
     await expect(home.button('Búsqueda guardada')).toBeVisible();
 
     await seller.publish({ title: 'Mezclilla de otro estado', state: 'JAL', municipality: 'Zapopan' });
     const match = await seller.publish();
+    await home.button('Terminar la búsqueda').click();
     await home.button('Avisos: 1 sin leer').click();
     await expect(page).toHaveURL('/app/avisos');
     await page.reload();
@@ -29,6 +30,8 @@ test('a saved search tells its member of a new match, and runs again in a tap', 
     await home.button('Eliminar mezclilla').click();
     await expect(page.getByText('Aún no guardas búsquedas')).toBeVisible();
     await home.button('Deshacer').click();
+    await expect(saved).toBeVisible();
+    await page.goto('/app/buscar');
     await saved.click();
     await home.expectTitles(DENIM);
     await expect(home.button('Quitar Puebla')).toBeVisible();

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { EmptyState, PagedList, Pill, Screen } from '../components';
+import { EmptyState, PagedList, Screen, Text } from '../components';
 import { ListingCard } from '../components/interest/ListingCard';
 import { useLanguage, useTexts } from '../i18n';
 import { formatAgo } from '../i18n/dates';
@@ -17,7 +17,11 @@ export default function ContactedScreen() {
                 renderItem={(listing) => (
                     <ListingCard
                         listing={listing}
-                        tags={<Pill tone="success" label={contacted.when(formatAgo(listing.contactedAt, language))} />}
+                        tags={
+                            <Text variant="captionStrong" color="success">
+                                {contacted.when(formatAgo(listing.contactedAt, language))}
+                            </Text>
+                        }
                     />
                 )}
                 empty={

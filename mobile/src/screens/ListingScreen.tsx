@@ -9,6 +9,7 @@ import { ListingSummary } from '../components/detail/ListingSummary';
 import { OwnerButton } from '../components/detail/OwnerParts';
 import { PhotoCarousel } from '../components/detail/PhotoCarousel';
 import { ShareButton } from '../components/detail/ShareButton';
+import { useContact } from '../components/detail/useContact';
 import { useOpenedListing } from '../components/detail/useOpenedListing';
 import { Heart } from '../components/interest/Heart';
 import { TrustMenu } from '../components/trust/TrustMenu';
@@ -21,6 +22,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
     const { notices } = useTexts().listing;
     const user = useUser();
     const { query, gone } = useOpenedListing(params.id);
+    const contact = useContact(params.id);
     const [photoIndex, setPhotoIndex] = useState(0);
     const listing = query.data;
     const card = listing ?? params.card;
@@ -46,7 +48,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
     const footer = isOwn ? (
         <OwnerButton listing={card} />
     ) : (
-        card?.status === 'active' && <ContactBar listingId={card.id} kind={card.kind} canCall={!!listing?.canCall} />
+        card?.status === 'active' && <ContactBar contact={contact} canCall={!!listing?.canCall} />
     );
 
     return (
@@ -57,7 +59,9 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
                     <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
                 )}
                 {card && <ListingSummary card={card} confirmedAt={listing?.confirmedAt} />}
-                <QueryView query={query}>{(loaded) => <ListingBody listing={loaded} isOwn={isOwn} />}</QueryView>
+                <QueryView query={query}>
+                    {(loaded) => <ListingBody listing={loaded} isOwn={isOwn} contact={contact} />}
+                </QueryView>
             </View>
         </Screen>
     );

@@ -9,7 +9,8 @@ import { failedWith } from '../services/ApiError';
 import { posterQuery } from '../services/browse/queries';
 
 export default function PosterScreen({ route }: ScreenProps<'Poster'>) {
-    const words = useTexts().browse.poster;
+    const { browse, listing } = useTexts();
+    const words = browse.poster;
     const query = useQuery(posterQuery(route.params.id));
     const poster = query.data;
 
@@ -20,7 +21,7 @@ export default function PosterScreen({ route }: ScreenProps<'Poster'>) {
                 <EmptyState
                     icon="storefront-outline"
                     title={words.gone}
-                    action={{ label: words.browse, onPress: () => goToTab('Home') }}
+                    action={{ label: listing.gone.browse, onPress: () => goToTab('Home') }}
                 />
             </Screen>
         );

@@ -1,12 +1,16 @@
 import type { SavedSearch } from '@mercado-textil/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { EmptyState, PagedList, Screen, SkeletonGroup, TipBox } from '../components';
-import { SavedSearchCard } from '../components/browse/SavedSearchCard';
+import { Card, EmptyState, PagedList, Screen, SkeletonGroup, TipBox } from '../components';
+import { SavedSearchRow } from '../components/browse/SavedSearchRow';
 import { useTexts } from '../i18n';
 import type { ScreenProps } from '../navigation/types';
 import { savedSearchesQuery } from '../services/browse/savedSearches';
 
-const renderSearch = (search: SavedSearch) => <SavedSearchCard search={search} />;
+const renderSearch = (search: SavedSearch) => (
+    <Card flush>
+        <SavedSearchRow search={search} />
+    </Card>
+);
 
 export default function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>) {
     const { common, browse } = useTexts();

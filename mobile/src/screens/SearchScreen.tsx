@@ -8,7 +8,7 @@ import { space } from '../constants/theme';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { useTexts } from '../i18n';
 import { goToTab } from '../navigation/navigationRef';
-import { changeSearch, searchFor, useSearch } from '../stores/search';
+import { searchFor, searchIn, useSearch } from '../stores/search';
 
 export default function SearchScreen() {
     const { common, browse } = useTexts();
@@ -20,8 +20,8 @@ export default function SearchScreen() {
         goToTab('Home');
     }
 
-    function showSubcategory({ category, slug }: Subcategory) {
-        changeSearch({ q: undefined, category, subcategory: slug });
+    function showSubcategory(subcategory: Subcategory) {
+        searchIn(subcategory, typed);
         goToTab('Home');
     }
 

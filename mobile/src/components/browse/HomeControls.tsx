@@ -3,11 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
+import { isNarrowed } from '../../services/browse/filters';
 import { changeSearch } from '../../stores/search';
 import { Icon, Text } from '..';
-import { CategoryChip, CategoryStrip } from './CategoryStrip';
+import { CategoryStrip } from './CategoryStrip';
 import { FilterChips } from './FilterChips';
+import { IconTile } from './IconTile';
 import { KindToggle } from './KindToggle';
+import { MyStateButton } from './MyStateButton';
 import { SortButton } from './SortButton';
 import { SubcategoryChips } from './SubcategoryChips';
 
@@ -27,14 +30,15 @@ export function HomeControls({ filters, counts, correctedQuery }: HomeControlsPr
     return (
         <View style={styles.controls}>
             <View style={[styles.inset, styles.choices]}>
-                <View style={styles.line}>
-                    <View style={styles.grow}>
+                <View style={styles.tools}>
+                    <View style={styles.toggle}>
                         <KindToggle kind={filters.kind} counts={counts} onChange={(kind) => changeSearch({ kind })} />
                     </View>
+                    {!isNarrowed(filters) && <MyStateButton tile />}
                     <SortButton sort={filters.sort} />
                 </View>
                 <CategoryStrip value={filters.category} onChange={(category) => changeSearch({ category })}>
-                    <CategoryChip
+                    <IconTile
                         label={browse.categories.all}
                         aria-label={browse.categories.allLabel}
                         icon="grid-outline"
@@ -62,6 +66,15 @@ const styles = StyleSheet.create({
     inset: { paddingHorizontal: space.md },
     choices: { gap: space.sm, paddingBottom: space.xs },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    // With large text the buttons go under the toggle.
+    tools: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: space.sm,
+    },
+    toggle: { flexGrow: 1, flexShrink: 1 },
     notice: { paddingVertical: space.xs },
     grow: { flex: 1 },
 });

@@ -1,66 +1,40 @@
-import { APP_NAME, type SearchFilters } from '@mercado-textil/domain';
+import type { SearchFilters } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { border, radius, size, space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/useActiveFilters';
-import { useServerInfo } from '../../hooks/useServerInfo';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { changeSearch } from '../../stores/search';
-import { useUser } from '../../stores/session';
-import { BrandGradient, Icon, IconButton, LightStatusBar, Logo, Pressable, Text } from '..';
-import { NotificationBell } from '../interest/NotificationBell';
+import { changeSearch, endSearch } from '../../stores/search';
+import { BrandGradient, Icon, IconButton, LightStatusBar, Pressable, Text } from '..';
+import { Greeting, HEADER_LINE } from './Greeting';
 
-// The header does not scroll, so very large text would leave no room for the listings.
-const TEXT_GROWTH = 1.3;
-
+/** While there are words to search for, the greeting gives its room to the results. */
 export function HomeHeader({ filters }: { filters: SearchFilters }) {
     const styles = useStyles();
     const { browse } = useTexts();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
-    const name = useUser()?.businessName ?? APP_NAME;
     const inUse = useActiveFilters(filters).length;
-    const demo = useServerInfo().data?.demo;
     const { q } = filters;
 
     return (
         <BrandGradient style={[styles.header, { paddingTop: top + space.sm }]}>
             <LightStatusBar />
-            <View style={styles.line}>
-                <Logo size={size.touch - space.sm} />
-                <View style={styles.grow}>
-                    <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={TEXT_GROWTH}>
-                        {browse.greeting(new Date().getHours())}
-                        {demo && <Text variant="caption" color="amber">{` · ${browse.demo}`}</Text>}
-                    </Text>
-                    <Text
-                        role="heading"
-                        variant="heading"
-                        color="onBrand"
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={TEXT_GROWTH}
-                    >
-                        {name}
-                    </Text>
-                </View>
-                <NotificationBell />
-            </View>
+            {q ? null : <Greeting />}
             <View style={styles.line}>
                 <View style={styles.bar}>
+                    {q ? (
+                        <IconButton icon="arrow-back" color="brand" label={browse.search.end} onPress={endSearch} />
+                    ) : null}
                     <Pressable
                         aria-label={q && browse.search.current(q)}
                         onPress={() => navigation.navigate('Search')}
-                        style={styles.field}
+                        style={[styles.field, !q && styles.emptyField]}
                     >
-                        <Icon name="search-outline" color="brand" />
-                        <Text
-                            color={q ? 'text' : 'muted'}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={TEXT_GROWTH}
-                            style={styles.grow}
-                        >
+                        {q ? null : <Icon name="search-outline" color="brand" />}
+                        <Text {...HEADER_LINE} color={q ? 'text' : 'muted'} style={styles.grow}>
                             {q ?? browse.search.placeholder}
                         </Text>
                     </Pressable>
@@ -103,9 +77,8 @@ const useStyles = makeStyles(({ colors }) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
-        paddingLeft: space.smd,
-        paddingRight: space.xs,
     },
+    emptyField: { paddingLeft: space.smd, paddingRight: space.xs },
     underline: {
         height: border.strong,
         marginTop: space.xxs,

@@ -7,7 +7,7 @@ import { useLanguage, useTexts } from '../../i18n';
 import { requireAccount } from '../../navigation/signInFlow';
 import { filterOfFields, formatCount } from '../../services/browse/activeFilters';
 import { isNarrowed } from '../../services/browse/filters';
-import { changeSearch, setSearch } from '../../stores/search';
+import { changeSearch, endSearch } from '../../stores/search';
 import { Button, Card, EmptyState, IconDisc, Text, toast } from '..';
 
 interface NoResultsProps {
@@ -79,7 +79,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
                         compact
                         variant={relax || counts?.otherKind ? 'ghost' : 'secondary'}
                         label={empty.clear}
-                        onPress={() => setSearch({ kind })}
+                        onPress={endSearch}
                     />
                 </View>
             </Card>

@@ -4,16 +4,14 @@ import { border, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { Avatar, BrandGradient, Icon, type IconName, Text, VerifiedBadge } from '..';
+import { Avatar, BrandGradient, Text, VerifiedBadge } from '..';
+import { Fact } from '../detail/Fact';
 
 export function PosterBanner({ poster }: { poster: Poster }) {
     const styles = useStyles();
-    const { common, browse } = useTexts();
+    const { common, listing } = useTexts();
     const language = useLanguage();
-    const facts: [IconName, string][] = [
-        ['location-outline', `${poster.municipality}, ${stateName(poster.state)}`],
-        ['calendar-outline', browse.poster.since(formatDate(poster.memberSince, language, 'month'))],
-    ];
+    const since = listing.memberSince(formatDate(poster.memberSince, language, 'month'));
 
     return (
         <BrandGradient style={styles.banner}>
@@ -32,14 +30,8 @@ export function PosterBanner({ poster }: { poster: Poster }) {
                 </View>
             </View>
             <View style={styles.facts}>
-                {facts.map(([icon, text]) => (
-                    <View key={icon} style={styles.fact}>
-                        <Icon name={icon} size="sm" color="gold" />
-                        <Text variant="small" color="onBrand" style={styles.names}>
-                            {text}
-                        </Text>
-                    </View>
-                ))}
+                <Fact onBrand icon="location-outline" text={`${poster.municipality}, ${stateName(poster.state)}`} />
+                <Fact onBrand icon="calendar-outline" text={since} />
             </View>
         </BrandGradient>
     );
@@ -47,9 +39,9 @@ export function PosterBanner({ poster }: { poster: Poster }) {
 
 const useStyles = makeStyles(({ colors }) => ({
     banner: { gap: space.smd, padding: space.md, borderRadius: radius.xl },
-    identity: { flexDirection: 'row', alignItems: 'center', gap: space.smd },
+    // A long name goes under the logo.
+    identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.smd },
     ring: { borderWidth: border.strong, borderColor: colors.gold, borderRadius: radius.pill },
-    names: { flex: 1, gap: space.xxs },
+    names: { flexShrink: 1, gap: space.xxs },
     facts: { gap: space.xs, paddingTop: space.smd, borderTopWidth: border.hairline, borderColor: colors.glass },
-    fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

@@ -2,7 +2,8 @@ import { SORTS, type Sort } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
-import { IconButton, OptionList, Sheet } from '..';
+import { OptionList, Sheet } from '..';
+import { IconTile } from './IconTile';
 
 export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
     const { browse } = useTexts();
@@ -19,11 +20,11 @@ export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
 
     return (
         <>
-            <IconButton
+            <IconTile
+                bare
                 icon="swap-vertical"
-                color="brand"
-                fill="brandTint"
-                label={`${browse.sort}: ${browse.sorts[sort]}`}
+                label={browse.sort}
+                aria-label={`${browse.sort}: ${browse.sorts[sort]}`}
                 onPress={() => setOpen(true)}
             />
             <Sheet visible={open} title={browse.sort} onClose={() => setOpen(false)} flush>

@@ -4,19 +4,21 @@ import { Text, TipBox } from '..';
 import { ListingDetails } from './ListingDetails';
 import { InterestFigures } from './OwnerParts';
 import { PosterCard } from './PosterCard';
+import { QuickQuestions } from './QuickQuestions';
 import { Section } from './Section';
 import { SimilarListings } from './SimilarListings';
+import type { Contact } from './useContact';
 
 /** What follows the summary. On a sold listing, the similar ones come first. */
-export function ListingBody({ listing, isOwn }: { listing: Listing; isOwn: boolean }) {
+export function ListingBody({ listing, isOwn, contact }: { listing: Listing; isOwn: boolean; contact: Contact }) {
     const words = useTexts().listing;
     const { status } = listing;
+    const canContact = status === 'active' && !isOwn;
     const similar = !isOwn && <SimilarListings listingId={listing.id} />;
     return (
         <>
             {isOwn && <InterestFigures listing={listing} />}
             {status === 'sold' && similar}
-            <PosterCard poster={listing.poster} />
             {listing.description ? (
                 <Section title={words.description}>
                     <Text color="secondary" selectable>
@@ -24,8 +26,10 @@ export function ListingBody({ listing, isOwn }: { listing: Listing; isOwn: boole
                     </Text>
                 </Section>
             ) : null}
+            <PosterCard poster={listing.poster} />
+            {canContact && <QuickQuestions kind={listing.kind} contact={contact} />}
             <ListingDetails listing={listing} />
-            {status === 'active' && !isOwn && (
+            {canContact && (
                 <>
                     <TipBox icon="shield-outline" message={words.safety} />
                     {similar}

@@ -11,19 +11,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
-import { Icon, type IconName, Pill, STATUS_TONES, Text } from '..';
+import { Pill, STATUS_TONES, Text } from '..';
 import { ContactedMark } from '../interest/ListingCard';
-
-function Fact({ icon, text }: { icon: IconName; text: string }) {
-    return (
-        <View style={styles.fact}>
-            <Icon name={icon} size="sm" color="muted" />
-            <Text color="secondary" style={styles.words}>
-                {text}
-            </Text>
-        </View>
-    );
-}
+import { Fact } from './Fact';
 
 /** All but `confirmedAt` comes from the card, so it shows before the listing has loaded. */
 export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confirmedAt?: string }) {
@@ -46,11 +36,17 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
             <Text role="heading" variant="title" selectable>
                 {card.title}
             </Text>
-            <Text variant={price === null ? 'title' : 'display'} color={active ? 'brand' : 'muted'}>
-                {isRequest && <Text color="muted">{`${words.budget}: `}</Text>}
-                {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
-                {price !== null && <Text color="muted">{` ${perUnit(unit, language)}`}</Text>}
-            </Text>
+            <View style={styles.price}>
+                {isRequest && <Text color="muted">{`${words.budget}:`}</Text>}
+                <Text
+                    variant={price === null ? 'title' : 'display'}
+                    color={active ? 'brand' : 'muted'}
+                    style={styles.amount}
+                >
+                    {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
+                </Text>
+                {price !== null && <Text color="muted">{perUnit(unit, language)}</Text>}
+            </View>
             {quantityLeft && status !== 'sold' ? (
                 <Fact icon="cube-outline" text={describeQuantity(formatQuantity(quantityLeft, unit, language))} />
             ) : null}
@@ -63,8 +59,8 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
 }
 
 const styles = StyleSheet.create({
-    summary: { gap: space.sm },
+    summary: { gap: space.xs },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    words: { flex: 1 },
+    price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+    amount: { flexShrink: 1 },
 });

@@ -9,6 +9,8 @@ import { Icon, ListingThumbnail, Pressable, Text } from '..';
 import { PhotoViewer } from './PhotoViewer';
 
 const ASPECT = 4 / 3;
+// Of the window's height, so that the title and the price show without scrolling.
+const MAX_HEIGHT = 0.4;
 
 interface PhotoCarouselProps {
     /** Its small picture shows until the first photo has loaded. */
@@ -21,8 +23,9 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselProps) {
     const styles = useStyles();
     const words = useTexts().listing.photos;
-    const width = Math.min(useWindowDimensions().width, size.page);
-    const slide = { width, height: width / ASPECT };
+    const screen = useWindowDimensions();
+    const width = Math.min(screen.width, size.page);
+    const slide = { width, height: Math.min(width / ASPECT, screen.height * MAX_HEIGHT) };
     const [enlarged, setEnlarged] = useState<number>();
     // Data is prepaid, so a photo is fetched only once it starts to slide into view.
     const [reached, setReached] = useState(0);

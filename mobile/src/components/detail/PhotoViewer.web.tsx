@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type KeyboardEvent, type MouseEvent, type TouchEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { size, space } from '../../constants/theme';
@@ -21,6 +22,9 @@ export function PhotoViewer({ photos, start, onClose }: PhotoViewerProps) {
     const swipeFrom = useRef<number>(undefined);
     const position = words.position(index + 1, photos.length);
     const side = `${(spot ? ZOOM : 1) * 100}%`;
+
+    // The browser's Back closes the photo, not the listing under it.
+    usePreventRemove(true, onClose);
 
     useLayoutEffect(() => {
         if (!spot || !frame.current) return;

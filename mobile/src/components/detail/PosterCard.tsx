@@ -26,7 +26,7 @@ export function PosterCard({ poster }: { poster: Poster }) {
                         {common.businessTypes[poster.businessType]}
                     </Text>
                     <Text variant="caption" color="muted">
-                        {since}{' '}
+                        {since}
                     </Text>
                 </View>
                 <Icon name="chevron-forward" size="sm" color="muted" />

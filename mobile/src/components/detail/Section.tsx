@@ -14,4 +14,4 @@ export function Section({ title, children }: { title: string; children: ReactNod
     );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.smd } });
+const styles = StyleSheet.create({ section: { gap: space.sm } });

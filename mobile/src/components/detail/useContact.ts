@@ -22,15 +22,16 @@ const numberIn = (url: string) => formatPhone(/\d{12}/.exec(url)?.[0] ?? '');
 export const copyNumber = (number: string) =>
     copyText(number.replaceAll(' ', ''), currentTexts().listing.contact.numberCopied);
 
+export type Contact = ReturnType<typeof useContact>;
+
 /** Records a contact, then opens its link. A guest signs in first. */
 export function useContact(listingId: string) {
-    const [question, setQuestion] = useState<QuickQuestion>();
     const [busy, setBusy] = useState<ContactType>();
     const [unopened, setUnopened] = useState<Unopened>();
     // State is too slow to stop a double tap.
     const sending = useRef(false);
 
-    async function send(type: ContactType) {
+    async function send(type: ContactType, question?: QuickQuestion) {
         if (sending.current) return;
         sending.current = true;
         setBusy(type);
@@ -55,11 +56,9 @@ export function useContact(listingId: string) {
     }
 
     return {
-        question,
-        setQuestion,
         busy,
         unopened,
         dismiss: () => setUnopened(undefined),
-        start: (type: ContactType) => requireAccount(() => send(type)),
+        start: (type: ContactType, question?: QuickQuestion) => requireAccount(() => send(type, question)),
     };
 }

@@ -2,6 +2,7 @@ import type { Category, Favorite } from '@mercado-textil/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
+import { useOnline } from '../../hooks/useOnline';
 import { useTexts } from '../../i18n';
 import { goToTab } from '../../navigation/navigationRef';
 import { favoritesQuery } from '../../services/favorites';
@@ -16,7 +17,9 @@ export function FavoriteList() {
     const [category, setCategory] = useState<Category>();
     const [noting, setNoting] = useState<Favorite>();
     const q = useDebounced(text.trim()) || undefined;
-    const query = useInfiniteQuery({ ...favoritesQuery({ q, category }), placeholderData: keepPreviousData });
+    // Offline, the last list would pass for the answer to the new words.
+    const placeholderData = useOnline() ? keepPreviousData : undefined;
+    const query = useInfiniteQuery({ ...favoritesQuery({ q, category }), placeholderData });
     const filtered = Boolean(text || q || category) || query.isPlaceholderData;
     const offersFilters = filtered || Boolean(query.data?.pages[0]?.items.length);
     const renderCard = useCallback((item: Favorite) => <FavoriteCard favorite={item} onEditNote={setNoting} />, []);

@@ -1,6 +1,7 @@
 import type { ListingCard } from '@mercado-textil/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { useIsFavorite } from '../../hooks/useMarks';
+import { useOnline } from '../../hooks/useOnline';
 import { currentTexts, useTexts } from '../../i18n';
 import { requireAccount } from '../../navigation/signInFlow';
 import { setFavorite } from '../../services/favorites';
@@ -16,15 +17,16 @@ function change(listingId: string, saved: boolean): void {
     setFavorite(listingId, saved).catch(toast.error);
 }
 
-/** Saves a listing or removes it, with undo. One's own listing has none. */
+/** Saves a listing or removes it, with undo. One's own listing has none. Offline it is gray, and a tap says why. */
 export function Heart({ listing }: { listing: Pick<ListingCard, 'id' | 'ownerId' | 'title' | 'status'> }) {
     const { favorites } = useTexts();
     const saved = useIsFavorite(listing.id);
+    const online = useOnline();
     const isOwn = useUser()?.id === listing.ownerId;
     if (isOwn || (listing.status !== 'active' && !saved)) return null;
 
     function toggle() {
-        if (currentUser() || !onlineManager.isOnline()) change(listing.id, !saved);
+        if (currentUser() || !online) change(listing.id, !saved);
         else requireAccount(() => change(listing.id, true));
     }
 
@@ -34,7 +36,7 @@ export function Heart({ listing }: { listing: Pick<ListingCard, 'id' | 'ownerId'
             aria-checked={saved}
             label={favorites.heart(listing.title)}
             icon={saved ? 'heart' : 'heart-outline'}
-            color={saved ? 'brand' : 'secondary'}
+            color={online ? (saved ? 'brand' : 'secondary') : 'inputBorder'}
             onPress={toggle}
         />
     );

@@ -1,9 +1,17 @@
-import { type Favorite, api } from '@mercado-textil/domain';
+import { type Favorite, api, cutText } from '@mercado-textil/domain';
 import { useForm } from '../../hooks/useForm';
 import { useOnline } from '../../hooks/useOnline';
 import { useTexts } from '../../i18n';
 import { saveNote } from '../../services/favorites';
 import { Button, Dialog, ErrorBox, TextField, confirm } from '..';
+
+// A whole title would push Save under the keyboard.
+const TITLE_SHOWN = 22;
+
+function shortened(title: string): string {
+    const start = cutText(title, TITLE_SHOWN);
+    return start === title ? title : `${start.trimEnd()}…`;
+}
 
 export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose: () => void }) {
     const { common, favorites } = useTexts();
@@ -14,7 +22,6 @@ export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose:
         if (await form.submit(({ note = '' }) => saveNote(favorite.id, note))) onClose();
     }
 
-    /** The system's back button is easy to press by mistake. */
     async function leave() {
         const question = {
             title: favorites.discardNote,
@@ -25,7 +32,7 @@ export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose:
     }
 
     return (
-        <Dialog visible title={favorite.title} onClose={leave}>
+        <Dialog visible title={shortened(favorite.title)} onClose={leave}>
             <TextField
                 autoFocus
                 multiline
@@ -41,7 +48,7 @@ export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose:
                 disabledReason={!online && common.noConnection}
                 onPress={save}
             />
-            <Button label={common.cancel} variant="ghost" onPress={onClose} />
+            <Button label={common.cancel} variant="ghost" onPress={leave} />
         </Dialog>
     );
 }

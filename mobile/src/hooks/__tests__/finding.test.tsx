@@ -1,5 +1,6 @@
 import { QueryClientProvider, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { failure, localServer } from '../../../testing/localServer';
 import { currentRoute, renderScreen, renderWithProviders, signInAs } from '../../../testing/render';
 import { sampleCard } from '../../../testing/samples';
@@ -131,4 +132,16 @@ describe('saving a search', () => {
         expect(currentRoute().name).toBe('SavedSearches');
         expect(server.received('POST /saved-searches')[0].body).toEqual({ filters: { kind: 'offer', q: 'lona' } });
     });
+});
+
+it('ends the search with Android’s back button, instead of closing the app', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    server.on('GET /listings', () => pageWith('Lona cruda'));
+    setSearch({ kind: 'request', q: 'lona' });
+    renderScreen(HomeScreen);
+    await screen.findByText('Lona cruda');
+    await act(async () => listen.mock.calls.forEach(([, handler]) => handler()));
+    expect(useSearch.getState().q).toBe(Platform.OS === 'android' ? undefined : 'lona');
+    expect(useSearch.getState().kind).toBe('request');
+    await screen.findByText('Lona cruda');
 });

@@ -8,7 +8,8 @@ export const browse: typeof source = {
     subcategory: 'Subcategory',
     count: (count) => `${count} ${count === '1' ? 'listing' : 'listings'}`,
     demo: 'Sample listings',
-    myState: (state) => `In ${state}`,
+    myState: 'My state',
+    inState: (state) => `In ${state}`,
     corrected: (text) => `Showing results for “${text}”`,
     mentions: 'Mentioned in the description',
     end: 'You have seen every listing.',
@@ -16,9 +17,10 @@ export const browse: typeof source = {
     sorts: { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' },
     featuredFirst: 'Featured listings come first',
     search: {
-        placeholder: 'Search fabric, machine…',
+        placeholder: 'Search fabric, trims…',
         current: (text) => `Search: ${text}`,
         clear: 'Clear search',
+        end: 'End the search',
         exactly: (text) => `Search for “${text}”`,
         recent: 'Recent searches',
         forgetAll: 'Clear recent searches',
@@ -29,7 +31,7 @@ export const browse: typeof source = {
         all: 'All',
         allLabel: 'All categories',
         everything: (category) => `Everything in ${category}`,
-        find: 'Find: overlock, denim, zippers…',
+        find: 'Find: overlock, denim…',
         findLabel: 'Find a category',
     },
     filters: {
@@ -96,9 +98,7 @@ export const browse: typeof source = {
     },
     poster: {
         title: 'Business',
-        since: (month) => `Member since ${month}`,
         none: { offer: 'No active offers', request: 'No active requests' },
         gone: 'This business is not available',
-        browse: 'See other listings',
     },
 };

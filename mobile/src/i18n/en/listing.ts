@@ -45,14 +45,15 @@ export const listing: typeof source = {
     contact: {
         whatsapp: 'WhatsApp',
         call: 'Call',
-        questions: 'Quick questions',
         offer: {
+            title: 'Ask on WhatsApp',
             available: 'Still available?',
             wholesale: 'Wholesale price?',
             shipping: 'Do you ship?',
             samples: 'Any samples?',
         },
         request: {
+            title: 'Reply on WhatsApp',
             available: 'Still looking?',
             wholesale: 'I sell wholesale',
             shipping: 'I can ship',

@@ -7,7 +7,8 @@ export const browse = {
     subcategory: 'Subcategoría',
     count: (count: string) => `${count} ${count === '1' ? 'anuncio' : 'anuncios'}`,
     demo: 'Anuncios de muestra',
-    myState: (state: string) => `En ${state}`,
+    myState: 'Mi estado',
+    inState: (state: string) => `En ${state}`,
     corrected: (text: string) => `Mostrando resultados de «${text}»`,
     mentions: 'Lo mencionan en la descripción',
     end: 'Ya viste todos los anuncios.',
@@ -18,6 +19,7 @@ export const browse = {
         placeholder: 'Buscar tela, máquina…',
         current: (text: string) => `Buscar: ${text}`,
         clear: 'Borrar búsqueda',
+        end: 'Terminar la búsqueda',
         exactly: (text: string) => `Buscar «${text}»`,
         recent: 'Búsquedas recientes',
         forgetAll: 'Borrar recientes',
@@ -95,9 +97,7 @@ export const browse = {
     },
     poster: {
         title: 'Negocio',
-        since: (month: string) => `Miembro desde ${month}`,
         none: { offer: 'No tiene ofertas activas', request: 'No tiene solicitudes activas' },
         gone: 'Este negocio no está disponible',
-        browse: 'Ver otros anuncios',
     },
 };

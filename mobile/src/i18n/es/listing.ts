@@ -43,14 +43,15 @@ export const listing = {
     contact: {
         whatsapp: 'WhatsApp',
         call: 'Llamar',
-        questions: 'Preguntas rápidas',
         offer: {
+            title: 'Pregunta por WhatsApp',
             available: '¿Sigue disponible?',
-            wholesale: '¿Precio de mayoreo?',
+            wholesale: '¿Das mayoreo?',
             shipping: '¿Haces envíos?',
             samples: '¿Tienes muestras?',
         },
         request: {
+            title: 'Responde por WhatsApp',
             available: '¿Aún lo buscas?',
             wholesale: 'Doy mayoreo',
             shipping: 'Hago envíos',

@@ -8,8 +8,10 @@ import { HomeControls } from '../../components/browse/HomeControls';
 import { HomeHeader } from '../../components/browse/HomeHeader';
 import { NoResults } from '../../components/browse/NoResults';
 import { renderResult } from '../../components/browse/renderResult';
+import { useBackEndsSearch } from '../../hooks/useBackEndsSearch';
 import { useResults } from '../../hooks/useResults';
 import { useTexts } from '../../i18n';
+import { isNarrowed } from '../../services/browse/filters';
 import { useSearch } from '../../stores/search';
 
 export default function HomeScreen() {
@@ -18,6 +20,7 @@ export default function HomeScreen() {
     const { results, awaitsConnection, ...summary } = useResults(filters);
     const list = useRef<FlashListRef<SearchResult>>(null);
     useScrollToTop(list);
+    useBackEndsSearch(isNarrowed(filters));
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
 
     const controls = <HomeControls filters={filters} {...summary} />;

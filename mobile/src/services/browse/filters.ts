@@ -1,4 +1,11 @@
-import { ATTRIBUTES, type Attribute, CATEGORIES, type SearchFilters, attributesFor } from '@mercado-textil/domain';
+import {
+    ATTRIBUTES,
+    type Attribute,
+    CATEGORIES,
+    type SearchFilters,
+    attributesFor,
+    foldText,
+} from '@mercado-textil/domain';
 
 export const NO_FILTERS: SearchFilters = { kind: 'offer' };
 
@@ -38,3 +45,9 @@ export const unsorted = (filters: SearchFilters) => tidy({ ...filters, sort: und
 
 /** It asks for less than every listing of its kind. */
 export const isNarrowed = (filters: SearchFilters) => Object.keys(unsorted(filters)).some((key) => key !== 'kind');
+
+const wordStarts = (text: string): string[] => foldText(text).match(/\b[a-z]{4}/g) ?? [];
+
+/** Whether two texts are about one thing. Words count by their first four letters, as "over" is "overlock". */
+export const sharesWord = (one: string, other: string) =>
+    wordStarts(one).some((start) => wordStarts(other).includes(start));

@@ -9,6 +9,7 @@ import {
     forgetSearch,
     forgetSearches,
     searchFor,
+    searchIn,
     setSearch,
     useRecentSearches,
     useSearch,
@@ -50,6 +51,22 @@ describe('the search of Home', () => {
         expect(useSearch.getState().subcategory).toBe('mezclilla');
         searchFor('  over \n 5 hilos ');
         expect(useSearch.getState()).toStrictEqual({ kind: 'offer', q: 'over 5 hilos', states: ['PUE'] });
+    });
+
+    it('keeps the price and the condition for the same thing, and drops them for another', () => {
+        const place = { kind: 'offer', states: ['PUE'] };
+        const terms = { condition: 'used', priceMin: 3000, unit: 'piece' };
+        setSearch({ ...place, ...terms });
+        for (const q of ['over', 'Siruba ÓVERLOCK']) {
+            searchFor(q);
+            expect(useSearch.getState()).toStrictEqual({ ...place, ...terms, q });
+        }
+        searchFor('mezclilla');
+        expect(useSearch.getState()).toStrictEqual({ ...place, q: 'mezclilla' });
+
+        setSearch({ ...place, ...terms, q: 'over' });
+        searchIn({ category: 'fabrics', slug: 'mezclilla' }, 'mezc');
+        expect(useSearch.getState()).toStrictEqual({ ...place, category: 'fabrics', subcategory: 'mezclilla' });
     });
 
     it('remembers the last eight searches once each, until the member signs out', async () => {

@@ -46,8 +46,7 @@ async function openListing({ installed = [], ...changes }) {
 
 it('records one contact for a double tap, with its question, then opens WhatsApp', async () => {
     await openListing({ installed: ['whatsapp:'] });
-    fireEvent.press(screen.getByRole('checkbox', { name: '¿Haces envíos?' }));
-    const button = screen.getByRole('button', { name: 'WhatsApp' });
+    const button = screen.getByRole('button', { name: '¿Haces envíos?' });
     act(() => [1, 2].forEach(() => fireEvent.press(button)));
     await waitFor(() => expect(openURL).toHaveBeenCalledWith(LINKS.contact_whatsapp));
     expect(contacts()).toMatchObject([{ body: { type: 'contact_whatsapp', question: 'shipping' } }]);

@@ -1,0 +1,36 @@
+import { APP_NAME } from '@mercado-textil/domain';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../constants/theme';
+import { useServerInfo } from '../../hooks/useServerInfo';
+import { useTexts } from '../../i18n';
+import { useUser } from '../../stores/session';
+import { Logo, Text } from '..';
+import { NotificationBell } from '../interest/NotificationBell';
+
+// Home's header does not scroll, so very large text would leave no room for the listings.
+export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
+export function Greeting() {
+    const { browse } = useTexts();
+    const name = useUser()?.businessName ?? APP_NAME;
+    const demo = useServerInfo().data?.demo;
+    return (
+        <View style={styles.line}>
+            <Logo size={size.touch - space.sm} />
+            <View style={styles.words}>
+                <Text {...HEADER_LINE} variant="caption" color={demo ? 'amber' : 'onBrandMuted'}>
+                    {demo ? browse.demo : browse.greeting(new Date().getHours())}
+                </Text>
+                <Text {...HEADER_LINE} role="heading" variant="heading" color="onBrand">
+                    {name}
+                </Text>
+            </View>
+            <NotificationBell />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    words: { flex: 1 },
+});

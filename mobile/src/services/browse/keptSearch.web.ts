@@ -1,0 +1,20 @@
+import { type SearchFilters, searchFilters } from '@mercado-textil/domain';
+
+const KEY = 'search';
+
+/** This tab's search before it reloaded, which a cheap phone also does on the way back from WhatsApp. */
+export function keptSearch(): SearchFilters | undefined {
+    try {
+        return searchFilters.parse(JSON.parse(sessionStorage.getItem(KEY) ?? '{}'));
+    } catch {
+        return undefined;
+    }
+}
+
+export function keepSearch(filters: SearchFilters): void {
+    try {
+        sessionStorage.setItem(KEY, JSON.stringify(filters));
+    } catch {
+        // With storage blocked or full, the search still runs.
+    }
+}
