@@ -1,3 +1,4 @@
+import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { reportCrash } from '../services/crashReports';
 import { ErrorState } from './EmptyState';
@@ -16,6 +17,8 @@ export class ErrorBoundary extends Component<Props, { crashed: boolean }> {
 
     override componentDidCatch(error: unknown) {
         reportCrash(error);
+        // After a crash at the start, it would cover the retry button for ever.
+        hideSplash();
     }
 
     override render() {

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { BrandGradient, Icon, type IconName, Pressable, Text } from '../components';
 import { border, radius, size, space } from '../constants/theme';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
 import { navigationRef } from './navigationRef';
@@ -16,18 +16,6 @@ const TABS = [
     { name: 'MyListings', icon: 'pricetags-outline', activeIcon: 'pricetags', share: 1.27 },
     { name: 'Account', icon: 'person-outline', activeIcon: 'person', share: 0.77 },
 ] as const satisfies { name: string; icon: IconName; activeIcon: IconName; share: number }[];
-
-function useKeyboardShown() {
-    const [shown, setShown] = useState(false);
-    useEffect(() => {
-        const subscriptions = [
-            Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-            Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-        ];
-        return () => subscriptions.forEach((subscription) => subscription.remove());
-    }, []);
-    return shown;
-}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const styles = useStyles();

@@ -1,5 +1,6 @@
 import { APP_SCHEME, WEB_APP_PATH } from '@mercado-textil/domain';
 import { type LinkingOptions, findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { API_URL } from '../constants/server';
 import { ALL_SCREENS, STACK_SCREENS } from './registry';
 import { tabScreens } from './routes/tabs.routes';
@@ -27,6 +28,8 @@ function withDeclaredQuery(address: string): string {
 
 export const linking: LinkingOptions<RootParams> = {
     prefixes: [`${APP_SCHEME}://`, API_URL],
+    // Left to itself, the navigator gives up on the link after 150 ms, which a slow phone can need.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
         initialRouteName: 'Tabs',
         screens: { Tabs: { screens: pathsOf(tabScreens) }, ...pathsOf(STACK_SCREENS) },

@@ -71,7 +71,7 @@ const useStyles = makeStyles(({ colors }) => ({
         borderRadius: radius.md,
         backgroundColor: colors.surface,
     },
-    current: { boxShadow: `0 0 0 ${border.strong * 2}px ${colors.gold}` },
+    current: { borderWidth: border.strong * 2, borderColor: colors.gold },
     input: {
         ...font('body'),
         position: 'absolute',
