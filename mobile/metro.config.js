@@ -5,6 +5,8 @@ const domainPart = require('./bundling/domainPart');
 const UNUSED = [
     { library: /[\\/]zod[\\/]/, module: /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.c?js$/ },
     { library: /[\\/]react-native-web[\\/]/, module: /\/Animated(Flat|Section)List$/ },
+    // It comes after XMLHttpRequest, which every platform has.
+    { library: /[\\/]axios[\\/]/, module: /^\.\/fetch\.js$/ },
 ];
 
 const config = getDefaultConfig(__dirname);

@@ -1,14 +1,6 @@
-import { FontDisplay } from 'expo-font';
 import { Platform } from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
-import { bold, regular, semibold } from './fontFiles';
 import { TYPE_SCALE, type TextVariant } from './theme';
-
-export const FONT_FILES = {
-    'Inter-regular': { uri: regular, display: FontDisplay.SWAP },
-    'Inter-semibold': { uri: semibold, display: FontDisplay.SWAP },
-    'Inter-bold': { uri: bold, display: FontDisplay.SWAP },
-};
 
 // The web shows text at once, in the system's font until Inter arrives.
 const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';

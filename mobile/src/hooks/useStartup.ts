@@ -1,20 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { FONT_FILES } from '../constants/typography';
 import { useLanguage } from '../i18n';
+import { NO_FILTERS } from '../services/browse/filters';
+import { resultsQuery } from '../services/browse/queries';
 import { watchConnectivity } from '../services/connectivity';
 import { restoreTokens } from '../services/credentials';
+import { queryClient } from '../services/queryClient';
 import { reloadUser } from '../services/session';
 import { storesRestored } from '../stores/persistedStore';
 import { useUser } from '../stores/session';
-
-const ON_WEB = Platform.OS === 'web';
+import { useFontsReady } from './useFontsReady';
 
 /** Reads what the device kept, and answers whether the first screen can show. Needs no connection. */
 export function useStartup(): boolean {
-    const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    const fontsReady = useFontsReady();
     const [restored, setRestored] = useState(false);
     const userId = useUser()?.id;
     const language = useLanguage();
@@ -23,15 +23,17 @@ export function useStartup(): boolean {
         watchConnectivity();
         void storesRestored()
             .then(restoreTokens)
+            // Home's listings travel while the first screen is drawn.
+            .then(() => void queryClient.prefetchInfiniteQuery(resultsQuery(NO_FILTERS)))
             .finally(() => setRestored(true));
     }, []);
 
     useEffect(() => {
-        if (ON_WEB) document.documentElement.lang = language;
+        if (Platform.OS === 'web') document.documentElement.lang = language;
     }, [language]);
 
     // Keeps the saved account current: on start, on reconnecting and on coming back to the app.
     useQuery({ queryKey: ['me', userId], queryFn: reloadUser, enabled: restored && Boolean(userId) });
 
-    return restored && (ON_WEB || fontsLoaded || Boolean(fontError));
+    return restored && fontsReady;
 }
