@@ -7,6 +7,8 @@ const UNUSED = [
     { library: /[\\/]react-native-web[\\/]/, module: /\/Animated(Flat|Section)List$/ },
     // It comes after XMLHttpRequest, which every platform has.
     { library: /[\\/]axios[\\/]/, module: /^\.\/fetch\.js$/ },
+    // Session replay for browsers, which Sentry's own Metro setup also leaves out of phones.
+    { library: /[\\/]@sentry[\\/]/, module: /^@sentry-internal\/replay/ },
 ];
 
 const config = getDefaultConfig(__dirname);

@@ -1,3 +1,3 @@
-// One web chunk for both. What two chunks share is loaded with Home, and these two share the drawing library.
+// One web chunk for both. What two chunks share comes with every lazy screen, and these share the drawing library.
 export { default as ListingStatsScreen } from './ListingStatsScreen';
 export { default as StatisticsScreen } from './StatisticsScreen';
