@@ -69,12 +69,11 @@ export function PagedList<Item extends { id: string }>({
         setPulling(false);
     }
 
-    function loadMore() {
-        // Joins a reload in progress rather than cancelling it, then asks again.
-        if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
-        if (query.isFetching)
-            void query.refetch({ cancelRefetch: false }).then(() => query.fetchNextPage({ cancelRefetch: false }));
-        else void query.fetchNextPage();
+    async function loadMore() {
+        if (!query.hasNextPage || query.isFetchNextPageError) return;
+        // This joins a reload in progress rather than cancelling it, and then has to ask again.
+        const { data, isError } = await query.fetchNextPage({ cancelRefetch: false });
+        if (!isError && data?.pages.length === pages?.length) void query.fetchNextPage({ cancelRefetch: false });
     }
 
     const renderRow = useCallback(
