@@ -15,6 +15,13 @@ const press = async (name, role = 'button') => {
     await act(async () => void fireEvent.press(control));
 };
 
+/** The list lays itself out a frame after its rows arrive. */
+const settled = () =>
+    act(async () => {
+        do await new Promise(requestAnimationFrame);
+        while (queryClient.isFetching());
+    });
+
 async function show(...listings) {
     const withStatus = (statuses) => listings.filter(({ status }) => statuses.includes(status));
     const counts = ['draft', 'active', 'paused', 'sold', 'hidden'].map((name) => [name, withStatus([name]).length]);
@@ -23,10 +30,7 @@ async function show(...listings) {
     server.on('GET /info', () => ({ body: { publicUrl: 'https://mercado.example' } }));
     await signInAs();
     renderScreen(MyListingsScreen);
-    await screen.findByRole('button', { name: 'Compartir mi página' });
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    // The list lays itself out a frame after its rows arrive.
-    await act(() => new Promise(requestAnimationFrame));
+    await settled();
 }
 
 test('a guest is asked to sign in', async () => {
@@ -44,6 +48,7 @@ test('a row’s figures lead to its statistics', async () => {
 test('a hidden listing is under Paused with the reason, and cannot be resumed or edited', async () => {
     await show({ ...listing, status: 'hidden', hiddenReason: 'reports' });
     await press(/^Pausados\s1$/, 'tab');
+    await settled();
     expect(await screen.findByText(/Se ocultó por varios reportes/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Reanudar|Editar|Registrar venta/ })).toBeNull();
 });
@@ -60,6 +65,7 @@ test('a stock typed over a sale is refused with the real one, and saving again g
     await press('Guardar');
     expect(await screen.findByText('Cambios guardados')).toBeOnTheScreen();
     expect(server.received(patchRoute).at(-1).body).toEqual({ quantity: 45, expectedQuantity: 30 });
+    await settled();
 });
 
 test('Delete asks first, and a failure is shown', async () => {
@@ -73,6 +79,7 @@ test('Delete asks first, and a failure is shown', async () => {
     }
     expect(await screen.findByText(/No hay conexión/)).toBeOnTheScreen();
     expect(server.received(route)).toHaveLength(1);
+    await settled();
 });
 
 test('my page is shared as an address on the public server', async () => {
