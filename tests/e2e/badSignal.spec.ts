@@ -77,7 +77,7 @@ test('a failing server gets a retry, a heart goes back, and a note keeps its tex
     await button('Guardar').click();
     await expect(page.getByRole('dialog')).toContainText('Algo falló');
     await button('Cancelar').click();
-    await button('Seguir escribiendo').click();
+    await button('Seguir aquí').click();
     failing = false;
     await button('Guardar').click();
     await expect(button('Editar nota: Pedir muestra')).toBeVisible();

@@ -1,14 +1,13 @@
 import { APP_NAME } from '@mercado-textil/domain';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '../../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, size, space } from '../../constants/theme';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
 import { Logo, Text } from '..';
 import { NotificationBell } from '../interest/NotificationBell';
 
-// Home's header does not scroll, so very large text would leave no room for the listings.
-export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_TEXT_SCALE_MAX };
 
 export function Greeting() {
     const { browse } = useTexts();

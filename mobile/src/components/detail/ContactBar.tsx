@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { Button } from '..';
 import { UnopenedDialog } from './UnopenedDialog';
 import type { Contact } from './useContact';
 
 export function ContactBar({ contact, canCall }: { contact: Contact; canCall: boolean }) {
-    const { common, listing } = useTexts();
-    const words = listing.contact;
-    const online = useOnline();
+    const words = useTexts().listing.contact;
     const { busy, unopened, dismiss, start } = contact;
-    const disabledReason = !online && common.noConnection;
+    const disabledReason = useOfflineReason();
     const call = () => start('contact_call');
 
     return (

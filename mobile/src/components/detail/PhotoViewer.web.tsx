@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type KeyboardEvent, type MouseEvent, type TouchEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { size, space } from '../../constants/theme';
+import { useBackCloses } from '../../hooks/useBackCloses';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { IconButton, type IconName } from '..';
@@ -23,8 +23,7 @@ export function PhotoViewer({ photos, start, onClose }: PhotoViewerProps) {
     const position = words.position(index + 1, photos.length);
     const side = `${(spot ? ZOOM : 1) * 100}%`;
 
-    // The browser's Back closes the photo, not the listing under it.
-    usePreventRemove(true, onClose);
+    useBackCloses(true, onClose);
 
     useLayoutEffect(() => {
         if (!spot || !frame.current) return;

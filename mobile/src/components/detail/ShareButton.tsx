@@ -1,7 +1,7 @@
 import { type ListingCard, formatPrice, publicListingPath } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { API_URL } from '../../constants/server';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useLanguage, useTexts } from '../../i18n';
 import { copyText } from '../../services/clipboard';
@@ -10,10 +10,9 @@ import { ActionSheet, IconButton, toast } from '..';
 
 /** `photo` is the one on view. */
 export function ShareButton({ listing, photo }: { listing: ListingCard; photo?: string }) {
-    const texts = useTexts();
-    const words = texts.listing.share;
+    const words = useTexts().listing.share;
     const language = useLanguage();
-    const online = useOnline();
+    const offlineReason = useOfflineReason();
     const [visible, setVisible] = useState(false);
     const link = (useServerInfo().data?.publicUrl ?? API_URL) + publicListingPath(listing.id);
     const message = `${listing.title} (${formatPrice(listing.price, listing.unit, language)})\n${link}`;
@@ -36,7 +35,7 @@ export function ShareButton({ listing, photo }: { listing: ListingCard; photo?: 
                     photo !== undefined && {
                         label: words.photo,
                         icon: 'image-outline',
-                        disabledReason: !online && texts.common.noConnection,
+                        disabledReason: offlineReason,
                         onPress: () => sharePhoto(photo).catch(() => toast.error(words.failed)),
                     },
                 ]}

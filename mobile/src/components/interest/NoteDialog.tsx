@@ -1,6 +1,6 @@
 import { type Favorite, api, cutText } from '@mercado-textil/domain';
 import { useForm } from '../../hooks/useForm';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { saveNote } from '../../services/favorites';
 import { Button, Dialog, ErrorBox, TextField, confirm } from '..';
@@ -15,7 +15,7 @@ function shortened(title: string): string {
 
 export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose: () => void }) {
     const { common, favorites } = useTexts();
-    const online = useOnline();
+    const offlineReason = useOfflineReason();
     const form = useForm(api.saveFavorite.body, { note: favorite.note });
 
     async function save() {
@@ -23,12 +23,7 @@ export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose:
     }
 
     async function leave() {
-        const question = {
-            title: favorites.discardNote,
-            confirmLabel: favorites.discard,
-            cancelLabel: favorites.keepWriting,
-        };
-        if (form.values.note === favorite.note || (await confirm(question))) onClose();
+        if (form.values.note === favorite.note || (await confirm(common.leaveUnsaved))) onClose();
     }
 
     return (
@@ -42,12 +37,7 @@ export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose:
                 {...form.field('note')}
             />
             <ErrorBox message={form.problem} />
-            <Button
-                label={common.save}
-                loading={form.busy}
-                disabledReason={!online && common.noConnection}
-                onPress={save}
-            />
+            <Button label={common.save} loading={form.busy} disabledReason={offlineReason} onPress={save} />
             <Button label={common.cancel} variant="ghost" onPress={leave} />
         </Dialog>
     );

@@ -20,9 +20,6 @@ export const favorites: typeof source = {
     note: 'Your note',
     noteHint: 'Only you see it.',
     noteExample: 'E.g. $75 if I take 100',
-    discardNote: 'Leave without saving the note?',
-    discard: 'Leave without saving',
-    keepWriting: 'Keep writing',
     contacted: {
         mark: 'Contacted',
         title: 'Contacted',

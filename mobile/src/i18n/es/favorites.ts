@@ -18,9 +18,6 @@ export const favorites = {
     note: 'Tu nota',
     noteHint: 'Solo tú la ves.',
     noteExample: 'Ej. Me lo deja en $75 si llevo 100',
-    discardNote: '¿Salir sin guardar la nota?',
-    discard: 'Salir sin guardar',
-    keepWriting: 'Seguir escribiendo',
     contacted: {
         mark: 'Contactado',
         title: 'Contactados',

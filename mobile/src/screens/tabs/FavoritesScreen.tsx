@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Screen, SignInPrompt } from '../../components';
+import { Button, IconButton, Screen, SignInPrompt } from '../../components';
 import { FavoriteList } from '../../components/interest/FavoriteList';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
 
@@ -8,6 +9,7 @@ export default function FavoritesScreen() {
     const { common, favorites } = useTexts();
     const navigation = useNavigation();
     const user = useUser();
+    const largeText = useLargeText();
 
     if (!user) {
         return (
@@ -16,14 +18,15 @@ export default function FavoritesScreen() {
             </Screen>
         );
     }
-    const contacted = (
-        <Button
-            compact
-            variant="ghost"
-            icon="chatbubbles-outline"
-            label={favorites.contacted.title}
-            onPress={() => navigation.navigate('Contacted')}
-        />
+    const button = {
+        icon: 'chatbubbles-outline',
+        label: favorites.contacted.title,
+        onPress: () => navigation.navigate('Contacted'),
+    } as const;
+    const contacted = largeText ? (
+        <IconButton {...button} color="brand" />
+    ) : (
+        <Button {...button} compact variant="ghost" />
     );
     return (
         <Screen title={common.tabs.Favorites} actions={contacted} scroll={false}>
