@@ -1,5 +1,6 @@
 import { CATEGORY_NAMES, type Category, type ReplyOf, type Subcategory, type api } from '@mercado-textil/domain';
 import { Fragment } from 'react';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatCount } from '../../services/browse/activeFilters';
 import { CATEGORY_LOOKS, Card, Divider, Icon, IconDisc, Row } from '..';
@@ -18,6 +19,7 @@ interface CategoryCardProps {
 export function CategoryCard({ category, subcategories, counts, onToggle, onChoose }: CategoryCardProps) {
     const { browse } = useTexts();
     const language = useLanguage();
+    const largeText = useLargeText();
     const { icon, tone } = CATEGORY_LOOKS[category];
     const { full, short } = CATEGORY_NAMES[category];
     const open = subcategories.length > 0;
@@ -34,7 +36,7 @@ export function CategoryCard({ category, subcategories, counts, onToggle, onChoo
             <Row
                 label={full[language]}
                 hint={counts && browse.count(formatCount(counts.count))}
-                leading={<IconDisc name={icon} size="lg" tone={tone} />}
+                leading={!largeText && <IconDisc name={icon} size="lg" tone={tone} />}
                 trailing={onToggle && <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />}
                 aria-expanded={onToggle && open}
                 onPress={onToggle ?? (() => onChoose())}

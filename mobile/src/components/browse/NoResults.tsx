@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/useActiveFilters';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { requireAccount } from '../../navigation/signInFlow';
 import { filterOfFields, formatCount } from '../../services/browse/activeFilters';
@@ -20,6 +21,7 @@ interface NoResultsProps {
 export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
     const { common, browse } = useTexts();
     const language = useLanguage();
+    const largeText = useLargeText();
     const navigation = useNavigation();
     const active = useActiveFilters(filters);
     const { empty } = browse;
@@ -53,7 +55,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
         <View style={styles.ways}>
             <Card style={styles.card}>
                 <View style={styles.line}>
-                    <IconDisc name="search-outline" />
+                    {!largeText && <IconDisc name="search-outline" />}
                     <Text role="heading" variant="bodyStrong" style={styles.grow}>
                         {empty.title}
                     </Text>

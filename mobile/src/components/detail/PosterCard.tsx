@@ -2,6 +2,7 @@ import type { Poster } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { Avatar, Card, Icon, Pressable, Text, VerifiedBadge } from '..';
@@ -9,6 +10,7 @@ import { Avatar, Card, Icon, Pressable, Text, VerifiedBadge } from '..';
 export function PosterCard({ poster }: { poster: Poster }) {
     const { common, listing } = useTexts();
     const language = useLanguage();
+    const largeText = useLargeText();
     const navigation = useNavigation();
     const since = listing.memberSince(formatDate(poster.memberSince, language, 'month'));
     return (
@@ -18,7 +20,7 @@ export function PosterCard({ poster }: { poster: Poster }) {
                 onPress={() => navigation.navigate('Poster', { id: poster.id })}
                 style={styles.row}
             >
-                <Avatar name={poster.businessName} uri={poster.logoUrl} />
+                {!largeText && <Avatar name={poster.businessName} uri={poster.logoUrl} />}
                 <View style={styles.words}>
                     <Text variant="bodyStrong">{poster.businessName}</Text>
                     {poster.verified && <VerifiedBadge labelled />}

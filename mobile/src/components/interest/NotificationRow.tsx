@@ -1,6 +1,7 @@
 import type { Notification } from '@mercado-textil/domain';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { Card, IconDisc, Pill, Pressable, Skeleton, SkeletonGroup, Text } from '..';
@@ -10,11 +11,12 @@ import { openNotification } from './openNotification';
 export function NotificationRow({ notification }: { notification: Notification }) {
     const { notifications } = useTexts();
     const language = useLanguage();
+    const largeText = useLargeText();
     const { icon, tone } = NOTIFICATION_LOOKS[notification.type];
     return (
         <Card flush>
             <Pressable onPress={() => openNotification(notification)} style={styles.row}>
-                <IconDisc name={icon} tone={tone} />
+                {!largeText && <IconDisc name={icon} tone={tone} />}
                 <View style={styles.words}>
                     <Text variant={notification.read ? 'body' : 'bodyStrong'}>{notification.text}</Text>
                     <View style={styles.meta}>
