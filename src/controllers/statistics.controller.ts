@@ -12,8 +12,8 @@ export const showListing: Controller<typeof api.listingStatistics> = ({ context,
 export const showSummary: Controller<typeof api.lastSummary> = ({ context, viewer }) =>
     getLastSummary(context, viewer.id);
 
-export const showSummaryStatus: Controller<typeof api.summaryStatus> = ({ context, viewer, language }) =>
-    getSummaryStatus(context, viewer.id, language);
+export const showSummaryStatus: Controller<typeof api.summaryStatus> = ({ context, viewer }) =>
+    getSummaryStatus(context, viewer.id);
 
 export const createSummary: Controller<typeof api.generateSummary> = ({ context, viewer, language }) =>
     generateSummary(context, viewer.id, language);

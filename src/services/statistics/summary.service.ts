@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import { gatherFacts } from './summaryFacts';
+import { gatherFacts, hasEnoughData } from './summaryFacts';
 import { writeByModel } from './summaryModel';
 import { writeByRules } from './summaryRules';
 
@@ -71,7 +71,7 @@ export async function getLastSummary(context: Context, userId: string): Promise<
     return last;
 }
 
-export async function getSummaryStatus(context: Context, userId: string, language: Language): Promise<SummaryStatus> {
+export async function getSummaryStatus(context: Context, userId: string): Promise<SummaryStatus> {
     // The lease first: a summary is saved before its lease ends, so one of the two is always seen.
     const lease = await context.db
         .selectFrom('summaryLeases')
@@ -83,7 +83,7 @@ export async function getSummaryStatus(context: Context, userId: string, languag
     return {
         last,
         writer: writerOf(context),
-        enoughData: (await gatherFacts(context.db, userId, language)) !== null,
+        enoughData: await hasEnoughData(context.db, userId),
         waitSeconds: secondsToWait(last),
         writing: lease !== undefined,
     };
@@ -94,9 +94,9 @@ export async function generateSummary(context: Context, userId: string, language
     return withLease(context, userId, async () => {
         // Another call may have finished between the first check and the lease.
         await refuseIfTooSoon(context, userId);
-        const facts = await gatherFacts(context.db, userId, language);
-        if (!facts) throw new Failure('not_enough_data');
+        if (!(await hasEnoughData(context.db, userId))) throw new Failure('not_enough_data');
 
+        const facts = await gatherFacts(context.db, userId, language);
         const writer = writerOf(context);
         const markdown =
             writer === 'model' ? await writeByModel(context, facts, language) : writeByRules(facts, language);

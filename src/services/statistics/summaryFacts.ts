@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type RankedListing, sellerFigures } from './figures';
+import { firstDayOf } from './period';
 
 const TOP = 3;
 const SHORT_DESCRIPTION = 40;
@@ -51,12 +52,20 @@ function countActiveListings(db: Database, ownerId: string) {
         .executeTakeFirstOrThrow();
 }
 
-/** All that a summary is written from: aggregates and a few titles. Null when there is too little to say. */
+/** There is something to say once a seller has an active listing, and a view or contact in the period. */
+export async function hasEnoughData(db: Database, ownerId: string): Promise<boolean> {
+    const { rows } = await sql`
+        select where exists (select from listings where owner_id = ${ownerId} and status = 'active')
+            and exists (select from daily_stats
+                where owner_id = ${ownerId} and day >= ${firstDayOf(DEFAULT_PERIOD)} and views + contacts > 0)
+    `.execute(db);
+    return rows.length > 0;
+}
+
+/** All that a summary is written from: aggregates and a few titles. */
 export async function gatherFacts(db: Database, ownerId: string, language: Language) {
     const { totals, byState, byCategory, listings } = await sellerFigures(db, ownerId, DEFAULT_PERIOD);
     const active = listings.filter((listing) => listing.status === 'active');
-    if (active.length === 0 || !hasInterest(totals)) return null;
-
     const best = listings.filter(hasInterest).slice(0, Math.min(TOP, Math.ceil(listings.length / 2)));
     const worst = active.filter((listing) => !best.includes(listing)).slice(-TOP);
     return {
@@ -71,4 +80,4 @@ export async function gatherFacts(db: Database, ownerId: string, language: Langu
         worstListings: worst.reverse().map(nameless),
     };
 }
-export type SummaryFacts = NonNullable<Awaited<ReturnType<typeof gatherFacts>>>;
+export type SummaryFacts = Awaited<ReturnType<typeof gatherFacts>>;
