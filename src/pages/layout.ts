@@ -100,9 +100,13 @@ const STYLE = html`<style>
         padding-top: 12px;
         margin-top: 4px;
     }
+    @media (min-height: 30em) {
+        nav {
+            position: sticky;
+            bottom: 0;
+        }
+    }
     nav {
-        position: sticky;
-        bottom: 0;
         display: grid;
         padding: 12px 0 4px;
         background: var(--page);

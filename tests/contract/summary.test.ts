@@ -42,8 +42,8 @@ describe('with no model', () => {
             '**Jalisco**: 6 vistas y 1 contacto.',
             '4 ofertas sin foto',
             '1 oferta a convenir',
-            '«Gabardina beige».** Tuvo 9 vistas',
-            '«Popelina blanca».** No tuvo vistas',
+            '“Gabardina beige”.** Tuvo 9 vistas',
+            '“Popelina blanca”.** No tuvo vistas',
             String.raw`\*\*Tela\*\* \!\[x\]\(y\) \<b\>`,
         ]) {
             expect(body.markdown).toContain(text);

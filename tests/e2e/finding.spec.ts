@@ -77,7 +77,7 @@ test('a misspelled search says what it looked for, and labels mere mentions', as
     const home = homeOn(page);
 
     await home.search('mesclilla');
-    await expect(page.getByText('Mostrando resultados de «mezclilla»')).toBeVisible();
+    await expect(page.getByText('Mostrando resultados de “mezclilla”')).toBeVisible();
     await home.expectTitles(DENIM, 'Recta Juki pesada');
     const secondGroup = page.getByRole('heading', { name: 'Lo mencionan en la descripción' });
     await expect(secondGroup.locator('..')).toContainText('Recta Juki pesada');
@@ -184,7 +184,7 @@ test('with no results, one tap drops the filter in the way, or starts a request'
     await home.search('mezclilla');
     await expect(page.getByText('Ningún anuncio coincide: quita los filtros')).toBeVisible();
     await expectAccessible(page);
-    await home.button('Quitar «Puebla» y ver 1 anuncio').click();
+    await home.button('Quitar “Puebla” y ver 1 anuncio').click();
     await home.expectTitles(DENIM);
 
     await home.search('over 5 hilos');

@@ -49,7 +49,7 @@ test('the automatic summary needs data, and can be had once a day', async ({ ser
     await showInterest(await server.member({ state: 'JAL' }), listing, 'view', 'contact_whatsapp');
     await page.reload();
     await generate.click();
-    await expect(page.getByText('«Lona **gruesa** [roja](x)», con 1 vista y 1 contacto')).toBeVisible();
+    await expect(page.getByText('“Lona **gruesa** [roja](x)”, con 1 vista y 1 contacto')).toBeVisible();
     await expect(page.getByText('Resumen automático')).toBeVisible();
     await expect(generate).toBeDisabled();
     await expect(generate).toContainText('Podrás generar otro en 24 h');

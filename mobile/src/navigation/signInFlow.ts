@@ -42,8 +42,6 @@ export function requireAccount(action?: () => void): void {
     navigationRef.navigate(currentUser() ? 'ProfileSetup' : 'Welcome');
 }
 
-export const useRequireAccount = () => requireAccount;
-
 /** Call after `signIn`, and again after saving the first profile. */
 export function finishSignIn(): void {
     const action = interrupted;

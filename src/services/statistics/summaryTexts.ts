@@ -4,7 +4,7 @@ const es = {
     overview: (days: number) => `Tus últimos ${days} días`,
     totals: (interest: string) => `Tus anuncios tuvieron **${interest}**.`,
     sold: (money: string) => `Registraste ventas por **${money}**.`,
-    bestListing: (title: string, interest: string) => `Tu mejor anuncio es «${title}», con ${interest}.`,
+    bestListing: (title: string, interest: string) => `Tu mejor anuncio es “${title}”, con ${interest}.`,
     bestState: (state: string, interest: string) => `Donde más interés hay es **${state}**: ${interest}.`,
     bestCategory: (category: string, rate: string) =>
         `Tu mejor categoría es **${category}**. Contactos por anuncio: ${rate}.`,
@@ -14,9 +14,9 @@ const es = {
     addPrices: (count: number) =>
         `**Pon precio.** Tienes ${formatTally(count, 'offers', 'es')} a convenir, y así no te encuentra quien filtra por precio.`,
     seenNotContacted: (title: string, views: string) =>
-        `**Revisa «${title}».** Tuvo ${views} y ningún contacto: compara su precio con anuncios parecidos.`,
+        `**Revisa “${title}”.** Tuvo ${views} y ningún contacto: compara su precio con anuncios parecidos.`,
     unseen: (title: string) =>
-        `**Cambia el título de «${title}».** No tuvo vistas: usa las palabras que buscaría tu cliente, con marca o medida.`,
+        `**Cambia el título de “${title}”.** No tuvo vistas: usa las palabras que buscaría tu cliente, con marca o medida.`,
     shipTo: (state: string) => `**Aprovecha el interés de ${state}.** Di en tus anuncios si entregas o envías allá.`,
     describe: (count: number) =>
         `**Da más detalles.** Tienes ${formatTally(count, 'listings', 'es')} con poca descripción: agrega medidas y pedido mínimo.`,

@@ -10,6 +10,7 @@ import {
 import { type ReactNode, memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
+import { useLargeText, useTextScale } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -21,7 +22,7 @@ import { Text } from '../Text';
 import { STATUS_TONES } from './categoryLook';
 import { ListingThumbnail } from './ListingThumbnail';
 
-// On a narrower screen, or with large text, the photo gives way and the title gets more lines.
+// On a narrower screen the photo gives way and the title gets more lines. Large text goes under the photo.
 const ROOMY_WIDTH = 340;
 
 /** What the card draws, which a draft also has before it is published. */
@@ -42,8 +43,9 @@ interface ListingCardViewProps<Facts> {
 function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, footer }: ListingCardViewProps<Facts>) {
     const { common } = useTexts();
     const language = useLanguage();
-    const { width, fontScale } = useWindowDimensions();
-    const cramped = width / fontScale < ROOMY_WIDTH;
+    const cramped = useWindowDimensions().width / useTextScale() < ROOMY_WIDTH;
+    const stacked = useLargeText();
+    const bodyStyle = [styles.body, stacked && styles.stackedBody];
     const { title, price, unit, quantityLeft, condition, status } = listing;
     const active = status === 'active';
     const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
@@ -59,7 +61,7 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                     thumbnail={listing.thumbnail}
                     category={listing.category}
                     faded={!active}
-                    style={[styles.photo, cramped && styles.narrowPhoto]}
+                    style={[styles.photo, cramped && styles.narrowPhoto, stacked && styles.stackedPhoto]}
                 />
                 <View style={styles.flag}>
                     {active ? (
@@ -69,12 +71,12 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                     )}
                 </View>
             </View>
-            <View style={styles.facts}>
+            <View style={[styles.facts, !stacked && styles.beside]}>
                 <Text
                     variant="bodyStrong"
                     color={active ? 'text' : 'muted'}
-                    numberOfLines={cramped ? Math.ceil(3 * fontScale) : 2}
-                    style={!!corner && styles.besideCorner}
+                    numberOfLines={cramped ? 4 : 2}
+                    style={!!corner && !stacked && styles.besideCorner}
                 >
                     {title}
                 </Text>
@@ -102,11 +104,11 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
     return (
         <Card flush testID="listing-card">
             {onPress ? (
-                <Pressable onPress={() => onPress(listing)} style={styles.body}>
+                <Pressable onPress={() => onPress(listing)} style={bodyStyle}>
                     {content}
                 </Pressable>
             ) : (
-                <View style={styles.body}>{content}</View>
+                <View style={bodyStyle}>{content}</View>
             )}
             {corner ? <View style={styles.corner}>{corner}</View> : null}
             {footer ? <Divider /> : null}
@@ -123,7 +125,7 @@ export function ListingCardSkeleton({ count = 4 }: { count?: number }) {
             {Array.from({ length: count }, (_, index) => (
                 <Card key={index} flush style={styles.body}>
                     <Skeleton width={size.thumbnail} height={size.thumbnail} round="lg" />
-                    <View style={[styles.facts, styles.bones]}>
+                    <View style={[styles.facts, styles.beside, styles.bones]}>
                         <Skeleton width="85%" />
                         <Skeleton width="45%" height={space.lg} />
                         <Skeleton width="65%" height={space.smd} />
@@ -136,10 +138,13 @@ export function ListingCardSkeleton({ count = 4 }: { count?: number }) {
 
 const styles = StyleSheet.create({
     body: { flexDirection: 'row', gap: space.smd, padding: space.sm, paddingRight: space.smd },
+    stackedBody: { flexDirection: 'column' },
     photo: { width: size.thumbnail, minHeight: size.thumbnail, flexGrow: 1 },
     narrowPhoto: { width: size.thumbnail - space.md },
+    stackedPhoto: { width: 'auto', marginRight: size.touch },
     flag: { position: 'absolute', top: space.xs, left: space.xs, right: 0 },
-    facts: { flex: 1, justifyContent: 'center', gap: space.xxs },
+    beside: { flex: 1 },
+    facts: { justifyContent: 'center', gap: space.xxs },
     besideCorner: { marginRight: space.xl },
     place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     placeName: { flex: 1 },

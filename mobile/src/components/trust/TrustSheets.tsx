@@ -4,7 +4,7 @@ import { ActionSheet } from '..';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { navigationRef } from '../../navigation/navigationRef';
-import { useRequireAccount } from '../../navigation/signInFlow';
+import { requireAccount } from '../../navigation/signInFlow';
 import { block } from '../../services/blocks';
 import type { Decision } from '../../services/moderation';
 import { currentUser, useUser } from '../../stores/session';
@@ -27,7 +27,6 @@ const backToTabs = () => navigationRef.dispatch(StackActions.popTo('Tabs'));
 
 export function TrustSheets({ posterId, posterName, listingId, visible, onClose }: TrustSheetsProps) {
     const { trust } = useTexts();
-    const requireAccount = useRequireAccount();
     const isModerator = useUser()?.role === 'moderator';
     const disabledReason = useOfflineReason();
     const [reporting, setReporting] = useState(false);

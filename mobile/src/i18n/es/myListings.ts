@@ -46,12 +46,12 @@ export const myListings = {
     },
     soldQuestion: {
         title: '¿Pasarlo a Vendidos?',
-        message: (title: string) => `«${title}» deja de salir en las búsquedas y ya no se puede editar.`,
+        message: (title: string) => `“${title}” deja de salir en las búsquedas y ya no se puede editar.`,
         confirm: 'Sí, pasar a Vendidos',
     },
     deleteQuestion: {
         title: '¿Eliminar este anuncio?',
-        message: (title: string) => `«${title}» se elimina con sus fotos. No se puede deshacer.`,
+        message: (title: string) => `“${title}” se elimina con sus fotos. No se puede deshacer.`,
         confirm: 'Sí, eliminar',
     },
     zeroSells: 'Con 0, el anuncio pasa a Vendidos.',
@@ -64,7 +64,7 @@ export const myListings = {
     matches: {
         title: { offer: 'Quién busca esto', request: 'Quién vende esto' },
         screenTitle: 'Coincidencias',
-        about: (title: string) => `Para tu anuncio «${title}». Primero los de tu estado.`,
+        about: (title: string) => `Para tu anuncio “${title}”. Primero los de tu estado.`,
         seeAll: 'Ver todas las coincidencias',
         noneTitle: 'Aún no hay coincidencias',
         none: {
