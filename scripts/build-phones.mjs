@@ -3,4 +3,6 @@ import { run } from './stamps.mjs';
 // Hermes's compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
-run(`npx expo export --platform android --platform ios --output-dir dist/phones ${bytecode}`, { cwd: 'mobile' });
+run(`npx expo export --platform android --platform ios --source-maps --output-dir dist/phones ${bytecode}`, {
+    cwd: 'mobile',
+});

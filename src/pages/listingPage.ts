@@ -9,6 +9,7 @@ import {
     WEB_APP_PATH,
     formatPrice,
     formatQuantity,
+    previewOf,
     publicListingPath,
     stateName,
 } from '@mercado-textil/domain';
@@ -58,7 +59,7 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
             <link rel="canonical" href="${openGraph.url}" />`,
         // The card-size copy shows behind the photo while that loads.
         body: html`<article>
-                ${photo && html`<img src="${photo}" alt="" style="background-image: url(${listing.thumbnail})" />`}
+                ${photo && html`<img src="${previewOf(photo)}" alt="" style="background-image: url(${listing.thumbnail})" />`}
                 <div>
                     ${tag && html`<p class="tag">${tag}</p>`}
                     <h1>${title}</h1>

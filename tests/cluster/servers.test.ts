@@ -224,7 +224,7 @@ it('moves from the embedded database and disk to PostgreSQL and S3, by backup an
         expect((await seller.get('/listings', { q: 'mesclilla' })).body.items).toHaveLength(1);
         await seller.get(new URL(listing.photos[0]).pathname).expect(200);
         await seller.publish();
-        expect((await runCommand(target, 'backup', `${folder}-2`)).stdout).toContain('2 listings and 2 files');
+        expect((await runCommand(target, 'backup', `${folder}-2`)).stdout).toContain('2 listings and 3 files');
     } finally {
         await after.stop();
         await Promise.all([small.remove(), large.remove()]);

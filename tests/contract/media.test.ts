@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { previewOf } from '@mercado-textil/domain';
 import { subDays } from 'date-fns/subDays';
 import sharp from 'sharp';
 import { storePhoto, sweepUnusedPhotos } from '../../src/services/media/photos.service';
@@ -27,11 +28,14 @@ it('turns a photo upright, caps it at 1600 px and drops its metadata', async () 
     expect({ width, height, exif, orientation }).toEqual({ width: 1200, height: 1600 });
 });
 
-it('keeps the card copy of a grainy photo within 15 kB', async () => {
+it('keeps a grainy photo’s card copy within 15 kB, and its preview within 70 kB', async () => {
     const grain = sharp(randomBytes(400 * 400 * 3), { raw: { width: 400, height: 400, channels: 3 } });
     const seller = await server.member();
-    const { thumbnail } = await seller.publish({ photos: [await seller.upload(await grain.png().toBuffer())] });
+    const { thumbnail, photos } = await seller.publish({ photos: [await seller.upload(await grain.png().toBuffer())] });
     expect((await download(thumbnail).expect('Content-Type', 'image/webp')).body.length).toBeLessThanOrEqual(15_000);
+    expect((await download(previewOf(photos[0])).expect('Content-Type', 'image/webp')).body.length).toBeLessThanOrEqual(
+        70_000,
+    );
 });
 
 it.each([

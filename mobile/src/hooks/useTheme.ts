@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { PALETTES, type Palette } from '../constants/theme';
 import { usePreferences } from '../stores/preferences';
 
@@ -12,8 +13,14 @@ const THEMES: Record<Theme['scheme'], Theme> = {
     dark: { scheme: 'dark', colors: PALETTES.dark },
 };
 
+const systemScheme = (): Theme['scheme'] => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// One listener for the app: on the web, useColorScheme queries the browser in every text and icon.
+const useSystemScheme = create(systemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(systemScheme(), true));
+
 export function useTheme(): Theme {
-    const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const system = useSystemScheme();
     const chosen = usePreferences((preferences) => preferences.theme);
     return THEMES[chosen === 'system' ? system : chosen];
 }

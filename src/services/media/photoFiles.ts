@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { previewOf } from '@mercado-textil/domain';
 import type { Context } from '../../context';
 
 export const MEDIA_PATH = '/media';
@@ -7,13 +8,14 @@ export const newPhotoKey = () => randomBytes(12).toString('hex');
 
 export const fullFile = (key: string) => `${key}.jpg`;
 export const cardFile = (key: string) => `${key}.webp`;
+export const previewFile = (key: string) => previewOf(fullFile(key));
 export const privateFile = (key: string) => `private-${key}.jpg`;
 
 /** The names that anyone may fetch. A private file's name never fits. */
-export const PUBLIC_FILE = /^[0-9a-f]{24}\.(jpg|webp)$/;
+export const PUBLIC_FILE = /^[0-9a-f]{24}(\.jpg|\.webp|-preview\.webp)$/;
 
 export const filesOf = (photo: { key: string; private: boolean }) =>
-    photo.private ? [privateFile(photo.key)] : [fullFile(photo.key), cardFile(photo.key)];
+    photo.private ? [privateFile(photo.key)] : [fullFile, previewFile, cardFile].map((file) => file(photo.key));
 
 type Site = Pick<Context, 'publicUrl'>;
 export const photoUrl = ({ publicUrl }: Site, key: string) => `${publicUrl}${MEDIA_PATH}/${fullFile(key)}`;

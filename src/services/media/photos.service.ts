@@ -1,8 +1,17 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import { PUBLIC_FILE, cardFile, filesOf, fullFile, keyInUrl, newPhotoKey, privateFile } from './photoFiles';
-import { cardPicture, cleanPicture } from './pictures';
+import {
+    PUBLIC_FILE,
+    cardFile,
+    filesOf,
+    fullFile,
+    keyInUrl,
+    newPhotoKey,
+    previewFile,
+    privateFile,
+} from './photoFiles';
+import { cleanPicture, smallerCopies } from './pictures';
 
 const UNUSED_DAYS = 30;
 const SWEEP_BATCH = 200;
@@ -16,7 +25,11 @@ export async function storePhoto(context: Context, ownerId: string, upload: Buff
     await db.insertInto('photos').values({ key, ownerId, private: isPrivate }).execute();
     try {
         await files.put(isPrivate ? privateFile(key) : fullFile(key), picture);
-        if (!isPrivate) await files.put(cardFile(key), await cardPicture(picture));
+        if (!isPrivate) {
+            const { card, preview } = await smallerCopies(picture);
+            await files.put(cardFile(key), card);
+            await files.put(previewFile(key), preview);
+        }
     } catch (error) {
         await discardPhotos(context, [key]);
         throw error;

@@ -1,11 +1,11 @@
 import { PHOTO_LIMITS } from '@mercado-textil/domain';
 import { Semaphore } from 'async-mutex';
-import sharp from 'sharp';
+import sharp, { type ResizeOptions } from 'sharp';
 import { Failure } from '../../failure';
 
-const CARD_EDGE = 288;
-const CARD_BYTES = 15_000;
-const CARD_QUALITIES = [70, 50, 30, 10, 1];
+const CARD = { width: 288, height: 288, maxBytes: 15_000 };
+const PREVIEW = { width: 800, height: 800, fit: 'inside', withoutEnlargement: true, maxBytes: 70_000 } as const;
+const QUALITIES = [70, 50, 30, 10, 1];
 
 sharp.cache(false);
 
@@ -41,12 +41,18 @@ export async function cleanPicture(bytes: Buffer): Promise<Buffer> {
     );
 }
 
-/** The square that cards show. Fabric close-ups compress badly, so quality drops until it fits its budget. */
-export async function cardPicture(picture: Buffer): Promise<Buffer> {
-    let card = picture;
-    for (const quality of CARD_QUALITIES) {
-        card = await sharp(picture).resize(CARD_EDGE, CARD_EDGE).webp({ quality }).toBuffer();
-        if (card.length <= CARD_BYTES) break;
+/** Fabric close-ups compress badly, so quality drops until a copy fits its budget. */
+async function smallerCopy(picture: Buffer, { maxBytes, ...shape }: ResizeOptions & { maxBytes: number }) {
+    let copy = picture;
+    for (const quality of QUALITIES) {
+        copy = await sharp(picture).resize(shape).webp({ quality }).toBuffer();
+        if (copy.length <= maxBytes) break;
     }
-    return card;
+    return copy;
+}
+
+/** The square that cards show, and the preview that a listing's screen and page show. */
+export async function smallerCopies(picture: Buffer) {
+    const [card, preview] = await Promise.all([smallerCopy(picture, CARD), smallerCopy(picture, PREVIEW)]);
+    return { card, preview };
 }

@@ -1,11 +1,11 @@
-import type { ListingCard } from '@mercado-textil/domain';
-import { Image } from '../Image';
+import { type ListingCard, previewOf } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { motion, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { Icon, ListingThumbnail, Pressable, Text } from '..';
+import { Image } from '../Image';
 import { PhotoViewer } from './PhotoViewer';
 
 const ASPECT = 4 / 3;
@@ -61,7 +61,12 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
                     >
                         {at > 0 && backdrop(null)}
                         {at <= reached && (
-                            <Image source={photo} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+                            <Image
+                                source={previewOf(photo)}
+                                alt=""
+                                accessibilityLabel=""
+                                style={StyleSheet.absoluteFill}
+                            />
                         )}
                     </Pressable>
                 ))}
