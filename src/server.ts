@@ -12,7 +12,7 @@ import { checkAccess } from './services/accounts/access';
 import { identify } from './services/accounts/sessions.service';
 import { ensureSearchIndex } from './services/search/indexing.service';
 
-export interface RunningServer {
+interface RunningServer {
     context: Context;
     port: number;
     /** Resolves when the background tasks that are due have run. */

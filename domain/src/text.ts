@@ -23,3 +23,5 @@ export function cleanParagraphs(text: string): string {
 }
 
 export const cleanLine = (text: string) => cleanParagraphs(text).replace(/\s+/g, ' ');
+
+export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

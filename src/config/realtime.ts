@@ -3,7 +3,7 @@ import { createAdapter } from '@socket.io/redis-adapter';
 import { Server } from 'socket.io';
 import type { Redis } from './redis';
 
-export interface SocketOwner {
+interface SocketOwner {
     id: string;
     sessionId: string;
 }

@@ -38,7 +38,7 @@ export const slicePassage = ({ written, folded }: Passage, { start, end }: Span)
     folded: folded.slice(start, end),
 });
 
-export const textBefore = (text: string, at: number) => text.slice(Math.max(0, at - REACH), at);
+const textBefore = (text: string, at: number) => text.slice(Math.max(0, at - REACH), at);
 export const textAfter = (text: string, at: number) => text.slice(at, at + REACH);
 
 /** The words of the same clause that lead up to a place. */

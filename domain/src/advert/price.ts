@@ -8,7 +8,7 @@ import type { PriceMention } from './priceMentions';
 import type { Count } from './counts';
 import type { PriceChoice, PriceQuestion } from './types';
 
-export interface PriceReading {
+interface PriceReading {
     price?: number;
     unit?: Unit;
     question?: PriceQuestion;

@@ -3,7 +3,7 @@ import { type Passage, type Span, slicePassage, words } from './passage';
 import { scan } from './product';
 import { type Subject, isExact, namesGoods, readSubject } from './subject';
 
-export interface ListEntry extends Span {
+interface ListEntry extends Span {
     subject: Subject;
     naming: string;
 }

@@ -24,7 +24,6 @@ export const serverInfo = z.object({
     demo: z.boolean(),
     operator: z.object({ name: z.string().nullable(), address: z.string().nullable(), email: z.string().nullable() }),
 });
-export type ServerInfo = z.output<typeof serverInfo>;
 
 export const commonRoutes = {
     live: route({

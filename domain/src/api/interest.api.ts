@@ -8,9 +8,9 @@ import { type FailureTable, route } from './route';
 
 export * from '../interest';
 
-export const CONTACT_TYPES = ['contact_whatsapp', 'contact_call'] as const;
-export const NOTIFICATION_TYPES = [...ALERT_TYPES, 'verification', 'moderation', 'reminder'] as const;
-export const FAVORITE_NOTE_MAX = 300;
+const CONTACT_TYPES = ['contact_whatsapp', 'contact_call'] as const;
+const NOTIFICATION_TYPES = [...ALERT_TYPES, 'verification', 'moderation', 'reminder'] as const;
+const FAVORITE_NOTE_MAX = 300;
 export const POSTERS_A_DAY = 100;
 /** Counting unread notifications stops here. */
 export const UNREAD_CAP = 100;
@@ -18,7 +18,7 @@ export const UNREAD_CAP = 100;
 export type ContactType = (typeof CONTACT_TYPES)[number];
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
-export const favoriteNote = textField({ max: FAVORITE_NOTE_MAX, multiline: true });
+const favoriteNote = textField({ max: FAVORITE_NOTE_MAX, multiline: true });
 
 /** A listing that can no longer be opened shows as it was when it was saved. */
 export const favorite = listingCard.extend({
@@ -30,7 +30,7 @@ export const favorite = listingCard.extend({
 });
 export type Favorite = z.output<typeof favorite>;
 
-export const contactedListing = listingCard.extend({ contactedAt: instantField });
+const contactedListing = listingCard.extend({ contactedAt: instantField });
 export type ContactedListing = z.output<typeof contactedListing>;
 
 export const marks = z.object({ favorites: z.array(idField), contacted: z.array(idField) });

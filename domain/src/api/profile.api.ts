@@ -5,7 +5,7 @@ import { idField, instantField, stateField, textField, typedField } from './fiel
 import { route } from './route';
 
 export const BUSINESS_TYPES = ['workshop', 'factory', 'distributor', 'supplier', 'other'] as const;
-export const VERIFICATION_STATES = ['none', 'pending', 'verified', 'rejected'] as const;
+const VERIFICATION_STATES = ['none', 'pending', 'verified', 'rejected'] as const;
 /** The notifications whose alerts a member can turn off. */
 export const ALERT_TYPES = ['favorite', 'contact', 'match', 'saved_search', 'price_drop'] as const;
 
@@ -26,7 +26,7 @@ export const profileInput = z.object({
     logoUrl: z.string().max(500).nullish(),
 });
 
-export const profileChanges = profileInput
+const profileChanges = profileInput
     .extend({ language: z.enum(LANGUAGES), alerts: z.partialRecord(z.enum(ALERT_TYPES), z.boolean()) })
     .partial();
 

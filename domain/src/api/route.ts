@@ -49,5 +49,5 @@ export type Received<R extends Route, Part extends 'query' | 'body'> = R[Part] e
 export type ReplyOf<R extends Route> = R['response'] extends z.ZodType ? z.output<R['response']> : undefined;
 
 /** An expected failure. `{name}` in a message is filled in where it is raised. */
-export type FailureDeclaration = Bilingual & { status: number };
+type FailureDeclaration = Bilingual & { status: number };
 export type FailureTable = Record<string, FailureDeclaration>;

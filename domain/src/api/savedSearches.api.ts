@@ -5,7 +5,7 @@ import { searchFilters } from './search.api';
 
 export const MAX_SAVED_SEARCHES = 50;
 
-export const savedSearch = z.object({ id: idField, filters: searchFilters, createdAt: instantField });
+const savedSearch = z.object({ id: idField, filters: searchFilters, createdAt: instantField });
 export type SavedSearch = z.output<typeof savedSearch>;
 
 export const savedSearchRoutes = {

@@ -65,7 +65,7 @@ export const searchFilters = z
     });
 export type SearchFilters = z.output<typeof searchFilters>;
 
-export const searchResult = listingCard.extend({
+const searchResult = listingCard.extend({
     /** The words are only in its description. Such results come after all the others. */
     mentionOnly: z.boolean().optional(),
 });

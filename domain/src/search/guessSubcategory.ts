@@ -4,7 +4,7 @@ import { tradeLexicon } from './lexicon';
 import { readTerms, termKey } from './terms';
 import { lazy } from './wordLists';
 
-export interface SubcategoryMatch {
+interface SubcategoryMatch {
     subcategory: Subcategory;
     /** About 1 for one plain trade word; less for a brand or a word far into the text, more for several. */
     score: number;

@@ -13,7 +13,7 @@ export interface KnownWord {
     sound: string;
 }
 
-export interface Lexicon {
+interface Lexicon {
     words: readonly KnownWord[];
     /** Whether a folded word is a real one, in any number or gender. */
     has(word: string): boolean;

@@ -6,7 +6,7 @@ import { size } from '../constants/theme';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useOnline } from '../hooks/useOnline';
 import { makeStyles, useTheme } from '../hooks/useTheme';
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineStrip } from './OfflineStrip';
 import { WindowInsets } from './windowInsets';
 
 /** What every screen gets: room for the keyboard, a readable width on a desktop, and the offline strip. */
@@ -26,7 +26,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <KeyboardAvoidingView behavior="padding" style={styles.window}>
             <StatusBar style={online && scheme === 'light' ? 'dark' : 'light'} />
             <View role="main" style={styles.page}>
-                {!online && <OfflineBanner />}
+                {!online && <OfflineStrip />}
                 <WindowInsets value={insets}>
                     <SafeAreaInsetsContext value={insetsLeft}>{children}</SafeAreaInsetsContext>
                 </WindowInsets>

@@ -3,7 +3,7 @@ import { type ColorName, TYPE_SCALE, type TextVariant } from '../constants/theme
 import { font, maxScaleOf } from '../constants/typography';
 import { useTheme } from '../hooks/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
     variant?: TextVariant;
     color?: ColorName;
     center?: boolean;

@@ -98,7 +98,7 @@ export const size = { touch: 48, control: 52, thumbnail: 104, dialog: 400, page:
 export const iconSize = { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 export const border = { hairline: 1, strong: 2 } as const;
 export const shadow = { card: '0 2px 8px #0000000D', raised: '0 8px 24px #00000033' } as const;
-export const motion = { quick: 150, slide: 220, pulse: 800, pressedScale: 0.97, pressedOpacity: 0.8 } as const;
+export const motion = { quick: 150, pulse: 800, pressedScale: 0.97, pressedOpacity: 0.8 } as const;
 export const opacity = { faded: 0.45 } as const;
 
 export const TYPE_SCALE = {

@@ -16,7 +16,7 @@ import { setSearch, useSearch } from '../stores/search';
 import { useDebounced } from './useDebounced';
 
 /** A search whose amounts are still the text that was typed. */
-export type FilterValues = Omit<SearchFilters, 'priceMin' | 'priceMax'> & { priceMin?: string; priceMax?: string };
+type FilterValues = Omit<SearchFilters, 'priceMin' | 'priceMax'> & { priceMin?: string; priceMax?: string };
 export type FilterForm = ReturnType<typeof useFilterForm>;
 
 const TYPED_FIELDS = [

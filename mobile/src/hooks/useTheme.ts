@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { PALETTES, type Palette } from '../constants/theme';
 import { usePreferences } from '../stores/preferences';
 
-export interface Theme {
+interface Theme {
     scheme: 'light' | 'dark';
     colors: Palette;
 }

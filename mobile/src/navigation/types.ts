@@ -8,12 +8,7 @@ import type { StatisticsParams } from './routes/statistics.routes';
 import type { TrustParams } from './routes/trust.routes';
 import type { TabParams } from './routes/tabs.routes';
 
-export type StackParams = AccountParams &
-    BrowseParams &
-    InterestParams &
-    PostingParams &
-    StatisticsParams &
-    TrustParams;
+type StackParams = AccountParams & BrowseParams & InterestParams & PostingParams & StatisticsParams & TrustParams;
 export type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

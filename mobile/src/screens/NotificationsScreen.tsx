@@ -4,7 +4,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { EmptyState, PagedList, Screen } from '../components';
 import { DeniedAlertsTip } from '../components/interest/DeniedAlertsTip';
-import { NotificationRow, NotificationSkeleton } from '../components/interest/NotificationRow';
+import { NotificationRow, NotificationRowSkeleton } from '../components/interest/NotificationRow';
 import { useTexts } from '../i18n';
 import { goToTab } from '../navigation/navigationRef';
 import { markRead, notificationsQuery } from '../services/notifications';
@@ -29,7 +29,7 @@ export default function NotificationsScreen() {
                 query={query}
                 header={<DeniedAlertsTip />}
                 renderItem={renderRow}
-                skeleton={<NotificationSkeleton />}
+                skeleton={<NotificationRowSkeleton />}
                 empty={
                     <EmptyState
                         icon="notifications-outline"

@@ -12,7 +12,7 @@ type Part<Name extends string, Value> = [Value] extends [undefined]
       ? { [Key in Name]?: Value }
       : { [Key in Name]: Value };
 
-export type CallOptions<R extends Route> = Part<'params', ParamsOf<R>> &
+type CallOptions<R extends Route> = Part<'params', ParamsOf<R>> &
     Part<'query', Sent<R, 'query'>> &
     Part<'body', Sent<R, 'body'>> &
     Part<'file', R['upload'] extends true ? UploadFile : undefined> &

@@ -8,8 +8,6 @@ import { send } from './transport';
 let held: Partial<Tokens> | null = null;
 let refreshing: Promise<void> | null = null;
 
-export const isSignedIn = () => held !== null;
-
 /** The body that names this sign-in to the server. */
 export const heldToken = () => ({ ...tokenVault.delivery, refreshToken: held?.refreshToken });
 
@@ -46,7 +44,7 @@ async function trade(): Promise<void> {
 }
 
 /** Gets new tokens, once for all who ask at the same time. Afterwards a refused member is a guest. */
-export function refreshTokens(): Promise<void> {
+function refreshTokens(): Promise<void> {
     refreshing ??= trade().finally(() => (refreshing = null));
     return refreshing;
 }

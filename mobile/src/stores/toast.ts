@@ -6,7 +6,7 @@ export interface ToastAction {
     onPress: () => void;
 }
 
-export interface Toast {
+interface Toast {
     tone: 'success' | 'error' | 'info';
     message: string;
     action?: ToastAction;

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { photoUrl, thumbnailUrl } from '../media/photoFiles';
 
 /** What `toCard` needs, from `listings` joined to its owner in `users`. */
-export const CARD_COLUMNS = [
+const CARD_COLUMNS = [
     'listings.id',
     'listings.ownerId',
     'listings.kind',

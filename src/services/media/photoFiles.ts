@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { previewOf } from '@mercado-textil/domain';
 import type { Context } from '../../context';
 
-export const MEDIA_PATH = '/media';
+const MEDIA_PATH = '/media';
 
 export const newPhotoKey = () => randomBytes(12).toString('hex');
 

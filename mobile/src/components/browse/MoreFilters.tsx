@@ -1,8 +1,7 @@
-import { UNITS, unitName } from '@mercado-textil/domain';
+import { UNITS, capitalized, unitName } from '@mercado-textil/domain';
 import { useState } from 'react';
 import type { FilterForm } from '../../hooks/useFilterForm';
 import { useLanguage, useTexts } from '../../i18n';
-import { capitalized } from '../../services/browse/activeFilters';
 import { filterAttributes } from '../../services/browse/filters';
 import { Card, Icon, Row, RowGroup, SwitchRow } from '..';
 import { AttributeFilter } from './AttributeFilter';

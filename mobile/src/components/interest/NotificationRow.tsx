@@ -31,7 +31,7 @@ export function NotificationRow({ notification }: { notification: Notification }
     );
 }
 
-export function NotificationSkeleton() {
+export function NotificationRowSkeleton() {
     return (
         <SkeletonGroup>
             {[0, 1, 2].map((row) => (

@@ -1,4 +1,4 @@
-import { CONDITION_NAMES, type Condition, UNITS, unitName } from '@mercado-textil/domain';
+import { CONDITION_NAMES, type Condition, UNITS, capitalized, unitName } from '@mercado-textil/domain';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { conditionOf, unitOf } from '../../services/posting/draftForm';
@@ -8,8 +8,6 @@ import { Findable } from './Findable';
 import { DraftPreview } from './DraftPreview';
 import { PriceQuestionBox } from './PriceQuestionBox';
 import { PriceField, QuantityField } from './TermFields';
-
-const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
 
 export function TermsStep({ draft, errors, change }: StepProps) {
     const words = useTexts().posting.terms;

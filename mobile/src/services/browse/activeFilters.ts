@@ -7,6 +7,7 @@ import {
     COUNT_CAP,
     type Language,
     type SearchFilters,
+    capitalized,
     findSubcategory,
     formatAttribute,
     formatMoney,
@@ -18,15 +19,13 @@ import type { Texts } from '../../i18n';
 
 type Words = Texts['browse']['filters'];
 
-export interface ActiveFilter {
+interface ActiveFilter {
     label: string;
     /** The change that removes it. */
     removal: Partial<SearchFilters>;
 }
 
 export const formatCount = (count: number) => `${formatNumber(count)}${count >= COUNT_CAP ? '+' : ''}`;
-
-export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function priceLabel({ priceMin, priceMax }: SearchFilters, words: Words): string | undefined {
     if (priceMin === undefined) return priceMax === undefined ? undefined : words.upTo(formatMoney(priceMax));

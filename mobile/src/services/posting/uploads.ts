@@ -18,7 +18,7 @@ const REFUSALS: Record<string, PhotoProblem> = {
 };
 
 /** What is known of a photo only while the app runs. One that is not uploaded and has no phase waits its turn. */
-export interface Transfer {
+interface Transfer {
     uri?: string;
     phase?: 'preparing' | 'uploading' | 'failed';
     share?: number;

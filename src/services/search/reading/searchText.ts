@@ -21,7 +21,7 @@ import { completionsOf, nearestWord } from './spelling';
 /** One thing that a listing must have: any of these keys. */
 export type Need = string[];
 
-export interface SearchText {
+interface SearchText {
     needs: Need[];
     /** The text as it was understood, when a word was changed. */
     corrected?: string;

@@ -13,7 +13,7 @@ const CATEGORY_WORDS: Record<Category, string> = { machinery: '', fabrics: '', t
 /** These are for machines without being any, so "agujas para máquina" finds them and "máquina recta" does not. */
 const PARTS = ['motores', 'refacciones', 'agujas', 'equipo-taller'];
 
-export interface Filing {
+interface Filing {
     always: Term[];
     byDefault: Term[];
     /** Keys of all the products that a title can name. */

@@ -6,7 +6,7 @@ import { useTexts } from '../i18n';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineBanner() {
+export function OfflineStrip() {
     const styles = useStyles();
     const { common } = useTexts();
     const { top } = useSafeAreaInsets();
