@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './tests/support/chromium';
 
@@ -5,6 +6,7 @@ export default defineConfig({
     testDir: 'tests/e2e',
     testMatch: '*.spec.ts',
     fullyParallel: true,
+    workers: Math.min(Math.max(2, availableParallelism() - 1), 6),
     forbidOnly: true,
     timeout: 90_000,
     expect: { timeout: 15_000 },

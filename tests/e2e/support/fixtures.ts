@@ -1,4 +1,3 @@
-import { cp } from 'node:fs/promises';
 import { type BrowserContextOptions, type Page, test as base, expect } from '@playwright/test';
 import { clientFor } from '../../support/client';
 import { emptyStore } from '../../support/database';
@@ -52,23 +51,12 @@ interface Fixtures {
 
 const stored = (name: string, state: object) => ({ name, value: JSON.stringify({ state, version: 0 }) });
 
-export const test = base.extend<Fixtures, { migratedFolder: string }>({
-    // Copying a migrated embedded database is much quicker than making one.
-    migratedFolder: [
-        async ({ browserName: _ }, use) => {
-            const store = await emptyStore();
-            await (await spawnServer(store.variables)).stop();
-            await use(store.variables.DATA_DIR);
-            await store.remove();
-        },
-        { scope: 'worker' },
-    ],
+export const test = base.extend<Fixtures>({
     settings: [{}, { option: true }],
     outside: async ({ browserName: _ }, use) => use([]),
 
-    async server({ migratedFolder, settings }, use) {
+    async server({ settings }, use) {
         const store = await emptyStore();
-        await cp(migratedFolder, store.variables.DATA_DIR, { recursive: true });
         const server = await startMarket({ ...store.variables, TRUST_PROXY: '1', ...settings });
         await use(server);
         await server.stop('SIGKILL');
