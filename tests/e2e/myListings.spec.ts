@@ -40,6 +40,8 @@ test('a seller features, reprices, pauses, resumes, marks sold and deletes from 
     await expectAccessible(page);
     await button('Reanudar').click();
     await tab('Activos 1').click();
+    expect(await page.getByText('No tienes anuncios activos').count()).toBe(0);
+    await expect(button('Registrar venta')).toBeEnabled();
 
     await page.context().setOffline(true);
     await expect(button('Registrar venta Sin conexión')).toBeDisabled();

@@ -16,6 +16,8 @@ export const listingQuery = (id: string) =>
 /** Call after anything that changes which listings show, or how. Pass the changed listing when the reply has it. */
 export function refreshListings(changed?: Listing): Promise<void> {
     if (changed) queryClient.setQueryData(listingQuery(changed.id).queryKey, changed);
+    // Kept, another tab of My listings would first open without the listing that has just moved into it.
+    queryClient.removeQueries({ queryKey: [LISTINGS, 'mine'], predicate: (query) => query.getObserversCount() === 0 });
     return queryClient.invalidateQueries({ queryKey: [LISTINGS] });
 }
 
