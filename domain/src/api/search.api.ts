@@ -20,8 +20,8 @@ import { complain } from './validate';
 export const SORTS = ['newest', 'price_asc', 'price_desc'] as const;
 export type Sort = (typeof SORTS)[number];
 
-/** Counts stop here, and the app shows "1,000+". */
-export const COUNT_CAP = 1000;
+/** Counts stop here, and the app shows "500+". */
+export const COUNT_CAP = 500;
 
 function attributeFilter(attribute: Attribute): z.ZodType<AttributeValue, AttributeValue> {
     switch (attribute.type) {

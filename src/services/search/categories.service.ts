@@ -11,7 +11,7 @@ import {
 } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { isBrowsable } from '../listings/visibility';
+import { postersClosedTo } from '../listings/visibility';
 import { statement } from './statement';
 
 /** All active listings, less those that the viewer cannot see. Only a few posters can have any of these. */
@@ -24,14 +24,9 @@ const tally = statement<
             select category, subcategory, sum(change) as count from (
                 select category, subcategory, change from search_tallies where kind = ${kind}
                 union all
-                select unseen.*, -1 from (
-                    select id from users where status <> 'active'
-                    union select blocked_id from blocks where blocker_id = ${viewer}
-                    union select blocker_id from blocks where blocked_id = ${viewer}
-                ) poster, lateral (
+                select unseen.*, -1 from ${postersClosedTo(viewer)} poster, lateral (
                     select category, subcategory from listings
-                    where owner_id = poster.id and kind = ${kind} and status = 'active'
-                        and not (select ${isBrowsable(viewer)}) offset 0
+                    where owner_id = poster.id and kind = ${kind} and status = 'active' offset 0
                 ) unseen
             ) changes group by 1, 2`;
 });

@@ -2,7 +2,7 @@ import { COUNT_CAP, SORTS, type Sort } from '@mercado-textil/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type CardRow, selectCards } from '../listings/presentation';
-import { isBrowsable } from '../listings/visibility';
+import { isBrowsable, postersClosedTo } from '../listings/visibility';
 import { fromSecondRung, ladderOf } from './index/ladder';
 import { ofKind } from './index/lexemes';
 import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
@@ -123,9 +123,13 @@ export function findListings(db: Database, viewer: string | null, criteria: Crit
     });
 }
 
+// A count passes many more rows than a page, so it tests them against sets of posters that are hashed once.
 const countStatement = statement<Wanted, { total: number }>(
     (value) => sql`select count(*) as total from (
-        ${visible(value, climb(value, sql`newest`, sql``))} limit ${sql.lit(COUNT_CAP)}) found`,
+        select from (${climb(value, sql`newest`, sql``)} offset 0) found
+        where (not ${value('verifiedOnly', 'boolean')} or owner_id in (select id from users where verified = 'verified'))
+            and owner_id not in ${postersClosedTo(value<string>('viewer', 'uuid'))}
+        limit ${sql.lit(COUNT_CAP)}) counted`,
 );
 
 /** How many listings there are, up to the cap. */

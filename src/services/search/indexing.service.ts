@@ -6,7 +6,7 @@ import { writeAnchors } from './anchors';
 import { toEntry } from './index/entries';
 
 /** Raise this with any change to the vocabulary, the tokeniser or the entries, and the next start rebuilds the index. */
-export const INDEX_VERSION = 3;
+export const INDEX_VERSION = 4;
 const BATCH = 1000;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 

@@ -114,7 +114,7 @@ describe('active filters', () => {
             'Color: azul',
             'Da factura',
         ]);
-        expect([999, 1000].map(formatCount)).toEqual(['999', '1,000+']);
+        expect([499, 500].map(formatCount)).toEqual(['499', '500+']);
     });
 
     it('can be removed one by one until only the text is left', () => {

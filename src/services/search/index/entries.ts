@@ -22,6 +22,7 @@ import {
     PLACES,
     type Place,
     bandLexeme,
+    boundLexemes,
     centavos,
     facetLexeme,
     keysOfTerm,
@@ -97,7 +98,7 @@ function keysByPlace(listing: ListingRow, fieldTexts: string[], namesProduct: bo
 }
 
 function attributeFacets(attribute: Attribute, value: AttributeValue): string[] {
-    if (attribute.type === 'number') return [facetLexeme(attribute.key)];
+    if (attribute.type === 'number') return boundLexemes(attribute, Number(value));
     if (attribute.type !== 'text') return [facetLexeme(attribute.key, value)];
     return termsOf(String(value))
         .flatMap(keysOfTerm)

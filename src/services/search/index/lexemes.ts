@@ -1,4 +1,4 @@
-import type { Kind, Term } from '@mercado-textil/domain';
+import type { Attribute, Kind, Term } from '@mercado-textil/domain';
 
 // How a listing's words and fields are named in `search_entries.terms`, and how queries over them are written.
 
@@ -56,3 +56,17 @@ export const priceBand = (price: number) =>
 
 /** `scope` is a subcategory, a category or empty. Within one, most bands are empty and cost nothing to look at. */
 export const bandLexeme = (scope: string, band: number | null) => facetLexeme('price', `${scope}:${band ?? 'none'}`);
+
+const ROUND_AMOUNTS = [1, 1.5, 2, 3, 5, 10, 30, 100, 300, 1000, 3000, 10_000];
+
+/**
+ * The round bounds that a numeric attribute's value lies within, loosest first. A listing has them all, and a filter asks
+ * for the tightest of its own, which spares it most of the listings that the exact test would turn down.
+ */
+export function boundLexemes({ key, filter, max }: Extract<Attribute, { type: 'number' }>, value: number): string[] {
+    const bounds =
+        filter === 'atLeast'
+            ? ROUND_AMOUNTS.filter((bound) => bound <= value)
+            : ROUND_AMOUNTS.filter((bound) => bound >= value && bound < max).reverse();
+    return ['', ...bounds].map((bound) => facetLexeme(key, bound));
+}

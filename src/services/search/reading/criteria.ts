@@ -15,6 +15,7 @@ import {
     allOf,
     anyOf,
     bandLexeme,
+    boundLexemes,
     facetLexeme,
     has,
     not,
@@ -44,7 +45,7 @@ export const meets = (need: Need, places: readonly Place[]) =>
     hasAny(need.flatMap((key) => placesOf(key, places).map((place) => wordLexeme(place, key))));
 
 function attributeFacets(attribute: Attribute, value: AttributeValue): string[][] {
-    if (attribute.type === 'number') return [[facetLexeme(attribute.key)]];
+    if (attribute.type === 'number') return [boundLexemes(attribute, Number(value)).slice(-1)];
     if (attribute.type !== 'text') return value === false ? [] : [[facetLexeme(attribute.key, value)]];
     return termsOf(String(value)).map((term) => needOf(term).map((key) => facetLexeme(attribute.key, key)));
 }
