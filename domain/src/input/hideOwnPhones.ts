@@ -2,8 +2,8 @@ import { HIDDEN_PHONE } from './hidePhones';
 import { formatPhone } from './phone';
 
 const SPELLED = ['cero|o', 'uno', 'dos', 'tres', 'cuatro', 'cinco', 'seis', 'siete', 'ocho', 'nueve'];
-/** Between two digits: any few signs, spaces or emoji, and one letter at most. */
-const GAP = '[^\\p{L}\\d]{0,6}(?:\\p{L}[^\\p{L}\\d]{0,3})??';
+/** Between two digits: a few signs, spaces or emoji, and one letter at most. */
+const GAP = '[^a-z0-9]{0,6}(?:[a-z][^a-z0-9]{0,3})??';
 
 const digitPattern = (digit: string) => `(?:${digit}|${SPELLED[Number(digit)]})`;
 const digitsPattern = (digits: string) => [...digits].map(digitPattern).join(GAP);
@@ -13,9 +13,16 @@ function phonePattern(phone: string): string {
     return `(?:${digitsPattern(area)}${GAP})?${digitsPattern(local.join(''))}`;
 }
 
-/** The text at the same length, with circled, raised and other fancy digits as plain ones. */
-const withPlainDigits = (text: string) =>
-    text.replace(/\p{N}/gu, (sign) => (/^\d$/.exec(sign.normalize('NFKC'))?.[0] ?? '_').padStart(sign.length, '_'));
+/**
+ * The text at the same length, with circled, raised and other fancy digits as plain ones, and every letter within a-z.
+ * Each writer needs a pattern of their own, and one over all of Unicode's letters is slow to compile.
+ */
+const toPlain = (text: string) =>
+    text
+        .replace(/\p{N}/gu, (sign) => (/^\d$/.exec(sign.normalize('NFKC'))?.[0] ?? '_').padStart(sign.length, '_'))
+        .replace(/(?![a-z])\p{L}/gu, (letter) =>
+            /[A-Z]/.test(letter) ? letter.toLowerCase() : 'x'.padStart(letter.length, '_'),
+        );
 
 /**
  * Masks a writer's own numbers, given in their stored form. Knowing the digits, it can go where `hidePhones` would take
@@ -23,10 +30,10 @@ const withPlainDigits = (text: string) =>
  */
 export function hideOwnPhones(text: string, phones: string[]): string {
     if (phones.length === 0) return text;
-    const plain = withPlainDigits(text);
+    const plain = toPlain(text);
     let masked = '';
     let copied = 0;
-    for (const { 0: phone, index } of plain.matchAll(new RegExp(phones.map(phonePattern).join('|'), 'giu'))) {
+    for (const { 0: phone, index } of plain.matchAll(new RegExp(phones.map(phonePattern).join('|'), 'gu'))) {
         // A fancy digit can take two code units, and the match begins at its second.
         masked += text.slice(copied, index).replace(/[\ud800-\udbff]$/, '') + HIDDEN_PHONE;
         copied = index + phone.length;
