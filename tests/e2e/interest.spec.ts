@@ -1,3 +1,4 @@
+import { previewOf } from '@mercado-textil/domain';
 import type { Page } from '@playwright/test';
 import { samplePhoto } from '../support/samples';
 import { expect, expectAccessible, test } from './support';
@@ -156,10 +157,11 @@ test('a shared link shows the listing, opens it in the web app, and ends when it
     await expect(page).toHaveURL(path);
 
     await button(page, 'Ampliar foto 2 de 2').scrollIntoViewIfNeeded();
-    await expect(button(page, 'Ampliar foto 2 de 2').locator('img')).toHaveAttribute('src', photos[1]);
+    await expect(button(page, 'Ampliar foto 2 de 2').locator('img')).toHaveAttribute('src', previewOf(photos[1]));
     await button(page, 'Ampliar foto 1 de 2').click();
     await button(page, 'Foto siguiente').click();
     const enlarged = page.getByRole('img', { name: 'Foto 2 de 2' });
+    await expect(enlarged).toHaveAttribute('src', photos[1]);
     await enlarged.click();
     await expect(enlarged).toHaveCSS('width', '1080px');
     await expectAccessible(page);
