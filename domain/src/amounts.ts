@@ -38,14 +38,19 @@ export type PriceBasis = keyof typeof PRICE_BASIS_NAMES;
 export const PRICE_TO_AGREE: Bilingual = { es: 'A convenir', en: 'Negotiable' };
 const PER: Bilingual = { es: 'por', en: 'per' };
 
-const plain = new Intl.NumberFormat('es-MX', { maximumFractionDigits: QUANTITY_PLACES });
-const withCentavos = new Intl.NumberFormat('es-MX', { minimumFractionDigits: PRICE_PLACES });
+/** As es-MX writes it. `Intl` would do the same, but its first use holds up a cheap phone's first screen. */
+function withPlaces(amount: number, fewest: number): string {
+    if (!Number.isFinite(amount)) return String(amount);
+    const [whole = '', decimals = ''] = Big(amount).round(QUANTITY_PLACES).toFixed().split('.');
+    const fraction = decimals.padEnd(fewest, '0');
+    return whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction && `.${fraction}`);
+}
 
-export const formatNumber = (amount: number) => plain.format(amount);
+export const formatNumber = (amount: number) => withPlaces(amount, 0);
 
 /** $1,250.50. Whole amounts drop their centavos unless `exact`. */
 export function formatMoney(amount: number, { exact = false } = {}): string {
-    return `$${(exact || !Number.isInteger(amount) ? withCentavos : plain).format(amount)}`;
+    return `$${withPlaces(amount, exact || !Number.isInteger(amount) ? PRICE_PLACES : 0)}`;
 }
 
 export const unitName = (unit: Unit, language: Language, count = 1) =>

@@ -1,4 +1,5 @@
-import { formatPrice, formatQuantity } from '../amounts';
+import fc from 'fast-check';
+import { formatMoney, formatNumber, formatPrice, formatQuantity } from '../amounts';
 import { marketDay } from '../days';
 import { cleanLine, cutText, foldText } from '../text';
 
@@ -9,6 +10,21 @@ it('shows amounts as Mexico writes them', () => {
     expect(formatPrice(null, 'kilo', 'es')).toBe('A convenir');
     expect(formatQuantity(12.375, 'kilo', 'en')).toBe('12.375 kilos');
     expect(formatQuantity(1, 'roll', 'es')).toBe('1 rollo');
+});
+
+it('writes any amount as Intl does', () => {
+    const plain = new Intl.NumberFormat('es-MX');
+    const exact = new Intl.NumberFormat('es-MX', { minimumFractionDigits: 2 });
+    const amounts = fc
+        .tuple(fc.integer({ min: -1e15, max: 1e15 }), fc.integer({ min: 0, max: 12 }))
+        .map(([digits, places]) => digits / 10 ** places)
+        .filter((amount) => amount >= 0 || amount <= -0.001);
+    fc.assert(
+        fc.property(amounts, (amount) => {
+            expect(formatNumber(amount)).toBe(plain.format(amount));
+            expect(formatMoney(amount, { exact: true })).toBe(`$${exact.format(amount)}`);
+        }),
+    );
 });
 
 it('changes day at midnight in Mexico City', () => {
