@@ -7,7 +7,7 @@ import {
     type ViewStyle,
 } from 'react-native';
 import { motion } from '../constants/theme';
-import { NATIVE_DRIVER, useReducedMotion } from '../hooks/useReducedMotion';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
@@ -26,7 +26,7 @@ export function Pressable({ style, role = 'button', ...props }: PressableProps) 
     const moveTo = (toValue: number) =>
         reduced
             ? press.setValue(toValue)
-            : Animated.spring(press, { toValue, speed: 40, bounciness: 0, useNativeDriver: NATIVE_DRIVER }).start();
+            : Animated.spring(press, { toValue, speed: 40, bounciness: 0, useNativeDriver: true }).start();
 
     return (
         <AnimatedPressable

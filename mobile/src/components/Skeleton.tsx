@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { motion, opacity as opacities, radius, size, space } from '../constants/theme';
-import { NATIVE_DRIVER, useReducedMotion } from '../hooks/useReducedMotion';
+import type { ReactNode } from 'react';
+import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { radius, size, space } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
+import { Pulse } from './Pulse';
 
 interface SkeletonProps {
     width?: DimensionValue;
@@ -20,25 +20,8 @@ export function Skeleton({ width = '100%', height = space.md, round = 'sm' }: Sk
 /** Pulses its blocks and tells screen readers that something is loading. Without children it suits any page. */
 export function SkeletonGroup({ style, children }: { style?: StyleProp<ViewStyle>; children?: ReactNode }) {
     const { common } = useTexts();
-    const reduced = useReducedMotion();
-    const [opacity] = useState(() => new Animated.Value(1));
-
-    useEffect(() => {
-        if (reduced) return;
-        const fadeTo = (toValue: number) =>
-            Animated.timing(opacity, { toValue, duration: motion.pulse, useNativeDriver: NATIVE_DRIVER });
-        const pulse = Animated.loop(Animated.sequence([fadeTo(opacities.faded), fadeTo(1)]));
-        pulse.start();
-        return pulse.stop;
-    }, [opacity, reduced]);
-
     return (
-        <Animated.View
-            accessible
-            role="progressbar"
-            aria-label={common.loading}
-            style={[styles.group, style, { opacity }]}
-        >
+        <Pulse accessible role="progressbar" aria-label={common.loading} style={[styles.group, style]}>
             {children ?? (
                 <>
                     <Skeleton height={size.thumbnail} round="xl" />
@@ -47,7 +30,7 @@ export function SkeletonGroup({ style, children }: { style?: StyleProp<ViewStyle
                     <Skeleton height={size.thumbnail} round="xl" />
                 </>
             )}
-        </Animated.View>
+        </Pulse>
     );
 }
 

@@ -96,7 +96,9 @@ export function PagedList<Item extends { id: string }>({
         if (query.isFetchNextPageError && !query.isFetching)
             return failure(errorMessage(query.error), query.fetchNextPage);
         if (!query.hasNextPage) return <View style={styles.row}>{footer}</View>;
-        return online ? <View style={styles.row}>{skeleton}</View> : null;
+        // Until then it would be far out of sight.
+        const inReach = scrolled || query.isFetchingNextPage;
+        return online && inReach ? <View style={styles.row}>{skeleton}</View> : null;
     }
 
     return (
