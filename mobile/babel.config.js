@@ -1,7 +1,9 @@
 module.exports = (api) => ({
     presets: ['babel-preset-expo'],
-    plugins: [
-        api.env('test') && './testing/requireLazily.js',
-        api.caller((caller) => caller?.platform === 'web') && './bundling/splitDomainImports.js',
-    ].filter(Boolean),
+    plugins: api.env('test')
+        ? ['./testing/requireLazily.js']
+        : [
+              ['./bundling/inlineEndpoints.js', { endpoints: require('./bundling/domainPart').endpoints }],
+              './bundling/splitDomainImports.js',
+          ],
 });

@@ -1,19 +1,35 @@
-const { readFileSync } = require('node:fs');
+const { existsSync, readFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 const { require: requireTypeScript } = require('tsx/cjs/api');
 
 const DOMAIN = '@mercado-textil/domain';
+
+/** This file, and after it all that it re-exports whole. */
+function withParts(file) {
+    const parts = Array.from(readFileSync(file, 'utf8').matchAll(/^export \* from '(.+)';$/gm), ([, part]) => {
+        const base = join(dirname(file), part);
+        return existsSync(`${base}.ts`) ? `${base}.ts` : join(base, 'index.ts');
+    });
+    return [file, ...parts.flatMap(withParts)];
+}
+
+const exportsOf = (file) => requireTypeScript(file, __filename);
 const index = require.resolve(DOMAIN);
-const parts = Array.from(readFileSync(index, 'utf8').matchAll(/^export \* from '\.\/(.+)';$/gm), ([, part]) => part);
-const exportsOf = (part) => Object.keys(requireTypeScript(join(dirname(index), part), __filename));
-const partByName = new Map(parts.flatMap((part) => exportsOf(part).map((name) => [name, part])));
+const fileByName = new Map(
+    withParts(index).flatMap((file) => Object.keys(exportsOf(file)).map((name) => [name, file])),
+);
 
 /**
- * Sends an import split by splitDomainImports to the part that exports it instead of to the index, so that a large
- * part, as the advert reader, is downloaded with the screen that uses it. Other modules pass through.
+ * The file that declares an import split by splitDomainImports. Through the index, any name would download and run the
+ * whole domain.
  */
-module.exports = (request) => {
-    if (!request.startsWith(`${DOMAIN}?`)) return request;
-    const part = partByName.get(request.slice(DOMAIN.length + 1));
-    return part ? `${DOMAIN}/src/${part}` : DOMAIN;
-};
+exports.domainPart = (request) =>
+    request.startsWith(`${DOMAIN}?`) ? fileByName.get(request.slice(DOMAIN.length + 1)) : undefined;
+
+/** Each route as the `Endpoint` of services/transport.ts. */
+exports.endpoints = Object.fromEntries(
+    Object.entries(exportsOf(index).api).map(([name, { method, path, access, response }]) => [
+        name,
+        { method, path, access, response: Boolean(response) },
+    ]),
+);

@@ -43,6 +43,11 @@
             [style*='display: none'][style*='z-index: -1'] {
                 display: flex !important;
                 visibility: hidden;
+                /* The same, without restyling everything in it. */
+                @supports (content-visibility: hidden) {
+                    visibility: inherit;
+                    content-visibility: hidden;
+                }
             }
             /* Fields show focus on their own border. */
             input:focus,

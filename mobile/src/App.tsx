@@ -1,5 +1,7 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { IsRestoringProvider, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { AppFrame } from './components/AppFrame';
@@ -8,40 +10,66 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { InterestHost } from './components/interest/InterestHost';
 import { SheetProvider } from './components/sheet/SheetProvider';
 import { ToastHost } from './components/ToastHost';
+import { useFirstFrameDrawn } from './hooks/useFirstFrameDrawn';
 import { useStartup } from './hooks/useStartup';
+import { useLanguage } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { RootNavigator } from './navigation/RootNavigator';
-import { offlineCache } from './services/offlineCache';
 import { queryClient } from './services/queryClient';
+import { reloadUser } from './services/session';
+import { useUser } from './stores/session';
 
 void preventAutoHideAsync();
 // On the web too, so that the tabs behind the current one are out of the keyboard's reach.
 enableScreens();
 
-function Started() {
-    if (!useStartup()) return null;
-    return (
-        <AppNavigation>
-            <SheetProvider>
-                <AppFrame>
-                    <RootNavigator />
-                    <InterestHost />
-                </AppFrame>
-            </SheetProvider>
-            <ToastHost />
-            <ConfirmHost />
-        </AppNavigation>
-    );
+/** The first frame shows what the device kept. Queries are held back until it has been drawn. */
+function QueriesAfterFirstFrame({ children }: { children: ReactNode }) {
+    return <IsRestoringProvider value={!useFirstFrameDrawn()}>{children}</IsRestoringProvider>;
 }
 
+const Interest = () => useFirstFrameDrawn() && <InterestHost />;
+const Messages = () =>
+    useFirstFrameDrawn() && (
+        <>
+            <ToastHost />
+            <ConfirmHost />
+        </>
+    );
+
+function Upkeep() {
+    const userId = useUser()?.id;
+    const language = useLanguage();
+    useEffect(() => {
+        if (Platform.OS === 'web') document.documentElement.lang = language;
+    }, [language]);
+    // Keeps the saved account current: on start, on reconnecting and on coming back to the app.
+    useQuery({ queryKey: ['me', userId], queryFn: reloadUser, enabled: Boolean(userId) });
+    return null;
+}
+
+const Started = () => (
+    <QueryClientProvider client={queryClient}>
+        <AppNavigation>
+            <QueriesAfterFirstFrame>
+                <Upkeep />
+                <SheetProvider>
+                    <AppFrame>
+                        <RootNavigator />
+                        <Interest />
+                    </AppFrame>
+                </SheetProvider>
+                <Messages />
+            </QueriesAfterFirstFrame>
+        </AppNavigation>
+    </QueryClientProvider>
+);
+
 export function App() {
+    const ready = useStartup();
     return (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <PersistQueryClientProvider client={queryClient} persistOptions={offlineCache}>
-                <ErrorBoundary>
-                    <Started />
-                </ErrorBoundary>
-            </PersistQueryClientProvider>
+            <ErrorBoundary>{ready && <Started />}</ErrorBoundary>
         </SafeAreaProvider>
     );
 }

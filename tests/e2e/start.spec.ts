@@ -11,3 +11,20 @@ test('a member stays signed in across a reload, and a guest is asked to sign in'
     await expect(guest.getByRole('button', { name: /Iniciar sesión|Entrar/ })).toBeVisible();
     await expectAccessible(guest);
 });
+
+test('a return draws the kept cards before any schema is built, and then reloads them', async ({ server, open }) => {
+    const seller = await server.member();
+    const kept = await seller.publish();
+    const page = await open('/app/inicio', { as: await server.member() });
+    await expect.poll(() => page.evaluate(() => localStorage.queries)).toContain(kept.id);
+    await seller.publish({ title: 'Recién publicado' });
+
+    // zod sets this global as it loads, which the preloaded wizard makes it do.
+    await page.addInitScript(`Object.defineProperty(window, '__zod_globalConfig', { configurable: true, set(value) {
+        window.cardsBeforeZod = document.querySelectorAll('[data-testid="listing-card"]').length;
+        Object.defineProperty(window, '__zod_globalConfig', { value });
+    } })`);
+    await page.reload();
+    await expect(page.getByText('Recién publicado')).toBeVisible();
+    await expect.poll(() => page.evaluate('window.cardsBeforeZod')).toBeGreaterThan(0);
+});

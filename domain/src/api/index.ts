@@ -20,6 +20,7 @@ export * from './route';
 export * from './sales.api';
 export * from './savedSearches.api';
 export * from './search.api';
+export * from './searchLimits';
 export * from './statistics.api';
 export * from './trust.api';
 export * from './validate';

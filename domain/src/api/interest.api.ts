@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { QUICK_QUESTIONS } from '../interest';
 import { CATEGORIES, UNITS } from '../listing';
 import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
-import { SEARCH_TEXT_MAX, listingCard } from './listings.api';
+import { listingCard } from './listings.api';
 import { ALERT_TYPES } from './profile.api';
 import { type FailureTable, route } from './route';
+import { SEARCH_TEXT_MAX } from './searchLimits';
 
 export * from '../interest';
 

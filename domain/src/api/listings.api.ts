@@ -4,8 +4,7 @@ import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, sta
 import { listingChanges, newListing } from './listingInput';
 import { BUSINESS_TYPES } from './profile.api';
 import { type FailureTable, route } from './route';
-
-export const SEARCH_TEXT_MAX = 200;
+import { SEARCH_TEXT_MAX } from './searchLimits';
 
 /** What a list shows of a listing. It is the same for every viewer. */
 export const listingCard = z.object({

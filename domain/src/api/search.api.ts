@@ -13,15 +13,10 @@ import {
     textField,
 } from './fields';
 import { attributeShape } from './listingInput';
-import { SEARCH_TEXT_MAX, listingCard } from './listings.api';
+import { listingCard } from './listings.api';
 import { route } from './route';
+import { SEARCH_TEXT_MAX, SORTS } from './searchLimits';
 import { complain } from './validate';
-
-export const SORTS = ['newest', 'price_asc', 'price_desc'] as const;
-export type Sort = (typeof SORTS)[number];
-
-/** Counts stop here, and the app shows "500+". */
-export const COUNT_CAP = 500;
 
 function attributeFilter(attribute: Attribute): z.ZodType<AttributeValue, AttributeValue> {
     switch (attribute.type) {

@@ -1,5 +1,8 @@
 function addFont(family: string, file: string, display: FontDisplay) {
-    document.fonts.add(new FontFace(family, `url(${file})`, { display }));
+    const face = new FontFace(family, `url(${file})`, { display });
+    document.fonts.add(face);
+    // At once, so that it travels while the first screen is built. After a failure, text shows in the system's font.
+    face.load().catch(() => undefined);
 }
 
 // The phones' files cut down to Latin letters, since a browser downloads them:
@@ -9,5 +12,5 @@ addFont('Inter-semibold', require('../../assets/fonts/Inter-semibold.ttf'), 'swa
 addFont('Inter-bold', require('../../assets/fonts/Inter-bold.ttf'), 'swap');
 addFont('ionicons', require('../../assets/fonts/Ionicons.ttf'), 'block');
 
-/** The browser fetches each font when something first uses it, and nothing waits for that. */
+/** Nothing waits for the fonts. */
 export const useFontsReady = () => true;

@@ -14,6 +14,7 @@ import { useOpenedListing } from '../components/detail/useOpenedListing';
 import { Heart } from '../components/interest/Heart';
 import { TrustMenu } from '../components/trust/TrustMenu';
 import { size, space } from '../constants/theme';
+import { useFirstFrameDrawn } from '../hooks/useFirstFrameDrawn';
 import { useTexts } from '../i18n';
 import type { ScreenProps } from '../navigation/types';
 import { useUser } from '../stores/session';
@@ -21,10 +22,12 @@ import { useUser } from '../stores/session';
 export default function ListingScreen({ route: { params } }: ScreenProps<'Listing'>) {
     const { notices } = useTexts().listing;
     const user = useUser();
-    const { query, gone } = useOpenedListing(params.id);
+    // The first frame has only what the tapped card knew, so that it shows at once.
+    const whole = useFirstFrameDrawn();
+    const { query, gone } = useOpenedListing(params.id, whole);
     const contact = useContact(params.id);
     const [photoIndex, setPhotoIndex] = useState(0);
-    const listing = query.data;
+    const listing = whole ? query.data : undefined;
     const card = listing ?? params.card;
     if (gone) return <GoneListing id={params.id} />;
 
@@ -32,7 +35,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
     const status = listing?.status;
     const photos = listing?.photos ?? [];
 
-    const actions = card && (
+    const actions = whole && card && (
         <>
             {PUBLIC_STATUSES.some((open) => open === card.status) && (
                 <ShareButton listing={card} photo={photos[photoIndex]} />
@@ -45,11 +48,13 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
             )}
         </>
     );
-    const footer = isOwn ? (
-        <OwnerButton listing={card} />
-    ) : (
-        card?.status === 'active' && <ContactBar contact={contact} canCall={!!listing?.canCall} />
-    );
+    const footer =
+        whole &&
+        (isOwn ? (
+            <OwnerButton listing={card} />
+        ) : (
+            card?.status === 'active' && <ContactBar contact={contact} canCall={!!listing?.canCall} />
+        ));
 
     return (
         <Screen padded={false} actions={actions} footer={footer}>
@@ -59,9 +64,11 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
                     <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
                 )}
                 {card && <ListingSummary card={card} confirmedAt={listing?.confirmedAt} />}
-                <QueryView query={query}>
-                    {(loaded) => <ListingBody listing={loaded} isOwn={isOwn} contact={contact} />}
-                </QueryView>
+                {whole && (
+                    <QueryView query={query}>
+                        {(loaded) => <ListingBody listing={loaded} isOwn={isOwn} contact={contact} />}
+                    </QueryView>
+                )}
             </View>
         </Screen>
     );

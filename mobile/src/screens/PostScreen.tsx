@@ -4,6 +4,8 @@ import { DraftLoader } from '../components/posting/DraftLoader';
 import { useTexts } from '../i18n';
 import { requireAccount } from '../navigation/signInFlow';
 import type { ScreenProps } from '../navigation/types';
+// This screen is preloaded, and with it the photos that a closed app left unsent go on their way.
+import '../services/posting/uploads';
 import { useUser } from '../stores/session';
 
 export default function PostScreen({ route, navigation }: ScreenProps<'Post'>) {

@@ -3,7 +3,7 @@ import { currentLanguage } from '../i18n';
 import { ApiError } from './ApiError';
 import { accessToken, dropTokens } from './credentials';
 import type { UploadFile } from './filePart';
-import { type RequestParts, send } from './transport';
+import { type Endpoint, type RequestParts, send } from './transport';
 
 /** A part that can be left out when it has no required field. */
 type Part<Name extends string, Value> = [Value] extends [undefined]
@@ -22,7 +22,7 @@ type CallArguments<R extends Route> = object extends CallOptions<R> ? [CallOptio
 
 const isUnauthorized = (error: unknown) => error instanceof ApiError && error.status === 401;
 
-async function sendAs<Reply>(token: string | undefined, route: Route, parts: RequestParts): Promise<Reply> {
+async function sendAs<Reply>(token: string | undefined, route: Endpoint, parts: RequestParts): Promise<Reply> {
     if (token || route.access === 'anyone') return send(route, parts, token);
     const failure = FAILURES.sign_in_required;
     throw new ApiError(failure[currentLanguage()], { kind: 'refused', status: 401, code: 'sign_in_required' });

@@ -1,8 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistQueryClientOptions, PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+    type PersistQueryClientOptions,
+    type PersistedClient,
+    persistQueryClientRestore,
+    persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { onSignOut } from '../stores/session';
-import { CACHE_LIFE_MS, isPaged } from './queryClient';
+import { CACHE_LIFE_MS, isPaged, queryClient } from './queryClient';
 
 const MAX_QUERIES = 60;
 
@@ -25,10 +30,17 @@ const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'que
 
 onSignOut(() => void persister.removeClient());
 
-export const offlineCache: Omit<PersistQueryClientOptions, 'queryClient'> = {
+export const offlineCache: PersistQueryClientOptions = {
+    queryClient,
     persister,
     maxAge: CACHE_LIFE_MS,
     // Change it when the shape of a kept reply changes.
     buster: '1',
     dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined },
 };
+
+/** What cannot be read is dropped. */
+export const restoreQueries = () => persistQueryClientRestore(offlineCache).catch(() => undefined);
+
+/** Only once they are restored, or it would write over them. Returns how to stop. */
+export const keepQueries = () => persistQueryClientSubscribe(offlineCache);

@@ -9,6 +9,9 @@ const TIMEOUT_MS = 15_000;
 // A photo needs longer than that on a weak signal.
 const UPLOAD_TIMEOUT_MS = 60_000;
 
+/** What a request needs of its route. In a bundle it is all there is: see bundling/inlineEndpoints.js. */
+export type Endpoint = Pick<Route, 'method' | 'path' | 'access'> & { response?: unknown };
+
 export interface RequestParts {
     params?: Record<string, string>;
     query?: object;
@@ -40,7 +43,7 @@ async function multipart(file: UploadFile, fields: unknown): Promise<FormData> {
 }
 
 /** One HTTP exchange. */
-export async function send<Reply>(route: Route, parts: RequestParts, accessToken?: string): Promise<Reply> {
+export async function send<Reply>(route: Endpoint, parts: RequestParts, accessToken?: string): Promise<Reply> {
     const { params, query = {}, body, file, idempotencyKey, signal, onProgress } = parts;
     try {
         const response = await http.request({

@@ -9,7 +9,7 @@ const readable = z
     .transform((stored) => stored.flatMap((one) => storedDraft.safeParse(one).data ?? []));
 
 /** The unsent work of every account that has used this device. */
-export const useDrafts = persistedStore('drafts', z.object({ drafts: readable.catch([]) }));
+export const useDrafts = persistedStore('drafts', { drafts: (stored) => readable.safeParse(stored).data ?? [] });
 
 /** This store loads with the screens that use it, after the app's start. Nothing may be written until `restored`. */
 export const useDraftStorage = create(() => ({ restored: false, failing: false }));

@@ -1,18 +1,15 @@
 import { LANGUAGES } from '@mercado-textil/domain';
-import { z } from 'zod';
 import { newId } from '../services/newId';
-import { persistedStore } from './persistedStore';
+import { isText, oneOf, persistedStore } from './persistedStore';
 
-const preferences = z.object({
-    theme: z.enum(['system', 'light', 'dark']).catch('system'),
-    language: z.enum(['system', ...LANGUAGES]).catch('system'),
+export const usePreferences = persistedStore('preferences', {
+    theme: oneOf('system', 'light', 'dark'),
+    language: oneOf('system', ...LANGUAGES),
     /** Welcome has been answered on this device, by signing in or by skipping. */
-    welcomed: z.boolean().catch(false),
-    installId: z.string().nullable().catch(null),
+    welcomed: (stored) => stored === true,
+    installId: (stored) => (isText(stored) ? stored : null),
 });
-export type Preferences = z.output<typeof preferences>;
-
-export const usePreferences = persistedStore('preferences', preferences);
+export type Preferences = ReturnType<typeof usePreferences.getState>;
 
 export const setPreferences = (changes: Partial<Preferences>) => void usePreferences.setState(changes);
 

@@ -6,11 +6,10 @@ import {
     cutText,
     foldText,
 } from '@mercado-textil/domain';
-import { z } from 'zod';
 import { create } from 'zustand';
 import { NO_FILTERS, sharesWord, tidy, withChanges } from '../services/browse/filters';
 import { keepSearch, keptSearch } from '../services/browse/keptSearch';
-import { persistedStore } from './persistedStore';
+import { isText, persistedStore } from './persistedStore';
 import { onSignOut } from './session';
 
 const MAX_RECENT = 8;
@@ -26,7 +25,9 @@ export const changeSearch = (changes: Partial<SearchFilters>) => setSearch(withC
 /** Back to every listing of the kind on view. */
 export const endSearch = () => setSearch({ kind: useSearch.getState().kind });
 
-export const useRecentSearches = persistedStore('recentSearches', z.object({ texts: z.array(z.string()).catch([]) }));
+export const useRecentSearches = persistedStore('recentSearches', {
+    texts: (stored) => (Array.isArray(stored) ? stored.filter(isText) : []),
+});
 
 const recentExcept = (text: string) =>
     useRecentSearches.getState().texts.filter((other) => foldText(other) !== foldText(text));

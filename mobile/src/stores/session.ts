@@ -1,9 +1,11 @@
-import { type User, user } from '@mercado-textil/domain';
-import { z } from 'zod';
-import { persistedStore } from './persistedStore';
+import type { User } from '@mercado-textil/domain';
+import { isText, persistedStore } from './persistedStore';
+
+// It is a reply of the server, which each start asks for again.
+const isUser = (stored: unknown): stored is User => isText((stored as Partial<User> | null)?.id);
 
 /** The member is kept on the device, so that the app starts signed in without a connection. */
-export const useSession = persistedStore('session', z.object({ user: user.nullable().catch(null) }));
+export const useSession = persistedStore('session', { user: (stored) => (isUser(stored) ? stored : null) });
 
 /** Null for a guest. */
 export const useUser = () => useSession((session) => session.user);

@@ -6,9 +6,9 @@ import { recordView } from '../../services/events';
 import { listingQuery } from '../../services/listings';
 import { currentUser } from '../../stores/session';
 
-/** Loads a listing, and records the view once the server has shown it. */
-export function useOpenedListing(id: string) {
-    const query = useQuery(listingQuery(id));
+/** Loads a listing once `subscribed`, and records the view once the server has shown it. */
+export function useOpenedListing(id: string, subscribed: boolean) {
+    const query = useQuery({ ...listingQuery(id), subscribed });
     const ownerId = query.isFetchedAfterMount ? query.data?.ownerId : undefined;
     const gone = failedWith(query.error, 'listing_not_found') || failedWith(query.error, 'not_found');
 

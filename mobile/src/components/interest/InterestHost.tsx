@@ -3,8 +3,6 @@ import { type ComponentType, useEffect, useState } from 'react';
 import { useOnline } from '../../hooks/useOnline';
 import { marksQuery } from '../../services/marks';
 import { latestNotificationQuery } from '../../services/notifications';
-// Imported here, so that it is restored before the first alert.
-import '../../stores/announced';
 import { useUser } from '../../stores/session';
 
 /** Mounted once, above every screen. It keeps hearts and the bell fresh, and loads the socket for members alone. */

@@ -179,7 +179,7 @@ it('keeps for offline use only the first page of the latest queries that ask for
     }
     queryClient.setQueryData(['private'], 'secret');
 
-    await persistQueryClientSave({ queryClient, ...offlineCache });
+    await persistQueryClientSave(offlineCache);
 
     const { queries } = (await offlineCache.persister.restoreClient()).clientState;
     expect(queries.map(({ queryKey }) => queryKey)).toEqual(Array.from({ length: 60 }, (_, age) => ['kept', 69 - age]));

@@ -5,7 +5,8 @@ const KEY = 'search';
 /** This tab's search before it reloaded, which a cheap phone also does on the way back from WhatsApp. */
 export function keptSearch(): SearchFilters | undefined {
     try {
-        return searchFilters.parse(JSON.parse(sessionStorage.getItem(KEY) ?? '{}'));
+        const kept = sessionStorage.getItem(KEY);
+        return kept ? searchFilters.parse(JSON.parse(kept)) : undefined;
     } catch {
         return undefined;
     }
