@@ -6,6 +6,7 @@ import { sales } from './005_sales';
 import { statistics } from './006_statistics';
 import { trust } from './007_trust';
 import { speed } from './008_speed';
+import { searchChanges } from './009_search_changes';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
     '006_statistics': statistics,
     '007_trust': trust,
     '008_speed': speed,
+    '009_search_changes': searchChanges,
 };

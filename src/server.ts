@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { type Server, createServer } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buildApp } from './app';
+import { createHttpServer } from './config/httpServer';
 import { type Settings, publicUrlOf } from './config/settings';
 import { StartupError } from './config/startupError';
 import { type Context, closeContext, openContext } from './context';
@@ -9,7 +10,7 @@ import { JOBS } from './jobs';
 import { startScheduler } from './jobs/scheduler';
 import { startWorker } from './jobs/worker';
 import { checkAccess } from './services/accounts/access';
-import { identify } from './services/accounts/sessions.service';
+import { identify } from './services/accounts/viewer.service';
 import { ensureSearchIndex } from './services/search/indexing.service';
 
 interface RunningServer {
@@ -38,7 +39,8 @@ async function listen(context: Context): Promise<RunningServer> {
     await ensureSearchIndex(context);
     if (settings.DEMO) await (await import('./demo')).seedDemo(context);
 
-    const http = createServer().listen(settings.PORT, settings.HOST);
+    const { http, mount } = createHttpServer();
+    http.listen(settings.PORT, settings.HOST);
     await once(http, 'listening').catch((error: Error) => {
         throw new StartupError(`Settings HOST and PORT: ${error.message}`);
     });
@@ -46,7 +48,7 @@ async function listen(context: Context): Promise<RunningServer> {
     const { port } = http.address() as AddressInfo;
     context.publicUrl = publicUrlOf(settings, port);
 
-    http.on('request', buildApp(context));
+    mount(buildApp(context));
     context.realtime.attach(http, async (token) => {
         const viewer = await identify(context, token);
         checkAccess('member', viewer);

@@ -36,7 +36,15 @@ export function openPostgresPool(connectionString: string, size: number, log: Lo
     const types = new pg.TypeOverrides();
     for (const [oid, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(oid), parse);
 
-    const pool = new pg.Pool({ connectionString, max: size, types, connectionTimeoutMillis: 5000, keepAlive: true });
+    // A new connection must plan its statements again, so two stay open through quiet spells.
+    const pool = new pg.Pool({
+        connectionString,
+        min: 2,
+        max: size,
+        types,
+        connectionTimeoutMillis: 5000,
+        keepAlive: true,
+    });
     // Without these listeners, a dropped connection would end the process.
     pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
     pool.on('connect', (client) => client.on('error', () => undefined));

@@ -1,7 +1,8 @@
 import type { Language, ParamsOf, Received, ReplyOf, Route } from '@mercado-textil/domain';
 import type { Request, Response } from 'express';
 import type { Context } from '../context';
-import type { Viewer } from '../services/accounts/sessions.service';
+import type { Viewer } from '../services/accounts/viewer.service';
+import type { Grounded } from '../services/search/freshness/grounds';
 
 /** A request that has passed its route's guard and schemas. */
 export interface Call<R extends Route> {
@@ -21,3 +22,6 @@ export interface Call<R extends Route> {
 export type Controller<R extends Route> = (
     call: Call<R>,
 ) => Promise<R['response'] extends object ? ReplyOf<R> : unknown>;
+
+/** Also says what its reply rests on, so that it can be reused. */
+export type SearchController<R extends Route> = (call: Call<R>) => Promise<Grounded<ReplyOf<R>>>;

@@ -1,21 +1,22 @@
 import type { api } from '@mercado-textil/domain';
-import { browse, countResults } from '../services/search/browse.service';
+import { browse } from '../services/search/browse.service';
 import { listCategories } from '../services/search/categories.service';
+import { countResults } from '../services/search/counts.service';
 import { listMatches, listSimilar } from '../services/search/related.service';
 import { deleteSavedSearch, listSavedSearches, saveSearch } from '../services/search/savedSearches.service';
 import { suggest } from '../services/search/suggestions.service';
-import type { Controller } from './controller';
+import type { Controller, SearchController } from './controller';
 
-export const list: Controller<typeof api.browse> = ({ context, viewer, query }) =>
+export const list: SearchController<typeof api.browse> = ({ context, viewer, query }) =>
     browse(context, viewer?.id ?? null, query);
 
-export const count: Controller<typeof api.searchCounts> = ({ context, viewer, query }) =>
+export const count: SearchController<typeof api.searchCounts> = ({ context, viewer, query }) =>
     countResults(context, viewer?.id ?? null, query);
 
-export const suggestions: Controller<typeof api.suggestions> = ({ context, viewer, query }) =>
+export const suggestions: SearchController<typeof api.suggestions> = ({ context, viewer, query }) =>
     suggest(context, viewer?.id ?? null, query.q);
 
-export const categories: Controller<typeof api.categories> = ({ context, viewer, query, language }) =>
+export const categories: SearchController<typeof api.categories> = ({ context, viewer, query, language }) =>
     listCategories(context, viewer?.id ?? null, query.kind, language);
 
 export const similar: Controller<typeof api.similarListings> = ({ context, viewer, params, query }) =>

@@ -2,7 +2,7 @@ import type { Access } from '@mercado-textil/domain';
 import type { RequestHandler, Response } from 'express';
 import type { Context } from '../context';
 import { checkAccess } from '../services/accounts/access';
-import { type Viewer, identify } from '../services/accounts/sessions.service';
+import { type Viewer, identify } from '../services/accounts/viewer.service';
 
 export const viewerOf = (response: Response) => response.locals.viewer as Viewer | null;
 

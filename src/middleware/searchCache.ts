@@ -1,50 +1,51 @@
-import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
-import type { Context } from '../context';
-import { editionReader } from '../services/search/edition.service';
-import { viewerOf } from './guard.middleware';
-import { languageOf } from './language';
-import { type PackedReply, takesGzip } from './reply';
+import type { Viewer } from '../services/accounts/viewer.service';
+import { followChanges } from '../services/search/freshness/changes.service';
+import { type Grounded, type Grounds, holdsFor, touches } from '../services/search/freshness/grounds';
+import { perDatabase } from '../services/sharedReads';
+import type { PackedReply } from './reply';
 
-const BYTES_PER_ROUTE = 4 * 1024 * 1024;
-const BYTES_PER_ENTRY = 200;
+/** Of text, counting grounds as their JSON. As objects they take about as much again. */
+const MOST_CHARACTERS = 16 * 1024 * 1024;
 
 interface Kept {
-    /** One that the database gave before the reply was made. If it is still current, nothing has changed since. */
-    version: string | null;
+    /** No change up to this position touches its grounds. */
+    position: number;
+    grounds: Grounds;
     /** The bytes, as text: a small Buffer would hold on to the larger block that it was cut from. */
     text: string;
     gzipped: boolean;
 }
 
-/** Reuses a route's replies, each time after the database has confirmed that nothing changed. */
-export function searchCache(context: Context) {
-    const readEdition = editionReader(context);
-    const replies = new LRUCache<string, Kept>({
-        maxSize: BYTES_PER_ROUTE,
-        sizeCalculation: ({ text }, key) => text.length + key.length + BYTES_PER_ENTRY,
-    });
-    let lastSeen: string | null = null;
+type Make = (viewer: Viewer | null) => Promise<Grounded<PackedReply>>;
 
-    /** A `borrower` is a member who would be given a guest's reply. */
-    async function confirmed(key: string, borrower: string | null): Promise<Kept | undefined> {
-        const kept = replies.get(key);
-        if (kept?.version !== lastSeen) return undefined;
-        const { version, hasBlocks } = await readEdition(borrower);
-        lastSeen = version;
-        return version === kept.version && !hasBlocks ? kept : undefined;
+/** Keeps guests' replies, and reuses one only after asking the database for every change that could alter it. */
+export const searchCache = perDatabase((db) => {
+    const changes = followChanges(db);
+    const replies = new LRUCache<string, Kept>({
+        maxSize: MOST_CHARACTERS,
+        sizeCalculation: ({ text, grounds }, key) => key.length + text.length + JSON.stringify(grounds).length,
+    });
+
+    async function isStillTrue(kept: Kept): Promise<boolean> {
+        await changes.catchUp();
+        const isUntouched = changes.since(kept.position)?.every((change) => !touches(change, kept.grounds));
+        if (isUntouched) kept.position = changes.position();
+        return !!isUntouched;
     }
 
-    return async (request: Request, response: Response, make: () => Promise<PackedReply>): Promise<PackedReply> => {
-        const viewer = viewerOf(response)?.id;
-        const guestKey = `${languageOf(request)} ${takesGzip(request)} ${request.url}`;
-        const key = viewer ? `${viewer} ${guestKey}` : guestKey;
-        const kept = (await confirmed(key, null)) ?? (viewer && (await confirmed(guestKey, viewer)));
-        if (kept) return { bytes: Buffer.from(kept.text, 'latin1'), gzipped: kept.gzipped };
+    async function keep(key: string, make: Make): Promise<Kept> {
+        const position = changes.position();
+        const { reply, grounds } = await make(null);
+        const kept = { position, grounds, text: reply.bytes.toString('latin1'), gzipped: reply.gzipped };
+        replies.set(key, kept);
+        return kept;
+    }
 
-        const version = lastSeen;
-        const reply = await make();
-        replies.set(key, { version, text: reply.bytes.toString('latin1'), gzipped: reply.gzipped });
-        return reply;
+    return async (key: string, viewer: Viewer | null, make: Make): Promise<PackedReply> => {
+        const known = replies.get(key);
+        const kept = known && (await isStillTrue(known)) ? known : await keep(key, make);
+        if (viewer && !holdsFor(viewer, kept.grounds)) return (await make(viewer)).reply;
+        return { bytes: Buffer.from(kept.text, 'latin1'), gzipped: kept.gzipped };
     };
-}
+});

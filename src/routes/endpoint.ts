@@ -1,7 +1,7 @@
 import { type Route, idField } from '@mercado-textil/domain';
 import type { Request, RequestHandler, Response, Router } from 'express';
 import type { Context } from '../context';
-import type { Call, Controller } from '../controllers/controller';
+import type { Call, Controller, SearchController } from '../controllers/controller';
 import { Failure } from '../failure';
 import { readJson } from '../middleware/body.middleware';
 import { guard, viewerOf } from '../middleware/guard.middleware';
@@ -10,6 +10,7 @@ import { type RateLimit, limitRate } from '../middleware/rateLimit.middleware';
 import { packReply, sendReply, takesGzip } from '../middleware/reply';
 import { searchCache } from '../middleware/searchCache';
 import { readUpload } from '../middleware/upload.middleware';
+import type { Viewer } from '../services/accounts/viewer.service';
 import { validOrFail } from '../validation';
 
 export interface Endpoint {
@@ -30,11 +31,17 @@ function idempotencyKeyOf(request: Request): string | null {
     return key || null;
 }
 
-function callOf<R extends Route>(context: Context, route: R, request: Request, response: Response): Call<R> {
+function callOf<R extends Route>(
+    context: Context,
+    route: R,
+    request: Request,
+    response: Response,
+    viewer = viewerOf(response),
+): Call<R> {
     const language = languageOf(request);
     return {
         context,
-        viewer: viewerOf(response),
+        viewer,
         language,
         params: idsIn(request),
         query: route.query && validOrFail(route.query, request.query, language),
@@ -70,17 +77,30 @@ export function endpoint<R extends Route>(route: R, controller: Controller<R>, l
     };
 }
 
-/** A read whose reply depends only on its address, the language and the listings that the viewer can browse. */
-export function searchEndpoint<R extends Route & { method: 'get' }>(route: R, controller: Controller<R>): Endpoint {
+/**
+ * A read whose reply depends only on its address, the language and the listings that the viewer can browse. One that
+ * `counts` does not know whose listings it counted, so a guest's reply is no use to a member with blocks.
+ */
+export function searchEndpoint<R extends Route & { method: 'get'; access: 'anyone' }>(
+    route: R,
+    controller: SearchController<R>,
+    { counts = false } = {},
+): Endpoint {
     return {
         route,
         mount(router, context) {
-            const reuse = searchCache(context);
+            const reuse = searchCache(context.db);
             router.get(route.path, guard(context, route.access), async (request, response) => {
-                const reply = await reuse(request, response, async () =>
-                    packReply(await controller(callOf(context, route, request, response)), takesGzip(request)),
-                );
-                sendReply(response.setHeader('Cache-Control', 'no-store'), 200, reply);
+                const [caller, mayGzip] = [viewerOf(response), takesGzip(request)];
+                async function make(viewer: Viewer | null) {
+                    const { reply, grounds } = await controller(callOf(context, route, request, response, viewer));
+                    return { reply: packReply(reply, mayGzip), grounds };
+                }
+                const packed =
+                    counts && caller && caller.acrossBlocks?.length !== 0
+                        ? (await make(caller)).reply
+                        : await reuse(`${languageOf(request)} ${mayGzip} ${request.url}`, caller, make);
+                sendReply(response.setHeader('Cache-Control', 'no-store'), 200, packed);
             });
         },
     };

@@ -4,9 +4,9 @@ import { endpoint, searchEndpoint } from './endpoint';
 
 export const searchEndpoints = [
     searchEndpoint(api.browse, search.list),
-    searchEndpoint(api.searchCounts, search.count),
+    searchEndpoint(api.searchCounts, search.count, { counts: true }),
     searchEndpoint(api.suggestions, search.suggestions),
-    searchEndpoint(api.categories, search.categories),
+    searchEndpoint(api.categories, search.categories, { counts: true }),
     endpoint(api.similarListings, search.similar),
     endpoint(api.listingMatches, search.matches),
     endpoint(api.savedSearches, search.listSaved),

@@ -1,6 +1,6 @@
 import type { Access } from '@mercado-textil/domain';
 import { Failure } from '../../failure';
-import type { Viewer } from './sessions.service';
+import type { Viewer } from './viewer.service';
 
 export function checkAccess(access: Access, viewer: Viewer | null): void {
     if (access === 'anyone') return;

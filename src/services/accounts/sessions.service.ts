@@ -2,19 +2,14 @@ import { timingSafeEqual } from 'node:crypto';
 import type { Tokens } from '@mercado-textil/domain';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
-import { PREPARED } from '../../config/postgresPool';
 import type { Context, Transaction } from '../../context';
 import { Failure } from '../../failure';
-import type { UserRow } from './accounts.tables';
 import { keyedHash } from './subjects';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 /** A sign-in that goes unused this long ends. */
 export const IDLE_DAYS = 180;
 const idleSince = sql<Date>`now() - make_interval(days => ${IDLE_DAYS})`;
-
-/** Who is calling. `state` is null until the profile is set up. */
-export type Viewer = Pick<UserRow, 'id' | 'role' | 'status' | 'state'> & { sessionId: string };
 
 /** A refresh token is its sign-in, its number in the chain and a signature, so the database holds no secret. */
 const refreshTokenFor = (context: Context, sessionId: string, generation: number) =>
@@ -82,25 +77,4 @@ export async function removeExpiredSignIns({ db }: Context): Promise<void> {
         .deleteFrom('allowances')
         .where('resetsAt', '<=', sql<Date>`now()`)
         .execute();
-}
-
-function sessionIdOf({ signingKey }: Context, accessToken: string): string {
-    try {
-        return (jwt.verify(accessToken, signingKey, { algorithms: ['HS256'] }) as { sid: string }).sid;
-    } catch {
-        throw new Failure('sign_in_required');
-    }
-}
-
-/** Asks the database every time, so that signing out, suspension and deletion take effect at once. */
-export async function identify(context: Context, accessToken: string): Promise<Viewer> {
-    const viewer = await context.db
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .select(['users.id', 'users.role', 'users.status', 'users.state', 'sessions.id as sessionId'])
-        .where('sessions.id', '=', sessionIdOf(context, accessToken))
-        .modifyEnd(PREPARED)
-        .executeTakeFirst();
-    if (!viewer) throw new Failure('sign_in_required');
-    return viewer;
 }

@@ -18,7 +18,7 @@ import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { checkAccess } from '../accounts/access';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { selectCards, toCard } from '../listings/presentation';
 import { isOpenable } from '../listings/visibility';

@@ -2,7 +2,7 @@ import { type Favorite, foldText } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { writeEvent } from './events.service';
 import { presentFavorite } from './favoriteCards.service';

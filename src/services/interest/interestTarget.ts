@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { PREPARED } from '../../config/postgresPool';
 import type { Transaction } from '../../context';
 import { Failure } from '../../failure';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { isOpenable, posterIsOpenTo } from '../listings/visibility';
 

@@ -19,7 +19,7 @@ import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { validOrFail } from '../../validation';
 import { holdMember } from '../accounts/holdMember';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
 import type { ListingRow } from './listings.tables';

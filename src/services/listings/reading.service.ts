@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import { PREPARED } from '../../config/postgresPool';
 import type { Context, Transaction } from '../../context';
 import { Failure } from '../../failure';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import { mapPage, newestFirst } from '../paging';
 import type { ListingRow } from './listings.tables';
 import { selectListings, selectPosters, toListing, toPoster } from './presentation';

@@ -1,6 +1,6 @@
 import { PUBLIC_STATUSES } from '@mercado-textil/domain';
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 
 // Who may see whom and what. Every query takes its answer from this file.
 
@@ -18,11 +18,14 @@ export function posterIsOpenTo(viewer: Member | null, poster: Expression<string>
     return viewer ? sql<boolean>`(${inGoodStanding} and ${notBlocked(viewer, poster)})` : inGoodStanding;
 }
 
+/** Those whom the viewer has blocked, and those who have blocked the viewer. */
+export const acrossBlocksFrom = (viewer: Expression<string>) => sql`
+    select blocked_id from blocks where blocker_id = ${viewer}
+    union all select blocker_id from blocks where blocked_id = ${viewer}`;
+
 /** The ids for which `posterIsOpenTo` is false. Reading them once is quicker than testing many rows one by one. */
-export const postersClosedTo = (viewer: Expression<string>) => sql`(
-    select id from users where status <> 'active'
-    union select blocked_id from blocks where blocker_id = ${viewer}
-    union select blocker_id from blocks where blocked_id = ${viewer})`;
+export const postersClosedTo = (viewer: Expression<string>) =>
+    sql`(select id from users where status <> 'active' union (${acrossBlocksFrom(viewer)}))`;
 
 /** Listings that Browse shows, and that can be contacted, saved and matched. */
 export const isBrowsable = (viewer: Member | null) =>

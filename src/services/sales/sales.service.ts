@@ -19,7 +19,7 @@ import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { getOwnListing, lockOwnListing } from '../listings/reading.service';
 import { mapPage, newestFirst } from '../paging';

@@ -7,7 +7,8 @@ import { isBrowsable } from '../listings/visibility';
 import { anchorsIn } from './anchors';
 import { fromVerified } from './finding.service';
 import { toEntry } from './index/entries';
-import { ofKind } from './index/lexemes';
+import { shelvesOf } from './index/lexemes';
+import { written } from './index/query';
 import { criteriaOf } from './reading/criteria';
 import { type Need, readSearchText } from './reading/searchText';
 import { findMatches } from './related.service';
@@ -35,7 +36,7 @@ async function membersSearchingFor(context: Context, listing: ListingRow): Promi
         const needs = readings.get(text) ?? (await readSearchText(context.db, null, text)).needs;
         readings.set(text, needs);
         const { query, amounts, verifiedOnly } = criteriaOf(filters, needs);
-        searches.push({ query: ofKind(query, filters.kind), amounts, verifiedOnly, members });
+        searches.push({ query: written(query, shelvesOf(filters.kind)), amounts, verifiedOnly, members });
     }
     if (searches.length === 0) return [];
 

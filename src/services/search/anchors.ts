@@ -2,7 +2,8 @@ import { type SearchFilters, replaceWords, soundKey, tokenize } from '@mercado-t
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import type { toEntry } from './index/entries';
-import { facetLexeme, ofKind } from './index/lexemes';
+import { facetLexeme, shelvesOf } from './index/lexemes';
+import { written } from './index/query';
 import { criteriaOf, facetsOf } from './reading/criteria';
 import { type Need, isUnknown, needsOf, respell, unfinishedWord } from './reading/searchText';
 import { nearestWord } from './reading/spelling';
@@ -40,7 +41,7 @@ export async function writeAnchors(db: Database, searches: { id: string; filters
     const rows = searches.map(({ id, filters }) => ({
         id,
         anchors: anchorsOf(filters),
-        facets: ofKind(criteriaOf(filters, []).query, filters.kind),
+        facets: written(criteriaOf(filters, []).query, shelvesOf(filters.kind)),
     }));
     await db
         .deleteFrom('searchAnchors')

@@ -1,12 +1,13 @@
-import { type Received, type ReplyOf, type SearchFilters, type api, idField, otherKind } from '@mercado-textil/domain';
+import { type Received, type ReplyOf, type api, idField } from '@mercado-textil/domain';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { toCard } from '../listings/presentation';
 import { decodeCursor, toPage } from '../paging';
-import { type FoundRow, countListings, findListings } from './finding.service';
+import { type FoundRow, findListings } from './finding.service';
+import type { Grounded } from './freshness/grounds';
 import { fromSecondRung, ladderOf } from './index/ladder';
 import { priceBand } from './index/lexemes';
-import { type Position, bucketsByAge, bucketsByPrice } from './index/steps';
+import { type Position, START, bucketsByAge, bucketsByPrice, reachesBetween } from './index/steps';
 import { criteriaOf, facetsOf, rankingOf } from './reading/criteria';
 import { readSearchText } from './reading/searchText';
 
@@ -19,11 +20,11 @@ export async function browse(
     context: Context,
     viewer: string | null,
     { cursor, limit, ...filters }: Received<typeof api.browse, 'query'>,
-): Promise<ReplyOf<typeof api.browse>> {
+): Promise<Grounded<ReplyOf<typeof api.browse>>> {
     const { db } = context;
     const { sort = 'newest' } = filters;
-    const after = cursor ? readCursor(cursor, sort) : undefined;
-    const { needs, corrected } = await readSearchText(db, viewer, filters.q ?? '');
+    const after = cursor ? readCursor(cursor, sort) : START;
+    const { needs, corrected, lookups } = await readSearchText(db, viewer, filters.q ?? '');
 
     const ranking = rankingOf(filters, needs);
     const buckets =
@@ -47,7 +48,7 @@ export async function browse(
         return buckets.findIndex(({ band }) => band === (row.price === null ? null : priceBand(row.price)));
     };
     const { items, nextCursor } = toPage(rows, limit, (row) => [sort, bucketOf(row), row.rank, row.id]);
-    return {
+    const reply = {
         items: items.map((row) => ({
             ...toCard(context, row),
             mentionOnly: buckets[row.bucket]?.group ? true : undefined,
@@ -55,36 +56,9 @@ export async function browse(
         nextCursor,
         correctedQuery: corrected,
     };
-}
 
-type FilterKey = keyof SearchFilters;
-
-/** The filters in use, each as the fields that go when it is removed. */
-function removableFilters(filters: SearchFilters): FilterKey[][] {
-    const isSet = (key: FilterKey) =>
-        ![undefined, false, 'any'].includes(filters[key] as string) && `${filters[key]}` !== '';
-    const used = (Object.keys(filters) as FilterKey[]).filter(isSet);
-    const prices = used.filter((key) => key === 'priceMin' || key === 'priceMax');
-    const singles = used.filter((key) => !['kind', 'q', 'sort', 'category', ...prices].includes(key));
-    const category = used.includes('category') ? used.filter((key) => key === 'category' || key === 'subcategory') : [];
-    return [...singles.map((key) => [key]), prices, category].filter((keys) => keys.length > 0);
-}
-
-export async function countResults(
-    { db }: Context,
-    viewer: string | null,
-    filters: SearchFilters,
-): Promise<ReplyOf<typeof api.searchCounts>> {
-    const { needs } = await readSearchText(db, viewer, filters.q ?? '');
-    const count = (changes: object) => countListings(db, viewer, criteriaOf({ ...filters, ...changes }, needs));
-
-    const [total, others] = await Promise.all([count({}), count({ kind: otherKind(filters.kind) })]);
-    const options = await Promise.all(
-        (total === 0 ? removableFilters(filters) : []).map(async (keys) => ({
-            keys,
-            total: await count(Object.fromEntries(keys.map((key) => [key, undefined]))),
-        })),
-    );
-    const [best] = options.filter((option) => option.total > 0).sort((one, other) => other.total - one.total);
-    return { total, otherKind: others, relax: best ?? null };
+    // The row past the page's end bounds it: whatever would come later leaves the page as it is.
+    const beyond = rows[limit];
+    const reaches = reachesBetween(buckets, sort, after, beyond && [bucketOf(beyond), beyond.rank, beyond.id]);
+    return { reply, grounds: { lookups, reaches, listings: rows.map(({ id, ownerId }) => ({ id, ownerId })) } };
 }

@@ -12,7 +12,9 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { postersClosedTo } from '../listings/visibility';
-import { statement } from './statement';
+import { statement } from '../statement';
+import type { Grounded } from './freshness/grounds';
+import { facetLexeme, shelvesOf } from './index/lexemes';
 
 /** All active listings, less those that the viewer cannot see. Only a few posters can have any of these. */
 const tally = statement<
@@ -36,7 +38,7 @@ export async function listCategories(
     viewer: string | null,
     kind: Kind,
     language: Language,
-): Promise<ReplyOf<typeof api.categories>> {
+): Promise<Grounded<ReplyOf<typeof api.categories>>> {
     const rows = await tally(db, { viewer, kind });
     const counts = new Map(rows.map((row) => [`${row.category}/${row.subcategory}`, row.count]));
 
@@ -58,5 +60,6 @@ export async function listCategories(
         const count = subcategories.reduce((sum, subcategory) => sum + subcategory.count, 0);
         return { category, name: CATEGORY_NAMES[category].full[language], count, subcategories };
     });
-    return { items, nextCursor: null };
+    const reaches = [{ query: facetLexeme('kind', kind), shelves: shelvesOf(kind) }];
+    return { reply: { items, nextCursor: null }, grounds: { lookups: [], reaches, listings: [] } };
 }

@@ -3,11 +3,12 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type CardRow, selectCards } from '../listings/presentation';
 import { isBrowsable, postersClosedTo } from '../listings/visibility';
+import { type ValueOf, statement } from '../statement';
 import { fromSecondRung, ladderOf } from './index/ladder';
-import { ofKind } from './index/lexemes';
+import { shelvesOf } from './index/lexemes';
+import { written } from './index/query';
 import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
 import type { Criteria } from './reading/criteria';
-import { type ValueOf, statement } from './statement';
 
 // An entry has its listing's id, owner and status, so under the name `listings` the one visibility rule applies to it.
 
@@ -113,7 +114,7 @@ export function findListings(db: Database, viewer: string | null, criteria: Crit
     const [afterBucket, afterRank, afterId] = after;
     return pageStatements[sort][plain ? 'plain' : 'withWords'](db, {
         ...criteria,
-        query: ofKind(criteria.query, criteria.kind),
+        query: written(criteria.query, shelvesOf(criteria.kind)),
         viewer,
         steps: stepsFrom(buckets, after),
         limit,

@@ -2,14 +2,15 @@ import { type Kind, type ListingCard, type Page, otherKind, termKey } from '@mer
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { type CardRow, toCard } from '../listings/presentation';
 import { isOpenable, posterIsOpenTo } from '../listings/visibility';
 import { findListings } from './finding.service';
 import { productsOf, termsOf } from './index/entries';
 import { ladderOf } from './index/ladder';
-import { type Query, allOf, anyOf, facetLexeme, has, not } from './index/lexemes';
+import { facetLexeme } from './index/lexemes';
+import { type Query, allOf, anyOf, not } from './index/query';
 import { bucketsByAge } from './index/steps';
 import { meets } from './reading/criteria';
 import { needOf } from './reading/searchText';
@@ -17,8 +18,7 @@ import { SETTING_KEYS } from './vocabulary/filing';
 
 const MOST_TITLE_WORDS = 4;
 
-const shares = (listing: ListingRow, field: 'category' | 'subcategory' | 'state') =>
-    has(facetLexeme(field, listing[field]));
+const shares = (listing: ListingRow, field: 'category' | 'subcategory' | 'state') => facetLexeme(field, listing[field]);
 const sameShelf = (listing: ListingRow) => allOf([shares(listing, 'category'), shares(listing, 'subcategory')]);
 
 /** A query for each of the first words of its title. */
@@ -45,9 +45,9 @@ async function findInOrder(
 
 /** Of the same subcategory, unless the two titles name different products of it: a request for lino gets no manta. */
 function fitting(listing: ListingRow): Query {
-    const products = productsOf(listing).map((product) => has(facetLexeme('product', product)));
+    const products = productsOf(listing).map((product) => facetLexeme('product', product));
     const parts = [sameShelf(listing)];
-    if (products.length > 0) parts.push(anyOf([...products, has(facetLexeme('product'))]));
+    if (products.length > 0) parts.push(anyOf([...products, facetLexeme('product')]));
     // The catch-all subcategories say nothing about what a listing is.
     if (/^otr[ao]s?-/.test(listing.subcategory)) {
         const telling = termsOf(listing.title).filter((term) => !SETTING_KEYS.includes(termKey(term)));

@@ -1,7 +1,7 @@
 import { type ListingStatistics, type Received, type Statistics, type api, idField } from '@mercado-textil/domain';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import { getOwnListing } from '../listings/reading.service';
 import { decodeCursor, mapPage, toPage } from '../paging';
 import { type RankedListing, addUp, sellerFigures } from './figures';

@@ -1,7 +1,7 @@
 import { type Received, type VerificationRequest, api } from '@mercado-textil/domain';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
-import type { Viewer } from '../accounts/sessions.service';
+import type { Viewer } from '../accounts/viewer.service';
 import { notifyMembers } from '../interest/notifications.service';
 import { discardPhotos, readPrivatePhoto, removeOwnerlessPhotos, storePhoto } from '../media/photos.service';
 import { refuseOwnCase } from './impartiality';

@@ -2,6 +2,7 @@ import type { Kind } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../../config/database';
+import { perDatabase } from '../../sharedReads';
 
 // An inverted index returns its matches unordered and all at once, which is slow for a common word. So each entry also
 // carries slots, stretches of time of several lengths, and a search climbs from a short recent stretch to longer ones
@@ -52,12 +53,9 @@ export const fromSecondRung = ({ kind, featured, others }: Ladder): Ladder => ({
     others: others.slice(1),
 });
 
-const ladders = new WeakMap<Database, LRUCache<Kind, Ladder>>();
+const ladders = perDatabase(
+    (db) => new LRUCache({ max: 2, ttl: REFRESH_MS, fetchMethod: (kind: Kind) => measure(db, kind) }),
+);
 
 /** Rungs that suit how fast listings arrive. Any ladder finds the same listings, so an old one costs only time. */
-export function ladderOf(db: Database, kind: Kind): Promise<Ladder> {
-    const cache =
-        ladders.get(db) ?? new LRUCache({ max: 2, ttl: REFRESH_MS, fetchMethod: (key: Kind) => measure(db, key) });
-    ladders.set(db, cache);
-    return cache.forceFetch(kind);
-}
+export const ladderOf = (db: Database, kind: Kind): Promise<Ladder> => ladders(db).forceFetch(kind);

@@ -1,6 +1,6 @@
 import type { Attribute, Kind, Term } from '@mercado-textil/domain';
 
-// How a listing's words and fields are named in `search_entries.terms`, and how queries over them are written.
+// How a listing's words and fields are named in `search_entries.terms`.
 
 /** Where a word stands in a listing, best first. Each word is kept only in its best place. */
 export const PLACES = ['title', 'fields', 'purpose', 'description'] as const;
@@ -27,23 +27,19 @@ export function keysOfTerm({ concept, tokens }: Term): string[] {
     return [...(concept ? [concept] : []), ...words, ...tokens.flatMap((token) => token.parts)];
 }
 
-/** A tsquery in its text form. It is cast, never parsed as language, so the database's locale plays no part. */
-export type Query = string;
-
-export const has = (lexeme: string): Query => `'${lexeme.replace(/['\\]/g, '$&$&')}'`;
-export const allOf = (queries: Query[]): Query => `(${queries.join('&')})`;
-export const anyOf = (queries: Query[]): Query => `(${queries.join('|')})`;
-export const not = (query: Query): Query => `!${query}`;
-
 /** Starts every lexeme of a listing, so that offers, requests and the featured of each have lists of their own. */
 export function shelfOf(kind: Kind, featured: boolean): string {
     const letter = kind.charAt(0);
     return featured ? letter.toUpperCase() : letter;
 }
 
-export const onShelf = (query: Query, shelf: string): Query => query.replace(/'((?:[^']|'')*)'/g, `'${shelf}$1'`);
-export const ofKind = (query: Query, kind: Kind): Query =>
-    anyOf([true, false].map((featured) => onShelf(query, shelfOf(kind, featured))));
+export const shelvesOf = (kind: Kind) => [shelfOf(kind, true), shelfOf(kind, false)];
+
+/** Takes a listing's stored lexemes off their shelf. */
+export const splitShelf = (stored: string[]) => ({
+    shelf: stored[0]?.charAt(0) ?? '',
+    lexemes: new Set(stored.map((lexeme) => lexeme.slice(1))),
+});
 
 const LOWEST_BAND = 6;
 const HIGHEST_BAND = 26;

@@ -1,7 +1,9 @@
-import type { SearchFilters } from '@mercado-textil/domain';
+import type { SearchFilters, Sort } from '@mercado-textil/domain';
+import type { Reach } from '../freshness/grounds';
 import { type Ranking, bandsWithin, priceScope } from '../reading/criteria';
 import { HALF, type Ladder } from './ladder';
-import { PRICE_BANDS, type Query, allOf, bandLexeme, has, ofKind, onShelf, shelfOf } from './lexemes';
+import { PRICE_BANDS, bandLexeme, shelfOf, shelvesOf } from './lexemes';
+import { type Query, allOf, written } from './query';
 
 /** A place in a list of results: the bucket, then the rank and id that order it. */
 export type Position = [bucket: number, rank: number, id: string];
@@ -13,6 +15,7 @@ export interface Bucket {
     group: number;
     band?: number | null;
     query: Query;
+    shelves: string[];
     /** The lowest rank by age that it can hold. */
     floor: number;
     shifts: number[];
@@ -20,10 +23,11 @@ export interface Bucket {
 
 export const bucketsByAge = (ranking: Ranking, { kind, featured, others }: Ladder): Bucket[] =>
     ranking.flatMap((tiers, group) => [
-        ...tiers.map((tier) => ({ group, query: onShelf(tier, shelfOf(kind, true)), floor: 0, shifts: featured })),
+        ...tiers.map((tier) => ({ group, query: tier, shelves: [shelfOf(kind, true)], floor: 0, shifts: featured })),
         ...tiers.map((tier) => ({
             group,
-            query: onShelf(tier, shelfOf(kind, false)),
+            query: tier,
+            shelves: [shelfOf(kind, false)],
             floor: 2 ** HALF,
             shifts: others,
         })),
@@ -38,7 +42,8 @@ export function bucketsByPrice(ranking: Ranking, filters: SearchFilters): Bucket
         bands.map((band) => ({
             group,
             band,
-            query: ofKind(allOf([has(bandLexeme(priceScope(filters), band)), ...tiers]), filters.kind),
+            query: allOf([bandLexeme(priceScope(filters), band), ...tiers]),
+            shelves: shelvesOf(filters.kind),
             floor: 0,
             shifts: [],
         })),
@@ -47,11 +52,20 @@ export function bucketsByPrice(ranking: Ranking, filters: SearchFilters): Bucket
 
 /** What is left to read, for the database's search_steps: it takes a step for each shift, then one with no bound. */
 export function stepsFrom(buckets: Bucket[], [firstBucket, rank]: Position): string {
-    const left = buckets.map(({ query, floor, shifts }, bucket) => ({
+    const left = buckets.map(({ query, shelves, floor, shifts }, bucket) => ({
         bucket,
-        query,
+        query: written(query, shelves),
         floor: bucket === firstBucket ? Math.max(floor, rank) : floor,
         shifts,
     }));
     return JSON.stringify(left.slice(firstBucket));
+}
+
+/** Where a listing must be to fall between two positions, or from one to the end. */
+export function reachesBetween(buckets: Bucket[], sort: Sort, [first]: Position, last?: Position): Reach[] {
+    return buckets.slice(first, last && last[0] + 1).map(({ query, shelves }, at) => ({
+        query,
+        shelves,
+        upTo: first + at === last?.[0] ? [sort, last[1]] : undefined,
+    }));
 }

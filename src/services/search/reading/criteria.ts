@@ -11,18 +11,14 @@ import {
     PLACES,
     PRICE_BANDS,
     type Place,
-    type Query,
-    allOf,
-    anyOf,
     bandLexeme,
     boundLexemes,
     facetLexeme,
-    has,
-    not,
     placesOf,
     priceBand,
     wordLexeme,
 } from '../index/lexemes';
+import { type Query, allOf, anyOf, not } from '../index/query';
 import { type Need, needOf } from './searchText';
 
 /** Which listings are wanted. Browse, counts, matches and saved searches all ask in these terms. */
@@ -39,10 +35,8 @@ export interface Criteria {
 /** `query` split into groups of tiers that share no listing. Featured listings lead each group, tier by tier. */
 export type Ranking = Query[][];
 
-const hasAny = (lexemes: string[]) => anyOf(lexemes.map(has));
-
 export const meets = (need: Need, places: readonly Place[]) =>
-    hasAny(need.flatMap((key) => placesOf(key, places).map((place) => wordLexeme(place, key))));
+    anyOf(need.flatMap((key) => placesOf(key, places).map((place) => wordLexeme(place, key))));
 
 function attributeFacets(attribute: Attribute, value: AttributeValue): string[][] {
     if (attribute.type === 'number') return [boundLexemes(attribute, Number(value)).slice(-1)];
@@ -102,8 +96,8 @@ function amountsTest(filters: SearchFilters): string {
 }
 
 function queryOf(filters: SearchFilters, needs: Need[], places: readonly Place[]): Query {
-    const parts = [...needs.map((need) => meets(need, places)), ...facetsOf(filters).map(hasAny)];
-    return parts.length > 0 ? allOf(parts) : has(facetLexeme('kind', filters.kind));
+    const parts = [...needs.map((need) => meets(need, places)), ...facetsOf(filters).map(anyOf)];
+    return parts.length > 0 ? allOf(parts) : facetLexeme('kind', filters.kind);
 }
 
 export const criteriaOf = (filters: SearchFilters, needs: Need[]): Criteria => ({

@@ -2,19 +2,31 @@ import { type KnownWord, foldText, wordKey } from '@mercado-textil/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../config/database';
 import { isBrowsable } from '../../listings/visibility';
-import { statement } from '../statement';
+import { statement } from '../../statement';
+import type { Lookup } from '../freshness/grounds';
 import { nearSounds } from './spelling';
 
 // Words that the vocabulary lacks but some listing has. Only listings that the viewer can browse count.
 
 const MOST_COMPLETIONS = 20;
 
-type Row = Omit<KnownWord, 'folded'>;
-const toKnownWord = (row: Row): KnownWord => ({ ...row, folded: foldText(row.spelling) });
+type Row = Omit<KnownWord, 'folded'> & { ownerId: string };
+
+export interface Listed {
+    words: KnownWord[];
+    lookups: Lookup[];
+}
+
+export const NONE_LISTED: Listed = { words: [], lookups: [] };
+
+const toListed = (rows: Row[], asked: string[], start?: string): Listed => ({
+    words: rows.map((row) => ({ ...row, folded: foldText(row.spelling) })),
+    lookups: [{ asked: asked.join(), start, posters: rows.map((row) => row.ownerId) }],
+});
 
 const firstListed = (viewer: RawBuilder<string>, condition: RawBuilder<unknown>, order: 'key' | 'sound') => sql`(
-    select key, sound, spelling from search_words, lateral (
-        select from search_entries listings where id = listing_id and ${isBrowsable(viewer)} offset 0) shown
+    select key, sound, spelling, owner_id from search_words, lateral (
+        select owner_id from search_entries listings where id = listing_id and ${isBrowsable(viewer)} offset 0) shown
     where ${condition} order by ${sql.ref(order)} limit 1)`;
 
 const byKeyOrStart = statement<{ viewer: string | null; keys: string[]; start: string | null }, Row>((value) => {
@@ -41,9 +53,11 @@ const bySound = statement<{ viewer: string | null; sounds: string[] }, Row>(
 
 /** Those of these folded words that are listed, and listed words that complete `start`. */
 export async function findListedWords(db: Database, viewer: string | null, words: string[], start?: string) {
-    return (await byKeyOrStart(db, { viewer, keys: words.map(wordKey), start: start ?? null })).map(toKnownWord);
+    const keys = words.map(wordKey);
+    return toListed(await byKeyOrStart(db, { viewer, keys, start: start ?? null }), keys, start);
 }
 
 export async function findListedNear(db: Database, viewer: string | null, words: string[]) {
-    return (await bySound(db, { viewer, sounds: words.flatMap(nearSounds) })).map(toKnownWord);
+    const sounds = words.flatMap(nearSounds);
+    return toListed(await bySound(db, { viewer, sounds }), sounds);
 }

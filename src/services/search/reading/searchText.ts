@@ -12,10 +12,11 @@ import {
     tokenize,
 } from '@mercado-textil/domain';
 import type { Database } from '../../../config/database';
+import type { Lookup } from '../freshness/grounds';
 import { LONGEST_START, settingKey, startKey, useKey } from '../index/lexemes';
 import { SETTING_KEYS, USE_KEYS } from '../vocabulary/filing';
 import { isShortNumber, keysIn, lexicon, mayBeUnfinished, mayNameModel } from '../vocabulary/lexicon';
-import { findListedNear, findListedWords } from './listedWords';
+import { NONE_LISTED, findListedNear, findListedWords } from './listedWords';
 import { completionsOf, nearestWord } from './spelling';
 
 /** One thing that a listing must have: any of these keys. */
@@ -25,6 +26,7 @@ interface SearchText {
     needs: Need[];
     /** The text as it was understood, when a word was changed. */
     corrected?: string;
+    lookups: Lookup[];
 }
 
 // These bound the work that one text can cause.
@@ -126,7 +128,7 @@ export function needsOf(text: string, listed: KnownWord[] = []): Need[] {
 
 /** Reads what someone typed. The database is asked only about words that the vocabulary lacks. */
 export async function readSearchText(db: Database, viewer: string | null, typed: string): Promise<SearchText> {
-    if (!typed) return { needs: [] };
+    if (!typed) return { needs: [], lookups: [] };
     let text = respell(typed);
     const tokens = tokenize(text);
     const unfinished = unfinishedWord(tokens);
@@ -134,16 +136,23 @@ export async function readSearchText(db: Database, viewer: string | null, typed:
     const unknown = tokens.filter(isUnknown).slice(0, MOST_TERMS);
 
     const asked = [...unknown.map((token) => token.text), unfinishedNumber(tokens) ?? []].flat();
-    const listed = asked.length > 0 || start ? await findListedWords(db, viewer, asked, start) : [];
+    const { words: listed, lookups } =
+        asked.length > 0 || start ? await findListedWords(db, viewer, asked, start) : NONE_LISTED;
 
     const isHalfTyped = (word: string) => word === unfinished && (!start || completionsOf(start, listed).length > 0);
     const typos = unknown
         .filter(({ key, text: word }) => !listed.some((known) => known.key === key) && !isHalfTyped(word))
         .slice(0, MOST_TYPOS)
         .map((token) => token.text);
+    const near = typos.length > 0 ? await findListedNear(db, viewer, typos) : NONE_LISTED;
     if (typos.length > 0) {
-        const near = await findListedNear(db, viewer, typos);
-        text = replaceWords(text, (word) => (typos.includes(word) ? nearestWord(word, near)?.spelling : undefined));
+        text = replaceWords(text, (word) =>
+            typos.includes(word) ? nearestWord(word, near.words)?.spelling : undefined,
+        );
     }
-    return { needs: needsOf(text, listed), corrected: text === typed ? undefined : text };
+    return {
+        needs: needsOf(text, listed),
+        corrected: text === typed ? undefined : text,
+        lookups: [...lookups, ...near.lookups],
+    };
 }

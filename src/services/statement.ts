@@ -1,6 +1,6 @@
 import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
-import type { Database } from '../../config/database';
-import { PREPARED } from '../../config/postgresPool';
+import type { Database } from '../config/database';
+import { PREPARED } from '../config/postgresPool';
 
 class Gap {
     constructor(readonly name: string) {}

@@ -1,0 +1,73 @@
+import type { Sort } from '@mercado-textil/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../../config/database';
+import type { Context } from '../../../context';
+import { sharedRead } from '../../sharedReads';
+import { statement } from '../../statement';
+import { splitShelf } from '../index/lexemes';
+
+/** A process that is further behind than this starts afresh. */
+const MOST_REMEMBERED = 1000;
+const MOST_STORED = 5000;
+
+interface Noted {
+    listingId: string | null;
+    entry: { lexemes: string[]; ranks: Record<Sort, number>; words: { key: string; sound: string }[] } | null;
+}
+
+/** A listing that changed, with its entry as it was or became. There is none if only its card changed. */
+export interface Change {
+    listingId: string | null;
+    entry: (Omit<NonNullable<Noted['entry']>, 'lexemes'> & ReturnType<typeof splitShelf>) | null;
+}
+
+interface Reading {
+    snapshot: string;
+    /** Snapshots mean nothing to another database server, such as one that took over. */
+    server: string;
+    noted: Noted[] | null;
+}
+
+const readSince = statement<{ snapshot: string | null }, Reading>(
+    (value) => sql`
+        select pg_current_snapshot()::text as snapshot, extract(epoch from pg_postmaster_start_time())::text as server,
+            jsonb_agg(jsonb_build_object('listingId', listing_id, 'entry', entry)) as noted
+        from search_changes_since(${value('snapshot', 'text::pg_snapshot')}, ${sql.lit(MOST_REMEMBERED)})`,
+);
+
+/** This process's view of what has changed in the market. */
+export function followChanges(db: Database) {
+    let last: Reading | undefined;
+    let recent: Change[] = [];
+    /** How many changes came before the recent ones. */
+    let forgotten = 0;
+
+    const catchUp = sharedRead<void, void>(async () => {
+        const from = last;
+        const reading = (await readSince(db, { snapshot: from?.snapshot ?? null }))[0] as Reading;
+        const noted = reading.noted ?? [];
+        const changes = noted.map(({ listingId, entry }) => ({
+            listingId,
+            entry: entry && { ...entry, ...splitShelf(entry.lexemes) },
+        }));
+        const isWhole = reading.server === from?.server && noted.length < MOST_REMEMBERED;
+        if (isWhole && noted.every(({ listingId }) => listingId)) {
+            recent.push(...changes);
+            forgotten += recent.splice(0, recent.length - MOST_REMEMBERED).length;
+        } else [forgotten, recent] = [forgotten + recent.length + 1, []];
+        last = { ...reading, noted: null };
+    });
+
+    return {
+        /** Resolves once every commit made before the call is known. */
+        catchUp,
+        /** Whatever is committed from now on will come after this position. */
+        position: () => forgotten + recent.length,
+        /** The changes after a position, or nothing if anything may have changed. */
+        since: (position: number) => (position < forgotten ? undefined : recent.slice(position - forgotten)),
+    };
+}
+
+export async function trimChanges({ db }: Context): Promise<void> {
+    await sql`select search_void_replies() where (select count(*) from search_changes) > ${MOST_STORED}`.execute(db);
+}

@@ -1,0 +1,52 @@
+import type { Sort } from '@mercado-textil/domain';
+import type { Viewer } from '../../accounts/viewer.service';
+import { type Query, isMetBy } from '../index/query';
+import type { Change } from './changes.service';
+
+/** Listings on these shelves that meet a query, and rank no later than `upTo`. */
+export interface Reach {
+    query: Query;
+    shelves: string[];
+    upTo?: [Sort, number];
+}
+
+/** What was asked about the words of listings. */
+export interface Lookup {
+    /** Keys and sounds, as one text: a typo has hundreds, and a list of them takes far more memory. */
+    asked: string;
+    start?: string;
+    /** Owners of the listings that had the words found. */
+    posters: string[];
+}
+
+/** What a reply rests on. It stays true for as long as no change touches any of this. */
+export interface Grounds {
+    lookups: Lookup[];
+    /** Where a listing that comes or goes could alter the reply. */
+    reaches: Reach[];
+    /** Those whose cards it read. */
+    listings: { id: string; ownerId: string }[];
+}
+
+export interface Grounded<Reply> {
+    reply: Reply;
+    grounds: Grounds;
+}
+
+export function touches({ listingId, entry }: Change, { lookups, reaches, listings }: Grounds): boolean {
+    if (listings.some(({ id }) => id === listingId)) return true;
+    if (!entry) return false;
+    const isWithin = ({ query, shelves, upTo }: Reach) =>
+        shelves.includes(entry.shelf) && !(upTo && entry.ranks[upTo[0]] > upTo[1]) && isMetBy(query, entry.lexemes);
+    const answers = ({ asked, start }: Lookup) =>
+        entry.words.some(
+            ({ key, sound }) => asked.includes(key) || asked.includes(sound) || key.startsWith(start ?? ' '),
+        );
+    return reaches.some(isWithin) || lookups.some(answers);
+}
+
+/** Whether a guest's reply is also this member's: it read nothing from the other side of a block. */
+export function holdsFor({ acrossBlocks }: Viewer, { lookups, listings }: Grounds): boolean {
+    const isSeen = (poster: string) => acrossBlocks?.includes(poster) === false;
+    return listings.every(({ ownerId }) => isSeen(ownerId)) && lookups.every(({ posters }) => posters.every(isSeen));
+}
