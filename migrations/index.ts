@@ -7,6 +7,7 @@ import { statistics } from './006_statistics';
 import { trust } from './007_trust';
 import { speed } from './008_speed';
 import { searchChanges } from './009_search_changes';
+import { searchSteps } from './010_search_steps';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
     '007_trust': trust,
     '008_speed': speed,
     '009_search_changes': searchChanges,
+    '010_search_steps': searchSteps,
 };

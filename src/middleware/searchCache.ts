@@ -17,7 +17,7 @@ interface Kept {
     gzipped: boolean;
 }
 
-type Make = (viewer: Viewer | null) => Promise<Grounded<PackedReply>>;
+export type MakeReply = (viewer: Viewer | null) => Promise<Grounded<PackedReply>>;
 
 /** Keeps guests' replies, and reuses one only after asking the database for every change that could alter it. */
 export const searchCache = perDatabase((db) => {
@@ -34,7 +34,7 @@ export const searchCache = perDatabase((db) => {
         return !!isUntouched;
     }
 
-    async function keep(key: string, make: Make): Promise<Kept> {
+    async function keep(key: string, make: MakeReply): Promise<Kept> {
         const position = changes.position();
         const { reply, grounds } = await make(null);
         const kept = { position, grounds, text: reply.bytes.toString('latin1'), gzipped: reply.gzipped };
@@ -42,7 +42,7 @@ export const searchCache = perDatabase((db) => {
         return kept;
     }
 
-    return async (key: string, viewer: Viewer | null, make: Make): Promise<PackedReply> => {
+    return async (key: string, viewer: Viewer | null, make: MakeReply): Promise<PackedReply> => {
         const known = replies.get(key);
         const kept = known && (await isStillTrue(known)) ? known : await keep(key, make);
         if (viewer && !holdsFor(viewer, kept.grounds)) return (await make(viewer)).reply;

@@ -8,9 +8,8 @@ import { guard, viewerOf } from '../middleware/guard.middleware';
 import { languageOf } from '../middleware/language';
 import { type RateLimit, limitRate } from '../middleware/rateLimit.middleware';
 import { packReply, sendReply, takesGzip } from '../middleware/reply';
-import { searchCache } from '../middleware/searchCache';
+import { type MakeReply, searchCache } from '../middleware/searchCache';
 import { readUpload } from '../middleware/upload.middleware';
-import type { Viewer } from '../services/accounts/viewer.service';
 import { validOrFail } from '../validation';
 
 export interface Endpoint {
@@ -92,10 +91,10 @@ export function searchEndpoint<R extends Route & { method: 'get'; access: 'anyon
             const reuse = searchCache(context.db);
             router.get(route.path, guard(context, route.access), async (request, response) => {
                 const [caller, mayGzip] = [viewerOf(response), takesGzip(request)];
-                async function make(viewer: Viewer | null) {
+                const make: MakeReply = async (viewer) => {
                     const { reply, grounds } = await controller(callOf(context, route, request, response, viewer));
                     return { reply: packReply(reply, mayGzip), grounds };
-                }
+                };
                 const packed =
                     counts && caller && caller.acrossBlocks?.length !== 0
                         ? (await make(caller)).reply

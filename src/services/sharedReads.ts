@@ -11,7 +11,7 @@ export function perDatabase<Thing>(make: (db: Database) => Thing): (db: Database
  * Callers in one turn of the event loop share a call to `read`. None joins a call that has begun, which could miss a
  * commit that they must see.
  */
-export function sharedRead<Key, Result>(read: (keys: Key[]) => Promise<Result>): (key: Key) => Promise<Result> {
+export function sharedRead<Key, Result>(read: (keys: Key[]) => Promise<Result>): (...keys: Key[]) => Promise<Result> {
     let keys: Key[] = [];
     let unsent: Promise<Result> | undefined;
     async function readSoon(): Promise<Result> {
@@ -20,8 +20,8 @@ export function sharedRead<Key, Result>(read: (keys: Key[]) => Promise<Result>):
         [keys, unsent] = [[], undefined];
         return read(asked);
     }
-    return (key) => {
-        keys.push(key);
+    return (...wanted) => {
+        keys.push(...wanted);
         return (unsent ??= readSoon());
     };
 }

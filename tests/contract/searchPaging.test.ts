@@ -45,7 +45,7 @@ beforeAll(async () => {
     await reindexAll(server.context);
 });
 
-function expectedIds({ q, sort, states, priceMax }) {
+function expectedIds({ q, sort, states, priceMin, priceMax }) {
     const keyOf = (row) => {
         const group = q && row.tier === 3 ? 1 : 0;
         if (sort === 'newest') return [group, row.featured ? 0 : 1, q ? row.tier : 0, row.age];
@@ -54,6 +54,7 @@ function expectedIds({ q, sort, states, priceMax }) {
     return rows
         .filter((row) => (!q || row.tier < 4) && (!states || row.state === states))
         .filter((row) => priceMax === undefined || (row.price !== null && row.price <= priceMax))
+        .filter((row) => priceMin === undefined || (row.price !== null && row.price >= priceMin))
         .map((row) => ({ id: row.id, key: keyOf(row) }))
         .sort(
             (one, other) =>
@@ -72,10 +73,19 @@ test('paging gives each listing exactly once, in order, under every sort', async
         q: fc.constantFrom(undefined, 'lona'),
         sort: fc.constantFrom(...SORTS),
         states: fc.constantFrom(undefined, 'JAL', 'YUC'),
-        priceMax: fc.constantFrom(undefined, 0, 81.91),
+        category: fc.constantFrom(undefined, 'fabrics'),
+        prices: fc.constantFrom(
+            {},
+            {},
+            { priceMax: 0 },
+            { priceMax: 81.91 },
+            { priceMin: 80 },
+            { priceMin: 0.5, priceMax: 80 },
+        ),
     });
     await fc.assert(
-        fc.asyncProperty(fc.noBias(search), fc.integer({ min: 17, max: 50 }), async (filters, limit) => {
+        fc.asyncProperty(fc.noBias(search), fc.integer({ min: 17, max: 50 }), async ({ prices, ...others }, limit) => {
+            const filters = { ...others, ...prices };
             const ids = [];
             let cursor;
             do {
@@ -88,6 +98,6 @@ test('paging gives each listing exactly once, in order, under every sort', async
             const { body } = await server.guest.get('/search/counts', filters).expect(200);
             expect(body.total).toBe(Math.min(ids.length, COUNT_CAP));
         }),
-        { numRuns: 30, endOnFailure: true },
+        { numRuns: 40, endOnFailure: true },
     );
 });

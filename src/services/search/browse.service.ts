@@ -7,7 +7,7 @@ import { type FoundRow, findListings } from './finding.service';
 import type { Grounded } from './freshness/grounds';
 import { fromSecondRung, ladderOf } from './index/ladder';
 import { priceBand } from './index/lexemes';
-import { type Position, START, bucketsByAge, bucketsByPrice, reachesBetween } from './index/steps';
+import { type Position, bucketsByAge, bucketsByPrice, reachesBetween, startOf } from './index/steps';
 import { criteriaOf, facetsOf, rankingOf } from './reading/criteria';
 import { readSearchText } from './reading/searchText';
 
@@ -23,7 +23,7 @@ export async function browse(
 ): Promise<Grounded<ReplyOf<typeof api.browse>>> {
     const { db } = context;
     const { sort = 'newest' } = filters;
-    const after = cursor ? readCursor(cursor, sort) : START;
+    const after = cursor ? readCursor(cursor, sort) : startOf(filters);
     const { needs, corrected, lookups } = await readSearchText(db, viewer, filters.q ?? '');
 
     const ranking = rankingOf(filters, needs);
@@ -33,17 +33,18 @@ export async function browse(
             : bucketsByPrice(ranking, filters);
     // Past a category, too few of the newest listings fit for reading them in order to pay.
     const isNarrow = sort === 'newest' && facetsOf({ ...filters, category: undefined }).length > 0;
-    const plain = needs.length === 0 && !isNarrow;
+    const readsNear = needs.length === 0 && !isNarrow;
     const rows = await findListings(db, viewer, criteriaOf(filters, needs), {
         buckets,
         limit: limit + 1,
         sort,
         after,
-        plain,
+        readsNear,
+        category: filters.category,
     });
 
     const bucketOf = (row: FoundRow) => {
-        if (!plain) return row.bucket;
+        if (!readsNear) return row.bucket;
         if (sort === 'newest') return row.featured ? 0 : 1;
         return buckets.findIndex(({ band }) => band === (row.price === null ? null : priceBand(row.price)));
     };

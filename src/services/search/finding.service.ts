@@ -1,4 +1,4 @@
-import { COUNT_CAP, SORTS, type Sort } from '@mercado-textil/domain';
+import { COUNT_CAP, type Category, SORTS, type Sort } from '@mercado-textil/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type CardRow, selectCards } from '../listings/presentation';
@@ -6,14 +6,14 @@ import { isBrowsable, postersClosedTo } from '../listings/visibility';
 import { type ValueOf, statement } from '../statement';
 import { fromSecondRung, ladderOf } from './index/ladder';
 import { shelvesOf } from './index/lexemes';
-import { written } from './index/query';
+import { PARTS, written } from './index/query';
 import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
 import type { Criteria } from './reading/criteria';
 
 // An entry has its listing's id, owner and status, so under the name `listings` the one visibility rule applies to it.
 
-/** How far a plain search reads in order before it turns to the inverted index. */
-const NEAR_ROWS = 600;
+/** How far a search without words reads in order before it turns to the inverted index. */
+const NEAR_ROWS: Record<Sort, number> = { newest: 600, price_asc: 1200, price_desc: 1200 };
 
 interface Wanted extends Criteria {
     viewer: string | null;
@@ -25,6 +25,7 @@ interface Paging {
     afterBucket: number;
     afterRank: number;
     afterId: string;
+    category: Category | null;
 }
 
 export const fromVerified = (required: RawBuilder<unknown>) => sql<boolean>`(not ${required}
@@ -38,14 +39,19 @@ const fitsAmounts = (value: ValueOf<Wanted>) => sql`amounts @@ ${value('amounts'
 
 /** Each step's matches, step after step. A nested loop keeps that order, and stops when no more rows are asked for. */
 function climb(value: ValueOf<Wanted>, rank: RawBuilder<unknown>, rest: RawBuilder<unknown>) {
+    const parts = Array.from({ length: PARTS }, (_, at) => ({ name: sql.id(`part${at}`), place: sql.lit(at + 1) }));
     const matches = sql`
         select id, owner_id, status, newest, amounts, ${rank} as rank from search_entries
-        where status = 'active' and terms @@ rung.query`;
+        where status = 'active' and ${sql.join(
+            parts.map(({ name }) => sql`terms @@ ${name}`),
+            sql` and `,
+        )}`;
     return sql`
         select step.bucket, found.*
         from search_steps(${value('steps', 'text::jsonb')}) step,
         lateral (
-            select kind, written::tsquery as query, case when coalesce(shift, covered) is not null then (
+            select kind, ${sql.join(parts.map(({ name, place }) => sql`parts[${place}]::tsquery as ${name}`))},
+            case when coalesce(shift, covered) is not null then (
                 select newest from search_entries entry
                 where status = 'active' and entry.kind = wanted.kind and newest >= floor order by newest limit 1
             ) end as first
@@ -76,12 +82,18 @@ function pageStatement(sort: Sort, readsNear: boolean) {
         const after = sql`(${value('afterRank', 'bigint')}, ${value('afterId', 'uuid')})`;
         const isAhead = sql`step.bucket > ${value('afterBucket', 'integer')} or (rank, id) > ${after}`;
         const climbed = visible(value, climb(value, rank, sql`and (${isAhead}) order by rank + 0, id`));
+        const category = value('category', 'text');
+        const next = (scope: RawBuilder<unknown>) => sql`(
+            select id, owner_id, status, ${rank} as rank, terms, amounts from search_entries
+            where status = 'active' and kind = ${value('kind', 'text')} and ${scope} and (${rank}, id) > ${after}
+            order by ${rank}, id limit ${sql.lit(NEAR_ROWS[sort])})`;
+        const nearest =
+            sort === 'newest'
+                ? next(sql`true`)
+                : sql`(${next(sql`${category} is null`)} union all ${next(sql`category = ${category}`)})`;
         const near = sql`
-            select 0 as bucket, * from (
-                select id, owner_id, status, ${rank} as rank, terms, amounts from search_entries
-                where status = 'active' and kind = ${value('kind', 'text')} and (${rank}, id) > ${after}
-                order by ${rank}, id limit ${sql.lit(NEAR_ROWS)}
-            ) near where terms @@ ${value('query', 'text::tsquery')} and ${fitsAmounts(value)}`;
+            select 0 as bucket, * from ${nearest} near
+            where terms @@ ${value('query', 'text::tsquery')} and ${fitsAmounts(value)}`;
         const page = readsNear
             ? sql`with near as materialized (${visible(value, near)} limit ${limit})
                 select * from near where (select count(*) from near) = ${limit}
@@ -96,8 +108,8 @@ function pageStatement(sort: Sort, readsNear: boolean) {
 }
 
 const pageStatements = Object.fromEntries(
-    SORTS.map((sort) => [sort, { withWords: pageStatement(sort, false), plain: pageStatement(sort, true) }]),
-) as Record<Sort, Record<'withWords' | 'plain', ReturnType<typeof pageStatement>>>;
+    SORTS.map((sort) => [sort, { climb: pageStatement(sort, false), near: pageStatement(sort, true) }]),
+) as Record<Sort, Record<'climb' | 'near', ReturnType<typeof pageStatement>>>;
 
 interface PageRequest {
     buckets: Bucket[];
@@ -105,22 +117,25 @@ interface PageRequest {
     sort?: Sort;
     after?: Position;
     /** Tries the nearest rows first. The buckets must follow the sort's own order, as they do without words. */
-    plain?: boolean;
+    readsNear?: boolean;
+    /** The one that `criteria` asks for, within which the nearest prices are read. */
+    category?: Category;
 }
 
 /** The next listings in order, in one statement. */
 export function findListings(db: Database, viewer: string | null, criteria: Criteria, request: PageRequest) {
-    const { buckets, limit, sort = 'newest', after = START, plain } = request;
+    const { buckets, limit, sort = 'newest', after = START, readsNear, category = null } = request;
     const [afterBucket, afterRank, afterId] = after;
-    return pageStatements[sort][plain ? 'plain' : 'withWords'](db, {
+    return pageStatements[sort][readsNear ? 'near' : 'climb'](db, {
         ...criteria,
-        query: written(criteria.query, shelvesOf(criteria.kind)),
+        query: readsNear ? written(criteria.query, shelvesOf(criteria.kind)) : '',
         viewer,
         steps: stepsFrom(buckets, after),
         limit,
         afterBucket,
         afterRank,
         afterId,
+        category,
     });
 }
 

@@ -4,6 +4,7 @@ import { type Context, type Transaction, transact } from '../../context';
 import type { ListingRow } from '../listings/listings.tables';
 import { writeAnchors } from './anchors';
 import { toEntry } from './index/entries';
+import { priceRanks } from './index/lexemes';
 
 /** Raise this with any change to the vocabulary, the tokeniser or the entries, and the next start rebuilds the index. */
 export const INDEX_VERSION = 4;
@@ -12,8 +13,8 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 export async function writeEntries(db: Database, listings: ListingRow[]): Promise<void> {
     const entries = listings.map((listing) => {
-        const { lexemes, amounts, priceAsc, priceDesc, words } = toEntry(listing);
-        return { id: listing.id, lexemes, amounts, cheap: priceAsc, dear: priceDesc, words };
+        const { lexemes, amounts, words } = toEntry(listing);
+        return { id: listing.id, lexemes, amounts, words, ...priceRanks(listing.price) };
     });
     await db
         .deleteFrom('searchEntries')
@@ -22,11 +23,11 @@ export async function writeEntries(db: Database, listings: ListingRow[]): Promis
     await sql`
         with entry as (
             select * from jsonb_to_recordset(${JSON.stringify(entries)}::text::jsonb)
-                as entry (id uuid, lexemes text[], amounts jsonb, cheap bigint, dear bigint, words jsonb)
+                as entry (id uuid, lexemes text[], amounts jsonb, price_asc bigint, price_desc bigint, words jsonb)
         ), written as (
             insert into search_entries
                 (id, owner_id, newest, price_asc, price_desc, kind, status, category, subcategory, amounts, terms)
-            select id, owner_id, search_rank(featured, created_at), cheap, dear, kind, status, category, subcategory,
+            select id, owner_id, search_rank(featured, created_at), price_asc, price_desc, kind, status, category, subcategory,
                 amounts, array_to_tsvector(lexemes)
             from entry, lateral (select owner_id, featured, created_at, kind, status, category, subcategory
                 from listings where listings.id = entry.id and status <> 'removed' offset 0) listing

@@ -42,7 +42,7 @@ export function followChanges(db: Database) {
     /** How many changes came before the recent ones. */
     let forgotten = 0;
 
-    const catchUp = sharedRead<void, void>(async () => {
+    const catchUp: () => Promise<void> = sharedRead(async () => {
         const from = last;
         const reading = (await readSince(db, { snapshot: from?.snapshot ?? null }))[0] as Reading;
         const noted = reading.noted ?? [];

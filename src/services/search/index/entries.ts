@@ -23,7 +23,6 @@ import {
     type Place,
     bandLexeme,
     boundLexemes,
-    centavos,
     facetLexeme,
     keysOfTerm,
     priceBand,
@@ -34,8 +33,6 @@ import {
     wordLexeme,
 } from './lexemes';
 
-/** Beyond any price, so that "a convenir" sorts last in both directions. */
-const UNPRICED = 1e12;
 const UNIT_WORDS: Partial<Record<Unit, string>> = { kilo: 'kilo', meter: 'metro' };
 
 /** A poster's misspellings are put right as a searcher's are, so that each finds the other. */
@@ -163,8 +160,6 @@ export function toEntry(listing: ListingRow) {
             ...(price !== null && { price }),
             ...Object.fromEntries(numbers.map(({ attribute, value }) => [attribute.key, value])),
         },
-        priceAsc: price === null ? UNPRICED : centavos(price),
-        priceDesc: price === null ? UNPRICED : UNPRICED - 1 - centavos(price),
         words: unknownWords([listing.title, listing.description, ...fieldTexts]),
     };
 }

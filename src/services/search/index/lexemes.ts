@@ -18,7 +18,7 @@ export const useKey = (key: string) => `~>${key}`;
 /** Those of these places where such a key can stand. Each lexeme of a query costs time, even one that no listing has. */
 export function placesOf(key: string, places: readonly Place[]): readonly Place[] {
     if (key.startsWith(useKey(''))) return places.filter((place) => place === 'fields');
-    return key.startsWith(settingKey('')) ? ['title'] : places;
+    return key.startsWith(settingKey('')) ? places.filter((place) => place === 'title') : places;
 }
 
 /** Every key that finds a term. A word with synonyms needs only its concept, while a phrase also keeps its words. */
@@ -44,7 +44,15 @@ export const splitShelf = (stored: string[]) => ({
 const LOWEST_BAND = 6;
 const HIGHEST_BAND = 26;
 export const PRICE_BANDS = Array.from({ length: HIGHEST_BAND - LOWEST_BAND + 1 }, (_, at) => LOWEST_BAND + at);
-export const centavos = (price: number) => Math.round(price * 100);
+const centavos = (price: number) => Math.round(price * 100);
+
+/** Beyond any price, so that "a convenir" sorts last in both directions. */
+const UNPRICED = 1e12;
+
+export const priceRanks = (price: number | null) => ({
+    price_asc: price === null ? UNPRICED : centavos(price),
+    price_desc: price === null ? UNPRICED : UNPRICED - 1 - centavos(price),
+});
 
 /** Prices within a factor of two share a band, which lets the index narrow by price. */
 export const priceBand = (price: number) =>

@@ -22,3 +22,20 @@ export function isMetBy(query: Query, lexemes: ReadonlySet<string>): boolean {
     const isMet = (part: Query) => isMetBy(part, lexemes);
     return 'any' in query ? query.any.some(isMet) : query.all.every(isMet);
 }
+
+/** How many tsqueries a step of a search has. */
+export const PARTS = 4;
+/** No listing has this lexeme, as it names no shelf. */
+const ANY_LISTING = '!_';
+
+const conditionsOf = (query: Query): Query[] =>
+    typeof query === 'object' && 'all' in query ? query.all.flatMap(conditionsOf) : [query];
+
+/** The index leaps between the lists of separate tsqueries, but within one it tests every entry of the shortest. */
+export function writtenInParts(query: Query, shelves: string[]): string[] {
+    const conditions = conditionsOf(query);
+    return Array.from({ length: PARTS }, (_, at) => {
+        const part = conditions.slice(at, at === PARTS - 1 ? undefined : at + 1);
+        return part.length > 0 ? written(allOf(part), shelves) : ANY_LISTING;
+    });
+}

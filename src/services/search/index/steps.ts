@@ -2,8 +2,8 @@ import type { SearchFilters, Sort } from '@mercado-textil/domain';
 import type { Reach } from '../freshness/grounds';
 import { type Ranking, bandsWithin, priceScope } from '../reading/criteria';
 import { HALF, type Ladder } from './ladder';
-import { PRICE_BANDS, bandLexeme, shelfOf, shelvesOf } from './lexemes';
-import { type Query, allOf, written } from './query';
+import { PRICE_BANDS, bandLexeme, priceRanks, shelfOf, shelvesOf } from './lexemes';
+import { type Query, allOf, writtenInParts } from './query';
 
 /** A place in a list of results: the bucket, then the rank and id that order it. */
 export type Position = [bucket: number, rank: number, id: string];
@@ -23,14 +23,8 @@ export interface Bucket {
 
 export const bucketsByAge = (ranking: Ranking, { kind, featured, others }: Ladder): Bucket[] =>
     ranking.flatMap((tiers, group) => [
-        ...tiers.map((tier) => ({ group, query: tier, shelves: [shelfOf(kind, true)], floor: 0, shifts: featured })),
-        ...tiers.map((tier) => ({
-            group,
-            query: tier,
-            shelves: [shelfOf(kind, false)],
-            floor: 2 ** HALF,
-            shifts: others,
-        })),
+        ...tiers.map((query) => ({ group, query, shelves: [shelfOf(kind, true)], floor: 0, shifts: featured })),
+        ...tiers.map((query) => ({ group, query, shelves: [shelfOf(kind, false)], floor: 2 ** HALF, shifts: others })),
     ]);
 
 /** "A convenir" comes last, unless a price filter leaves it out. */
@@ -50,15 +44,21 @@ export function bucketsByPrice(ranking: Ranking, filters: SearchFilters): Bucket
     );
 }
 
+/** A price sort starts at the bound that its filter sets. */
+export function startOf({ sort = 'newest', priceMin, priceMax }: SearchFilters): Position {
+    const bound = sort === 'price_asc' ? priceMin : priceMax;
+    return sort === 'newest' || bound === undefined ? START : [0, priceRanks(bound)[sort], START[2]];
+}
+
 /** What is left to read, for the database's search_steps: it takes a step for each shift, then one with no bound. */
 export function stepsFrom(buckets: Bucket[], [firstBucket, rank]: Position): string {
-    const left = buckets.map(({ query, shelves, floor, shifts }, bucket) => ({
-        bucket,
-        query: written(query, shelves),
-        floor: bucket === firstBucket ? Math.max(floor, rank) : floor,
+    const left = buckets.slice(firstBucket).map(({ query, shelves, floor, shifts }, at) => ({
+        bucket: firstBucket + at,
+        parts: writtenInParts(query, shelves),
+        floor: at === 0 ? Math.max(floor, rank) : floor,
         shifts,
     }));
-    return JSON.stringify(left.slice(firstBucket));
+    return JSON.stringify(left);
 }
 
 /** Where a listing must be to fall between two positions, or from one to the end. */

@@ -95,14 +95,18 @@ function amountsTest(filters: SearchFilters): string {
     return tests.join(' && ') || 'true';
 }
 
-function queryOf(filters: SearchFilters, needs: Need[], places: readonly Place[]): Query {
-    const parts = [...needs.map((need) => meets(need, places)), ...facetsOf(filters).map(anyOf)];
-    return parts.length > 0 ? allOf(parts) : facetLexeme('kind', filters.kind);
+const meetsAll = (needs: Need[], places: readonly Place[]) => allOf(needs.map((need) => meets(need, places)));
+
+function queryOf(filters: SearchFilters, needs: Need[]): Query {
+    const facets = facetsOf(filters).map(anyOf);
+    return needs.length + facets.length > 0
+        ? allOf([...needs.map((need) => meets(need, PLACES)), ...facets])
+        : facetLexeme('kind', filters.kind);
 }
 
 export const criteriaOf = (filters: SearchFilters, needs: Need[]): Criteria => ({
     kind: filters.kind,
-    query: queryOf(filters, needs, PLACES),
+    query: queryOf(filters, needs),
     amounts: amountsTest(filters),
     verifiedOnly: filters.verified ?? false,
     exceptOwners: [],
@@ -110,12 +114,16 @@ export const criteriaOf = (filters: SearchFilters, needs: Need[]): Criteria => (
 
 /** Listings that need their description to match form the second group. Sorting by price keeps only that split. */
 export function rankingOf(filters: SearchFilters, needs: Need[]): Ranking {
-    if (needs.length === 0) return [[queryOf(filters, needs, PLACES)]];
-    const tier = (from: number, to: number) => {
-        const within = queryOf(filters, needs, PLACES.slice(0, to));
-        if (from === 0) return within;
-        return allOf([within, not(allOf(needs.map((need) => meets(need, PLACES.slice(0, from)))))]);
-    };
+    if (needs.length === 0) return [[queryOf(filters, needs)]];
+    const facets = facetsOf(filters).map(anyOf);
+    const within = PLACES.map((_, last) => meetsAll(needs, PLACES.slice(0, last + 1)));
+    function tier(from: number, to: number): Query {
+        const [better, wanted] = [within[from - 1], [within[to - 1] as Query, ...facets]];
+        if (!better) return allOf(wanted);
+        // The rest implies this, but the index would not see that these shorter lists are the ones to follow.
+        const someWordHere = meets(needs.flat(), PLACES.slice(from, to));
+        return allOf([someWordHere, ...wanted, not(better)]);
+    }
     const byPrice = filters.sort !== undefined && filters.sort !== 'newest';
     return [byPrice ? [tier(0, 3)] : [tier(0, 1), tier(1, 2), tier(2, 3)], [tier(3, 4)]];
 }

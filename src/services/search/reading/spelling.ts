@@ -64,9 +64,8 @@ export function nearestWord(word: string, listed: KnownWord[] = []): KnownWord |
 export function completionsOf(start: string, listed: KnownWord[] = []): KnownWord[] {
     // "cober" may be the start of cobertor, but is more likely the whole of cover.
     const alike = lexicon.soundAlike(start);
-    const written = [...lexicon.words, ...listed].filter(
-        ({ folded, spelling }) => folded.startsWith(start) || spelling === alike,
-    );
+    const fits = ({ folded, spelling }: KnownWord) => folded.startsWith(start) || spelling === alike;
+    const written = [...lexicon.words.filter(fits), ...listed.filter(fits)];
     if (written.length > 0 || start.length < SHORTEST_TYPO) return written;
     const sound = soundOf(start);
     return lexicon.words.filter((known) => known.sound.startsWith(sound));
