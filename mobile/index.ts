@@ -1,16 +1,11 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
 import { App } from './src/App';
 import { prepareLazyCode } from './src/services/appCode';
 import { startCrashReports } from './src/services/crashReports';
+import { startUp } from './src/services/startup';
 
-function start() {
-    prepareLazyCode();
-    void startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
-    registerRootComponent(App);
-}
-
-// Once the script has returned. Libraries throw and catch errors as they load, and to trace one back to the script's
-// top level, Chromium can parse all of it again.
-if (Platform.OS === 'web') queueMicrotask(start);
-else start();
+prepareLazyCode();
+void startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+// Before the first render, which can then draw the first screen.
+void startUp();
+registerRootComponent(App);

@@ -15,7 +15,7 @@ const UNUSED = [
 const UNUSED_ON_WEB = [
     {
         library: /[\\/]@react-navigation[\\/]/,
-        module: /\/(Header|HeaderBackButton|HeaderButton|Badge|Button|PlatformPressable|BottomTabItem)\.js$|\.png$/,
+        module: /\/(Header|HeaderBackButton|HeaderButton|Badge|Button|PlatformPressable|BottomTabItem)\.js$|\.png$|\/exports\/Image$/,
     },
     {
         library: /[\\/]flash-list[\\/]/,

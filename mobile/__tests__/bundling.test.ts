@@ -13,6 +13,7 @@ const compile = (code: string, from = '@mercado-textil/domain') =>
 it('writes the route of a request in place', () => {
     const route = '{method:"get",path:"/me",access:"account",response:true}';
     expect(compile('call(api.me,a);send(api.me)')).toBe(`call(${route},a);send(${route});`);
+    expect(compile('a=api.me.path')).toBe(`a=${route}.path;`);
 });
 
 it.each(['useForm(api.me.body);', 'describe(api.me);', 'call(a,api.me);', 'call(api[me]);', 'call(api.unknown);'])(

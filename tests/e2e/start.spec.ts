@@ -12,6 +12,15 @@ test('a member stays signed in across a reload, and a guest is asked to sign in'
     await expectAccessible(guest);
 });
 
+test('a first visit asks for the listings once', async ({ server, open }) => {
+    const listing = await (await server.member()).publish();
+    const page = await open('/app/inicio');
+    await expect(page.getByText(listing.title)).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    const asked = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+    expect(asked.filter((address) => address.includes('/listings'))).toHaveLength(1);
+});
+
 test('a return draws the kept cards before any schema is built, and then reloads them', async ({ server, open }) => {
     const seller = await server.member();
     const kept = await seller.publish();

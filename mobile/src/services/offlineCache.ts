@@ -39,8 +39,8 @@ export const offlineCache: PersistQueryClientOptions = {
     dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined },
 };
 
-/** What cannot be read is dropped. */
-export const restoreQueries = () => persistQueryClientRestore(offlineCache).catch(() => undefined);
+/** It fails on what cannot be read, and drops it. */
+export const restoreQueries = () => persistQueryClientRestore(offlineCache);
 
-/** Only once they are restored, or it would write over them. Returns how to stop. */
-export const keepQueries = () => persistQueryClientSubscribe(offlineCache);
+/** Only once they are restored, or it would write over them. */
+export const keepQueries = () => void persistQueryClientSubscribe(offlineCache);

@@ -33,7 +33,10 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
         <ListingThumbnail thumbnail={thumbnail} category={card.category} style={[styles.backdrop, slide]} />
     );
 
-    if (photos.length === 0) return card.thumbnail ? backdrop(card.thumbnail) : null;
+    // In one place with the photos and without, or it would blink when they arrive.
+    const underPhotos = <View style={StyleSheet.absoluteFill}>{index === 0 && backdrop(card.thumbnail)}</View>;
+
+    if (photos.length === 0) return card.thumbnail ? <View style={slide}>{underPhotos}</View> : null;
 
     function follow(offset: number) {
         const position = Math.min(Math.max(offset / width, 0), photos.length - 1);
@@ -43,7 +46,7 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
 
     return (
         <View>
-            <View style={StyleSheet.absoluteFill}>{index === 0 && backdrop(card.thumbnail)}</View>
+            {underPhotos}
             <ScrollView
                 horizontal
                 pagingEnabled

@@ -21,7 +21,8 @@ export default function HomeScreen() {
     const list = useRef<FlashListRef<SearchResult>>(null);
     useScrollToTop(list);
     useBackEndsSearch(isNarrowed(filters));
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+    // On leaving a search, rather than on showing one: the first would measure the page for nothing.
+    useEffect(() => () => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
 
     const controls = <HomeControls filters={filters} {...summary} />;
     return (

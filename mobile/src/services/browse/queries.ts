@@ -3,10 +3,13 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import { call } from '../client';
 import { LISTINGS, byCursor } from '../listings';
 import { queryClient } from '../queryClient';
-import { unsorted } from './filters';
+import { NO_FILTERS, unsorted } from './filters';
 
 const RESULTS = [LISTINGS, 'browse'] as const;
 const SUGGESTIONS_FRESH_MS = 60_000;
+const PREFETCH_FRESH_MS = 5000;
+
+let prefetchedAt = 0;
 
 // Each search has its own key, so a late reply can only fill its own entry.
 export const resultsQuery = (filters: SearchFilters) =>
@@ -14,8 +17,19 @@ export const resultsQuery = (filters: SearchFilters) =>
         ...byCursor,
         queryKey: [...RESULTS, filters],
         queryFn: ({ pageParam, signal }) => call(api.browse, { query: { ...filters, cursor: pageParam }, signal }),
+        // The reply of `prefetchHome` can arrive before Home is ready for it.
+        refetchOnMount: ({ state }) =>
+            state.isInvalidated || state.dataUpdatedAt < prefetchedAt || Date.now() - prefetchedAt > PREFETCH_FRESH_MS,
         meta: { persist: true },
     });
+
+/** With no listings kept to show, Home's travel while the first screen is drawn. */
+export function prefetchHome(): void {
+    const home = resultsQuery(NO_FILTERS);
+    if (queryClient.getQueryData(home.queryKey)) return;
+    prefetchedAt = Date.now();
+    void queryClient.prefetchInfiniteQuery(home);
+}
 
 export const countsQuery = (filters: SearchFilters) =>
     queryOptions({

@@ -1,0 +1,22 @@
+import '../stores/kept';
+import { storesRestored } from '../stores/persistedStore';
+import { prefetchHome } from './browse/queries';
+import { watchConnectivity } from './connectivity';
+import { restoreTokens } from './credentials';
+import { keepQueries, restoreQueries } from './offlineCache';
+
+let starting: Promise<void> | undefined;
+let started = false;
+
+async function start(): Promise<void> {
+    watchConnectivity();
+    await Promise.allSettled([restoreQueries(), storesRestored().then(restoreTokens)]);
+    keepQueries();
+    prefetchHome();
+    started = true;
+}
+
+/** Reads what the device kept, once, and asks for Home's listings. Needs no connection. */
+export const startUp = () => (starting ??= start());
+
+export const hasStarted = () => started;
