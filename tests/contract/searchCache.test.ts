@@ -141,6 +141,17 @@ it('keeps the replies of members with blocks apart, both ways', async () => {
     }
 });
 
+it('does not lend a suggestion that only a blocked seller’s listing supplies', async () => {
+    const { seller, buyer } = await scene();
+    await seller.publish({ title: 'Mezclilla Quilmarosa' });
+    await buyer.post('/blocks', { userId: seller.id });
+    const suggested = [];
+    for (const viewer of [server.guest, server.guest, buyer]) {
+        suggested.push((await viewer.get('/search/suggestions', { q: 'quilmar' }).expect(200)).body.queries);
+    }
+    expect(suggested).toEqual([['quilmarosa'], ['quilmarosa'], []]);
+});
+
 it('keeps languages and encodings apart', async () => {
     const ask = (language: string, encoding: string) =>
         server.guest.get('/categories').set({ 'Accept-Language': language, 'Accept-Encoding': encoding });
