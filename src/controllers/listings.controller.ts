@@ -1,7 +1,8 @@
 import type { api } from '@mercado-textil/domain';
 import { updateListing } from '../services/listings/editing.service';
+import { countOwnListings, listOwnListings } from '../services/listings/ownListings.service';
 import { createListing } from '../services/listings/posting.service';
-import { countOwnListings, getListing, getPoster, listOwnListings } from '../services/listings/reading.service';
+import { getListing, getPoster } from '../services/listings/reading.service';
 import type { Controller } from './controller';
 
 export const show: Controller<typeof api.getListing> = ({ context, viewer, params }) =>

@@ -23,8 +23,9 @@ import type { Viewer } from '../accounts/viewer.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
 import type { ListingRow } from './listings.tables';
+import { lockOwnListing } from './ownListings.service';
 import { withPublicTexts } from './publicTexts';
-import { lockOwnListing, presentListing } from './reading.service';
+import { presentListing } from './reading.service';
 
 type Changes = Received<typeof api.updateListing, 'body'>;
 

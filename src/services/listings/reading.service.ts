@@ -1,19 +1,9 @@
-import {
-    type Listing,
-    type Page,
-    type Poster,
-    type Received,
-    type ReplyOf,
-    type api,
-    foldText,
-} from '@mercado-textil/domain';
+import type { Listing, Poster } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { PREPARED } from '../../config/postgresPool';
-import type { Context, Transaction } from '../../context';
+import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import type { Viewer } from '../accounts/viewer.service';
-import { mapPage, newestFirst } from '../paging';
-import type { ListingRow } from './listings.tables';
 import { selectListings, selectPosters, toListing, toPoster } from './presentation';
 import { isOpenable, posterIsOpenTo } from './visibility';
 
@@ -30,57 +20,6 @@ export async function getListing(context: Context, viewer: Viewer | null, id: st
 /** A listing in any status, for a caller who has already checked that it may be seen. */
 export async function presentListing(context: Context, id: string): Promise<Listing> {
     return toListing(context, await selectListings(context.db).where('listings.id', '=', id).executeTakeFirstOrThrow());
-}
-
-/** The viewer's own listing, in any status. */
-export async function getOwnListing(
-    { db }: Context,
-    viewer: Viewer,
-    id: string,
-    { lock = false } = {},
-): Promise<ListingRow> {
-    const listing = await db
-        .selectFrom('listings')
-        .selectAll()
-        .where('id', '=', id)
-        .where((eb) => eb.or([eb('ownerId', '=', viewer.id), isOpenable(viewer)]))
-        .$if(lock, (query) => query.forNoKeyUpdate())
-        .executeTakeFirst();
-    if (!listing) throw new Failure('listing_not_found');
-    if (listing.ownerId !== viewer.id) throw new Failure('not_your_listing');
-    return listing;
-}
-
-/** The same, locked until the transaction ends. */
-export const lockOwnListing = (trx: Transaction, viewer: Viewer, id: string) =>
-    getOwnListing(trx, viewer, id, { lock: true });
-
-export async function listOwnListings(
-    context: Context,
-    ownerId: string,
-    { status, q = '', ...page }: Received<typeof api.myListings, 'query'>,
-): Promise<Page<Listing>> {
-    let query = selectListings(context.db).where('listings.ownerId', '=', ownerId);
-    query = status?.length
-        ? query.where('listings.status', 'in', status)
-        : query.where('listings.status', '<>', 'removed');
-    for (const word of foldText(q).split(' ').filter(Boolean)) {
-        query = query.where(sql<boolean>`strpos(listings.folded_title, ${word}) > 0`);
-    }
-    const rows = await newestFirst(query, ['listings.createdAt', 'listings.id'], page);
-    return mapPage(rows, (row) => toListing(context, row));
-}
-
-export async function countOwnListings({ db }: Context, ownerId: string): Promise<ReplyOf<typeof api.myListingCounts>> {
-    const rows = await db
-        .selectFrom('listings')
-        .select((eb) => ['status', eb.fn.countAll<number>().as('count')])
-        .where('ownerId', '=', ownerId)
-        .where('status', '<>', 'removed')
-        .groupBy('status')
-        .execute();
-    const counts = Object.fromEntries(rows.map(({ status, count }) => [status, count]));
-    return { draft: 0, active: 0, paused: 0, sold: 0, hidden: 0, ...counts };
 }
 
 export async function getPoster(context: Context, viewer: Viewer | null, id: string): Promise<Poster> {

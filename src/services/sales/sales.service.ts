@@ -21,7 +21,7 @@ import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
-import { getOwnListing, lockOwnListing } from '../listings/reading.service';
+import { getOwnListing, lockOwnListing } from '../listings/ownListings.service';
 import { mapPage, newestFirst } from '../paging';
 import { firstDayOf } from '../statistics/period';
 import type { SaleRow } from './sales.tables';

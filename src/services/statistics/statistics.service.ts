@@ -2,7 +2,7 @@ import { type ListingStatistics, type Received, type Statistics, type api, idFie
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Viewer } from '../accounts/viewer.service';
-import { getOwnListing } from '../listings/reading.service';
+import { getOwnListing } from '../listings/ownListings.service';
 import { decodeCursor, mapPage, toPage } from '../paging';
 import { type RankedListing, addUp, sellerFigures } from './figures';
 import { daysOf } from './period';
