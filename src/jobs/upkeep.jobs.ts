@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { sweepUnusedPhotos } from '../services/media/photos.service';
+import { sweepUnusedPhotos } from '../services/media/removal.service';
 import { dropSpentRows } from './retention';
 import type { Jobs } from './tasks';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
-import { removeOwnerlessPhotos } from '../media/photos.service';
+import { removeOwnerlessPhotos } from '../media/removal.service';
 import { barIdentities } from './barred';
 import { subjectOf } from './subjects';
 

@@ -3,7 +3,8 @@ import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import type { Viewer } from '../accounts/viewer.service';
 import { notifyMembers } from '../interest/notifications.service';
-import { discardPhotos, readPrivatePhoto, removeOwnerlessPhotos, storePhoto } from '../media/photos.service';
+import { readPrivatePhoto, storePhoto } from '../media/photos.service';
+import { discardPhoto, releasePhoto, removeOwnerlessPhotos } from '../media/removal.service';
 import { refuseOwnCase } from './impartiality';
 import { lockMember } from './locks';
 import type { VerificationRow } from './trust.tables';
@@ -20,11 +21,6 @@ export function toVerificationRequest({ publicUrl }: Context, row: VerificationR
     };
 }
 
-/** Marks the document for removal, in the same commit as the change that ends its use. */
-async function releaseDocument({ db }: Transaction, key: string | null | undefined): Promise<void> {
-    if (key) await db.updateTable('photos').set({ ownerId: null }).where('key', '=', key).execute();
-}
-
 /**
  * Takes away the badge and the request, whatever its status, so that nobody is approved under a name that the
  * moderator did not see. After the commit, `removeOwnerlessPhotos` removes the document's file.
@@ -36,7 +32,7 @@ export async function withdrawVerification(trx: Transaction, userId: string): Pr
         .where('userId', '=', userId)
         .returning('documentKey')
         .executeTakeFirst();
-    await releaseDocument(trx, request?.documentKey);
+    if (request?.documentKey) await releasePhoto(trx, request.documentKey);
 }
 
 export async function requestVerification(
@@ -56,7 +52,7 @@ export async function requestVerification(
             .returningAll()
             .executeTakeFirstOrThrow();
     }).catch(async (error: unknown) => {
-        await discardPhotos(context, [documentKey]);
+        await discardPhoto(context, documentKey);
         throw error;
     });
     await removeOwnerlessPhotos(context);
@@ -104,7 +100,7 @@ export async function reviewVerification(
             .set({ verified: status === 'approved' ? 'verified' : 'rejected' })
             .where('id', '=', userId)
             .execute();
-        await releaseDocument(trx, documentKey);
+        if (documentKey) await releasePhoto(trx, documentKey);
         await notifyMembers(trx, [{ userId, type: 'verification', detail: { outcome: status, note } }]);
         return trx.db
             .updateTable('verificationRequests')
