@@ -1,10 +1,10 @@
 import type { api } from '@mercado-textil/domain';
 import { listContacted, recordContact } from '../services/interest/contacts.service';
-import { recordView } from '../services/interest/events.service';
 import { listFavorites } from '../services/interest/favoriteCards.service';
 import { removeFavorite, saveFavorite } from '../services/interest/favorites.service';
 import { listNotifications, markRead } from '../services/interest/inbox.service';
 import { readMarks } from '../services/interest/marks.service';
+import { recordView } from '../services/interest/views.service';
 import type { Controller } from './controller';
 
 export const record: Controller<typeof api.recordEvent> = async ({ context, viewer, body, language }) => {
