@@ -1,7 +1,7 @@
 import type { Settings } from '../config/settings';
 import { StartupError } from '../config/startupError';
 import { type Context, closeContext, openContext } from '../context';
-import { grantModerator } from '../services/accounts/profile.service';
+import { grantModerator } from '../services/accounts/roles.service';
 import { backUp } from '../services/backup/backup.service';
 import type { Manifest } from '../services/backup/layout';
 import { restore as restoreBackup } from '../services/backup/restore.service';

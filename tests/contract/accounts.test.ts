@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { type Socket, io } from 'socket.io-client';
-import { grantModerator } from '../../src/services/accounts/profile.service';
+import { grantModerator } from '../../src/services/accounts/roles.service';
 import { removeExpiredSignIns, startSession } from '../../src/services/accounts/sessions.service';
 import { clientFor } from '../support/client';
 import { SAMPLE_PROFILE, samplePhone } from '../support/samples';

@@ -1,13 +1,4 @@
-import {
-    ALERT_TYPES,
-    type Language,
-    type Received,
-    type User,
-    type api,
-    parseEmail,
-    parsePhone,
-    profileInput,
-} from '@mercado-textil/domain';
+import { ALERT_TYPES, type Language, type Received, type User, type api, profileInput } from '@mercado-textil/domain';
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { validOrFail } from '../../validation';
@@ -85,16 +76,4 @@ export async function updateUser(
     });
     if (documentReleased) await removeOwnerlessPhotos(context);
     return saved;
-}
-
-/** Gives the role to an existing account. False when nobody signs in with that address or number. */
-export async function grantModerator({ db }: Context, emailOrPhone: string): Promise<boolean> {
-    const authId = emailOrPhone.includes('@') ? parseEmail(emailOrPhone) : parsePhone(emailOrPhone);
-    if ('error' in authId) return false;
-    const { numUpdatedRows } = await db
-        .updateTable('users')
-        .set({ role: 'moderator' })
-        .where('authId', '=', authId.value)
-        .executeTakeFirst();
-    return numUpdatedRows > 0;
 }
