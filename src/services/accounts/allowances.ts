@@ -34,6 +34,7 @@ export async function spend({ db }: Transaction, ...allowances: Allowance[]): Pr
     }
 }
 
+/** Gives back one use of each. */
 export async function refund({ db }: Context, ...allowances: Allowance[]): Promise<void> {
     for (const { subject, scope } of allowances) {
         await db
@@ -45,6 +46,7 @@ export async function refund({ db }: Context, ...allowances: Allowance[]): Promi
     }
 }
 
-export async function restore({ db }: Context, { subject, scope }: Allowance): Promise<void> {
+/** Gives back every use. */
+export async function renew({ db }: Context, { subject, scope }: Allowance): Promise<void> {
     await db.deleteFrom('allowances').where('subject', '=', subject).where('scope', '=', scope).execute();
 }

@@ -67,6 +67,7 @@ export async function renewSession(context: Context, refreshToken: string | unde
     throw new Failure('sign_in_required');
 }
 
+/** Idle sessions, and the codes and allowances that signing in leaves behind. */
 export async function removeExpiredSignIns({ db }: Context): Promise<void> {
     await db.deleteFrom('sessions').where('refreshedAt', '<=', idleSince).execute();
     await db

@@ -1,7 +1,7 @@
 import type { Received, Tokens, api } from '@mercado-textil/domain';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
-import { refund, restore, spend } from './allowances';
+import { refund, renew, spend } from './allowances';
 import { refuseIfBarred } from './barred';
 import { type Visitor, issueCode, redeemCode } from './codes.service';
 import { type Channel, offersSignIn } from './gateways';
@@ -65,7 +65,7 @@ async function setPasswordByCode(context: Context, { email, password, code }: Re
     const hash = await hashPassword(password);
     return redeemCode(context, email, code, async (trx) => {
         const account = await openAccount(trx, email, 'email', visitor);
-        await restore(trx, wrongPasswordAllowance(trx, email, visitor.ip));
+        await renew(trx, wrongPasswordAllowance(trx, email, visitor.ip));
         await storePassword(trx, account.id, hash);
         await endSessionsOf(trx, account.id);
         return startSession(trx, account.id);

@@ -24,7 +24,7 @@ import { selectCards, toCard } from '../listings/presentation';
 import { isOpenable } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
 import { addToCounter, writeEvent } from './events.service';
-import { lockTarget, requireOnOffer } from './interestTarget';
+import { lockTarget, requireAvailable } from './interestTarget';
 import { notifyMembers } from './notifications.service';
 
 interface Contact {
@@ -73,7 +73,7 @@ export function recordContact(context: Context, viewer: Viewer | null, contact: 
     return transact(context, async (trx) => {
         // One contact at a time for each member, so that the allowance holds.
         await sql`select pg_advisory_xact_lock(hashtextextended(${`contacts:${viewer.id}`}, 0))`.execute(trx.db);
-        const listing = requireOnOffer(await lockTarget(trx, viewer, listingId), viewer);
+        const listing = requireAvailable(await lockTarget(trx, viewer, listingId), viewer);
         const day = marketDay(new Date());
         await checkAllowance(trx, viewer.id, listing.ownerId, day);
         const url = await linkTo(trx, listing, contact);

@@ -7,7 +7,7 @@ import type { ListingRow } from '../listings/listings.tables';
 import { writeEvent } from './events.service';
 import { presentFavorite } from './favoriteCards.service';
 import type { SavedListing } from './interest.tables';
-import { lockTarget, requireOnOffer } from './interestTarget';
+import { lockTarget, requireAvailable } from './interestTarget';
 import { notifyMembers } from './notifications.service';
 
 const UNDO_DEADLINE = sql<Date>`now() - interval '10 minutes'`;
@@ -63,7 +63,7 @@ export function saveFavorite(context: Context, viewer: Viewer, listingId: string
         if (!listing?.posterIsOpen) throw new Failure('listing_not_found');
 
         const saved = await trx.db.selectFrom('favorites').select('listingId').where(matching(key)).executeTakeFirst();
-        if (!saved && !(await undoRemoval(trx, key))) await addFavorite(trx, viewer, requireOnOffer(listing, viewer));
+        if (!saved && !(await undoRemoval(trx, key))) await addFavorite(trx, viewer, requireAvailable(listing, viewer));
         if (note !== undefined) {
             await trx.db
                 .updateTable('favorites')

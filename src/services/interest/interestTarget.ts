@@ -36,7 +36,10 @@ export async function lockTarget({ db }: Transaction, viewer: Viewer | null, lis
 }
 
 /** Only another member's active listing can be contacted or saved. */
-export function requireOnOffer(listing: (ListingRow & { openable: boolean }) | undefined, viewer: Viewer): ListingRow {
+export function requireAvailable(
+    listing: (ListingRow & { openable: boolean }) | undefined,
+    viewer: Viewer,
+): ListingRow {
     if (!listing?.openable) throw new Failure('listing_not_found');
     if (listing.ownerId === viewer.id) throw new Failure('own_listing');
     if (listing.status !== 'active') throw new Failure('listing_sold');

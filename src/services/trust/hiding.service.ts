@@ -23,7 +23,7 @@ export async function hide(trx: Transaction, listing: LockedListing, reason: 're
     if (listing.status !== 'hidden') await tellOwner(trx, listing, 'listing_hidden');
 }
 
-export async function restore(trx: Transaction, listing: LockedListing): Promise<void> {
+export async function unhide(trx: Transaction, listing: LockedListing): Promise<void> {
     if (!listing.statusBeforeHiding) return;
     await trx.db
         .updateTable('listings')
@@ -55,6 +55,6 @@ export function restoreListing(context: Context, moderatorId: string, id: string
         if (listing.status !== 'hidden') return;
         await refuseOwnCase(trx, moderatorId, listing.ownerId);
         await trx.db.updateTable('reports').set({ status: 'dismissed' }).where('listingId', '=', id).execute();
-        await restore(trx, listing);
+        await unhide(trx, listing);
     });
 }

@@ -2,7 +2,7 @@ import { type Received, type Report, type api, marketDay } from '@mercado-textil
 import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
-import { hide, restore } from './hiding.service';
+import { hide, unhide } from './hiding.service';
 import { refuseOwnCase } from './impartiality';
 import { holdBoth, lockListing, lockMember } from './locks';
 
@@ -73,6 +73,6 @@ export function dismissReports(context: Context, moderatorId: string, reportId: 
             .where(targetOf('reports'), '=', listingId ?? targetUserId)
             .where('status', '=', 'open')
             .execute();
-        if (listing?.hiddenReason === 'reports') await restore(trx, listing);
+        if (listing?.hiddenReason === 'reports') await unhide(trx, listing);
     });
 }
