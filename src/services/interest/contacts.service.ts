@@ -21,7 +21,7 @@ import { checkAccess } from '../accounts/access';
 import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { selectCards, toCard } from '../listings/presentation';
-import { isOpenable } from '../listings/visibility';
+import { isOpenableAsMember } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
 import { addToCounter, writeEvent } from './events.service';
 import { lockTarget, requireAvailable } from './interestTarget';
@@ -101,7 +101,7 @@ export async function listContacted(
         .innerJoin('contacts', 'contacts.listingId', 'listings.id')
         .select('contacts.contactedAt')
         .where('contacts.userId', '=', userId)
-        .where(isOpenable({ id: userId, role: 'member' }));
+        .where(isOpenableAsMember(userId));
     const rows = await newestFirst(query, ['contacts.contactedAt', 'contacts.listingId'], page);
     return mapPage(rows, (row) => ({ ...toCard(context, row), contactedAt: row.contactedAt.toISOString() }));
 }

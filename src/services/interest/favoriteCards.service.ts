@@ -3,15 +3,18 @@ import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import { type CardRow, selectCards, toCard } from '../listings/presentation';
-import { isOpenable, posterIsOpenTo } from '../listings/visibility';
+import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
-
-const openTo = (userId: string) => isOpenable({ id: userId, role: 'member' });
 
 const selectFavorites = ({ db }: Context, userId: string) =>
     selectCards(db)
         .innerJoin('favorites', 'favorites.listingId', 'listings.id')
-        .select(['favorites.note', 'favorites.saved', 'favorites.createdAt as savedAt', openTo(userId).as('openable')])
+        .select([
+            'favorites.note',
+            'favorites.saved',
+            'favorites.createdAt as savedAt',
+            isOpenableAsMember(userId).as('openable'),
+        ])
         .where('favorites.userId', '=', userId)
         .where(posterIsOpenTo(userId));
 
@@ -46,7 +49,7 @@ export async function listFavorites(
 ): Promise<Page<Favorite>> {
     // Filters read what the card shows.
     const shown = (field: 'foldedTitle' | 'category') => sql<string>`
-        case when ${openTo(userId)} then ${sql.ref(`listings.${field}`)} else favorites.saved ->> ${sql.lit(field)} end`;
+        case when ${isOpenableAsMember(userId)} then ${sql.ref(`listings.${field}`)} else favorites.saved ->> ${sql.lit(field)} end`;
     const words = foldText(q).split(' ').filter(Boolean);
 
     let query = selectFavorites(context, userId);

@@ -8,7 +8,7 @@ import {
 } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { isOpenable, posterIsOpenTo } from '../listings/visibility';
+import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
 import { toNotification } from './notificationText';
 
@@ -23,7 +23,7 @@ const inboxOf = ({ db }: Context, userId: string) =>
             eb.or([
                 eb('notifications.listingId', 'is', null),
                 eb('listings.ownerId', '=', userId),
-                isOpenable({ id: userId, role: 'member' }),
+                isOpenableAsMember(userId),
             ]),
         );
 

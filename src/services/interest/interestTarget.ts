@@ -4,7 +4,7 @@ import type { Transaction } from '../../context';
 import { Failure } from '../../failure';
 import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
-import { isOpenable, posterIsOpenTo } from '../listings/visibility';
+import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 
 /**
  * Locks a listing before its counters change, and says how the viewer stands to it. The members' rows come first, as
@@ -21,18 +21,15 @@ export async function lockTarget({ db }: Transaction, viewer: Viewer | null, lis
         .execute();
     if (viewer && !members.some(({ id }) => id === viewer.id)) throw new Failure('sign_in_required');
 
-    return (
-        db
-            .selectFrom('listings')
-            .selectAll()
-            // A moderator shows interest as any member does.
-            .select(isOpenable(viewer && { id: viewer.id, role: 'member' }).as('openable'))
-            .select(posterIsOpenTo(viewer?.id ?? null).as('posterIsOpen'))
-            .where('id', '=', listingId)
-            .forNoKeyUpdate()
-            .modifyEnd(PREPARED)
-            .executeTakeFirst()
-    );
+    return db
+        .selectFrom('listings')
+        .selectAll()
+        .select(isOpenableAsMember(viewer?.id ?? null).as('openable'))
+        .select(posterIsOpenTo(viewer?.id ?? null).as('posterIsOpen'))
+        .where('id', '=', listingId)
+        .forNoKeyUpdate()
+        .modifyEnd(PREPARED)
+        .executeTakeFirst();
 }
 
 /** Only another member's active listing can be contacted or saved. */

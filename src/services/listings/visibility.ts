@@ -42,3 +42,6 @@ export function isOpenable(viewer: Looker): RawBuilder<boolean> {
     // Neither a block nor a suspension keeps a moderator from reviewing.
     return sql`(listings.status in (${publicStatuses}, 'hidden') or ${isOwn})`;
 }
+
+/** The same, whatever their role: a moderator saves, contacts and is notified as any member is. */
+export const isOpenableAsMember = (id: string | null) => isOpenable(id === null ? null : { id, role: 'member' });
