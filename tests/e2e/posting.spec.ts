@@ -1,13 +1,9 @@
 import { samplePhoto } from '../support/samples';
-import { expect, expectAccessible, test } from './support';
-import { wizardOn } from './support/wizard';
+import { expect, expectAccessible } from './support';
+import { test } from './support/posting';
 
 const ADVERT = `Vendo overlock Siruba 747 de 5 hilos, usada, trabajando al 100.
 Precio $8,500. Tengo 2 piezas. Informes al 238 123 4567`;
-
-const PUBLISHED = '¡Listo! Tu anuncio ya está publicado.';
-
-const mine = async (member) => (await member.get('/me/listings')).body.items;
 
 /** Counts every touch from now on, whoever makes it. */
 async function countTaps(page) {
@@ -18,9 +14,8 @@ async function countTaps(page) {
     return () => page.evaluate(() => window.taps);
 }
 
-test('the browser’s Back button closes a picker, and only then goes back a step', async ({ server, open }) => {
-    const page = await open('/', { as: await server.member() });
-    const wizard = wizardOn(page);
+test('the browser’s Back button closes a picker, and only then goes back a step', async ({ startPoster }) => {
+    const { page, wizard } = await startPoster('/');
     await page.getByRole('tab', { name: 'Publicar' }).click();
     await wizard.describe();
     await wizard.next();
@@ -36,12 +31,12 @@ test('the browser’s Back button closes a picker, and only then goes back a ste
 test('acceptance 9: a request for buttons with no photo appears under Requests with a WhatsApp button', async ({
     server,
     open,
+    startPoster,
 }) => {
     const [poster, supplier] = [await server.member(), await server.member()];
     const offer = { category: 'trims', subcategory: 'botones', title: 'Botón de pasta del 18', unit: 'piece' };
     await supplier.publish(offer);
-    const page = await open('/', { as: poster });
-    const wizard = wizardOn(page);
+    const { page, wizard } = await startPoster('/', { member: poster });
     await page.getByRole('tab', { name: 'Publicar' }).click();
     await page.getByRole('radio', { name: 'Busco' }).click();
     await wizard.describe({ category: 'Avíos', subcategory: 'Botones', title: 'Busco botones de pasta' });
@@ -60,12 +55,9 @@ test('acceptance 9: a request for buttons with no photo appears under Requests w
 });
 
 test('acceptance 11: offline, the wizard saves a draft and Publish is disabled with "No connection"', async ({
-    server,
-    open,
+    startPoster,
 }) => {
-    const member = await server.member();
-    const page = await open('/app/publicar', { as: member });
-    const wizard = wizardOn(page);
+    const { page, wizard, expectPublished, mine } = await startPoster();
     await expect(wizard.step(1)).toBeVisible();
     await page.context().setOffline(true);
 
@@ -81,13 +73,13 @@ test('acceptance 11: offline, the wizard saves a draft and Publish is disabled w
     // The app is closed while still offline, so the photo can only come back from the device.
     await page.goto('about:blank');
     await page.context().setOffline(false);
-    expect(await mine(member)).toEqual([]);
+    expect(await mine()).toEqual([]);
     await page.goto('/app/mis-anuncios');
     await wizard.button(/^Mezclilla rígida 14 oz Borrador/).click();
     await expect(wizard.field('Precio')).toHaveValue('80');
     await wizard.publish.click();
-    await expect(page.getByText(PUBLISHED)).toBeVisible();
-    expect(await mine(member)).toMatchObject([{ price: 80, photos: [expect.any(String)] }]);
+    await expectPublished();
+    expect(await mine()).toMatchObject([{ price: 80, photos: [expect.any(String)] }]);
     await expect(wizard.button(/Borrador/)).toBeHidden();
 });
 
@@ -96,12 +88,9 @@ for (const [clipboard, permissions] of [
     ['refused', []],
 ]) {
     test(`a pasted message is published from Home in at most 8 taps, clipboard ${clipboard}`, async ({
-        server,
-        open,
+        startPoster,
     }) => {
-        const member = await server.member();
-        const page = await open('/', { as: member, permissions });
-        const wizard = wizardOn(page);
+        const { page, wizard, expectPublished, mine } = await startPoster('/', { permissions });
         if (clipboard === 'allowed') await page.evaluate((text) => navigator.clipboard.writeText(text), ADVERT);
         const taps = await countTaps(page);
 
@@ -116,9 +105,9 @@ for (const [clipboard, permissions] of [
         await expect(page.getByText('$8,500.00 por pieza')).toBeVisible();
         await wizard.publish.click();
 
-        await expect(page.getByText(PUBLISHED)).toBeVisible();
+        await expectPublished();
         expect(await taps()).toBe(clipboard === 'allowed' ? 6 : 7);
-        const listings = await mine(member);
+        const listings = await mine();
         expect(listings).toMatchObject([
             { subcategory: 'overlock', price: 8500, quantityLeft: 2, condition: 'used', municipality: 'Tehuacán' },
         ]);
@@ -127,12 +116,9 @@ for (const [clipboard, permissions] of [
 }
 
 test('a listing is published by hand from Home in at most 14 taps, and each step passes axe', async ({
-    server,
-    open,
+    startPoster,
 }) => {
-    const member = await server.member();
-    const page = await open('/', { as: member });
-    const wizard = wizardOn(page);
+    const { page, wizard, expectPublished, mine } = await startPoster('/');
     const taps = await countTaps(page);
     async function type(name: string, text: string) {
         await wizard.field(name).click();
@@ -159,18 +145,15 @@ test('a listing is published by hand from Home in at most 14 taps, and each step
     await expect(page.getByTestId('listing-card')).toContainText('Hay 12.375 metros');
     await wizard.publish.click();
 
-    await expect(page.getByText(PUBLISHED)).toBeVisible();
+    await expectPublished();
     expect(await taps()).toBe(13);
-    expect(await mine(member)).toMatchObject([{ price: 1500, unit: 'meter', quantityLeft: 12.375, condition: 'new' }]);
+    expect(await mine()).toMatchObject([{ price: 1500, unit: 'meter', quantityLeft: 12.375, condition: 'new' }]);
 });
 
 test('a connection dropped during upload and during Publish ends with exactly one complete listing', async ({
-    server,
-    open,
+    startPoster,
 }) => {
-    const member = await server.member();
-    const page = await open('/app/publicar', { as: member });
-    const wizard = wizardOn(page);
+    const { page, wizard, expectPublished, mine } = await startPoster();
     let uploads = 0;
     await page.route('**/media', (route) => (++uploads <= 4 ? route.abort('connectionreset') : route.continue()));
     await wizard.describe();
@@ -192,24 +175,23 @@ test('a connection dropped during upload and during Publish ends with exactly on
     await page.route('**/listings', loseReply, { times: 1 });
     await wizard.publish.click();
     await expect(page.getByText('no se duplica')).toBeVisible();
-    expect(await mine(member)).toMatchObject([{ price: 80 }]);
+    expect(await mine()).toMatchObject([{ price: 80 }]);
 
     await page.reload();
     await wizard.field('Precio').fill('75');
     await wizard.publish.dblclick();
-    await expect(page.getByText(PUBLISHED)).toBeVisible();
+    await expectPublished();
     const photos = [expect.any(String), expect.any(String)];
-    expect(await mine(member)).toMatchObject([{ title: 'Mezclilla rígida 14 oz', price: 75, photos }]);
+    expect(await mine()).toMatchObject([{ title: 'Mezclilla rígida 14 oz', price: 75, photos }]);
 });
 
 test('a draft is back after a reload, the back button walks its steps, and a copy asks before replacing it', async ({
     server,
-    open,
+    startPoster,
 }) => {
     const member = await server.member();
     const published = await member.publish({ title: 'Gabardina caqui' });
-    const page = await open('/app/mis-anuncios', { as: member });
-    const wizard = wizardOn(page);
+    const { page, wizard, expectPublished, mine } = await startPoster('/app/mis-anuncios', { member });
     await page.getByRole('tab', { name: 'Publicar' }).click();
     await wizard.describe();
     await page.goBack();
@@ -228,13 +210,13 @@ test('a draft is back after a reload, the back button walks its steps, and a cop
     await page.reload();
     await wizard.step(4).click();
     await wizard.publish.click();
-    await expect(page.getByText(PUBLISHED)).toBeVisible();
-    expect(await mine(member)).toMatchObject([{ title: 'Gabardina azul', price: 80, quantityLeft: 50 }, published]);
+    await expectPublished();
+    expect(await mine()).toMatchObject([{ title: 'Gabardina azul', price: 80, quantityLeft: 50 }, published]);
 });
 
 test('opening a listing to edit and saving changes no value, and a real edit sends only itself', async ({
     server,
-    open,
+    startPoster,
 }) => {
     const member = await server.member();
     const listing = await member.publish({
@@ -244,8 +226,7 @@ test('opening a listing to edit and saving changes no value, and a real edit sen
         photos: [await member.upload()],
         attributes: { width: 1.5, minimumOrder: 1.125, color: 'Índigo', givesInvoice: true },
     });
-    const page = await open('/app/mis-anuncios', { as: member });
-    const wizard = wizardOn(page);
+    const { page, wizard, mine } = await startPoster('/app/mis-anuncios', { member });
     const patches = [];
     page.on('request', (request) => request.method() === 'PATCH' && patches.push(request.postDataJSON()));
 
@@ -253,7 +234,7 @@ test('opening a listing to edit and saving changes no value, and a real edit sen
     for (let step = 1; step < 4; step++) await wizard.next();
     await wizard.button('Guardar cambios').click();
     await expect(page).toHaveURL('/app/mis-anuncios');
-    expect(await mine(member)).toEqual([listing]);
+    expect(await mine()).toEqual([listing]);
 
     await wizard.button('Editar').click();
     await wizard.step(4).click();

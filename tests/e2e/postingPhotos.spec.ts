@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 import { samplePhoto } from '../support/samples';
-import { expect, expectAccessible, test } from './support';
-import { wizardOn } from './support/wizard';
+import { expect, expectAccessible } from './support';
+import { test } from './support/posting';
 
-async function publishedPhotos(page, member): Promise<Buffer[]> {
-    await wizardOn(page).next();
-    await wizardOn(page).publish.click();
+async function publishedPhotos({ page, wizard, mine }): Promise<Buffer[]> {
+    await wizard.next();
+    await wizard.publish.click();
     await expect(page).toHaveURL('/app/mis-anuncios');
-    const [{ photos }] = (await member.get('/me/listings')).body.items;
+    const [{ photos }] = await mine();
     return Promise.all(photos.map(async (url) => (await page.request.get(url)).body()));
 }
 
@@ -26,17 +26,15 @@ async function turnedPortrait(orientation: 1 | 3 | 6 | 8) {
     return sharp(upright).rotate(degrees).withMetadata({ orientation }).jpeg().toBuffer();
 }
 
-test('rotated photos come out upright, and leave the device at 1600 px', async ({ server, open }) => {
-    const member = await server.member();
-    const page = await open('/app/publicar', { as: member });
-    const wizard = wizardOn(page);
+test('rotated photos come out upright, and leave the device at 1600 px', async ({ startPoster }) => {
+    const { page, wizard, mine } = await startPoster();
     await wizard.describe();
     await wizard.addPhotos(...(await Promise.all([1, 3, 6, 8].map(turnedPortrait))));
     await expect(wizard.tiles.getByText('Lista')).toHaveCount(4);
     const onDevice = () => wizard.tiles.locator('img').evaluateAll((all) => all.map((img) => img.naturalHeight));
     await expect.poll(onDevice).toEqual([1600, 1600, 1600, 1600]);
 
-    const photos = await publishedPhotos(page, member);
+    const photos = await publishedPhotos({ page, wizard, mine });
     expect(photos).toHaveLength(4);
     for (const photo of photos) {
         expect(await sharp(photo).metadata()).toMatchObject({ width: 1200, height: 1600 });
@@ -44,10 +42,8 @@ test('rotated photos come out upright, and leave the device at 1600 px', async (
     }
 });
 
-test('bad files are refused on their own tiles, and the good photos keep the order given', async ({ server, open }) => {
-    const member = await server.member();
-    const page = await open('/app/publicar', { as: member });
-    const wizard = wizardOn(page);
+test('bad files are refused on their own tiles, and the good photos keep the order given', async ({ startPoster }) => {
+    const { page, wizard, mine } = await startPoster();
     const [red, green, blue] = await Promise.all(['red', 'green', 'blue'].map((color) => samplePhoto(color)));
     await wizard.describe();
     await wizard.addPhotos(
@@ -81,17 +77,15 @@ test('bad files are refused on their own tiles, and the good photos keep the ord
     await wizard.button('Usar como portada').click();
     await expect(wizard.button('Foto 2, Portada')).toBeVisible();
 
-    const photos = await publishedPhotos(page, member);
+    const photos = await publishedPhotos({ page, wizard, mine });
     expect(await Promise.all(photos.map(cornerColor))).toEqual(['blue', 'red', 'green']);
 });
 
 test('an old draft whose uploads the server no longer has sends them again from the device', async ({
     server,
-    open,
+    startPoster,
 }) => {
-    const member = await server.member();
-    const page = await open('/app/publicar', { as: member });
-    const wizard = wizardOn(page);
+    const { page, wizard, mine } = await startPoster();
     const swept = { status: 201, json: { url: `${server.url}/media/swept.jpg` } };
     await page.route('**/media', (route) => route.fulfill(swept), { times: 1 });
     await wizard.describe();
@@ -99,12 +93,11 @@ test('an old draft whose uploads the server no longer has sends them again from 
     await expect(wizard.tiles).toContainText('Lista');
 
     await page.reload();
-    expect(await Promise.all((await publishedPhotos(page, member)).map(cornerColor))).toEqual(['green']);
+    expect(await Promise.all((await publishedPhotos({ page, wizard, mine })).map(cornerColor))).toEqual(['green']);
 });
 
-test('a photo added offline uploads when the signal returns, with the wizard closed', async ({ server, open }) => {
-    const page = await open('/app/publicar', { as: await server.member() });
-    const wizard = wizardOn(page);
+test('a photo added offline uploads when the signal returns, with the wizard closed', async ({ startPoster }) => {
+    const { page, wizard } = await startPoster();
     await wizard.describe();
     await page.context().setOffline(true);
     await wizard.addPhotos(await samplePhoto());
