@@ -15,7 +15,7 @@ import { openPostgresPool } from './postgresPool';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
 
-export interface Tables
+interface Tables
     extends
         AccountTables,
         MediaTables,
