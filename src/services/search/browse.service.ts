@@ -5,7 +5,7 @@ import { toCard } from '../listings/presentation';
 import { decodeCursor, toPage } from '../paging';
 import { type FoundRow, findListings } from './finding.service';
 import type { Grounded } from './freshness/grounds';
-import { fromSecondRung, ladderOf } from './index/ladder';
+import { ladderOf } from './index/ladder';
 import { priceBand } from './index/lexemes';
 import { type Position, bucketsByAge, bucketsByPrice, reachesBetween, startOf } from './index/steps';
 import { criteriaOf, facetsOf, rankingOf } from './reading/criteria';
@@ -28,9 +28,7 @@ export async function browse(
 
     const ranking = rankingOf(filters, needs);
     const buckets =
-        sort === 'newest'
-            ? bucketsByAge(ranking, fromSecondRung(await ladderOf(db, filters.kind)))
-            : bucketsByPrice(ranking, filters);
+        sort === 'newest' ? bucketsByAge(ranking, await ladderOf(db, filters.kind)) : bucketsByPrice(ranking, filters);
     // Past a category, too few of the newest listings fit for reading them in order to pay.
     const isNarrow = sort === 'newest' && facetsOf({ ...filters, category: undefined }).length > 0;
     const readsNear = needs.length === 0 && !isNarrow;

@@ -4,7 +4,7 @@ import type { Database } from '../../config/database';
 import { type CardRow, selectCards } from '../listings/presentation';
 import { isBrowsable, postersClosedTo } from '../listings/visibility';
 import { type ValueOf, statement } from '../statement';
-import { fromSecondRung, ladderOf } from './index/ladder';
+import { ladderOf } from './index/ladder';
 import { shelvesOf } from './index/lexemes';
 import { PARTS, written } from './index/query';
 import { type Bucket, type Position, START, bucketsByAge, stepsFrom } from './index/steps';
@@ -150,7 +150,7 @@ const countStatement = statement<Wanted, { total: number }>(
 
 /** How many listings there are, up to the cap. */
 export async function countListings(db: Database, viewer: string | null, criteria: Criteria): Promise<number> {
-    const buckets = bucketsByAge([[criteria.query]], fromSecondRung(await ladderOf(db, criteria.kind)));
+    const buckets = bucketsByAge([[criteria.query]], await ladderOf(db, criteria.kind));
     const [row] = await countStatement(db, { ...criteria, viewer, steps: stepsFrom(buckets, START) });
     return row?.total ?? 0;
 }

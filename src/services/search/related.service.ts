@@ -12,14 +12,15 @@ import { ladderOf } from './index/ladder';
 import { facetLexeme } from './index/lexemes';
 import { type Query, allOf, anyOf, not } from './index/query';
 import { bucketsByAge } from './index/steps';
-import { meets } from './reading/criteria';
+import { facetsOf, meets } from './reading/criteria';
 import { needOf } from './reading/searchText';
 import { SETTING_KEYS } from './vocabulary/filing';
 
 const MOST_TITLE_WORDS = 4;
 
-const shares = (listing: ListingRow, field: 'category' | 'subcategory' | 'state') => facetLexeme(field, listing[field]);
-const sameShelf = (listing: ListingRow) => allOf([shares(listing, 'category'), shares(listing, 'subcategory')]);
+const sameState = ({ state }: ListingRow) => facetLexeme('state', state);
+const sameSubcategory = ({ kind, category, subcategory }: ListingRow) =>
+    allOf(facetsOf({ kind, category, subcategory }).map(anyOf));
 
 /** A query for each of the first words of its title. */
 const titleWords = ({ title }: ListingRow) =>
@@ -46,7 +47,7 @@ async function findInOrder(
 /** Of the same subcategory, unless the two titles name different products of it: a request for lino gets no manta. */
 function fitting(listing: ListingRow): Query {
     const products = productsOf(listing).map((product) => facetLexeme('product', product));
-    const parts = [sameShelf(listing)];
+    const parts = [sameSubcategory(listing)];
     if (products.length > 0) parts.push(anyOf([...products, facetLexeme('product')]));
     // The catch-all subcategories say nothing about what a listing is.
     if (/^otr[ao]s?-/.test(listing.subcategory)) {
@@ -65,7 +66,7 @@ export function findMatches(
     exceptOwners: string[] = [],
 ) {
     const words = titleWords(listing);
-    const byState = preferring([fitting(listing)], shares(listing, 'state'));
+    const byState = preferring([fitting(listing)], sameState(listing));
     return findInOrder(context, viewer, {
         kind: otherKind(listing.kind),
         queries: words.length > 0 ? preferring(byState, allOf(words)) : byState,
@@ -98,10 +99,11 @@ export async function listSimilar(context: Context, viewer: Viewer | null, id: s
     const mayRead = viewer ? sql<boolean>`(${isOpenable(viewer)} or ${isFavoriteOf(viewer.id)})` : isOpenable(null);
     const listing = await readListing(context, id, mayRead);
     const words = titleWords(listing).slice(0, 2);
-    const byWords = words.length > 0 ? preferring([sameShelf(listing)], allOf(words)) : [sameShelf(listing)];
+    const byWords =
+        words.length > 0 ? preferring([sameSubcategory(listing)], allOf(words)) : [sameSubcategory(listing)];
     const rows = await findInOrder(context, viewer?.id ?? null, {
         kind: listing.kind,
-        queries: preferring(byWords, shares(listing, 'state')),
+        queries: preferring(byWords, sameState(listing)),
         exceptOwners: [],
         limit: limit + 1,
     });

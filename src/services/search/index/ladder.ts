@@ -13,7 +13,8 @@ const LONGEST = 34;
 /** All featured listings have ranks below 2^44, and all others below 2^45. */
 export const HALF = 44;
 
-const FIRST_RUNG_LISTINGS = 300;
+/** The first rung is a stride longer than the time in which this many were posted. */
+const RECENT_LISTINGS = 300;
 /** Each rung is 16 times as long as the one before. */
 const STRIDE = 4;
 const REFRESH_MS = 60_000;
@@ -28,7 +29,7 @@ export interface Ladder {
 function shiftsFor(recentSpan: number | null, wholeSpan: number | null): number[] {
     const shifts: number[] = [];
     if (recentSpan !== null && wholeSpan !== null) {
-        const first = Math.max(SHORTEST, 2 * Math.round(Math.log2(recentSpan + 1) / 2));
+        const first = Math.max(SHORTEST, 2 * Math.round(Math.log2(recentSpan + 1) / 2)) + STRIDE;
         for (let shift = first; shift <= LONGEST && 2 ** (shift + 2) < wholeSpan; shift += STRIDE) shifts.push(shift);
     }
     return shifts;
@@ -40,18 +41,11 @@ async function measure(db: Database, kind: Kind): Promise<Ladder> {
         where status = 'active' and kind = ${kind} and newest >= half << ${sql.lit(HALF)} and newest < (half + 1) << ${sql.lit(HALF)}
         order by newest ${sql.raw(direction)} offset ${sql.lit(offset)} limit 1)`;
     const { rows } = await sql<{ recent: number | null; whole: number | null }>`
-        select ${rank('asc', FIRST_RUNG_LISTINGS)} - ${rank('asc', 0)} as recent, ${rank('desc', 0)} - ${rank('asc', 0)} as whole
+        select ${rank('asc', RECENT_LISTINGS)} - ${rank('asc', 0)} as recent, ${rank('desc', 0)} - ${rank('asc', 0)} as whole
         from generate_series(0::bigint, 1) half order by half`.execute(db);
     const [featured = [], others = []] = rows.map(({ recent, whole }) => shiftsFor(recent, whole));
     return { kind, featured, others };
 }
-
-/** For searches that few of the newest listings satisfy, or that need many of them: the first rung is a wasted step. */
-export const fromSecondRung = ({ kind, featured, others }: Ladder): Ladder => ({
-    kind,
-    featured: featured.slice(1),
-    others: others.slice(1),
-});
 
 const ladders = perDatabase(
     (db) => new LRUCache({ max: 2, ttl: REFRESH_MS, fetchMethod: (kind: Kind) => measure(db, kind) }),
