@@ -1,4 +1,4 @@
-// docs/speed.md explains the cache that search_changes keeps true.
+// docs/speed.md explains the cache that search_changes keeps true. This table takes the place of the marks of 008.
 export const searchChanges = `
 drop function search_mark_change cascade;
 drop table search_changes;

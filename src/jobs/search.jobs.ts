@@ -1,6 +1,6 @@
 import { announceListing } from '../services/search/alerts.service';
+import { foldTallies } from '../services/search/categories.service';
 import { trimChanges } from '../services/search/freshness/changes.service';
-import { foldTallies } from '../services/search/indexing.service';
 import type { Jobs } from './tasks';
 
 export const searchJobs: Jobs = {

@@ -5,8 +5,10 @@ import { type Grounded, type Grounds, holdsFor, touches } from '../services/sear
 import { perDatabase } from '../services/sharedReads';
 import type { PackedReply } from './reply';
 
-/** Of text, counting grounds as their JSON. As objects they take about as much again. */
-const MOST_CHARACTERS = 16 * 1024 * 1024;
+const MOST_BYTES = 32 * 1024 * 1024;
+const BYTES_PER_ENTRY = 1000;
+/** As objects, grounds take about this many bytes for each character of their JSON. */
+const BYTES_PER_CHARACTER = 2;
 
 interface Kept {
     /** No change up to this position touches its grounds. */
@@ -23,15 +25,17 @@ export type MakeReply = (viewer: Viewer | null) => Promise<Grounded<PackedReply>
 export const searchCache = perDatabase((db) => {
     const changes = followChanges(db);
     const replies = new LRUCache<string, Kept>({
-        maxSize: MOST_CHARACTERS,
-        sizeCalculation: ({ text, grounds }, key) => key.length + text.length + JSON.stringify(grounds).length,
+        maxSize: MOST_BYTES,
+        sizeCalculation: ({ text, grounds }, key) =>
+            BYTES_PER_ENTRY + key.length + text.length + BYTES_PER_CHARACTER * JSON.stringify(grounds).length,
     });
 
     async function isStillTrue(kept: Kept): Promise<boolean> {
         await changes.catchUp();
-        const isUntouched = changes.since(kept.position)?.every((change) => !touches(change, kept.grounds));
-        if (isUntouched) kept.position = changes.position();
-        return !!isUntouched;
+        const since = changes.since(kept.position);
+        if (!since || touches(since, kept.grounds)) return false;
+        kept.position = changes.position();
+        return true;
     }
 
     async function keep(key: string, make: MakeReply): Promise<Kept> {

@@ -3,6 +3,9 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { Failure } from '../failure';
 
+/** Comes before every id. */
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
 export const encodeCursor = (position: unknown) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
 export function decodeCursor<Position>(schema: z.ZodType<Position>, cursor: string): Position {

@@ -3,12 +3,13 @@ import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Big from 'big.js';
 import fc from 'fast-check';
+import pg from 'pg';
 import sharp from 'sharp';
 import { emptyStore } from '../support/database';
 import { eventually } from '../support/eventually';
 import { startPostgres } from '../support/postgres';
 import { SAMPLE_OFFER, samplePhoto } from '../support/samples';
-import { spawnServer } from '../support/serverProcess';
+import { runCommand, spawnServer } from '../support/serverProcess';
 import { signUp } from '../support/signUp';
 
 const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 20);
@@ -107,6 +108,34 @@ describe.each(['embedded', 'PostgreSQL'])('on the %s database', (database) => {
 it('refuses a second server on the same embedded folder', async () => {
     const { variables } = await serverOn('embedded');
     await expect(spawnServer(variables)).rejects.toThrow('in use by a running server');
+});
+
+const countListings = async ({ url }) => (await (await fetch(`${url}/listings`)).json()).items.length;
+
+it('reuses no reply from before a crash of PostgreSQL, which gives out unlogged transaction ids again', async () => {
+    const server = await serverOn('PostgreSQL');
+    const seller = await signUp(server.url);
+    const { id } = await seller.publish();
+    const backend = new pg.Client(server.variables.DATABASE_URL).on('error', () => undefined);
+    await backend.connect();
+    const [{ pid }] = (await backend.query('select pg_backend_pid() as pid')).rows;
+    for (let taken = 0; taken < 50; taken++) await backend.query('begin; select pg_current_xact_id(); rollback');
+    for (let read = 0; read < 3; read++) expect(await countListings(server)).toBe(1);
+
+    process.kill(pid, 'SIGKILL');
+    await eventually(async () => expect(server.output()).toContain('database connection lost'));
+    await eventually(() => seller.patch(`/listings/${id}`, { status: 'paused' }).expect(200));
+    expect(await countListings(server)).toBe(0);
+});
+
+it('reuses no reply from before a restore', async () => {
+    const [source, target] = [await serverOn('PostgreSQL'), await serverOn('PostgreSQL')];
+    await (await signUp(source.url)).publish();
+    for (let read = 0; read < 3; read++) expect(await countListings(target)).toBe(0);
+    const folder = `${source.variables.DATA_DIR}/backup`;
+    await runCommand(source.variables, 'backup', folder);
+    await runCommand(target.variables, 'restore', folder);
+    expect(await countListings(target)).toBe(1);
 });
 
 it('takes 20 uploads at the limits at once in under 1 GB', async () => {

@@ -1,7 +1,8 @@
 import { SORTS, SUBCATEGORIES } from '@mercado-textil/domain';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { ensureSearchIndex, foldTallies } from '../../src/services/search/indexing.service';
+import { foldTallies } from '../../src/services/search/categories.service';
+import { ensureSearchIndex } from '../../src/services/search/indexing.service';
 import { encodeCursor } from '../../src/services/paging';
 import { useServer } from '../support/server';
 

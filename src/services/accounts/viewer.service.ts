@@ -37,8 +37,8 @@ const viewersStatement = statement<{ sessionIds: string[] }, Viewer>(
     (value) => sql`
         select viewer.* from unnest(${value('sessionIds', 'uuid[]')}) wanted, lateral (
             select users.id, role, status, state, sessions.id as session_id, (
-                select case when cardinality(ids) < ${sql.lit(MOST_BLOCKS_CARRIED)} then to_json(ids) end
-                from (select array(${acrossBlocksFrom(sql`users.id`)} limit ${sql.lit(MOST_BLOCKS_CARRIED)}) as ids offset 0) found
+                select case when cardinality(ids) <= ${sql.lit(MOST_BLOCKS_CARRIED)} then to_json(ids) end
+                from (select array(${acrossBlocksFrom(sql`users.id`)} limit ${sql.lit(MOST_BLOCKS_CARRIED + 1)}) as ids offset 0) found
             ) as across_blocks
             from sessions join users on users.id = user_id where sessions.id = wanted offset 0
         ) viewer`,

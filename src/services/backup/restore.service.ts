@@ -9,6 +9,7 @@ import type { Settings } from '../../config/settings';
 import { signingKeyPath } from '../../config/signingKey';
 import { StartupError } from '../../config/startupError';
 import { type Context, closeContext, openContext } from '../../context';
+import { voidReplies } from '../search/freshness/changes.service';
 import { ensureSearchIndex } from '../search/indexing.service';
 import { BACKUP_FORMAT, type Manifest, type TableLayout, backupPaths, manifestSchema, tablesInOrder } from './layout';
 
@@ -101,6 +102,7 @@ export async function restore(settings: Settings, folder: string): Promise<Manif
         await load(context, folder, manifest);
         await migrate(context.db);
         await ensureSearchIndex(context);
+        await voidReplies(context);
         await sql`analyze`.execute(context.db);
     } finally {
         await closeContext(context);

@@ -3,14 +3,14 @@ import { STALE_AFTER_DAYS } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { isBrowsable } from '../listings/visibility';
+import { FIRST_ID } from '../paging';
 import { notifyMembers } from './notifications.service';
 
 const BATCH = 500;
-const BEFORE_ALL = '00000000-0000-0000-0000-000000000000';
 
 /** Asks owners "¿Sigue disponible?", once for each confirmation that has grown old. It changes no listing. */
 export async function remindOfStaleListings(context: Context): Promise<void> {
-    let after: string | undefined = BEFORE_ALL;
+    let after: string | undefined = FIRST_ID;
     while (after) {
         const stale: { listingId: string; userId: string; confirmedAt: Date }[] = await context.db
             .selectFrom('listings')

@@ -63,3 +63,13 @@ export async function listCategories(
     const reaches = [{ query: facetLexeme('kind', kind), shelves: shelvesOf(kind) }];
     return { reply: { items, nextCursor: null }, grounds: { lookups: [], reaches, listings: [] } };
 }
+
+/** Sums each subcategory's appended changes into one row. */
+export async function foldTallies({ db }: Context): Promise<void> {
+    await sql`
+        with folded as (delete from search_tallies returning *)
+        insert into search_tallies
+        select kind, category, subcategory, sum(change) from folded group by 1, 2, 3 having sum(change) <> 0`.execute(
+        db,
+    );
+}

@@ -2,14 +2,15 @@ import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { type Context, type Transaction, transact } from '../../context';
 import type { ListingRow } from '../listings/listings.tables';
+import { FIRST_ID } from '../paging';
 import { writeAnchors } from './anchors';
+import { foldTallies } from './categories.service';
 import { toEntry } from './index/entries';
 import { priceRanks } from './index/lexemes';
 
 /** Raise this with any change to the vocabulary, the tokeniser or the entries, and the next start rebuilds the index. */
 export const INDEX_VERSION = 4;
 const BATCH = 1000;
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 export async function writeEntries(db: Database, listings: ListingRow[]): Promise<void> {
     const entries = listings.map((listing) => {
@@ -79,16 +80,6 @@ async function reindexSavedSearches(context: Context): Promise<void> {
             return searches.at(-1)?.id;
         });
     }
-}
-
-/** Sums each subcategory's appended changes into one row. */
-export async function foldTallies({ db }: Context): Promise<void> {
-    await sql`
-        with folded as (delete from search_tallies returning *)
-        insert into search_tallies
-        select kind, category, subcategory, sum(change) from folded group by 1, 2, 3 having sum(change) <> 0`.execute(
-        db,
-    );
 }
 
 /** Rebuilds the index in small transactions, so that other servers can go on searching and posting meanwhile. */

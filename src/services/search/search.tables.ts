@@ -1,7 +1,7 @@
 import type { Category, Kind, SearchFilters } from '@mercado-textil/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
-/** Tables whose names start with `search_` are derived: `reindexAll` rebuilds them. */
+/** Tables whose names start with `search_` are derived, and hold nothing that a member would lose. */
 export interface SearchTables {
     savedSearches: {
         id: Generated<string>;

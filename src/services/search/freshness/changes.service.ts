@@ -10,27 +10,36 @@ import { splitShelf } from '../index/lexemes';
 const MOST_REMEMBERED = 1000;
 const MOST_STORED = 5000;
 
-interface Noted {
-    listingId: string | null;
-    entry: { lexemes: string[]; ranks: Record<Sort, number>; words: { key: string; sound: string }[] } | null;
+/** A listing's place in the index. */
+export interface Entry {
+    shelf: string;
+    lexemes: ReadonlySet<string>;
+    ranks: Record<Sort, number>;
+    words: { key: string; sound: string }[];
 }
 
 /** A listing that changed, with its entry as it was or became. There is none if only its card changed. */
 export interface Change {
     listingId: string | null;
-    entry: (Omit<NonNullable<Noted['entry']>, 'lexemes'> & ReturnType<typeof splitShelf>) | null;
+    entry: Entry | null;
+}
+
+interface Noted {
+    listingId: string | null;
+    entry: (Pick<Entry, 'ranks' | 'words'> & { lexemes: string[] }) | null;
 }
 
 interface Reading {
     snapshot: string;
-    /** Snapshots mean nothing to another database server, such as one that took over. */
+    /** A server that took over or recovered from a crash may give out transaction ids that a snapshot has seen. */
     server: string;
     noted: Noted[] | null;
 }
 
 const readSince = statement<{ snapshot: string | null }, Reading>(
     (value) => sql`
-        select pg_current_snapshot()::text as snapshot, extract(epoch from pg_postmaster_start_time())::text as server,
+        select pg_current_snapshot()::text as snapshot,
+            concat(pg_postmaster_start_time(), pg_stat_get_bgwriter_stat_reset_time()) as server,
             jsonb_agg(jsonb_build_object('listingId', listing_id, 'entry', entry)) as noted
         from search_changes_since(${value('snapshot', 'text::pg_snapshot')}, ${sql.lit(MOST_REMEMBERED)})`,
 );
@@ -66,6 +75,11 @@ export function followChanges(db: Database) {
         /** The changes after a position, or nothing if anything may have changed. */
         since: (position: number) => (position < forgotten ? undefined : recent.slice(position - forgotten)),
     };
+}
+
+/** For changes that the triggers do not see. */
+export async function voidReplies({ db }: Context): Promise<void> {
+    await sql`select search_void_replies()`.execute(db);
 }
 
 export async function trimChanges({ db }: Context): Promise<void> {

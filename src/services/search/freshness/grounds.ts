@@ -1,7 +1,7 @@
 import type { Sort } from '@mercado-textil/domain';
 import type { Viewer } from '../../accounts/viewer.service';
 import { type Query, isMetBy } from '../index/query';
-import type { Change } from './changes.service';
+import type { Change, Entry } from './changes.service';
 
 /** Listings on these shelves that meet a query, and rank no later than `upTo`. */
 export interface Reach {
@@ -12,7 +12,7 @@ export interface Reach {
 
 /** What was asked about the words of listings. */
 export interface Lookup {
-    /** Keys and sounds, as one text: a typo has hundreds, and a list of them takes far more memory. */
+    /** Keys and sounds, joined by commas: a typo has hundreds, and a list of them takes far more memory. */
     asked: string;
     start?: string;
     /** Owners of the listings that had the words found. */
@@ -33,16 +33,27 @@ export interface Grounded<Reply> {
     grounds: Grounds;
 }
 
-export function touches({ listingId, entry }: Change, { lookups, reaches, listings }: Grounds): boolean {
-    if (listings.some(({ id }) => id === listingId)) return true;
-    if (!entry) return false;
-    const isWithin = ({ query, shelves, upTo }: Reach) =>
-        shelves.includes(entry.shelf) && !(upTo && entry.ranks[upTo[0]] > upTo[1]) && isMetBy(query, entry.lexemes);
-    const answers = ({ asked, start }: Lookup) =>
-        entry.words.some(
-            ({ key, sound }) => asked.includes(key) || asked.includes(sound) || key.startsWith(start ?? ' '),
-        );
-    return reaches.some(isWithin) || lookups.some(answers);
+function isAnsweredBy(words: Entry['words'], { asked, start }: Lookup): boolean {
+    if (words.length === 0) return false;
+    const wanted = new Set(asked.split(','));
+    return words.some(({ key, sound }) => wanted.has(key) || wanted.has(sound) || (!!start && key.startsWith(start)));
+}
+
+const isWithin = ({ shelf, ranks, lexemes }: Entry, { query, shelves, upTo }: Reach) =>
+    shelves.includes(shelf) && !(upTo && ranks[upTo[0]] > upTo[1]) && isMetBy(query, lexemes);
+
+export function touches(changes: Change[], { lookups, reaches, listings }: Grounds): boolean {
+    const entries = changes.flatMap(({ entry }) => entry ?? []);
+    return (
+        changes.some(({ listingId }) => listings.some(({ id }) => id === listingId)) ||
+        entries.some((entry) => reaches.some((reach) => isWithin(entry, reach))) ||
+        lookups.some((lookup) =>
+            isAnsweredBy(
+                entries.flatMap(({ words }) => words),
+                lookup,
+            ),
+        )
+    );
 }
 
 /** Whether a guest's reply is also this member's: it read nothing from the other side of a block. */

@@ -1,4 +1,5 @@
 import type { SearchFilters, Sort } from '@mercado-textil/domain';
+import { FIRST_ID } from '../../paging';
 import type { Reach } from '../freshness/grounds';
 import { type Ranking, bandsWithin, priceScope } from '../reading/criteria';
 import { HALF, type Ladder } from './ladder';
@@ -8,7 +9,7 @@ import { type Query, allOf, writtenInParts } from './query';
 /** A place in a list of results: the bucket, then the rank and id that order it. */
 export type Position = [bucket: number, rank: number, id: string];
 
-export const START: Position = [0, -1, '00000000-0000-0000-0000-000000000000'];
+export const START: Position = [0, -1, FIRST_ID];
 
 /** A run of results that lies wholly before the next: one tier's featured listings, or one band of prices. */
 export interface Bucket {
@@ -47,7 +48,7 @@ export function bucketsByPrice(ranking: Ranking, filters: SearchFilters): Bucket
 /** A price sort starts at the bound that its filter sets. */
 export function startOf({ sort = 'newest', priceMin, priceMax }: SearchFilters): Position {
     const bound = sort === 'price_asc' ? priceMin : priceMax;
-    return sort === 'newest' || bound === undefined ? START : [0, priceRanks(bound)[sort], START[2]];
+    return sort === 'newest' || bound === undefined ? START : [0, priceRanks(bound)[sort], FIRST_ID];
 }
 
 /** What is left to read, for the database's search_steps: it takes a step for each shift, then one with no bound. */

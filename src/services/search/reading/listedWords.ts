@@ -12,7 +12,7 @@ const MOST_COMPLETIONS = 20;
 
 type Row = Omit<KnownWord, 'folded'> & { ownerId: string };
 
-export interface Listed {
+interface Listed {
     words: KnownWord[];
     lookups: Lookup[];
 }

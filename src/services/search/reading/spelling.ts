@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { isLookAlike, lexicon } from '../vocabulary/lexicon';
 
 const SHORTEST_TYPO = 4;
+const LONGEST_TYPO = 30;
 const TWO_SLIPS_FROM = 9;
 const SOUND_LETTERS = [...'abdefgijklmnoprstuwx#'];
 
@@ -16,7 +17,7 @@ const swapsOf = (word: string) =>
 /** Sounds that are one slip away from a word's, to be looked up among the words of listings. */
 export function nearSounds(word: string): string[] {
     const sound = soundKey(word);
-    if (word.length < SHORTEST_TYPO) return [sound];
+    if (word.length < SHORTEST_TYPO || word.length > LONGEST_TYPO) return [sound];
     const edits = [...sound, ''].flatMap((_, at) => {
         const [before, from, after] = [sound.slice(0, at), sound.slice(at), sound.slice(at + 1)];
         return [
