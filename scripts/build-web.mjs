@@ -16,7 +16,9 @@ function stamp() {
     // Expo has the page load what lazy screens share, although Home needs none of it.
     const [sharedTag, shared] = /<script src="([^"]+\/__common-[^"]+)" defer><\/script>/.exec(exported);
     const tags = `<meta name="build" content="${build}" /><meta name="shared-code" content="${shared}" />`;
-    const page = exported.replace(sharedTag, '').replace('</head>', `${tags}</head>`);
+    // Expo fills in only the first of them.
+    const [, title] = /<title>(.+)<\/title>/.exec(exported);
+    const page = exported.replaceAll('%WEB_TITLE%', title).replace(sharedTag, '').replace('</head>', `${tags}</head>`);
     writeFileSync(PAGE, page);
 
     const scripts = Array.from(page.matchAll(/<script src="([^"]+)"/g), ([, address]) => address);

@@ -21,9 +21,13 @@
             #root {
                 display: flex;
             }
-            /* The shape of the header, until the script arrives. */
-            #root:empty::before {
+            /* The shape of the header, until the first screen covers it. Screen readers skip it. */
+            body::before {
                 content: '%WEB_TITLE%';
+                content: '%WEB_TITLE%' / '';
+                position: fixed;
+                inset: 0 0 auto;
+                z-index: -1;
                 box-sizing: border-box;
                 width: 100%;
                 max-width: 640px;

@@ -1,3 +1,4 @@
+import { APP_NAME } from '@mercado-textil/domain';
 import { expect, expectAccessible, test } from './support';
 
 test('a member stays signed in across a reload, and a guest is asked to sign in', async ({ server, open }) => {
@@ -12,7 +13,11 @@ test('a member stays signed in across a reload, and a guest is asked to sign in'
     await expectAccessible(guest);
 });
 
-test('a first visit asks for the listings once', async ({ server, open }) => {
+test('a first visit names the app while it loads, and asks for the listings once', async ({ server, open }) => {
+    const shell = await (await fetch(`${server.url}/app/inicio`)).text();
+    expect(shell).toContain(`content: '${APP_NAME}'`);
+    expect(shell).not.toMatch(/%[A-Z_]+%/);
+
     const listing = await (await server.member()).publish();
     const page = await open('/app/inicio');
     await expect(page.getByText(listing.title)).toBeVisible();
