@@ -25,7 +25,7 @@
             body::before {
                 content: '%WEB_TITLE%';
                 content: '%WEB_TITLE%' / '';
-                position: fixed;
+                position: absolute;
                 inset: 0 0 auto;
                 z-index: -1;
                 box-sizing: border-box;
