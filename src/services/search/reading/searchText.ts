@@ -123,7 +123,9 @@ export function needsOf(text: string, listed: KnownWord[] = []): Need[] {
         const asUse = USE_KEYS.has(key) && at > (isGeneral ? firstTelling : 0) ? [useKey(key)] : [];
         return [[...needOf(term), ...inSetting, ...asUse, ...(term === last ? endingKeys(tokens, listed) : [])]];
     });
-    return needs.map((need) => [...new Set(need)]);
+    // The index leaps furthest when it starts from a telling word.
+    const isCommon = (need: Need) => Number(need.some((key) => SETTING_KEYS.includes(key)));
+    return needs.map((need) => [...new Set(need)]).sort((one, other) => isCommon(one) - isCommon(other));
 }
 
 /** Reads what someone typed. The database is asked only about words that the vocabulary lacks. */
