@@ -1,2 +1,2 @@
 export * from './contactMessage';
-export * from './freshness';
+export * from './reminders';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { border, radius, size, space } from '../constants/theme';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { Strip } from './Strip';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -46,17 +47,7 @@ export function Chip({ label, onPress, icon, selected, removable, disabled }: Ch
 export function ChipRow({ scroll, children }: { scroll?: boolean; children: ReactNode }) {
     const styles = useStyles();
     if (!scroll) return <View style={styles.wrapping}>{children}</View>;
-    return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.line}
-        >
-            {children}
-        </ScrollView>
-    );
+    return <Strip style={styles.line}>{children}</Strip>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -83,6 +74,5 @@ const useStyles = makeStyles(({ colors }) => ({
     removable: { backgroundColor: colors.brandTint, borderColor: colors.brandTint },
     label: { flexShrink: 1 },
     wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-    scroller: { flexGrow: 0, flexShrink: 0 },
     line: { gap: space.sm, paddingHorizontal: space.md },
 }));

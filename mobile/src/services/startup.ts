@@ -1,4 +1,4 @@
-import '../stores/kept';
+import '../stores/restoreAtStart';
 import { storesRestored } from '../stores/persistedStore';
 import { prefetchHome } from './browse/queries';
 import { watchConnectivity } from './connectivity';

@@ -1,9 +1,9 @@
 import { CATEGORIES, CATEGORY_NAMES, type Category } from '@mercado-textil/domain';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TONES, space } from '../../constants/theme';
 import { useLanguage } from '../../i18n';
-import { CATEGORY_LOOKS } from '..';
+import { CATEGORY_LOOKS, Strip } from '..';
 import { IconTile } from './IconTile';
 
 interface CategoryStripProps {
@@ -17,13 +17,7 @@ interface CategoryStripProps {
 export function CategoryStrip({ value, onChange, children }: CategoryStripProps) {
     const language = useLanguage();
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.line}
-        >
+        <Strip style={styles.line}>
             {CATEGORIES.map((category) => (
                 <IconTile
                     key={category}
@@ -35,11 +29,10 @@ export function CategoryStrip({ value, onChange, children }: CategoryStripProps)
                 />
             ))}
             {children}
-        </ScrollView>
+        </Strip>
     );
 }
 
 const styles = StyleSheet.create({
-    scroller: { flexGrow: 0, flexShrink: 0 },
     line: { flexGrow: 1, gap: space.xs },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { FilterForm } from '../../hooks/useFilterForm';
 import { useLanguage, useTexts } from '../../i18n';
 import { filterAttributes } from '../../services/browse/filters';
-import { Card, Icon, Row, RowGroup, SwitchRow } from '..';
+import { Card, FoldRow, RowGroup, SwitchRow } from '..';
 import { AttributeFilter } from './AttributeFilter';
 import { ChoiceChips } from './ChoiceChips';
 
@@ -26,13 +26,7 @@ export function MoreFilters({ form }: { form: FilterForm }) {
     return (
         <>
             <Card flush>
-                <Row
-                    icon="options-outline"
-                    label={open ? words.fewer : words.more}
-                    aria-expanded={open}
-                    trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />}
-                    onPress={() => setUnfolded(!open)}
-                />
+                <FoldRow label={open ? words.fewer : words.more} open={open} onChange={setUnfolded} />
             </Card>
             {open && (
                 <>

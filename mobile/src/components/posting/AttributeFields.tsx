@@ -5,7 +5,7 @@ import { space } from '../../constants/theme';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { readForm, unitOf } from '../../services/posting/draftForm';
-import { Card, Chip, ChipRow, Divider, Field, Icon, Row, SwitchRow, TextField } from '..';
+import { Card, Chip, ChipRow, Divider, Field, FoldRow, SwitchRow, TextField } from '..';
 import { Findable } from './Findable';
 import { AmountField } from './AmountField';
 
@@ -83,13 +83,11 @@ export function AttributeFields({ draft: { form }, errors, change }: Omit<StepPr
 
     return (
         <Card flush>
-            <Row
-                icon="options-outline"
+            <FoldRow
                 label={words.title}
                 hint={stated.join(' · ') || words.hint(examples.join(', '))}
-                trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />}
-                aria-expanded={open}
-                onPress={() => setOpen(!open)}
+                open={open}
+                onChange={setOpen}
             />
             {open && <Divider />}
             {open && (

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+/** One line that scrolls sideways. `style` spaces what is on it. */
+export function Strip({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={style}
+        >
+            {children}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({ scroller: { flexGrow: 0, flexShrink: 0 } });
