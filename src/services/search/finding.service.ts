@@ -139,11 +139,11 @@ export function findListings(db: Database, viewer: string | null, criteria: Crit
     });
 }
 
-// A count passes many more rows than a page, so it tests them against the closed posters, hashed once.
+// A count passes many more rows than a page, so it tests them against sets of posters that are hashed once.
 const countStatement = statement<Wanted, { total: number }>(
     (value) => sql`select count(*) as total from (
-        select from (${climb(value, sql`newest`, sql``)} offset 0) listings
-        where ${fromVerified(value('verifiedOnly', 'boolean'))}
+        select from (${climb(value, sql`newest`, sql``)} offset 0) found
+        where (not ${value('verifiedOnly', 'boolean')} or owner_id in (select id from users where verified = 'verified'))
             and owner_id not in ${postersClosedTo(value<string>('viewer', 'uuid'))}
         limit ${sql.lit(COUNT_CAP)}) counted`,
 );
