@@ -5,7 +5,7 @@ import { type Grounded, type Grounds, holdsFor, touches } from '../services/sear
 import { perDatabase } from '../services/sharedReads';
 import type { PackedReply } from './reply';
 
-const MOST_BYTES = 32 * 1024 * 1024;
+const MOST_BYTES = 16 * 1024 * 1024;
 const BYTES_PER_ENTRY = 1000;
 /** As objects, grounds take about this many bytes for each character of their JSON. */
 const BYTES_PER_CHARACTER = 2;
