@@ -3,7 +3,7 @@ import { parseEmail, parsePhone } from '../input';
 import { plainLine } from '../input/typed';
 import { countCharacters } from '../text';
 import { typedField } from './fields';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 import { complain } from './validate';
 
 export const SIGN_IN_CODE = { digits: 6, minutes: 10, tries: 5, resendSeconds: 60 } as const;
@@ -39,48 +39,33 @@ const heldToken = tokenDelivery.extend({ refreshToken: z.string().max(500).optio
 const phone = typedField(parsePhone);
 const email = typedField(parseEmail);
 
-export const authRoutes = {
-    requestSmsCode: route({
-        method: 'post',
-        path: '/auth/sms/request',
+export const authRoutes = contracts({
+    requestSmsCode: {
         summary: 'Send a sign-in code by SMS',
-        access: 'anyone',
         body: z.object({ phone }),
         response: z.object({ resendAfter: z.number() }),
-    }),
-    verifySmsCode: route({
-        method: 'post',
-        path: '/auth/sms/verify',
+    },
+    verifySmsCode: {
         summary: 'Sign in with an SMS code; the first time creates the account',
-        access: 'anyone',
         body: tokenDelivery.extend({ phone, code: codeField }),
         response: tokens,
-    }),
-    login: route({
-        method: 'post',
-        path: '/auth/login',
+    },
+    login: {
         summary: 'Sign in by e-mail and password, or create the account',
-        access: 'anyone',
         body: tokenDelivery
             .extend({ email, password: passwordField, create: z.boolean().optional(), code: codeField.optional() })
             .superRefine(({ create, password }, context) => {
                 if (create && countCharacters(password) < min) complain(context, SHORT_PASSWORD, ['password']);
             }),
         response: tokens,
-    }),
-    requestPasswordReset: route({
-        method: 'post',
-        path: '/auth/password/request',
+    },
+    requestPasswordReset: {
         summary: 'Mail a code with which to set a new password',
-        access: 'anyone',
         body: z.object({ email }),
         response: z.object({ resendAfter: z.number() }),
-    }),
-    resetPassword: route({
-        method: 'post',
-        path: '/auth/password/reset',
+    },
+    resetPassword: {
         summary: 'Set a new password by code, which ends all other sign-ins',
-        access: 'anyone',
         body: tokenDelivery.extend({
             email,
             code: codeField,
@@ -89,23 +74,17 @@ export const authRoutes = {
             }),
         }),
         response: tokens,
-    }),
-    refresh: route({
-        method: 'post',
-        path: '/auth/refresh',
+    },
+    refresh: {
         summary: 'Trade a refresh token for new tokens',
-        access: 'anyone',
         body: heldToken,
         response: tokens,
-    }),
-    logout: route({
-        method: 'post',
-        path: '/auth/logout',
+    },
+    logout: {
         summary: 'End a sign-in',
-        access: 'anyone',
         body: heldToken,
-    }),
-};
+    },
+});
 
 export const authFailures = {
     code_wrong: {

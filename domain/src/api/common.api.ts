@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 
 export const errorEnvelope = z.object({
     error: z.object({
@@ -25,38 +25,26 @@ export const serverInfo = z.object({
     operator: z.object({ name: z.string().nullable(), address: z.string().nullable(), email: z.string().nullable() }),
 });
 
-export const commonRoutes = {
-    live: route({
-        method: 'get',
-        path: '/health/live',
+export const commonRoutes = contracts({
+    live: {
         summary: 'The process is up',
-        access: 'anyone',
         response: health,
-    }),
-    ready: route({
-        method: 'get',
-        path: '/health/ready',
+    },
+    ready: {
         summary: 'The database answers',
-        access: 'anyone',
         response: health,
-    }),
-    serverInfo: route({
-        method: 'get',
-        path: '/info',
+    },
+    serverInfo: {
         summary: 'What this server offers, and who runs it',
-        access: 'anyone',
         response: serverInfo,
-    }),
-    uploadPhoto: route({
-        method: 'post',
-        path: '/media',
+    },
+    uploadPhoto: {
         summary: 'Upload a photo',
-        access: 'member',
         upload: true,
         created: true,
         response: z.object({ url: z.string() }),
-    }),
-};
+    },
+});
 
 export const commonFailures = {
     invalid_input: { status: 400, es: 'Revisa los datos marcados.', en: 'Check the marked fields.' },

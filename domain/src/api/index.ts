@@ -3,6 +3,8 @@ import { commonFailures, commonRoutes } from './common.api';
 import { interestFailures, interestRoutes } from './interest.api';
 import { listingFailures, listingRoutes } from './listings.api';
 import { profileRoutes } from './profile.api';
+import type { Route } from './route';
+import type { RouteName } from './routes';
 import { saleFailures, saleRoutes } from './sales.api';
 import { savedSearchFailures, savedSearchRoutes } from './savedSearches.api';
 import { searchRoutes } from './search.api';
@@ -17,6 +19,7 @@ export * from './listingInput';
 export * from './listings.api';
 export * from './profile.api';
 export * from './route';
+export * from './routes';
 export * from './sales.api';
 export * from './savedSearches.api';
 export * from './search.api';
@@ -37,7 +40,8 @@ export const api = {
     ...saleRoutes,
     ...statisticsRoutes,
     ...trustRoutes,
-};
+} satisfies Record<RouteName, Route>;
+export type Api = typeof api;
 
 /** Every expected failure, by the code that the error envelope carries. */
 export const FAILURES = {

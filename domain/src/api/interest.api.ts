@@ -4,10 +4,8 @@ import { CATEGORIES, UNITS } from '../listing';
 import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
 import { listingCard } from './listings.api';
 import { ALERT_TYPES } from './profile.api';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 import { SEARCH_TEXT_MAX } from './searchLimits';
-
-export * from '../interest';
 
 const CONTACT_TYPES = ['contact_whatsapp', 'contact_call'] as const;
 const NOTIFICATION_TYPES = [...ALERT_TYPES, 'verification', 'moderation', 'reminder'] as const;
@@ -52,12 +50,9 @@ export type NotificationEvent = Notification & { alert: boolean };
 
 const unread = z.number();
 
-export const interestRoutes = {
-    recordEvent: route({
-        method: 'post',
-        path: '/events',
+export const interestRoutes = contracts({
+    recordEvent: {
         summary: 'Record a view or a contact. A contact needs a profile, and its reply carries the link to open',
-        access: 'anyone',
         body: z.object({
             listingId: idField,
             type: z.enum(['view', ...CONTACT_TYPES]),
@@ -66,64 +61,43 @@ export const interestRoutes = {
             question: z.enum(QUICK_QUESTIONS).optional(),
         }),
         response: z.object({ url: z.string().optional() }),
-    }),
-    myMarks: route({
-        method: 'get',
-        path: '/me/marks',
+    },
+    myMarks: {
         summary: 'The ids of the listings that I saved or contacted',
-        access: 'member',
         response: marks,
-    }),
-    myContacted: route({
-        method: 'get',
-        path: '/me/contacted',
+    },
+    myContacted: {
         summary: 'Listings that I contacted, the latest first',
-        access: 'member',
         query: pageQuery,
         response: pageOf(contactedListing),
-    }),
-    listFavorites: route({
-        method: 'get',
-        path: '/favorites',
+    },
+    listFavorites: {
         summary: 'My favorites, the latest first. `q` reads titles and my notes',
-        access: 'member',
         query: pageQuery.extend({
             q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
             category: optionalParam(z.enum(CATEGORIES)),
         }),
         response: pageOf(favorite),
-    }),
-    saveFavorite: route({
-        method: 'put',
-        path: '/favorites/:listingId',
+    },
+    saveFavorite: {
         summary: 'Save a listing, or change its note. Within 10 minutes of a removal, it undoes that',
-        access: 'member',
         body: z.object({ note: favoriteNote.optional() }),
         response: favorite,
-    }),
-    removeFavorite: route({
-        method: 'delete',
-        path: '/favorites/:listingId',
+    },
+    removeFavorite: {
         summary: 'Remove a favorite',
-        access: 'member',
-    }),
-    listNotifications: route({
-        method: 'get',
-        path: '/notifications',
+    },
+    listNotifications: {
         summary: `My notifications, newest first, and how many are unread (${UNREAD_CAP} at most)`,
-        access: 'account',
         query: pageQuery,
         response: pageOf(notification).extend({ unread }),
-    }),
-    markNotificationsRead: route({
-        method: 'post',
-        path: '/notifications/read',
+    },
+    markNotificationsRead: {
         summary: 'Mark one notification as read, or those up to an instant, or all',
-        access: 'account',
         body: z.object({ id: idField.optional(), upTo: instantField.optional() }),
         response: z.object({ unread }),
-    }),
-};
+    },
+});
 
 export const interestFailures = {
     install_id_required: {

@@ -3,7 +3,7 @@ import { type Attributes, CATEGORIES, CONDITIONS, KINDS, STATUSES, UNITS } from 
 import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, stateField, textField } from './fields';
 import { listingChanges, newListing } from './listingInput';
 import { BUSINESS_TYPES } from './profile.api';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 import { SEARCH_TEXT_MAX } from './searchLimits';
 
 /** What a list shows of a listing. It is the same for every viewer. */
@@ -63,65 +63,44 @@ export const listing = listingCard.extend({
 });
 export type Listing = z.output<typeof listing>;
 
-export const listingRoutes = {
-    getListing: route({
-        method: 'get',
-        path: '/listings/:id',
+export const listingRoutes = contracts({
+    getListing: {
         summary: 'One listing, with its poster. Records nothing',
-        access: 'anyone',
         response: listing,
-    }),
-    createListing: route({
-        method: 'post',
-        path: '/listings',
+    },
+    createListing: {
         summary: 'Post a listing',
-        access: 'trader',
         body: newListing,
         idempotent: true,
         created: true,
         response: listing,
-    }),
-    updateListing: route({
-        method: 'patch',
-        path: '/listings/:id',
+    },
+    updateListing: {
         summary: 'Edit, feature, pause, resume or mark sold. Any call confirms that it is still available',
-        access: 'trader',
         body: listingChanges,
         response: listing,
-    }),
-    deleteListing: route({
-        method: 'delete',
-        path: '/listings/:id',
+    },
+    deleteListing: {
         summary: 'Remove a listing',
-        access: 'trader',
         response: listing,
-    }),
-    myListings: route({
-        method: 'get',
-        path: '/me/listings',
+    },
+    myListings: {
         summary: 'My listings, newest first, with their counts',
-        access: 'member',
         query: pageQuery.extend({
             status: listParam(z.enum(STATUSES).exclude(['removed'])),
             q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
         }),
         response: pageOf(listing),
-    }),
-    myListingCounts: route({
-        method: 'get',
-        path: '/me/listings/counts',
+    },
+    myListingCounts: {
         summary: 'How many listings I have in each status',
-        access: 'member',
         response: z.record(z.enum(STATUSES).exclude(['removed']), z.number()),
-    }),
-    getPoster: route({
-        method: 'get',
-        path: '/posters/:id',
+    },
+    getPoster: {
         summary: 'A poster’s public card',
-        access: 'anyone',
         response: poster,
-    }),
-};
+    },
+});
 
 export const listingFailures = {
     listing_not_found: {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { parsePhone } from '../input';
 import { LANGUAGES } from '../language';
 import { idField, instantField, stateField, textField, typedField } from './fields';
-import { route } from './route';
+import { contracts } from './route';
 
 export const BUSINESS_TYPES = ['workshop', 'factory', 'distributor', 'supplier', 'other'] as const;
 const VERIFICATION_STATES = ['none', 'pending', 'verified', 'rejected'] as const;
@@ -52,23 +52,17 @@ export const user = z.object({
 });
 export type User = z.output<typeof user>;
 
-export const profileRoutes = {
-    me: route({ method: 'get', path: '/me', summary: 'My account', access: 'account', response: user }),
-    updateMe: route({
-        method: 'patch',
-        path: '/me',
+export const profileRoutes = contracts({
+    me: { summary: 'My account', response: user },
+    updateMe: {
         summary: 'Set up or edit my profile',
-        access: 'member',
         body: profileChanges,
         response: user,
-    }),
-    deleteMe: route({ method: 'delete', path: '/me', summary: 'Delete my account', access: 'account' }),
-    municipalities: route({
-        method: 'get',
-        path: '/municipalities',
+    },
+    deleteMe: { summary: 'Delete my account' },
+    municipalities: {
         summary: 'Municipalities already in use in a state',
-        access: 'anyone',
         query: z.object({ state: stateField, q: textField({ max: 80 }).default('') }),
         response: z.object({ items: z.array(z.string()) }),
-    }),
-};
+    },
+});

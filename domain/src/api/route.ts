@@ -1,23 +1,10 @@
 import type { z } from 'zod';
 import type { Bilingual } from '../language';
+import { ROUTES, type RouteAddress, type RouteName } from './routes';
 
-/**
- * Who may call a route.
- * - `anyone`: guests too; a token, if sent, must be good.
- * - `account`: any signed-in account, even one that is suspended or has no profile yet.
- * - `member`: signed in and not suspended.
- * - `trader`: a member with a profile.
- * - `moderator`: a member with that role.
- */
-export type Access = 'anyone' | 'account' | 'member' | 'trader' | 'moderator';
-
-/** One route's contract. It feeds the server's validation, the app's types and OpenAPI. */
-export interface Route {
-    method: 'get' | 'post' | 'put' | 'patch' | 'delete';
-    /** Every `:parameter` is an id. */
-    path: string;
+/** What a route takes and answers. */
+interface Contract {
     summary: string;
-    access: Access;
     query?: z.ZodObject;
     body?: z.ZodType;
     /** The body is multipart form data, with a picture in `file`. */
@@ -29,7 +16,17 @@ export interface Route {
     created?: true;
 }
 
-export const route = <const R extends Route>(contract: R) => contract;
+/** A route in full. It feeds the server's validation, the app's types and OpenAPI. */
+export type Route = RouteAddress & Contract;
+
+/** Joins each contract to the line of `ROUTES` that has its name. */
+export function contracts<const Table extends { [Name in keyof Table]: Name extends RouteName ? Contract : never }>(
+    table: Table,
+) {
+    const names = Object.keys(table) as (keyof Table & RouteName)[];
+    const routes: object = Object.fromEntries(names.map((name) => [name, { ...ROUTES[name], ...table[name] }]));
+    return routes as { [Name in keyof Table & RouteName]: (typeof ROUTES)[Name] & Table[Name] };
+}
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
     ? Name | ParamNames<Rest>

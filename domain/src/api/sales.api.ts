@@ -3,11 +3,8 @@ import { QUANTITY_PLACES } from '../amounts';
 import { STATUSES } from '../listing';
 import { SALE_UNDO_HOURS } from '../sales/stock';
 import { amountField, idField, instantField, pageOf, pageQuery, priceField } from './fields';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 import { periodQuery } from './statistics.api';
-
-export * from '../sales/stock';
-export * from '../sales/wording';
 
 export const sale = z.object({
     id: idField,
@@ -25,33 +22,24 @@ const stock = z.object({ quantityLeft: z.number(), status: z.enum(STATUSES) });
 const saleReceipt = stock.extend({ sale });
 export type SaleReceipt = z.output<typeof saleReceipt>;
 
-export const saleRoutes = {
-    recordSale: route({
-        method: 'post',
-        path: '/listings/:id/sales',
+export const saleRoutes = contracts({
+    recordSale: {
         summary: 'Record a sale and take it off the stock. The unit price defaults to the listing’s',
-        access: 'trader',
         body: z.object({ quantity: amountField(QUANTITY_PLACES), unitPrice: priceField.nullish() }),
         idempotent: true,
         created: true,
         response: saleReceipt,
-    }),
-    listSales: route({
-        method: 'get',
-        path: '/listings/:id/sales',
+    },
+    listSales: {
         summary: 'The sales of one of my listings in a period, newest first',
-        access: 'member',
         query: pageQuery.extend(periodQuery.shape),
         response: pageOf(sale),
-    }),
-    deleteSale: route({
-        method: 'delete',
-        path: '/sales/:id',
+    },
+    deleteSale: {
         summary: `Delete a sale within ${SALE_UNDO_HOURS} hours, which restores the stock and reopens a sold listing`,
-        access: 'trader',
         response: stock,
-    }),
-};
+    },
+});
 
 export const saleFailures = {
     oversold: {

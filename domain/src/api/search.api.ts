@@ -14,7 +14,7 @@ import {
 } from './fields';
 import { attributeShape } from './listingInput';
 import { listingCard } from './listings.api';
-import { route } from './route';
+import { contracts } from './route';
 import { SEARCH_TEXT_MAX, SORTS } from './searchLimits';
 import { complain } from './validate';
 
@@ -68,23 +68,17 @@ export type SearchResult = z.output<typeof searchResult>;
 
 const subcategoryKey = z.object({ category: z.enum(CATEGORIES), slug: z.string() });
 
-export const searchRoutes = {
-    browse: route({
-        method: 'get',
-        path: '/listings',
+export const searchRoutes = contracts({
+    browse: {
         summary: 'Browse, filter and search active listings',
-        access: 'anyone',
         query: searchFilters.safeExtend(pageQuery.shape),
         response: pageOf(searchResult).extend({
             /** The text that was searched for, when a word was corrected. */
             correctedQuery: z.string().optional(),
         }),
-    }),
-    searchCounts: route({
-        method: 'get',
-        path: '/search/counts',
+    },
+    searchCounts: {
         summary: 'How many listings a search finds',
-        access: 'anyone',
         query: searchFilters,
         response: z.object({
             total: z.number(),
@@ -93,20 +87,14 @@ export const searchRoutes = {
             /** With no results: the filter whose removal finds most. `keys` are the fields to drop. */
             relax: z.object({ keys: z.array(z.string()), total: z.number() }).nullable(),
         }),
-    }),
-    suggestions: route({
-        method: 'get',
-        path: '/search/suggestions',
+    },
+    suggestions: {
         summary: 'Completions and subcategories for a half-typed search',
-        access: 'anyone',
         query: z.object({ q: textField({ max: SEARCH_TEXT_MAX }) }),
         response: z.object({ queries: z.array(z.string()), subcategories: z.array(subcategoryKey) }),
-    }),
-    categories: route({
-        method: 'get',
-        path: '/categories',
+    },
+    categories: {
         summary: 'The category tree, with attributes and how many active listings each part has',
-        access: 'anyone',
         query: z.object({ kind: z.enum(KINDS).default('offer') }),
         response: pageOf(
             z.object({
@@ -132,21 +120,15 @@ export const searchRoutes = {
                 ),
             }),
         ),
-    }),
-    similarListings: route({
-        method: 'get',
-        path: '/listings/:id/similar',
+    },
+    similarListings: {
         summary: 'Active listings like this one. It may be a favorite that is gone',
-        access: 'anyone',
         query: pageQuery.pick({ limit: true }),
         response: pageOf(listingCard),
-    }),
-    listingMatches: route({
-        method: 'get',
-        path: '/listings/:id/matches',
+    },
+    listingMatches: {
         summary: 'Listings of the other kind that fit this one, same state first',
-        access: 'anyone',
         query: pageQuery.pick({ limit: true }),
         response: pageOf(listingCard),
-    }),
-};
+    },
+});

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CATEGORIES, KINDS, STATUSES, UNITS } from '../listing';
 import { STATE_CODES } from '../states';
 import { idField, instantField, pageOf, pageQuery } from './fields';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 import { complain } from './validate';
 
 export const PERIODS = [7, 30, 90] as const;
@@ -89,46 +89,31 @@ const summaryStatus = z.object({
 });
 export type SummaryStatus = z.output<typeof summaryStatus>;
 
-export const statisticsRoutes = {
-    statistics: route({
-        method: 'get',
-        path: '/stats',
+export const statisticsRoutes = contracts({
+    statistics: {
         summary: 'My views, contacts and value sold: in total, by state, by category and by listing',
-        access: 'member',
         query: pageQuery.extend(periodQuery.shape),
         response: statistics,
-    }),
-    listingStatistics: route({
-        method: 'get',
-        path: '/listings/:id/stats',
+    },
+    listingStatistics: {
         summary: 'One of my listings, day by day',
-        access: 'member',
         query: periodQuery,
         response: listingStatistics,
-    }),
-    lastSummary: route({
-        method: 'get',
-        path: '/ai-summary',
+    },
+    lastSummary: {
         summary: 'My last summary',
-        access: 'member',
         response: aiSummary,
-    }),
-    summaryStatus: route({
-        method: 'get',
-        path: '/ai-summary/status',
+    },
+    summaryStatus: {
         summary: 'My last summary, if any, and whether I may ask for another',
-        access: 'member',
         response: summaryStatus,
-    }),
-    generateSummary: route({
-        method: 'post',
-        path: '/ai-summary',
+    },
+    generateSummary: {
         summary: `Write a summary of my business, once in ${SUMMARY_WAIT_HOURS} hours`,
-        access: 'member',
         created: true,
         response: aiSummary,
-    }),
-};
+    },
+});
 
 export const statisticsFailures = {
     no_summary: { status: 404, es: 'Todavía no tienes un resumen.', en: 'You have no summary yet.' },

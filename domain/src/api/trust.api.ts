@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { parseRfc } from '../input';
 import { idField, instantField, pageOf, pageQuery, textField, typedField } from './fields';
 import { listing, listingCard, poster } from './listings.api';
-import { type FailureTable, route } from './route';
+import { type FailureTable, contracts } from './route';
 
 export const REPORT_REASONS = ['fraud', 'spam', 'offensive', 'wrong_category', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
@@ -89,108 +89,71 @@ export type ReportCase = z.output<typeof reportCase>;
 const hiddenListing = reviewedListing.extend({ member: standing });
 export type HiddenListing = z.output<typeof hiddenListing>;
 
-const queue = <const Path extends string, Item extends z.ZodType>(path: Path, summary: string, item: Item) =>
-    route({ method: 'get', path, summary, access: 'moderator', query: pageQuery, response: pageOf(item) });
+const queue = <Item extends z.ZodType>(summary: string, item: Item) => ({
+    summary,
+    query: pageQuery,
+    response: pageOf(item),
+});
 
-export const trustRoutes = {
-    report: route({
-        method: 'post',
-        path: '/reports',
+export const trustRoutes = contracts({
+    report: {
         summary: 'Report a member, or one of their listings',
-        access: 'member',
         body: newReport,
         created: true,
         response: report,
-    }),
-    blocks: route({
-        method: 'get',
-        path: '/blocks',
+    },
+    blocks: {
         summary: 'The members I have blocked, newest first',
-        access: 'member',
         query: pageQuery,
         response: pageOf(block),
-    }),
-    block: route({
-        method: 'post',
-        path: '/blocks',
+    },
+    block: {
         summary: 'Block a member. Blocking again changes nothing',
-        access: 'member',
         body: z.object({ userId: idField }),
         created: true,
         response: block,
-    }),
-    unblock: route({ method: 'delete', path: '/blocks/:userId', summary: 'Lift my block', access: 'member' }),
-    myVerification: route({
-        method: 'get',
-        path: '/verification',
+    },
+    unblock: { summary: 'Lift my block' },
+    myVerification: {
         summary: 'My latest verification request',
-        access: 'member',
         response: z.object({ request: verificationRequest.nullable() }),
-    }),
-    requestVerification: route({
-        method: 'post',
-        path: '/verification',
+    },
+    requestVerification: {
         summary: 'Ask for the badge. A new request replaces one that is pending or rejected',
-        access: 'trader',
         upload: true,
         body: verificationInput,
         created: true,
         response: verificationRequest,
-    }),
-    verificationDocument: route({
-        method: 'get',
-        path: '/verification/:id/document',
+    },
+    verificationDocument: {
         summary: 'A pending request’s document, for its owner and moderators. A JPEG, unless JSON is asked for',
-        access: 'member',
         response: z.object({ dataUrl: z.string() }),
-    }),
-    pendingVerifications: queue(
-        '/moderation/verifications',
-        'Verification requests to review, oldest first',
-        pendingVerification,
-    ),
-    reviewVerification: route({
-        method: 'patch',
-        path: '/moderation/verifications/:id',
+    },
+    pendingVerifications: queue('Verification requests to review, oldest first', pendingVerification),
+    reviewVerification: {
         summary: 'Approve or reject a request, and delete its document',
-        access: 'moderator',
         body: verificationReview,
         response: verificationRequest,
-    }),
-    reportCases: queue('/moderation/reports', 'Open reports, grouped by what they are about, oldest first', reportCase),
-    dismissReports: route({
-        method: 'post',
-        path: '/moderation/reports/:id/dismiss',
+    },
+    reportCases: queue('Open reports, grouped by what they are about, oldest first', reportCase),
+    dismissReports: {
         summary: 'Dismiss every open report on this report’s target, and restore a listing that they hid',
-        access: 'moderator',
-    }),
-    hiddenListings: queue('/moderation/hidden', 'Hidden listings', hiddenListing),
-    hideListing: route({
-        method: 'put',
-        path: '/moderation/hidden/:listingId',
+    },
+    hiddenListings: queue('Hidden listings', hiddenListing),
+    hideListing: {
         summary: 'Hide a listing, and uphold its reports',
-        access: 'moderator',
-    }),
-    restoreListing: route({
-        method: 'delete',
-        path: '/moderation/hidden/:listingId',
+    },
+    restoreListing: {
         summary: 'Return a listing to its status before hiding, and dismiss its reports',
-        access: 'moderator',
-    }),
-    suspendedMembers: queue('/moderation/suspended', 'Suspended members', standing),
-    suspendMember: route({
-        method: 'put',
-        path: '/moderation/suspended/:userId',
+    },
+    suspendedMembers: queue('Suspended members', standing),
+    suspendMember: {
         summary: 'Suspend a member, and uphold the reports about them',
-        access: 'moderator',
-    }),
-    reinstateMember: route({
-        method: 'delete',
-        path: '/moderation/suspended/:userId',
+    },
+    reinstateMember: {
         summary: 'Lift a suspension',
-        access: 'moderator',
-    }),
-};
+    },
+});
 
 export const trustFailures = {
     own_account: {
