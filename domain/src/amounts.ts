@@ -1,21 +1,28 @@
 import Big from 'big.js';
 import type { Bilingual, Language } from './language';
-import type { Unit } from './listing/terms';
+import type { SellingUnit } from './listing/terms';
 
 export const AMOUNT_CEILING = 1_000_000_000;
 export const PRICE_PLACES = 2;
 export const QUANTITY_PLACES = 3;
 
-export const quantityPlaces = (unit: Unit) => (unit === 'meter' || unit === 'kilo' ? QUANTITY_PLACES : 0);
+export const quantityPlaces = (unit: SellingUnit) => (unit === 'meter' || unit === 'kilo' ? QUANTITY_PLACES : 0);
 
 export const fitsPlaces = (amount: number, places: number) => Big(amount).round(places).eq(amount);
 
-const UNIT_NAMES: Record<Unit, { one: Bilingual; many: Bilingual }> = {
+const UNIT_NAMES: Record<SellingUnit, { one: Bilingual; many: Bilingual }> = {
     piece: { one: { es: 'pieza', en: 'piece' }, many: { es: 'piezas', en: 'pieces' } },
     meter: { one: { es: 'metro', en: 'meter' }, many: { es: 'metros', en: 'meters' } },
     kilo: { one: { es: 'kilo', en: 'kilo' }, many: { es: 'kilos', en: 'kilos' } },
     roll: { one: { es: 'rollo', en: 'roll' }, many: { es: 'rollos', en: 'rolls' } },
     service: { one: { es: 'servicio', en: 'service' }, many: { es: 'servicios', en: 'services' } },
+    dozen: { one: { es: 'docena', en: 'dozen' }, many: { es: 'docenas', en: 'dozen' } },
+    gross: { one: { es: 'gruesa', en: 'gross' }, many: { es: 'gruesas', en: 'gross' } },
+    thousand: { one: { es: 'millar', en: 'thousand' }, many: { es: 'millares', en: 'thousand' } },
+    box: { one: { es: 'caja', en: 'box' }, many: { es: 'cajas', en: 'boxes' } },
+    package: { one: { es: 'paquete', en: 'package' }, many: { es: 'paquetes', en: 'packages' } },
+    cone: { one: { es: 'cono', en: 'cone' }, many: { es: 'conos', en: 'cones' } },
+    lot: { one: { es: 'lote', en: 'lot' }, many: { es: 'lotes', en: 'lots' } },
 };
 
 /** What the trade prices by, but a listing cannot. */
@@ -53,17 +60,17 @@ export function formatMoney(amount: number, { exact = false } = {}): string {
     return `$${withPlaces(amount, exact || !Number.isInteger(amount) ? PRICE_PLACES : 0)}`;
 }
 
-export const unitName = (unit: Unit, language: Language, count = 1) =>
+export const unitName = (unit: SellingUnit, language: Language, count = 1) =>
     UNIT_NAMES[unit][count === 1 ? 'one' : 'many'][language];
 
 /** "por metro" */
-export const perUnit = (unit: Unit, language: Language) => `${PER[language]} ${unitName(unit, language)}`;
+export const perUnit = (unit: SellingUnit, language: Language) => `${PER[language]} ${unitName(unit, language)}`;
 
 /** "$80 por metro", or "A convenir" */
-export function formatPrice(price: number | null, unit: Unit, language: Language, options?: { exact: boolean }) {
+export function formatPrice(price: number | null, unit: SellingUnit, language: Language, options?: { exact: boolean }) {
     return price === null ? PRICE_TO_AGREE[language] : `${formatMoney(price, options)} ${perUnit(unit, language)}`;
 }
 
 /** "30 metros" */
-export const formatQuantity = (quantity: number, unit: Unit, language: Language) =>
+export const formatQuantity = (quantity: number, unit: SellingUnit, language: Language) =>
     `${formatNumber(quantity)} ${unitName(unit, language, quantity)}`;

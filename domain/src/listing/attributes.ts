@@ -3,7 +3,7 @@ import type { Bilingual, Language } from '../language';
 import { CATEGORIES, type Category, type Kind } from './terms';
 
 type AttributeType =
-    | { type: 'text'; example: string }
+    | { type: 'text'; example: string; maxLength?: number }
     | { type: 'choice'; options: readonly { value: string; label: Bilingual }[] }
     | { type: 'number'; places: number; max: number; unit?: Bilingual; filter: 'atLeast' | 'atMost' }
     | { type: 'flag' };
@@ -16,6 +16,19 @@ const volts = (value: string) => ({ value, label: { es: `${value} V`, en: `${val
 const DECLARATIONS = {
     brand: { type: 'text', example: 'Juki', label: { es: 'Marca', en: 'Brand' }, categories: ['machinery'] },
     model: { type: 'text', example: 'DDL-8700', label: { es: 'Modelo', en: 'Model' }, categories: ['machinery'] },
+    partNumber: {
+        type: 'text',
+        example: 'B1837-012-000',
+        label: { es: 'Número de parte', en: 'Part number' },
+        categories: ['machinery', 'trims'],
+    },
+    fits: {
+        type: 'text',
+        example: 'Juki DDL-8700, Jack F4',
+        maxLength: 300,
+        label: { es: 'Compatible con', en: 'Fits' },
+        categories: ['machinery', 'trims'],
+    },
     voltage: {
         type: 'choice',
         options: ['110', '220', '440'].map(volts),
@@ -41,9 +54,11 @@ const DECLARATIONS = {
     weight: { type: 'text', example: '14 oz', label: { es: 'Peso', en: 'Weight' }, categories: ['fabrics'] },
     material: { type: 'text', example: 'Latón', label: { es: 'Material', en: 'Material' }, categories: ['trims'] },
     size: { type: 'text', example: '15 cm', label: { es: 'Medida', en: 'Size' }, categories: ['trims'] },
+    // One or several, separated by commas.
     color: {
         type: 'text',
         example: 'Azul marino',
+        maxLength: 400,
         label: { es: 'Color', en: 'Color' },
         categories: ['fabrics', 'trims'],
     },
@@ -95,6 +110,10 @@ export type AttributeValue = string | number | boolean;
 export type Attributes = Partial<Record<AttributeKey, AttributeValue>>;
 
 export const ATTRIBUTE_TEXT_MAX = 60;
+
+/** The longest value that a listing may give a text attribute. */
+export const attributeTextMax = ({ maxLength }: { type: 'text'; maxLength?: number }) =>
+    maxLength ?? ATTRIBUTE_TEXT_MAX;
 
 export const ATTRIBUTES: readonly Attribute[] = (Object.keys(DECLARATIONS) as AttributeKey[]).map((key) => ({
     key,

@@ -1,3 +1,5 @@
 export * from './attributes';
+export * from './colors';
+export * from './pricing';
 export * from './status';
 export * from './terms';
