@@ -1,2 +1,3 @@
 export * from './readAdvert';
+export * from './readTitle';
 export * from './types';

@@ -10,33 +10,54 @@ export interface AdvertDraft {
     title?: string;
     description?: string;
     price?: number;
+    priceTiers?: { from: number; price: number }[];
+    plusVat?: boolean;
     unit?: Unit;
+    pack?: 'dozen' | 'gross' | 'thousand' | 'box' | 'package' | 'cone' | 'lot';
     quantity?: number;
     condition?: Condition;
     state?: StateCode;
+    municipality?: string;
     attributes?: Attributes;
 }
 
-export interface PriceChoice {
-    price: number;
-    unit?: Unit;
-}
+/** An answer is the fields that choosing it sets. */
+export type UnitChoice = { unit: Unit } & Pick<AdvertDraft, 'pack'>;
+export type PriceChoice = { price: number } & Partial<UnitChoice>;
+export type StockChoice = { quantity: number } & Partial<UnitChoice>;
+export type ConditionChoice = { condition: 'new' | 'used' };
+export type PlaceChoice = { state: StateCode; municipality?: string };
 
 /** A price that only the poster can settle. `choices` are the answers to offer, and may be none. */
 export type PriceQuestion =
-    /** "$120 la docena". The one choice is the price per unit, when that is exact to the centavo. */
+    /** "$120 el ciento". The choices are the price per unit, when that is exact to the centavo, or for the lot. */
     | { reason: 'basis'; amount: number; basis: PriceBasis; choices: PriceChoice[] }
     /** "15.000": the choices are its readings. */
     | { reason: 'ambiguous'; choices: PriceChoice[] }
-    /** "Mayoreo $80, menudeo $95", a range, "desde $80", or one amount that may not be the price. */
+    /** A range, "desde $80", several amounts, or one amount that may not be the price. */
     | { reason: 'several'; choices: PriceChoice[] };
 
-/** One line of a price list, with its own question if it raises one. */
-export type AdvertProduct = AdvertDraft & { priceQuestion?: PriceQuestion };
-
-export interface Advert {
-    draft: AdvertDraft;
+/** What the poster must be asked. A field that is asked about is absent from the draft. */
+export interface AdvertQuestions {
     priceQuestion?: PriceQuestion;
+    /** "Felpa $120": by the kilo or by the meter? */
+    unitQuestion?: { choices: UnitChoice[] };
+    /** "300 m azul, 200 m negro": are there 500 meters? */
+    stockQuestion?: { choices: StockChoice[] };
+    /** A machine is offered, and the message says neither new nor used, or says both. */
+    conditionQuestion?: { choices: ConditionChoice[] };
+    /** A place is named, but may not be where the goods are. */
+    placeQuestion?: { choices: PlaceChoice[] };
+}
+
+/** One line of a price list, with its own questions. */
+export type AdvertProduct = AdvertDraft & AdvertQuestions;
+
+export interface Advert extends AdvertQuestions {
+    draft: AdvertDraft;
     /** Present when the message is a price list. `draft` then has no price. */
     products?: AdvertProduct[];
 }
+
+/** What a bare title says about its goods. */
+export type TitleReading = Pick<AdvertDraft, 'category' | 'subcategory' | 'condition' | 'attributes'>;

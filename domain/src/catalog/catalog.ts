@@ -19,3 +19,9 @@ export const subcategoriesOf = (category: Category) => SUBCATEGORIES.filter((ent
 
 export const findSubcategory = (category: Category, slug: string) =>
     SUBCATEGORIES.find((entry) => entry.category === category && entry.slug === slug);
+
+/** Whether a subcategory is its category's "other", which says nothing about the goods. */
+export const isCatchAll = (slug: string) => /^otr[ao]s?-/.test(slug);
+
+/** Whether a subcategory holds things for machines, and not machines. */
+export const isMachinePart = ({ slug }: { slug: string }) => ['motores', 'refacciones', 'agujas'].includes(slug);
