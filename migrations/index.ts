@@ -8,6 +8,7 @@ import { trust } from './007_trust';
 import { speed } from './008_speed';
 import { searchChanges } from './009_search_changes';
 import { searchSteps } from './010_search_steps';
+import { idempotency } from './011_idempotency';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
     '008_speed': speed,
     '009_search_changes': searchChanges,
     '010_search_steps': searchSteps,
+    '011_idempotency': idempotency,
 };

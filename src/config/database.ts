@@ -4,6 +4,7 @@ import { MIGRATIONS } from '../../migrations';
 import { Failure } from '../failure';
 import type { TaskTables } from '../jobs/tasks';
 import type { AccountTables } from '../services/accounts/accounts.tables';
+import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
 import type { InterestTables } from '../services/interest/interest.tables';
 import type { ListingTables } from '../services/listings/listings.tables';
 import type { MediaTables } from '../services/media/media.tables';
@@ -24,6 +25,7 @@ interface Tables
         SearchTables,
         InterestTables,
         SaleTables,
+        IdempotencyTables,
         StatisticsTables,
         TrustTables {}
 

@@ -2,6 +2,7 @@ import type { Language, ParamsOf, Received, ReplyOf, Route } from '@mercado-text
 import type { Request, Response } from 'express';
 import type { Context } from '../context';
 import type { Viewer } from '../services/accounts/viewer.service';
+import type { Idempotency } from '../services/idempotency/idempotency.service';
 import type { Grounded } from '../services/search/freshness/grounds';
 
 /** A request that has passed its route's guard and schemas. */
@@ -13,7 +14,8 @@ export interface Call<R extends Route> {
     query: Received<R, 'query'>;
     body: Received<R, 'body'>;
     file: R['upload'] extends true ? Buffer : undefined;
-    idempotencyKey: string | null;
+    /** For `writeOnce`. Null when the call has no `Idempotency-Key`. */
+    idempotency: Idempotency | null;
     /** For the client's address, cookies and replies that are not JSON. */
     request: Request;
     response: Response;

@@ -8,11 +8,17 @@ import type { Controller } from './controller';
 export const show: Controller<typeof api.getListing> = ({ context, viewer, params }) =>
     getListing(context, viewer, params.id);
 
-export const create: Controller<typeof api.createListing> = ({ context, viewer, body, idempotencyKey }) =>
-    createListing(context, viewer.id, body, idempotencyKey);
+export const create: Controller<typeof api.createListing> = ({ context, viewer, body, idempotency }) =>
+    createListing(context, viewer.id, body, idempotency);
 
-export const update: Controller<typeof api.updateListing> = ({ context, viewer, params, body, language }) =>
-    updateListing(context, viewer, params.id, body, language);
+export const update: Controller<typeof api.updateListing> = ({
+    context,
+    viewer,
+    params,
+    body,
+    language,
+    idempotency,
+}) => updateListing(context, viewer, params.id, body, language, idempotency);
 
 export const remove: Controller<typeof api.deleteListing> = ({ context, viewer, params, language }) =>
     updateListing(context, viewer, params.id, { status: 'removed' }, language);

@@ -1,4 +1,4 @@
-import { type Route, idField } from '@mercado-textil/domain';
+import { IDEMPOTENCY_KEY_MAX, type Route, idField, pathOf } from '@mercado-textil/domain';
 import type { Request, RequestHandler, Response, Router } from 'express';
 import type { Context } from '../context';
 import type { Call, Controller, SearchController } from '../controllers/controller';
@@ -24,10 +24,11 @@ function idsIn({ params }: Request) {
     return Object.fromEntries(ids) as Record<string, string>;
 }
 
-function idempotencyKeyOf(request: Request): string | null {
+function idempotencyOf(route: Route, request: Request, ownerId: string, body: unknown) {
     const key = request.get('Idempotency-Key');
-    if (key && key.length > 200) throw new Failure('invalid_input', { field: 'Idempotency-Key' });
-    return key || null;
+    if (!key) return null;
+    if (key.length > IDEMPOTENCY_KEY_MAX) throw new Failure('invalid_input', { field: 'Idempotency-Key' });
+    return { ownerId, path: pathOf(route, idsIn(request)), key, body };
 }
 
 function callOf<R extends Route>(
@@ -38,15 +39,18 @@ function callOf<R extends Route>(
     viewer = viewerOf(response),
 ): Call<R> {
     const language = languageOf(request);
+    const params = idsIn(request);
+    const query = route.query && validOrFail(route.query, request.query, language);
+    const body = route.body && validOrFail(route.body, request.body ?? {}, language);
     return {
         context,
         viewer,
         language,
-        params: idsIn(request),
-        query: route.query && validOrFail(route.query, request.query, language),
-        body: route.body && validOrFail(route.body, request.body ?? {}, language),
+        params,
+        query,
+        body,
         file: request.file?.buffer,
-        idempotencyKey: route.idempotent ? idempotencyKeyOf(request) : null,
+        idempotency: route.idempotent && viewer ? idempotencyOf(route, request, viewer.id, body) : null,
         request,
         response,
     } as Call<R>;

@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts.routes';
 import type { Endpoint } from './endpoint';
+import { idempotencyEndpoints } from './idempotency.routes';
 import { interestEndpoints } from './interest.routes';
 import { listingEndpoints } from './listings.routes';
 import { mediaEndpoints } from './media.routes';
@@ -17,6 +18,7 @@ export const ENDPOINTS: Endpoint[] = [
     ...accountEndpoints,
     ...mediaEndpoints,
     ...saleEndpoints,
+    ...idempotencyEndpoints,
     ...statisticsEndpoints,
     ...trustEndpoints,
     ...systemEndpoints,

@@ -1,4 +1,4 @@
-import { APP_NAME, type Route, errorEnvelope } from '@mercado-textil/domain';
+import { APP_NAME, IDEMPOTENCY_KEY_MAX, type Route, errorEnvelope } from '@mercado-textil/domain';
 import { z } from 'zod';
 import { version } from '../../package.json';
 
@@ -24,7 +24,9 @@ function parameters({ path, query, idempotent }: Route) {
             required: required.includes(name),
             schema,
         })),
-        ...(idempotent ? [{ name: 'Idempotency-Key', in: 'header', schema: { type: 'string', maxLength: 200 } }] : []),
+        ...(idempotent
+            ? [{ name: 'Idempotency-Key', in: 'header', schema: { type: 'string', maxLength: IDEMPOTENCY_KEY_MAX } }]
+            : []),
     ];
 }
 

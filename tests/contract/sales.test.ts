@@ -138,6 +138,16 @@ describe('deleting a sale', () => {
         await seller.delete(`/sales/${sale.id}`).expect(200, { quantityLeft: 50, status });
     });
 
+    it.each([
+        [{ status: 'sold' }, 50],
+        [{ quantity: 0 }, 10],
+    ])('does not reopen a listing that its owner closed with %j', async (change, quantityLeft) => {
+        const { id, seller, sell } = await stocked();
+        const { sale } = (await sell(10)).body;
+        await seller.patch(`/listings/${id}`, change).expect(200);
+        await seller.delete(`/sales/${sale.id}`).expect(200, { quantityLeft, status: 'sold' });
+    });
+
     it('does not lift a hiding, but changes what its undo restores', async () => {
         const { id, seller, sell, row } = await stocked();
         const { sale } = (await sell(50)).body;

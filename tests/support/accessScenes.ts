@@ -71,6 +71,7 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     deleteSavedSearch: async ({ owner }) => (await owner.post('/saved-searches', { filters: { q: 'lino' } })).body,
     recordEvent: ({ listing }) => ({ body: { listingId: listing.id, type: 'contact_whatsapp' } }),
 
+    settleWrite: () => ({ body: { path: '/listings', key: 'one' } }),
     recordSale: () => ({ body: { quantity: 1 } }),
     deleteSale: async ({ owner, listing }) =>
         (await owner.post(`/listings/${listing.id}/sales`, { quantity: 1 })).body.sale,

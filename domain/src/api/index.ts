@@ -1,5 +1,6 @@
 import { authFailures, authRoutes } from './auth.api';
 import { commonFailures, commonRoutes } from './common.api';
+import { idempotencyFailures, idempotencyRoutes } from './idempotency.api';
 import { interestFailures, interestRoutes } from './interest.api';
 import { listingFailures, listingRoutes } from './listings.api';
 import { profileRoutes } from './profile.api';
@@ -14,6 +15,7 @@ import { trustFailures, trustRoutes } from './trust.api';
 export * from './auth.api';
 export * from './common.api';
 export * from './fields';
+export * from './idempotency.api';
 export * from './interest.api';
 export * from './listingInput';
 export * from './listings.api';
@@ -38,6 +40,7 @@ export const api = {
     ...savedSearchRoutes,
     ...interestRoutes,
     ...saleRoutes,
+    ...idempotencyRoutes,
     ...statisticsRoutes,
     ...trustRoutes,
 } satisfies Record<RouteName, Route>;
@@ -51,6 +54,7 @@ export const FAILURES = {
     ...savedSearchFailures,
     ...interestFailures,
     ...saleFailures,
+    ...idempotencyFailures,
     ...statisticsFailures,
     ...trustFailures,
 };

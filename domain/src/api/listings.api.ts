@@ -78,6 +78,7 @@ export const listingRoutes = contracts({
     updateListing: {
         summary: 'Edit, feature, pause, resume or mark sold. Any call confirms that it is still available',
         body: listingChanges,
+        idempotent: true,
         response: listing,
     },
     deleteListing: {

@@ -9,7 +9,7 @@ interface Contract {
     body?: z.ZodType;
     /** The body is multipart form data, with a picture in `file`. */
     upload?: true;
-    /** A repeated `Idempotency-Key` header returns the first result. */
+    /** A repeated `Idempotency-Key` header returns the first result. Its service calls `writeOnce`. */
     idempotent?: true;
     /** Left out for a 204. */
     response?: z.ZodType;

@@ -78,6 +78,9 @@ export const ROUTES = {
     listSales: { method: 'get', path: '/listings/:id/sales', access: 'member' },
     deleteSale: { method: 'delete', path: '/sales/:id', access: 'trader' },
 
+    // idempotency.api.ts
+    settleWrite: { method: 'post', path: '/idempotency-keys/settle', access: 'account' },
+
     // statistics.api.ts
     statistics: { method: 'get', path: '/stats', access: 'member' },
     listingStatistics: { method: 'get', path: '/listings/:id/stats', access: 'member' },
@@ -106,3 +109,7 @@ export const ROUTES = {
 } as const satisfies Record<string, RouteAddress>;
 
 export type RouteName = keyof typeof ROUTES;
+
+/** A route's path with its parameters filled in. */
+export const pathOf = ({ path }: RouteAddress, params: Record<string, string> = {}) =>
+    path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));

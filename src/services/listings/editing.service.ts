@@ -14,12 +14,13 @@ import {
 import Big from 'big.js';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { type Context, transact } from '../../context';
+import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { validOrFail } from '../../validation';
 import { holdMember } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/viewer.service';
+import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
 import type { ListingRow } from './listings.tables';
@@ -66,56 +67,63 @@ function isNews(before: ListingRow, after: ListingRow): boolean {
     return !isDeepStrictEqual(substance(before), substance(after));
 }
 
+async function applyChanges(trx: Transaction, viewer: Viewer, id: string, changes: Changes, language: Language) {
+    const { status: wanted, expectedQuantity, ...edits } = changes;
+    if (edits.category === 'services') edits.condition ??= 'na';
+    const { quantity, photos, attributes, ...columns } = edits;
+
+    const current = await lockOwnListing(trx, viewer, id);
+    if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
+    let status = statusAfter(current.status, wanted);
+    const stock = stockAfter(current, changes);
+
+    if (Object.keys(edits).length > 0) {
+        if (!isEditable(current.status)) throw new Failure('listing_closed');
+        const edited = { ...current, ...edits };
+        const soldOut = quantity === 0 && edited.kind === 'offer' && current.status !== 'draft';
+        validOrFail(relatedFields, { ...edited, quantity: soldOut ? null : stock.quantityLeft }, language);
+        if (soldOut && status !== 'removed') status = 'sold';
+    }
+
+    const published = current.status === 'draft' && status === 'active';
+    const listing = await trx.db
+        .updateTable('listings')
+        .set({
+            ...columns,
+            ...stock,
+            status,
+            foldedTitle: columns.title && foldText(columns.title),
+            photos: photos && (await claimPhotos(trx, viewer.id, photos, 'photos')),
+            attributes: attributes && JSON.stringify(attributes),
+            createdAt: published ? sql`now()` : undefined,
+            updatedAt: sql`now()`,
+            confirmedAt: sql`now()`,
+            // Letting go of its photos is what has them swept.
+            ...(status === 'removed' && { photos: [], statusBeforeHiding: null, hiddenReason: null }),
+        })
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+
+    await indexListing(trx, listing);
+    if (published) await enqueue(trx, 'listing_published', { listingId: id });
+    else if (status === 'active' && isNews(current, listing)) await enqueue(trx, 'listing_changed', { listingId: id });
+    return { id };
+}
+
 export function updateListing(
     context: Context,
     viewer: Viewer,
     id: string,
     changes: Changes,
     language: Language,
+    idempotency: Idempotency | null = null,
 ): Promise<Listing> {
     return transact(context, async (trx) => {
         const poster = await holdMember(trx, viewer.id);
-        const { status: wanted, expectedQuantity, ...edits } = withPublicTexts(poster, changes);
-        if (edits.category === 'services') edits.condition ??= 'na';
-        const { quantity, photos, attributes, ...columns } = edits;
-
-        const current = await lockOwnListing(trx, viewer, id);
-        if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
-        let status = statusAfter(current.status, wanted);
-        const stock = stockAfter(current, changes);
-
-        if (Object.keys(edits).length > 0) {
-            if (!isEditable(current.status)) throw new Failure('listing_closed');
-            const edited = { ...current, ...edits };
-            const soldOut = quantity === 0 && edited.kind === 'offer' && current.status !== 'draft';
-            validOrFail(relatedFields, { ...edited, quantity: soldOut ? null : stock.quantityLeft }, language);
-            if (soldOut && status !== 'removed') status = 'sold';
-        }
-
-        const published = current.status === 'draft' && status === 'active';
-        const listing = await trx.db
-            .updateTable('listings')
-            .set({
-                ...columns,
-                ...stock,
-                status,
-                foldedTitle: columns.title && foldText(columns.title),
-                photos: photos && (await claimPhotos(trx, viewer.id, photos, 'photos')),
-                attributes: attributes && JSON.stringify(attributes),
-                createdAt: published ? sql`now()` : undefined,
-                updatedAt: sql`now()`,
-                confirmedAt: sql`now()`,
-                // Letting go of its photos is what has them swept.
-                ...(status === 'removed' && { photos: [], statusBeforeHiding: null, hiddenReason: null }),
-            })
-            .where('id', '=', id)
-            .returningAll()
-            .executeTakeFirstOrThrow();
-
-        await indexListing(trx, listing);
-        if (published) await enqueue(trx, 'listing_published', { listingId: id });
-        else if (status === 'active' && isNews(current, listing))
-            await enqueue(trx, 'listing_changed', { listingId: id });
+        await writeOnce(trx, idempotency, () =>
+            applyChanges(trx, viewer, id, withPublicTexts(poster, changes), language),
+        );
         return presentListing(trx, id);
     });
 }

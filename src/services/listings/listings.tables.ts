@@ -39,7 +39,8 @@ interface ListingTable {
     viewCount: Generated<number>;
     contactCount: Generated<number>;
     favoriteCount: Generated<number>;
-    idempotencyKey: string | null;
+    /** A sale took the last of its stock, as opposed to its owner marking it sold. */
+    soldOut: Generated<boolean>;
     /** When it was published. A draft gets a new one then. */
     createdAt: Generated<Date>;
     updatedAt: Generated<Date>;

@@ -20,6 +20,7 @@ import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
 import type { Viewer } from '../accounts/viewer.service';
+import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { getOwnListing, lockOwnListing } from '../listings/ownListings.service';
 import { mapPage, newestFirst } from '../paging';
@@ -54,7 +55,7 @@ async function sell({ db }: Transaction, listing: ListingRow, input: NewSale, la
     const status = quantityLeft === 0 ? 'sold' : listing.status;
     await db
         .updateTable('listings')
-        .set({ quantityLeft, status, updatedAt: sql`now()`, confirmedAt: sql`now()` })
+        .set({ quantityLeft, status, soldOut: quantityLeft === 0, updatedAt: sql`now()`, confirmedAt: sql`now()` })
         .where('id', '=', listing.id)
         .execute();
     const sale = await db
@@ -78,28 +79,13 @@ export function recordSale(
     listingId: string,
     input: NewSale,
     language: Language,
-    idempotencyKey: string | null = null,
+    idempotency: Idempotency | null = null,
 ): Promise<SaleReceipt> {
     return transact(context, async (trx) => {
         await holdMember(trx, viewer.id);
-        // A twin request waits here until the first has committed.
-        const listing = await lockOwnListing(trx, viewer, listingId);
-        if (!idempotencyKey) return sell(trx, listing, input, language);
-
-        const first = await trx.db
-            .selectFrom('saleReceipts')
-            .select('receipt')
-            .where('listingId', '=', listingId)
-            .where('idempotencyKey', '=', idempotencyKey)
-            .executeTakeFirst();
-        if (first) return first.receipt;
-
-        const receipt = await sell(trx, listing, input, language);
-        await trx.db
-            .insertInto('saleReceipts')
-            .values({ listingId, idempotencyKey, receipt: JSON.stringify(receipt) })
-            .execute();
-        return receipt;
+        return writeOnce(trx, idempotency, async () =>
+            sell(trx, await lockOwnListing(trx, viewer, listingId), input, language),
+        );
     });
 }
 
@@ -119,14 +105,16 @@ export function deleteSale(context: Context, viewer: Viewer, id: string): Promis
         const deleted = await trx.db.deleteFrom('sales').where('id', '=', id).returning('id').executeTakeFirst();
         if (!deleted) throw new Failure('sale_not_found');
 
-        const reopens = listing.status === 'sold';
+        // A listing that its owner marked sold by hand stays sold.
+        const reopens = listing.soldOut && listing.status === 'sold';
         const stock = await trx.db
             .updateTable('listings')
             .set((eb) => ({
                 quantityLeft: eb('quantityLeft', '+', sale.quantity),
                 status: reopens ? 'active' : undefined,
+                soldOut: false,
                 // A hidden listing stays hidden, and comes back on sale if the moderator undoes that.
-                statusBeforeHiding: listing.statusBeforeHiding === 'sold' ? 'active' : undefined,
+                statusBeforeHiding: listing.soldOut && listing.statusBeforeHiding === 'sold' ? 'active' : undefined,
                 updatedAt: sql`now()`,
             }))
             .where('id', '=', listing.id)

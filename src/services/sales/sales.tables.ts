@@ -1,5 +1,4 @@
-import type { SaleReceipt } from '@mercado-textil/domain';
-import type { ColumnType, Generated, JSONColumnType, Selectable } from 'kysely';
+import type { ColumnType, Generated, Selectable } from 'kysely';
 
 interface SaleTable {
     id: Generated<string>;
@@ -17,6 +16,4 @@ export type SaleRow = Selectable<SaleTable>;
 
 export interface SaleTables {
     sales: SaleTable;
-    /** The first reply to each `Idempotency-Key`. */
-    saleReceipts: { listingId: string; idempotencyKey: string; receipt: JSONColumnType<SaleReceipt> };
 }
