@@ -10,6 +10,7 @@ export * from './language';
 export * from './listing';
 export * from './sales/stock';
 export * from './sales/wording';
+export * from './places';
 export * from './search';
 export * from './states';
 export * from './text';

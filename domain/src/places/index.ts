@@ -1,0 +1,5 @@
+export * from './distance';
+export * from './gazetteer';
+export * from './lookup';
+export { placeKey } from './names';
+export * from './search';
