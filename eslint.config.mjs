@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -6,23 +7,58 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', 'tests/**', 'mobile/testing/**'];
 
+const ONE_DATE_FUNCTION = { regex: '^date-fns(/locale)?$', message: 'Import one function, as date-fns/format.' };
+
+/** Forbids imports in some files. Of two entries that cover a file, only the later one applies. */
+const forbid = (files, patterns) => ({
+    files,
+    ignores: TESTS,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [...patterns, ONE_DATE_FUNCTION] }] },
+});
+
 /** Keeps a layer from importing what belongs to another. */
-function layer(files, group, message, ignores = []) {
-    return {
-        files,
-        ignores: [...TESTS, ...ignores],
-        rules: {
-            '@typescript-eslint/no-restricted-imports': [
-                'error',
-                {
-                    patterns: [
-                        { group, message },
-                        { regex: '^date-fns(/locale)?$', message: 'Import one function, as date-fns/format.' },
-                    ],
-                },
-            ],
+const layer = (files, group, message) => forbid(files, [{ group, message }]);
+
+/** The folders of mobile/src. Each may import only from those after it. */
+const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'services', 'i18n', 'stores', 'utils', 'constants'];
+
+const DOMAIN_BY_FILE = {
+    regex: '^@mercado-textil/domain$',
+    allowTypeImports: true,
+    message:
+        'Import values from their file, as @mercado-textil/domain/amounts. The index would bundle the whole domain.',
+};
+
+function appPatterns(folder) {
+    const above = ['App', ...APP_LAYERS.slice(0, APP_LAYERS.indexOf(folder))];
+    return [
+        DOMAIN_BY_FILE,
+        // Within services/, "../navigation" is services/navigation.
+        {
+            regex: `^(\\.\\./)+(?!navigation/(navigationRef|signInFlow|types|params/))(${above.join('|')})(/|$)`,
+            message: `Imports run one way: ${APP_LAYERS.join(', ')}.`,
         },
-    };
+        {
+            group: ['../**/src/**', ...(folder === 'services' ? [] : ['axios'])],
+            message: 'Reach the server through services/.',
+        },
+    ];
+}
+
+const KIT_PATTERNS = [
+    ...appPatterns('components'),
+    {
+        regex: '/(navigation/|stores/session$|services/(session|credentials|client)$)',
+        message: 'The kit knows nothing of sign-in or routes.',
+    },
+    {
+        regex: `^(\\.\\./)+(${featureFolders().join('|')})/`,
+        message: 'The kit imports no feature.',
+    },
+];
+
+function featureFolders() {
+    return readdirSync(new URL('mobile/src/components', import.meta.url)).filter((name) => name !== 'kit');
 }
 
 export default defineConfig(
@@ -55,14 +91,9 @@ export default defineConfig(
         ['express', '**/controllers/**', '**/routes/**', '**/middleware/**'],
         'Services know nothing of HTTP.',
     ),
-    layer(['mobile/src/**'], ['axios', '../**/src/**'], 'Reach the server through services/.', [
-        'mobile/src/services/**',
-    ]),
-    layer(
-        ['mobile/src/services/**', 'mobile/src/stores/**'],
-        ['**/screens/**', '**/components/**', '**/hooks/**'],
-        'Services and stores know nothing of screens.',
-    ),
+    forbid(['mobile/src/*'], [DOMAIN_BY_FILE]),
+    APP_LAYERS.map((folder) => forbid([`mobile/src/${folder}/**`], appPatterns(folder))),
+    forbid(['mobile/src/components/kit/**'], KIT_PATTERNS),
     {
         files: [...TESTS, '**/*.js'],
         languageOptions: { globals: { ...globals.jest, ...globals.browser } },

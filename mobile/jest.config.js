@@ -1,3 +1,9 @@
+const babelOptions = (platform) => ({
+    configFile: require.resolve('./babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', platform },
+    plugins: [require.resolve('./testing/requireLazily.js')],
+});
+
 const project = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -6,6 +12,7 @@ const project = (platform) => ({
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     setupFiles: ['<rootDir>/../tests/support/seed.ts', '<rootDir>/testing/mocks.tsx'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions(platform)] },
     // Its Node build, since the React Native one has no network under Jest.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [

@@ -5,8 +5,8 @@ import { setItemAsync } from 'expo-secure-store';
 import { useContext } from 'react';
 import { AppState, DeviceEventEmitter, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppFrame } from '../src/components/AppFrame';
-import { WindowInsets } from '../src/components/windowInsets';
+import { AppFrame } from '../src/components/frame/AppFrame';
+import { WindowInsets } from '../src/components/kit/windowInsets';
 import { watchConnectivity } from '../src/services/connectivity';
 import { accessToken, holdTokens } from '../src/services/credentials';
 

@@ -5,7 +5,7 @@ import { Profiler } from 'react';
 import { Image } from 'react-native';
 import { SAMPLE_PASSWORD } from '../../tests/support/signUp';
 import { App } from '../src/App';
-import { goToTab, navigationRef } from '../src/navigation/navigationRef';
+import { goToTab, navigationRef } from '../src/services/navigation/navigationRef';
 import { ALL_SCREENS, STACK_SCREENS } from '../src/navigation/registry';
 import { queryClient } from '../src/services/queryClient';
 import { startRealServer } from '../testing/realServer';

@@ -4,7 +4,7 @@ import { dropTokens } from '../src/services/credentials';
 import { queryClient } from '../src/services/queryClient';
 import { useQuestion } from '../src/stores/dialog';
 import { usePreferences } from '../src/stores/preferences';
-import { toast } from '../src/stores/toast';
+import { toast } from '../src/services/toast';
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,4 +1,5 @@
-import { type FieldErrors, validate } from '@mercado-textil/domain';
+import type { FieldErrors } from '@mercado-textil/domain';
+import { validate } from '@mercado-textil/domain/api/validate';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useLanguage } from '../i18n';

@@ -1,4 +1,3 @@
-import { api } from '@mercado-textil/domain';
 import { useQuery } from '@tanstack/react-query';
 import { call } from '../services/client';
 
@@ -7,7 +6,7 @@ const FRESH_MS = 10 * 60 * 1000;
 export const useServerInfo = () =>
     useQuery({
         queryKey: ['serverInfo'],
-        queryFn: ({ signal }) => call(api.serverInfo, { signal }),
+        queryFn: ({ signal }) => call('serverInfo', { signal }),
         staleTime: FRESH_MS,
         meta: { persist: true },
     });

@@ -1,4 +1,5 @@
-import { DEFAULT_LANGUAGE, type Language } from '@mercado-textil/domain';
+import type { Language } from '@mercado-textil/domain';
+import { DEFAULT_LANGUAGE } from '@mercado-textil/domain/language';
 import { type Preferences, usePreferences } from '../stores/preferences';
 import { deviceLanguageTag } from './deviceLanguage';
 import { en } from './en';

@@ -1,13 +1,13 @@
-import { APP_NAME } from '@mercado-textil/domain';
+import { APP_NAME } from '@mercado-textil/domain/brand';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useMemo } from 'react';
 import { useTheme } from '../hooks/useTheme';
 import { keepAppOnDevice } from '../services/appCode';
+import { navigationRef } from '../services/navigation/navigationRef';
+import { forgetAbandonedSignIn } from '../services/navigation/signInFlow';
 import { linking } from './linking';
-import { navigationRef } from './navigationRef';
 import { ALL_SCREENS } from './registry';
-import { forgetAbandonedSignIn } from './signInFlow';
 
 // Late enough to leave a slow connection to the first listings.
 const PRELOAD_AFTER_MS = 1500;
@@ -16,6 +16,9 @@ const DOCUMENT_TITLE = { formatter: (options?: { title?: string }) => options?.t
 async function preloadScreens() {
     await keepAppOnDevice();
     for (const { preload, screen } of Object.values(ALL_SCREENS)) if (preload) screen.preload?.();
+    // If its code cannot be fetched now, the posting screen starts it.
+    const posting = await import('./chunks/vocabulary').catch(() => undefined);
+    posting?.keepUploading();
 }
 
 function handleReady() {

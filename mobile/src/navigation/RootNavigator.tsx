@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { Screen, SignInPrompt } from '../components';
-import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SignInPrompt } from '../components/auth/SignInPrompt';
+import { ErrorBoundary } from '../components/frame/ErrorBoundary';
+import { Screen } from '../components/kit';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { usePreferences } from '../stores/preferences';
 import { currentUser, useUser } from '../stores/session';

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { BrandGradient, Icon, type IconName, Pressable, Text } from '../components';
+import { BrandGradient, Icon, type IconName, Pressable, Text } from '../components/kit';
 import { border, radius, size, space } from '../constants/theme';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
-import { navigationRef } from './navigationRef';
-import { requireAccount } from './signInFlow';
+import { navigationRef } from '../services/navigation/navigationRef';
+import { requireAccount } from '../services/navigation/signInFlow';
 
 // The shares make room for the longest label and keep Publicar in the middle.
 const TABS = [

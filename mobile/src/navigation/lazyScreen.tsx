@@ -1,7 +1,7 @@
 import { type ComponentType, createElement, useEffect, useState } from 'react';
-import { ErrorState } from '../components/EmptyState';
-import { Screen } from '../components/Screen';
-import { SkeletonGroup } from '../components/Skeleton';
+import { ErrorState } from '../components/kit/EmptyState';
+import { Screen } from '../components/kit/Screen';
+import { SkeletonGroup } from '../components/kit/Skeleton';
 import { useOnline } from '../hooks/useOnline';
 import { reloadIfUpgraded } from '../services/appCode';
 import type { ScreenComponent } from './screenTable';

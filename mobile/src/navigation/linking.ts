@@ -1,11 +1,11 @@
-import { APP_SCHEME, WEB_APP_PATH } from '@mercado-textil/domain';
+import { APP_SCHEME, WEB_APP_PATH } from '@mercado-textil/domain/brand';
 import { type LinkingOptions, findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { API_URL } from '../constants/server';
+import type { RootParams } from '../services/navigation/types';
 import { ALL_SCREENS, STACK_SCREENS } from './registry';
 import { tabScreens } from './routes/tabs.routes';
 import type { ScreenEntry } from './screenTable';
-import type { RootParams } from './types';
 
 const pathsOf = (table: Record<string, ScreenEntry>) =>
     Object.fromEntries(

@@ -1,6 +1,6 @@
-import { api } from '@mercado-textil/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { EmptyState, PagedList, Screen, SkeletonGroup } from '../components';
+import { EmptyState, Screen, SkeletonGroup } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { BlockedCard } from '../components/trust/BlockedCard';
 import { useTexts } from '../i18n';
 import { call } from '../services/client';
@@ -12,7 +12,7 @@ export default function BlockedScreen() {
         ...byCursor,
         queryKey: ['blocks'],
         queryFn: async ({ pageParam, signal }) => {
-            const page = await call(api.blocks, { query: { cursor: pageParam }, signal });
+            const page = await call('blocks', { query: { cursor: pageParam }, signal });
             return { ...page, items: page.items.map((block) => ({ ...block, id: block.blockedId })) };
         },
     });

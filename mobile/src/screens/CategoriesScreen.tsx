@@ -1,12 +1,14 @@
-import { CATEGORIES, type Category, searchSubcategories } from '@mercado-textil/domain';
+import type { Category } from '@mercado-textil/domain';
+import { CATEGORIES } from '@mercado-textil/domain/listing/terms';
+import { searchSubcategories } from '@mercado-textil/domain/search/searchSubcategories';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { EmptyState, Screen, SearchField } from '../components';
 import { CategoryCard } from '../components/browse/CategoryCard';
 import { KindToggle } from '../components/browse/KindToggle';
+import { EmptyState, Screen, SearchField } from '../components/kit';
 import { useTexts } from '../i18n';
-import { goToTab } from '../navigation/navigationRef';
 import { categoriesQuery } from '../services/browse/queries';
+import { goToTab } from '../services/navigation/navigationRef';
 import { setSearch, useSearch } from '../stores/search';
 
 export default function CategoriesScreen() {

@@ -1,10 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { EmptyState, PagedList, Screen, Text } from '../components';
 import { ListingCard } from '../components/interest/ListingCard';
+import { EmptyState, Screen, Text } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { useLanguage, useTexts } from '../i18n';
 import { formatAgo } from '../i18n/dates';
-import { goToTab } from '../navigation/navigationRef';
 import { contactedQuery } from '../services/events';
+import { goToTab } from '../services/navigation/navigationRef';
 
 export default function ContactedScreen() {
     const { browse, contacted } = useTexts().favorites;

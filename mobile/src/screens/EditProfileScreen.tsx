@@ -1,7 +1,7 @@
-import { toast } from '../components';
 import { ProfileForm } from '../components/account/ProfileForm';
+import { toast } from '../components/kit';
 import { useTexts } from '../i18n';
-import type { ScreenProps } from '../navigation/types';
+import type { ScreenProps } from '../services/navigation/types';
 import { useUser } from '../stores/session';
 
 export default function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {

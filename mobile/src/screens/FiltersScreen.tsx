@@ -1,11 +1,11 @@
-import { Button, Screen, Text } from '../components';
 import { CommonFilters } from '../components/browse/CommonFilters';
 import { MoreFilters } from '../components/browse/MoreFilters';
-import { useFilterForm } from '../hooks/useFilterForm';
+import { Button, Screen, Text } from '../components/kit';
+import { useFilterForm } from '../hooks/browse/useFilterForm';
 import { useLeaveQuestion } from '../hooks/useLeaveQuestion';
 import { useTexts } from '../i18n';
-import { goToTab } from '../navigation/navigationRef';
 import { formatCount } from '../services/browse/activeFilters';
+import { goToTab } from '../services/navigation/navigationRef';
 import { setSearch } from '../stores/search';
 
 export default function FiltersScreen() {

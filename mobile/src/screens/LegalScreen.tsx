@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, QueryView, Screen, Text } from '../components';
+import { Card, QueryView, Screen, Text } from '../components/kit';
 import { space } from '../constants/theme';
 import { useServerInfo } from '../hooks/useServerInfo';
 import { useLanguage, useTexts } from '../i18n';
 import { legal as en } from '../i18n/en/legal';
 import { legal as es } from '../i18n/es/legal';
-import type { ScreenProps } from '../navigation/types';
+import type { ScreenProps } from '../services/navigation/types';
 
 export default function LegalScreen({ route }: ScreenProps<'Legal'>) {
     // An address can name any page.

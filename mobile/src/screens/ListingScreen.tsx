@@ -1,7 +1,6 @@
-import { PUBLIC_STATUSES } from '@mercado-textil/domain';
+import { PUBLIC_STATUSES } from '@mercado-textil/domain/listing/status';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { QueryView, Screen, TipBox } from '../components';
 import { ContactBar } from '../components/detail/ContactBar';
 import { GoneListing } from '../components/detail/GoneListing';
 import { ListingBody } from '../components/detail/ListingBody';
@@ -9,14 +8,15 @@ import { ListingSummary } from '../components/detail/ListingSummary';
 import { OwnerButton } from '../components/detail/OwnerParts';
 import { PhotoCarousel } from '../components/detail/PhotoCarousel';
 import { ShareButton } from '../components/detail/ShareButton';
-import { useContact } from '../components/detail/useContact';
-import { useOpenedListing } from '../components/detail/useOpenedListing';
 import { Heart } from '../components/interest/Heart';
+import { QueryView, Screen, TipBox } from '../components/kit';
 import { TrustMenu } from '../components/trust/TrustMenu';
 import { size, space } from '../constants/theme';
+import { useContact } from '../hooks/detail/useContact';
+import { useOpenedListing } from '../hooks/detail/useOpenedListing';
 import { useFirstFrameDrawn } from '../hooks/useFirstFrameDrawn';
 import { useTexts } from '../i18n';
-import type { ScreenProps } from '../navigation/types';
+import type { ScreenProps } from '../services/navigation/types';
 import { useUser } from '../stores/session';
 
 export default function ListingScreen({ route: { params } }: ScreenProps<'Listing'>) {

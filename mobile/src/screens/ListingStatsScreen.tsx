@@ -1,8 +1,10 @@
-import { DEFAULT_PERIOD, SALE_UNDO_HOURS } from '@mercado-textil/domain';
+import { DEFAULT_PERIOD } from '@mercado-textil/domain/api/statistics.api';
+import { SALE_UNDO_HOURS } from '@mercado-textil/domain/sales/stock';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PagedList, QueryView, Screen, SkeletonGroup, Text } from '../components';
+import { QueryView, Screen, SkeletonGroup, Text } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { SaleRow } from '../components/sales/SaleRow';
 import { DailyCard } from '../components/statistics/DailyCard';
 import { ListingHeading } from '../components/statistics/ListingHeading';
@@ -10,7 +12,7 @@ import { PeriodPicker } from '../components/statistics/PeriodPicker';
 import { Totals } from '../components/statistics/Totals';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';
-import type { ScreenProps } from '../navigation/types';
+import type { ScreenProps } from '../services/navigation/types';
 import { salesQuery } from '../services/sales';
 import { listingStatisticsQuery } from '../services/statistics';
 

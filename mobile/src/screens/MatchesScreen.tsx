@@ -1,13 +1,14 @@
-import { PAGE_SIZE } from '@mercado-textil/domain';
+import { PAGE_SIZE } from '@mercado-textil/domain/api/fields';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
-import { EmptyState, PagedList, Screen, Text } from '../components';
 import { ListingCard } from '../components/interest/ListingCard';
+import { EmptyState, Screen, Text } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';
-import type { ScreenProps } from '../navigation/types';
 import { listingQuery } from '../services/listings';
 import { matchesQuery } from '../services/myListings';
+import type { ScreenProps } from '../services/navigation/types';
 
 export default function MatchesScreen({ route }: ScreenProps<'Matches'>) {
     const words = useTexts().myListings.matches;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen, Segmented } from '../components';
+import { EmptyState, Screen, Segmented } from '../components/kit';
 import { HiddenQueue, ReportQueue, SuspendedQueue, VerificationQueue } from '../components/trust/Queues';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';

@@ -2,11 +2,12 @@ import type { Notification } from '@mercado-textil/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { EmptyState, PagedList, Screen } from '../components';
 import { DeniedAlertsTip } from '../components/interest/DeniedAlertsTip';
 import { NotificationRow, NotificationRowSkeleton } from '../components/interest/NotificationRow';
+import { EmptyState, Screen } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { useTexts } from '../i18n';
-import { goToTab } from '../navigation/navigationRef';
+import { goToTab } from '../services/navigation/navigationRef';
 import { markRead, notificationsQuery } from '../services/notifications';
 
 const renderRow = (notification: Notification) => <NotificationRow notification={notification} />;

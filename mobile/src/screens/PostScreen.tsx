@@ -1,17 +1,23 @@
-import { useState } from 'react';
-import { EmptyState, Screen } from '../components';
+import { useEffect, useState } from 'react';
+import { EmptyState, Screen } from '../components/kit';
 import { DraftLoader } from '../components/posting/DraftLoader';
-import { useTexts } from '../i18n';
-import { requireAccount } from '../navigation/signInFlow';
-import type { ScreenProps } from '../navigation/types';
-// This screen is preloaded, and with it the photos that a closed app left unsent go on their way.
-import '../services/posting/uploads';
+import { useLanguage, useTexts } from '../i18n';
+import { listingFromSearch } from '../services/browse/listingFromSearch';
+import type { PostParams } from '../services/navigation/params/posting';
+import { requireAccount } from '../services/navigation/signInFlow';
+import type { ScreenProps } from '../services/navigation/types';
+import { keepUploading } from '../services/posting/uploads';
 import { useUser } from '../stores/session';
 
 export default function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
-    const { common, posting } = useTexts();
+    const { browse, common, posting } = useTexts();
+    const language = useLanguage();
     const user = useUser();
-    const [params] = useState(route.params ?? {});
+    const [params] = useState((): PostParams => {
+        const { search, ...given } = route.params ?? {};
+        return search ? { prefill: listingFromSearch(search, language, browse.empty) } : given;
+    });
+    useEffect(keepUploading, []);
 
     if (!user?.businessName) {
         return (

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { EmptyState, QueryView, Screen } from '../components';
 import { PosterListings } from '../components/browse/PosterListings';
+import { EmptyState, QueryView, Screen } from '../components/kit';
 import { TrustMenu } from '../components/trust/TrustMenu';
 import { useTexts } from '../i18n';
-import { goToTab } from '../navigation/navigationRef';
-import type { ScreenProps } from '../navigation/types';
 import { failedWith } from '../services/ApiError';
 import { posterQuery } from '../services/browse/queries';
+import { goToTab } from '../services/navigation/navigationRef';
+import type { ScreenProps } from '../services/navigation/types';
 
 export default function PosterScreen({ route }: ScreenProps<'Poster'>) {
     const { browse, listing } = useTexts();

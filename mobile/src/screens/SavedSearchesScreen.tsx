@@ -1,10 +1,11 @@
 import type { SavedSearch } from '@mercado-textil/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { Card, EmptyState, PagedList, Screen, SkeletonGroup, TipBox } from '../components';
 import { SavedSearchRow } from '../components/browse/SavedSearchRow';
+import { Card, EmptyState, Screen, SkeletonGroup, TipBox } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { useTexts } from '../i18n';
-import type { ScreenProps } from '../navigation/types';
 import { savedSearchesQuery } from '../services/browse/savedSearches';
+import type { ScreenProps } from '../services/navigation/types';
 
 const renderSearch = (search: SavedSearch) => (
     <Card flush>

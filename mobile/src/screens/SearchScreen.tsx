@@ -1,13 +1,14 @@
-import { SEARCH_TEXT_MAX, type Subcategory } from '@mercado-textil/domain';
+import type { Subcategory } from '@mercado-textil/domain';
+import { SEARCH_TEXT_MAX } from '@mercado-textil/domain/api/searchLimits';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Screen, SearchField } from '../components';
 import { SearchStart } from '../components/browse/SearchStart';
 import { Suggestions } from '../components/browse/Suggestions';
+import { Screen, SearchField } from '../components/kit';
 import { space } from '../constants/theme';
-import { useSuggestions } from '../hooks/useSuggestions';
+import { useSuggestions } from '../hooks/browse/useSuggestions';
 import { useTexts } from '../i18n';
-import { goToTab } from '../navigation/navigationRef';
+import { goToTab } from '../services/navigation/navigationRef';
 import { searchFor, searchIn, useSearch } from '../stores/search';
 
 export default function SearchScreen() {

@@ -1,14 +1,15 @@
-import { DEFAULT_PERIOD } from '@mercado-textil/domain';
+import { DEFAULT_PERIOD } from '@mercado-textil/domain/api/statistics.api';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, PagedList, Screen, SkeletonGroup } from '../components';
+import { EmptyState, Screen, SkeletonGroup } from '../components/kit';
+import { PagedList } from '../components/listing/PagedList';
 import { ListingFiguresRow } from '../components/statistics/ListingFiguresRow';
 import { Overview } from '../components/statistics/Overview';
 import { PeriodPicker } from '../components/statistics/PeriodPicker';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';
-import { goToTab } from '../navigation/navigationRef';
+import { goToTab } from '../services/navigation/navigationRef';
 import { statisticsQuery } from '../services/statistics';
 
 export default function StatisticsScreen() {

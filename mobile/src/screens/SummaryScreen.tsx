@@ -1,6 +1,6 @@
-import { Button, ErrorBox, QueryView, Screen } from '../components';
+import { Button, ErrorBox, QueryView, Screen } from '../components/kit';
 import { SummaryCard } from '../components/statistics/SummaryCard';
-import { useSummary } from '../components/statistics/useSummary';
+import { useSummary } from '../hooks/statistics/useSummary';
 import { useTexts } from '../i18n';
 
 export default function SummaryScreen() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { EmptyState, QueryView, Screen } from '../components';
+import { EmptyState, QueryView, Screen } from '../components/kit';
 import { VerificationForm } from '../components/trust/VerificationForm';
-import { useVerification } from '../hooks/useVerification';
+import { useVerification } from '../hooks/trust/useVerification';
 import { useLanguage, useTexts } from '../i18n';
 import { formatDate } from '../i18n/dates';
 import { useUser } from '../stores/session';

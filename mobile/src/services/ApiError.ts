@@ -1,4 +1,5 @@
-import { type FailureCode, type FieldErrors, errorEnvelope } from '@mercado-textil/domain';
+import type { FailureCode, FieldErrors } from '@mercado-textil/domain';
+import { errorEnvelope } from '@mercado-textil/domain/api/common.api';
 import type { AxiosError } from 'axios';
 import { currentTexts } from '../i18n';
 

@@ -1,4 +1,5 @@
-import { type Sent, type StateCode, type User, api, cutText } from '@mercado-textil/domain';
+import type { Api, Sent, StateCode, User } from '@mercado-textil/domain';
+import { cutText } from '@mercado-textil/domain/text';
 import { queryOptions } from '@tanstack/react-query';
 import { setUser } from '../stores/session';
 import { call } from './client';
@@ -8,14 +9,14 @@ import { signOut } from './session';
 const MUNICIPALITY_MAX = 80;
 const SUGGESTIONS_FRESH_MS = 5 * 60 * 1000;
 
-export async function updateAccount(body: Sent<typeof api.updateMe, 'body'>): Promise<User> {
-    const user = await call(api.updateMe, { body });
+export async function updateAccount(body: Sent<Api['updateMe'], 'body'>): Promise<User> {
+    const user = await call('updateMe', { body });
     setUser(user);
     return user;
 }
 
 export async function deleteAccount(userId: string): Promise<void> {
-    await call(api.deleteMe);
+    await call('deleteMe');
     await Promise.all([signOut(), discardDraftsOf(userId)]);
 }
 
@@ -24,7 +25,7 @@ export const municipalitiesQuery = (state: StateCode | null | undefined, typed: 
         queryKey: ['municipalities', state, typed],
         queryFn: async ({ signal }) =>
             state
-                ? (await call(api.municipalities, { query: { state, q: cutText(typed, MUNICIPALITY_MAX) }, signal }))
+                ? (await call('municipalities', { query: { state, q: cutText(typed, MUNICIPALITY_MAX) }, signal }))
                       .items
                 : [],
         staleTime: SUGGESTIONS_FRESH_MS,

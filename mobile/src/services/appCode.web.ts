@@ -1,6 +1,3 @@
-// Expo's loader has to be in place before it is wrapped.
-import 'expo';
-
 declare global {
     /** Metro fetches the chunk of every `import()` through this. */
     var __loadBundleAsync: (address: string) => Promise<void>;

@@ -1,14 +1,13 @@
-import { api } from '@mercado-textil/domain';
 import { currentTexts } from '../i18n';
 import { confirm } from '../stores/dialog';
-import { toast } from '../stores/toast';
 import { call } from './client';
 import { LISTINGS } from './listings';
 import { queryClient } from './queryClient';
+import { toast } from './toast';
 
 export async function unblock(userId: string, name: string): Promise<void> {
     try {
-        await call(api.unblock, { params: { userId } });
+        await call('unblock', { params: { userId } });
         toast.success(currentTexts().trust.blocks.unblocked(name));
         await queryClient.invalidateQueries();
     } catch (error) {
@@ -22,7 +21,7 @@ export async function block(userId: string, name: string, leave: () => void): Pr
     const { question, effect, blocked, confirm: confirmLabel } = trust.blocks;
     if (!(await confirm({ title: question(name), message: effect, confirmLabel, danger: true }))) return;
     try {
-        await call(api.block, { body: { userId } });
+        await call('block', { body: { userId } });
     } catch (error) {
         return toast.error(error);
     }

@@ -1,9 +1,10 @@
-import { FAILURES, type ParamsOf, type ReplyOf, type Route, type Sent } from '@mercado-textil/domain';
-import { currentLanguage } from '../i18n';
+import type { Api, RouteName, ParamsOf, ReplyOf, Route, Sent } from '@mercado-textil/domain';
+import { ROUTES } from '@mercado-textil/domain/api/routes';
+import { currentTexts } from '../i18n';
 import { ApiError } from './ApiError';
 import { accessToken, dropTokens } from './credentials';
 import type { UploadFile } from './filePart';
-import { type Endpoint, type RequestParts, send } from './transport';
+import { type RequestParts, send } from './transport';
 
 /** A part that can be left out when it has no required field. */
 type Part<Name extends string, Value> = [Value] extends [undefined]
@@ -22,24 +23,30 @@ type CallArguments<R extends Route> = object extends CallOptions<R> ? [CallOptio
 
 const isUnauthorized = (error: unknown) => error instanceof ApiError && error.status === 401;
 
-async function sendAs<Reply>(token: string | undefined, route: Endpoint, parts: RequestParts): Promise<Reply> {
-    if (token || route.access === 'anyone') return send(route, parts, token);
-    const failure = FAILURES.sign_in_required;
-    throw new ApiError(failure[currentLanguage()], { kind: 'refused', status: 401, code: 'sign_in_required' });
+async function sendAs<Reply>(token: string | undefined, name: RouteName, parts: RequestParts): Promise<Reply> {
+    if (token || ROUTES[name].access === 'anyone') return send(name, parts, token);
+    throw new ApiError(currentTexts().common.errors.signInRequired, {
+        kind: 'refused',
+        status: 401,
+        code: 'sign_in_required',
+    });
 }
 
 /** Calls a route of the contract as the current member or guest. Fails with an `ApiError`. */
-export async function call<R extends Route>(route: R, ...[options]: CallArguments<R>): Promise<ReplyOf<R>> {
+export async function call<Name extends RouteName>(
+    name: Name,
+    ...[options]: CallArguments<Api[Name]>
+): Promise<ReplyOf<Api[Name]>> {
     const parts = (options ?? {}) as RequestParts;
     const token = await accessToken();
     try {
-        return await sendAs(token, route, parts);
+        return await sendAs(token, name, parts);
     } catch (error) {
         if (!token || !isUnauthorized(error)) throw error;
     }
     const renewed = await accessToken(token);
     try {
-        return await sendAs(renewed, route, parts);
+        return await sendAs(renewed, name, parts);
     } catch (error) {
         if (isUnauthorized(error) && renewed && renewed === (await accessToken())) await dropTokens();
         throw error;

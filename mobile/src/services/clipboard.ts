@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from '../stores/toast';
+import { toast } from './toast';
 
 /** Where copying is refused, the toast shows the text itself. */
 export async function copyText(text: string, confirmation: string): Promise<void> {

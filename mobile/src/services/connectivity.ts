@@ -1,4 +1,4 @@
-import { api } from '@mercado-textil/domain';
+import { ROUTES } from '@mercado-textil/domain/api/routes';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -9,7 +9,7 @@ export function watchConnectivity(): void {
     // Prepaid data that ran out still looks connected, so ask our own server.
     NetInfo.configure({
         useNativeReachability: false,
-        reachabilityUrl: API_URL + api.live.path,
+        reachabilityUrl: API_URL + ROUTES.live.path,
         async reachabilityTest({ status }) {
             // NetInfo reports only a change of this answer, which would leave Android's own verdict standing.
             if (status === 200) onlineManager.setOnline(true);

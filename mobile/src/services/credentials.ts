@@ -1,4 +1,4 @@
-import { type Tokens, api } from '@mercado-textil/domain';
+import type { Tokens } from '@mercado-textil/domain';
 import { useSession } from '../stores/session';
 import { ApiError } from './ApiError';
 import { tokenVault } from './tokenVault';
@@ -32,7 +32,7 @@ async function trade(): Promise<void> {
     const traded = held;
     if (!traded) return;
     try {
-        const tokens = await send<Tokens>(api.refresh, { body: heldToken() });
+        const tokens = await send<Tokens>('refresh', { body: heldToken() });
         // The member may have signed out meanwhile.
         if (held === traded) await holdTokens(tokens);
     } catch (error) {

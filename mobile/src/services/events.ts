@@ -1,4 +1,4 @@
-import { type ContactType, type QuickQuestion, api } from '@mercado-textil/domain';
+import type { ContactType, QuickQuestion } from '@mercado-textil/domain';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import { installId } from '../stores/preferences';
 import { call } from './client';
@@ -7,11 +7,11 @@ import { setMark } from './marks';
 
 /** A view that is lost is not worth a message. */
 export const recordView = (listingId: string) =>
-    call(api.recordEvent, { body: { listingId, type: 'view', installId: installId() } }).catch(() => undefined);
+    call('recordEvent', { body: { listingId, type: 'view', installId: installId() } }).catch(() => undefined);
 
 /** Returns the link to open. */
 export async function recordContact(listingId: string, type: ContactType, question?: QuickQuestion): Promise<string> {
-    const { url } = await call(api.recordEvent, { body: { listingId, type, question } });
+    const { url } = await call('recordEvent', { body: { listingId, type, question } });
     if (!url) throw new Error('A contact was answered without its link');
     void setMark('contacted', listingId, true);
     return url;
@@ -20,6 +20,6 @@ export async function recordContact(listingId: string, type: ContactType, questi
 export const contactedQuery = infiniteQueryOptions({
     ...byCursor,
     queryKey: [LISTINGS, 'contacted'],
-    queryFn: ({ pageParam, signal }) => call(api.myContacted, { query: { cursor: pageParam }, signal }),
+    queryFn: ({ pageParam, signal }) => call('myContacted', { query: { cursor: pageParam }, signal }),
     meta: { persist: true },
 });

@@ -1,4 +1,4 @@
-import { type Category, api } from '@mercado-textil/domain';
+import type { Category } from '@mercado-textil/domain';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { currentUser } from '../stores/session';
@@ -14,7 +14,7 @@ export const favoritesQuery = (filters: { q?: string; category?: Category }) =>
         ...byCursor,
         queryKey: [...FAVORITES, filters],
         async queryFn({ pageParam, signal }) {
-            const page = await call(api.listFavorites, { query: { ...filters, cursor: pageParam }, signal });
+            const page = await call('listFavorites', { query: { ...filters, cursor: pageParam }, signal });
             // Another device may have changed them.
             if (!pageParam) void refreshMarks();
             return page;
@@ -43,7 +43,7 @@ export async function setFavorite(listingId: string, saved: boolean): Promise<vo
         let sent: boolean | undefined;
         while (sent !== wanted()) {
             sent = wanted();
-            await (sent ? call(api.saveFavorite, { params }) : call(api.removeFavorite, { params }));
+            await (sent ? call('saveFavorite', { params }) : call('removeFavorite', { params }));
             if (currentUser()?.id !== memberId) return;
             await setMark('favorites', listingId, sent === true);
         }
@@ -54,6 +54,6 @@ export async function setFavorite(listingId: string, saved: boolean): Promise<vo
 }
 
 export async function saveNote(listingId: string, note: string): Promise<void> {
-    await call(api.saveFavorite, { params: { listingId }, body: { note } });
+    await call('saveFavorite', { params: { listingId }, body: { note } });
     await refreshFavorites();
 }

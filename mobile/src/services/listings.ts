@@ -1,4 +1,4 @@
-import { type Listing, type Page, api } from '@mercado-textil/domain';
+import type { Listing, Page } from '@mercado-textil/domain';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { queryClient } from './queryClient';
@@ -9,7 +9,7 @@ export const LISTINGS = 'listings';
 export const listingQuery = (id: string) =>
     queryOptions({
         queryKey: [LISTINGS, 'detail', id],
-        queryFn: ({ signal }) => call(api.getListing, { params: { id }, signal }),
+        queryFn: ({ signal }) => call('getListing', { params: { id }, signal }),
         meta: { persist: true },
     });
 

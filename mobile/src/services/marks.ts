@@ -1,4 +1,4 @@
-import { type Marks, api } from '@mercado-textil/domain';
+import type { Marks } from '@mercado-textil/domain';
 import { queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { queryClient } from './queryClient';
@@ -6,7 +6,7 @@ import { queryClient } from './queryClient';
 /** The ids behind every heart and "contacted" mark. `InterestHost` keeps them fresh. */
 export const marksQuery = queryOptions({
     queryKey: ['marks'],
-    queryFn: ({ signal }) => call(api.myMarks, { signal }),
+    queryFn: ({ signal }) => call('myMarks', { signal }),
     meta: { persist: true },
 });
 

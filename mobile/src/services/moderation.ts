@@ -1,10 +1,9 @@
-import { api } from '@mercado-textil/domain';
 import { currentTexts } from '../i18n';
 import { confirm } from '../stores/dialog';
-import { toast } from '../stores/toast';
 import { call } from './client';
 import { refreshListings } from './listings';
 import { queryClient } from './queryClient';
+import { toast } from './toast';
 
 /** The key of every list in the moderators' queue starts with this. */
 export const MODERATION = 'moderation';
@@ -16,11 +15,11 @@ export function refreshModeration(): void {
 }
 
 const DECISIONS = {
-    hide: { danger: true, send: (listingId: string) => call(api.hideListing, { params: { listingId } }) },
-    restore: { danger: false, send: (listingId: string) => call(api.restoreListing, { params: { listingId } }) },
-    dismiss: { danger: false, send: (id: string) => call(api.dismissReports, { params: { id } }) },
-    suspend: { danger: true, send: (userId: string) => call(api.suspendMember, { params: { userId } }) },
-    reinstate: { danger: false, send: (userId: string) => call(api.reinstateMember, { params: { userId } }) },
+    hide: { danger: true, send: (listingId: string) => call('hideListing', { params: { listingId } }) },
+    restore: { danger: false, send: (listingId: string) => call('restoreListing', { params: { listingId } }) },
+    dismiss: { danger: false, send: (id: string) => call('dismissReports', { params: { id } }) },
+    suspend: { danger: true, send: (userId: string) => call('suspendMember', { params: { userId } }) },
+    reinstate: { danger: false, send: (userId: string) => call('reinstateMember', { params: { userId } }) },
 };
 export type Decision = keyof typeof DECISIONS;
 

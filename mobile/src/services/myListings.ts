@@ -1,4 +1,4 @@
-import { type ListingStatus, api } from '@mercado-textil/domain';
+import type { ListingStatus } from '@mercado-textil/domain';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { LISTINGS, byCursor } from './listings';
@@ -8,13 +8,13 @@ export const myListingsQuery = (status: Exclude<ListingStatus, 'removed'>[], q =
         ...byCursor,
         queryKey: [LISTINGS, 'mine', status.join(), q],
         queryFn: ({ pageParam, signal }) =>
-            call(api.myListings, { query: { status, q: q || undefined, cursor: pageParam }, signal }),
+            call('myListings', { query: { status, q: q || undefined, cursor: pageParam }, signal }),
         meta: { persist: q === '' },
     });
 
 export const myCountsQuery = queryOptions({
     queryKey: [LISTINGS, 'myCounts'],
-    queryFn: ({ signal }) => call(api.myListingCounts, { signal }),
+    queryFn: ({ signal }) => call('myListingCounts', { signal }),
     meta: { persist: true },
 });
 
@@ -22,5 +22,5 @@ export const matchesQuery = (id: string, limit: number) =>
     infiniteQueryOptions({
         ...byCursor,
         queryKey: [LISTINGS, 'matches', id, limit],
-        queryFn: ({ signal }) => call(api.listingMatches, { params: { id }, query: { limit }, signal }),
+        queryFn: ({ signal }) => call('listingMatches', { params: { id }, query: { limit }, signal }),
     });

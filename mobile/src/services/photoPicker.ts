@@ -1,9 +1,10 @@
-import { PHOTO_LIMITS } from '@mercado-textil/domain';
+import { PHOTO_LIMITS } from '@mercado-textil/domain/listing/terms';
+import type { PhotoProblem } from '../constants/photoProblems';
 import { currentTexts } from '../i18n';
 import type { UploadFile } from './filePart';
 import { inspectPicture } from './photos/inspectPicture';
 import { photoDevice } from './photos/photoDevice';
-import type { Original, PhotoProblem, PhotoSource } from './photos/types';
+import type { Original, PhotoSource } from './photos/types';
 
 export type { PhotoSource };
 

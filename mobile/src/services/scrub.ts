@@ -1,4 +1,4 @@
-import { hidePhones } from '@mercado-textil/domain';
+import { hidePhones } from '@mercado-textil/domain/input/hidePhones';
 
 const REMOVED = '[removed]';
 const PRIVATE_KEY = /token|password|authorization|cookie|phone|whatsapp|e-?mail|authid|rfc|query|^code$/i;

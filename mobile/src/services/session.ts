@@ -1,4 +1,4 @@
-import { type Tokens, type User, api } from '@mercado-textil/domain';
+import type { Tokens, User } from '@mercado-textil/domain';
 import { currentLanguage } from '../i18n';
 import { currentUser, useSession } from '../stores/session';
 import { call } from './client';
@@ -16,12 +16,12 @@ export function syncLanguage(): void {
     const language = currentLanguage();
     if (user?.status !== 'active' || user.language === language) return;
     useSession.setState({ user: { ...user, language } });
-    call(api.updateMe, { body: { language } }).catch(() => undefined);
+    call('updateMe', { body: { language } }).catch(() => undefined);
 }
 
 /** Starts a sign-in with the tokens that the server gave. */
 export async function signIn(tokens: Tokens): Promise<User> {
-    const user = await send<User>(api.me, {}, tokens.accessToken);
+    const user = await send<User>('me', {}, tokens.accessToken);
     await holdTokens(tokens);
     useSession.setState({ user });
     syncLanguage();
@@ -34,13 +34,13 @@ export async function signIn(tokens: Tokens): Promise<User> {
 export async function signOut(): Promise<void> {
     const body = heldToken();
     await dropTokens();
-    send(api.logout, { body }).catch(() => undefined);
+    send('logout', { body }).catch(() => undefined);
 }
 
 /** Reads the account again, as after a change of badge or status. */
 export async function reloadUser(): Promise<User> {
     const before = currentUser();
-    const user = await call(api.me);
+    const user = await call('me');
     // A change or a sign-out made meanwhile is newer than this reply. The id can differ: a browser's tabs share one cookie.
     if (before && currentUser() === before) useSession.setState({ user });
     syncLanguage();

@@ -1,5 +1,4 @@
-import '../stores/restoreAtStart';
-import { storesRestored } from '../stores/persistedStore';
+import { restoreStores } from '../stores/restoreAtStart';
 import { prefetchHome } from './browse/queries';
 import { watchConnectivity } from './connectivity';
 import { restoreTokens } from './credentials';
@@ -10,7 +9,7 @@ let started = false;
 
 async function start(): Promise<void> {
     watchConnectivity();
-    await Promise.allSettled([restoreQueries(), storesRestored().then(restoreTokens)]);
+    await Promise.allSettled([restoreQueries(), restoreStores().then(restoreTokens)]);
     keepQueries();
     prefetchHome();
     started = true;

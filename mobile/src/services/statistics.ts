@@ -1,4 +1,4 @@
-import { type Period, api } from '@mercado-textil/domain';
+import type { Period } from '@mercado-textil/domain';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { LISTINGS, byCursor } from './listings';
@@ -12,7 +12,7 @@ export const statisticsQuery = (days: Period) =>
         queryKey: [LISTINGS, 'statistics', days],
         async queryFn({ pageParam, signal }) {
             const query = { days, cursor: pageParam };
-            const { listings, ...overview } = await call(api.statistics, { query, signal });
+            const { listings, ...overview } = await call('statistics', { query, signal });
             return { ...overview, ...(Object.values(overview.totals).some(Boolean) ? listings : NO_LISTINGS) };
         },
     });
@@ -20,12 +20,12 @@ export const statisticsQuery = (days: Period) =>
 export const listingStatisticsQuery = (id: string, days: Period) =>
     queryOptions({
         queryKey: [LISTINGS, 'listingStatistics', id, days],
-        queryFn: ({ signal }) => call(api.listingStatistics, { params: { id }, query: { days }, signal }),
+        queryFn: ({ signal }) => call('listingStatistics', { params: { id }, query: { days }, signal }),
     });
 
 export const summaryStatusQuery = queryOptions({
     queryKey: ['summary'],
-    queryFn: ({ signal }) => call(api.summaryStatus, { signal }),
+    queryFn: ({ signal }) => call('summaryStatus', { signal }),
 });
 
-export const generateSummary = () => call(api.generateSummary);
+export const generateSummary = () => call('generateSummary');

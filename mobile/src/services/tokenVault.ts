@@ -1,4 +1,5 @@
-import { type Tokens, tokens } from '@mercado-textil/domain';
+import type { Tokens } from '@mercado-textil/domain';
+import { tokens } from '@mercado-textil/domain/api/auth.api';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { reportCrash } from './crashReports';
 

@@ -1,4 +1,5 @@
-import type { Route } from '@mercado-textil/domain';
+import type { RouteName } from '@mercado-textil/domain';
+import { ROUTES } from '@mercado-textil/domain/api/routes';
 import axios, { isAxiosError } from 'axios';
 import { API_URL } from '../constants/server';
 import { currentLanguage, currentTexts } from '../i18n';
@@ -8,9 +9,6 @@ import { type UploadFile, filePart } from './filePart';
 const TIMEOUT_MS = 15_000;
 // A photo needs longer than that on a weak signal.
 const UPLOAD_TIMEOUT_MS = 60_000;
-
-/** What a request needs of its route. In a bundle it is all there is: see bundling/inlineEndpoints.js. */
-export type Endpoint = Pick<Route, 'method' | 'path' | 'access'> & { response?: unknown };
 
 export interface RequestParts {
     params?: Record<string, string>;
@@ -43,12 +41,13 @@ async function multipart(file: UploadFile, fields: unknown): Promise<FormData> {
 }
 
 /** One HTTP exchange. */
-export async function send<Reply>(route: Endpoint, parts: RequestParts, accessToken?: string): Promise<Reply> {
+export async function send<Reply>(name: RouteName, parts: RequestParts, accessToken?: string): Promise<Reply> {
+    const route = ROUTES[name];
     const { params, query = {}, body, file, idempotencyKey, signal, onProgress } = parts;
     try {
         const response = await http.request({
             method: route.method,
-            url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
+            url: route.path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params?.[param] ?? '')),
             params: Object.fromEntries(textEntries(query)),
             data: file ? await multipart(file, body) : body,
             headers: {
@@ -62,7 +61,7 @@ export async function send<Reply>(route: Endpoint, parts: RequestParts, accessTo
             signal,
             onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         });
-        if (!route.response) return undefined as Reply;
+        if (response.status === 204) return undefined as Reply;
         // A Wi-Fi portal, or a carrier out of data, answers with a page of its own.
         if (typeof response.data !== 'object')
             throw new ApiError(currentTexts().common.errors.offline, { kind: 'offline' });

@@ -2,7 +2,7 @@ import { isText, persistedStore } from './persistedStore';
 import { onSignOut } from './session';
 
 /** When the newest notification that this device knows of was written. Later ones were missed. */
-const useAnnounced = persistedStore('announced', { upTo: (stored) => (isText(stored) ? stored : '') });
+export const useAnnounced = persistedStore('announced', { upTo: (stored) => (isText(stored) ? stored : '') });
 
 /** Answers whether it is news. */
 export function noteAnnounced(createdAt: string): boolean {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { type Draft, storedDraft } from '../services/posting/draftSchema';
-import { persistedStore, storesRestored } from './persistedStore';
+import { type Draft, storedDraft } from './draftSchema';
+import { persistedStore } from './persistedStore';
 
 // Each is read by itself, so that one unreadable draft does not take the others with it.
 const readable = z
@@ -13,7 +13,7 @@ export const useDrafts = persistedStore('drafts', { drafts: (stored) => readable
 
 /** This store loads with the screens that use it, after the app's start. Nothing may be written until `restored`. */
 export const useDraftStorage = create(() => ({ restored: false, failing: false }));
-export const draftsRestored = storesRestored().then(() => useDraftStorage.setState({ restored: true }));
+export const draftsRestored = useDrafts.restored.then(() => useDraftStorage.setState({ restored: true }));
 
 export const slotOf = (ownerId: string, listingId = 'new') => `${ownerId}/${listingId}`;
 

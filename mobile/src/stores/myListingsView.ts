@@ -3,26 +3,26 @@ import { create } from 'zustand';
 import { onSignOut } from './session';
 
 /** The statuses under each tab of My listings. */
-export const SHELVES = {
+export const TAB_STATUSES = {
     active: ['active'],
     sold: ['sold'],
     paused: ['paused', 'hidden'],
 } satisfies Record<string, ListingStatus[]>;
-export type Shelf = keyof typeof SHELVES;
+export type StatusTab = keyof typeof TAB_STATUSES;
 
-export const SHELF_NAMES = Object.keys(SHELVES) as Shelf[];
+export const STATUS_TABS = Object.keys(TAB_STATUSES) as StatusTab[];
 
-export const shelfCount = (shelf: Shelf, counts: Record<(typeof SHELVES)[Shelf][number], number>) =>
-    SHELVES[shelf].reduce((sum, status) => sum + counts[status], 0);
+export const tabCount = (tab: StatusTab, counts: Record<(typeof TAB_STATUSES)[StatusTab][number], number>) =>
+    TAB_STATUSES[tab].reduce((sum, status) => sum + counts[status], 0);
 
 interface MyListingsView {
-    shelf: Shelf;
+    tab: StatusTab;
     search: string;
     /** The listing that was just published, which is shown with those that fit it. */
     publishedId: string | null;
 }
 
-const START: MyListingsView = { shelf: 'active', search: '', publishedId: null };
+const START: MyListingsView = { tab: 'active', search: '', publishedId: null };
 
 export const useMyListingsView = create(() => START);
 

@@ -2,22 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-const restoring: Promise<void>[] = [];
-
 /** Each field's value, from whatever was stored for it: its default, if that is nothing or makes no sense. */
 type Readers<State> = { [Field in keyof State]: (stored: unknown) => State[Field] };
 
 /**
- * A zustand store kept on the device. It holds data only: change it with `setState`. One that the first screen needs
- * reads its fields without zod, which is slow to load.
+ * A zustand store kept on the device. It holds data only: change it with `setState`. Its `restored` settles
+ * once it has read what was saved. One that the first screen needs reads its fields without zod, which is slow to load.
  */
 export function persistedStore<State extends object>(name: string, readers: Readers<State>) {
     const fields = Object.keys(readers) as (keyof State)[];
     const read = (stored?: Partial<State> | null) =>
         Object.fromEntries(fields.map((field) => [field, readers[field](stored?.[field])])) as State;
     const { promise, resolve } = deferred();
-    restoring.push(promise);
-    return create<State>()(
+    const store = create<State>()(
         persist(() => read(), {
             name,
             storage: createJSONStorage(() => AsyncStorage),
@@ -26,6 +23,7 @@ export function persistedStore<State extends object>(name: string, readers: Read
             onRehydrateStorage: () => () => resolve(),
         }),
     );
+    return Object.assign(store, { restored: promise });
 }
 
 /** Reads one of these, the first by default. */
@@ -41,6 +39,3 @@ function deferred() {
     const promise = new Promise<void>((done) => (resolve = done));
     return { promise, resolve };
 }
-
-/** Settles once every store made so far has read its saved state. */
-export const storesRestored = () => Promise.all(restoring);

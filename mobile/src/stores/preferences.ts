@@ -1,5 +1,5 @@
-import { LANGUAGES } from '@mercado-textil/domain';
-import { newId } from '../services/newId';
+import { LANGUAGES } from '@mercado-textil/domain/language';
+import { newId } from '../utils/newId';
 import { isText, oneOf, persistedStore } from './persistedStore';
 
 export const usePreferences = persistedStore('preferences', {

@@ -1,6 +1,8 @@
-// A module runs when it is first used. These must run at the start, to read what the device kept before anything
-// writes to it, and to hear of a sign-out.
-import './announced';
-import './preferences';
-import './search';
-import './session';
+import { useAnnounced } from './announced';
+import { usePreferences } from './preferences';
+import { useRecentSearches } from './search';
+import { useSession } from './session';
+
+/** Reads the stores that the first screen needs, and those that must be emptied on signing out even if never shown. */
+export const restoreStores = () =>
+    Promise.all([useAnnounced, usePreferences, useRecentSearches, useSession].map((store) => store.restored));

@@ -1,14 +1,9 @@
-import {
-    SEARCH_TEXT_MAX,
-    type SearchFilters,
-    type Subcategory,
-    cleanLine,
-    cutText,
-    foldText,
-} from '@mercado-textil/domain';
+import type { SearchFilters, Subcategory } from '@mercado-textil/domain';
+import { SEARCH_TEXT_MAX } from '@mercado-textil/domain/api/searchLimits';
+import { cleanLine, cutText, foldText } from '@mercado-textil/domain/text';
 import { create } from 'zustand';
-import { NO_FILTERS, sharesWord, tidy, withChanges } from '../services/browse/filters';
-import { keepSearch, keptSearch } from '../services/browse/keptSearch';
+import { NO_FILTERS, sharesWord, tidy, withChanges } from '../utils/searchFilters';
+import { keepSearch, keptSearch } from './keptSearch';
 import { isText, persistedStore } from './persistedStore';
 import { onSignOut } from './session';
 

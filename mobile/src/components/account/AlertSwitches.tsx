@@ -1,8 +1,9 @@
-import { ALERT_TYPES, type AlertType, type User } from '@mercado-textil/domain';
+import type { AlertType, User } from '@mercado-textil/domain';
+import { ALERT_TYPES } from '@mercado-textil/domain/api/profile.api';
 import { useMutation } from '@tanstack/react-query';
 import { useTexts } from '../../i18n';
 import { updateAccount } from '../../services/account';
-import { RowGroup, SwitchRow, toast } from '..';
+import { RowGroup, SwitchRow, toast } from '../kit';
 
 function AlertSwitch({ type, isOn }: { type: AlertType; isOn: boolean }) {
     const change = useMutation({

@@ -1,9 +1,10 @@
-import { parsePhone, whatsappLink } from '@mercado-textil/domain';
+import { parsePhone } from '@mercado-textil/domain/input/phone';
+import { whatsappLink } from '@mercado-textil/domain/interest/contactMessage';
 // On the web, expo-linking would replace this page, and the unsaved form with it.
 import { Linking } from 'react-native';
-import type { useProfileForm } from '../../hooks/useProfileForm';
+import type { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useTexts } from '../../i18n';
-import { Button, RowGroup, SwitchRow, toast } from '..';
+import { Button, RowGroup, SwitchRow, toast } from '../kit';
 import { PhoneField } from './PhoneField';
 
 export function ContactFields({ form }: { form: ReturnType<typeof useProfileForm> }) {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { goToTab } from '../../navigation/navigationRef';
 import { deleteAccount } from '../../services/account';
 import { errorMessage } from '../../services/ApiError';
-import { Button, Dialog, ErrorBox, Icon, Text, TextField, toast } from '..';
+import { goToTab } from '../../services/navigation/navigationRef';
+import { Button, Dialog, ErrorBox, Icon, Text, TextField, toast } from '../kit';
 
 const CONFIRMATION = 'ELIMINAR';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLanguage, useTexts } from '../../i18n';
 import { syncLanguage } from '../../services/session';
 import { setPreferences, usePreferences } from '../../stores/preferences';
-import { Card, Field, Row, RowGroup, Segmented } from '..';
+import { Card, Field, Row, RowGroup, Segmented } from '../kit';
 
 // Each in its own words, so that it can be found from the other.
 const LANGUAGE_OPTIONS = [

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
-import { BrandGradient, Button, Logo, Text } from '..';
+import { requireAccount } from '../../services/navigation/signInFlow';
+import { BrandGradient, Button, Logo, Text } from '../kit';
 
 export function GuestCard() {
     const { title, message, action } = useTexts().common.signInPrompt;

@@ -2,7 +2,7 @@ import type { User } from '@mercado-textil/domain';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
 import { signOut } from '../../services/session';
-import { Row, RowGroup, confirm } from '..';
+import { Row, RowGroup, confirm } from '../kit';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { formatAuthId } from './formatAuthId';
 

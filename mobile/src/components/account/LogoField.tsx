@@ -2,10 +2,10 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
-import type { useLogoUpload } from '../../hooks/useLogoUpload';
+import type { useLogoUpload } from '../../hooks/account/useLogoUpload';
 import { useTexts } from '../../i18n';
+import { ActionSheet, Avatar, Button, Field } from '../kit';
 import { PHOTO_SOURCES } from '../posting/photoSources';
-import { ActionSheet, Avatar, Button, Field } from '..';
 
 interface LogoFieldProps {
     name: string;

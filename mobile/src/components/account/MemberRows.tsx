@@ -1,7 +1,7 @@
 import type { User } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTexts } from '../../i18n';
-import { type IconName, Row, RowGroup } from '..';
+import { type IconName, Row, RowGroup } from '../kit';
 
 export function MemberRows({ user }: { user: User }) {
     const { account } = useTexts();

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n';
 import { municipalitiesQuery } from '../../services/account';
-import { Chip, ChipRow, TextField } from '..';
+import { Chip, ChipRow, TextField } from '../kit';
 
 const SHOWN = 4;
 

@@ -1,5 +1,5 @@
 import { useTexts } from '../../i18n';
-import { TextField, type TextFieldProps } from '..';
+import { TextField, type TextFieldProps } from '../kit';
 
 /** It takes any paste; the domain reads the number out of it. */
 export function PhoneField(props: TextFieldProps) {

@@ -1,30 +1,32 @@
-import { type User, formatNumber, stateName } from '@mercado-textil/domain';
+import type { User } from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { stateName } from '@mercado-textil/domain/states';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
 import { myCountsQuery } from '../../services/myListings';
-import { SHELF_NAMES, shelfCount } from '../../stores/myListingsView';
-import { Avatar, BrandGradient, Button, Pill, Text, VerifiedBadge } from '..';
+import { requireAccount } from '../../services/navigation/signInFlow';
+import { STATUS_TABS, tabCount } from '../../stores/myListingsView';
+import { Avatar, BrandGradient, Button, Pill, Text, VerifiedBadge } from '../kit';
 import { formatAuthId } from './formatAuthId';
 
 function Figures() {
     const styles = useStyles();
-    const { shelves } = useTexts().myListings;
+    const { tabs } = useTexts().myListings;
     const counts = useQuery(myCountsQuery);
     useReloadOnFocus(counts.refetch);
     return (
         <View style={styles.figures}>
-            {SHELF_NAMES.map((shelf) => (
-                <View key={shelf} accessible style={styles.figure}>
+            {STATUS_TABS.map((tab) => (
+                <View key={tab} accessible style={styles.figure}>
                     <Text variant="title" color="onBrand">
-                        {counts.data ? formatNumber(shelfCount(shelf, counts.data)) : '–'}
+                        {counts.data ? formatNumber(tabCount(tab, counts.data)) : '–'}
                     </Text>
                     <Text variant="small" color="onBrandMuted">
-                        {shelves[shelf]}
+                        {tabs[tab]}
                     </Text>
                 </View>
             ))}

@@ -1,11 +1,13 @@
-import { BUSINESS_TYPES, type StateCode, type User, cleanLine } from '@mercado-textil/domain';
+import type { StateCode, User } from '@mercado-textil/domain';
+import { BUSINESS_TYPES } from '@mercado-textil/domain/api/profile.api';
+import { cleanLine } from '@mercado-textil/domain/text';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { useLogoUpload } from '../../hooks/useLogoUpload';
+import { useLogoUpload } from '../../hooks/account/useLogoUpload';
+import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
-import { useProfileForm } from '../../hooks/useProfileForm';
 import { useTexts } from '../../i18n';
-import { Button, ChoiceTiles, ErrorBox, Field, Screen, StatePicker, TextField, TipBox } from '..';
+import { Button, ChoiceTiles, ErrorBox, Field, Screen, StatePicker, TextField, TipBox } from '../kit';
 import { ContactFields } from './ContactFields';
 import { LogoField } from './LogoField';
 import { MunicipalityField } from './MunicipalityField';

@@ -1,6 +1,6 @@
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
-import { ErrorBox, Text } from '..';
+import { ErrorBox, Text } from '../kit';
 
 export function SuspensionNotice() {
     const { account } = useTexts();

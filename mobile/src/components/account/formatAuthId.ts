@@ -1,3 +1,3 @@
-import { formatPhone } from '@mercado-textil/domain';
+import { formatPhone } from '@mercado-textil/domain/input/phone';
 
 export const formatAuthId = (authId: string) => (authId.includes('@') ? authId : formatPhone(authId));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, shadow, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import { Text } from '..';
+import { Text } from '../kit';
 
 export function AuthCard({ title, intro, children }: { title: string; intro?: string; children: ReactNode }) {
     const styles = useStyles();

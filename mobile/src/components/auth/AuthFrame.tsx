@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { BrandGradient, IconButton, LightStatusBar } from '..';
+import { BrandGradient, IconButton, LightStatusBar } from '../kit';
 
 interface AuthFrameProps {
     /** In place of the back button, at the far end of the bar. */

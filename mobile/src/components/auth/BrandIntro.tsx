@@ -1,9 +1,9 @@
-import { APP_NAME } from '@mercado-textil/domain';
+import { APP_NAME } from '@mercado-textil/domain/brand';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useTexts } from '../../i18n';
-import { Logo, Text } from '..';
+import { Logo, Text } from '../kit';
 
 // A browser's page is shorter than this while the keyboard is open, and the form needs the room.
 const ROOMY_HEIGHT = 480;

@@ -1,11 +1,11 @@
-import { SIGN_IN_CODE, findSignInCode } from '@mercado-textil/domain';
+import { SIGN_IN_CODE, findSignInCode } from '@mercado-textil/domain/api/auth.api';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { font } from '../../constants/typography';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { Text } from '..';
+import { Text } from '../kit';
 
 const { digits } = SIGN_IN_CODE;
 // iOS gives no touches, and so no Paste menu, to a view that is fully transparent.

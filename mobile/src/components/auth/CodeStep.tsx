@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
-import { type CodeCalls, useCodeSignIn } from '../../hooks/useCodeSignIn';
+import { type CodeCalls, useCodeSignIn } from '../../hooks/auth/useCodeSignIn';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { Button, ErrorBox, Text, TipBox } from '..';
+import { Button, ErrorBox, Text, TipBox } from '../kit';
 import { AuthFrame } from './AuthFrame';
 import { CodeBoxes } from './CodeBoxes';
 

@@ -1,8 +1,8 @@
-import { PASSWORD_LENGTH } from '@mercado-textil/domain';
+import { PASSWORD_LENGTH } from '@mercado-textil/domain/api/auth.api';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useTexts } from '../../i18n';
-import { IconButton, TextField, type TextFieldProps } from '..';
+import { IconButton, TextField, type TextFieldProps } from '../kit';
 
 interface CredentialFieldsProps {
     field: (name: 'email' | 'password') => Pick<TextFieldProps, 'value' | 'onChangeText' | 'error'>;

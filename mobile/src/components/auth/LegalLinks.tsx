@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { Pressable, Text } from '..';
+import { Pressable, Text } from '../kit';
 
 export function LegalLinks() {
     const { auth, account } = useTexts();

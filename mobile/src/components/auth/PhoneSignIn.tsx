@@ -1,12 +1,12 @@
-import { api } from '@mercado-textil/domain';
+import { api } from '@mercado-textil/domain/api';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from '../../hooks/useForm';
 import { useTexts } from '../../i18n';
 import { failedWith } from '../../services/ApiError';
 import { call } from '../../services/client';
-import { Button, ErrorBox } from '..';
 import { PhoneField } from '../account/PhoneField';
+import { Button, ErrorBox } from '../kit';
 
 export function PhoneSignIn() {
     const { auth } = useTexts();
@@ -19,7 +19,7 @@ export function PhoneSignIn() {
         form.submit(async (body) => {
             setAlreadySent(undefined);
             try {
-                await call(api.requestSmsCode, { body });
+                await call('requestSmsCode', { body });
             } catch (error) {
                 if (failedWith(error, 'too_many_requests')) setAlreadySent(body);
                 throw error;

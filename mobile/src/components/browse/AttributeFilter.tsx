@@ -1,7 +1,8 @@
-import { ATTRIBUTE_TEXT_MAX, type Attribute, formatAttribute } from '@mercado-textil/domain';
-import type { FilterForm } from '../../hooks/useFilterForm';
+import type { Attribute } from '@mercado-textil/domain';
+import { ATTRIBUTE_TEXT_MAX, formatAttribute } from '@mercado-textil/domain/listing/attributes';
+import type { FilterForm } from '../../hooks/browse/useFilterForm';
 import { useLanguage, useTexts } from '../../i18n';
-import { SwitchRow, TextField } from '..';
+import { SwitchRow, TextField } from '../kit';
 import { AmountField } from '../posting/AmountField';
 import { ChoiceChips } from './ChoiceChips';
 

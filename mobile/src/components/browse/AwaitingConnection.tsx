@@ -1,7 +1,7 @@
 import { useTexts } from '../../i18n';
 import { lastKeptSearch } from '../../services/browse/queries';
 import { setSearch } from '../../stores/search';
-import { EmptyState } from '..';
+import { EmptyState } from '../kit';
 
 /** In place of results that are not on the device, with the way back to some that are. */
 export function AwaitingConnection() {

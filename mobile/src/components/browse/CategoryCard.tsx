@@ -1,16 +1,18 @@
-import { CATEGORY_NAMES, type Category, type ReplyOf, type Subcategory, type api } from '@mercado-textil/domain';
+import type { Api, Category, ReplyOf, Subcategory } from '@mercado-textil/domain';
+import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
 import { Fragment } from 'react';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatCount } from '../../services/browse/activeFilters';
-import { CATEGORY_LOOKS, Card, Divider, Icon, IconDisc, Row } from '..';
+import { Card, Divider, Icon, IconDisc, Row } from '../kit';
+import { CATEGORY_LOOKS } from '../listing/categoryLook';
 
 interface CategoryCardProps {
     category: Category;
     /** Shown under the heading; none while the card is folded. */
     subcategories: Subcategory[];
     /** Missing while they load, or offline. */
-    counts?: ReplyOf<typeof api.categories>['items'][number];
+    counts?: ReplyOf<Api['categories']>['items'][number];
     /** Without it the card cannot fold, and has no row for the whole category. */
     onToggle?: () => void;
     onChoose: (subcategory?: string) => void;

@@ -1,9 +1,12 @@
-import { CATEGORIES, CATEGORY_NAMES, type Category } from '@mercado-textil/domain';
+import type { Category } from '@mercado-textil/domain';
+import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
+import { CATEGORIES } from '@mercado-textil/domain/listing/terms';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TONES, space } from '../../constants/theme';
 import { useLanguage } from '../../i18n';
-import { CATEGORY_LOOKS, Strip } from '..';
+import { Strip } from '../kit';
+import { CATEGORY_LOOKS } from '../listing/categoryLook';
 import { IconTile } from './IconTile';
 
 interface CategoryStripProps {

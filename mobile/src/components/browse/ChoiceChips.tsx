@@ -1,4 +1,4 @@
-import { type Choice, Chip, ChipRow, Field } from '..';
+import { type Choice, Chip, ChipRow, Field } from '../kit';
 
 interface ChoiceChipsProps<Value> {
     label: string;

@@ -1,9 +1,10 @@
-import { CONDITION_NAMES, KINDS, formatMoney } from '@mercado-textil/domain';
+import { formatMoney } from '@mercado-textil/domain/amounts';
+import { CONDITION_NAMES, KINDS } from '@mercado-textil/domain/listing/terms';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
-import type { FilterForm } from '../../hooks/useFilterForm';
+import type { FilterForm } from '../../hooks/browse/useFilterForm';
 import { useLanguage, useTexts } from '../../i18n';
-import { Chip, ChipRow, Field, Segmented, StatesPicker, Text } from '..';
+import { Chip, ChipRow, Field, Segmented, StatesPicker, Text } from '../kit';
 import { AmountField } from '../posting/AmountField';
 import { CategoryStrip } from './CategoryStrip';
 import { SubcategoryPicker } from './SubcategoryPicker';

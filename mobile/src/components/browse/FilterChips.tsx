@@ -1,11 +1,11 @@
 import type { SearchFilters } from '@mercado-textil/domain';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useActiveFilters } from '../../hooks/useActiveFilters';
+import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import { useTexts } from '../../i18n';
-import { isNarrowed } from '../../services/browse/filters';
 import { changeSearch } from '../../stores/search';
-import { Chip, ChipRow } from '..';
+import { isNarrowed } from '../../utils/searchFilters';
+import { Chip, ChipRow } from '../kit';
 import { MyStateButton } from './MyStateButton';
 import { SaveSearchChip } from './SaveSearchChip';
 

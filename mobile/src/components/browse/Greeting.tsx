@@ -1,11 +1,11 @@
-import { APP_NAME } from '@mercado-textil/domain';
+import { APP_NAME } from '@mercado-textil/domain/brand';
 import { StyleSheet, View } from 'react-native';
 import { FIXED_TEXT_SCALE_MAX, size, space } from '../../constants/theme';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
-import { Logo, Text } from '..';
 import { NotificationBell } from '../interest/NotificationBell';
+import { Logo, Text } from '../kit';
 
 export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_TEXT_SCALE_MAX };
 

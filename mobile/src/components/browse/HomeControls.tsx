@@ -1,11 +1,11 @@
-import type { ReplyOf, SearchFilters, api } from '@mercado-textil/domain';
+import type { Api, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { isNarrowed } from '../../services/browse/filters';
 import { changeSearch } from '../../stores/search';
-import { Icon, Text } from '..';
+import { isNarrowed } from '../../utils/searchFilters';
+import { Icon, Text } from '../kit';
 import { CategoryStrip } from './CategoryStrip';
 import { FilterChips } from './FilterChips';
 import { IconTile } from './IconTile';
@@ -16,7 +16,7 @@ import { SubcategoryChips } from './SubcategoryChips';
 
 interface HomeControlsProps {
     filters: SearchFilters;
-    counts?: ReplyOf<typeof api.searchCounts>;
+    counts?: ReplyOf<Api['searchCounts']>;
     correctedQuery?: string;
 }
 

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { border, radius, size, space } from '../../constants/theme';
-import { useActiveFilters } from '../../hooks/useActiveFilters';
+import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { changeSearch, endSearch } from '../../stores/search';
-import { BrandGradient, Icon, IconButton, LightStatusBar, Pressable, Text } from '..';
+import { BrandGradient, Icon, IconButton, LightStatusBar, Pressable, Text } from '../kit';
 import { Greeting, HEADER_LINE } from './Greeting';
 
 /** While there are words to search for, the greeting gives its room to the results. */

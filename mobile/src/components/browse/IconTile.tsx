@@ -1,6 +1,6 @@
 import { type ColorName, border, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import { Icon, type IconName, Pressable, Text } from '..';
+import { Icon, type IconName, Pressable, Text } from '../kit';
 
 interface IconTileProps {
     label: string;

@@ -1,7 +1,8 @@
-import { KINDS, type Kind } from '@mercado-textil/domain';
+import type { Kind } from '@mercado-textil/domain';
+import { KINDS } from '@mercado-textil/domain/listing/terms';
 import { useTexts } from '../../i18n';
 import { formatCount } from '../../services/browse/activeFilters';
-import { Segmented } from '..';
+import { Segmented } from '../kit';
 
 interface KindToggleProps {
     kind: Kind;

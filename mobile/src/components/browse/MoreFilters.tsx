@@ -1,9 +1,11 @@
-import { UNITS, capitalized, unitName } from '@mercado-textil/domain';
+import { unitName } from '@mercado-textil/domain/amounts';
+import { UNITS } from '@mercado-textil/domain/listing/terms';
+import { capitalized } from '@mercado-textil/domain/text';
 import { useState } from 'react';
-import type { FilterForm } from '../../hooks/useFilterForm';
+import type { FilterForm } from '../../hooks/browse/useFilterForm';
 import { useLanguage, useTexts } from '../../i18n';
-import { filterAttributes } from '../../services/browse/filters';
-import { Card, FoldRow, RowGroup, SwitchRow } from '..';
+import { filterAttributes } from '../../utils/searchFilters';
+import { Card, FoldRow, RowGroup, SwitchRow } from '../kit';
 import { AttributeFilter } from './AttributeFilter';
 import { ChoiceChips } from './ChoiceChips';
 

@@ -1,8 +1,8 @@
-import { stateName } from '@mercado-textil/domain';
+import { stateName } from '@mercado-textil/domain/states';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
 import { useUser } from '../../stores/session';
-import { Chip } from '..';
+import { Chip } from '../kit';
 import { IconTile } from './IconTile';
 
 /** Keeps the listings of the member's own state: a chip, or a `tile` where a row of chips is not worth its room. */

@@ -1,26 +1,26 @@
-import { type ReplyOf, type SearchFilters, type api, otherKind } from '@mercado-textil/domain';
+import type { Api, ReplyOf, SearchFilters } from '@mercado-textil/domain';
+import { otherKind } from '@mercado-textil/domain/listing/terms';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useActiveFilters } from '../../hooks/useActiveFilters';
+import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import { useLargeText } from '../../hooks/useTextScale';
-import { useLanguage, useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
+import { useTexts } from '../../i18n';
 import { filterOfFields, formatCount } from '../../services/browse/activeFilters';
-import { isNarrowed } from '../../services/browse/filters';
+import { requireAccount } from '../../services/navigation/signInFlow';
 import { changeSearch, endSearch } from '../../stores/search';
-import { Button, Card, EmptyState, IconDisc, Text, toast } from '..';
+import { isNarrowed } from '../../utils/searchFilters';
+import { Button, Card, EmptyState, IconDisc, Text } from '../kit';
 
 interface NoResultsProps {
     filters: SearchFilters;
-    counts?: ReplyOf<typeof api.searchCounts>;
+    counts?: ReplyOf<Api['searchCounts']>;
     correctedQuery?: string;
 }
 
 /** The ways on from a search that found nothing, the likeliest first. */
 export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
-    const { common, browse } = useTexts();
-    const language = useLanguage();
+    const { browse } = useTexts();
     const largeText = useLargeText();
     const navigation = useNavigation();
     const active = useActiveFilters(filters);
@@ -28,16 +28,8 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
     const { kind } = filters;
     const relax = counts?.relax && { ...filterOfFields(counts.relax.keys, active), total: counts.relax.total };
 
-    async function post() {
-        try {
-            // It needs the trade's vocabulary, which Home does not load.
-            const { listingFromSearch } = await import('../../screens/withVocabulary');
-            const prefill = listingFromSearch({ ...filters, q: correctedQuery ?? filters.q }, language, empty);
-            requireAccount(() => navigation.navigate('Post', { prefill }));
-        } catch {
-            toast.error(common.errors.offline);
-        }
-    }
+    const search = { ...filters, q: correctedQuery ?? filters.q };
+    const post = () => requireAccount(() => navigation.navigate('Post', { search }));
 
     if (!isNarrowed(filters)) {
         const onPress = () => requireAccount(() => navigation.navigate('Post', { prefill: { kind } }));

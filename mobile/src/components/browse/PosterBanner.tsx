@@ -1,11 +1,12 @@
-import { type Poster, stateName } from '@mercado-textil/domain';
+import type { Poster } from '@mercado-textil/domain';
+import { stateName } from '@mercado-textil/domain/states';
 import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { Avatar, BrandGradient, Text, VerifiedBadge } from '..';
 import { Fact } from '../detail/Fact';
+import { Avatar, BrandGradient, Text, VerifiedBadge } from '../kit';
 
 export function PosterBanner({ poster }: { poster: Poster }) {
     const styles = useStyles();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { IconButton, type IconName, Row } from '..';
-import type { RowProps } from '../Row';
+import { IconButton, type IconName, Row } from '../kit';
+import type { RowProps } from '../kit/Row';
 
 interface RemovableRowProps extends RowProps {
     remove: { icon: IconName; label: string; onPress: () => void };

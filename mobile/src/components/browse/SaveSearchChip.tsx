@@ -1,11 +1,11 @@
 import type { SearchFilters } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useSavedSearches } from '../../hooks/browse/useSavedSearches';
 import { useOnline } from '../../hooks/useOnline';
-import { useSavedSearches } from '../../hooks/useSavedSearches';
 import { useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
 import { isSameSearch, saveSearch } from '../../services/browse/savedSearches';
-import { Chip, toast } from '..';
+import { requireAccount } from '../../services/navigation/signInFlow';
+import { Chip, toast } from '../kit';
 
 export function SaveSearchChip({ filters }: { filters: SearchFilters }) {
     const { common, browse } = useTexts();

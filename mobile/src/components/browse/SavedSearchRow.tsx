@@ -1,10 +1,10 @@
 import type { SavedSearch } from '@mercado-textil/domain';
-import { useActiveFilters } from '../../hooks/useActiveFilters';
+import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import { useTexts } from '../../i18n';
-import { goToTab } from '../../navigation/navigationRef';
 import { deleteSavedSearch } from '../../services/browse/savedSearches';
+import { goToTab } from '../../services/navigation/navigationRef';
 import { setSearch } from '../../stores/search';
-import { Icon } from '..';
+import { Icon } from '../kit';
 import { RemovableRow } from './RemovableRow';
 
 export function SavedSearchRow({ search }: { search: SavedSearch }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useSavedSearches } from '../../hooks/useSavedSearches';
+import { useSavedSearches } from '../../hooks/browse/useSavedSearches';
 import { useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
+import { requireAccount } from '../../services/navigation/signInFlow';
 import { forgetSearch, forgetSearches } from '../../stores/search';
-import { Button, Chip, ChipRow, Icon, Row, RowGroup, Text } from '..';
+import { Button, Chip, ChipRow, Icon, Row, RowGroup, Text } from '../kit';
 import { RemovableRow } from './RemovableRow';
 import { SavedSearchRow } from './SavedSearchRow';
 

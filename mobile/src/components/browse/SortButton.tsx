@@ -1,8 +1,9 @@
-import { SORTS, type Sort } from '@mercado-textil/domain';
+import type { Sort } from '@mercado-textil/domain';
+import { SORTS } from '@mercado-textil/domain/api/searchLimits';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
-import { OptionList, Sheet } from '..';
+import { OptionList, Sheet } from '../kit';
 import { IconTile } from './IconTile';
 
 export function SortButton({ sort = 'newest' }: { sort?: Sort }) {

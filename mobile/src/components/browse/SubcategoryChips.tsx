@@ -1,7 +1,8 @@
-import { type Category, subcategoriesOf } from '@mercado-textil/domain';
+import type { Category } from '@mercado-textil/domain';
+import { subcategoriesOf } from '@mercado-textil/domain/catalog/catalog';
 import { useLanguage } from '../../i18n';
 import { changeSearch } from '../../stores/search';
-import { Chip, ChipRow } from '..';
+import { Chip, ChipRow } from '../kit';
 
 export function SubcategoryChips({ category }: { category: Category }) {
     const language = useLanguage();

@@ -1,12 +1,8 @@
-import {
-    CATEGORY_NAMES,
-    type Category,
-    type Subcategory,
-    findSubcategory,
-    searchSubcategories,
-} from '@mercado-textil/domain';
+import type { Category, Subcategory } from '@mercado-textil/domain';
+import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
+import { searchSubcategories } from '@mercado-textil/domain/search/searchSubcategories';
 import { useLanguage, useTexts } from '../../i18n';
-import { PickerField } from '..';
+import { PickerField } from '../kit';
 
 interface SubcategoryPickerProps {
     /** Limits the list. Without it, the subcategories of every category are offered. */

@@ -1,8 +1,10 @@
-import { CATEGORY_NAMES, type Subcategory } from '@mercado-textil/domain';
+import type { Subcategory } from '@mercado-textil/domain';
+import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
 import { TONES } from '../../constants/theme';
-import type { useSuggestions } from '../../hooks/useSuggestions';
+import type { useSuggestions } from '../../hooks/browse/useSuggestions';
 import { useLanguage, useTexts } from '../../i18n';
-import { CATEGORY_LOOKS, Icon, type IconName, Row, RowGroup } from '..';
+import { Icon, type IconName, Row, RowGroup } from '../kit';
+import { CATEGORY_LOOKS } from '../listing/categoryLook';
 
 interface SuggestionsProps extends ReturnType<typeof useSuggestions> {
     onSearch: (text: string) => void;

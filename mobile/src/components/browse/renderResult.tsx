@@ -2,8 +2,8 @@ import type { SearchResult } from '@mercado-textil/domain';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { Text } from '..';
 import { ListingCard } from '../interest/ListingCard';
+import { Text } from '../kit';
 
 function MentionsHeading() {
     const { browse } = useTexts();

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import type { Contact } from '../../hooks/detail/useContact';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { Button } from '..';
+import { Button } from '../kit';
 import { UnopenedDialog } from './UnopenedDialog';
-import type { Contact } from './useContact';
 
 export function ContactBar({ contact, canCall }: { contact: Contact; canCall: boolean }) {
     const words = useTexts().listing.contact;

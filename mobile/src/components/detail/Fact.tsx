@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { Icon, type IconName, Text } from '..';
+import { Icon, type IconName, Text } from '../kit';
 
 export function Fact({ icon, text, onBrand }: { icon: IconName; text: string; onBrand?: boolean }) {
     return (

@@ -1,6 +1,6 @@
 import { useTexts } from '../../i18n';
-import { goToTab } from '../../navigation/navigationRef';
-import { Button, EmptyState, Screen } from '..';
+import { goToTab } from '../../services/navigation/navigationRef';
+import { Button, EmptyState, Screen } from '../kit';
 import { SimilarListings } from './SimilarListings';
 
 export function GoneListing({ id }: { id: string }) {

@@ -1,13 +1,13 @@
 import type { Listing } from '@mercado-textil/domain';
+import type { Contact } from '../../hooks/detail/useContact';
 import { useTexts } from '../../i18n';
-import { Text, TipBox } from '..';
+import { Text, TipBox } from '../kit';
 import { ListingDetails } from './ListingDetails';
 import { InterestFigures } from './OwnerParts';
 import { PosterCard } from './PosterCard';
 import { QuickQuestions } from './QuickQuestions';
 import { Section } from './Section';
 import { SimilarListings } from './SimilarListings';
-import type { Contact } from './useContact';
 
 /** What follows the summary. On a sold listing, the similar ones come first. */
 export function ListingBody({ listing, isOwn, contact }: { listing: Listing; isOwn: boolean; contact: Contact }) {

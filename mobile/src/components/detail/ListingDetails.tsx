@@ -1,16 +1,12 @@
-import {
-    CATEGORY_NAMES,
-    type Listing,
-    attributesFor,
-    findSubcategory,
-    formatAttribute,
-    formatQuantity,
-} from '@mercado-textil/domain';
+import type { Listing } from '@mercado-textil/domain';
+import { formatQuantity } from '@mercado-textil/domain/amounts';
+import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
+import { attributesFor, formatAttribute } from '@mercado-textil/domain/listing/attributes';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { Icon, RowGroup, Text } from '..';
+import { Icon, RowGroup, Text } from '../kit';
 import { Section } from './Section';
 
 /** Without a value it is a yes. */

@@ -1,18 +1,14 @@
-import {
-    CONDITION_NAMES,
-    type ListingCard,
-    PRICE_TO_AGREE,
-    formatMoney,
-    formatQuantity,
-    perUnit,
-    stateName,
-} from '@mercado-textil/domain';
+import type { ListingCard } from '@mercado-textil/domain';
+import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit } from '@mercado-textil/domain/amounts';
+import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
+import { stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
-import { Pill, STATUS_TONES, Text } from '..';
 import { ContactedMark } from '../interest/ListingCard';
+import { Pill, Text } from '../kit';
+import { STATUS_TONES } from '../listing/categoryLook';
 import { Fact } from './Fact';
 
 /** All but `confirmedAt` comes from the card, so it shows before the listing has loaded. */

@@ -1,9 +1,11 @@
-import { type Listing, type ListingCard, formatNumber, isEditable } from '@mercado-textil/domain';
+import type { Listing, ListingCard } from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { isEditable } from '@mercado-textil/domain/listing/status';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { Button, Card, Text } from '..';
+import { Button, Card, Text } from '../kit';
 
 /** What the owner has in place of the contact bar. */
 export function OwnerButton({ listing: { id, status } }: { listing: ListingCard }) {

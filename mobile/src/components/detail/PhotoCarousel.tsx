@@ -1,11 +1,13 @@
-import { type ListingCard, previewOf } from '@mercado-textil/domain';
+import type { ListingCard } from '@mercado-textil/domain';
+import { previewOf } from '@mercado-textil/domain/listing/terms';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { motion, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { Icon, ListingThumbnail, Pressable, Text } from '..';
-import { Image } from '../Image';
+import { Icon, Pressable, Text } from '../kit';
+import { Image } from '../kit/Image';
+import { ListingThumbnail } from '../listing/ListingThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 
 const ASPECT = 4 / 3;

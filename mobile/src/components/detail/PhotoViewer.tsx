@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import ImageViewing from 'react-native-image-viewing';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { WindowInsets } from '../windowInsets';
+import { WindowInsets } from '../kit/windowInsets';
 import { type PhotoViewerProps, ViewerHeader } from './ViewerHeader';
 
 /** Full screen: pinch or tap twice to zoom, and swipe to move on or close. */

@@ -4,7 +4,7 @@ import { size, space } from '../../constants/theme';
 import { useBackCloses } from '../../hooks/useBackCloses';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { IconButton, type IconName } from '..';
+import { IconButton, type IconName } from '../kit';
 import { type PhotoViewerProps, ViewerHeader } from './ViewerHeader';
 
 const ZOOM = 3;

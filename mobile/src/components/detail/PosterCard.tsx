@@ -5,7 +5,7 @@ import { space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { Avatar, Card, Icon, Pressable, Text, VerifiedBadge } from '..';
+import { Avatar, Card, Icon, Pressable, Text, VerifiedBadge } from '../kit';
 
 export function PosterCard({ poster }: { poster: Poster }) {
     const { common, listing } = useTexts();

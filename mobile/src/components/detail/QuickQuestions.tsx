@@ -1,9 +1,10 @@
-import { type Kind, QUICK_QUESTIONS } from '@mercado-textil/domain';
+import type { Kind } from '@mercado-textil/domain';
+import { QUICK_QUESTIONS } from '@mercado-textil/domain/interest/contactMessage';
+import type { Contact } from '../../hooks/detail/useContact';
 import { useOnline } from '../../hooks/useOnline';
 import { useTexts } from '../../i18n';
-import { Chip, ChipRow } from '..';
+import { Chip, ChipRow } from '../kit';
 import { Section } from './Section';
-import type { Contact } from './useContact';
 
 /** Each opens WhatsApp with its own last sentence. */
 export function QuickQuestions({ kind, contact }: { kind: Kind; contact: Contact }) {

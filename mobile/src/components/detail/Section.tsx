@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { Text } from '..';
+import { Text } from '../kit';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
     return (

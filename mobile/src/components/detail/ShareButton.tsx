@@ -1,4 +1,6 @@
-import { type ListingCard, formatPrice, publicListingPath } from '@mercado-textil/domain';
+import type { ListingCard } from '@mercado-textil/domain';
+import { formatPrice } from '@mercado-textil/domain/amounts';
+import { publicListingPath } from '@mercado-textil/domain/brand';
 import { useState } from 'react';
 import { API_URL } from '../../constants/server';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
@@ -6,7 +8,7 @@ import { useServerInfo } from '../../hooks/useServerInfo';
 import { useLanguage, useTexts } from '../../i18n';
 import { copyText } from '../../services/clipboard';
 import { canShareText, sharePhoto, shareText } from '../../services/sharing';
-import { ActionSheet, IconButton, toast } from '..';
+import { ActionSheet, IconButton, toast } from '../kit';
 
 /** `photo` is the one on view. */
 export function ShareButton({ listing, photo }: { listing: ListingCard; photo?: string }) {

@@ -1,10 +1,9 @@
-import { api } from '@mercado-textil/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
 import { LISTINGS } from '../../services/listings';
-import { ListingCardSkeleton } from '..';
 import { ListingCard } from '../interest/ListingCard';
+import { ListingCardSkeleton } from '../listing/ListingCardView';
 import { Section } from './Section';
 
 const SHOWN = 4;
@@ -14,7 +13,7 @@ export function SimilarListings({ listingId: id }: { listingId: string }) {
     const { listing } = useTexts();
     const { data, isLoading } = useQuery({
         queryKey: [LISTINGS, 'similar', id],
-        queryFn: ({ signal }) => call(api.similarListings, { params: { id }, query: { limit: SHOWN }, signal }),
+        queryFn: ({ signal }) => call('similarListings', { params: { id }, query: { limit: SHOWN }, signal }),
     });
     if (isLoading) return <ListingCardSkeleton count={1} />;
     if (!data?.items.length) return null;

@@ -1,7 +1,7 @@
+import { type Unopened, copyNumber } from '../../hooks/detail/useContact';
 import { useTexts } from '../../i18n';
 import { openLink } from '../../services/contactLinks';
-import { Button, Dialog, Text, toast } from '..';
-import { type Unopened, copyNumber } from './useContact';
+import { Button, Dialog, Text, toast } from '../kit';
 
 interface UnopenedDialogProps {
     contact: Unopened;

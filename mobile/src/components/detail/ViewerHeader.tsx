@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { IconButton, Text } from '..';
+import { IconButton, Text } from '../kit';
 
 export interface PhotoViewerProps {
     photos: string[];

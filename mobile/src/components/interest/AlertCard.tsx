@@ -5,7 +5,7 @@ import { type Tone, radius, shadow, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { haptics } from '../../services/haptics';
-import { Appear, IconButton, IconDisc, type IconName, Pressable, Text } from '..';
+import { Appear, IconButton, IconDisc, type IconName, Pressable, Text } from '../kit';
 
 const SHOWN_MS = 7000;
 

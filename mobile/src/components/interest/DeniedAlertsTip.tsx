@@ -3,7 +3,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import { systemAlertsAreDenied } from '../../services/push/systemAlerts';
-import { Button, TipBox } from '..';
+import { Button, TipBox } from '../kit';
 
 /** Heads the list. It is asked again on coming back from the settings. */
 export function DeniedAlertsTip() {

@@ -1,8 +1,9 @@
-import { type Favorite, formatMoney, formatPrice } from '@mercado-textil/domain';
+import type { Favorite } from '@mercado-textil/domain';
+import { formatMoney, formatPrice } from '@mercado-textil/domain/amounts';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
-import { Button, Icon, Pill, Pressable, Text } from '..';
+import { Button, Icon, Pill, Pressable, Text } from '../kit';
 import { ContactedMark, ListingCard, openListing } from './ListingCard';
 
 function PriceChange({ favorite: { price, unit, savedPrice, savedUnit } }: { favorite: Favorite }) {

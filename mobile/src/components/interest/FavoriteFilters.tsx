@@ -1,9 +1,10 @@
-import { type Category, SEARCH_TEXT_MAX } from '@mercado-textil/domain';
+import type { Category } from '@mercado-textil/domain';
+import { SEARCH_TEXT_MAX } from '@mercado-textil/domain/api/searchLimits';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
-import { SearchField } from '..';
 import { CategoryStrip } from '../browse/CategoryStrip';
+import { SearchField } from '../kit';
 
 interface FavoriteFiltersProps {
     text: string;

@@ -1,13 +1,13 @@
 import type { ListingCard } from '@mercado-textil/domain';
 import { onlineManager } from '@tanstack/react-query';
-import { useIsFavorite } from '../../hooks/useMarks';
+import { useIsFavorite } from '../../hooks/interest/useMarks';
 import { useOnline } from '../../hooks/useOnline';
 import { currentTexts, useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
 import { setFavorite } from '../../services/favorites';
 import { haptics } from '../../services/haptics';
+import { requireAccount } from '../../services/navigation/signInFlow';
 import { currentUser, useUser } from '../../stores/session';
-import { IconButton, toast } from '..';
+import { IconButton, toast } from '../kit';
 
 function change(listingId: string, saved: boolean): void {
     const { common, favorites } = currentTexts();

@@ -1,9 +1,10 @@
 import type { ListingCard as Card } from '@mercado-textil/domain';
 import { type ReactNode, memo } from 'react';
-import { useIsContacted } from '../../hooks/useMarks';
+import { useIsContacted } from '../../hooks/interest/useMarks';
 import { useTexts } from '../../i18n';
-import { navigationRef } from '../../navigation/navigationRef';
-import { ListingCardView, Pill } from '..';
+import { navigationRef } from '../../services/navigation/navigationRef';
+import { Pill } from '../kit';
+import { ListingCardView } from '../listing/ListingCardView';
 import { Heart } from './Heart';
 
 /** The card goes along, so that the screen has something to show at once. */

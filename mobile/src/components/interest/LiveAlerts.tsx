@@ -1,8 +1,9 @@
-import { type Notification, UNREAD_CAP } from '@mercado-textil/domain';
+import type { Notification } from '@mercado-textil/domain';
+import { UNREAD_CAP } from '@mercado-textil/domain/api/interest.api';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { currentTexts } from '../../i18n';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef } from '../../services/navigation/navigationRef';
 import { latestNotificationQuery, refreshAfter } from '../../services/notifications';
 import { localPushGateway } from '../../services/push/localPushGateway';
 import type { PushGateway } from '../../services/push/PushGateway';

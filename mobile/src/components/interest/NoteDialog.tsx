@@ -1,9 +1,11 @@
-import { type Favorite, api, cutText } from '@mercado-textil/domain';
+import type { Favorite } from '@mercado-textil/domain';
+import { api } from '@mercado-textil/domain/api';
+import { cutText } from '@mercado-textil/domain/text';
 import { useForm } from '../../hooks/useForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { saveNote } from '../../services/favorites';
-import { Button, Dialog, ErrorBox, TextField, confirm } from '..';
+import { Button, Dialog, ErrorBox, TextField, confirm } from '../kit';
 
 // A whole title would push Save under the keyboard.
 const TITLE_SHOWN = 22;

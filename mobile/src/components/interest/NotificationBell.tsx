@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTexts } from '../../i18n';
-import { requireAccount } from '../../navigation/signInFlow';
+import { requireAccount } from '../../services/navigation/signInFlow';
 import { latestNotificationQuery } from '../../services/notifications';
-import { IconButton } from '..';
+import { IconButton } from '../kit';
 
 /** For the brand gradient. */
 export function NotificationBell() {

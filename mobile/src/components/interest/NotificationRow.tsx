@@ -4,7 +4,7 @@ import { size, space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
-import { Card, IconDisc, Pill, Pressable, Skeleton, SkeletonGroup, Text } from '..';
+import { Card, IconDisc, Pill, Pressable, Skeleton, SkeletonGroup, Text } from '../kit';
 import { NOTIFICATION_LOOKS } from './notificationLook';
 import { openNotification } from './openNotification';
 

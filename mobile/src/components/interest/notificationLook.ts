@@ -1,6 +1,6 @@
 import type { NotificationType } from '@mercado-textil/domain';
 import type { Tone } from '../../constants/theme';
-import type { IconName } from '..';
+import type { IconName } from '../kit';
 
 export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
     favorite: { icon: 'heart-outline', tone: 'brand' },

@@ -1,5 +1,5 @@
 import type { Notification } from '@mercado-textil/domain';
-import { goToTab, navigationRef } from '../../navigation/navigationRef';
+import { goToTab, navigationRef } from '../../services/navigation/navigationRef';
 import { markRead } from '../../services/notifications';
 
 /** Goes to where the member can act on it. */

@@ -1,24 +1,19 @@
-import {
-    CONDITION_NAMES,
-    type ListingCard,
-    PRICE_TO_AGREE,
-    formatMoney,
-    formatQuantity,
-    perUnit,
-    stateName,
-} from '@mercado-textil/domain';
+import type { ListingCard } from '@mercado-textil/domain';
+import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit } from '@mercado-textil/domain/amounts';
+import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
+import { stateName } from '@mercado-textil/domain/states';
 import { type ReactNode, memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLargeText, useTextScale } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Pill, VerifiedBadge } from '../Pill';
-import { Pressable } from '../Pressable';
-import { Divider } from '../Row';
-import { Skeleton, SkeletonGroup } from '../Skeleton';
-import { Text } from '../Text';
+import { Card } from '../kit/Card';
+import { Icon } from '../kit/Icon';
+import { Pill, VerifiedBadge } from '../kit/Pill';
+import { Pressable } from '../kit/Pressable';
+import { Divider } from '../kit/Row';
+import { Skeleton, SkeletonGroup } from '../kit/Skeleton';
+import { Text } from '../kit/Text';
 import { STATUS_TONES } from './categoryLook';
 import { ListingThumbnail } from './ListingThumbnail';
 

@@ -2,8 +2,8 @@ import type { ListingCard } from '@mercado-textil/domain';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TONES, opacity, radius } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon } from '../Icon';
-import { Image } from '../Image';
+import { Icon } from '../kit/Icon';
+import { Image } from '../kit/Image';
 import { CATEGORY_LOOKS } from './categoryLook';
 
 interface ListingThumbnailProps extends Pick<ListingCard, 'thumbnail' | 'category'> {

@@ -9,9 +9,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { errorMessage } from '../../services/ApiError';
 import { cheapToReload } from '../../services/queryClient';
-import { Button } from '../Button';
-import { QueryView } from '../QueryView';
-import { ErrorBox } from '../TipBox';
+import { Button } from '../kit/Button';
+import { QueryView } from '../kit/QueryView';
+import { ErrorBox } from '../kit/TipBox';
 import { ListingCardSkeleton } from './ListingCardView';
 
 // The phones' default. On the web it would be twice this, and every card drawn ahead downloads its picture.

@@ -1,6 +1,6 @@
 import type { Category, ListingStatus } from '@mercado-textil/domain';
 import type { Tone } from '../../constants/theme';
-import type { IconName } from '../Icon';
+import type { IconName } from '../kit/Icon';
 
 export const CATEGORY_LOOKS: Record<Category, { icon: IconName; tone: Tone }> = {
     machinery: { icon: 'cog-outline', tone: 'info' },

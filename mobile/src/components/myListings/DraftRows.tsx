@@ -6,10 +6,10 @@ import type { ListingActions } from '../../hooks/myListings/useListingActions';
 import { useTexts } from '../../i18n';
 import { myListingsQuery } from '../../services/myListings';
 import { discardDraft, holdsWork } from '../../services/posting/drafts';
-import type { Draft } from '../../services/posting/draftSchema';
 import { useDrafts } from '../../stores/drafts';
+import type { Draft } from '../../stores/draftSchema';
+import { Button, IconButton, Row, RowGroup } from '../kit';
 import { confirmDiscard } from '../posting/DraftStatus';
-import { Button, IconButton, Row, RowGroup } from '..';
 
 interface DraftRowProps {
     title: string;

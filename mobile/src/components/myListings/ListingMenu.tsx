@@ -1,8 +1,9 @@
-import { type Listing, ownerMayMove } from '@mercado-textil/domain';
+import type { Listing } from '@mercado-textil/domain';
+import { ownerMayMove } from '@mercado-textil/domain/listing/status';
 import type { ListingActions } from '../../hooks/myListings/useListingActions';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { ActionSheet } from '..';
+import { ActionSheet } from '../kit';
 
 interface ListingMenuProps {
     listing: Listing;

@@ -6,7 +6,8 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { matchesQuery } from '../../services/myListings';
 import { ListingCard } from '../interest/ListingCard';
-import { Button, ListingCardSkeleton, QueryView, Text } from '..';
+import { Button, QueryView, Text } from '../kit';
+import { ListingCardSkeleton } from '../listing/ListingCardView';
 
 const SHOWN = 3;
 

@@ -1,12 +1,16 @@
-import { type Listing, canRecordSale, formatInterest, isEditable } from '@mercado-textil/domain';
+import type { Listing } from '@mercado-textil/domain';
+import { isEditable } from '@mercado-textil/domain/listing/status';
+import { canRecordSale } from '@mercado-textil/domain/sales/stock';
+import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { ListingActions } from '../../hooks/myListings/useListingActions';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useLanguage, useTexts } from '../../i18n';
-import { type CardAction, CardActions } from '../CardActions';
-import { Icon, IconButton, ListingCardView, Pill, Pressable, Text, TipBox } from '..';
+import { Icon, IconButton, Pill, Pressable, Text, TipBox } from '../kit';
+import { type CardAction, CardActions } from '../kit/CardActions';
+import { ListingCardView } from '../listing/ListingCardView';
 import { StillAvailable, isStale } from './StillAvailable';
 
 export type RowSheet = 'menu' | 'sale' | 'terms';

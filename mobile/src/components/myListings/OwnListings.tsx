@@ -6,11 +6,12 @@ import { space } from '../../constants/theme';
 import { useListingActions } from '../../hooks/myListings/useListingActions';
 import { useMyListings } from '../../hooks/myListings/useMyListings';
 import { useTexts } from '../../i18n';
-import { navigationRef } from '../../navigation/navigationRef';
-import { requireAccount } from '../../navigation/signInFlow';
-import { SHELF_NAMES, useMyListingsView } from '../../stores/myListingsView';
+import { navigationRef } from '../../services/navigation/navigationRef';
+import { requireAccount } from '../../services/navigation/signInFlow';
+import { STATUS_TABS, useMyListingsView } from '../../stores/myListingsView';
+import { EmptyState, SearchField, Segmented } from '../kit';
+import { PagedList } from '../listing/PagedList';
 import { RecordSaleSheet } from '../sales/RecordSaleSheet';
-import { EmptyState, PagedList, SearchField, Segmented } from '..';
 import { DraftRows } from './DraftRows';
 import { ListingMenu } from './ListingMenu';
 import { MatchesPreview } from './MatchesPreview';
@@ -24,7 +25,7 @@ const post = () => requireAccount(() => navigationRef.navigate('Post'));
 
 export function OwnListings({ ownerId }: { ownerId: string }) {
     const words = useTexts().myListings;
-    const { shelf, search, publishedId } = useMyListingsView();
+    const { tab, search, publishedId } = useMyListingsView();
     const { listings, searching, countOf, total, serverDrafts } = useMyListings();
     const actions = useListingActions();
 
@@ -50,7 +51,7 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
         [actions, openSheet, publishedId],
     );
 
-    const emptiness = searching ? 'search' : total === 0 && shelf === 'active' ? 'first' : shelf;
+    const emptiness = searching ? 'search' : total === 0 && tab === 'active' ? 'first' : tab;
     return (
         <>
             <PagedList
@@ -70,13 +71,13 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                         <Segmented
                             tabs
                             label={words.title}
-                            options={SHELF_NAMES.map((value) => ({
+                            options={STATUS_TABS.map((value) => ({
                                 value,
-                                label: words.shelves[value],
+                                label: words.tabs[value],
                                 count: countOf(value) ?? '…',
                             }))}
-                            value={shelf}
-                            onChange={(value) => useMyListingsView.setState({ shelf: value })}
+                            value={tab}
+                            onChange={(value) => useMyListingsView.setState({ tab: value })}
                         />
                     </View>
                 }
@@ -85,7 +86,7 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                         icon={searching ? 'search-outline' : 'pricetags-outline'}
                         {...words.empty[emptiness]}
                         action={
-                            shelf === 'active' && !searching
+                            tab === 'active' && !searching
                                 ? { label: words.empty.post, icon: 'add', onPress: post }
                                 : undefined
                         }

@@ -1,11 +1,11 @@
 import type { User } from '@mercado-textil/domain';
-import { getPathFromState } from '@react-navigation/native';
+import { WEB_APP_PATH } from '@mercado-textil/domain/brand';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
-import { linking } from '../../navigation/linking';
 import { copyText } from '../../services/clipboard';
+import { posterPath } from '../../services/navigation/params/browse';
 import { canShareText, shareText } from '../../services/sharing';
-import { IconButton } from '..';
+import { IconButton } from '../kit';
 
 /** Shares a link to the member's public page, or copies it where the device cannot share. */
 export function SharePageButton({ user: { id, businessName } }: { user: User }) {
@@ -13,7 +13,7 @@ export function SharePageButton({ user: { id, businessName } }: { user: User }) 
     const publicUrl = useServerInfo().data?.publicUrl;
     if (!publicUrl || !businessName) return null;
 
-    const link = publicUrl + getPathFromState({ routes: [{ name: 'Poster', params: { id } }] }, linking.config);
+    const link = `${publicUrl}${WEB_APP_PATH}/${posterPath(id)}`;
     const copy = () => copyText(link, words.copied);
     const share = () => (canShareText() ? shareText(`${words.message(businessName)} ${link}`).catch(copy) : copy());
     return <IconButton icon="share-social-outline" label={words.share} onPress={share} />;

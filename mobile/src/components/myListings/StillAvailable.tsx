@@ -1,10 +1,11 @@
-import { type Listing, STALE_AFTER_DAYS } from '@mercado-textil/domain';
+import type { Listing } from '@mercado-textil/domain';
+import { STALE_AFTER_DAYS } from '@mercado-textil/domain/interest/reminders';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import type { ListingActions } from '../../hooks/myListings/useListingActions';
 import { useOnline } from '../../hooks/useOnline';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
-import { Chip, ChipRow, TipBox } from '..';
+import { Chip, ChipRow, TipBox } from '../kit';
 
 export const isStale = ({ status, confirmedAt }: Listing) =>
     status === 'active' && differenceInDays(Date.now(), confirmedAt) >= STALE_AFTER_DAYS;

@@ -4,8 +4,8 @@ import { space } from '../../constants/theme';
 import { useTermsForm } from '../../hooks/myListings/useTermsForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
+import { Button, ErrorBox, Sheet, Text } from '../kit';
 import { PriceField, QuantityField } from '../posting/TermFields';
-import { Button, ErrorBox, Sheet, Text } from '..';
 
 function TermsForm({ listing, onSaved }: { listing: Listing; onSaved: () => void }) {
     const { common, myListings } = useTexts();

@@ -1,9 +1,11 @@
-import { INPUT_PROBLEMS, PRICE_PLACES, amountToText, parseAmount } from '@mercado-textil/domain';
+import { PRICE_PLACES } from '@mercado-textil/domain/amounts';
+import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
+import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
-import { Chip, ChipRow } from '../Chip';
-import { TextField, type TextFieldProps } from '../TextField';
+import { Chip, ChipRow } from '../kit/Chip';
+import { TextField, type TextFieldProps } from '../kit/TextField';
 
 // "12." and "1," are on their way to an amount, and are not scolded yet.
 const UNFINISHED = /\d[.,]$/;

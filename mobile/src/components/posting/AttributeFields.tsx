@@ -1,13 +1,15 @@
-import { type Attribute, attributesFor, formatAttribute, formatQuantity, type Unit } from '@mercado-textil/domain';
+import type { Attribute, Unit } from '@mercado-textil/domain';
+import { formatQuantity } from '@mercado-textil/domain/amounts';
+import { attributesFor, formatAttribute } from '@mercado-textil/domain/listing/attributes';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { readForm, unitOf } from '../../services/posting/draftForm';
-import { Card, Chip, ChipRow, Divider, Field, FoldRow, SwitchRow, TextField } from '..';
-import { Findable } from './Findable';
+import { Card, Chip, ChipRow, Divider, Field, FoldRow, SwitchRow, TextField } from '../kit';
 import { AmountField } from './AmountField';
+import { Findable } from './Findable';
 
 const EXAMPLES_SHOWN = 3;
 

@@ -1,13 +1,14 @@
-import { FAILURES, type User } from '@mercado-textil/domain';
+import type { User } from '@mercado-textil/domain';
+import { FAILURES } from '@mercado-textil/domain/api';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { size } from '../../constants/theme';
 import { refusalOf, useOpenDraft } from '../../hooks/posting/useOpenDraft';
 import { useLanguage, useTexts } from '../../i18n';
-import type { PostParams } from '../../navigation/routes/posting.routes';
 import { listingQuery } from '../../services/listings';
+import type { PostParams } from '../../services/navigation/params/posting';
 import { useDraft } from '../../stores/drafts';
-import { EmptyState, QueryView, Screen, Skeleton, SkeletonGroup } from '..';
+import { EmptyState, QueryView, Screen, Skeleton, SkeletonGroup } from '../kit';
 import { Wizard } from './Wizard';
 
 const skeleton = (

@@ -1,11 +1,13 @@
-import { cleanLine, hidePhones } from '@mercado-textil/domain';
+import { hidePhones } from '@mercado-textil/domain/input/hidePhones';
+import { cleanLine } from '@mercado-textil/domain/text';
 import { usePhotoUri } from '../../hooks/posting/usePhotoUri';
 import { useTexts } from '../../i18n';
 import { readForm } from '../../services/posting/draftForm';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import type { Draft } from '../../services/posting/draftSchema';
+import type { Draft } from '../../stores/draftSchema';
 import { useUser } from '../../stores/session';
-import { Field, ListingCardView } from '..';
+import { Field } from '../kit';
+import { ListingCardView } from '../listing/ListingCardView';
 
 /** The card as buyers will see it. */
 export function DraftPreview({ draft }: { draft: Draft }) {

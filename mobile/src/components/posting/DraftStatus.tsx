@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { FIXED_TEXT_SCALE_MAX, space } from '../../constants/theme';
 import { currentTexts, useTexts } from '../../i18n';
 import { discardDraft, holdsWork, newDraft } from '../../services/posting/drafts';
-import type { Draft } from '../../services/posting/draftSchema';
 import { useDraftStorage } from '../../stores/drafts';
-import { Button, ErrorBox, Icon, Text, confirm } from '..';
+import type { Draft } from '../../stores/draftSchema';
+import { Button, ErrorBox, Icon, Text, confirm } from '../kit';
 
 export function confirmDiscard(): Promise<boolean> {
     const words = currentTexts().posting.draft;

@@ -1,8 +1,11 @@
-import { CATEGORIES, CATEGORY_NAMES, type Category, KINDS } from '@mercado-textil/domain';
+import type { Category } from '@mercado-textil/domain';
+import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
+import { CATEGORIES, KINDS } from '@mercado-textil/domain/listing/terms';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { SubcategoryPicker } from '../browse/SubcategoryPicker';
-import { CATEGORY_LOOKS, ChoiceTiles, Field, Segmented } from '..';
+import { ChoiceTiles, Field, Segmented } from '../kit';
+import { CATEGORY_LOOKS } from '../listing/categoryLook';
 import { Findable } from './Findable';
 import { PasteAdvert } from './PasteAdvert';
 

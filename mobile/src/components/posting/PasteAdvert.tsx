@@ -1,10 +1,12 @@
-import { type AdvertProduct, type Language, formatMoney, perUnit, stateName } from '@mercado-textil/domain';
+import type { AdvertProduct, Language } from '@mercado-textil/domain';
+import { formatMoney, perUnit } from '@mercado-textil/domain/amounts';
+import { stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { usePastedAdvert } from '../../hooks/posting/usePastedAdvert';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
-import { ActionSheet, Button, type MenuAction, Text, TextField, TipBox } from '..';
+import { ActionSheet, Button, type MenuAction, Text, TextField, TipBox } from '../kit';
 
 const priceOf = ({ price, unit }: AdvertProduct, language: Language) =>
     price === undefined ? undefined : `${formatMoney(price)} ${unit ? perUnit(unit, language) : ''}`.trim();

@@ -5,9 +5,9 @@ import { useTapGuard } from '../../hooks/posting/useTapGuard';
 import { useTexts } from '../../i18n';
 import { movePhoto, removePhoto } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import type { Draft, DraftPhoto } from '../../services/posting/draftSchema';
 import { retryUploads } from '../../services/posting/uploads';
-import { ActionSheet, type IconName } from '..';
+import type { Draft, DraftPhoto } from '../../stores/draftSchema';
+import { ActionSheet, type IconName } from '../kit';
 import { PhotoTile } from './PhotoTile';
 
 /** The draft's photos in order. A menu moves them, since dragging is hard with one hand or a screen reader. */

@@ -1,13 +1,13 @@
-import { Image } from '../Image';
 import { StyleSheet, View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { usePhotoUri } from '../../hooks/posting/usePhotoUri';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import type { DraftPhoto } from '../../services/posting/draftSchema';
 import { useTransfers } from '../../services/posting/uploads';
-import { Button, Icon, Pill, Pressable, Text } from '..';
+import type { DraftPhoto } from '../../stores/draftSchema';
+import { Button, Icon, Pill, Pressable, Text } from '../kit';
+import { Image } from '../kit/Image';
 
 interface PhotoTileProps {
     photo: DraftPhoto;

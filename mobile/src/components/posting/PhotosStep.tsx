@@ -1,4 +1,4 @@
-import { MAX_PHOTOS } from '@mercado-textil/domain';
+import { MAX_PHOTOS } from '@mercado-textil/domain/listing/terms';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { useTexts } from '../../i18n';
 import type { PhotoSource } from '../../services/photoPicker';
 import { choosePhotos, roomForPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import { Button, ErrorBox, Icon, Pressable, Text, TipBox } from '..';
+import { Button, ErrorBox, Icon, Pressable, Text, TipBox } from '../kit';
 import { Findable } from './Findable';
 import { PhotoGrid } from './PhotoGrid';
 import { PHOTO_SOURCES } from './photoSources';

@@ -1,15 +1,9 @@
-import {
-    PRICE_BASIS_NAMES,
-    type PriceQuestion,
-    type Unit,
-    amountToText,
-    formatMoney,
-    formatPrice,
-    perUnit,
-} from '@mercado-textil/domain';
+import type { PriceQuestion, Unit } from '@mercado-textil/domain';
+import { PRICE_BASIS_NAMES, formatMoney, formatPrice, perUnit } from '@mercado-textil/domain/amounts';
+import { amountToText } from '@mercado-textil/domain/input/amount';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
-import { Chip, ChipRow, TipBox } from '..';
+import { Chip, ChipRow, TipBox } from '../kit';
 
 interface PriceQuestionBoxProps extends Pick<StepProps, 'change'> {
     question: PriceQuestion;

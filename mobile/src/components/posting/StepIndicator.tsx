@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { Icon, Pressable, Text } from '..';
+import { Icon, Pressable, Text } from '../kit';
 
 // Four names share one line.
 const TEXT_SCALE_MAX = 1.5;

@@ -1,11 +1,5 @@
-import {
-    PRICE_TO_AGREE,
-    type Unit,
-    formatPrice,
-    formatQuantity,
-    quantityPlaces,
-    unitName,
-} from '@mercado-textil/domain';
+import type { Unit } from '@mercado-textil/domain';
+import { PRICE_TO_AGREE, formatPrice, formatQuantity, quantityPlaces, unitName } from '@mercado-textil/domain/amounts';
 import { useLanguage, useTexts } from '../../i18n';
 import { AmountField } from './AmountField';
 

@@ -1,11 +1,14 @@
-import { CONDITION_NAMES, type Condition, UNITS, capitalized, unitName } from '@mercado-textil/domain';
+import type { Condition } from '@mercado-textil/domain';
+import { unitName } from '@mercado-textil/domain/amounts';
+import { CONDITION_NAMES, UNITS } from '@mercado-textil/domain/listing/terms';
+import { capitalized } from '@mercado-textil/domain/text';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { conditionOf, unitOf } from '../../services/posting/draftForm';
 import { MunicipalityField } from '../account/MunicipalityField';
-import { Field, Segmented, StatePicker } from '..';
-import { Findable } from './Findable';
+import { Field, Segmented, StatePicker } from '../kit';
 import { DraftPreview } from './DraftPreview';
+import { Findable } from './Findable';
 import { PriceQuestionBox } from './PriceQuestionBox';
 import { PriceField, QuantityField } from './TermFields';
 

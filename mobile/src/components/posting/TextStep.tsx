@@ -1,16 +1,12 @@
-import {
-    DESCRIPTION_MAX,
-    HIDDEN_PHONE,
-    TITLE_LENGTH,
-    countCharacters,
-    formatNumber,
-    hidePhones,
-} from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { HIDDEN_PHONE, hidePhones } from '@mercado-textil/domain/input/hidePhones';
+import { DESCRIPTION_MAX, TITLE_LENGTH } from '@mercado-textil/domain/listing/terms';
+import { countCharacters } from '@mercado-textil/domain/text';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useTexts } from '../../i18n';
-import { TextField, TipBox } from '..';
-import { Findable } from './Findable';
+import { TextField, TipBox } from '../kit';
 import { AttributeFields } from './AttributeFields';
+import { Findable } from './Findable';
 
 const COUNT_FROM_SHARE = 0.75;
 

@@ -6,9 +6,9 @@ import type { useWizard } from '../../hooks/posting/useWizard';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import type { Draft } from '../../services/posting/draftSchema';
 import { LAST_STEP, PHOTO_STEP } from '../../services/posting/steps';
-import { Button, ErrorBox } from '..';
+import type { Draft } from '../../stores/draftSchema';
+import { Button, ErrorBox } from '../kit';
 
 interface WizardFooterProps {
     draft: Draft;

@@ -1,21 +1,21 @@
+import type { Listing } from '@mercado-textil/domain';
 import {
-    type Listing,
     formatMoney,
     formatPrice,
     formatQuantity,
     perUnit,
     quantityPlaces,
     unitName,
-} from '@mercado-textil/domain';
+} from '@mercado-textil/domain/amounts';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AmountField } from '../posting/AmountField';
-import { Button, Chip, ErrorBox, Sheet, Text } from '..';
 import { radius, space } from '../../constants/theme';
+import { useSaleForm } from '../../hooks/sales/useSaleForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
-import { useSaleForm } from './useSaleForm';
+import { Button, Chip, ErrorBox, Sheet, Text } from '../kit';
+import { AmountField } from '../posting/AmountField';
 
 const NOT_YET = '—';
 

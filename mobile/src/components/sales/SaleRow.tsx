@@ -1,11 +1,13 @@
-import { type ListingStatistics, type Sale, canDeleteSale, formatMoney, formatQuantity } from '@mercado-textil/domain';
+import type { ListingStatistics, Sale } from '@mercado-textil/domain';
+import { formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
+import { canDeleteSale } from '@mercado-textil/domain/sales/stock';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, Text, confirm, toast } from '..';
 import { size, space } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { deleteSale } from '../../services/sales';
+import { Card, IconButton, Text, confirm, toast } from '../kit';
 
 export function SaleRow({ sale, listing }: { sale: Sale; listing: ListingStatistics['listing'] }) {
     const { common, sales } = useTexts();

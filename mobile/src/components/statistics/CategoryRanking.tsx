@@ -1,8 +1,12 @@
-import { CATEGORY_NAMES, type CategoryFigures, formatNumber, formatTally } from '@mercado-textil/domain';
+import type { CategoryFigures } from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
+import { formatTally } from '@mercado-textil/domain/sales/wording';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_LOOKS, Card, IconDisc, Text } from '..';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
+import { Card, IconDisc, Text } from '../kit';
+import { CATEGORY_LOOKS } from '../listing/categoryLook';
 
 export function CategoryRanking({ categories }: { categories: CategoryFigures[] }) {
     const { statistics } = useTexts();

@@ -1,11 +1,13 @@
-import { type DailyStat, formatInterest, formatNumber } from '@mercado-textil/domain';
+import type { DailyStat } from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Text } from '..';
 import { border, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
+import { Button, Card, Text } from '../kit';
 import { DailyLines } from './DailyLines';
 import { Legend } from './Legend';
 

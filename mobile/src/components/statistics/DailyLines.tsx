@@ -1,12 +1,14 @@
-import { type DailyStat, formatInterest, formatNumber } from '@mercado-textil/domain';
+import type { DailyStat } from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';
-import { Text } from '..';
 import { TYPE_SCALE, border, size, space } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
+import { Text } from '../kit';
 import { SERIES } from './Legend';
 
 const HEIGHT = size.touch * 3;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { Text } from '..';
 import { type ColorName, space } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
+import { Text } from '../kit';
 
 /** The two things that every chart draws. Lines also differ by their dashes, for those who cannot tell the colours. */
 export const SERIES: { name: 'views' | 'contacts'; color: ColorName; dashes?: number[] }[] = [

@@ -1,7 +1,9 @@
-import { type ListingFigures, type Period, formatInterest, formatMoney } from '@mercado-textil/domain';
+import type { ListingFigures, Period } from '@mercado-textil/domain';
+import { formatMoney } from '@mercado-textil/domain/amounts';
+import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { useNavigation } from '@react-navigation/native';
-import { Card, Row } from '..';
 import { useLanguage, useTexts } from '../../i18n';
+import { Card, Row } from '../kit';
 
 export function ListingFiguresRow({ listing, days }: { listing: ListingFigures; days: Period }) {
     const { common, statistics } = useTexts();

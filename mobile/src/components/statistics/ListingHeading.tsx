@@ -1,8 +1,10 @@
-import { type ListingStatistics, formatQuantity } from '@mercado-textil/domain';
+import type { ListingStatistics } from '@mercado-textil/domain';
+import { formatQuantity } from '@mercado-textil/domain/amounts';
 import { StyleSheet, View } from 'react-native';
-import { Pill, STATUS_TONES, Text } from '..';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
+import { Pill, Text } from '../kit';
+import { STATUS_TONES } from '../listing/categoryLook';
 
 export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) {
     const { common } = useTexts();

@@ -1,7 +1,7 @@
 import type { Statistics } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Card, Row, Text } from '..';
 import { useTexts } from '../../i18n';
+import { Card, Row, Text } from '../kit';
 import { CategoryRanking } from './CategoryRanking';
 import { StateChart } from './StateChart';
 import { Totals } from './Totals';

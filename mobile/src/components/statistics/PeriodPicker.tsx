@@ -1,6 +1,7 @@
-import { PERIODS, type Period } from '@mercado-textil/domain';
-import { Segmented } from '..';
+import type { Period } from '@mercado-textil/domain';
+import { PERIODS } from '@mercado-textil/domain/api/statistics.api';
 import { useTexts } from '../../i18n';
+import { Segmented } from '../kit';
 
 export function PeriodPicker({ value, onChange }: { value: Period; onChange: (days: Period) => void }) {
     const { statistics } = useTexts();

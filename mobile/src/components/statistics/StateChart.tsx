@@ -1,11 +1,13 @@
-import { type StateFigures, formatInterest, formatNumber, originName } from '@mercado-textil/domain';
+import type { StateFigures } from '@mercado-textil/domain';
+import { formatNumber } from '@mercado-textil/domain/amounts';
+import { formatInterest, originName } from '@mercado-textil/domain/sales/wording';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Button, Card, Text } from '..';
 import { space } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
+import { Button, Card, Text } from '../kit';
 import { Legend, SERIES } from './Legend';
 
 const SHOWN_AT_FIRST = 6;

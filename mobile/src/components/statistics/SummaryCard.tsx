@@ -1,9 +1,10 @@
-import { DEFAULT_PERIOD, type SummaryStatus } from '@mercado-textil/domain';
+import type { SummaryStatus } from '@mercado-textil/domain';
+import { DEFAULT_PERIOD } from '@mercado-textil/domain/api/statistics.api';
 import { StyleSheet, View } from 'react-native';
-import { Card, EmptyState, Pill, Text } from '..';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
+import { Card, EmptyState, Pill, Text } from '../kit';
 import { SummaryMarkdown } from './SummaryMarkdown';
 
 const ICONS = { model: 'sparkles-outline', rules: 'bulb-outline' } as const;

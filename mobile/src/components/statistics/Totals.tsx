@@ -1,9 +1,10 @@
-import { type Figures, formatMoney, formatNumber } from '@mercado-textil/domain';
+import type { Figures } from '@mercado-textil/domain';
+import { formatMoney, formatNumber } from '@mercado-textil/domain/amounts';
 import { View } from 'react-native';
-import { BrandGradient, Text } from '..';
 import { border, radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
+import { BrandGradient, Text } from '../kit';
 
 function Figure({ label, value, large }: { label: string; value: string; large?: boolean }) {
     return (

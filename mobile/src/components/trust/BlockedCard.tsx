@@ -1,10 +1,10 @@
 import type { Block } from '@mercado-textil/domain';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
-import { Avatar, Card, Row } from '..';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { unblock } from '../../services/blocks';
-import { CardActions } from '../CardActions';
+import { Avatar, Card, Row } from '../kit';
+import { CardActions } from '../kit/CardActions';
 
 export function BlockedCard({ block: { blocked, createdAt } }: { block: Block }) {
     const texts = useTexts().trust.blocks;

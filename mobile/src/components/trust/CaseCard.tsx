@@ -1,12 +1,12 @@
-import { FAILURES } from '@mercado-textil/domain';
+import { FAILURES } from '@mercado-textil/domain/api';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useLanguage } from '../../i18n';
 import { useUser } from '../../stores/session';
-import { Card, TipBox } from '..';
-import { type CardAction, CardActions } from '../CardActions';
+import { Card, TipBox } from '../kit';
+import { type CardAction, CardActions } from '../kit/CardActions';
 
 interface CaseCardProps {
     /** Whom the case is about. */

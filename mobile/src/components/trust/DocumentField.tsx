@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { PHOTO_SOURCES } from '../posting/photoSources';
-import { Button, Field } from '..';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import type { UploadFile } from '../../services/filePart';
 import { type PhotoSource, type PickedPhoto, pickPhoto } from '../../services/photoPicker';
+import { Button, Field } from '../kit';
+import { PHOTO_SOURCES } from '../posting/photoSources';
 import { DocumentPicture } from './DocumentPicture';
 
 export function DocumentField({ value, onChange }: { value?: UploadFile; onChange: (file: UploadFile) => void }) {

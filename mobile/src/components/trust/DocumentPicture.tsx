@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { IconButton } from '..';
 import { border, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { KEYBOARD_SCROLLABLE } from '../keyboardScrollable';
+import { IconButton } from '../kit';
+import { KEYBOARD_SCROLLABLE } from '../kit/keyboardScrollable';
 
 export const DOCUMENT_HEIGHT = size.thumbnail * 2;
 const ENLARGED_WIDTH = size.page * 1.5;

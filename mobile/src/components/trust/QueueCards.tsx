@@ -1,10 +1,11 @@
 import type { HiddenListing, PendingVerification, ReportCase, ReviewedListing, Standing } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Divider, ListingThumbnail, Pill, Row, Text } from '..';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
+import { Avatar, Divider, Pill, Row, Text } from '../kit';
+import { ListingThumbnail } from '../listing/ListingThumbnail';
 import { CaseCard } from './CaseCard';
 import { decisionAction } from './decisionAction';
 

@@ -1,9 +1,10 @@
-import { type PendingVerification, api } from '@mercado-textil/domain';
+import type { PendingVerification } from '@mercado-textil/domain';
 import { type ReactElement, useState } from 'react';
-import { EmptyState, PagedList, Sheet, SkeletonGroup } from '..';
-import { type QueueLoader, type QueueName, useModerationQueue } from '../../hooks/useModerationQueue';
+import { type QueueLoader, type QueueName, useModerationQueue } from '../../hooks/trust/useModerationQueue';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
+import { EmptyState, Sheet, SkeletonGroup } from '../kit';
+import { PagedList } from '../listing/PagedList';
 import { HiddenCard, ReportCard, SuspendedCard, VerificationCard } from './QueueCards';
 import { ReviewForm } from './ReviewForm';
 
@@ -28,7 +29,7 @@ function Queue<Item extends { id: string }>({ name, load, renderItem }: QueuePro
 export const ReportQueue = () => (
     <Queue
         name="reports"
-        load={(page) => call(api.reportCases, page)}
+        load={(page) => call('reportCases', page)}
         renderItem={(reportCase) => <ReportCard reportCase={reportCase} />}
     />
 );
@@ -36,7 +37,7 @@ export const ReportQueue = () => (
 export const HiddenQueue = () => (
     <Queue
         name="hidden"
-        load={(page) => call(api.hiddenListings, page)}
+        load={(page) => call('hiddenListings', page)}
         renderItem={(listing) => <HiddenCard listing={listing} />}
     />
 );
@@ -44,7 +45,7 @@ export const HiddenQueue = () => (
 export const SuspendedQueue = () => (
     <Queue
         name="suspended"
-        load={(page) => call(api.suspendedMembers, page)}
+        load={(page) => call('suspendedMembers', page)}
         renderItem={(member) => <SuspendedCard member={member} />}
     />
 );
@@ -57,7 +58,7 @@ export function VerificationQueue() {
         <>
             <Queue
                 name="verifications"
-                load={(page) => call(api.pendingVerifications, page)}
+                load={(page) => call('pendingVerifications', page)}
                 renderItem={(request) => (
                     <VerificationCard request={request} onReview={() => setReview({ request, visible: true })} />
                 )}

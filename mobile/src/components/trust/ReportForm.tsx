@@ -1,12 +1,14 @@
-import { REPORT_REASONS, type ReportReason, api } from '@mercado-textil/domain';
+import type { ReportReason } from '@mercado-textil/domain';
+import { api } from '@mercado-textil/domain/api';
+import { REPORT_REASONS } from '@mercado-textil/domain/api/trust.api';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ErrorBox, Field, Icon, Row, TextField, toast } from '..';
 import { space } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
+import { Button, ErrorBox, Field, Icon, Row, TextField, toast } from '../kit';
 
 export interface ReportAnswers {
     reason: ReportReason | null;
@@ -33,7 +35,7 @@ export function ReportForm({ targetUserId, listingId, initial, onChange, onSent 
 
     const send = () =>
         form.submit(async (report) => {
-            await call(api.report, { body: { ...report, targetUserId, listingId } });
+            await call('report', { body: { ...report, targetUserId, listingId } });
             toast.success(texts.sent);
             onSent();
         });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
-import { Sheet, confirm } from '..';
+import { Sheet, confirm } from '../kit';
 import { type ReportAnswers, ReportForm } from './ReportForm';
 
 const BLANK: ReportAnswers = { reason: null, note: '' };

@@ -1,14 +1,15 @@
-import { type PendingVerification, api, verificationReview } from '@mercado-textil/domain';
+import type { PendingVerification } from '@mercado-textil/domain';
+import { verificationReview } from '@mercado-textil/domain/api/trust.api';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ErrorBox, QueryView, Skeleton, SkeletonGroup, TextField, toast } from '..';
 import { space } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
 import { refreshModeration } from '../../services/moderation';
+import { Button, ErrorBox, QueryView, Skeleton, SkeletonGroup, TextField, toast } from '../kit';
 import { DOCUMENT_HEIGHT, DocumentPicture } from './DocumentPicture';
 import { RfcLine } from './QueueCards';
 
@@ -29,7 +30,7 @@ export function ReviewForm({ request, onReviewed }: { request: PendingVerificati
     const [verdict, setVerdict] = useState<Verdict>();
     const document = useQuery({
         queryKey: ['document', request.id],
-        queryFn: ({ signal }) => call(api.verificationDocument, { params, signal }),
+        queryFn: ({ signal }) => call('verificationDocument', { params, signal }),
         // Fetched once, and forgotten as soon as the sheet closes.
         staleTime: 'static',
         gcTime: 0,
@@ -38,7 +39,7 @@ export function ReviewForm({ request, onReviewed }: { request: PendingVerificati
     const review = (status: Verdict) =>
         form.submit(async ({ note }) => {
             setVerdict(status);
-            await call(api.reviewVerification, { params, body: { status, note } }).finally(refreshModeration);
+            await call('reviewVerification', { params, body: { status, note } }).finally(refreshModeration);
             toast.success(texts.reviewed[status]);
             onReviewed();
         });

@@ -1,8 +1,8 @@
 import { type ComponentType, useState } from 'react';
 import { useTexts } from '../../i18n';
+import { toast } from '../../services/toast';
 import { useUser } from '../../stores/session';
-import { toast } from '../../stores/toast';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../kit/IconButton';
 import type { TrustSheetsProps, TrustTarget } from './TrustSheets';
 
 /** The "…" button of a listing or a poster's page. It shows nothing on one's own. */

@@ -1,13 +1,13 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActionSheet } from '..';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { navigationRef } from '../../navigation/navigationRef';
-import { requireAccount } from '../../navigation/signInFlow';
 import { block } from '../../services/blocks';
 import type { Decision } from '../../services/moderation';
+import { navigationRef } from '../../services/navigation/navigationRef';
+import { requireAccount } from '../../services/navigation/signInFlow';
 import { currentUser, useUser } from '../../stores/session';
+import { ActionSheet } from '../kit';
 import { decisionAction } from './decisionAction';
 import { ReportSheet } from './ReportSheet';
 

@@ -1,13 +1,14 @@
-import { type VerificationRequest, verificationInput } from '@mercado-textil/domain';
+import type { VerificationRequest } from '@mercado-textil/domain';
+import { verificationInput } from '@mercado-textil/domain/api/trust.api';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
-import { Button, ErrorBox, Screen, Text, TextField, TipBox, VerifiedBadge } from '..';
 import { space } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import type { UploadFile } from '../../services/filePart';
+import { Button, ErrorBox, Screen, Text, TextField, TipBox, VerifiedBadge } from '../kit';
 import { DocumentField } from './DocumentField';
 
 interface VerificationFormProps {

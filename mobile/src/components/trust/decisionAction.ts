@@ -1,6 +1,6 @@
 import { currentTexts } from '../../i18n';
 import { type Decision, decide } from '../../services/moderation';
-import type { IconName, MenuAction } from '..';
+import type { IconName, MenuAction } from '../kit';
 
 const ICONS: Record<Decision, IconName> = {
     dismiss: 'close-circle-outline',

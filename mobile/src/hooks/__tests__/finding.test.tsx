@@ -6,12 +6,12 @@ import { currentRoute, renderScreen, renderWithProviders, signInAs } from '../..
 import { sampleCard } from '../../../testing/samples';
 import { SaveSearchChip } from '../../components/browse/SaveSearchChip';
 import HomeScreen from '../../screens/tabs/HomeScreen';
-import { NO_FILTERS } from '../../services/browse/filters';
+import { NO_FILTERS } from '../../utils/searchFilters';
 import { keepFirstPage, resultsQuery } from '../../services/browse/queries';
 import { queryClient } from '../../services/queryClient';
 import { forgetSearches, searchFor, setSearch, useSearch } from '../../stores/search';
-import { useFilterForm } from '../useFilterForm';
-import { useSuggestions } from '../useSuggestions';
+import { useFilterForm } from '../browse/useFilterForm';
+import { useSuggestions } from '../browse/useSuggestions';
 
 const server = localServer();
 const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;

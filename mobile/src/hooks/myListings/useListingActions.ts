@@ -1,4 +1,4 @@
-import { type Listing, type ListingChanges, api } from '@mercado-textil/domain';
+import type { Listing, ListingChanges } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTexts } from '../../i18n';
@@ -9,7 +9,8 @@ import { discardDraft } from '../../services/posting/drafts';
 import { queryClient } from '../../services/queryClient';
 import { confirm } from '../../stores/dialog';
 import { slotOf } from '../../stores/drafts';
-import { type ToastAction, toast } from '../../stores/toast';
+import { toast } from '../../services/toast';
+import type { ToastAction } from '../../stores/toast';
 
 export type ListingActions = ReturnType<typeof useListingActions>;
 
@@ -74,7 +75,7 @@ export function useListingActions() {
             },
             async remove(listing: Listing) {
                 if (!(await agrees(words.deleteQuestion, listing, true))) return;
-                const removal = call(api.deleteListing, { params: { id: listing.id } }).then(
+                const removal = call('deleteListing', { params: { id: listing.id } }).then(
                     () => void refreshListings(),
                 );
                 if (await attempt(removal, words.done.deleted)) await dropEdit(listing);

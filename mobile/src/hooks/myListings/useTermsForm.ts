@@ -1,17 +1,12 @@
-import {
-    type Listing,
-    type ListingChanges,
-    PRICE_PLACES,
-    amountToText,
-    parseAmount,
-    quantityPlaces,
-    typedField,
-} from '@mercado-textil/domain';
+import type { Listing, ListingChanges } from '@mercado-textil/domain';
+import { PRICE_PLACES, quantityPlaces } from '@mercado-textil/domain/amounts';
+import { typedField } from '@mercado-textil/domain/api/fields';
+import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useTexts } from '../../i18n';
 import { StaleStock, changeListing } from '../../services/posting/changeListing';
-import { toast } from '../../stores/toast';
+import { toast } from '../../services/toast';
 import { useForm } from '../useForm';
 
 const optionalAmount = (places: number) =>

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { recoverPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import type { Draft } from '../../services/posting/draftSchema';
 import { retryUploads, useTransfers } from '../../services/posting/uploads';
+import type { Draft } from '../../stores/draftSchema';
 
 /** Keeps a draft's photos uploading on every step, and says where they stand. */
 export function useDraftUploads(draft: Draft): 'done' | 'pending' | 'failed' {

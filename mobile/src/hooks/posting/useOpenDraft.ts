@@ -1,11 +1,12 @@
-import { type Listing, type User, isEditable } from '@mercado-textil/domain';
+import type { Listing, User } from '@mercado-textil/domain';
+import { isEditable } from '@mercado-textil/domain/listing/status';
 import { useEffect, useState } from 'react';
 import { currentTexts } from '../../i18n';
-import type { PostParams } from '../../navigation/routes/posting.routes';
+import type { PostParams } from '../../services/navigation/params/posting';
 import { copyDraft, discardDraft, editDraft, holdsWork, newDraft } from '../../services/posting/drafts';
-import type { Draft } from '../../services/posting/draftSchema';
 import { confirm } from '../../stores/dialog';
 import { findDraft, slotOf, storeDraft, useDraftStorage } from '../../stores/drafts';
+import type { Draft } from '../../stores/draftSchema';
 
 /** Dismissing the question keeps the draft. */
 function mayReplace({ form }: Draft): Promise<boolean> {

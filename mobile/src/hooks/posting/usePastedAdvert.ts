@@ -1,4 +1,5 @@
-import { type Advert, type AdvertProduct, type StateCode, readAdvert } from '@mercado-textil/domain';
+import type { Advert, AdvertProduct, StateCode } from '@mercado-textil/domain';
+import { readAdvert } from '@mercado-textil/domain/advert';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';

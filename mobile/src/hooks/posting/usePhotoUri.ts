@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { DraftPhoto } from '../../services/posting/draftSchema';
 import { openPhoto, useTransfers } from '../../services/posting/uploads';
+import type { DraftPhoto } from '../../stores/draftSchema';
 
 /** What to draw for a photo: its copy on the device, which costs no data and shows offline, or else the server's. */
 export function usePhotoUri(photo: DraftPhoto | undefined): string | null {

@@ -5,10 +5,10 @@ import { ApiError, errorMessage } from '../../services/ApiError';
 import { haptics } from '../../services/haptics';
 import { checkForm } from '../../services/posting/draftForm';
 import { photoUrls } from '../../services/posting/drafts';
-import type { Draft, DraftForm } from '../../services/posting/draftSchema';
 import { fieldOf, firstTrouble } from '../../services/posting/steps';
 import { submitDraft } from '../../services/posting/submitDraft';
 import { updateDraft } from '../../stores/drafts';
+import type { Draft, DraftForm } from '../../stores/draftSchema';
 
 /** What every step is given. */
 export interface StepProps {

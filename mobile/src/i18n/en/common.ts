@@ -55,6 +55,7 @@ export const common: typeof source = {
     errors: {
         loadTitle: 'Could not load',
         offline: 'There is no connection. Check your signal or data.',
+        signInRequired: 'Sign in to continue.',
         timeout: 'This is taking too long. Try again.',
         unexpected: 'Something went wrong. Try again.',
         stale: 'The list could not be updated.',

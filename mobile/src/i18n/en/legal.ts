@@ -1,4 +1,4 @@
-import { APP_NAME } from '@mercado-textil/domain';
+import { APP_NAME } from '@mercado-textil/domain/brand';
 import type { legal as source } from '../es/legal';
 
 export const legal: typeof source = {

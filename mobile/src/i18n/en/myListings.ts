@@ -4,7 +4,7 @@ export const myListings: typeof source = {
     title: 'My listings',
     guestMessage: 'Post what you sell or need for free, with no commission.',
     search: 'Search my listings',
-    shelves: { active: 'Active', sold: 'Sold', paused: 'Paused' },
+    tabs: { active: 'Active', sold: 'Sold', paused: 'Paused' },
     empty: {
         first: { title: 'Post your first listing', message: 'It is free, takes a minute, and there is no commission.' },
         active: { title: 'You have no active listings', message: 'Post a new one or resume a paused one.' },

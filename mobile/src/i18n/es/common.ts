@@ -59,6 +59,7 @@ export const common = {
     errors: {
         loadTitle: 'No se pudo cargar',
         offline: 'No hay conexión. Revisa tu señal o tus datos.',
+        signInRequired: 'Inicia sesión para continuar.',
         timeout: 'Está tardando demasiado. Inténtalo de nuevo.',
         unexpected: 'Algo falló. Inténtalo de nuevo.',
         stale: 'No se pudo actualizar la lista.',

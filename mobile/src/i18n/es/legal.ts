@@ -1,4 +1,4 @@
-import { APP_NAME } from '@mercado-textil/domain';
+import { APP_NAME } from '@mercado-textil/domain/brand';
 
 // Not in the dictionary's index, so that the web fetches these pages only with their screen.
 export const legal = {

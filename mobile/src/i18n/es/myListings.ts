@@ -2,7 +2,7 @@ export const myListings = {
     title: 'Mis anuncios',
     guestMessage: 'Publica gratis lo que vendes o lo que buscas, sin comisiones.',
     search: 'Buscar en mis anuncios',
-    shelves: { active: 'Activos', sold: 'Vendidos', paused: 'Pausados' },
+    tabs: { active: 'Activos', sold: 'Vendidos', paused: 'Pausados' },
     empty: {
         first: { title: 'Publica tu primer anuncio', message: 'Es gratis, toma un minuto y no cobramos comisión.' },
         active: { title: 'No tienes anuncios activos', message: 'Publica uno nuevo o reanuda uno pausado.' },

@@ -1,11 +1,11 @@
 import { findFocusedRoute } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentRoute, renderWithProviders, signInAs } from '../../../testing/render';
-import { Button } from '../../components';
+import { Button } from '../../components/kit';
 import { usePreferences } from '../../stores/preferences';
 import { linking } from '../linking';
-import { navigationRef } from '../navigationRef';
-import { cancelSignIn, finishSignIn, requireAccount } from '../signInFlow';
+import { navigationRef } from '../../services/navigation/navigationRef';
+import { cancelSignIn, finishSignIn, requireAccount } from '../../services/navigation/signInFlow';
 
 const stack = () => navigationRef.getRootState().routes.map(({ name }) => name);
 

@@ -1,16 +1,7 @@
 import WelcomeScreen from '../../screens/auth/WelcomeScreen';
+import type { AccountParams } from '../../services/navigation/params/account';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
-
-export type AccountParams = {
-    Welcome: undefined;
-    CodeEntry: { phone: string };
-    EmailSignIn: undefined;
-    PasswordReset: { email?: string } | undefined;
-    ProfileSetup: undefined;
-    EditProfile: undefined;
-    Legal: { page: 'terms' | 'privacy' };
-};
 
 export const accountScreens: ScreenTable<AccountParams> = {
     Welcome: { screen: WelcomeScreen, path: 'entrar', fromBelow: true },

@@ -1,23 +1,16 @@
+import { type BrowseParams, posterPath } from '../../services/navigation/params/browse';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
-
-export type BrowseParams = {
-    Search: undefined;
-    Categories: undefined;
-    Filters: undefined;
-    SavedSearches: undefined;
-    Poster: { id: string };
-};
 
 export const browseScreens: ScreenTable<BrowseParams> = {
     Search: { screen: lazyScreen(() => import('../../screens/SearchScreen')), path: 'buscar', preload: true },
     Categories: {
-        screen: lazyScreen(async () => ({ default: (await import('../../screens/withVocabulary')).CategoriesScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).CategoriesScreen })),
         path: 'categorias',
         preload: true,
     },
     Filters: {
-        screen: lazyScreen(async () => ({ default: (await import('../../screens/withVocabulary')).FiltersScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).FiltersScreen })),
         path: 'filtros',
         fromBelow: true,
         preload: true,
@@ -27,5 +20,5 @@ export const browseScreens: ScreenTable<BrowseParams> = {
         path: 'busquedas',
         needsAccount: true,
     },
-    Poster: { screen: lazyScreen(() => import('../../screens/PosterScreen')), path: 'negocio/:id' },
+    Poster: { screen: lazyScreen(() => import('../../screens/PosterScreen')), path: posterPath(':id') },
 };

@@ -1,14 +1,8 @@
-import { type ListingCard, publicListingPath } from '@mercado-textil/domain';
+import { publicListingPath } from '@mercado-textil/domain/brand';
 import ListingScreen from '../../screens/ListingScreen';
+import type { InterestParams } from '../../services/navigation/params/interest';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
-
-export type InterestParams = {
-    /** `card` shows while the rest loads. */
-    Listing: { id: string; card?: ListingCard };
-    Contacted: undefined;
-    Notifications: undefined;
-};
 
 export const interestScreens: ScreenTable<InterestParams> = {
     Listing: { screen: ListingScreen, path: 'anuncio/:id', aliases: [publicListingPath(':id')] },

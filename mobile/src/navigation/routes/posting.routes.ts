@@ -1,17 +1,10 @@
-import type { NewListing } from '@mercado-textil/domain';
+import type { PostingParams } from '../../services/navigation/params/posting';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
-export type PostParams = { editId?: string; copyId?: string; prefill?: Partial<NewListing> };
-
-export type PostingParams = {
-    Post: PostParams | undefined;
-    Matches: { id: string };
-};
-
 export const postingScreens: ScreenTable<PostingParams> = {
     Post: {
-        screen: lazyScreen(async () => ({ default: (await import('../../screens/withVocabulary')).PostScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).PostScreen })),
         path: 'publicar',
         query: ['editId', 'copyId'],
         needsAccount: true,

@@ -1,21 +1,15 @@
-import type { Period } from '@mercado-textil/domain';
+import type { StatisticsParams } from '../../services/navigation/params/statistics';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
-export type StatisticsParams = {
-    Statistics: undefined;
-    ListingStats: { id: string; days?: Period };
-    Summary: undefined;
-};
-
 export const statisticsScreens: ScreenTable<StatisticsParams> = {
     Statistics: {
-        screen: lazyScreen(async () => ({ default: (await import('../../screens/chartScreens')).StatisticsScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/charts')).StatisticsScreen })),
         path: 'estadisticas',
         needsAccount: true,
     },
     ListingStats: {
-        screen: lazyScreen(async () => ({ default: (await import('../../screens/chartScreens')).ListingStatsScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/charts')).ListingStatsScreen })),
         path: 'estadisticas/:id',
         needsAccount: true,
     },

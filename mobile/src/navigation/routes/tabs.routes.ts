@@ -1,13 +1,7 @@
 import HomeScreen from '../../screens/tabs/HomeScreen';
+import type { TabParams } from '../../services/navigation/params/tabs';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
-
-export type TabParams = {
-    Home: undefined;
-    Favorites: undefined;
-    MyListings: undefined;
-    Account: undefined;
-};
 
 export const tabScreens: ScreenTable<TabParams> = {
     Home: { screen: HomeScreen, path: 'inicio' },

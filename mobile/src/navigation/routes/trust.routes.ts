@@ -1,11 +1,6 @@
+import type { TrustParams } from '../../services/navigation/params/trust';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
-
-export type TrustParams = {
-    Verification: undefined;
-    Blocked: undefined;
-    Moderation: undefined;
-};
 
 export const trustScreens: ScreenTable<TrustParams> = {
     Verification: {

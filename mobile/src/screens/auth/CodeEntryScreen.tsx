@@ -1,7 +1,7 @@
-import { api, formatPhone } from '@mercado-textil/domain';
+import { formatPhone } from '@mercado-textil/domain/input/phone';
 import { CodeStep } from '../../components/auth/CodeStep';
-import type { ScreenProps } from '../../navigation/types';
 import { call } from '../../services/client';
+import type { ScreenProps } from '../../services/navigation/types';
 import { tokenDelivery } from '../../services/session';
 
 export default function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>) {
@@ -10,8 +10,8 @@ export default function CodeEntryScreen({ route, navigation }: ScreenProps<'Code
         <CodeStep
             channel="sms"
             destination={formatPhone(phone)}
-            redeem={(code) => call(api.verifySmsCode, { body: { phone, code, ...tokenDelivery } })}
-            resend={() => call(api.requestSmsCode, { body: { phone } })}
+            redeem={(code) => call('verifySmsCode', { body: { phone, code, ...tokenDelivery } })}
+            resend={() => call('requestSmsCode', { body: { phone } })}
             onBack={navigation.goBack}
         />
     );

@@ -1,12 +1,12 @@
-import { Button, ErrorBox, Text } from '../../components';
 import { AuthCard } from '../../components/auth/AuthCard';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { CredentialFields } from '../../components/auth/CredentialFields';
 import { LegalLinks } from '../../components/auth/LegalLinks';
-import { useEmailSignIn } from '../../hooks/useEmailSignIn';
+import { Button, ErrorBox, Text } from '../../components/kit';
+import { useEmailSignIn } from '../../hooks/auth/useEmailSignIn';
 import { useTexts } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../services/navigation/types';
 
 export default function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>) {
     const words = useTexts().auth.email;

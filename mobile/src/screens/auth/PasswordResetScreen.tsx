@@ -1,18 +1,18 @@
-import { api } from '@mercado-textil/domain';
+import { api } from '@mercado-textil/domain/api';
 import { useState } from 'react';
-import { Button, ErrorBox, toast } from '../../components';
 import { AuthCard } from '../../components/auth/AuthCard';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { CredentialFields } from '../../components/auth/CredentialFields';
+import { Button, ErrorBox, toast } from '../../components/kit';
 import { useForm } from '../../hooks/useForm';
 import { useTexts } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
 import { call } from '../../services/client';
+import type { ScreenProps } from '../../services/navigation/types';
 import { tokenDelivery } from '../../services/session';
 
 const newCredentials = api.resetPassword.body.pick({ email: true, password: true });
-const requestCode = (email: string) => call(api.requestPasswordReset, { body: { email } });
+const requestCode = (email: string) => call('requestPasswordReset', { body: { email } });
 
 export default function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
     const { auth } = useTexts();
@@ -22,7 +22,7 @@ export default function PasswordResetScreen({ route }: ScreenProps<'PasswordRese
 
     if (chosen) {
         const redeem = async (code: string) => {
-            const tokens = await call(api.resetPassword, { body: { ...chosen, code, ...tokenDelivery } });
+            const tokens = await call('resetPassword', { body: { ...chosen, code, ...tokenDelivery } });
             toast.success(auth.reset.done);
             return tokens;
         };

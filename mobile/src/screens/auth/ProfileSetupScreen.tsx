@@ -1,5 +1,5 @@
 import { ProfileForm } from '../../components/account/ProfileForm';
-import { finishSignIn } from '../../navigation/signInFlow';
+import { finishSignIn } from '../../services/navigation/signInFlow';
 import { useUser } from '../../stores/session';
 
 export default function ProfileSetupScreen() {

@@ -1,13 +1,13 @@
-import { Button, TipBox } from '../../components';
 import { AuthCard } from '../../components/auth/AuthCard';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { BrandIntro } from '../../components/auth/BrandIntro';
 import { LegalLinks } from '../../components/auth/LegalLinks';
 import { PhoneSignIn } from '../../components/auth/PhoneSignIn';
+import { Button, TipBox } from '../../components/kit';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
-import { cancelSignIn } from '../../navigation/signInFlow';
-import type { ScreenProps } from '../../navigation/types';
+import { cancelSignIn } from '../../services/navigation/signInFlow';
+import type { ScreenProps } from '../../services/navigation/types';
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     const { auth } = useTexts();

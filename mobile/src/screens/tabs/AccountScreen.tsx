@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { Screen } from '../../components';
 import { AlertSwitches } from '../../components/account/AlertSwitches';
 import { DeviceSettings } from '../../components/account/DeviceSettings';
 import { GuestCard } from '../../components/account/GuestCard';
@@ -9,6 +8,7 @@ import { LeavingRows } from '../../components/account/LeavingRows';
 import { MemberRows } from '../../components/account/MemberRows';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SuspensionNotice } from '../../components/account/SuspensionNotice';
+import { Screen } from '../../components/kit';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, IconButton, Screen, SignInPrompt } from '../../components';
+import { SignInPrompt } from '../../components/auth/SignInPrompt';
 import { FavoriteList } from '../../components/interest/FavoriteList';
+import { Button, IconButton, Screen } from '../../components/kit';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';

@@ -2,17 +2,18 @@ import type { SearchResult } from '@mercado-textil/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { PagedList, Screen, Text } from '../../components';
 import { AwaitingConnection } from '../../components/browse/AwaitingConnection';
 import { HomeControls } from '../../components/browse/HomeControls';
 import { HomeHeader } from '../../components/browse/HomeHeader';
 import { NoResults } from '../../components/browse/NoResults';
 import { renderResult } from '../../components/browse/renderResult';
-import { useBackEndsSearch } from '../../hooks/useBackEndsSearch';
-import { useResults } from '../../hooks/useResults';
+import { Screen, Text } from '../../components/kit';
+import { PagedList } from '../../components/listing/PagedList';
+import { useBackEndsSearch } from '../../hooks/browse/useBackEndsSearch';
+import { useResults } from '../../hooks/browse/useResults';
 import { useTexts } from '../../i18n';
-import { isNarrowed } from '../../services/browse/filters';
 import { useSearch } from '../../stores/search';
+import { isNarrowed } from '../../utils/searchFilters';
 
 export default function HomeScreen() {
     const { browse } = useTexts();

@@ -1,4 +1,5 @@
-import { Screen, SignInPrompt } from '../../components';
+import { SignInPrompt } from '../../components/auth/SignInPrompt';
+import { Screen } from '../../components/kit';
 import { OwnListings } from '../../components/myListings/OwnListings';
 import { SharePageButton } from '../../components/myListings/SharePageButton';
 import { useTexts } from '../../i18n';

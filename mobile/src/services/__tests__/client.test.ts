@@ -1,4 +1,3 @@
-import { api } from '@mercado-textil/domain';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { getItemAsync } from 'expo-secure-store';
 import { failure, localServer } from '../../../testing/localServer';
@@ -26,10 +25,10 @@ describe('a call', () => {
         server.on('GET /listings', () => ({ body: { items: [], nextCursor: null } }));
         server.on('PATCH /listings/a%2Fb', ({ body }) => ({ body }));
 
-        await call(api.browse, {
+        await call('browse', {
             query: { q: '100% a&b+c \ud83d', states: ['JAL', 'PUE'], priceMin: 0, category: undefined },
         });
-        const reply = await call(api.updateListing, {
+        const reply = await call('updateListing', {
             params: { id: 'a/b' },
             body: { price: null },
             idempotencyKey: 'k',
@@ -46,7 +45,7 @@ describe('a call', () => {
         server.on('GET /info', () =>
             failure(429, 'too_many_requests', { message: 'Espera', fields: { q: 'Mal' }, retryAfter: 40 }),
         );
-        await expect(call(api.serverInfo)).rejects.toMatchObject({
+        await expect(call('serverInfo')).rejects.toMatchObject({
             kind: 'refused',
             status: 429,
             code: 'too_many_requests',
@@ -59,7 +58,7 @@ describe('a call', () => {
 
     it('words a failure that comes without the envelope', async () => {
         server.on('GET /info', () => ({ status: 502, body: 'Bad Gateway' }));
-        await expect(call(api.serverInfo)).rejects.toMatchObject({
+        await expect(call('serverInfo')).rejects.toMatchObject({
             message: 'Algo falló. Inténtalo de nuevo.',
             transient: true,
         });
@@ -69,12 +68,12 @@ describe('a call', () => {
         server.on('GET /info', () => new Promise(() => {}));
         expect(http.defaults.timeout).toBe(15_000);
         const shortened = jest.replaceProperty(http.defaults, 'timeout', 50);
-        await expect(call(api.serverInfo)).rejects.toMatchObject({ kind: 'timeout', transient: true });
+        await expect(call('serverInfo')).rejects.toMatchObject({ kind: 'timeout', transient: true });
         shortened.restore();
     });
 
     it('refuses a guest a member’s route without asking the server', async () => {
-        await expect(call(api.me)).rejects.toMatchObject({ status: 401, code: 'sign_in_required' });
+        await expect(call('me')).rejects.toMatchObject({ status: 401, code: 'sign_in_required' });
         expect(server.received('GET /me')).toEqual([]);
     });
 });
@@ -86,7 +85,7 @@ describe('an expired token', () => {
         server.on('GET /me', onlyRenewed);
         server.on('POST /auth/refresh', () => ({ body: RENEWED }));
 
-        const replies = await Promise.all(Array.from({ length: 6 }, () => call(api.me)));
+        const replies = await Promise.all(Array.from({ length: 6 }, () => call('me')));
 
         expect(replies).toEqual(Array(6).fill(sampleUser()));
         expect(server.received('POST /auth/refresh').map(({ body }) => body)).toEqual([{ refreshToken: 'refresh-1' }]);
@@ -97,7 +96,7 @@ describe('an expired token', () => {
         server.on('GET /info', ({ headers }) => (headers.authorization ? EXPIRED : { body: { demo: false } }));
         server.on('POST /auth/refresh', () => EXPIRED);
 
-        expect(await call(api.serverInfo)).toEqual({ demo: false });
+        expect(await call('serverInfo')).toEqual({ demo: false });
         expect(currentUser()).toBeNull();
         expect(await storedTokens()).toBeNull();
     });
@@ -106,7 +105,7 @@ describe('an expired token', () => {
         server.on('GET /me', () => EXPIRED);
         server.on('POST /auth/refresh', () => ({ body: RENEWED }));
 
-        await expect(call(api.me)).rejects.toMatchObject({ status: 401 });
+        await expect(call('me')).rejects.toMatchObject({ status: 401 });
         expect(server.received('GET /me')).toHaveLength(2);
         expect(currentUser()).toBeNull();
     });
@@ -120,12 +119,12 @@ describe('an expired token', () => {
     ])('keeps the sign-in through %s', async (_, reply) => {
         server.on('GET /me', onlyRenewed);
         server.on('POST /auth/refresh', () => reply);
-        await expect(call(api.me)).rejects.toMatchObject({ name: 'ApiError' });
+        await expect(call('me')).rejects.toMatchObject({ name: 'ApiError' });
         expect(currentUser()).not.toBeNull();
         expect(await storedTokens()).toMatchObject({ refreshToken: 'refresh-1' });
 
         server.on('POST /auth/refresh', () => ({ body: RENEWED }));
-        expect(await call(api.me)).toEqual(sampleUser());
+        expect(await call('me')).toEqual(sampleUser());
     });
 
     it('does not sign back in a member who left during the refresh', async () => {
@@ -134,7 +133,7 @@ describe('an expired token', () => {
             await signOut();
             return { body: RENEWED };
         });
-        await expect(call(api.me)).rejects.toMatchObject({ status: 401 });
+        await expect(call('me')).rejects.toMatchObject({ status: 401 });
         expect(await storedTokens()).toBeNull();
     });
 });

@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { ErrorBoundary } from '../../components/ErrorBoundary';
+import { ErrorBoundary } from '../../components/frame/ErrorBoundary';
 import { startCrashReports } from '../crashReports';
 
 const mockSent: unknown[] = [];

@@ -1,20 +1,11 @@
-import {
-    ATTRIBUTES,
-    type Attribute,
-    type AttributeValue,
-    CATEGORY_NAMES,
-    CONDITION_NAMES,
-    COUNT_CAP,
-    type Language,
-    type SearchFilters,
-    capitalized,
-    findSubcategory,
-    formatAttribute,
-    formatMoney,
-    formatNumber,
-    perUnit,
-    stateName,
-} from '@mercado-textil/domain';
+import type { Attribute, AttributeValue, Language, SearchFilters } from '@mercado-textil/domain';
+import { formatMoney, formatNumber, perUnit } from '@mercado-textil/domain/amounts';
+import { COUNT_CAP } from '@mercado-textil/domain/api/searchLimits';
+import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
+import { ATTRIBUTES, formatAttribute } from '@mercado-textil/domain/listing/attributes';
+import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
+import { stateName } from '@mercado-textil/domain/states';
+import { capitalized } from '@mercado-textil/domain/text';
 import type { Texts } from '../../i18n';
 
 type Words = Texts['browse']['filters'];

@@ -1,15 +1,10 @@
-import {
-    type Language,
-    type NewListing,
-    type SearchFilters,
-    TITLE_LENGTH,
-    cutText,
-    findSubcategory,
-    matchSubcategories,
-    otherKind,
-} from '@mercado-textil/domain';
+import type { Language, NewListing, SearchFilters } from '@mercado-textil/domain';
+import { findSubcategory } from '@mercado-textil/domain/catalog/catalog';
+import { TITLE_LENGTH, otherKind } from '@mercado-textil/domain/listing/terms';
+import { matchSubcategories } from '@mercado-textil/domain/search/guessSubcategory';
+import { cutText } from '@mercado-textil/domain/text';
 import type { Texts } from '../../i18n';
-import { filterAttributes } from './filters';
+import { filterAttributes } from '../../utils/searchFilters';
 
 const OPENING = /^¿?\s*(?:busco|necesito|compro|ocupo|quiero|vendo|qui[eé]n (?:vende|tiene|compra))\s+/iu;
 

@@ -1,9 +1,9 @@
-import { type Kind, type ReplyOf, type SearchFilters, api } from '@mercado-textil/domain';
+import type { Api, Kind, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { NO_FILTERS, unsorted } from '../../utils/searchFilters';
 import { call } from '../client';
 import { LISTINGS, byCursor } from '../listings';
 import { queryClient } from '../queryClient';
-import { NO_FILTERS, unsorted } from './filters';
 
 const RESULTS = [LISTINGS, 'browse'] as const;
 const SUGGESTIONS_FRESH_MS = 60_000;
@@ -16,7 +16,7 @@ export const resultsQuery = (filters: SearchFilters) =>
     infiniteQueryOptions({
         ...byCursor,
         queryKey: [...RESULTS, filters],
-        queryFn: ({ pageParam, signal }) => call(api.browse, { query: { ...filters, cursor: pageParam }, signal }),
+        queryFn: ({ pageParam, signal }) => call('browse', { query: { ...filters, cursor: pageParam }, signal }),
         // The reply of `prefetchHome` can arrive before Home is ready for it.
         refetchOnMount: ({ state }) =>
             state.isInvalidated || state.dataUpdatedAt < prefetchedAt || Date.now() - prefetchedAt > PREFETCH_FRESH_MS,
@@ -34,13 +34,13 @@ export function prefetchHome(): void {
 export const countsQuery = (filters: SearchFilters) =>
     queryOptions({
         queryKey: [LISTINGS, 'searchCounts', unsorted(filters)],
-        queryFn: ({ signal }) => call(api.searchCounts, { query: unsorted(filters), signal }),
+        queryFn: ({ signal }) => call('searchCounts', { query: unsorted(filters), signal }),
     });
 
 export const suggestionsQuery = (q: string) =>
     queryOptions({
         queryKey: ['suggestions', q],
-        queryFn: ({ signal }) => call(api.suggestions, { query: { q }, signal }),
+        queryFn: ({ signal }) => call('suggestions', { query: { q }, signal }),
         staleTime: SUGGESTIONS_FRESH_MS,
         gcTime: SUGGESTIONS_FRESH_MS,
     });
@@ -48,13 +48,13 @@ export const suggestionsQuery = (q: string) =>
 export const categoriesQuery = (kind: Kind) =>
     queryOptions({
         queryKey: [LISTINGS, 'categories', kind],
-        queryFn: ({ signal }) => call(api.categories, { query: { kind }, signal }),
+        queryFn: ({ signal }) => call('categories', { query: { kind }, signal }),
     });
 
 export const posterQuery = (id: string) =>
     queryOptions({
         queryKey: [LISTINGS, 'poster', id],
-        queryFn: ({ signal }) => call(api.getPoster, { params: { id }, signal }),
+        queryFn: ({ signal }) => call('getPoster', { params: { id }, signal }),
         meta: { persist: true },
     });
 
@@ -72,7 +72,7 @@ export function lastKeptSearch(): SearchFilters | undefined {
     return queryClient
         .getQueryCache()
         .findAll({ queryKey: RESULTS })
-        .filter(({ state }) => (state.data as InfiniteData<ReplyOf<typeof api.browse>> | undefined)?.pages[0]?.items[0])
+        .filter(({ state }) => (state.data as InfiniteData<ReplyOf<Api['browse']>> | undefined)?.pages[0]?.items[0])
         .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
         .map(({ queryKey }) => queryKey.at(-1) as SearchFilters)
         .find(({ ownerId }) => !ownerId);

@@ -1,18 +1,19 @@
-import { MAX_SAVED_SEARCHES, type SavedSearch, type SearchFilters, api } from '@mercado-textil/domain';
+import type { SavedSearch, SearchFilters } from '@mercado-textil/domain';
+import { MAX_SAVED_SEARCHES } from '@mercado-textil/domain/api/savedSearches.api';
 import { hashKey, infiniteQueryOptions } from '@tanstack/react-query';
 import { currentTexts } from '../../i18n';
-import { toast } from '../../stores/toast';
+import { unsorted } from '../../utils/searchFilters';
 import { failedWith } from '../ApiError';
 import { call } from '../client';
 import { byCursor } from '../listings';
 import { queryClient } from '../queryClient';
-import { unsorted } from './filters';
+import { toast } from '../toast';
 
 export const savedSearchesQuery = infiniteQueryOptions({
     ...byCursor,
     queryKey: ['savedSearches'],
     queryFn: ({ pageParam, signal }) =>
-        call(api.savedSearches, { query: { cursor: pageParam, limit: MAX_SAVED_SEARCHES }, signal }),
+        call('savedSearches', { query: { cursor: pageParam, limit: MAX_SAVED_SEARCHES }, signal }),
     meta: { persist: true },
 });
 
@@ -26,7 +27,7 @@ export async function saveSearch(filters: SearchFilters, showList?: () => void):
     const { saved } = currentTexts().browse;
     const action = showList && { label: saved.see, onPress: showList };
     try {
-        await call(api.saveSearch, { body: { filters: unsorted(filters) } });
+        await call('saveSearch', { body: { filters: unsorted(filters) } });
     } catch (error) {
         return toast.error(error, failedWith(error, 'too_many_saved_searches') ? action : undefined);
     }
@@ -37,7 +38,7 @@ export async function saveSearch(filters: SearchFilters, showList?: () => void):
 export async function deleteSavedSearch({ id, filters }: SavedSearch): Promise<void> {
     const { common, browse } = currentTexts();
     try {
-        await call(api.deleteSavedSearch, { params: { id } });
+        await call('deleteSavedSearch', { params: { id } });
     } catch (error) {
         // A second tap, or another device, has already deleted it.
         if (!failedWith(error, 'not_found')) return toast.error(error);

@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS } from '@mercado-textil/domain';
+import { PHOTO_LIMITS } from '@mercado-textil/domain/listing/terms';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {

@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS } from '@mercado-textil/domain';
+import { PHOTO_LIMITS } from '@mercado-textil/domain/listing/terms';
 import type { Original, PhotoDevice, PhotoSource } from './types';
 
 // Expo's web picker drops a whole selection over one bad file, and its resizer blocks the page for seconds a photo.

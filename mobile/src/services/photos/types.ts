@@ -1,8 +1,5 @@
 export type PhotoSource = 'camera' | 'gallery';
 
-export const PHOTO_PROBLEMS = ['notPicture', 'damaged', 'tooLarge'] as const;
-export type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];
-
 /** A file as the camera or the gallery gave it. */
 export interface Original {
     uri: string;
@@ -28,7 +25,7 @@ export interface PhotoDevice {
 }
 
 /** Where a draft's photos outlast the app. */
-export interface PhotoShelf {
+export interface PhotoStore {
     keep(id: string, uri: string): Promise<void>;
     /** An address to show or upload, or null if the photo is gone. */
     open(id: string): Promise<string | null>;

@@ -1,4 +1,4 @@
-import { type Listing, type ListingChanges, api } from '@mercado-textil/domain';
+import type { Listing, ListingChanges } from '@mercado-textil/domain';
 import { ApiError, failedWith } from '../ApiError';
 import { call } from '../client';
 import { refreshListings } from '../listings';
@@ -16,15 +16,15 @@ export class StaleStock extends ApiError {
 async function patch(id: string, body: ListingChanges): Promise<Listing> {
     const params = { id };
     try {
-        return await call(api.updateListing, { params, body });
+        return await call('updateListing', { params, body });
     } catch (error) {
         if (!failedWith(error, 'stale_stock')) throw error;
-        const current = await call(api.getListing, { params });
+        const current = await call('getListing', { params });
         void refreshListings(current);
         if (current.quantityLeft !== body.quantity) throw new StaleStock(error, current);
         // The stock is already what was asked for, as when the reply to this same change was lost.
         const { quantity, expectedQuantity, ...rest } = body;
-        return current.status === 'sold' ? current : call(api.updateListing, { params, body: rest });
+        return current.status === 'sold' ? current : call('updateListing', { params, body: rest });
     }
 }
 

@@ -1,24 +1,13 @@
-import {
-    ATTRIBUTES,
-    type AdvertProduct,
-    type Attributes,
-    type Condition,
-    type FieldErrors,
-    INPUT_PROBLEMS,
-    type NewListing,
-    PRICE_PLACES,
-    QUANTITY_PLACES,
-    type Unit,
-    amountToText,
-    attributesFor,
-    findSubcategory,
-    newListing,
-    parseAmount,
-    quantityPlaces,
-    validate,
-} from '@mercado-textil/domain';
+import type { AdvertProduct, Attributes, Condition, FieldErrors, NewListing, Unit } from '@mercado-textil/domain';
+import { PRICE_PLACES, QUANTITY_PLACES, quantityPlaces } from '@mercado-textil/domain/amounts';
+import { newListing } from '@mercado-textil/domain/api/listingInput';
+import { validate } from '@mercado-textil/domain/api/validate';
+import { findSubcategory } from '@mercado-textil/domain/catalog/catalog';
+import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
+import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
+import { ATTRIBUTES, attributesFor } from '@mercado-textil/domain/listing/attributes';
 import { currentLanguage, currentTexts } from '../../i18n';
-import { type DraftForm, draftForm } from './draftSchema';
+import { type DraftForm, draftForm } from '../../stores/draftSchema';
 
 const chosenSubcategory = ({ category, subcategory }: DraftForm) =>
     category && subcategory ? findSubcategory(category, subcategory) : undefined;

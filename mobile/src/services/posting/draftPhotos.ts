@@ -1,14 +1,14 @@
-import { MAX_PHOTOS } from '@mercado-textil/domain';
+import { MAX_PHOTOS } from '@mercado-textil/domain/listing/terms';
 import { currentTexts } from '../../i18n';
 import { findDraft, updateDraft } from '../../stores/drafts';
-import { toast } from '../../stores/toast';
-import { newId } from '../newId';
+import type { Draft, DraftPhoto } from '../../stores/draftSchema';
+import { newId } from '../../utils/newId';
 import { preparePhoto } from '../photoPicker';
 import { photoDevice } from '../photos/photoDevice';
-import { photoShelf } from '../photos/photoShelf';
+import { photoStore } from '../photos/photoStore';
 import type { Choice, Original, PhotoSource } from '../photos/types';
+import { toast } from '../toast';
 import { acceptedPhotos } from './drafts';
-import type { Draft, DraftPhoto } from './draftSchema';
 import { changePhoto, forgetPhoto, setTransfer, uploadPhotos } from './uploads';
 
 export const roomForPhotos = (draft: Draft) => Math.max(0, MAX_PHOTOS[draft.form.kind] - acceptedPhotos(draft).length);
@@ -17,7 +17,7 @@ async function takeIn(slot: string, id: string, original: Original): Promise<voi
     const prepared = await preparePhoto(original);
     if ('problem' in prepared) await changePhoto(slot, id, prepared);
     // Without a kept copy it can still be uploaded, as long as the app stays open.
-    else await photoShelf.keep(id, prepared.uri).catch(() => toast.error(currentTexts().posting.photos.notKept));
+    else await photoStore.keep(id, prepared.uri).catch(() => toast.error(currentTexts().posting.photos.notKept));
 
     setTransfer(id, { phase: undefined, uri: 'uri' in prepared ? prepared.uri : undefined });
     if (!findDraft(slot)?.photos.some((photo) => photo.id === id)) await forgetPhoto({ id, local: true });

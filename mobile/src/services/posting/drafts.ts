@@ -1,8 +1,14 @@
 import type { Listing, NewListing, User } from '@mercado-textil/domain';
 import { draftsRestored, findDraft, slotOf, storeDraft, useDrafts } from '../../stores/drafts';
-import { newId } from '../newId';
+import {
+    DRAFT_VERSION,
+    type Draft,
+    type DraftForm,
+    type DraftPhoto,
+    type EditedListing,
+} from '../../stores/draftSchema';
+import { newId } from '../../utils/newId';
 import { changedKeys, formFrom, isSame, pick } from './draftForm';
-import { DRAFT_VERSION, type Draft, type DraftForm, type DraftPhoto, type EditedListing } from './draftSchema';
 import { forgetPhoto } from './uploads';
 
 const publishedPhoto = (url: string): DraftPhoto => ({ id: url, url, local: false });

@@ -1,14 +1,15 @@
-import { type Listing, type ListingChanges, type ListingFields, api, isEditable } from '@mercado-textil/domain';
+import type { Listing, ListingChanges, ListingFields } from '@mercado-textil/domain';
+import { isEditable } from '@mercado-textil/domain/listing/status';
 import { currentTexts } from '../../i18n';
 import { findDraft, updateDraft } from '../../stores/drafts';
+import type { Draft, EditedListing } from '../../stores/draftSchema';
+import { newId } from '../../utils/newId';
 import { ApiError, failedWith } from '../ApiError';
 import { call } from '../client';
 import { refreshListings } from '../listings';
-import { newId } from '../newId';
 import { StaleStock, changeListing } from './changeListing';
 import { changedKeys, formFrom, pick, readForm } from './draftForm';
 import { acceptedPhotos, fieldsOf, photoUrls } from './drafts';
-import type { Draft, EditedListing } from './draftSchema';
 import { uploadPhotos } from './uploads';
 
 type Baseline = Pick<EditedListing, 'form' | 'photos' | 'expectedQuantity'>;
@@ -23,7 +24,7 @@ const isEmpty = (changes: ListingChanges) => Object.keys(changes).length === 0;
 
 async function publish(draft: Draft, valid: ListingFields): Promise<Listing> {
     await updateDraft(draft.slot, () => ({ sent: true }));
-    const listing = await call(api.createListing, { body: valid, idempotencyKey: draft.idempotencyKey });
+    const listing = await call('createListing', { body: valid, idempotencyKey: draft.idempotencyKey });
     void refreshListings(listing);
     if (!draft.sent) return listing;
 

@@ -1,13 +1,12 @@
-import { api } from '@mercado-textil/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import type { PhotoProblem } from '../../constants/photoProblems';
 import { draftsRestored, findDraft, updateDraft, useDrafts } from '../../stores/drafts';
+import type { DraftPhoto } from '../../stores/draftSchema';
 import { currentUser } from '../../stores/session';
 import { ApiError } from '../ApiError';
 import { call } from '../client';
-import { photoShelf } from '../photos/photoShelf';
-import type { PhotoProblem } from '../photos/types';
-import type { DraftPhoto } from './draftSchema';
+import { photoStore } from '../photos/photoStore';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
@@ -38,7 +37,7 @@ export const changePhoto = (slot: string, id: string, change: Partial<DraftPhoto
 
 /** The address of the copy on this device, if there still is one. */
 export async function openPhoto(id: string): Promise<string | undefined> {
-    const uri = transferOf(id)?.uri ?? (await photoShelf.open(id).catch(() => null));
+    const uri = transferOf(id)?.uri ?? (await photoStore.open(id).catch(() => null));
     if (uri && !transferOf(id)?.uri) setTransfer(id, { uri });
     return transferOf(id)?.uri;
 }
@@ -50,7 +49,7 @@ export async function forgetPhoto({ id, local }: Pick<DraftPhoto, 'id' | 'local'
     inFlight.get(id)?.abort();
     useTransfers.setState(({ [id]: _gone, ...others }) => others, true);
     // A file left behind harms nothing that the poster could mend.
-    if (local) await photoShelf.remove(id).catch(() => undefined);
+    if (local) await photoStore.remove(id).catch(() => undefined);
 }
 
 /** The photos to send now. None while offline, or while someone else is signed in. */
@@ -71,7 +70,7 @@ async function upload(slot: string, id: string): Promise<void> {
     for (let attempt = 0; !phase && unsent(slot).some((photo) => photo.id === id); attempt++) {
         setTransfer(id, { phase: 'uploading', share: 0 });
         try {
-            const { url } = await call(api.uploadPhoto, { file: { uri }, signal: stop.signal, onProgress });
+            const { url } = await call('uploadPhoto', { file: { uri }, signal: stop.signal, onProgress });
             await changePhoto(slot, id, { url });
         } catch (error) {
             const failure = error instanceof ApiError ? error : undefined;
@@ -112,5 +111,12 @@ function resumeUploads(): void {
     for (const { slot } of useDrafts.getState().drafts) void retryUploads(slot);
 }
 
-onlineManager.subscribe(resumeUploads);
-void draftsRestored.then(resumeUploads);
+let watching = false;
+
+/** Resumes unsent photos now, and each time the connection comes back. Only the first call does anything. */
+export function keepUploading(): void {
+    if (watching) return;
+    watching = true;
+    onlineManager.subscribe(resumeUploads);
+    void draftsRestored.then(resumeUploads);
+}

@@ -1,4 +1,6 @@
-import { APP_NAME, type Notification, notification } from '@mercado-textil/domain';
+import type { Notification } from '@mercado-textil/domain';
+import { notification } from '@mercado-textil/domain/api/interest.api';
+import { APP_NAME } from '@mercado-textil/domain/brand';
 import * as Notifications from 'expo-notifications';
 import { currentTexts } from '../../i18n';
 

@@ -1,6 +1,6 @@
 import { idField } from '@mercado-textil/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isText, oneOf, persistedStore, storesRestored } from '../persistedStore';
+import { isText, oneOf, persistedStore } from '../persistedStore';
 import { installId } from '../preferences';
 
 const readers = { size: oneOf(1, 2, 3), name: (stored) => (isText(stored) ? stored : '') };
@@ -13,7 +13,7 @@ it.each([
 ])('restores %s', async (name, saved, expected) => {
     await AsyncStorage.setItem(name, saved);
     const store = persistedStore(name, readers);
-    await storesRestored();
+    await store.restored;
     expect(store.getState()).toEqual(expected);
 });
 

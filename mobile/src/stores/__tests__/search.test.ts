@@ -1,7 +1,7 @@
 import { en } from '../../i18n/en';
 import { es } from '../../i18n/es';
 import { activeFilters, filterOfFields, formatCount } from '../../services/browse/activeFilters';
-import { NO_FILTERS, isNarrowed } from '../../services/browse/filters';
+import { NO_FILTERS, isNarrowed } from '../../utils/searchFilters';
 import { listingFromSearch } from '../../services/browse/listingFromSearch';
 import { signInAs } from '../../../testing/render';
 import {

@@ -10,7 +10,7 @@ import { localServer } from '../../../../testing/localServer';
 import { ownListing } from '../../../../testing/ownListing';
 import { currentRoute, renderScreen, signInAs } from '../../../../testing/render';
 import { sampleUser } from '../../../../testing/samples';
-import { navigationRef } from '../../../navigation/navigationRef';
+import { navigationRef } from '../../../services/navigation/navigationRef';
 import PostScreen from '../../../screens/PostScreen';
 import { fieldsOf, newDraft } from '../../../services/posting/drafts';
 import { findDraft, slotOf, useDrafts } from '../../../stores/drafts';

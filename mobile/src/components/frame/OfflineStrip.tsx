@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FIXED_TEXT_SCALE_MAX, space } from '../../constants/theme';
+import { makeStyles } from '../../hooks/useTheme';
+import { useTexts } from '../../i18n';
+import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
+
+export function OfflineStrip() {
+    const styles = useStyles();
+    const { common } = useTexts();
+    const { top } = useSafeAreaInsets();
+    return (
+        <View role="alert" aria-live="polite" style={[styles.strip, { paddingTop: top + space.sm }]}>
+            <Icon name="cloud-offline-outline" size="sm" color="onBrand" />
+            <Text
+                variant="captionStrong"
+                color="onBrand"
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
+                style={styles.message}
+            >
+                {common.offlineBanner}
+            </Text>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    strip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.sm,
+        padding: space.sm,
+        backgroundColor: colors.night,
+    },
+    message: { flexShrink: 1 },
+}));

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { border, size, space } from '../../constants/theme';
+import { makeStyles } from '../../hooks/useTheme';
+import type { MenuAction } from './ActionSheet';
+import { Icon } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+export type CardAction = Pick<MenuAction, 'label' | 'icon' | 'onPress' | 'disabledReason'> & {
+    /** For screen readers, when the label alone is ambiguous. */
+    'aria-label'?: string;
+};
+
+/** A card's divided footer. With large text the actions go one under another. False entries are skipped. */
+export function CardActions({ actions }: { actions: (CardAction | false | null)[] }) {
+    const styles = useStyles();
+    return (
+        <View style={styles.actions}>
+            {actions
+                .filter((action) => !!action)
+                .map(({ label, icon, disabledReason, ...button }) => {
+                    const ink = disabledReason ? 'muted' : 'brand';
+                    return (
+                        <Pressable key={label} disabled={Boolean(disabledReason)} {...button} style={styles.action}>
+                            <Icon name={icon} size="sm" color={ink} />
+                            <Text variant="captionStrong" color={ink} center>
+                                {label}
+                            </Text>
+                            {disabledReason ? (
+                                <Text variant="caption" color="muted" center>
+                                    {disabledReason}
+                                </Text>
+                            ) : null}
+                        </Pressable>
+                    );
+                })}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+    // The card clips the side rule of each line's first action.
+    actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -border.hairline },
+    action: {
+        flexGrow: 1,
+        minWidth: size.touch,
+        minHeight: size.control,
+        maxWidth: '100%',
+        alignItems: 'center',
+        gap: space.xxs,
+        paddingHorizontal: space.xs,
+        paddingVertical: space.sm,
+        borderTopWidth: border.hairline,
+        borderLeftWidth: border.hairline,
+        borderColor: colors.hairline,
+    },
+}));

@@ -1,0 +1,30 @@
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../../constants/theme';
+import { useBackCloses } from '../../../hooks/useBackCloses';
+import { Appear } from '../Appear';
+import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
+
+/** A browser's sheet: a plain modal, which keeps the gesture and animation libraries out of the web bundle. */
+export function ModalSheet({ visible, title, closeLabel, onClose, onClosed, tall, flush, children }: SheetProps) {
+    const styles = useSheetStyles();
+    const { bottom } = useSafeAreaInsets();
+    useBackCloses(visible, onClose);
+    return (
+        <Modal transparent visible={visible} aria-label={title} onRequestClose={onClose} onDismiss={onClosed}>
+            <View style={styles.stage}>
+                <Appear from="below" style={[styles.surface, styles.panel, tall && styles.tall]}>
+                    <SheetHeader title={title} closeLabel={closeLabel} onClose={onClose} />
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[!flush && styles.padded, { paddingBottom: bottom + space.md }]}
+                    >
+                        {children}
+                    </ScrollView>
+                </Appear>
+                {/* Last, so that the modal's first focus goes to the panel. */}
+                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[styles.scrim, { zIndex: -1 }]} />
+            </View>
+        </Modal>
+    );
+}

@@ -1,3 +1,0 @@
-// One web chunk for both. What two chunks share comes with every lazy screen, and these share the drawing library.
-export { default as ListingStatsScreen } from './ListingStatsScreen';
-export { default as StatisticsScreen } from './StatisticsScreen';

@@ -1,0 +1,6 @@
+export type TabParams = {
+    Home: undefined;
+    Favorites: undefined;
+    MyListings: undefined;
+    Account: undefined;
+};

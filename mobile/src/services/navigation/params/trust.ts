@@ -1,0 +1,5 @@
+export type TrustParams = {
+    Verification: undefined;
+    Blocked: undefined;
+    Moderation: undefined;
+};

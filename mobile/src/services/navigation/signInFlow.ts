@@ -1,0 +1,60 @@
+import { StackActions } from '@react-navigation/native';
+import { setPreferences } from '../../stores/preferences';
+import { currentUser } from '../../stores/session';
+import { navigationRef } from './navigationRef';
+import type { RootParams } from './types';
+
+/** The screens that close when signing in ends. */
+const SIGN_IN_STEPS: string[] = [
+    'Welcome',
+    'CodeEntry',
+    'EmailSignIn',
+    'PasswordReset',
+    'ProfileSetup',
+] satisfies (keyof RootParams)[];
+
+let interrupted: (() => void) | undefined;
+
+// A suspended member cannot set up a profile, and hears why from the server.
+const needsProfile = () => currentUser()?.businessName === null && currentUser()?.status === 'active';
+
+const firstStepIndex = () =>
+    navigationRef.getRootState()?.routes.findIndex(({ name }) => SIGN_IN_STEPS.includes(name)) ?? -1;
+
+/** Closes the sign-in screens, leaving those under them as they were. */
+function closeSteps(): void {
+    interrupted = undefined;
+    const depth = navigationRef.getRootState()?.routes.length ?? 0;
+    const first = firstStepIndex();
+    // On a first start there is nothing under Welcome.
+    if (first === 0) navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] });
+    if (first > 0) navigationRef.dispatch(StackActions.pop(depth - first));
+    setPreferences({ welcomed: true });
+}
+
+/**
+ * Runs the action now for a member with a profile. Anyone else signs in first, comes back to the same screen, and then
+ * it runs. It was made while they were a guest, so it should read the member with `currentUser()`.
+ */
+export function requireAccount(action?: () => void): void {
+    if (currentUser() && !needsProfile()) return action?.();
+    interrupted = action;
+    navigationRef.navigate(currentUser() ? 'ProfileSetup' : 'Welcome');
+}
+
+/** Call after `signIn`, and again after saving the first profile. */
+export function finishSignIn(): void {
+    const action = interrupted;
+    closeSteps();
+    if (needsProfile()) return requireAccount(action);
+    // Once the screen that asked is in front again.
+    if (action) setTimeout(action);
+}
+
+/** "Skip", or closing a sign-in screen. */
+export const cancelSignIn = () => closeSteps();
+
+/** Leaving by the system's back button also gives up the interrupted action. */
+export function forgetAbandonedSignIn(): void {
+    if (firstStepIndex() < 0) interrupted = undefined;
+}
