@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { AMOUNT_CEILING, PRICE_PLACES, fitsPlaces } from '../amounts';
+import { type SellingUnit, UNITS } from '../listing/terms';
 import { foldText } from '../text';
 import type { InputProblem, Parsed } from './problems';
 import { plainLine } from './typed';
@@ -7,11 +8,27 @@ import { plainLine } from './typed';
 const LONGEST_AMOUNT = 60;
 const CURRENCY_BEFORE = /^(?:mxn?|m\.?n\.?)? ?\$? ?/;
 const CURRENCY_AFTER = /(?: ?(?:\$|(?:de )?pesos?(?: mexicanos)?|mxn|mxp|m\.? ?n\.?))+$/;
-const UNIT_AFTER =
-    / ?(?:c\/u|cada un[oa]|(?:\/ ?|(?:el|la|por|x) )?(?:m|mts?|metros?|meters?|kgs?|kilos?|kilogramos?|pzs?|pzas?|piezas?|pieces?|pcs?|rollos?|rolls?|servicios?|unidad(?:es)?))$/;
+const UNIT_WORDS: Record<SellingUnit, string> = {
+    meter: 'm|mts?|metros?|meters?',
+    kilo: 'kgs?|kilos?|kilogramos?',
+    piece: 'pzs?|pzas?|piezas?|pieces?|pcs?|unidad(?:es)?',
+    roll: 'rollos?|rolls?',
+    service: 'servicios?',
+    dozen: 'docenas?',
+    gross: 'gruesas?',
+    thousand: 'millar(?:es)?',
+    box: 'cajas?',
+    package: 'paquetes?',
+    cone: 'conos?',
+    lot: 'lotes?',
+};
+const unitAfter = (words: string) => new RegExp(` ?(?:c/u|cada un[oa]|(?:/ ?|(?:el|la|por|x) )?(?:${words}))$`);
+// A pack is left out: where no unit is expected, "2 docenas" must not read as 2.
+const UNIT_AFTER = unitAfter(UNITS.map((unit) => UNIT_WORDS[unit]).join('|'));
+const ANY_UNIT_AFTER = unitAfter(Object.values(UNIT_WORDS).join('|'));
 const FOREIGN_CURRENCY = /us\$|usd|dll?s|dolar|dollar|eur|€/;
 const RANGE = /\d ?(?:mil|k)? ?(?:-|~|al?|o|hasta) ?\$? ?\d/;
-const SCALED = /^(?:(.+?) ?(?:millon(?:es)?|mdp) ?)?(?:(.*?) ?(mil|k))?(?: (\d{3}|(?<=mil )\d\d))?$/;
+const SCALED = /^(?:(.+?) ?(?:millon(?:es)?|mdp) ?)?(?:(.*?) ?(mil|k))?(?: (\d{2,3}))?$/;
 
 /** What is wrong with an amount, however it arrived. */
 export function amountProblem(amount: number, places: number): InputProblem | undefined {
@@ -24,7 +41,9 @@ export function amountProblem(amount: number, places: number): InputProblem | un
 /** Every number that the digits can mean: none, one, or two for "15.000". */
 function readDigits(digits: string, places: number): Big[] {
     const without = (marks: RegExp) => Big(digits.replace(marks, '').replace(',', '.'));
-    if (/^[1-9]\d{0,2}\.\d{3}$/.test(digits) && places < 3) return [Big(digits), without(/\./g)];
+    // Meters and kilos can have three decimals, but hardly anyone writes the zeros of "1.500" to mean 1.5.
+    const mayBeThousands = places < 3 || (places === 3 && digits.endsWith('0'));
+    if (/^[1-9]\d{0,2}\.\d{3}$/.test(digits) && mayBeThousands) return [Big(digits), without(/\./g)];
     if (/^(\d+|\d*\.\d+)$/.test(digits)) return [Big(digits)];
     if (/^[1-9]\d{0,2}([,' ]\d{3})+(\.\d+)?$/.test(digits)) return [without(/[,' ]/g)];
     if (/^[1-9]\d{0,2}[.']\d{3}(\.\d{3})+$/.test(digits)) return [without(/[.']/g)];
@@ -37,6 +56,7 @@ function readDigits(digits: string, places: number): Big[] {
 function readScaled(words: string): Big[] {
     const [, millions, thousands, scale, rest] = SCALED.exec(words) ?? [];
     if (!millions && (!scale || (scale === 'k' && !thousands))) return [];
+    if (rest?.length === 2 && scale !== 'mil') return [];
     const parts: [string | undefined, number][] = [
         [millions === 'un' ? '1' : millions, 1_000_000],
         [scale && (thousands || '1'), 1000],
@@ -56,17 +76,17 @@ function readScaled(words: string): Big[] {
     return [total];
 }
 
-/** Reads an amount as people type it, with at most `places` decimals. */
-export function parseAmount(text: string, places = PRICE_PLACES): Parsed<number> {
+/** Reads an amount as people type it, with at most `places` decimals. Given a `unit`, it refuses any other. */
+export function parseAmount(text: string, places = PRICE_PLACES, unit?: SellingUnit): Parsed<number> {
     const line = plainLine(text);
     if (line.length > LONGEST_AMOUNT || /[²³¹¼-¾⁰-₉⅐-⅞]/.test(line)) return { error: 'amountUnreadable' };
     const typed = foldText(line);
     if (FOREIGN_CURRENCY.test(typed)) return { error: 'amountForeign' };
-    const bare = typed
-        .replace(/(?<=\S)(?:\.-|[.,])$/, '')
-        .replace(UNIT_AFTER, '')
+    const phrase = typed.replace(/(\S)(?:\.-|[.,])$/, '$1');
+    const withoutUnit = phrase.replace(unit ? ANY_UNIT_AFTER : UNIT_AFTER, '');
+    const bare = withoutUnit
         .replace(CURRENCY_AFTER, '')
-        .replace(/(?<=\d)\.oo$/, '.00')
+        .replace(/(\d)\.oo$/, '$1.00')
         .replace(CURRENCY_BEFORE, '');
     if (!bare) return { error: /^\$?$/.test(typed) ? 'amountMissing' : 'amountUnreadable' };
     if (/^- ?\$? ?[\d.]/.test(bare)) return { error: 'amountNegative' };
@@ -78,6 +98,8 @@ export function parseAmount(text: string, places = PRICE_PLACES): Parsed<number>
     if (/^\$.*\d ?M$/.test(line)) readings.push(Big(value).times(1_000_000).toNumber());
     const possible = readings.filter((reading) => !amountProblem(reading, places));
     if (readings.length > 1 && possible.length > 0) return { error: 'amountAmbiguous', readings: possible };
+    if (unit && withoutUnit !== phrase && !unitAfter(UNIT_WORDS[unit]).test(phrase))
+        return { error: 'amountOtherUnit' };
     const error = amountProblem(value, places);
     return error ? { error } : { value };
 }

@@ -14,6 +14,10 @@ export const INPUT_PROBLEMS = {
     amountTooLarge: { es: 'Debe ser menos de mil millones.', en: 'It must be under one billion.' },
     amountTooPrecise: { es: 'Tiene demasiados decimales.', en: 'It has too many decimals.' },
     amountNotWhole: { es: 'Debe ser un número entero.', en: 'It must be a whole number.' },
+    amountOtherUnit: {
+        es: 'Esa no es la unidad del anuncio. Escríbelo en la unidad del anuncio.',
+        en: 'That is not the listing’s unit. Enter it in the listing’s unit.',
+    },
     amountForeign: { es: 'Escribe la cantidad en pesos mexicanos.', en: 'Enter the amount in Mexican pesos.' },
     phoneSeveral: { es: 'Escribe un solo número.', en: 'Enter just one number.' },
     phoneLength: { es: 'Escribe los 10 dígitos, con lada.', en: 'Enter all 10 digits, with the area code.' },
