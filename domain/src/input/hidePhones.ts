@@ -11,29 +11,59 @@ const pattern = (source: string) => new RegExp(source, 'gi');
 
 const CHAT_LINK =
     /(?:https?:\/\/)?(?:(?:www\.)?wa\.me\/(?:c\/)?|(?:\w{3}\.)?whatsapp(?:\.com|:\/)\/send\/?\?phone=)\S+/gi;
-const SERIAL =
-    /\b(?:serie|serial|folio|sku|parte|c[oó]digo|ean|upc|gu[ií]a|pedimento|s\/n)\b[ .:#]{0,3}\d[\d-]{0,24}/gi;
+const CODE_WORD =
+    '(?:c[oó]d(?:igo)?|clave|folio|sku|ean|upc|gu[ií]a|pedimento|serial|[sp]/n|n/p|part (?:number|no)|(?:no|n[uú]m(?:ero)?|n[°º])\\.? (?:de )?(?:parte|serie|pieza|modelo))';
+// These also end ordinary phrases, such as "último modelo", so they only vouch for a number without spaces.
+const LOOSE_CODE_WORD = '(?:serie|parte|mod(?:elo?)?|ref(?:erencia)?|art(?:[ií]culo)?)';
+const CODE = pattern(
+    `\\b(?:${CODE_WORD}[ .:#]{0,4}(?:\\d ?){9}\\d(?! ?\\d)|(?:${CODE_WORD}|${LOOSE_CODE_WORD})[ .:#]{0,4}(?:[a-z]{1,4}-?)?\\d[\\d./-]{7,24})`,
+);
+const NOT_A_LABEL = /(?:cualquier|toda|otra|[uú]ltimo|\ben) $/i;
 const CALL_WORD =
-    '\\b(?:tel|tel[eé]fono|cel|celular|wh?ats?(?: ?app?)?|[gw]uat?sapp?|wasap|wsp|wpp|informes|inf|info|ll[aá]m[ae]\\w{0,4}|m[aá]rca(?:me|nos|r)|contacto)s?';
+    '(?:tel|tel[eé]fono|cel|celular|wh?ats?(?: ?app?)?|[gw]uat?sapp?|wasap|wsp|wpp|informes|inf|info|ll[aá]m[ae][a-z]{0,4}|m[aá]rca(?:me|nos|r)|contacto)s?';
 const LOCAL =
     '(?!20[0-3]\\d-20[0-3]\\d)(?:\\d{7,8}|\\d{3,4}[ .-]\\d{4}|\\d{2,4}[ .-]\\d\\d[ .-]\\d\\d|\\d\\d?(?:[ .-]\\d\\d){3})(?![ .-]{0,3}\\d)';
 const LOCAL_AFTER_CALL_WORD = pattern(
-    `(${CALL_WORD}[ .:]{0,4}(?:(?:al|el|en el|es|fijo)[ :]{1,2})?)(${LOCAL}(?:(?: [oyó/] |, )${LOCAL}){0,3})`,
+    `${CALL_WORD}[ .:]{0,4}(?:(?:al|el|en el|es|fijo)[ :]{1,2})?${LOCAL}(?:(?: [oyó/] |, )${LOCAL}){0,3}`,
 );
 const MONEY = /\$ ?\d{1,7}(?:[.,]\d{3}){0,2}(?:\.\d\d)?(?!\d)/g;
 const DATE =
-    /(?<!\d[./-]?)(?:[0-3]?\d([./-])[01]?\d\1(?:19|20)\d\d|(?:19|20)\d\d([./-])[01]\d\2[0-3]\d|[0-3]?\d\/[01]?\d\/\d\d)(?![./-]?\d)/g;
+    /(?:[0-3]?\d([./-])[01]?\d\1(?:19|20)\d\d|(?:19|20)\d\d([./-])[01]\d\2[0-3]\d|[0-3]?\d\/[01]?\d\/\d\d)(?![./-]?\d)/g;
 const USUAL_SHAPE = pattern(
-    `(?<!\\d)${COUNTRY}\\(?(?:[2-9]\\d{9}|(?:5[56]|33|81)[\\s,()./_-]{0,5}\\d{4}[\\s,./_-]{0,5}\\d{4}|[2-9]\\d\\d${GAP}{0,3}\\d{3}${GAP}{0,3}\\d{4})(?!\\d)`,
+    `${COUNTRY}\\(?(?:[2-9]\\d{9}|(?:5[56]|33|81)[\\s,()./_-]{0,5}\\d{4}[\\s,./_-]{0,5}\\d{4}|[2-9]\\d\\d${GAP}{0,3}\\d{3}${GAP}{0,3}\\d{4})(?!\\d)`,
 );
-const FIGURE = /(?<!\d[.,/:]?)(?:\d{1,3}(?:[.,]\d{3}){1,2}(?:[.,]\d\d)?|\d{1,5}[.,/:]\d\d?)(?![.,/:]?\d)/g;
-const MEASURE_OR_MODEL =
-    /(?<!\d)\d{1,6} ?(?:%|(?:m|mts?|metros|cms?|mm|kgs?|kilos|grs?|oz|pzas?|piezas|rollos|pesos|mil|rpm|v|hilos|x(?= ?\d))\b)|[a-z]-?\d{3,5}(?!\d)|(?<!\d)\d{3,5}[a-z]/gi;
+const FIGURE = /(?:\d{1,3}(?:[.,]\d{3}){1,2}(?:[.,]\d\d)?|\d{1,5}[.,/:]\d\d?)(?![.,/:]?\d)/g;
+const MEASURE =
+    /\d{1,6} ?(?:%|(?:m|mts?|metros|cms?|mm|kgs?|kilos|grs?|oz|pzas?|piezas|rollos|pesos|mil|rpm|v|hilos|x(?= ?\d))\b)|\d{3,5}[a-z]/gi;
+const MODEL = /[a-z]-?\d{3,5}(?!\d)/gi;
 const DIGIT_RUN = pattern(`\\+?\\(?\\d+(?:${GAP}{1,5}\\d+)*`);
 const LIST_LABEL =
     /(?:tallas?|medidas?|calibres?|n[uú]meros|anchos?|largos?|colores|tonos)(?: [a-z]{1,12})?[ :(]{0,3}$/i;
-const CALL_LABEL = new RegExp(`${CALL_WORD}[ .:]{0,4}(?:al )?$`, 'i');
+const CALL_LABEL = new RegExp(`\\b${CALL_WORD}[ .:]{0,4}(?:al )?$`, 'i');
 const LARGEST_SIZE = 54;
+/** Ten digits that could be dialled, with any of the prefixes in use now or until 2019. */
+const DIALLABLE = /^(?:(?:00)?521?|04[45]|01)?[2-9]\d{9}$/;
+const CONTEXT_LENGTH = 30;
+const MOST_PASSES = 4;
+
+const keep = (match: string) => mark(match, KEPT);
+const hide = (match: string) => mark(match, HIDDEN);
+const contextBefore = (text: string, at: number) => text.slice(Math.max(0, at - CONTEXT_LENGTH), at);
+
+/** `replace` with a negative lookbehind, which Safari before 16.4 cannot parse. */
+function replaceUnlessAfter(text: string, before: RegExp, wanted: RegExp, change: (match: string) => string): string {
+    let changed = '';
+    let copied = 0;
+    for (let match = wanted.exec(text); match; match = wanted.exec(text)) {
+        if (before.test(contextBefore(text, match.index))) {
+            wanted.lastIndex = match.index + 1;
+        } else {
+            changed += text.slice(copied, match.index) + change(match[0]);
+            copied = wanted.lastIndex;
+        }
+    }
+    return changed + text.slice(copied);
+}
 
 function shadowOf(text: string): string {
     return text
@@ -42,7 +72,7 @@ function shadowOf(text: string): string {
             sign.normalize('NFKC').padEnd(sign.length, '_'),
         )
         .replace(/[\u2010-\u2015\u2212]/g, '-')
-        .replace(/(?<=\d)\ufe0f?\u20e3/g, (keycap) => mark(keycap, '_'))
+        .replace(/(\d)(\ufe0f?\u20e3)/g, (_match, digit: string, keycap: string) => digit + mark(keycap, '_'))
         .replace(/[^\S\n]|[\u200b-\u200d]|\ufe0f/g, ' ');
 }
 
@@ -67,9 +97,13 @@ function hideInRun(run: string, before: string): string {
     const groups = found.map(([digits]) => digits);
     const isSizes = (part: string[]) => LIST_LABEL.test(before) && part.every((group) => Number(group) <= LARGEST_SIZE);
     const isPhone = (part: string[]) => CALL_LABEL.test(before) || !(isList(part) || isSizes(part));
-    const length = groups.join('').length;
-    if (length < 10) return run;
-    if (length <= 13) return run.startsWith('+') || isPhone(groups) ? mark(run, HIDDEN) : run;
+    const whole = groups.join('');
+    if (whole.length < 10) return run;
+    if (whole.length <= 13) {
+        if (run.startsWith('+') || CALL_LABEL.test(before)) return hide(run);
+        if (!isPhone(groups)) return run;
+        if (DIALLABLE.test(whole)) return hide(run);
+    }
 
     const shadow = run.split('');
     for (let end = groups.length; end > 0; end--) {
@@ -84,28 +118,43 @@ function hideInRun(run: string, before: string): string {
     return shadow.join('');
 }
 
-/** Masks the phone numbers in a text that others will read. */
-export function hidePhones(text: string): string {
-    const keep = (match: string) => mark(match, KEPT);
-    const shadow = shadowOf(text)
-        .replace(CHAT_LINK, (link) => mark(link, HIDDEN))
-        .replace(LOCAL_AFTER_CALL_WORD, (_match, label: string, number: string) => label + mark(number, HIDDEN))
-        .replace(SERIAL, (serial) => (/(?:^|\D)\d{2,3}$/.test(serial) ? serial : keep(serial)))
-        .replace(MONEY, keep)
-        .replace(DATE, keep)
-        .replace(USUAL_SHAPE, (number) => (/^\d\d0 +\d\d0 +\d\d00$/.test(number) ? number : mark(number, HIDDEN)))
-        .replace(FIGURE, keep)
-        .replace(MEASURE_OR_MODEL, keep)
-        .replace(DIGIT_RUN, (run, at: number, whole: string) => hideInRun(run, whole.slice(Math.max(0, at - 30), at)));
+function markPhones(text: string): string {
+    let shadow = shadowOf(text).replace(CHAT_LINK, hide);
+    shadow = replaceUnlessAfter(shadow, /[a-z]$/i, LOCAL_AFTER_CALL_WORD, (call) => call.replace(/\d.*/, hide));
+    shadow = replaceUnlessAfter(shadow, NOT_A_LABEL, CODE, keep).replace(MONEY, keep);
+    shadow = replaceUnlessAfter(shadow, /\d[./-]?$/, DATE, keep);
+    shadow = replaceUnlessAfter(shadow, /\d$/, USUAL_SHAPE, (number) =>
+        /^\d\d0 +\d\d0 +\d\d00$/.test(number) ? number : hide(number),
+    );
+    shadow = replaceUnlessAfter(shadow, /\d[.,/:]?$/, FIGURE, keep);
+    shadow = replaceUnlessAfter(shadow, /\d$/, MEASURE, keep).replace(MODEL, keep);
+    return shadow.replace(DIGIT_RUN, (run, at: number, whole: string) => hideInRun(run, contextBefore(whole, at)));
+}
 
+function hideOnce(text: string): string {
     let masked = '';
     let copied = 0;
-    for (const phone of shadow.matchAll(/\ue000+/g)) {
+    for (const phone of markPhones(text).matchAll(/\ue000+/g)) {
         const end = phone.index + phone[0].length;
         const bracket = /^\([^)]*$/.test(text.slice(phone.index, end)) ? '(' : '';
         masked += text.slice(copied, phone.index) + bracket + HIDDEN_PHONE;
         copied = end + (/^(?:\ufe0f?\u20e3|[\udc00-\udfff])/.exec(text.slice(end, end + 2))?.[0].length ?? 0);
     }
-    // Masking changes what stands next to the numbers that remain, so they are looked at again.
-    return copied === 0 ? text : hidePhones(masked + text.slice(copied));
+    return masked + text.slice(copied);
 }
+
+/** Masks the phone numbers in a text that others will read, in time proportional to its length. */
+export function hidePhones(text: string): string {
+    // Masking changes what stands next to the numbers that remain, so they are looked at again.
+    for (let pass = 0; pass < MOST_PASSES; pass++) {
+        const masked = hideOnce(text);
+        if (masked === text) break;
+        text = masked;
+    }
+    return text;
+}
+
+const CODE_LABEL = 'SKU ';
+
+/** The same for a field that holds a code, such as a model: the field's name is the code's label. */
+export const hidePhonesInCode = (text: string) => hidePhones(CODE_LABEL + text).slice(CODE_LABEL.length);
