@@ -9,6 +9,7 @@ import { speed } from './008_speed';
 import { searchChanges } from './009_search_changes';
 import { searchSteps } from './010_search_steps';
 import { idempotency } from './011_idempotency';
+import { writtenTexts } from './012_written_texts';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, string> = {
     '009_search_changes': searchChanges,
     '010_search_steps': searchSteps,
     '011_idempotency': idempotency,
+    '012_written_texts': writtenTexts,
 };

@@ -6,6 +6,8 @@ export interface TaskPayloads {
     listing_published: { listingId: string };
     /** A listing is back on sale, or changed in something that searches or savers go by. */
     listing_changed: { listingId: string };
+    /** A member has a new number, which is yet to be masked in their listings after the one named. */
+    phone_added: { ownerId: string; after?: string };
 }
 export type TaskType = keyof TaskPayloads;
 

@@ -13,15 +13,19 @@ interface TextRules {
     min?: number;
     max: number;
     multiline?: boolean;
-    /** Others will read it, so phone numbers are masked. */
+    /** Others will read it and no original is kept, so phone numbers are masked here. */
     published?: boolean;
 }
+
+/** Past this length no cleaning could make a text fit, so it is refused unread. */
+const longestRaw = (max: number) => 4 * max + 400;
 
 export function textField({ min = 0, max, multiline, published }: TextRules) {
     const clean = multiline ? cleanParagraphs : cleanLine;
     return z
         .string()
-        .overwrite((text) => (published ? hidePhones(clean(text)) : clean(text)))
+        .overwrite((text) => (text.length > longestRaw(max) ? text : clean(text)))
+        .overwrite((text) => (published && countCharacters(text) <= max ? hidePhones(text) : text))
         .superRefine((text, context) => {
             const length = countCharacters(text);
             if (length > max) {
@@ -41,9 +45,12 @@ function valueOrIssue<Value>(parsed: Parsed<Value>, context: z.RefinementCtx): V
     return z.NEVER;
 }
 
+/** Text for an input parser. One far longer than any paste is refused unread. */
+export const pastedText = z.string().max(2000);
+
 /** Text that one of the input parsers reads: a phone, an e-mail address, an RFC. */
 export const typedField = <Value>(parse: (text: string) => Parsed<Value>) =>
-    z.string().transform((text, context) => valueOrIssue(parse(text), context));
+    pastedText.transform((text, context) => valueOrIssue(parse(text), context));
 
 export const amountField = (places: number) =>
     z.number().superRefine((amount, context) => {
@@ -56,7 +63,7 @@ export const priceField = amountField(PRICE_PLACES);
 /** An amount in a query string, or the same filter kept as JSON. */
 export const queryAmount = (places: number) =>
     z
-        .union([z.number(), z.string()])
+        .union([z.number(), pastedText])
         .transform((amount, context) => valueOrIssue(parseAmount(String(amount), places), context));
 
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);

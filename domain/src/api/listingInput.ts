@@ -26,7 +26,7 @@ import { complain } from './validate';
 function attributeField(attribute: Attribute): z.ZodType<AttributeValue, AttributeValue> {
     switch (attribute.type) {
         case 'text':
-            return textField({ max: ATTRIBUTE_TEXT_MAX, published: true });
+            return textField({ max: ATTRIBUTE_TEXT_MAX });
         case 'choice':
             return z.enum(attribute.options.map((option) => option.value));
         case 'number':
@@ -51,8 +51,8 @@ export const listingFields = z.object({
     kind: z.enum(KINDS),
     category: z.enum(CATEGORIES),
     subcategory: z.string().max(60),
-    title: textField({ ...TITLE_LENGTH, published: true }),
-    description: textField({ max: DESCRIPTION_MAX, multiline: true, published: true }),
+    title: textField(TITLE_LENGTH),
+    description: textField({ max: DESCRIPTION_MAX, multiline: true }),
     /** Addresses from `POST /media`, the cover first. */
     photos: z.array(z.string().max(500)).max(MAX_PHOTOS.offer),
     /** Null is "a convenir". */

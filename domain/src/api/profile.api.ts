@@ -13,11 +13,11 @@ export type BusinessType = (typeof BUSINESS_TYPES)[number];
 export type VerificationState = (typeof VERIFICATION_STATES)[number];
 export type AlertType = (typeof ALERT_TYPES)[number];
 
-export const municipalityField = textField({ min: 1, max: 80, published: true });
+export const municipalityField = textField({ min: 1, max: 80 });
 
 /** What Profile setup asks for. */
 export const profileInput = z.object({
-    businessName: textField({ min: 2, max: 80, published: true }),
+    businessName: textField({ min: 2, max: 80 }),
     businessType: z.enum(BUSINESS_TYPES),
     state: stateField,
     municipality: municipalityField,

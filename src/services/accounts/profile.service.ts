@@ -2,17 +2,21 @@ import { ALERT_TYPES, type Language, type Received, type User, type api, profile
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { validOrFail } from '../../validation';
+import { remaskListings } from '../listings/remasking.service';
 import { photoUrl } from '../media/photoFiles';
 import { claimPhotos } from '../media/photos.service';
 import { removeOwnerlessPhotos } from '../media/removal.service';
 import { withdrawVerification } from '../trust/verification.service';
 import type { UserRow } from './accounts.tables';
 import { refuseIfBarred } from './barred';
-import { withoutOwnPhones } from './ownPhones';
+import { phonesOf, withoutPhones } from './ownPhones';
 
 type Changes = Received<typeof api.updateMe, 'body'>;
 
-function presentUser(context: Context, { logoKey, mutedAlerts, createdAt, ...row }: UserRow): User {
+const TEXTS = ['businessName', 'municipality'] as const;
+
+function presentUser(context: Context, user: UserRow): User {
+    const { logoKey, mutedAlerts, createdAt, ...row } = user;
     const alerts = Object.fromEntries(ALERT_TYPES.map((type) => [type, !mutedAlerts.includes(type)]));
     return {
         ...row,
@@ -54,7 +58,7 @@ export async function updateUser(
         }
         // A new number is also masked in the name that was already there.
         const edited = { ...user, ...columns };
-        const { businessName, municipality } = withoutOwnPhones(edited, edited, ['businessName', 'municipality']);
+        const { businessName, municipality } = withoutPhones(edited, edited, TEXTS);
         if (businessName !== user.businessName && user.verified !== 'none') {
             await withdrawVerification(trx, userId);
             documentReleased = true;
@@ -72,6 +76,8 @@ export async function updateUser(
             .where('id', '=', userId)
             .returningAll()
             .executeTakeFirstOrThrow();
+        const hasNewPhone = phonesOf(updated).some((phone) => !phonesOf(user).includes(phone));
+        if (hasNewPhone) await remaskListings(trx, { ownerId: userId });
         return presentUser(trx, updated);
     });
     if (documentReleased) await removeOwnerlessPhotos(context);

@@ -19,13 +19,14 @@ import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { validOrFail } from '../../validation';
 import { holdMember } from '../accounts/holdMember';
+import { type MemberPhones, asWritten } from '../accounts/ownPhones';
 import type { Viewer } from '../accounts/viewer.service';
 import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
 import type { ListingRow } from './listings.tables';
 import { lockOwnListing } from './ownListings.service';
-import { withPublicTexts } from './publicTexts';
+import { originalTexts, withPublicTexts } from './publicTexts';
 import { presentListing } from './reading.service';
 
 type Changes = Received<typeof api.updateListing, 'body'>;
@@ -67,8 +68,15 @@ function isNews(before: ListingRow, after: ListingRow): boolean {
     return !isDeepStrictEqual(substance(before), substance(after));
 }
 
-async function applyChanges(trx: Transaction, viewer: Viewer, id: string, changes: Changes, language: Language) {
-    const { status: wanted, expectedQuantity, ...edits } = changes;
+async function applyChanges(
+    trx: Transaction,
+    viewer: Viewer,
+    poster: MemberPhones,
+    id: string,
+    changes: Changes,
+    language: Language,
+) {
+    const { status: wanted, expectedQuantity, ...edits } = withPublicTexts(poster, changes);
     if (edits.category === 'services') edits.condition ??= 'na';
     const { quantity, photos, attributes, ...columns } = edits;
 
@@ -95,10 +103,10 @@ async function applyChanges(trx: Transaction, viewer: Viewer, id: string, change
             foldedTitle: columns.title && foldText(columns.title),
             photos: photos && (await claimPhotos(trx, viewer.id, photos, 'photos')),
             attributes: attributes && JSON.stringify(attributes),
+            written: originalTexts({ ...asWritten(current), ...changes }, { ...current, ...edits }),
             createdAt: published ? sql`now()` : undefined,
             updatedAt: sql`now()`,
             confirmedAt: sql`now()`,
-            // Letting go of its photos is what has them swept.
             ...(status === 'removed' && { photos: [], statusBeforeHiding: null, hiddenReason: null }),
         })
         .where('id', '=', id)
@@ -121,9 +129,7 @@ export function updateListing(
 ): Promise<Listing> {
     return transact(context, async (trx) => {
         const poster = await holdMember(trx, viewer.id);
-        await writeOnce(trx, idempotency, () =>
-            applyChanges(trx, viewer, id, withPublicTexts(poster, changes), language),
-        );
+        await writeOnce(trx, idempotency, () => applyChanges(trx, viewer, poster, id, changes, language));
         return presentListing(trx, id);
     });
 }

@@ -9,6 +9,7 @@ import type {
     Unit,
 } from '@mercado-textil/domain';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { ListingTexts } from './publicTexts';
 
 interface ListingTable {
     id: Generated<string>;
@@ -31,6 +32,8 @@ interface ListingTable {
     state: StateCode;
     municipality: string;
     attributes: JSONColumnType<Attributes>;
+    /** The owner's originals of the texts above in which a phone number was masked. */
+    written: JSONColumnType<ListingTexts, string | undefined>;
     featured: Generated<boolean>;
     status: ListingStatus;
     /** These two are set only while it is hidden. */

@@ -2,6 +2,7 @@ import { type Listing, type Page, type Received, type ReplyOf, type api, foldTex
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context';
 import { Failure } from '../../failure';
+import { asWritten } from '../accounts/ownPhones';
 import type { Viewer } from '../accounts/viewer.service';
 import { mapPage, newestFirst } from '../paging';
 import type { ListingRow } from './listings.tables';
@@ -41,10 +42,12 @@ export async function listOwnListings(
         ? query.where('listings.status', 'in', status)
         : query.where('listings.status', '<>', 'removed');
     for (const word of foldText(q).split(' ').filter(Boolean)) {
-        query = query.where(sql<boolean>`strpos(listings.folded_title, ${word}) > 0`);
+        query = query.where(
+            sql<boolean>`strpos(concat_ws(' ', listings.folded_title, lower(listings.written->>'title')), ${word}) > 0`,
+        );
     }
     const rows = await newestFirst(query, ['listings.createdAt', 'listings.id'], page);
-    return mapPage(rows, (row) => toListing(context, row));
+    return mapPage(rows, (row) => toListing(context, asWritten(row)));
 }
 
 export async function countOwnListings({ db }: Context, ownerId: string): Promise<ReplyOf<typeof api.myListingCounts>> {

@@ -2,16 +2,18 @@ import { type Listing, type Received, type api, foldText } from '@mercado-textil
 import { type Context, type Transaction, transact } from '../../context';
 import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
+import type { MemberPhones } from '../accounts/ownPhones';
 import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
-import { withPublicTexts } from './publicTexts';
+import { originalTexts, withPublicTexts } from './publicTexts';
 import { presentListing } from './reading.service';
 
 type NewListing = Received<typeof api.createListing, 'body'>;
 
-async function insertListing(trx: Transaction, ownerId: string, input: NewListing): Promise<{ id: string }> {
-    const { quantity, photos, attributes, ...fields } = input;
+async function insertListing(trx: Transaction, ownerId: string, poster: MemberPhones, input: NewListing) {
+    const shown = withPublicTexts(poster, input);
+    const { quantity, photos, attributes, ...fields } = shown;
     const listing = await trx.db
         .insertInto('listings')
         .values({
@@ -20,6 +22,7 @@ async function insertListing(trx: Transaction, ownerId: string, input: NewListin
             foldedTitle: foldText(fields.title),
             photos: await claimPhotos(trx, ownerId, photos, 'photos'),
             attributes: JSON.stringify(attributes),
+            written: originalTexts(input, shown),
             quantityInitial: quantity,
             quantityLeft: quantity,
         })
@@ -39,9 +42,7 @@ export function createListing(
 ): Promise<Listing> {
     return transact(context, async (trx) => {
         const poster = await holdMember(trx, ownerId);
-        const { id } = await writeOnce(trx, idempotency, () =>
-            insertListing(trx, ownerId, withPublicTexts(poster, input)),
-        );
+        const { id } = await writeOnce(trx, idempotency, () => insertListing(trx, ownerId, poster, input));
         return presentListing(trx, id);
     });
 }

@@ -90,6 +90,7 @@ export const selectListings = (db: Database) =>
             'listings.photos',
             'listings.quantityInitial',
             'listings.attributes',
+            'listings.written',
             'listings.viewCount',
             'listings.contactCount',
             'listings.favoriteCount',

@@ -1,21 +1,37 @@
-import { ATTRIBUTES, type ListingFields, TITLE_LENGTH, countCharacters } from '@mercado-textil/domain';
+import {
+    ATTRIBUTES,
+    type ListingFields,
+    TITLE_LENGTH,
+    countCharacters,
+    hidePhonesInCode,
+} from '@mercado-textil/domain';
 import { Failure } from '../../failure';
-import { type MemberPhones, withoutOwnPhones } from '../accounts/ownPhones';
+import { type MemberPhones, originalsOf, withoutPhones } from '../accounts/ownPhones';
 
-/** The schema has masked what looks like anyone's number. This masks the poster's own, in every text of a listing. */
-export function withPublicTexts<Fields extends Partial<ListingFields>>(poster: MemberPhones, given: Fields): Fields {
-    const fields = withoutOwnPhones(poster, given, ['title', 'description', 'municipality']);
+const TEXTS = ['title', 'description', 'municipality'] as const;
+const MASKED_FIELDS = [...TEXTS, 'attributes'] as const;
+export type ListingTexts = Partial<Pick<ListingFields, (typeof MASKED_FIELDS)[number]>>;
+
+const isCode = (key: string) => ['model', 'partNumber'].includes(key);
+const ATTRIBUTE_KEYS = ATTRIBUTES.map(({ key }) => key);
+const CODE_KEYS = ATTRIBUTE_KEYS.filter(isCode);
+const PROSE_KEYS = ATTRIBUTE_KEYS.filter((key) => !isCode(key));
+
+export function maskListingTexts<Fields extends ListingTexts>(poster: MemberPhones, given: Fields): Fields {
+    const fields = withoutPhones(poster, given, TEXTS);
+    if (!fields.attributes) return fields;
+    const prose = withoutPhones(poster, fields.attributes, PROSE_KEYS);
+    return { ...fields, attributes: withoutPhones(poster, prose, CODE_KEYS, hidePhonesInCode) };
+}
+
+/** What the poster gave, as others will see it. Refuses a title that is little more than a phone number. */
+export function withPublicTexts<Fields extends ListingTexts>(poster: MemberPhones, given: Fields): Fields {
+    const fields = maskListingTexts(poster, given);
     if (fields.title && countCharacters(fields.title) < TITLE_LENGTH.min) {
         throw new Failure('title_is_phone', { field: 'title' });
     }
-    const { attributes } = fields;
-    if (!attributes) return fields;
-    return {
-        ...fields,
-        attributes: withoutOwnPhones(
-            poster,
-            attributes,
-            ATTRIBUTES.map(({ key }) => key),
-        ),
-    };
+    return fields;
 }
+
+/** The value of `listings.written`. */
+export const originalTexts = (written: ListingTexts, shown: ListingTexts) => originalsOf(MASKED_FIELDS, written, shown);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { PREPARED } from '../../config/postgresPool';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
+import { asWritten } from '../accounts/ownPhones';
 import type { Viewer } from '../accounts/viewer.service';
 import { selectListings, selectPosters, toListing, toPoster } from './presentation';
 import { isOpenable, posterIsOpenTo } from './visibility';
@@ -14,12 +15,13 @@ export async function getListing(context: Context, viewer: Viewer | null, id: st
         .modifyEnd(PREPARED)
         .executeTakeFirst();
     if (!row) throw new Failure('listing_not_found');
-    return toListing(context, row);
+    return toListing(context, row.ownerId === viewer?.id ? asWritten(row) : row);
 }
 
-/** A listing in any status, for a caller who has already checked that it may be seen. */
+/** A listing in any status, as its owner sees it. The caller has checked that it is the owner who asks. */
 export async function presentListing(context: Context, id: string): Promise<Listing> {
-    return toListing(context, await selectListings(context.db).where('listings.id', '=', id).executeTakeFirstOrThrow());
+    const row = await selectListings(context.db).where('listings.id', '=', id).executeTakeFirstOrThrow();
+    return toListing(context, asWritten(row));
 }
 
 export async function getPoster(context: Context, viewer: Viewer | null, id: string): Promise<Poster> {
