@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { type ServerResponse, createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+import { subDays } from 'date-fns/subDays';
 import { addEvents } from '../support/events';
 import { useServer } from '../support/server';
 
@@ -13,6 +14,13 @@ async function busySeller(changes: object = {}) {
     await addEvents(server.db, listing, { state: 'JAL', count: 6 }, { type: 'contact_call', state: 'JAL' });
     return { seller, listing };
 }
+
+const postedLastWeek = (ownerId: string) =>
+    server.db
+        .updateTable('listings')
+        .set({ createdAt: subDays(new Date(), 7) })
+        .where('ownerId', '=', ownerId)
+        .execute();
 
 describe('with no model', () => {
     it('needs an active listing and some activity', async () => {
@@ -33,6 +41,7 @@ describe('with no model', () => {
         await seller.publish({ title: 'Popelina blanca' });
         await addEvents(server.db, await seller.publish({ title: 'Lino crudo' }), { type: 'contact_call' });
         await seller.post(`/listings/${listing.id}/sales`, { quantity: 20 }).expect(201);
+        await postedLastWeek(seller.id);
 
         const { body } = await seller.post('/ai-summary').expect(201);
         expect(body).toMatchObject({ writer: 'rules', periodDays: 30 });
@@ -49,6 +58,26 @@ describe('with no model', () => {
             expect(body.markdown).toContain(text);
         }
         await seller.get('/ai-summary').expect(200, body);
+    });
+
+    it('names the best seller as the best, and neither a deleted listing nor one just posted', async () => {
+        const { seller, listing: deleted } = await busySeller({ title: 'Lona borrada' });
+        await seller.post(`/listings/${deleted.id}/sales`, { quantity: 40 }).expect(201);
+        await seller.delete(`/listings/${deleted.id}`).expect(200);
+        await addEvents(server.db, await seller.publish({ title: 'Gabardina vista' }), { type: 'contact_call' });
+        for (const [title, quantity] of [
+            ['Pantalón tallas 28 30 32 34', 10],
+            ['Felpa vendida', 2],
+            ['Lino vendido', 1],
+        ]) {
+            await seller.post(`/listings/${(await seller.publish({ title })).id}/sales`, { quantity }).expect(201);
+        }
+        await postedLastWeek(seller.id);
+        await seller.publish({ title: 'Popelina recién puesta' });
+
+        const { markdown } = (await seller.post('/ai-summary').expect(201)).body;
+        expect(markdown).toContain('Tu mejor anuncio es “Pantalón tallas 28 30 32 34”, con $800 en ventas');
+        expect(markdown).not.toMatch(/borrada|recién|vendid/);
     });
 
     it('writes one in 24 hours, even when asked at once, and gives the time left', async () => {
@@ -74,8 +103,12 @@ describe('with no model', () => {
 describe('with a model', () => {
     type Behaviour = (response: ServerResponse) => unknown;
     const JSON_TYPE = { 'Content-Type': 'application/json' };
-    const saying = (content: unknown) => (response: ServerResponse) =>
-        response.writeHead(200, JSON_TYPE).end(JSON.stringify({ choices: [{ message: { content } }] }));
+    const saying =
+        (content: unknown, finish_reason = 'stop') =>
+        (response: ServerResponse) =>
+            response
+                .writeHead(200, JSON_TYPE)
+                .end(JSON.stringify({ choices: [{ message: { content }, finish_reason }] }));
 
     let behave: Behaviour;
     let asked: { url?: string; body: unknown }[];
@@ -97,7 +130,7 @@ describe('with a model', () => {
 
     it('sends aggregates with no contact data, and stores the answer', async () => {
         const { seller } = await busySeller({ title: 'Lona 2225001234 ana@example.com example.com/telas' });
-        behave = saying('## Vas bien\u0000');
+        behave = saying('<think>Veamos</think>\n## Vas bien\u0000');
         const { body } = await seller.post('/ai-summary').expect(201);
         expect(body).toMatchObject({ writer: 'model', markdown: '## Vas bien' });
 
@@ -134,6 +167,10 @@ describe('with a model', () => {
         ['a dropped connection', (response) => response.destroy()],
         ['something else than a completion', (response) => response.end('<html>')],
         ['no text', saying(' ')],
+        ['nothing but markup', saying('## \n```markdown\n```\n![gráfica](x.png) <br>')],
+        ['nothing but its reasoning', saying('<think>Veamos las cifras</think>')],
+        ['an answer cut off by the limit', saying('## Vas bien\nTe recomiendo que', 'length')],
+        ['an endless answer', saying('Vende más. '.repeat(1000))],
         ['no answer in time', () => undefined],
         ['an answer that stalls halfway', (response) => response.writeHead(200, JSON_TYPE).write('{"choices"')],
     ])('fails once on %s, without using up the day', async (_name, failure) => {

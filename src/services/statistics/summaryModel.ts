@@ -1,10 +1,10 @@
-import { type Bilingual, type Language, cleanParagraphs, cutText } from '@mercado-textil/domain';
+import { type Bilingual, type Language, cleanParagraphs } from '@mercado-textil/domain';
 import OpenAI from 'openai';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import type { SummaryFacts } from './summaryFacts';
+import { type SummaryFacts, withoutContactData } from './summaryFacts';
 
-const MAX_TOKENS = 700;
+const MAX_TOKENS = 1000;
 const MAX_CHARACTERS = 6000;
 
 const VOICE: Bilingual = { es: 'plain Mexican Spanish, addressing the seller as "tú"', en: 'plain English' };
@@ -17,6 +17,26 @@ Write in ${VOICE[language]}, in under 220 words of Markdown, with no links, imag
 Under one heading, say how the business is doing. Under a second, give three to five specific selling tips.
 Use only the figures given. Sellers can add photos, edit titles, descriptions and prices, feature listings for free, \
 and share a listing on WhatsApp.`;
+
+const scrubTitles = (key: string, value: unknown) => (key === 'title' ? withoutContactData(String(value)) : value);
+
+const REASONING = /^<think>[^]*?(?:<\/think>|$)/;
+const NOT_SHOWN = /<[^<>]*>|!\[[^[\]]*\]\([^()]*\)|```\w*/g;
+
+/** Throws unless the model finished, and wrote something that the app would show. */
+function wholeAnswer({ choices: [choice] }: OpenAI.ChatCompletion): string {
+    const content = choice?.message.content ?? '';
+    if (
+        choice?.finish_reason === 'length' ||
+        choice?.finish_reason === 'content_filter' ||
+        content.length > MAX_CHARACTERS
+    ) {
+        throw new Error('The model’s answer was cut off or too long');
+    }
+    const markdown = cleanParagraphs(content).replace(REASONING, '').trim();
+    if (!/\p{L}/u.test(markdown.replace(NOT_SHOWN, ''))) throw new Error('The model answered with no text');
+    return markdown;
+}
 
 /** Asks the OpenAI-compatible server at AI_BASE_URL, once. */
 export async function writeByModel({ settings, log }: Context, facts: SummaryFacts, language: Language) {
@@ -38,15 +58,13 @@ export async function writeByModel({ settings, log }: Context, facts: SummaryFac
                 temperature: 0.4,
                 messages: [
                     { role: 'system', content: instructions(language) },
-                    { role: 'user', content: JSON.stringify(facts) },
+                    { role: 'user', content: JSON.stringify(facts, scrubTitles) },
                 ],
             },
             // The client's own timeout ends when the headers arrive. This one also covers the body.
             { signal: AbortSignal.timeout(timeout) },
         );
-        const markdown = cleanParagraphs(cutText(completion.choices[0]?.message.content ?? '', MAX_CHARACTERS));
-        if (!markdown) throw new Error('The model answered with no text');
-        return markdown;
+        return wholeAnswer(completion);
     } catch (err) {
         log.warn({ err }, 'the model wrote no summary');
         throw new Failure('summary_failed');

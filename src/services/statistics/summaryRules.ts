@@ -1,4 +1,11 @@
-import { type Language, formatInterest, formatMoney, formatNumber, formatTally } from '@mercado-textil/domain';
+import {
+    type Figures,
+    type Language,
+    formatInterest,
+    formatMoney,
+    formatNumber,
+    formatTally,
+} from '@mercado-textil/domain';
 import type { SummaryFacts } from './summaryFacts';
 import { SUMMARY_TEXTS } from './summaryTexts';
 
@@ -13,11 +20,13 @@ const stated = (lines: unknown[]) => lines.filter((line) => typeof line === 'str
 function findings({ totals, bestListings, topStates, topCategories }: SummaryFacts, language: Language): string[] {
     const say = SUMMARY_TEXTS[language];
     const interest = (figures: { views: number; contacts: number }) => formatInterest(figures, language);
+    const results = (figures: Figures) =>
+        figures.soldValue > 0 ? say.withSales(formatMoney(figures.soldValue), interest(figures)) : interest(figures);
     const [[listing], [state], [category, runnerUp]] = [bestListings, topStates, topCategories];
     return stated([
         say.totals(interest(totals)),
         totals.soldValue > 0 && say.sold(formatMoney(totals.soldValue)),
-        listing && say.bestListing(escapeMarkdown(listing.title), interest(listing)),
+        listing && say.bestListing(escapeMarkdown(listing.title), results(listing)),
         state && say.bestState(state.state, interest(state)),
         category &&
             runnerUp &&

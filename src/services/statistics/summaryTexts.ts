@@ -5,6 +5,7 @@ const es = {
     totals: (interest: string) => `Tus anuncios tuvieron **${interest}**.`,
     sold: (money: string) => `Registraste ventas por **${money}**.`,
     bestListing: (title: string, interest: string) => `Tu mejor anuncio es “${title}”, con ${interest}.`,
+    withSales: (money: string, interest: string) => `${money} en ventas, ${interest}`,
     bestState: (state: string, interest: string) => `Donde más interés hay es **${state}**: ${interest}.`,
     bestCategory: (category: string, rate: string) =>
         `Tu mejor categoría es **${category}**. Contactos por anuncio: ${rate}.`,
@@ -31,6 +32,7 @@ const en: typeof es = {
     totals: (interest) => `Your listings had **${interest}**.`,
     sold: (money) => `You recorded sales worth **${money}**.`,
     bestListing: (title, interest) => `Your best listing is “${title}”, with ${interest}.`,
+    withSales: (money, interest) => `${money} in sales, ${interest}`,
     bestState: (state, interest) => `Most interest comes from **${state}**: ${interest}.`,
     bestCategory: (category, rate) => `Your best category is **${category}**. Contacts per listing: ${rate}.`,
     tips: 'Tips to sell more',

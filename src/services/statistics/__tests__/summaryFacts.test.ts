@@ -3,6 +3,7 @@ import { withoutContactData } from '../summaryFacts';
 it.each([
     '55 5000 1234',
     '500-12-34',
+    '50 00 12 34',
     'ana@example.com',
     'ana ＠ example.com',
     'ana arroba example punto com',
@@ -17,6 +18,11 @@ it.each([
     expect(withoutContactData(`Lona gruesa ${contact} hoy`)).toBe('Lona gruesa ••• hoy');
 });
 
-it.each(['Mezclilla 14 oz de 1.50 m', 'Juki DDL-8700 a $12,500.00', 'Cierre No.5 de 20 cm'])('keeps %s', (title) => {
+it.each([
+    'Mezclilla 14 oz de 1.50 m',
+    'Juki DDL-8700 a $12,500.00',
+    'Cierre No.5 de 20 cm',
+    'Pantalón tallas 28 30 32 34',
+])('keeps %s', (title) => {
     expect(withoutContactData(title)).toBe(title);
 });
