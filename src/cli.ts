@@ -11,6 +11,7 @@ const USAGE = `Usage: mercado-textil <command>
   backup <folder>              Save the database and photos to a new folder
   restore <folder>             Load a backup into an empty store
 
+backup and restore refuse to leave out photos that are in use, unless you add --allow-missing-photos.
 Settings come from environment variables: see docs/operating.md.`;
 
 /** The demo takes only its address from the environment, so that it can reach no real store or gateway. */
@@ -20,12 +21,10 @@ function demoSettings() {
 }
 
 async function run([command, ...words]: string[]): Promise<void> {
-    // A phone number may be typed with spaces.
-    const subject = words.join(' ');
     if (command === 'serve') return serve(readSettings(process.env));
     if (command === 'demo') return serve(demoSettings());
-    if (subject && (command === 'moderator' || command === 'backup' || command === 'restore')) {
-        return (await import('./commands/upkeep'))[command](readSettings(process.env), subject);
+    if (words.length > 0 && (command === 'moderator' || command === 'backup' || command === 'restore')) {
+        return (await import('./commands/upkeep'))[command](readSettings(process.env), words);
     }
     if (command === '--help' || command === 'help') return console.log(USAGE);
     throw new StartupError(USAGE);

@@ -32,6 +32,16 @@ interface Tables
 /** The pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
+async function refuseNewerStore(db: Database): Promise<void> {
+    const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
+    const unknown = applied?.rows.find(({ name }) => !(name in MIGRATIONS));
+    if (!unknown) return;
+    throw new StartupError(
+        `A newer release has upgraded this database (migration ${unknown.name}). Nothing was changed. ` +
+            'Run that release, or restore an older backup into an empty store.',
+    );
+}
+
 /** Kysely's migrator holds a database lock, so servers that start together migrate once. */
 export async function migrate(db: Database, upTo?: string): Promise<void> {
     const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => {
@@ -42,7 +52,9 @@ export async function migrate(db: Database, upTo?: string): Promise<void> {
     const migrator = new Migrator({ db: db.withoutPlugins(), provider });
     const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
     if (error instanceof Failure) throw new StartupError(`Setting DATABASE_URL: ${(error.cause as Error).message}`);
-    if (error) throw error;
+    if (!error) return;
+    await refuseNewerStore(db);
+    throw error;
 }
 
 /** Opens the database and migrates it: to the newest layout, or to the one named by `upTo`. */

@@ -3,6 +3,17 @@ import type { Context } from '../context';
 import { keyedHash } from '../services/accounts/subjects';
 
 const RUN_PREFIX = 'start with key ';
+const runName = (context: Context) => RUN_PREFIX + keyedHash(context, 'fingerprint');
+
+/** Whether the last server to start on this database had another key than this context's. */
+export async function hasOtherSigningKey(context: Context): Promise<boolean> {
+    const starts = await context.db
+        .selectFrom('jobRuns')
+        .select('name')
+        .where('name', 'like', `${RUN_PREFIX}%`)
+        .execute();
+    return starts.length > 0 && starts.every(({ name }) => name !== runName(context));
+}
 
 /**
  * Each start is recorded as a run named after its key's fingerprint. A different one before it only gets a warning,
@@ -10,7 +21,7 @@ const RUN_PREFIX = 'start with key ';
  */
 export async function warnOfOtherSigningKey(context: Context): Promise<void> {
     const { db, log } = context;
-    const name = RUN_PREFIX + keyedHash(context, 'fingerprint');
+    const name = runName(context);
     await db
         .insertInto('jobRuns')
         .values({ name, slot: sql`now()` })

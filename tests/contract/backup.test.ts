@@ -1,13 +1,20 @@
-import { cp, rm, truncate } from 'node:fs/promises';
+import { createSecretKey, randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { cp, readFile, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { previewOf } from '@mercado-textil/domain';
 import { sql } from 'kysely';
+import { migrate } from '../../src/config/database';
+import { openDiskStore } from '../../src/config/diskStore';
+import { requireExistingKey } from '../../src/config/existingStore';
 import { readSettings } from '../../src/config/settings';
+import { StartupError } from '../../src/config/startupError';
 import { startServer } from '../../src/server';
 import { backUp } from '../../src/services/backup/backup.service';
 import { restore } from '../../src/services/backup/restore.service';
 import { clientFor } from '../support/client';
 import { emptyStore } from '../support/database';
+import { runCommand } from '../support/serverProcess';
 import { SAMPLE_PASSWORD } from '../support/signUp';
 
 // What release 1.0 stored. Every later release must open it, so it is never regenerated.
@@ -21,7 +28,24 @@ beforeAll(async () => {
 });
 afterAll(() => store.remove());
 
+/** What release 1.1 wrote when it was given the wrong DATA_DIR. */
+async function withoutPhotos(folder: string) {
+    await rm(`${folder}/photos`, { recursive: true });
+    const manifest = JSON.parse(await readFile(`${folder}/manifest.json`, 'utf8'));
+    await writeFile(`${folder}/manifest.json`, JSON.stringify({ ...manifest, files: 0 }));
+}
+
+it('backs up no store that does not exist, and makes none', async () => {
+    const variables = { ...store.variables, DATA_DIR: scratch('mistyped') };
+    await expect(runCommand(variables, 'backup', scratch('of nothing'))).rejects.toMatchObject({
+        code: 1,
+        stderr: expect.stringContaining('There is no store'),
+    });
+    expect([scratch('mistyped'), scratch('of nothing')].filter(existsSync)).toEqual([]);
+});
+
 it.each([
+    ['no photos saved', withoutPhotos, 'lacks 4 files'],
     ['no manifest', (folder) => rm(`${folder}/manifest.json`), 'not a whole backup'],
     ['rows missing', (folder) => truncate(`${folder}/rows/sales.jsonl`), 'incomplete'],
     ['a row cut short', (folder) => truncate(`${folder}/rows/sales.jsonl`, 40), 'incomplete'],
@@ -83,5 +107,31 @@ describe('a restored format 1 backup', () => {
             missing: 0,
         });
         await expect(backUp(server.context, scratch('again'))).rejects.toThrow('not empty');
+    });
+
+    it('is not backed up with another signing key than the server’s', async () => {
+        const stranger = { ...server.context, signingKey: createSecretKey(randomBytes(32)) };
+        await expect(backUp(stranger, scratch('other key'))).rejects.toThrow('another signing key');
+        const keyless = { ...settings, DATA_DIR: scratch('keyless') };
+        expect(() => requireExistingKey(keyless)).toThrow('no signing key');
+    });
+
+    it('is backed up without its photos only on request, and that backup restores', async () => {
+        const elsewhere = { ...server.context, files: await openDiskStore(scratch('no photos')) };
+        await expect(backUp(elsewhere, scratch('lossy'))).rejects.toThrow('Photos in use that are not in');
+        expect(await readdir(scratch('lossy'))).toEqual([]);
+
+        const saved = await backUp(elsewhere, scratch('lossy'), { allowMissingPhotos: true });
+        expect(saved).toMatchObject({ files: 0, missing: 4 });
+        const target = await emptyStore();
+        const restored = restore(readSettings({ ...target.variables, LOG_LEVEL: 'error' }), scratch('lossy'));
+        expect(await restored.finally(target.remove)).toEqual(saved);
+    });
+
+    it('is refused in plain words once a newer release has migrated it', async () => {
+        await sql`insert into kysely_migration values ('999_future', '2099-01-01')`.execute(server.context.db);
+        const refusal = await migrate(server.context.db).catch((error) => error);
+        expect(refusal).toBeInstanceOf(StartupError);
+        expect(refusal.message).toContain('A newer release has upgraded this database (migration 999_future)');
     });
 });

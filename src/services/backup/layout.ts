@@ -13,8 +13,22 @@ export const manifestSchema = z.object({
     /** How many rows each table had. */
     rows: z.record(z.string(), z.int()),
     files: z.int(),
+    /** Files of photos in use that the backup is known to lack. */
+    missing: z.int().default(0),
 });
 export type Manifest = z.output<typeof manifestSchema>;
+
+export interface BackupOptions {
+    /** Go on although some photos in use are lost. */
+    allowMissingPhotos?: boolean;
+}
+export const ALLOW_MISSING_FLAG = '--allow-missing-photos';
+
+/** The photos that a listing, a profile or a pending verification shows. The others are mere uploads. */
+export const PHOTOS_IN_USE = sql`(
+    select unnest(photos) from listings
+    union select logo_key from users where logo_key is not null
+    union select document_key from verification_requests where document_key is not null)`;
 
 export const backupPaths = (folder: string) => ({
     manifest: path.join(folder, 'manifest.json'),

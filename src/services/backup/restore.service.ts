@@ -9,9 +9,20 @@ import type { Settings } from '../../config/settings';
 import { signingKeyPath } from '../../config/signingKey';
 import { StartupError } from '../../config/startupError';
 import { type Context, closeContext, openContext } from '../../context';
+import { filesOf } from '../media/photoFiles';
 import { voidReplies } from '../search/freshness/changes.service';
 import { ensureSearchIndex } from '../search/indexing.service';
-import { BACKUP_FORMAT, type Manifest, type TableLayout, backupPaths, manifestSchema, tablesInOrder } from './layout';
+import {
+    ALLOW_MISSING_FLAG,
+    BACKUP_FORMAT,
+    type BackupOptions,
+    type Manifest,
+    PHOTOS_IN_USE,
+    type TableLayout,
+    backupPaths,
+    manifestSchema,
+    tablesInOrder,
+} from './layout';
 
 const BATCH = 1000;
 
@@ -61,11 +72,28 @@ async function loadRows(db: Database, { name, columns, counters }: TableLayout, 
     return count;
 }
 
-async function load(context: Context, folder: string, manifest: Manifest): Promise<void> {
+/** Earlier releases saved whichever photos they found, so the manifest's own count proves nothing. */
+async function refuseMissingPhotos(db: Database, saved: Set<string>, manifest: Manifest): Promise<void> {
+    const { rows } = await sql<{ key: string; private: boolean }>`
+        select key, private from photos where owner_id is not null and key in ${PHOTOS_IN_USE}`.execute(db);
+    const missing = rows.flatMap(filesOf).filter((name) => !saved.has(name)).length;
+    if (missing <= manifest.missing) return;
+    throw new StartupError(
+        `The backup is incomplete: it lacks ${missing} files of photos in use. Nothing was restored. ` +
+            `To restore it without them, add ${ALLOW_MISSING_FLAG}.`,
+    );
+}
+
+async function load(
+    context: Context,
+    folder: string,
+    manifest: Manifest,
+    { allowMissingPhotos }: BackupOptions,
+): Promise<void> {
     const paths = backupPaths(folder);
     const damaged = (part: string) => new StartupError(`The backup is incomplete: ${part}. Nothing was restored.`);
     const photos = existsSync(paths.photos) ? await readdir(paths.photos) : [];
-    if (photos.length < manifest.files) throw damaged(paths.photos);
+    if (photos.length < manifest.files && !allowMissingPhotos) throw damaged(paths.photos);
 
     await context.db.transaction().execute(async (db) => {
         const tables = await tablesInOrder(db);
@@ -84,6 +112,7 @@ async function load(context: Context, folder: string, manifest: Manifest): Promi
             if (loaded !== manifest.rows[table.name]) throw damaged(file);
             await sql`alter table ${sql.id(table.name)} enable trigger user`.execute(db);
         }
+        if (!allowMissingPhotos) await refuseMissingPhotos(db, new Set(photos), manifest);
         for (const name of photos) await context.files.put(name, await readFile(path.join(paths.photos, name)));
         if (existsSync(paths.signingKey)) {
             await writeFile(signingKeyPath(context.settings), await readFile(paths.signingKey), {
@@ -95,11 +124,11 @@ async function load(context: Context, folder: string, manifest: Manifest): Promi
 }
 
 /** Loads a backup into the layout that it was made in, then migrates it like any other database. */
-export async function restore(settings: Settings, folder: string): Promise<Manifest> {
+export async function restore(settings: Settings, folder: string, options: BackupOptions = {}): Promise<Manifest> {
     const manifest = await readManifest(backupPaths(folder).manifest);
     const context = await openContext(settings, manifest.migration);
     try {
-        await load(context, folder, manifest);
+        await load(context, folder, manifest, options);
         await migrate(context.db);
         await ensureSearchIndex(context);
         await voidReplies(context);
