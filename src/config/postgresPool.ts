@@ -32,6 +32,15 @@ function rethrow(error: unknown): never {
     rethrowOutage(error);
 }
 
+/**
+ * A pooler such as PgBouncer may run each transaction on another connection, where a named statement does not exist.
+ * It shows itself by giving its clients a process id of its own making.
+ */
+async function reachesPostgresDirectly(client: pg.PoolClient): Promise<boolean> {
+    const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
+    return 'processID' in client && client.processID === rows[0]?.pid;
+}
+
 export function openPostgresPool(connectionString: string, size: number, log: Logger): PostgresPool {
     const types = new pg.TypeOverrides();
     for (const [oid, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(oid), parse);
@@ -49,12 +58,18 @@ export function openPostgresPool(connectionString: string, size: number, log: Lo
     pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
     pool.on('connect', (client) => client.on('error', () => undefined));
 
+    const keepsStatements = new WeakMap<pg.PoolClient, boolean>();
+    async function query(client: pg.PoolClient, text: string, values: unknown[]) {
+        // Asked before the client's first statement, so never inside a transaction.
+        if (!keepsStatements.has(client)) keepsStatements.set(client, await reachesPostgresDirectly(client));
+        return client.query({ text, values, name: keepsStatements.get(client) ? statementName(text) : undefined });
+    }
+
     return {
         async connect() {
             const client = await pool.connect().catch(rethrowOutage);
             return {
-                query: (text: string, values: unknown[]) =>
-                    client.query({ text, values, name: statementName(text) }).catch(rethrow),
+                query: (text: string, values: unknown[]) => query(client, text, values).catch(rethrow),
                 release: () => client.release(),
             } as unknown as PostgresPoolClient;
         },

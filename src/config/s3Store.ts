@@ -6,6 +6,15 @@ import type { FileStore } from './storage';
 
 const TIMEOUT_MS = 8000;
 
+/** AWS needs a new bucket's region stated, except for us-east-1, where stating it is an error. */
+function bucketConfiguration(region: string): Buffer | undefined {
+    if (region === 'us-east-1') return undefined;
+    return Buffer.from(
+        '<CreateBucketConfiguration xmlns="http://s3.amazonaws.com/doc/2006-03-01/">' +
+            `<LocationConstraint>${region}</LocationConstraint></CreateBucketConfiguration>`,
+    );
+}
+
 export async function openS3Store(settings: Settings): Promise<FileStore> {
     const { S3_ENDPOINT = '', S3_BUCKET, S3_ACCESS_KEY_ID = '', S3_SECRET_ACCESS_KEY = '', S3_REGION } = settings;
     const bucket = `${S3_ENDPOINT.replace(/\/$/, '')}/${S3_BUCKET}`;
@@ -34,7 +43,7 @@ export async function openS3Store(settings: Settings): Promise<FileStore> {
     const bucketExists = async () => (await send('HEAD', bucket)) !== null;
     try {
         if (!(await bucketExists())) {
-            await send('PUT', bucket).catch(async (error: unknown) => {
+            await send('PUT', bucket, bucketConfiguration(S3_REGION)).catch(async (error: unknown) => {
                 // Another server that started at the same time may have made it.
                 if (!(await bucketExists())) throw error;
             });

@@ -44,6 +44,23 @@ export async function startRedis() {
     return { ...redis, variables: { REDIS_URL: `redis://127.0.0.1:${port}` } };
 }
 
+/** PgBouncer in transaction mode, in front of the database at this address. */
+export async function startPgBouncer(databaseUrl: string) {
+    const [folder, port, target] = [await scratchFolder(), await freePort(), new URL(databaseUrl)];
+    const settings = [
+        '[databases]',
+        `* = host=${target.hostname} port=${target.port} user=${target.username}`,
+        '[pgbouncer]',
+        ...['listen_addr = 127.0.0.1', `listen_port = ${port}`, 'unix_socket_dir =', 'auth_type = any'],
+        ...['pool_mode = transaction', 'default_pool_size = 3'],
+        // It refuses to run as root.
+        process.getuid?.() === 0 ? 'user = postgres' : '',
+    ];
+    await writeFile(path.join(folder, 'pgbouncer.ini'), `${settings.join('\n')}\n`);
+    const pooler = await service(folder, ['pgbouncer', 'pgbouncer.ini'], () => accepts(port));
+    return { ...pooler, variables: { DATABASE_URL: Object.assign(target, { port }).href } };
+}
+
 export async function startSeaweed() {
     const folder = await scratchFolder();
     const ports: Record<string, number> = {};
