@@ -50,7 +50,9 @@ test('a guest who taps Publicar signs in by SMS, sets up a profile and lands on 
     await page.getByRole('radio', { name: 'Taller' }).click();
     await page.getByRole('button', { name: /^Estado/ }).click();
     await page.getByRole('dialog').getByText('Puebla').click();
-    await button(page, 'Tehuacán').click();
+    await page.getByRole('button', { name: /^Municipio/ }).click();
+    await expect(page.getByRole('dialog').getByRole('radio').first()).toHaveText('Tehuacán');
+    await page.getByRole('radio', { name: 'Tehuacán' }).click();
     await button(page, 'Agregar logo').click();
     const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),

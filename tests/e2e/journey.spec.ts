@@ -17,7 +17,9 @@ async function joinBySms(page: Page, server, phone: string, businessName: string
     await page.getByRole('radio', { name: 'Taller' }).click();
     await button(/^Estado/).click();
     await page.getByRole('dialog').getByRole('radio', { name: 'Puebla' }).click();
-    await field('Municipio').fill('Tehuacán');
+    await button(/^Municipio/).click();
+    await page.getByRole('searchbox').fill('teguacan');
+    await page.getByRole('radio', { name: 'Tehuacán', exact: true }).click();
     await button('Continuar').click();
 }
 

@@ -3,3 +3,4 @@ export * from './colors';
 export * from './pricing';
 export * from './status';
 export * from './terms';
+export * from './tradeTerms';

@@ -1,12 +1,19 @@
-import type { StateCode } from '@mercado-textil/domain';
+import type { Place, StateCode } from '@mercado-textil/domain';
+import { findPlace, placeText } from '@mercado-textil/domain/places/lookup';
+import { searchPlaces } from '@mercado-textil/domain/places/search';
+import { cleanLine } from '@mercado-textil/domain/text';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useMemo } from 'react';
 import { useTexts } from '../../i18n';
-import { municipalitiesQuery } from '../../services/account';
-import { Chip, ChipRow, TextField } from '../kit';
+import { municipalitiesInUse } from '../../services/account';
+import { PickerField } from '../kit';
+import type { PickerOption } from '../kit/picker/OptionList';
 
-const SHOWN = 4;
+/** A sheet draws all of its rows, and Oaxaca has 570 municipalities. */
+const ROWS = { browsing: 60, searching: 20 };
+
+const distinct = (options: PickerOption<string>[]) =>
+    options.filter(({ value }, index) => options.findIndex((other) => other.value === value) === index);
 
 interface MunicipalityFieldProps {
     state: StateCode | null | undefined;
@@ -15,40 +22,48 @@ interface MunicipalityFieldProps {
     error?: string;
 }
 
-/** Free text, with the names that others in that state already use as one-tap chips. */
+/** Finds a municipality or town in the bundled gazetteer, so it works offline. Any other name is taken as typed. */
 export function MunicipalityField({ state, value, onChange, error }: MunicipalityFieldProps) {
-    const { profile } = useTexts().account;
-    // An answer that came filled in, or from a chip, needs no suggestions.
-    const [typing, setTyping] = useState(false);
-    const typed = value.trim();
-    const wanted = typing || !typed;
-    const { data = [] } = useQuery({
-        ...municipalitiesQuery(state, typed),
-        enabled: wanted,
-        placeholderData: (previous, query) => (query?.queryKey[1] === state ? previous : undefined),
-    });
-    const suggestions = wanted ? data.filter((name) => name !== typed).slice(0, SHOWN) : [];
+    const words = useTexts().account.profile;
+    const { data: inUse } = useQuery({ ...municipalitiesInUse(state), enabled: !value });
 
-    const change = (municipality: string, byTyping: boolean) => {
-        setTyping(byTyping);
-        onChange(municipality);
-    };
+    const { options, search, isCut } = useMemo(() => {
+        if (!state) return { options: [] };
+        const optionOf = (place: Place): PickerOption<string> => ({
+            value: placeText(place),
+            label: place.name,
+            hint: place.isTown && place.municipality ? words.inMunicipality(place.municipality) : undefined,
+        });
+        const municipalities = searchPlaces(state, '');
+        const likeliest = (inUse ?? []).flatMap((name) => findPlace(state, name) ?? []);
+        return {
+            options: distinct([
+                ...(value ? [{ value, label: value }] : []),
+                ...[...likeliest, ...municipalities.slice(0, ROWS.browsing)].map(optionOf),
+            ]),
+            isCut: municipalities.length > ROWS.browsing,
+            search: (text: string) => {
+                const typed = cleanLine(text);
+                const found = searchPlaces(state, typed).slice(0, ROWS.searching);
+                const known = findPlace(state, typed);
+                const asTyped = { value: typed, label: words.useTyped(typed), icon: 'create-outline' } as const;
+                return distinct(known ? [known, ...found].map(optionOf) : [...found.map(optionOf), asTyped]);
+            },
+        };
+    }, [state, value, inUse, words]);
 
     return (
-        <View>
-            <TextField
-                label={profile.municipality}
-                autoCapitalize="words"
-                autoCorrect={false}
-                value={value}
-                onChangeText={(text) => change(text, true)}
-                error={error}
-            />
-            <ChipRow>
-                {suggestions.map((name) => (
-                    <Chip key={name} icon="location-outline" label={name} onPress={() => change(name, false)} />
-                ))}
-            </ChipRow>
-        </View>
+        <PickerField
+            label={words.municipality}
+            placeholder={state ? undefined : words.stateFirst}
+            disabled={!state}
+            options={options}
+            search={search}
+            searchLabel={words.findMunicipality}
+            footnote={isCut ? words.typeForMore : undefined}
+            value={value}
+            onChange={onChange}
+            error={error}
+        />
     );
 }

@@ -9,6 +9,7 @@ import { notifications } from './notifications';
 import { posting } from './posting';
 import { sales } from './sales';
 import { statistics } from './statistics';
+import { tradeTerms } from './tradeTerms';
 import { trust } from './trust';
 
 export const en = {
@@ -23,5 +24,6 @@ export const en = {
     posting,
     sales,
     statistics,
+    tradeTerms,
     trust,
 };

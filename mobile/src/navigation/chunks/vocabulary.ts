@@ -1,5 +1,8 @@
-// One web chunk for all that needs fuse.js and the trade's vocabulary. What two chunks share comes with every lazy screen.
+// One web chunk for all that needs fuse.js, the trade's vocabulary or the gazetteer.
+// What two chunks share comes with every lazy screen.
 export { keepUploading } from '../../services/posting/uploads';
 export { default as CategoriesScreen } from '../../screens/CategoriesScreen';
+export { default as ProfileSetupScreen } from '../../screens/auth/ProfileSetupScreen';
+export { default as EditProfileScreen } from '../../screens/EditProfileScreen';
 export { default as FiltersScreen } from '../../screens/FiltersScreen';
 export { default as PostScreen } from '../../screens/PostScreen';

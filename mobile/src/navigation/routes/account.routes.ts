@@ -16,12 +16,12 @@ export const accountScreens: ScreenTable<AccountParams> = {
         path: 'entrar/contrasena',
     },
     ProfileSetup: {
-        screen: lazyScreen(() => import('../../screens/auth/ProfileSetupScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).ProfileSetupScreen })),
         path: 'entrar/negocio',
         needsAccount: true,
     },
     EditProfile: {
-        screen: lazyScreen(() => import('../../screens/EditProfileScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).EditProfileScreen })),
         path: 'cuenta/perfil',
         needsAccount: true,
     },

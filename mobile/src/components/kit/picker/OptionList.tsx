@@ -18,6 +18,9 @@ export interface OptionSource<Value> {
     options: readonly PickerOption<Value>[];
     /** In place of the plain search by label and alias. Not called for empty text. */
     search?: (text: string) => readonly PickerOption<Value>[];
+    searchLabel?: string;
+    /** Under the options, until something is typed. */
+    footnote?: string;
 }
 
 interface OptionListProps<Value> extends OptionSource<Value> {
@@ -54,11 +57,17 @@ export function OptionList<Value extends string>({
     const { common } = useTexts();
     const [text, setText] = useState('');
     const shown = matching(source, text);
+    const note = shown.length === 0 ? common.noMatches : !text && source.footnote;
 
     return (
         <>
             {isSearchable(source) && (
-                <SearchField label={common.search} value={text} onChangeText={setText} style={styles.search} />
+                <SearchField
+                    label={source.searchLabel ?? common.search}
+                    value={text}
+                    onChangeText={setText}
+                    style={styles.search}
+                />
             )}
             <View role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
                 {shown.map((option, index) => {
@@ -80,11 +89,11 @@ export function OptionList<Value extends string>({
                     );
                 })}
             </View>
-            {shown.length === 0 && (
+            {note ? (
                 <Text color="muted" center style={styles.none}>
-                    {common.noMatches}
+                    {note}
                 </Text>
-            )}
+            ) : null}
         </>
     );
 }

@@ -21,6 +21,8 @@ interface PickerProps<Value> extends SharedProps<Value> {
 function Picker<Value extends string>({
     options,
     search,
+    searchLabel,
+    footnote,
     chosen,
     multiple,
     onPick,
@@ -60,7 +62,11 @@ function Picker<Value extends string>({
                 tall={isSearchable({ options, search })}
                 flush
             >
-                <OptionList {...{ options, search, chosen, multiple }} label={field.label} onPick={pick} />
+                <OptionList
+                    {...{ options, search, searchLabel, footnote, chosen, multiple }}
+                    label={field.label}
+                    onPick={pick}
+                />
             </Sheet>
         </Field>
     );

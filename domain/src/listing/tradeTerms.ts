@@ -1,0 +1,44 @@
+import type { Bilingual, Language } from '../language';
+import { ATTRIBUTES, type Attributes } from './attributes';
+import { colorName, joinColors, splitColors } from './colors';
+import { type Pricing, formatTier, soldBy } from './pricing';
+
+export interface TradeTerms extends Pricing {
+    sku?: string | null;
+    neededBy?: string | null;
+    attributes?: Attributes;
+}
+
+export const TERM_LABELS = {
+    priceTiers: { es: 'Mayoreo', en: 'Volume prices' },
+    colors: { es: 'Colores', en: 'Colors' },
+    sku: { es: 'Clave', en: 'Code' },
+    neededBy: { es: 'Para el', en: 'Needed by' },
+} as const satisfies Record<string, Bilingual>;
+
+const MONTHS: Bilingual = {
+    es: 'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
+    en: 'January February March April May June July August September October November December',
+};
+
+/** "Para el 15 de enero", from YYYY-MM-DD. A day has no time zone, so no `Date` is made of it. */
+export function formatNeededBy(day: string, language: Language): string {
+    const [, month = 0, date] = day.split('-').map(Number);
+    const monthName = MONTHS[language].split(' ')[month - 1];
+    return `${TERM_LABELS.neededBy[language]} ${language === 'es' ? `${date} de ${monthName}` : `${monthName} ${date}`}`;
+}
+
+/** A line for each term that a listing states beyond its price, as texts and pages show them. */
+export function tradeTermLines(listing: TradeTerms, language: Language): string[] {
+    const { priceTiers = [], attributes = {}, sku, neededBy } = listing;
+    const colors = splitColors(String(attributes.color ?? '')).map((name) => colorName(name, language));
+    const parts = ATTRIBUTES.filter(({ key }) => key === 'partNumber' || key === 'fits');
+    const terms: [Bilingual, unknown][] = [
+        [TERM_LABELS.priceTiers, priceTiers.map((tier) => formatTier(tier, soldBy(listing), language)).join('; ')],
+        [TERM_LABELS.colors, colors.length > 1 && joinColors(colors)],
+        ...parts.map(({ key, label }): [Bilingual, unknown] => [label, attributes[key]]),
+        [TERM_LABELS.sku, sku],
+    ];
+    const lines = terms.filter(([, value]) => value).map(([label, value]) => `${label[language]}: ${value}`);
+    return neededBy ? [...lines, formatNeededBy(neededBy, language)] : lines;
+}

@@ -1,0 +1,27 @@
+export const tradeTerms = {
+    title: { offer: 'Mayoreo, IVA y más', request: 'Fecha, IVA y más' },
+    hint: { offer: 'Opcional: por docena o caja, tu clave…', request: 'Opcional: para cuándo, por docena o caja…' },
+    pack: '¿El precio es por…?',
+    plusVat: 'Los precios son más IVA',
+    tiers: {
+        title: 'Precios de mayoreo',
+        add: 'Agregar precio de mayoreo',
+        from: (position: number) => `Mayoreo ${position}: desde`,
+        price: (position: number) => `Mayoreo ${position}: precio`,
+        remove: (position: number) => `Quitar mayoreo ${position}`,
+        upTo: (quantity: string) => `Menos de ${quantity}`,
+        saving: (percent: number) => `${percent}% menos`,
+        best: (tier: string) => `Mayoreo: ${tier}`,
+        applied: (start: string) => `Tu precio de mayoreo ${start}.`,
+        staysAbove: (price: string) => `Debe ser mayor que tu precio de mayoreo, ${price}. Cambia los dos en Editar.`,
+    },
+    sku: { label: 'Tu clave o código', hint: 'El de tu inventario. Te lo mencionan al escribirte.' },
+    neededBy: { label: '¿Para cuándo lo necesitas?', none: 'Sin fecha', today: 'Hoy', tomorrow: 'Mañana' },
+    colors: {
+        choose: 'Elige uno o varios',
+        others: 'Otros colores',
+        othersHint: 'Sepáralos con comas, como: palo de rosa, petróleo.',
+        count: (count: number) => `${count} colores`,
+    },
+    part: (code: string) => `Parte ${code}`,
+};
