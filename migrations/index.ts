@@ -10,6 +10,7 @@ import { searchChanges } from './009_search_changes';
 import { searchSteps } from './010_search_steps';
 import { idempotency } from './011_idempotency';
 import { writtenTexts } from './012_written_texts';
+import { abuseLimits } from './013_abuse_limits';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
     '010_search_steps': searchSteps,
     '011_idempotency': idempotency,
     '012_written_texts': writtenTexts,
+    '013_abuse_limits': abuseLimits,
 };

@@ -1,4 +1,5 @@
 import type { api } from '@mercado-textil/domain';
+import { ipKeyGenerator } from 'express-rate-limit';
 import { listContacted, recordContact } from '../services/interest/contacts.service';
 import { listFavorites } from '../services/interest/favoriteCards.service';
 import { removeFavorite, saveFavorite } from '../services/interest/favorites.service';
@@ -7,10 +8,10 @@ import { readMarks } from '../services/interest/marks.service';
 import { recordView } from '../services/interest/views.service';
 import type { Controller } from './controller';
 
-export const record: Controller<typeof api.recordEvent> = async ({ context, viewer, body, language }) => {
+export const record: Controller<typeof api.recordEvent> = async ({ context, viewer, body, language, request }) => {
     const { type, listingId, installId, question } = body;
     if (type !== 'view') return { url: await recordContact(context, viewer, { type, listingId, question, language }) };
-    await recordView(context, viewer, listingId, installId);
+    await recordView(context, viewer, { listingId, installId, ip: ipKeyGenerator(request.ip ?? '') });
     return {};
 };
 

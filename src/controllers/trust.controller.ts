@@ -1,11 +1,15 @@
 import type { api } from '@mercado-textil/domain';
 import { blockMember, listBlocks, unblockMember } from '../services/trust/blocks.service';
+import { listCounterparts } from '../services/trust/counterparts.service';
 import { fileReport } from '../services/trust/reports.service';
 import { findVerification, readDocument, requestVerification } from '../services/trust/verification.service';
 import type { Controller } from './controller';
 
 export const report: Controller<typeof api.report> = ({ context, viewer, body }) =>
     fileReport(context, viewer.id, body);
+
+export const counterparts: Controller<typeof api.counterparts> = ({ context, viewer, query }) =>
+    listCounterparts(context, viewer.id, query);
 
 export const listBlocked: Controller<typeof api.blocks> = ({ context, viewer, query }) =>
     listBlocks(context, viewer.id, query);

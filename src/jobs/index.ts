@@ -1,6 +1,7 @@
 import { accountJobs } from './accounts.jobs';
 import { interestJobs } from './interest.jobs';
 import { searchJobs } from './search.jobs';
+import { trustJobs } from './trust.jobs';
 import { upkeepJobs } from './upkeep.jobs';
 
-export const JOBS = [accountJobs, interestJobs, searchJobs, upkeepJobs];
+export const JOBS = [accountJobs, interestJobs, searchJobs, trustJobs, upkeepJobs];

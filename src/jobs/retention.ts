@@ -8,13 +8,16 @@ const longAgo = sql<Date>`now() - make_interval(days => ${KEPT_DAYS})`;
 
 /** Drops what nothing will read again. Events, sales and their daily figures are the record, and stay. */
 export async function dropSpentRows({ db }: Context): Promise<void> {
-    // One with a key also keeps its member from being told twice, so it stays while its listing can be announced.
-    await sql`
-        delete from notifications
-        where created_at < ${longAgo}
-          and (dedupe_key is null or exists (
-              select from listings where listings.id = listing_id and status in ('sold', 'removed')))
-    `.execute(db);
+    await db.deleteFrom('notifications').where('createdAt', '<', longAgo).execute();
+    // A removed listing is never announced again.
+    await sql`delete from sent_notices using listings where listings.id = listing_id and status = 'removed'`.execute(
+        db,
+    );
+    await db
+        .deleteFrom('reports')
+        .where('targetUserId', 'is', null)
+        .where('createdAt', '<', sql<Date>`now() - interval '2 years'`)
+        .execute();
     await db
         .updateTable('reports')
         .set({ note: '' })

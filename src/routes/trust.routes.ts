@@ -5,6 +5,7 @@ import { endpoint } from './endpoint';
 
 export const trustEndpoints = [
     endpoint(api.report, trust.report, { perMinute: 60 }),
+    endpoint(api.counterparts, trust.counterparts),
     endpoint(api.blocks, trust.listBlocked),
     endpoint(api.block, trust.block, { perMinute: 120 }),
     endpoint(api.unblock, trust.unblock),
@@ -21,4 +22,5 @@ export const trustEndpoints = [
     endpoint(api.suspendedMembers, moderation.listSuspended),
     endpoint(api.suspendMember, moderation.suspend),
     endpoint(api.reinstateMember, moderation.reinstate),
+    endpoint(api.liftBar, moderation.unbar),
 ];

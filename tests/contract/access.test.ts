@@ -72,6 +72,7 @@ const EXPECTED = {
 
     // Being blocked does not stop anyone from reporting, or from blocking back.
     report:                [401, 201, 201, 403, 401, 403, 201],
+    counterparts:          [401, 200, 200, 403, 401, 200, 200],
     block:                 [401, 201, 201, 403, 401, 403, 201],
     blocks:                [401, 200, 200, 403, 401, 200, 200],
     unblock:               [401, 204, 204, 403, 401, 204, 204],
@@ -88,6 +89,7 @@ const EXPECTED = {
     restoreListing:        [401, 403, 403, 403, 401, 403, 204],
     suspendedMembers:      [401, 403, 403, 403, 401, 403, 200],
     suspendMember:         [401, 403, 403, 403, 401, 403, 204],
+    liftBar:               [401, 403, 403, 403, 401, 403, 204],
     reinstateMember:       [401, 403, 403, 403, 401, 403, 204],
 };
 

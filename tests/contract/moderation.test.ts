@@ -27,13 +27,12 @@ const moveReportsTo = (day: string) =>
     server.db.updateTable('reports').set({ day }).where('targetUserId', '=', seller.id).execute();
 
 describe('reports', () => {
-    it('takes one a day for each target, also when they arrive at once', async () => {
+    it('takes one a day about each member, also when they arrive at once', async () => {
         const reporter = await server.member();
         const replies = await Promise.all([1, 2, 3].map(() => reportListing(reporter, listing)));
         expect(replies.map((reply) => reply.status).sort()).toEqual([201, 409, 409]);
 
-        await reportListing(reporter, await seller.publish()).expect(201);
-        await reporter.post('/reports', { targetUserId: seller.id, reason: 'spam' }).expect(201);
+        await reportListing(reporter, await seller.publish()).expect(409);
         await reporter.post('/reports', { targetUserId: seller.id, reason: 'fraud' }).expect(409);
         await moveReportsTo('2020-01-01');
         await reportListing(reporter, listing).expect(201);
@@ -56,6 +55,7 @@ describe('reports', () => {
         const reporter = await server.member();
         await seller.post('/blocks', { userId: reporter.id }).expect(201);
         await reportListing(reporter, listing).expect(201);
+        await moveReportsTo('2020-01-01');
         await reporter.post('/reports', { targetUserId: seller.id, reason: 'offensive' }).expect(201);
     });
 
@@ -103,6 +103,7 @@ describe('reports', () => {
     it('keeps a member’s case apart from their listing’s', async () => {
         const reporter = await server.member({ businessName: 'Quien reporta' });
         await reportListing(reporter, listing, { note: 'Pide anticipo' }).expect(201);
+        await moveReportsTo('2020-01-01');
         const { id } = (await reporter.post('/reports', { targetUserId: seller.id, reason: 'spam' })).body;
         await dismiss(id).expect(204);
         expect(await queued('reports')).toMatchObject([
@@ -115,6 +116,7 @@ describe('reports', () => {
         for (let count = 0; count < 6; count++) {
             listing = await seller.publish();
             await reportAtOnce(reporters);
+            await moveReportsTo('2020-01-01');
         }
         await server.db.updateTable('reports').set({ createdAt: new Date() }).execute();
         const whole = await readQueue(moderator, 'reports');
@@ -238,7 +240,11 @@ it('leaves a moderator’s own case to another, unless there is none', async () 
         (await moderator.delete(`/moderation/hidden/${own.id}`)).status,
     ];
 
-    expect(await decideAlone()).toEqual([403, 403, 403]);
+    const offersButtons = async () =>
+        (await readQueue(moderator, 'hidden')).find(({ id }) => id === own.id).member.canDecide;
+
+    expect([await offersButtons(), await decideAlone()]).toEqual([false, [403, 403, 403]]);
     await colleague.delete('/me').expect(204);
+    expect(await offersButtons()).toBe(true);
     expect(await decideAlone()).toEqual([200, 204, 204]);
 });

@@ -20,7 +20,7 @@ const block = (blocker, blocked) =>
 async function toldOf(listing, type): Promise<string[]> {
     await server.settle();
     const rows = await server.db
-        .selectFrom('notifications')
+        .selectFrom('sentNotices')
         .select('userId')
         .where('listingId', '=', listing.id)
         .where('type', '=', type)

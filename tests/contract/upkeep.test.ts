@@ -19,7 +19,7 @@ it('drops old rows that nothing reads, and keeps those that something still does
     await server.settle();
     await seller.patch(`/listings/${sold.id}`, { status: 'sold' }).expect(200);
     await reportListing(buyer, active, { note: 'Sigue abierto' }).expect(201);
-    const closed = (await reportListing(buyer, sold, { note: 'Ya se revisó' })).body;
+    const closed = (await reportListing(await server.member(), sold, { note: 'Ya se revisó' })).body;
     await moderator.post(`/moderation/reports/${closed.id}/dismiss`).expect(204);
     async function useTheApp() {
         await buyer.post('/events', { listingId: active.id, type: 'contact_whatsapp' }).expect(200);
@@ -32,12 +32,14 @@ it('drops old rows that nothing reads, and keeps those that something still does
     }
     await sql`update state_stats set day = day - 90`.execute(server.db);
     const summary = await useTheApp();
+    await seller.delete(`/listings/${sold.id}`).expect(200);
     await dropSpentRows(server.context);
 
     const column = async (table, name) =>
         (await server.db.selectFrom(table).select(name).execute()).map((row) => row[name]);
     expect(await notificationsOf(seller)).toMatchObject([{ type: 'contact' }]);
-    expect(await notificationsOf(buyer)).toMatchObject([{ type: 'saved_search', listingId: active.id }]);
+    expect(await notificationsOf(buyer)).toEqual([]);
+    expect(await column('sentNotices', 'listingId')).toEqual([active.id]);
     expect((await column('reports', 'note')).sort()).toEqual(['', 'Sigue abierto']);
     expect(await column('stateStats', 'contacts')).toEqual([1]);
     expect(await column('aiSummaries', 'id')).toEqual([summary.id]);

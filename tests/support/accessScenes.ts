@@ -93,4 +93,9 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     },
     suspendMember: theOwner,
     reinstateMember: theOwner,
+    async liftBar({ server, moderator }) {
+        const { id, user } = await server.member();
+        await moderator.put(`/moderation/suspended/${id}`).expect(204);
+        return { body: { identity: user.whatsapp } };
+    },
 };

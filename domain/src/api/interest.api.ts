@@ -39,6 +39,12 @@ export const notification = z.object({
     id: idField,
     type: z.enum(NOTIFICATION_TYPES),
     listingId: idField.nullable(),
+    /** The member who caused it. Null for a favorite, and once that account is deleted. */
+    actorId: idField.nullable(),
+    /** How many notices from that member share this row today. */
+    count: z.number(),
+    /** It stands for several listings, of which `listingId` is the latest. */
+    manyListings: z.boolean(),
     text: z.string(),
     read: z.boolean(),
     createdAt: instantField,

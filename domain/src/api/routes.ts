@@ -89,7 +89,8 @@ export const ROUTES = {
     generateSummary: { method: 'post', path: '/ai-summary', access: 'member' },
 
     // trust.api.ts
-    report: { method: 'post', path: '/reports', access: 'member' },
+    report: { method: 'post', path: '/reports', access: 'trader' },
+    counterparts: { method: 'get', path: '/me/counterparts', access: 'member' },
     blocks: { method: 'get', path: '/blocks', access: 'member' },
     block: { method: 'post', path: '/blocks', access: 'member' },
     unblock: { method: 'delete', path: '/blocks/:userId', access: 'member' },
@@ -104,6 +105,7 @@ export const ROUTES = {
     dismissReports: { method: 'post', path: '/moderation/reports/:id/dismiss', access: 'moderator' },
     hideListing: { method: 'put', path: '/moderation/hidden/:listingId', access: 'moderator' },
     restoreListing: { method: 'delete', path: '/moderation/hidden/:listingId', access: 'moderator' },
+    liftBar: { method: 'post', path: '/moderation/bars/lift', access: 'moderator' },
     suspendMember: { method: 'put', path: '/moderation/suspended/:userId', access: 'moderator' },
     reinstateMember: { method: 'delete', path: '/moderation/suspended/:userId', access: 'moderator' },
 } as const satisfies Record<string, RouteAddress>;

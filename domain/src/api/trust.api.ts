@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseRfc } from '../input';
+import { parseEmail, parsePhone, parseRfc } from '../input';
 import { idField, instantField, pageOf, pageQuery, textField, typedField } from './fields';
 import { listing, listingCard, poster } from './listings.api';
 import { type FailureTable, contracts } from './route';
@@ -36,6 +36,13 @@ export type Report = z.output<typeof report>;
 const block = z.object({ blockerId: idField, blockedId: idField, blocked: poster, createdAt: instantField });
 export type Block = z.output<typeof block>;
 
+const counterpart = poster.extend({ contactedAt: instantField });
+export type Counterpart = z.output<typeof counterpart>;
+
+export const barInput = z.object({
+    identity: typedField((text) => (text.includes('@') ? parseEmail(text) : parsePhone(text))),
+});
+
 export const verificationInput = z.object({ rfc: typedField(parseRfc) });
 
 const verificationRequest = z.object({
@@ -55,6 +62,8 @@ export const verificationReview = z.object({ status: z.enum(['approved', 'reject
 /** What a moderator is told about an account. */
 const standing = poster.extend({
     suspended: z.boolean(),
+    /** False for the caller's own case, while there is another moderator to decide it. */
+    canDecide: z.boolean(),
     /** Reports about the member or their listings. */
     reports: z.record(report.shape.status, z.number()),
 });
@@ -101,6 +110,12 @@ export const trustRoutes = contracts({
         body: newReport,
         created: true,
         response: report,
+    },
+    counterparts: {
+        summary:
+            'The members I contacted or who contacted me, the latest first. A block hides none, so all can be reported',
+        query: pageQuery,
+        response: pageOf(counterpart),
     },
     blocks: {
         summary: 'The members I have blocked, newest first',
@@ -153,6 +168,7 @@ export const trustRoutes = contracts({
     reinstateMember: {
         summary: 'Lift a suspension',
     },
+    liftBar: { summary: 'Let a suspended account’s number or address be used again', body: barInput },
 });
 
 export const trustFailures = {
@@ -173,9 +189,20 @@ export const trustFailures = {
     },
     already_reported: {
         status: 409,
-        es: 'Ya recibimos tu reporte de hoy. Lo vamos a revisar.',
-        en: 'We already have your report from today. We will review it.',
+        es: 'Hoy ya recibimos un reporte tuyo sobre este negocio. Lo vamos a revisar.',
+        en: 'We already have your report about this business from today. We will review it.',
     },
+    copy_of_hidden: {
+        status: 409,
+        es: 'Un anuncio tuyo igual a este fue ocultado, y no se puede publicar otra vez mientras un moderador no lo restablezca.',
+        en: 'A listing of yours like this one was hidden, and cannot be posted again unless a moderator restores it.',
+    },
+    phone_barred: {
+        status: 403,
+        es: 'Este número lo usaba una cuenta suspendida. Si es tuyo, entra con él y el código que llega por SMS.',
+        en: 'A suspended account used this number. If it is yours, sign in with it and the code sent by SMS.',
+    },
+    not_barred: { status: 404, es: 'Ese número o correo no está vetado.', en: 'That number or address is not barred.' },
     already_verified: { status: 409, es: 'Tu negocio ya está verificado.', en: 'Your business is already verified.' },
     already_reviewed: { status: 409, es: 'Esto ya fue revisado.', en: 'This has already been reviewed.' },
     request_withdrawn: {

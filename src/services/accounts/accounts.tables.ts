@@ -51,11 +51,22 @@ interface AllowanceTable {
     resetsAt: Date;
 }
 
+interface BarredIdentityTable {
+    subject: string;
+    kind: 'sign_in' | 'whatsapp';
+    /** The suspended account, until it is deleted. */
+    userId: string | null;
+    /** When that account was opened. */
+    heldSince: Date;
+    lifted: Generated<boolean>;
+}
+
 export interface AccountTables {
     users: UserTable;
     passwords: PasswordTable;
     sessions: SessionTable;
     signInCodes: SignInCodeTable;
     allowances: AllowanceTable;
-    barredIdentities: { subject: string };
+    dailyQuotas: { day: string; subject: string; item: string };
+    barredIdentities: BarredIdentityTable;
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { removeOwnerlessPhotos } from '../media/removal.service';
-import { barIdentities } from './barred';
+import { anonymizeReports } from '../trust/reportHistory';
+import { barAccount } from './barred';
 import { subjectOf } from './subjects';
 
 /** The foreign keys remove what was the member's own, and anonymize what others still count on. */
@@ -10,15 +11,18 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
         // One at a time: two members who saved each other's listings would each wait for the other's rows.
         await sql`select pg_advisory_xact_lock(hashtextextended('account deletion', 0))`.execute(trx.db);
         const user = await trx.db
-            .deleteFrom('users')
+            .selectFrom('users')
+            .selectAll()
             .where('id', '=', userId)
-            .returning(['authId', 'whatsapp', 'status'])
+            .forUpdate()
             .executeTakeFirst();
         if (!user) return;
+        if (user.status === 'suspended') await barAccount(trx, user);
+        await anonymizeReports(trx, user);
+        await trx.db.deleteFrom('users').where('id', '=', userId).execute();
         const subject = subjectOf(trx, user.authId);
         await trx.db.deleteFrom('signInCodes').where('subject', '=', subject).execute();
         await trx.db.deleteFrom('allowances').where('subject', '=', subject).execute();
-        if (user.status === 'suspended') await barIdentities(trx, [user.authId, user.whatsapp ?? user.authId]);
     });
     context.realtime.disconnect(userId);
     await removeOwnerlessPhotos(context);

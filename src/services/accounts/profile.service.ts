@@ -6,9 +6,10 @@ import { remaskListings } from '../listings/remasking.service';
 import { photoUrl } from '../media/photoFiles';
 import { claimPhotos } from '../media/photos.service';
 import { removeOwnerlessPhotos } from '../media/removal.service';
+import { inheritReports } from '../trust/reportHistory';
 import { withdrawVerification } from '../trust/verification.service';
 import type { UserRow } from './accounts.tables';
-import { refuseIfBarred } from './barred';
+import { refuseBarredPhone } from './barred';
 import { phonesOf, withoutPhones } from './ownPhones';
 
 type Changes = Received<typeof api.updateMe, 'body'>;
@@ -54,7 +55,7 @@ export async function updateUser(
         if (user.businessName === null && Object.keys(profile).length > 0) validOrFail(profileInput, profile, language);
         for (const field of ['whatsapp', 'callPhone'] as const) {
             const phone = profile[field];
-            if (phone && phone !== user[field]) await refuseIfBarred(trx, phone, field);
+            if (phone && phone !== user[field]) await refuseBarredPhone(trx, user, phone, field);
         }
         // A new number is also masked in the name that was already there.
         const edited = { ...user, ...columns };
@@ -78,6 +79,7 @@ export async function updateUser(
             .executeTakeFirstOrThrow();
         const hasNewPhone = phonesOf(updated).some((phone) => !phonesOf(user).includes(phone));
         if (hasNewPhone) await remaskListings(trx, { ownerId: userId });
+        if (updated.whatsapp !== user.whatsapp) await inheritReports(trx, updated);
         return presentUser(trx, updated);
     });
     if (documentReleased) await removeOwnerlessPhotos(context);

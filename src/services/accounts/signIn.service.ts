@@ -2,7 +2,7 @@ import type { Received, Tokens, api } from '@mercado-textil/domain';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { refund, renew, spend } from './allowances';
-import { refuseIfBarred } from './barred';
+import { refuseBarredSignIn } from './barred';
 import { type Visitor, issueCode, redeemCode } from './codes.service';
 import { type Channel, offersSignIn } from './gateways';
 import { newAccountAllowance, wrongPasswordAllowance } from './limits';
@@ -35,7 +35,7 @@ async function openAccount(trx: Transaction, authId: string, field: 'phone' | 'e
         const existing = trx.db.selectFrom('users').select('id').where('authId', '=', authId);
         return { ...(await existing.executeTakeFirstOrThrow()), isNew: false };
     }
-    await refuseIfBarred(trx, authId, field);
+    await refuseBarredSignIn(trx, authId, field);
     await spend(trx, newAccountAllowance(trx, ip));
     return { ...created, isNew: true };
 }

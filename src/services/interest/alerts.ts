@@ -13,6 +13,8 @@ interface Candidate {
     type: NotificationType;
     listingId: string | null;
     muted: boolean;
+    /** It was added to a row that the member already had. */
+    isRepeat: boolean;
 }
 
 // Both claims take their rows in member order, so that two batches cannot deadlock.
@@ -46,7 +48,8 @@ async function claimDay({ db }: Transaction, candidates: Candidate[]): Promise<C
 
 /** The ids of the notifications that may interrupt their member. A batch interrupts each member once at most. */
 export async function claimAlerts(trx: Transaction, written: Candidate[]): Promise<Set<string>> {
-    const oneEach = new Map(written.filter(({ muted }) => !muted).map((one) => [one.userId, one]));
+    const wanted = written.filter(({ muted, isRepeat, type }) => !muted && !(isRepeat && SUGGESTIONS.includes(type)));
+    const oneEach = new Map(wanted.map((one) => [one.userId, one]));
     const granted = await claimDay(trx, await claimHour(trx, [...oneEach.values()]));
     return new Set(granted.map(({ id }) => id));
 }

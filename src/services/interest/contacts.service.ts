@@ -18,6 +18,8 @@ import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { checkAccess } from '../accounts/access';
+import { claimDailyQuota } from '../accounts/dailyQuota';
+import { personOfMember } from '../accounts/subjects';
 import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { selectCards, toCard } from '../listings/presentation';
@@ -34,17 +36,9 @@ interface Contact {
     language: Language;
 }
 
-/** Keeps one account from harvesting everyone's numbers. */
-async function checkAllowance({ db }: Transaction, userId: string, posterId: string, day: string): Promise<void> {
-    const posters = await db
-        .selectFrom('contacts')
-        .innerJoin('listings', 'listings.id', 'contacts.listingId')
-        .select('listings.ownerId')
-        .distinct()
-        .where('contacts.userId', '=', userId)
-        .where('contacts.day', '=', day)
-        .execute();
-    if (posters.length < POSTERS_A_DAY || posters.some(({ ownerId }) => ownerId === posterId)) return;
+/** Keeps one person from harvesting everyone's numbers, whichever account they use. */
+async function checkAllowance(trx: Transaction, person: string, posterId: string): Promise<void> {
+    if (await claimDailyQuota(trx, { subject: ['contacts', person], limit: POSTERS_A_DAY }, posterId)) return;
     const waitMs = +startOfTomorrow({ in: tz(MARKET_TIME_ZONE) }) - Date.now();
     throw new Failure('too_many_contacts', { retryAfter: Math.ceil(waitMs / 1000) });
 }
@@ -71,11 +65,12 @@ export function recordContact(context: Context, viewer: Viewer | null, contact: 
     const { listingId } = contact;
 
     return transact(context, async (trx) => {
-        // One contact at a time for each member, so that the allowance holds.
-        await sql`select pg_advisory_xact_lock(hashtextextended(${`contacts:${viewer.id}`}, 0))`.execute(trx.db);
+        const person = await personOfMember(trx, viewer.id);
+        // One contact at a time for each person, so that the allowance holds.
+        await sql`select pg_advisory_xact_lock(hashtextextended(${`contacts:${person}`}, 0))`.execute(trx.db);
         const listing = requireAvailable(await lockTarget(trx, viewer, listingId), viewer);
         const day = marketDay(new Date());
-        await checkAllowance(trx, viewer.id, listing.ownerId, day);
+        await checkAllowance(trx, person, listing.ownerId);
         const url = await linkTo(trx, listing, contact);
 
         await writeEvent(trx, contact.type, listing, viewer);

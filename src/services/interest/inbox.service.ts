@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
+import { OVERFLOW } from './grouping';
 import { toNotification } from './notificationText';
 
 /** A member's notifications, less those about someone or something that they may no longer see. */
@@ -24,6 +25,8 @@ const inboxOf = ({ db }: Context, userId: string) =>
                 eb('notifications.listingId', 'is', null),
                 eb('listings.ownerId', '=', userId),
                 isOpenableAsMember(userId),
+                // It stands for many listings, and names none.
+                sql<boolean>`notifications.count > 1 and notifications.group_key like ${`%${OVERFLOW}`}`,
             ]),
         );
 

@@ -51,9 +51,12 @@ interface NotificationTable {
     userId: string;
     type: NotificationType;
     listingId: string | null;
+    /** The member who caused it. */
     actorId: string | null;
     detail: JSONColumnType<NotificationDetail | null, string | null, never>;
-    dedupeKey: string | null;
+    /** What the notices that share this row have in common, and how many they are. See grouping.ts. */
+    groupKey: string | null;
+    count: Generated<number>;
     read: Generated<boolean>;
     createdAt: Generated<Date>;
 }
@@ -66,6 +69,8 @@ export interface InterestTables {
     /** Kept for a few minutes, so that a removal can be undone. */
     droppedFavorites: FavoriteTable & { droppedAt: Generated<Date> };
     notifications: NotificationTable;
+    /** What each member is told only once, whichever row it went to. */
+    sentNotices: { userId: string; dedupeKey: string; type: NotificationType; listingId: string };
     hourlyAlerts: { userId: string; listingId: string; sentAt: Generated<Date> };
     dailyAlerts: { userId: string; day: string; sent: number };
 }

@@ -25,8 +25,6 @@ export function dedupeKeyOf(notice: Notice): string | null {
         case 'match':
         case 'saved_search':
             return `${notice.type}:${notice.listingId}`;
-        case 'price_drop':
-            return `${notice.type}:${notice.listingId}:${notice.detail.to}:${notice.detail.unit}`;
         case 'reminder':
             return `${notice.type}:${notice.listingId}:${notice.confirmedAt.getTime()}`;
         default:

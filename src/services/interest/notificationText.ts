@@ -7,6 +7,7 @@ import {
     formatMoney,
     formatPrice,
 } from '@mercado-textil/domain';
+import { OVERFLOW } from './grouping';
 import type { NotificationDetail } from './notices';
 
 /** A notification, with the names that it refers to as they are now. */
@@ -15,8 +16,11 @@ export interface NotificationRow {
     type: NotificationType;
     listingId: string | null;
     detail: NotificationDetail | null;
+    groupKey: string | null;
+    count: number;
     read: boolean;
     createdAt: Date;
+    actorId: string | null;
     actorName: string | null;
     title: string | null;
     kind: Kind | null;
@@ -44,15 +48,50 @@ function describeDetail(detail: NotificationDetail, title: string): Bilingual {
     }[detail.action];
 }
 
-function describe({ type, detail, actorName, kind, ...row }: NotificationRow): Bilingual {
+const coversManyListings = ({ groupKey, count }: NotificationRow) => count > 1 && Boolean(groupKey?.endsWith(OVERFLOW));
+
+function describeMany({ type, count }: NotificationRow, who: Bilingual): Bilingual {
+    switch (type) {
+        case 'favorite':
+            return { es: `${who.es} guardó ${count} anuncios tuyos`, en: `${who.en} saved ${count} of your listings` };
+        case 'contact':
+            return {
+                es: `${who.es} te contactó ${count} veces por otros anuncios`,
+                en: `${who.en} contacted you ${count} times about other listings`,
+            };
+        case 'price_drop':
+            return {
+                es: `${who.es} bajó más precios de tus favoritos`,
+                en: `${who.en} lowered more prices among your favorites`,
+            };
+        case 'match':
+            return {
+                es: `${who.es} publicó ${count} anuncios que coinciden con los tuyos`,
+                en: `${who.en} posted ${count} listings that fit yours`,
+            };
+        default:
+            return {
+                es: `${who.es} publicó ${count} anuncios de lo que buscas`,
+                en: `${who.en} posted ${count} listings for your saved searches`,
+            };
+    }
+}
+
+function describe(row: NotificationRow): Bilingual {
+    const { type, detail, actorName, kind, count } = row;
     const title = `“${row.title}”`;
-    if (detail) return describeDetail(detail, title);
     const who = { es: actorName ?? 'Alguien', en: actorName ?? 'Someone' };
+    if (coversManyListings(row)) return describeMany(row, who);
+    if (detail) return describeDetail(detail, title);
+    const times = count > 1 ? { es: ` (${count} veces)`, en: ` (${count} times)` } : { es: '', en: '' };
     switch (type) {
         case 'favorite':
             return { es: `${who.es} guardó tu anuncio ${title}`, en: `${who.en} saved your listing ${title}` };
         case 'contact':
-            return { es: `${who.es} te contactó por ${title}`, en: `${who.en} contacted you about ${title}` };
+            return {
+                es: `${who.es} te contactó por ${title}${times.es}`,
+                en: `${who.en} contacted you about ${title}${times.en}`,
+            };
         case 'match':
             return kind === 'request'
                 ? { es: `Alguien busca lo que vendes: ${title}`, en: `Someone is looking for what you sell: ${title}` }
@@ -70,6 +109,10 @@ export const toNotification = (row: NotificationRow, language: Language): Notifi
     id: row.id,
     type: row.type,
     listingId: row.listingId,
+    // Someone who only saved a listing has not asked to be reached.
+    actorId: row.type === 'favorite' ? null : row.actorId,
+    count: row.count,
+    manyListings: coversManyListings(row),
     text: describe(row)[language],
     read: row.read,
     createdAt: row.createdAt.toISOString(),

@@ -24,6 +24,7 @@ import type { Viewer } from '../accounts/viewer.service';
 import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
+import { refuseEvasion } from '../trust/evasion';
 import type { ListingRow } from './listings.tables';
 import { lockOwnListing } from './ownListings.service';
 import { originalTexts, withPublicTexts } from './publicTexts';
@@ -113,6 +114,7 @@ async function applyChanges(
         .returningAll()
         .executeTakeFirstOrThrow();
 
+    await refuseEvasion(trx, listing, current);
     await indexListing(trx, listing);
     if (published) await enqueue(trx, 'listing_published', { listingId: id });
     else if (status === 'active' && isNews(current, listing)) await enqueue(trx, 'listing_changed', { listingId: id });

@@ -6,6 +6,7 @@ import type { MemberPhones } from '../accounts/ownPhones';
 import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import { claimPhotos } from '../media/photos.service';
 import { indexListing } from '../search/indexing.service';
+import { refuseEvasion } from '../trust/evasion';
 import { originalTexts, withPublicTexts } from './publicTexts';
 import { presentListing } from './reading.service';
 
@@ -29,6 +30,7 @@ async function insertListing(trx: Transaction, ownerId: string, poster: MemberPh
         .returningAll()
         .executeTakeFirstOrThrow();
 
+    await refuseEvasion(trx, listing);
     await indexListing(trx, listing);
     if (listing.status === 'active') await enqueue(trx, 'listing_published', { listingId: listing.id });
     return { id: listing.id };

@@ -39,8 +39,10 @@ export function isOpenable(viewer: Looker): RawBuilder<boolean> {
     if (!viewer) return isPublic;
     const isOwn = sql`(listings.owner_id = ${viewer.id} and listings.status <> 'removed')`;
     if (viewer.role !== 'moderator') return sql`(${isPublic} or ${isOwn})`;
-    // Neither a block nor a suspension keeps a moderator from reviewing.
-    return sql`(listings.status in (${publicStatuses}, 'hidden') or ${isOwn})`;
+    // No block, suspension or pause keeps a moderator from reviewing.
+    const isPausedCase = sql`(listings.status = 'paused' and exists (
+        select from reports where reports.listing_id = listings.id and reports.status = 'open'))`;
+    return sql`(listings.status in (${publicStatuses}, 'hidden') or ${isPausedCase} or ${isOwn})`;
 }
 
 /** The same, whatever their role: a moderator saves, contacts and is notified as any member is. */

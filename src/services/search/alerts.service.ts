@@ -52,7 +52,7 @@ async function membersSearchingFor(context: Context, listing: ListingRow): Promi
 /** Owners of offers that fit a request. Those told earlier count toward the limit, however often it is edited. */
 async function suppliersFor(context: Context, request: ListingRow): Promise<string[]> {
     const told = await context.db
-        .selectFrom('notifications')
+        .selectFrom('sentNotices')
         .select('userId')
         .where('listingId', '=', request.id)
         .where('type', '=', 'match')

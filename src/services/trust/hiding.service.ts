@@ -20,10 +20,16 @@ export async function hide(trx: Transaction, listing: LockedListing, reason: 're
         })
         .where('id', '=', listing.id)
         .execute();
+    await trx.db
+        .insertInto('takedowns')
+        .values({ listingId: listing.id, ownerId: listing.ownerId, reason })
+        .onConflict((conflict) => conflict.column('listingId').doUpdateSet({ reason }))
+        .execute();
     if (listing.status !== 'hidden') await tellOwner(trx, listing, 'listing_hidden');
 }
 
 export async function unhide(trx: Transaction, listing: LockedListing): Promise<void> {
+    await trx.db.deleteFrom('takedowns').where('listingId', '=', listing.id).execute();
     if (!listing.statusBeforeHiding) return;
     await trx.db
         .updateTable('listings')

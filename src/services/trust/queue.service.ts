@@ -7,11 +7,12 @@ import type {
     ReviewedListing,
     Standing,
 } from '@mercado-textil/domain';
-import { sql } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import { selectCards, selectPosters, toCard, toPoster } from '../listings/presentation';
 import { newestFirst, oldestFirst } from '../paging';
+import { mayDecide } from './impartiality';
 import { targetOf } from './reports.service';
 import { toVerificationRequest } from './verification.service';
 
@@ -19,7 +20,7 @@ const REPORTS_SHOWN = 10;
 
 const anyOf = (ids: (string | null)[]) => sql<string>`any(${ids}::uuid[])`;
 
-async function readStandings(context: Context, ids: string[]): Promise<Map<string, Standing>> {
+async function readStandings(context: Context, moderatorId: string, ids: string[]): Promise<Map<string, Standing>> {
     const reports = (status: keyof Standing['reports']) =>
         sql<number>`(select count(*) from reports where target_user_id = users.id and reports.status = ${status})`;
     const rows = await selectPosters(context.db)
@@ -27,10 +28,16 @@ async function readStandings(context: Context, ids: string[]): Promise<Map<strin
         .select([reports('open').as('open'), reports('actioned').as('actioned'), reports('dismissed').as('dismissed')])
         .where('users.id', '=', anyOf(ids))
         .execute();
+    const decidesOwnCase = await mayDecide(context, moderatorId, moderatorId);
     return new Map(
         rows.map(({ status, open, actioned, dismissed, ...row }) => [
             row.ownerId,
-            { ...toPoster(context, row), suspended: status === 'suspended', reports: { open, actioned, dismissed } },
+            {
+                ...toPoster(context, row),
+                suspended: status === 'suspended',
+                canDecide: row.ownerId !== moderatorId || decidesOwnCase,
+                reports: { open, actioned, dismissed },
+            },
         ]),
     );
 }
@@ -38,11 +45,13 @@ async function readStandings(context: Context, ids: string[]): Promise<Map<strin
 /** Gives each row its member's standing. A row whose member has just deleted the account is left out. */
 async function withStandings<Row extends { userId: string }, Item>(
     context: Context,
+    moderatorId: string,
     { items, nextCursor }: Page<Row>,
     present: (row: Row, member: Standing) => Item,
 ): Promise<Page<Item>> {
     const standings = await readStandings(
         context,
+        moderatorId,
         items.map((row) => row.userId),
     );
     const presented = items.flatMap((row) => {
@@ -52,7 +61,11 @@ async function withStandings<Row extends { userId: string }, Item>(
     return { items: presented, nextCursor };
 }
 
-export async function listPendingVerifications(context: Context, page: PageQuery): Promise<Page<PendingVerification>> {
+export async function listPendingVerifications(
+    context: Context,
+    moderatorId: string,
+    page: PageQuery,
+): Promise<Page<PendingVerification>> {
     const rfcInUse = sql<boolean>`exists (
         select from verification_requests other
         where other.rfc = request.rfc and other.id <> request.id and other.status <> 'rejected')`;
@@ -61,11 +74,16 @@ export async function listPendingVerifications(context: Context, page: PageQuery
         .selectAll()
         .select(rfcInUse.as('rfcInUse'))
         .where('status', '=', 'pending');
-    return withStandings(context, await oldestFirst(pending, ['createdAt', 'id'], page), (row, member) => ({
-        ...toVerificationRequest(context, row),
-        rfcInUse: row.rfcInUse,
-        member,
-    }));
+    return withStandings(
+        context,
+        moderatorId,
+        await oldestFirst(pending, ['createdAt', 'id'], page),
+        (row, member) => ({
+            ...toVerificationRequest(context, row),
+            rfcInUse: row.rfcInUse,
+            member,
+        }),
+    );
 }
 
 async function readReviewedListings(context: Context, ids: (string | null)[]) {
@@ -79,7 +97,11 @@ async function readReviewedListings(context: Context, ids: (string | null)[]) {
 }
 
 /** A case is paged by its first report, so that later ones do not move it between pages. */
-export async function listReportCases(context: Context, page: PageQuery): Promise<Page<ReportCase>> {
+export async function listReportCases(
+    context: Context,
+    moderatorId: string,
+    page: PageQuery,
+): Promise<Page<ReportCase>> {
     const inCase = context.db
         .selectFrom('reports')
         .where(targetOf('reports'), '=', targetOf('opening'))
@@ -88,7 +110,7 @@ export async function listReportCases(context: Context, page: PageQuery): Promis
         .select('reports.id')
         .where(sql<boolean>`(reports.created_at, reports.id) < (opening.created_at, opening.id)`);
     const latest = inCase
-        .innerJoin('users', 'users.id', 'reports.reporterId')
+        .leftJoin('users', 'users.id', 'reports.reporterId')
         .select(['reports.id', 'reports.reason', 'reports.note', 'reports.createdAt as at', 'users.businessName as by'])
         .orderBy('reports.createdAt', 'desc')
         .limit(REPORTS_SHOWN);
@@ -98,6 +120,8 @@ export async function listReportCases(context: Context, page: PageQuery): Promis
         .select(sql<number>`${inCase.select((eb) => eb.fn.countAll().as('count'))}`.as('reportCount'))
         .select(jsonArrayFrom(latest).as('reports'))
         .where('opening.status', '=', 'open')
+        .where('opening.targetUserId', 'is not', null)
+        .$narrowType<{ userId: NotNull }>()
         .where((eb) => eb.not(eb.exists(earlier)));
 
     const rows = await oldestFirst(cases, ['opening.createdAt', 'opening.id'], page);
@@ -105,7 +129,7 @@ export async function listReportCases(context: Context, page: PageQuery): Promis
         context,
         rows.items.map((row) => row.listingId),
     );
-    return withStandings(context, rows, ({ id, listingId, reportCount, reports }, member) => ({
+    return withStandings(context, moderatorId, rows, ({ id, listingId, reportCount, reports }, member) => ({
         id,
         member,
         listing: listings.get(listingId) ?? null,
@@ -118,22 +142,31 @@ export async function listReportCases(context: Context, page: PageQuery): Promis
     }));
 }
 
-export async function listHiddenListings(context: Context, page: PageQuery): Promise<Page<HiddenListing>> {
+export async function listHiddenListings(
+    context: Context,
+    moderatorId: string,
+    page: PageQuery,
+): Promise<Page<HiddenListing>> {
     const hidden = selectCards(context.db)
         .select(['listings.hiddenReason', 'listings.ownerId as userId'])
         .where('listings.status', '=', 'hidden');
     const rows = await newestFirst(hidden, ['listings.updatedAt', 'listings.id'], page);
-    return withStandings(context, rows, (row, member) => ({
+    return withStandings(context, moderatorId, rows, (row, member) => ({
         ...toCard(context, row),
         hiddenReason: row.hiddenReason,
         member,
     }));
 }
 
-export async function listSuspendedMembers(context: Context, page: PageQuery): Promise<Page<Standing>> {
+export async function listSuspendedMembers(
+    context: Context,
+    moderatorId: string,
+    page: PageQuery,
+): Promise<Page<Standing>> {
     const suspended = context.db.selectFrom('suspensions').select('userId');
     return withStandings(
         context,
+        moderatorId,
         await newestFirst(suspended, ['createdAt', 'userId'], page),
         (_row, member) => member,
     );

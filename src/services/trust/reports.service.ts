@@ -2,6 +2,7 @@ import { type Received, type Report, type api, marketDay } from '@mercado-textil
 import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
+import { personOfMember } from '../accounts/subjects';
 import { hide, unhide } from './hiding.service';
 import { refuseOwnCase } from './impartiality';
 import { holdBoth, lockListing, lockMember } from './locks';
@@ -21,17 +22,29 @@ async function lockReportable(trx: Transaction, listingId: string, ownerId: stri
     return listing;
 }
 
-/** Different members with an open report, less those whose earlier report on this listing was dismissed. */
+/** Different people with an open report, less those whose earlier report on this listing was dismissed. */
 async function countReporters({ db }: Transaction, listingId: string): Promise<number> {
     const reporters = await db
         .selectFrom('reports')
-        .select('reporterId')
+        .select('reporterKey')
         .where('listingId', '=', listingId)
-        .groupBy('reporterId')
+        .groupBy('reporterKey')
         .having(sql<boolean>`bool_or(status = 'open') and not bool_or(status = 'dismissed')`)
         .limit(REPORTERS_TO_HIDE)
         .execute();
     return reporters.length;
+}
+
+/** Also brings the member's earlier reports under their current key. */
+async function reporterKeyOf(trx: Transaction, reporterId: string): Promise<string> {
+    const reporterKey = await personOfMember(trx, reporterId);
+    await trx.db
+        .updateTable('reports')
+        .set({ reporterKey })
+        .where('reporterId', '=', reporterId)
+        .where('reporterKey', '<>', reporterKey)
+        .execute();
+    return reporterKey;
 }
 
 export function fileReport(
@@ -40,19 +53,28 @@ export function fileReport(
     input: Received<typeof api.report, 'body'>,
 ): Promise<Report> {
     return transact(context, async (trx) => {
-        await holdBoth(trx, reporterId, input.targetUserId);
-        const listing = input.listingId ? await lockReportable(trx, input.listingId, input.targetUserId) : null;
-        const { day, createdAt, ...report } = await trx.db
-            .insertInto('reports')
-            .values({ ...input, reporterId, day: marketDay(new Date()) })
-            .onConflict((conflict) => conflict.doNothing())
-            .returningAll()
-            .executeTakeFirstOrThrow(() => new Failure('already_reported'));
+        const { targetUserId, listingId = null, reason, note } = input;
+        await holdBoth(trx, reporterId, targetUserId);
+        // Reports about one member are filed in turn, so that the daily limit holds.
+        await lockMember(trx, targetUserId);
+        const listing = listingId ? await lockReportable(trx, listingId, targetUserId) : null;
+        const today = { targetUserId, reporterKey: await reporterKeyOf(trx, reporterId), day: marketDay(new Date()) };
+        const earlier = trx.db
+            .selectFrom('reports')
+            .select('id')
+            .where((eb) => eb.and(today));
+        if (await earlier.executeTakeFirst()) throw new Failure('already_reported');
 
+        const report = { reporterId, targetUserId, listingId, reason, note };
+        const { id, status, createdAt } = await trx.db
+            .insertInto('reports')
+            .values({ ...report, ...today })
+            .returningAll()
+            .executeTakeFirstOrThrow();
         if (listing && listing.status !== 'hidden' && (await countReporters(trx, listing.id)) >= REPORTERS_TO_HIDE) {
             await hide(trx, listing, 'reports');
         }
-        return { ...report, createdAt: createdAt.toISOString() };
+        return { id, ...report, status, createdAt: createdAt.toISOString() };
     });
 }
 
@@ -61,6 +83,7 @@ export function dismissReports(context: Context, moderatorId: string, reportId: 
         const report = trx.db.selectFrom('reports').select(['listingId', 'targetUserId', 'status']);
         const read = () => report.where('id', '=', reportId).executeTakeFirstOrThrow(() => new Failure('not_found'));
         const { listingId, targetUserId } = await read();
+        if (!targetUserId) throw new Failure('not_found');
         await refuseOwnCase(trx, moderatorId, targetUserId);
         await lockMember(trx, targetUserId);
         // Read again under the lock, since another moderator may have decided meanwhile.
@@ -73,6 +96,11 @@ export function dismissReports(context: Context, moderatorId: string, reportId: 
             .where(targetOf('reports'), '=', listingId ?? targetUserId)
             .where('status', '=', 'open')
             .execute();
-        if (listing?.hiddenReason === 'reports') await unhide(trx, listing);
+        const takedown = await trx.db
+            .selectFrom('takedowns')
+            .select('reason')
+            .where('listingId', '=', listingId)
+            .executeTakeFirst();
+        if (listing && takedown?.reason === 'reports') await unhide(trx, listing);
     });
 }

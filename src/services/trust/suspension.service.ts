@@ -1,5 +1,6 @@
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
+import { barAccount, unbarAccount } from '../accounts/barred';
 import { notifyMembers } from '../interest/notifications.service';
 import { lockMember } from './locks';
 
@@ -21,9 +22,11 @@ export function suspendMember(context: Context, moderatorId: string, userId: str
             .where('ownerId', '=', userId)
             .where('hiddenReason', '=', 'reports')
             .execute();
+        await db.updateTable('takedowns').set({ reason: 'moderator' }).where('ownerId', '=', userId).execute();
         if (member.status === 'suspended') return;
 
-        await db.updateTable('users').set({ status: 'suspended' }).where('id', '=', userId).execute();
+        const suspend = db.updateTable('users').set({ status: 'suspended' }).where('id', '=', userId).returningAll();
+        await barAccount(trx, await suspend.executeTakeFirstOrThrow());
         await db.insertInto('suspensions').values({ userId }).execute();
         await notifyMembers(trx, [{ userId, type: 'moderation', detail: { action: 'account_suspended' } }]);
         trx.afterCommit(() => trx.realtime.disconnect(userId));
@@ -34,6 +37,7 @@ export function reinstateMember(context: Context, userId: string): Promise<void>
     return transact(context, async (trx) => {
         if ((await lockMember(trx, userId)).status !== 'suspended') return;
         await trx.db.updateTable('users').set({ status: 'active' }).where('id', '=', userId).execute();
+        await unbarAccount(trx, userId);
         await trx.db.deleteFrom('suspensions').where('userId', '=', userId).execute();
         await notifyMembers(trx, [{ userId, type: 'moderation', detail: { action: 'account_restored' } }]);
     });

@@ -22,9 +22,15 @@ export type VerificationRow = Selectable<VerificationRequestTable>;
 
 interface ReportTable {
     id: Generated<string>;
-    reporterId: string;
-    targetUserId: string;
+    /** These three become null when an account is deleted. */
+    reporterId: string | null;
+    targetUserId: string | null;
     listingId: string | null;
+    /** The person who reported, as `personOf` gives them. */
+    reporterKey: string;
+    /** The same for a reported member who deleted the account, until they return. */
+    formerSignIn: string | null;
+    formerWhatsapp: string | null;
     reason: ReportReason;
     note: string;
     status: Generated<Report['status']>;
@@ -38,9 +44,17 @@ interface SuspensionTable {
     createdAt: Generated<Date>;
 }
 
+/** A listing that was hidden and not restored. It stays when the owner removes the listing. */
+interface TakedownTable {
+    listingId: string;
+    ownerId: string;
+    reason: 'reports' | 'moderator';
+}
+
 export interface TrustTables {
     blocks: BlockTable;
     verificationRequests: VerificationRequestTable;
     reports: ReportTable;
     suspensions: SuspensionTable;
+    takedowns: TakedownTable;
 }
