@@ -1,6 +1,6 @@
 import type { FieldErrors } from '@mercado-textil/domain';
 import { validate } from '@mercado-textil/domain/api/validate';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useLanguage } from '../i18n';
 import { ApiError, errorMessage } from '../services/ApiError';
@@ -10,11 +10,19 @@ type TextKeys<Values> = { [Key in keyof Values]-?: Values[Key] extends string ? 
 
 /**
  * A form over one of the domain's schemas. What was typed stays after any failure. A problem, ours or the server's,
- * goes to its field in `errors`, or to `problem` when it names none of this form's fields.
+ * goes to its field in `errors`, or to `problem` when it names none of this form's fields. In a `live` form, the fields
+ * that have not been touched follow `initial` as it changes.
  */
-export function useForm<Schema extends z.ZodType, Values extends object>(schema: Schema, initial: Values) {
+export function useForm<Schema extends z.ZodType, Values extends object>(
+    schema: Schema,
+    initial: Values,
+    { live = false } = {},
+) {
     const language = useLanguage();
-    const [values, setValues] = useState(initial);
+    const [first] = useState(initial);
+    const [touched, setTouched] = useState<Partial<Values>>({});
+    const base = live ? initial : first;
+    const values = useMemo((): Values => ({ ...base, ...touched }), [base, touched]);
     const [errors, setErrors] = useState<FieldErrors>({});
     const [problem, setProblem] = useState<string>();
     const [busy, setBusy] = useState(false);
@@ -22,7 +30,7 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
     const sending = useRef(false);
 
     function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
-        setValues((before) => ({ ...before, [name]: value }));
+        setTouched((before) => ({ ...before, [name]: value }));
         setErrors(({ [name]: _mended, ...others }) => others);
         setProblem(undefined);
     }
@@ -65,5 +73,5 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
         error: errors[name],
     });
 
-    return { values, errors, problem, busy, set, field, submit };
+    return { values, touched, errors, problem, busy, set, field, submit };
 }

@@ -59,5 +59,6 @@ export const common: typeof source = {
         timeout: 'This is taking too long. Try again.',
         unexpected: 'Something went wrong. Try again.',
         stale: 'The list could not be updated.',
+        outdated: 'This could not be updated. What you see may have changed.',
     },
 };

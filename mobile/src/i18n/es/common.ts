@@ -63,5 +63,6 @@ export const common = {
         timeout: 'Está tardando demasiado. Inténtalo de nuevo.',
         unexpected: 'Algo falló. Inténtalo de nuevo.',
         stale: 'No se pudo actualizar la lista.',
+        outdated: 'No se pudo actualizar. Lo que ves pudo haber cambiado.',
     },
 };
