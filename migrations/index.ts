@@ -11,6 +11,7 @@ import { searchSteps } from './010_search_steps';
 import { idempotency } from './011_idempotency';
 import { writtenTexts } from './012_written_texts';
 import { abuseLimits } from './013_abuse_limits';
+import { tradeTerms } from './014_trade_terms';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
     '011_idempotency': idempotency,
     '012_written_texts': writtenTexts,
     '013_abuse_limits': abuseLimits,
+    '014_trade_terms': tradeTerms,
 };

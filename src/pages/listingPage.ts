@@ -7,11 +7,13 @@ import {
     type Language,
     type Listing,
     WEB_APP_PATH,
-    formatPrice,
+    formatListingPrice,
     formatQuantity,
     previewOf,
     publicListingPath,
+    soldBy,
     stateName,
+    tradeTermLines,
 } from '@mercado-textil/domain';
 import type { Context } from '../context';
 import { html } from './html';
@@ -35,17 +37,18 @@ const joined = (...parts: (string | false | null)[]) => parts.filter(Boolean).jo
 
 /** What a shared link opens, and what WhatsApp builds its preview from. */
 export function listingPage({ publicUrl }: Context, listing: Listing, language: Language): string {
-    const { title, unit, condition, quantityLeft, poster } = listing;
+    const { title, condition, quantityLeft, poster } = listing;
     const path = publicListingPath(listing.id);
     const sold = listing.status === 'sold';
     const tag = sold ? TEXTS.sold[language] : listing.kind === 'request' && TEXTS.wanted[language];
-    const price = formatPrice(listing.price, unit, language);
+    const price = formatListingPrice(listing, language);
+    const terms = tradeTermLines(listing, language);
     const facts = joined(
         condition !== 'na' && CONDITION_NAMES[condition][language],
-        !sold && quantityLeft !== null && formatQuantity(quantityLeft, unit, language),
+        !sold && quantityLeft !== null && formatQuantity(quantityLeft, soldBy(listing), language),
         `${listing.municipality}, ${stateName(listing.state)}`,
     );
-    const summary = joined(tag, price, facts);
+    const summary = joined(tag, price, facts, ...terms);
     const [photo] = listing.photos;
     const openGraph = { type: 'website', site_name: APP_NAME, url: publicUrl + path, title, description: summary };
 
@@ -65,6 +68,7 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
                     <h1>${title}</h1>
                     <p class="price">${price}</p>
                     <p>${facts}</p>
+                    ${terms.map((term) => html`<p>${term}</p>`)}
                     ${listing.description && html`<p>${listing.description}</p>`}
                     <p class="poster">
                         <b>${poster.businessName}</b>${poster.verified && ` · ✓ ${TEXTS.verified[language]}`}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { QUICK_QUESTIONS } from '../interest';
-import { CATEGORIES, UNITS } from '../listing';
+import { CATEGORIES, PACKS, UNITS } from '../listing';
 import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
 import { listingCard } from './listings.api';
 import { ALERT_TYPES } from './profile.api';
@@ -25,6 +25,8 @@ export const favorite = listingCard.extend({
     note: z.string(),
     savedPrice: z.number().nullable(),
     savedUnit: z.enum(UNITS),
+    savedPack: z.enum(PACKS).nullable(),
+    savedPlusVat: z.boolean(),
     savedAt: instantField,
 });
 export type Favorite = z.output<typeof favorite>;

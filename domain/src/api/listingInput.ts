@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { QUANTITY_PLACES, quantityPlaces } from '../amounts';
 import { findSubcategory } from '../catalog';
+import { marketDay } from '../days';
 import { INPUT_PROBLEMS, amountProblem } from '../input';
 import {
     ATTRIBUTES,
-    ATTRIBUTE_TEXT_MAX,
     type Attribute,
     type AttributeKey,
     type AttributeValue,
@@ -14,10 +14,15 @@ import {
     DESCRIPTION_MAX,
     KINDS,
     MAX_PHOTOS,
+    MAX_PRICE_TIERS,
+    PACKS,
+    SKU_MAX,
     STATUSES,
     TITLE_LENGTH,
     UNITS,
+    attributeTextMax,
     attributesFor,
+    tierProblem,
 } from '../listing';
 import { amountField, priceField, stateField, textField } from './fields';
 import { municipalityField } from './profile.api';
@@ -26,7 +31,7 @@ import { complain } from './validate';
 function attributeField(attribute: Attribute): z.ZodType<AttributeValue, AttributeValue> {
     switch (attribute.type) {
         case 'text':
-            return textField({ max: ATTRIBUTE_TEXT_MAX });
+            return textField({ max: attributeTextMax(attribute) });
         case 'choice':
             return z.enum(attribute.options.map((option) => option.value));
         case 'number':
@@ -46,6 +51,14 @@ const attributesField = z
     .strictObject(attributeShape((attribute) => attributeField(attribute).nullish()))
     .transform((given): Attributes => Object.fromEntries(Object.entries(given).filter(([, value]) => isStated(value))));
 
+const priceTier = z.object({ from: amountField(QUANTITY_PLACES), price: priceField });
+
+const comingDay = z.iso.date().superRefine((day, context) => {
+    if (day < marketDay(new Date())) {
+        complain(context, { es: 'Esa fecha ya pasó. Elige otra.', en: 'That day has passed. Choose another.' });
+    }
+});
+
 /** A listing's fields, each with the rules that need no other field. */
 export const listingFields = z.object({
     kind: z.enum(KINDS),
@@ -57,7 +70,20 @@ export const listingFields = z.object({
     photos: z.array(z.string().max(500)).max(MAX_PHOTOS.offer),
     /** Null is "a convenir". */
     price: priceField.nullable(),
+    /** Volume prices, with `from` rising and `price` falling. Null removes them, as an empty list does. */
+    priceTiers: z
+        .array(priceTier)
+        .max(MAX_PRICE_TIERS)
+        .nullable()
+        .transform((tiers) => tiers ?? []),
+    plusVat: z.boolean(),
     unit: z.enum(UNITS),
+    pack: z.enum(PACKS).nullable(),
+    /** The seller's own code. */
+    sku: textField({ max: SKU_MAX })
+        .nullable()
+        .transform((sku) => sku || null),
+    neededBy: comingDay.nullable(),
     quantity: amountField(QUANTITY_PLACES).nullable(),
     condition: z.enum(CONDITIONS),
     state: stateField,
@@ -66,7 +92,27 @@ export const listingFields = z.object({
 });
 export type ListingFields = z.output<typeof listingFields>;
 
-type Related = Omit<ListingFields, 'title' | 'description' | 'price' | 'state' | 'municipality'>;
+type Related = Omit<ListingFields, 'title' | 'description' | 'state' | 'municipality'>;
+
+function checkTradeTerms(listing: Related, context: z.RefinementCtx): void {
+    const { kind, unit, pack, priceTiers, neededBy } = listing;
+    const refuse = (field: keyof Related, es: string, en: string) => complain(context, { es, en }, [field]);
+    if (kind === 'request' && priceTiers.length > 0) {
+        refuse('priceTiers', 'Solo una oferta lleva precios de mayoreo.', 'Only an offer has volume prices.');
+    }
+    const problem = tierProblem(listing);
+    if (problem) complain(context, problem.text, ['priceTiers']);
+    if (pack && unit !== 'piece') {
+        refuse(
+            'pack',
+            'Una docena, caja o paquete se vende con la unidad «pieza».',
+            'A pack goes with the unit “piece”.',
+        );
+    }
+    if (neededBy && kind !== 'request') {
+        refuse('neededBy', 'Solo lo que buscas lleva fecha límite.', 'Only a request has a needed-by day.');
+    }
+}
 
 /** The rules between fields. An edit is checked on the listing that it would leave. */
 export function checkRelatedFields(listing: Related, context: z.RefinementCtx): void {
@@ -91,6 +137,7 @@ export function checkRelatedFields(listing: Related, context: z.RefinementCtx): 
             'condition',
         ]);
     }
+    checkTradeTerms(listing, context);
     const allowed: string[] = attributesFor(category, kind).map((attribute) => attribute.key);
     for (const key of Object.keys(listing.attributes).filter((given) => !allowed.includes(given))) {
         complain(context, { es: 'Este dato no aplica a este anuncio.', en: 'This does not apply to this listing.' }, [
@@ -107,13 +154,19 @@ function requireCondition(listing: Partial<ListingFields>, context: z.Refinement
     }
 }
 
-const { description, photos, price, quantity, condition, attributes } = listingFields.shape;
+const { description, photos, price, priceTiers, plusVat, pack, sku, neededBy, quantity, condition, attributes } =
+    listingFields.shape;
 
 export const newListing = listingFields
     .extend({
         description: description.default(''),
         photos: photos.default([]),
         price: price.default(null),
+        priceTiers: priceTiers.default([]),
+        plusVat: plusVat.default(false),
+        pack: pack.default(null),
+        sku: sku.default(null),
+        neededBy: neededBy.default(null),
         quantity: quantity.default(null),
         condition: condition.optional(),
         attributes: attributes.default({}),

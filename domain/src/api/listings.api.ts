@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { type Attributes, CATEGORIES, CONDITIONS, KINDS, STATUSES, UNITS } from '../listing';
+import { type Attributes, CATEGORIES, CONDITIONS, KINDS, PACKS, STATUSES, UNITS } from '../listing';
 import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, stateField, textField } from './fields';
 import { listingChanges, newListing } from './listingInput';
 import { BUSINESS_TYPES } from './profile.api';
 import { type FailureTable, contracts } from './route';
 import { SEARCH_TEXT_MAX } from './searchLimits';
+
+const attributeValues: z.ZodType<Attributes> = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
 
 /** What a list shows of a listing. It is the same for every viewer. */
 export const listingCard = z.object({
@@ -17,11 +19,19 @@ export const listingCard = z.object({
     /** The card-size copy of the first photo. */
     thumbnail: z.string().nullable(),
     price: z.number().nullable(),
+    priceTiers: z.array(z.object({ from: z.number(), price: z.number() })),
+    plusVat: z.boolean(),
     unit: z.enum(UNITS),
+    /** With the unit `piece`, what the price, the stock and sales count. */
+    pack: z.enum(PACKS).nullable(),
+    sku: z.string().nullable(),
+    neededBy: z.iso.date().nullable(),
     quantityLeft: z.number().nullable(),
     condition: z.enum(CONDITIONS),
     state: stateField,
     municipality: z.string(),
+    /** A card has only `color` and `partNumber`. */
+    attributes: attributeValues,
     featured: z.boolean(),
     /** The poster has the badge. */
     verified: z.boolean(),
@@ -43,13 +53,10 @@ export const poster = z.object({
 });
 export type Poster = z.output<typeof poster>;
 
-const attributeValues: z.ZodType<Attributes> = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
-
 export const listing = listingCard.extend({
     description: z.string(),
     photos: z.array(z.string()),
     quantityInitial: z.number().nullable(),
-    attributes: attributeValues,
     poster,
     canCall: z.boolean(),
     viewCount: z.number(),
@@ -133,6 +140,11 @@ export const listingFailures = {
         status: 409,
         es: 'La existencia cambió mientras editabas: ahora es {quantity}. Revísala y guarda de nuevo.',
         en: 'The stock changed while you were editing: it is now {quantity}. Check it and save again.',
+    },
+    sku_taken: {
+        status: 409,
+        es: 'Ya tienes otro anuncio con esa clave. Edita ese, o usa otra clave.',
+        en: 'You already have another listing with that code. Edit that one, or use another code.',
     },
     fixed_by_sales: {
         status: 409,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CATEGORIES, KINDS, STATUSES, UNITS } from '../listing';
+import { CATEGORIES, KINDS, PACKS, STATUSES, UNITS } from '../listing';
 import { STATE_CODES } from '../states';
 import { idField, instantField, pageOf, pageQuery } from './fields';
 import { type FailureTable, contracts } from './route';
@@ -58,7 +58,12 @@ export type DailyStat = z.output<typeof dailyStat>;
 
 const listingStatistics = z.object({
     days: z.number(),
-    listing: listingHeading.extend({ kind: z.enum(KINDS), unit: z.enum(UNITS), quantityLeft: z.number().nullable() }),
+    listing: listingHeading.extend({
+        kind: z.enum(KINDS),
+        unit: z.enum(UNITS),
+        pack: z.enum(PACKS).nullable(),
+        quantityLeft: z.number().nullable(),
+    }),
     totals: figures,
     /** Every day of the period, ending today. */
     daily: z.array(dailyStat),

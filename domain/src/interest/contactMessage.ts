@@ -1,8 +1,7 @@
-import { formatPrice } from '../amounts';
-import type { ListingCard } from '../api/listings.api';
 import { APP_NAME } from '../brand';
 import type { Bilingual, Language } from '../language';
-import type { Kind } from '../listing';
+import type { Kind } from '../listing/terms';
+import { type TradeTerms, listingText } from '../listing/tradeTerms';
 
 export const QUICK_QUESTIONS = ['available', 'wholesale', 'shipping', 'samples'] as const;
 export type QuickQuestion = (typeof QUICK_QUESTIONS)[number];
@@ -32,13 +31,13 @@ const OPENINGS: Record<Kind, Bilingual> = {
 
 /** The text that a WhatsApp chat opens with. */
 export function contactMessage(
-    { kind, title, price, unit }: Pick<ListingCard, 'kind' | 'title' | 'price' | 'unit'>,
+    listing: TradeTerms & { kind: Kind; title: string },
     { link, question, language }: { link: string; question?: QuickQuestion; language: Language },
 ): string {
     return [
-        OPENINGS[kind][language],
-        `${title} (${formatPrice(price, unit, language)})`,
-        CLOSINGS[kind][question ?? 'none'][language],
+        OPENINGS[listing.kind][language],
+        listingText(listing, language),
+        CLOSINGS[listing.kind][question ?? 'none'][language],
         link,
     ].join('\n');
 }

@@ -1,4 +1,4 @@
-import { formatMoney, formatPrice, formatQuantity, quantityPlaces } from '../amounts';
+import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit, quantityPlaces } from '../amounts';
 import { amountProblem } from '../input/amount';
 import { INPUT_PROBLEMS } from '../input/problems';
 import type { Bilingual, Language } from '../language';
@@ -65,13 +65,17 @@ export function tierProblem({ price, unit, priceTiers = [] }: Pricing): TierProb
     return undefined;
 }
 
-export const PLUS_VAT: Bilingual = { es: 'más IVA', en: 'plus VAT' };
+const PLUS_VAT: Bilingual = { es: 'más IVA', en: 'plus VAT' };
 const FROM: Bilingual = { es: 'desde', en: 'from' };
+
+/** What follows a price: "por gruesa más IVA". */
+export const priceSuffix = (pricing: Pricing, language: Language) =>
+    perUnit(soldBy(pricing), language) + (pricing.plusVat ? ` ${PLUS_VAT[language]}` : '');
 
 /** "$80 por gruesa más IVA", or "A convenir" */
 export function formatListingPrice(pricing: Pricing, language: Language, options?: { exact: boolean }): string {
-    const price = formatPrice(pricing.price, soldBy(pricing), language, options);
-    return pricing.plusVat && pricing.price !== null ? `${price} ${PLUS_VAT[language]}` : price;
+    if (pricing.price === null) return PRICE_TO_AGREE[language];
+    return `${formatMoney(pricing.price, options)} ${priceSuffix(pricing, language)}`;
 }
 
 /** "desde 50 metros" */

@@ -1,7 +1,7 @@
 import type { Bilingual, Language } from '../language';
 import { ATTRIBUTES, type Attributes } from './attributes';
 import { colorName, joinColors, splitColors } from './colors';
-import { type Pricing, formatTier, soldBy } from './pricing';
+import { type Pricing, formatListingPrice, formatTier, soldBy } from './pricing';
 
 export interface TradeTerms extends Pricing {
     sku?: string | null;
@@ -42,3 +42,7 @@ export function tradeTermLines(listing: TradeTerms, language: Language): string[
     const lines = terms.filter(([, value]) => value).map(([label, value]) => `${label[language]}: ${value}`);
     return neededBy ? [...lines, formatNeededBy(neededBy, language)] : lines;
 }
+
+/** A listing as a chat message names it: the title and price, then its terms. */
+export const listingText = (listing: TradeTerms & { title: string }, language: Language) =>
+    [`${listing.title} (${formatListingPrice(listing, language)})`, ...tradeTermLines(listing, language)].join('\n');

@@ -35,7 +35,7 @@ export const offlineCache: PersistQueryClientOptions = {
     persister,
     maxAge: CACHE_LIFE_MS,
     // Change it when the shape of a kept reply changes.
-    buster: '1',
+    buster: '2',
     dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined },
 };
 

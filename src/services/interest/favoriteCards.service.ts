@@ -20,10 +20,12 @@ const selectFavorites = ({ db }: Context, userId: string) =>
 
 type FavoriteRow = InferResult<ReturnType<typeof selectFavorites>>[number];
 
+const NO_TERMS = { priceTiers: [], plusVat: false, pack: null, sku: null, neededBy: null, attributes: {} };
+
 /** What the owner has done out of public view stays private, and a hidden listing shows no photo. */
 function asLastSeen(row: FavoriteRow): CardRow {
     const cover = row.status === 'paused' && row.cover === row.saved.cover ? row.cover : null;
-    return { ...row, ...row.saved, cover, quantityLeft: null, featured: false };
+    return { ...row, ...NO_TERMS, ...row.saved, cover, quantityLeft: null, featured: false };
 }
 
 const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
@@ -31,6 +33,8 @@ const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
     note: row.note,
     savedPrice: row.saved.price,
     savedUnit: row.saved.unit,
+    savedPack: row.saved.pack ?? null,
+    savedPlusVat: row.saved.plusVat ?? false,
     savedAt: row.savedAt.toISOString(),
 });
 

@@ -1,4 +1,4 @@
-import { type Favorite, foldText } from '@mercado-textil/domain';
+import { type Favorite, foldText, soldBy } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
@@ -11,7 +11,17 @@ import { lockTarget, requireAvailable } from './interestTarget';
 import { notifyMembers } from './notifications.service';
 
 const UNDO_DEADLINE = sql<Date>`now() - interval '10 minutes'`;
-const COLUMNS = ['userId', 'listingId', 'note', 'foldedNote', 'saved', 'knownPrice', 'knownUnit', 'createdAt'] as const;
+const COLUMNS = [
+    'userId',
+    'listingId',
+    'note',
+    'foldedNote',
+    'saved',
+    'knownPrice',
+    'knownUnit',
+    'knownPlusVat',
+    'createdAt',
+] as const;
 
 interface Key {
     userId: string;
@@ -21,9 +31,11 @@ interface Key {
 const matching = ({ userId, listingId }: Key) => sql<boolean>`user_id = ${userId} and listing_id = ${listingId}`;
 
 function snapshotOf(listing: ListingRow): SavedListing {
-    const { kind, category, subcategory, title, foldedTitle, price, unit, condition, state, municipality } = listing;
+    const { kind, category, subcategory, title, foldedTitle, condition, state, municipality } = listing;
+    const { price, plusVat, unit, pack } = listing;
     const cover = listing.photos[0] ?? null;
-    return { kind, category, subcategory, title, foldedTitle, price, unit, condition, state, municipality, cover };
+    const facts = { kind, category, subcategory, title, foldedTitle, condition, state, municipality, cover };
+    return { ...facts, price, plusVat, unit, pack };
 }
 
 /** Brings back a favorite that was removed moments ago, with its note, its saved price and its place. */
@@ -46,7 +58,8 @@ async function addFavorite(trx: Transaction, viewer: Viewer, listing: ListingRow
             listingId: listing.id,
             saved: JSON.stringify(snapshotOf(listing)),
             knownPrice: listing.price,
-            knownUnit: listing.unit,
+            knownUnit: soldBy(listing),
+            knownPlusVat: listing.plusVat,
         })
         .execute();
     // Once a day, however often the heart is toggled.

@@ -1,4 +1,4 @@
-import type { ContactType, NotificationType, StateCode, Unit } from '@mercado-textil/domain';
+import type { ContactType, NotificationType, StateCode, SellingUnit } from '@mercado-textil/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { ListingRow } from '../listings/listings.tables';
 import type { NotificationDetail } from './notices';
@@ -31,7 +31,9 @@ export type SavedListing = Pick<
     | 'condition'
     | 'state'
     | 'municipality'
-> & { cover: string | null };
+> &
+    // Absent from what was saved before listings had them.
+    Partial<Pick<ListingRow, 'pack' | 'plusVat'>> & { cover: string | null };
 
 interface FavoriteTable {
     userId: string;
@@ -41,7 +43,8 @@ interface FavoriteTable {
     saved: JSONColumnType<SavedListing>;
     /** The last price on public view, which the next one is compared with. */
     knownPrice: number | null;
-    knownUnit: Unit;
+    knownUnit: SellingUnit;
+    knownPlusVat: Generated<boolean>;
     createdAt: Generated<Date>;
 }
 

@@ -1,10 +1,10 @@
-import type { Unit } from '@mercado-textil/domain';
+import type { SellingUnit } from '@mercado-textil/domain';
 
 type VerificationDetail = { outcome: 'approved' | 'rejected'; note?: string | null };
 type ModerationDetail = {
     action: 'listing_hidden' | 'listing_restored' | 'account_suspended' | 'account_restored';
 };
-type PriceDropDetail = { from: number; to: number; unit: Unit };
+type PriceDropDetail = { from: number; to: number; unit: SellingUnit };
 
 export type NotificationDetail = VerificationDetail | ModerationDetail | PriceDropDetail;
 

@@ -29,6 +29,7 @@ import type { ListingRow } from './listings.tables';
 import { lockOwnListing } from './ownListings.service';
 import { originalTexts, withPublicTexts } from './publicTexts';
 import { presentListing } from './reading.service';
+import { explainTakenSku } from './uniqueSku';
 
 type Changes = Received<typeof api.updateListing, 'body'>;
 
@@ -44,7 +45,8 @@ function stockAfter(current: ListingRow, changes: Changes) {
         });
     }
     const sold = Big(current.quantityInitial ?? 0).minus(current.quantityLeft ?? 0);
-    if (sold.gt(0) && (quantity === null || kind !== current.kind || unit !== current.unit)) {
+    const { pack = current.pack } = changes;
+    if (sold.gt(0) && (quantity === null || kind !== current.kind || unit !== current.unit || pack !== current.pack)) {
         throw new Failure('fixed_by_sales');
     }
     return { quantityLeft: quantity, quantityInitial: quantity === null ? null : sold.plus(quantity).toNumber() };
@@ -78,8 +80,11 @@ async function applyChanges(
     language: Language,
 ) {
     const { status: wanted, expectedQuantity, ...edits } = withPublicTexts(poster, changes);
+    // What the edit leaves without meaning goes with it. Volume prices that no longer fit are refused instead.
     if (edits.category === 'services') edits.condition ??= 'na';
-    const { quantity, photos, attributes, ...columns } = edits;
+    if (edits.unit && edits.unit !== 'piece') edits.pack ??= null;
+    if (edits.kind === 'offer') edits.neededBy ??= null;
+    const { quantity, photos, attributes, priceTiers, ...columns } = edits;
 
     const current = await lockOwnListing(trx, viewer, id);
     if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
@@ -103,6 +108,7 @@ async function applyChanges(
             status,
             foldedTitle: columns.title && foldText(columns.title),
             photos: photos && (await claimPhotos(trx, viewer.id, photos, 'photos')),
+            priceTiers: priceTiers && JSON.stringify(priceTiers),
             attributes: attributes && JSON.stringify(attributes),
             written: originalTexts({ ...asWritten(current), ...changes }, { ...current, ...edits }),
             createdAt: published ? sql`now()` : undefined,
@@ -112,7 +118,8 @@ async function applyChanges(
         })
         .where('id', '=', id)
         .returningAll()
-        .executeTakeFirstOrThrow();
+        .executeTakeFirstOrThrow()
+        .catch(explainTakenSku);
 
     await refuseEvasion(trx, listing, current);
     await indexListing(trx, listing);

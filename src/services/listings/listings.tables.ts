@@ -5,6 +5,8 @@ import type {
     Kind,
     Listing,
     ListingStatus,
+    Pack,
+    PriceTier,
     StateCode,
     Unit,
 } from '@mercado-textil/domain';
@@ -24,7 +26,13 @@ interface ListingTable {
     /** Photo keys, the cover first. */
     photos: string[];
     price: number | null;
+    priceTiers: JSONColumnType<PriceTier[], string | undefined>;
+    plusVat: Generated<boolean>;
     unit: Unit;
+    pack: Pack | null;
+    /** Masked like any public text. `asWritten` gives the code that is unique among its owner's listings. */
+    sku: string | null;
+    neededBy: string | null;
     /** What is left plus what was sold. */
     quantityInitial: number | null;
     quantityLeft: number | null;

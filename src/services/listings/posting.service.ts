@@ -9,12 +9,13 @@ import { indexListing } from '../search/indexing.service';
 import { refuseEvasion } from '../trust/evasion';
 import { originalTexts, withPublicTexts } from './publicTexts';
 import { presentListing } from './reading.service';
+import { explainTakenSku } from './uniqueSku';
 
 type NewListing = Received<typeof api.createListing, 'body'>;
 
 async function insertListing(trx: Transaction, ownerId: string, poster: MemberPhones, input: NewListing) {
     const shown = withPublicTexts(poster, input);
-    const { quantity, photos, attributes, ...fields } = shown;
+    const { quantity, photos, attributes, priceTiers, ...fields } = shown;
     const listing = await trx.db
         .insertInto('listings')
         .values({
@@ -22,13 +23,15 @@ async function insertListing(trx: Transaction, ownerId: string, poster: MemberPh
             ownerId,
             foldedTitle: foldText(fields.title),
             photos: await claimPhotos(trx, ownerId, photos, 'photos'),
+            priceTiers: JSON.stringify(priceTiers),
             attributes: JSON.stringify(attributes),
             written: originalTexts(input, shown),
             quantityInitial: quantity,
             quantityLeft: quantity,
         })
         .returningAll()
-        .executeTakeFirstOrThrow();
+        .executeTakeFirstOrThrow()
+        .catch(explainTakenSku);
 
     await refuseEvasion(trx, listing);
     await indexListing(trx, listing);

@@ -9,7 +9,7 @@ import { Failure } from '../../failure';
 import { type MemberPhones, originalsOf, withoutPhones } from '../accounts/ownPhones';
 
 const TEXTS = ['title', 'description', 'municipality'] as const;
-const MASKED_FIELDS = [...TEXTS, 'attributes'] as const;
+const MASKED_FIELDS = [...TEXTS, 'sku', 'attributes'] as const;
 export type ListingTexts = Partial<Pick<ListingFields, (typeof MASKED_FIELDS)[number]>>;
 
 const isCode = (key: string) => ['model', 'partNumber'].includes(key);
@@ -18,7 +18,7 @@ const CODE_KEYS = ATTRIBUTE_KEYS.filter(isCode);
 const PROSE_KEYS = ATTRIBUTE_KEYS.filter((key) => !isCode(key));
 
 export function maskListingTexts<Fields extends ListingTexts>(poster: MemberPhones, given: Fields): Fields {
-    const fields = withoutPhones(poster, given, TEXTS);
+    const fields = withoutPhones(poster, withoutPhones(poster, given, TEXTS), ['sku'], hidePhonesInCode);
     if (!fields.attributes) return fields;
     const prose = withoutPhones(poster, fields.attributes, PROSE_KEYS);
     return { ...fields, attributes: withoutPhones(poster, prose, CODE_KEYS, hidePhonesInCode) };

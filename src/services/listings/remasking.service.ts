@@ -42,6 +42,7 @@ export async function remaskListings(trx: Transaction, { ownerId, after = FIRST_
                 foldedTitle: foldText(title),
                 description: shown.description,
                 municipality: shown.municipality,
+                sku: shown.sku,
                 attributes: JSON.stringify(shown.attributes),
                 written: originalTexts(asWritten(listing), shown),
             })

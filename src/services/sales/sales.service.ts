@@ -11,7 +11,9 @@ import {
     canRecordSale,
     formatQuantity,
     marketDay,
+    priceFor,
     saleTotal,
+    soldBy,
     stockAfterSale,
 } from '@mercado-textil/domain';
 import { sql } from 'kysely';
@@ -42,14 +44,14 @@ function stockLeftAfter(listing: ListingRow, quantity: number, language: Languag
     if (stock.problem !== 'oversold') {
         throw new Failure('invalid_input', { fields: { quantity: INPUT_PROBLEMS[stock.problem][language] } });
     }
-    const left = formatQuantity(listing.quantityLeft ?? 0, listing.unit, language);
+    const left = formatQuantity(listing.quantityLeft ?? 0, soldBy(listing), language);
     throw new Failure('oversold', { field: 'quantity', values: { quantity: left } });
 }
 
 async function sell({ db }: Transaction, listing: ListingRow, input: NewSale, language: Language) {
     const { quantity } = input;
     const quantityLeft = stockLeftAfter(listing, quantity, language);
-    const unitPrice = input.unitPrice ?? listing.price;
+    const unitPrice = input.unitPrice ?? priceFor(listing, quantity);
     if (unitPrice === null) throw new Failure('sale_needs_price', { field: 'unitPrice' });
 
     const status = quantityLeft === 0 ? 'sold' : listing.status;

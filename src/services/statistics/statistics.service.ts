@@ -31,7 +31,7 @@ export async function getListingStatistics(
     listingId: string,
     days: number,
 ): Promise<ListingStatistics> {
-    const { id, title, status, kind, unit, quantityLeft } = await getOwnListing(context, viewer, listingId);
+    const { id, title, status, kind, unit, pack, quantityLeft } = await getOwnListing(context, viewer, listingId);
     const period = daysOf(days);
     const rows = await context.db
         .selectFrom('dailyStats')
@@ -42,7 +42,7 @@ export async function getListingStatistics(
     const byDay = new Map(rows.map((row) => [row.day, row]));
     return {
         days,
-        listing: { id, title, status, kind, unit, quantityLeft },
+        listing: { id, title, status, kind, unit, pack, quantityLeft },
         totals: addUp(rows),
         daily: period.map((day) => byDay.get(day) ?? { day, views: 0, contacts: 0, soldValue: 0 }),
     };

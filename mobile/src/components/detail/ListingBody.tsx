@@ -8,6 +8,7 @@ import { PosterCard } from './PosterCard';
 import { QuickQuestions } from './QuickQuestions';
 import { Section } from './Section';
 import { SimilarListings } from './SimilarListings';
+import { VolumePrices } from './VolumePrices';
 
 /** What follows the summary. On a sold listing, the similar ones come first. */
 export function ListingBody({ listing, isOwn, contact }: { listing: Listing; isOwn: boolean; contact: Contact }) {
@@ -19,6 +20,7 @@ export function ListingBody({ listing, isOwn, contact }: { listing: Listing; isO
         <>
             {isOwn && <InterestFigures listing={listing} />}
             {status === 'sold' && similar}
+            {status !== 'sold' && <VolumePrices listing={listing} />}
             {listing.description ? (
                 <Section title={words.description}>
                     <Text color="secondary" selectable>

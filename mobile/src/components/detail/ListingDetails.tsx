@@ -2,11 +2,15 @@ import type { Listing } from '@mercado-textil/domain';
 import { formatQuantity } from '@mercado-textil/domain/amounts';
 import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
 import { attributesFor, formatAttribute } from '@mercado-textil/domain/listing/attributes';
+import { splitColors } from '@mercado-textil/domain/listing/colors';
+import { soldBy } from '@mercado-textil/domain/listing/pricing';
+import { TERM_LABELS } from '@mercado-textil/domain/listing/tradeTerms';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { Icon, RowGroup, Text } from '../kit';
+import { ColorList } from './ColorList';
 import { Section } from './Section';
 
 /** Without a value it is a yes. */
@@ -21,6 +25,16 @@ function Detail({ label, value }: { label: string; value?: string }) {
                     {value}
                 </Text>
             )}
+        </View>
+    );
+}
+
+function ColorDetail({ label, names }: { label: string; names: string[] }) {
+    const language = useLanguage();
+    return (
+        <View accessible style={styles.row}>
+            <Text color="secondary">{names.length > 1 ? TERM_LABELS.colors[language] : label}</Text>
+            <ColorList names={names} />
         </View>
     );
 }
@@ -40,11 +54,14 @@ export function ListingDetails({ listing }: { listing: Listing }) {
                     if (value === undefined || value === false) return null;
                     const text =
                         attribute.key === 'minimumOrder'
-                            ? formatQuantity(Number(value), listing.unit, language)
+                            ? formatQuantity(Number(value), soldBy(listing), language)
                             : formatAttribute(attribute, value, language);
                     const label = attribute.label[language];
+                    if (attribute.key === 'color')
+                        return <ColorDetail key="color" label={label} names={splitColors(text)} />;
                     return <Detail key={attribute.key} label={label} value={value === true ? undefined : text} />;
                 })}
+                {listing.sku && <Detail label={TERM_LABELS.sku[language]} value={listing.sku} />}
                 <Detail label={words.posted} value={formatDate(listing.createdAt, language)} />
             </RowGroup>
         </Section>

@@ -1,6 +1,8 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit } from '@mercado-textil/domain/amounts';
+import { PRICE_TO_AGREE, formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
+import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
+import { formatNeededBy } from '@mercado-textil/domain/listing/tradeTerms';
 import { stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -15,7 +17,7 @@ import { Fact } from './Fact';
 export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confirmedAt?: string }) {
     const { common, listing: words } = useTexts();
     const language = useLanguage();
-    const { price, unit, quantityLeft, condition, status } = card;
+    const { price, quantityLeft, condition, status } = card;
     const active = status === 'active';
     const isRequest = card.kind === 'request';
     const describeQuantity = isRequest ? common.quantityWanted : common.stockLeft;
@@ -41,11 +43,15 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
                 >
                     {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
                 </Text>
-                {price !== null && <Text color="muted">{perUnit(unit, language)}</Text>}
+                {price !== null && <Text color="muted">{priceSuffix(card, language)}</Text>}
             </View>
             {quantityLeft && status !== 'sold' ? (
-                <Fact icon="cube-outline" text={describeQuantity(formatQuantity(quantityLeft, unit, language))} />
+                <Fact
+                    icon="cube-outline"
+                    text={describeQuantity(formatQuantity(quantityLeft, soldBy(card), language))}
+                />
             ) : null}
+            {card.neededBy && <Fact icon="time-outline" text={formatNeededBy(card.neededBy, language)} />}
             <Fact icon="location-outline" text={`${card.municipality}, ${stateName(card.state)}`} />
             {active && confirmedAt && (
                 <Fact icon="checkmark-circle-outline" text={words.confirmed(formatAgo(confirmedAt, language))} />

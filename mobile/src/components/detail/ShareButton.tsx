@@ -1,6 +1,6 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { formatPrice } from '@mercado-textil/domain/amounts';
 import { publicListingPath } from '@mercado-textil/domain/brand';
+import { listingText } from '@mercado-textil/domain/listing/tradeTerms';
 import { useState } from 'react';
 import { API_URL } from '../../constants/server';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
@@ -17,7 +17,7 @@ export function ShareButton({ listing, photo }: { listing: ListingCard; photo?: 
     const offlineReason = useOfflineReason();
     const [visible, setVisible] = useState(false);
     const link = (useServerInfo().data?.publicUrl ?? API_URL) + publicListingPath(listing.id);
-    const message = `${listing.title} (${formatPrice(listing.price, listing.unit, language)})\n${link}`;
+    const message = `${listingText(listing, language)}\n${link}`;
     const copy = () => copyText(link, words.copied);
 
     return (

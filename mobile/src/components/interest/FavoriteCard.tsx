@@ -1,17 +1,21 @@
 import type { Favorite } from '@mercado-textil/domain';
-import { formatMoney, formatPrice } from '@mercado-textil/domain/amounts';
+import { formatMoney } from '@mercado-textil/domain/amounts';
+import { formatListingPrice, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { Button, Icon, Pill, Pressable, Text } from '../kit';
 import { ContactedMark, ListingCard, openListing } from './ListingCard';
 
-function PriceChange({ favorite: { price, unit, savedPrice, savedUnit } }: { favorite: Favorite }) {
+function PriceChange({ favorite }: { favorite: Favorite }) {
     const { favorites } = useTexts();
     const language = useLanguage();
-    if (price === savedPrice && (price === null || unit === savedUnit)) return null;
-    if (price === null || savedPrice === null || unit !== savedUnit) {
-        return <Pill label={favorites.priceWas(formatPrice(savedPrice, savedUnit, language))} />;
+    const { price, savedPrice, savedUnit, savedPack, savedPlusVat } = favorite;
+    const saved = { price: savedPrice, unit: savedUnit, pack: savedPack, plusVat: savedPlusVat };
+    const comparable = soldBy(favorite) === soldBy(saved) && favorite.plusVat === savedPlusVat;
+    if (price === savedPrice && (price === null || comparable)) return null;
+    if (price === null || savedPrice === null || !comparable) {
+        return <Pill label={favorites.priceWas(formatListingPrice(saved, language))} />;
     }
     const by = formatMoney(Math.round(Math.abs(price - savedPrice) * 100) / 100);
     return price < savedPrice ? (

@@ -1,5 +1,6 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit } from '@mercado-textil/domain/amounts';
+import { PRICE_TO_AGREE, formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
+import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
 import { stateName } from '@mercado-textil/domain/states';
 import { type ReactNode, memo } from 'react';
@@ -14,6 +15,7 @@ import { Pressable } from '../kit/Pressable';
 import { Divider } from '../kit/Row';
 import { Skeleton, SkeletonGroup } from '../kit/Skeleton';
 import { Text } from '../kit/Text';
+import { CardTerms } from './CardTerms';
 import { STATUS_TONES } from './categoryLook';
 import { ListingThumbnail } from './ListingThumbnail';
 
@@ -41,12 +43,12 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
     const cramped = useWindowDimensions().width / useTextScale() < ROOMY_WIDTH;
     const stacked = useLargeText();
     const bodyStyle = [styles.body, stacked && styles.stackedBody];
-    const { title, price, unit, quantityLeft, condition, status } = listing;
+    const { title, price, quantityLeft, condition, status } = listing;
     const active = status === 'active';
     const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
     const details = [
         condition !== 'na' && CONDITION_NAMES[condition][language],
-        quantityLeft && status !== 'sold' && describeQuantity(formatQuantity(quantityLeft, unit, language)),
+        quantityLeft && status !== 'sold' && describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language)),
     ].filter(Boolean);
 
     const content = (
@@ -77,8 +79,11 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                 </Text>
                 <Text variant="heading" color={active ? 'brand' : 'muted'}>
                     {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
-                    {price !== null && <Text variant="small" color="muted">{` ${perUnit(unit, language)}`}</Text>}
+                    {price !== null && (
+                        <Text variant="small" color="muted">{` ${priceSuffix(listing, language)}`}</Text>
+                    )}
                 </Text>
+                {active && <CardTerms listing={listing} />}
                 {details.length > 0 && (
                     <Text variant="small" color={active ? 'secondary' : 'muted'}>
                         {details.join(' · ')}
