@@ -29,6 +29,8 @@ const environment = z.object({
     DATABASE_POOL: count.min(2).default(10),
     REDIS_URL: url('redis', 'rediss').optional(),
     WORKERS: count.min(1).default(1),
+    READS_PER_MINUTE: count.min(1).default(6000),
+    UPLOADS_PER_DAY: count.min(1).default(20_000),
     S3_ENDPOINT: webUrl.optional(),
     S3_BUCKET: z
         .string()

@@ -1,7 +1,6 @@
 import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { finished } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { PHOTO_LIMITS } from '@mercado-textil/domain';
 import { Semaphore } from 'async-mutex';
@@ -9,12 +8,26 @@ import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Context } from '../context';
 import { Failure } from '../failure';
+import { viewerOf } from './guard.middleware';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const ABANDONED_AFTER_MS = 10 * 60_000;
 
 // Uploads wait on disk and enter memory a few at a time, however many arrive together.
 const inMemory = new Semaphore(4);
+const SLOTS_PER_MEMBER = 2;
+const memberQueues = new Map<string | undefined, Semaphore>();
+
+/** One member never has every slot, nor more than their share of the line for them. */
+async function inSlot(memberId: string | undefined, work: () => Promise<void>): Promise<void> {
+    const queue = memberQueues.get(memberId) ?? new Semaphore(SLOTS_PER_MEMBER);
+    memberQueues.set(memberId, queue);
+    try {
+        await queue.runExclusive(() => inMemory.runExclusive(work));
+    } finally {
+        if (queue.getValue() === SLOTS_PER_MEMBER) memberQueues.delete(memberId);
+    }
+}
 
 /** Also clears what a crash left there. Recent files may belong to another process. */
 function waitingRoom(dataDir: string): string {
@@ -32,7 +45,8 @@ function refuse(error: NodeJS.ErrnoException): never {
     throw error.syscall ? error : new Failure('unreadable_request', { field: 'file' });
 }
 
-export function readUpload({ settings }: Context): RequestHandler {
+/** Runs `handler` with the file in memory. Its slot lasts exactly as long as that work, whatever the socket does. */
+export function withUpload({ settings }: Context, handler: RequestHandler): RequestHandler {
     const limits = { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10, fieldSize: 1024 };
     const receive = promisify(multer({ dest: waitingRoom(settings.DATA_DIR), limits }).single('file'));
 
@@ -43,11 +57,20 @@ export function readUpload({ settings }: Context): RequestHandler {
         const { file } = request;
         if (!file) throw new Failure('photo_missing', { field: 'file' });
 
-        await inMemory.runExclusive(async () => {
-            file.buffer = await readFile(file.path).finally(() => rm(file.path, { force: true }));
-            if (file.size === 0) throw new Failure('photo_missing', { field: 'file' });
-            next();
-            await finished(response).catch(() => undefined);
+        await inSlot(viewerOf(response)?.id, async () => {
+            try {
+                if (request.socket.destroyed) return;
+                if (file.size === 0) throw new Failure('photo_missing', { field: 'file' });
+                file.buffer = await readFile(file.path);
+            } finally {
+                await rm(file.path, { force: true });
+            }
+            try {
+                await handler(request, response, next);
+            } finally {
+                // The request lives on for as long as its reply is unsent, and must not keep the bytes.
+                file.buffer = Buffer.alloc(0);
+            }
         });
     };
 }

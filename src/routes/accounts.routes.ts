@@ -16,7 +16,7 @@ export const accountEndpoints = [
     endpoint(api.refresh, auth.refresh),
     endpoint(api.logout, auth.logout),
     endpoint(api.me, accounts.show),
-    endpoint(api.updateMe, accounts.update),
+    endpoint(api.updateMe, accounts.update, { perMinute: 120 }),
     endpoint(api.deleteMe, accounts.remove),
     endpoint(api.municipalities, accounts.listMunicipalities),
 ];

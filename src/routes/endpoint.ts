@@ -6,10 +6,10 @@ import { Failure } from '../failure';
 import { readJson } from '../middleware/body.middleware';
 import { guard, viewerOf } from '../middleware/guard.middleware';
 import { languageOf } from '../middleware/language';
-import { type RateLimit, limitRate } from '../middleware/rateLimit.middleware';
+import { type RateLimit, WRITE_RATE, limitRate, limitReads } from '../middleware/rateLimit.middleware';
 import { packReply, sendReply, takesGzip } from '../middleware/reply';
 import { type MakeReply, searchCache } from '../middleware/searchCache';
-import { readUpload } from '../middleware/upload.middleware';
+import { withUpload } from '../middleware/upload.middleware';
 import { validOrFail } from '../validation';
 
 export interface Endpoint {
@@ -71,11 +71,15 @@ export function endpoint<R extends Route>(route: R, controller: Controller<R>, l
     return {
         route,
         mount(router, context) {
-            const steps = [guard(context, route.access)];
-            if (limit) steps.push(limitRate(context, `${route.method} ${route.path}`, limit));
-            if (route.upload) steps.push(readUpload(context));
-            else if (route.body) steps.push(readJson);
-            router[route.method](route.path, ...steps, answer(context, route, controller));
+            const steps = [
+                guard(context, route.access),
+                route.method === 'get' && !limit
+                    ? limitReads(context)
+                    : limitRate(context, `${route.method} ${route.path}`, limit ?? WRITE_RATE),
+            ];
+            if (route.body && !route.upload) steps.push(readJson);
+            const handler = answer(context, route, controller);
+            router[route.method](route.path, ...steps, route.upload ? withUpload(context, handler) : handler);
         },
     };
 }
@@ -93,7 +97,7 @@ export function searchEndpoint<R extends Route & { method: 'get'; access: 'anyon
         route,
         mount(router, context) {
             const reuse = searchCache(context.db);
-            router.get(route.path, guard(context, route.access), async (request, response) => {
+            router.get(route.path, guard(context, route.access), limitReads(context), async (request, response) => {
                 const [caller, mayGzip] = [viewerOf(response), takesGzip(request)];
                 const make: MakeReply = async (viewer) => {
                     const { reply, grounds } = await controller(callOf(context, route, request, response, viewer));
