@@ -12,6 +12,8 @@ import { idempotency } from './011_idempotency';
 import { writtenTexts } from './012_written_texts';
 import { abuseLimits } from './013_abuse_limits';
 import { tradeTerms } from './014_trade_terms';
+import { photoRemoval } from './015_photo_removal';
+import { writtenProfiles } from './016_written_profiles';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +31,6 @@ export const MIGRATIONS: Record<string, string> = {
     '012_written_texts': writtenTexts,
     '013_abuse_limits': abuseLimits,
     '014_trade_terms': tradeTerms,
+    '015_photo_removal': photoRemoval,
+    '016_written_profiles': writtenProfiles,
 };

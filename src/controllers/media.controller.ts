@@ -12,9 +12,9 @@ export const upload: Controller<typeof api.uploadPhoto> = async ({ context, view
 });
 
 export const download =
-    (context: Context): RequestHandler<{ name: string }> =>
+    (context: Context): RequestHandler<{ name: string; signature?: string }> =>
     async ({ params }, response) => {
-        const bytes = await readPublicFile(context, params.name);
+        const bytes = await readPublicFile(context, params.name, params.signature);
         if (!bytes) throw new Failure('not_found');
         // Private, so that no shared cache keeps a deleted member's photos.
         response

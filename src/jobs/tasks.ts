@@ -8,6 +8,8 @@ export interface TaskPayloads {
     listing_changed: { listingId: string };
     /** A member has a new number, which is yet to be masked in their listings after the one named. */
     phone_added: { ownerId: string; after?: string };
+    /** Deleting a listing left photos with no owner. A database trigger adds this task. */
+    photos_released: Record<string, never>;
 }
 export type TaskType = keyof TaskPayloads;
 

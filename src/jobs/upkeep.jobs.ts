@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { sweepUnusedPhotos } from '../services/media/removal.service';
+import { removeOwnerlessPhotos, sweepUnusedPhotos } from '../services/media/removal.service';
 import { dropSpentRows } from './retention';
 import type { Jobs } from './tasks';
 
@@ -10,6 +10,7 @@ async function vacuumEmbedded({ settings, db }: Context): Promise<void> {
 }
 
 export const upkeepJobs: Jobs = {
+    onTask: { photos_released: removeOwnerlessPhotos },
     scheduled: {
         sweepPhotos: { cron: '20 3 * * *', run: sweepUnusedPhotos },
         dropSpentRows: { cron: '30 3 * * *', run: dropSpentRows },

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import * as media from '../controllers/media.controller';
 import { endpoint } from './endpoint';
 
-export const mediaEndpoints = [endpoint(api.uploadPhoto, media.upload, { perMinute: 120 })];
+export const mediaEndpoints = [endpoint(api.uploadPhoto, media.upload, { perMinute: 600 })];
 
 export function mountMediaFiles(router: Router, context: Context): void {
-    router.get('/media/:name', media.download(context));
+    router.get('/media{/:signature}/:name', media.download(context));
 }

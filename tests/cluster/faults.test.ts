@@ -144,8 +144,8 @@ it('takes 20 uploads at the limits at once in under 1 GB', async () => {
     const grain = sharp(randomBytes(700 * 700 * 3), { raw: { width: 700, height: 700, channels: 3 } });
     // A progressive JPEG has to be decoded whole, which is the worst case for memory.
     const picture = await grain
-        .resize(7070, 7070)
-        .jpeg({ quality: 50, progressive: true, chromaSubsampling: '4:4:4' })
+        .resize(8360, 8360)
+        .jpeg({ quality: 40, progressive: true, chromaSubsampling: '4:4:4' })
         .toBuffer();
     const file = Buffer.concat([picture, Buffer.alloc(15 * 2 ** 20 - picture.length)]);
 

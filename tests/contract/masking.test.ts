@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { REMASK_BATCH } from '../../src/services/listings/remasking.service';
 import { useServer } from '../support/server';
 
@@ -66,7 +67,8 @@ it('masks a number added to the profile in the name and listings that were alrea
     const bare = await seller.publish({ title: '5007733' });
     expect(await idsFound(server.guest, '/listings', '5007733')).toContain(id);
 
-    await seller.patch('/me', { callPhone: '222 500 7733' }).expect(200);
+    const { body } = await seller.patch('/me', { callPhone: '222 500 7733' }).expect(200);
+    expect(body.businessName).toBe('Telas 5002951 y 5007733');
     expect((await server.guest.get(`/posters/${seller.id}`)).body.businessName).toBe('Telas ••• y •••');
     expect(await seenBy(server.guest, id)).toMatchObject(texts('•••'));
     expect((await seenBy(server.guest, bare.id)).title).toMatch(/^•+$/);
@@ -77,13 +79,11 @@ it('masks a number added to the profile in the name and listings that were alrea
 it('goes on in the background through a catalogue longer than one batch', async () => {
     const seller = await server.member();
     const { id } = await seller.publish({ description: 'Pregunta al 5008844' });
-    const { id: _id, ...row } = await server.db
-        .selectFrom('listings')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow();
-    const copies = Array(REMASK_BATCH).fill({ ...row, attributes: '{}', written: '{}' });
-    await server.db.insertInto('listings').values(copies).execute();
+    await sql`
+        insert into listings
+        select (jsonb_populate_record(listings, jsonb_build_object('id', copy))).*
+        from listings, (select gen_random_uuid() as copy from generate_series(1, ${REMASK_BATCH})) copies
+        where id = ${id}`.execute(server.db);
 
     await seller.patch('/me', { callPhone: '222 500 8844' }).expect(200);
     await server.settle();

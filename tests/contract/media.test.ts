@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { previewOf } from '@mercado-textil/domain';
 import { subDays } from 'date-fns/subDays';
 import sharp from 'sharp';
+import { photoSignature } from '../../src/services/media/access';
+import { keyInUrl } from '../../src/services/media/photoFiles';
 import { storePhoto } from '../../src/services/media/photos.service';
 import { sweepUnusedPhotos } from '../../src/services/media/removal.service';
 import { samplePhoto } from '../support/samples';
@@ -11,6 +13,9 @@ import { useServer } from '../support/server';
 import { askForBadge } from '../support/trust';
 
 const server = useServer();
+
+// A blue portrait of 480 by 640 with a red top left corner, stored on its side as a phone stores one.
+const HEIC = path.join(__dirname, '../fixtures/portrait.heic');
 
 const download = (url: string) => server.guest.get(new URL(url).pathname);
 const storedFiles = () => readdir(path.join(server.context.settings.DATA_DIR, 'photos'));
@@ -27,6 +32,21 @@ it('turns a photo upright, caps it at 1600 px and drops its metadata', async () 
 
     const { width, height, exif, orientation } = await sharp(body).metadata();
     expect({ width, height, exif, orientation }).toEqual({ width: 1200, height: 1600 });
+});
+
+it.each([
+    ['50 MP', 8160, 6144],
+    ['64 MP', 9248, 6936],
+])('takes a phone’s %s photo', async (_name, width, height) => {
+    const { body } = await download(await (await server.member()).upload(await samplePhoto('navy', width, height)));
+    expect((await sharp(body).metadata()).width).toBe(1600);
+});
+
+it('turns a HEIC into an upright JPEG', async () => {
+    const { body } = await download(await (await server.member()).upload(await readFile(HEIC)));
+    expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 480, height: 640 });
+    const [red, , blue] = await sharp(body).extract({ left: 20, top: 20, width: 1, height: 1 }).raw().toBuffer();
+    expect(red - blue).toBeGreaterThan(200);
 });
 
 it('keeps a grainy photo’s card copy within 15 kB, and its preview within 70 kB', async () => {
@@ -59,7 +79,8 @@ it.each([
     ['an empty file', 400, 'photo_missing', async () => Buffer.alloc(0)],
     ['a photo cut short', 400, 'photo_damaged', async () => (await samplePhoto()).subarray(0, 1200)],
     ['more than 15 MB', 413, 'photo_too_large', async () => Buffer.alloc(15 * 1024 * 1024 + 1)],
-    ['more than 50 megapixels', 413, 'photo_too_large', () => samplePhoto('white', 7100, 7100)],
+    ['more than 70 megapixels', 413, 'photo_too_large', () => samplePhoto('white', 8400, 8400)],
+    ['a HEIC cut short', 400, 'photo_damaged', async () => (await readFile(HEIC)).subarray(0, -200)],
 ])('refuses %s and stores nothing', async (_name, status, code, make) => {
     const before = await storedFiles();
     const [seller, file] = [await server.member(), await make()];
@@ -73,6 +94,48 @@ it('serves no private photo and nothing outside the store', async () => {
     for (const name of [`${key}.jpg`, `private-${key}.jpg`, '..%2Fsigning.key']) {
         await server.guest.get(`/media/${name}`).expect(404);
     }
+});
+
+const copiesOf = ({ thumbnail, photos: [photo] }) => [thumbnail, photo, previewOf(photo)];
+const statusesOf = async (urls: string[]) => (await Promise.all(urls.map(download))).map(({ status }) => status);
+
+it('removes a deleted listing’s photos, but for those that another listing or the logo shows', async () => {
+    const seller = await server.member();
+    const [own, shared, logo] = [await seller.upload(), await seller.upload(), await seller.upload()];
+    await seller.patch('/me', { logoUrl: logo }).expect(200);
+    const [first, second] = [
+        await seller.publish({ photos: [own, shared, logo] }),
+        await seller.publish({ photos: [shared] }),
+    ];
+
+    await seller.delete(`/listings/${first.id}`).expect(200);
+    expect(await statusesOf([...copiesOf(first), shared, logo])).toEqual([404, 404, 404, 200, 200]);
+    await seller.patch(`/listings/${second.id}`, { status: 'removed' }).expect(200);
+    await server.settle();
+    const files = await storedFiles();
+    expect([own, shared, logo].map((url) => files.includes(path.basename(url)))).toEqual([false, false, true]);
+});
+
+it('shows a hidden listing’s photos only to its owner and moderators, until it is restored', async () => {
+    const [seller, moderator] = [await server.member(), await server.member({ role: 'moderator' })];
+    const shared = await seller.upload();
+    await seller.publish({ photos: [shared] });
+    const listing = await seller.publish({ photos: [await seller.upload(), shared] });
+    await moderator.put(`/moderation/hidden/${listing.id}`).expect(204);
+    expect(await statusesOf([...copiesOf(listing), shared])).toEqual([404, 404, 404, 200]);
+
+    for (const entitled of [seller, moderator]) {
+        const { body } = await entitled.get(`/listings/${listing.id}`).expect(200);
+        expect(await statusesOf(copiesOf(body))).toEqual([200, 200, 200]);
+        const withOtherSignature = `${path.dirname(body.photos[1])}/${path.basename(body.photos[0])}`;
+        await download(withOtherSignature).expect(404);
+    }
+    const key = keyInUrl(listing.photos[0]);
+    const lapsed = photoSignature(server.context, key, subDays(new Date(), 2));
+    await server.guest.get(`/media/${lapsed}/${key}.jpg`).expect(404);
+
+    await moderator.delete(`/moderation/hidden/${listing.id}`).expect(204);
+    expect(await statusesOf(copiesOf(listing))).toEqual([200, 200, 200]);
 });
 
 it('sweeps uploads that nothing has used for 30 days', async () => {

@@ -89,12 +89,17 @@ export const commonFailures = {
     },
     photo_too_large: {
         status: 413,
-        es: 'La foto pasa de 15 MB o de 50 megapíxeles.',
-        en: 'The photo is over 15 MB or 50 megapixels.',
+        es: 'La foto pasa de 15 MB o de 70 megapíxeles.',
+        en: 'The photo is over 15 MB or 70 megapixels.',
+    },
+    too_many_photos: {
+        status: 429,
+        es: 'Ya subiste todas las fotos que se permiten en un día. Mañana podrás subir más.',
+        en: 'You have uploaded as many photos as are allowed in a day. You can upload more tomorrow.',
     },
     photo_format: {
         status: 415,
-        es: 'El archivo no es una foto JPEG, PNG o WebP.',
-        en: 'The file is not a JPEG, PNG or WebP photo.',
+        es: 'El archivo no es una foto JPEG, PNG, WebP o HEIC.',
+        en: 'The file is not a JPEG, PNG, WebP or HEIC photo.',
     },
 } satisfies FailureTable;

@@ -20,7 +20,7 @@ export const TITLE_LENGTH = { min: 5, max: 80 } as const;
 export const DESCRIPTION_MAX = 2000;
 export const SKU_MAX = 60;
 export const MAX_PHOTOS: Record<Kind, number> = { offer: 10, request: 5 };
-export const PHOTO_LIMITS = { longEdge: 1600, quality: 0.7, bytes: 15 * 1024 * 1024, pixels: 50_000_000 } as const;
+export const PHOTO_LIMITS = { longEdge: 1600, quality: 0.7, bytes: 15 * 1024 * 1024, pixels: 70_000_000 } as const;
 
 /** A photo's copy for a phone's width, at about a fifth of its bytes. It takes an address or a file name. */
 export const previewOf = (photo: string) => photo.replace(/\.jpg$/, '-preview.webp');

@@ -1,5 +1,5 @@
 import type { AlertType, BusinessType, Language, StateCode, User, VerificationState } from '@mercado-textil/domain';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 interface UserTable {
     id: Generated<string>;
@@ -8,6 +8,8 @@ interface UserTable {
     businessType: BusinessType | null;
     state: StateCode | null;
     municipality: string | null;
+    /** The member's originals of the texts above in which a phone number was masked. */
+    written: JSONColumnType<{ businessName?: string; municipality?: string }, string | undefined>;
     whatsapp: string | null;
     callPhone: string | null;
     logoKey: string | null;

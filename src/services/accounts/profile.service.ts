@@ -10,14 +10,14 @@ import { inheritReports } from '../trust/reportHistory';
 import { withdrawVerification } from '../trust/verification.service';
 import type { UserRow } from './accounts.tables';
 import { refuseBarredPhone } from './barred';
-import { phonesOf, withoutPhones } from './ownPhones';
+import { asWritten, originalsOf, phonesOf, withoutPhones } from './ownPhones';
 
 type Changes = Received<typeof api.updateMe, 'body'>;
 
 const TEXTS = ['businessName', 'municipality'] as const;
 
 function presentUser(context: Context, user: UserRow): User {
-    const { logoKey, mutedAlerts, createdAt, ...row } = user;
+    const { logoKey, mutedAlerts, createdAt, written, ...row } = asWritten(user);
     const alerts = Object.fromEntries(ALERT_TYPES.map((type) => [type, !mutedAlerts.includes(type)]));
     return {
         ...row,
@@ -70,6 +70,7 @@ export async function updateUser(
                 ...columns,
                 businessName,
                 municipality,
+                written: originalsOf(TEXTS, { ...asWritten(user), ...columns }, { businessName, municipality }),
                 language: chosenLanguage,
                 logoKey: await logoKeyFor(trx, user, logoUrl),
                 mutedAlerts: ALERT_TYPES.filter((type) => !(alerts?.[type] ?? !user.mutedAlerts.includes(type))),

@@ -44,7 +44,7 @@ export function toCard(context: Context, row: CardRow): ListingCard {
         category: row.category,
         subcategory: row.subcategory,
         title: row.title,
-        thumbnail: row.cover && thumbnailUrl(context, row.cover),
+        thumbnail: row.cover && thumbnailUrl(context, row.cover, row.status === 'hidden'),
         price: row.price,
         priceTiers: row.priceTiers,
         plusVat: row.plusVat,
@@ -117,7 +117,7 @@ export function toListing(context: Context, row: InferResult<ReturnType<typeof s
     return {
         ...toCard(context, row),
         description: row.description,
-        photos: row.photos.map((key) => photoUrl(context, key)),
+        photos: row.photos.map((key) => photoUrl(context, key, row.status === 'hidden')),
         quantityInitial: row.quantityInitial,
         attributes: row.attributes,
         poster: toPoster(context, row),

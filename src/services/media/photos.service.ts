@@ -1,14 +1,26 @@
 import { sql } from 'kysely';
-import type { Context } from '../../context';
+import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
+import { type Allowance, spend } from '../accounts/allowances';
+import { subjectOf } from '../accounts/subjects';
+import { mayServePhoto } from './access';
 import { PUBLIC_FILE, cardFile, fullFile, keyInUrl, newPhotoKey, previewFile, privateFile } from './photoFiles';
 import { cleanPicture, smallerCopies } from './pictures';
 import { discardPhoto } from './removal.service';
+
+const uploadAllowance = (context: Context, ownerId: string): Allowance => ({
+    subject: subjectOf(context, ownerId),
+    scope: 'uploads',
+    limit: context.settings.UPLOADS_PER_DAY,
+    seconds: 24 * 60 * 60,
+    refusal: 'too_many_photos',
+});
 
 /** Stores an upload and returns its key. */
 export async function storePhoto(context: Context, ownerId: string, upload: Buffer, { isPrivate = false } = {}) {
     const { db, files } = context;
     const key = newPhotoKey();
+    await transact(context, (trx) => spend(trx, uploadAllowance(context, ownerId)));
     const picture = await cleanPicture(upload);
     // The row comes first, so that no crash leaves a file that nothing would ever remove.
     await db.insertInto('photos').values({ key, ownerId, private: isPrivate }).execute();
@@ -26,8 +38,10 @@ export async function storePhoto(context: Context, ownerId: string, upload: Buff
     return key;
 }
 
-export const readPublicFile = async ({ files }: Context, name: string) =>
-    PUBLIC_FILE.test(name) ? files.get(name) : null;
+export async function readPublicFile(context: Context, name: string, signature?: string): Promise<Buffer | null> {
+    const key = PUBLIC_FILE.exec(name)?.[1];
+    return key && (await mayServePhoto(context, key, signature)) ? context.files.get(name) : null;
+}
 
 export const readPrivatePhoto = ({ files }: Context, key: string) => files.get(privateFile(key));
 
