@@ -42,6 +42,8 @@ const config: ExpoConfig = {
         // Mods run last to first, so this one sees what expo-notifications added.
         './plugins/withoutRemotePush',
         './plugins/withContactProbes',
+        // iOS 27 stops an app built with Xcode 27 at launch unless it uses scenes. SDK 58 does so by default.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND.wine }],
         [
             'expo-image-picker',

@@ -45,3 +45,8 @@ it('claims the server’s shared links', () => {
     });
     expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:mercado.example']);
 });
+
+it('adopts the scene life cycle that iOS 27 requires', () => {
+    const scenes = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(scenes).toEqual([expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' })]);
+});
