@@ -5,4 +5,6 @@ const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--n
 
 run(`npx expo export --platform android --platform ios --source-maps --output-dir dist/phones ${bytecode}`, {
     cwd: 'mobile',
+    // These bundles only prove that the code compiles. No app is made from them, so any address serves.
+    env: { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://market.example.com' },
 });
