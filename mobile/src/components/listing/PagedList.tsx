@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useCallback, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { type PagedQuery, useListRows } from '../../hooks/useListRows';
 import { useOnline } from '../../hooks/useOnline';
 import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
 import { useTheme } from '../../hooks/useTheme';
@@ -16,12 +16,9 @@ import { ListingCardSkeleton } from './ListingCardView';
 
 // The phones' default. On the web it would be twice this, and every card drawn ahead downloads its picture.
 const DRAWN_AHEAD = 250;
-// At the top a new first row should show. Further down it should not push away the rows being read.
-const KEEP_OFFSET = { disabled: true };
-const KEEP_ROWS = { disabled: false };
 
 interface PagedListProps<Item> {
-    query: UseInfiniteQueryResult<{ pages: { items: Item[] }[] }>;
+    query: PagedQuery<Item>;
     /** The list adds the side padding and the gap. Rows are recycled, so they keep no state of their own. */
     renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
     /** An `EmptyState`. */
@@ -35,7 +32,11 @@ interface PagedListProps<Item> {
     ref?: Ref<FlashListRef<Item>>;
 }
 
-const idOf = (item: { id: string }) => item.id;
+/**
+ * FlashList keeps the first visible row in place by its key. The top row has a fixed key, so that at the top new rows
+ * show instead. Switching `maintainVisibleContentPosition` off for that would make the list jump on iOS.
+ */
+const keyOf = (item: { id: string }, index: number) => (index === 0 ? 'top' : item.id);
 
 /** An endless list over an infinite query, with all of its states. */
 export function PagedList<Item extends { id: string }>({
@@ -53,11 +54,7 @@ export function PagedList<Item extends { id: string }>({
     const [pulling, setPulling] = useState(false);
     const [scrolled, setScrolled] = useState(false);
     const pages = query.data?.pages;
-    // A listing edited between two pages can come in both.
-    const items = useMemo(
-        () => [...new Map(pages?.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
-        [pages],
-    );
+    const items = useListRows(query, scrolled);
 
     useReloadOnFocus(() => {
         if (query.isEnabled && cheapToReload(query.data)) void query.refetch({ cancelRefetch: false });
@@ -105,13 +102,12 @@ export function PagedList<Item extends { id: string }>({
         <FlashList
             ref={ref}
             data={items}
-            keyExtractor={idOf}
+            keyExtractor={keyOf}
             renderItem={renderRow}
             drawDistance={DRAWN_AHEAD}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-            maintainVisibleContentPosition={scrolled ? KEEP_ROWS : KEEP_OFFSET}
             keyboardShouldPersistTaps="handled"
             refreshControl={
                 <RefreshControl
