@@ -61,6 +61,12 @@ function featureFolders() {
     return readdirSync(new URL('mobile/src/components', import.meta.url)).filter((name) => name !== 'kit');
 }
 
+/** In a literal, or in a string or template that becomes a regular expression. */
+const NO_LOOKBEHIND = ['Literal[raw=', 'TemplateElement[value.raw='].map((node) => ({
+    selector: `${node}/\\(\\?<[=!]/]`,
+    message: 'No lookbehind: Safari before 16.4 rejects the whole script, and Hermes misreads some.',
+}));
+
 export default defineConfig(
     globalIgnores(['**/dist', '**/.expo', '.cache', 'data', 'data-demo', 'mobile/android', 'mobile/ios']),
     js.configs.recommended,
@@ -91,6 +97,11 @@ export default defineConfig(
         ['express', '**/controllers/**', '**/routes/**', '**/middleware/**'],
         'Services know nothing of HTTP.',
     ),
+    {
+        files: ['domain/src/**', 'mobile/src/**', 'mobile/public/**'],
+        ignores: [...TESTS, 'domain/src/advert/**', 'domain/src/search/wordKeys.ts', 'domain/src/input/hide*'],
+        rules: { 'no-restricted-syntax': ['error', ...NO_LOOKBEHIND] },
+    },
     forbid(['mobile/src/*'], [DOMAIN_BY_FILE]),
     APP_LAYERS.map((folder) => forbid([`mobile/src/${folder}/**`], appPatterns(folder))),
     forbid(['mobile/src/components/kit/**'], KIT_PATTERNS),

@@ -58,6 +58,31 @@
             textarea:focus {
                 outline: none;
             }
+            #old-browser {
+                position: fixed;
+                top: 0;
+                right: 0;
+                bottom: 0;
+                left: 0;
+                z-index: 1;
+                overflow: auto;
+                padding: 24px;
+                background: #fafafa;
+                color: #1a1a1a;
+                font:
+                    18px/1.5 system-ui,
+                    sans-serif;
+            }
+            #old-browser h1 {
+                color: #8d1b3d;
+                font-size: 24px;
+            }
+            /* @layer came with Safari 15.4 and Chrome 99, the oldest that run the app. Older ones skip it and show the message. */
+            @layer {
+                #old-browser {
+                    display: none;
+                }
+            }
             @media (prefers-color-scheme: dark) {
                 body {
                     background: #0a0a0b;
@@ -67,6 +92,17 @@
     </head>
     <body>
         <noscript>Activa JavaScript para usar %WEB_TITLE%.</noscript>
+        <div id="old-browser">
+            <h1>Actualiza tu navegador</h1>
+            <p>
+                Este navegador es muy antiguo para abrir %WEB_TITLE%. En Android, actualiza Chrome desde Play Store. En
+                iPhone, ve a Configuración, General, Actualización de software.
+            </p>
+            <p lang="en">
+                This browser is too old to open %WEB_TITLE%. On Android, update Chrome from the Play Store. On an
+                iPhone, go to Settings, General, Software Update.
+            </p>
+        </div>
         <div id="root"></div>
     </body>
 </html>

@@ -42,3 +42,15 @@ test('a return draws the kept cards before any schema is built, and then reloads
     await expect(page.getByText('Recién publicado')).toBeVisible();
     await expect.poll(() => page.evaluate('window.cardsBeforeZod')).toBeGreaterThan(0);
 });
+
+test('a browser too old for the app is told so', async ({ server, open }) => {
+    const page = await open('/app/inicio');
+    const message = page.getByRole('heading', { name: 'Actualiza tu navegador' });
+    await expect(message).toBeHidden();
+
+    // A browser skips a rule that it does not know.
+    const shell = await (await fetch(`${server.url}/app/inicio`)).text();
+    await page.goto('about:blank');
+    await page.setContent(shell.replaceAll('@layer', '@unknown'));
+    await expect(message).toBeInViewport();
+});

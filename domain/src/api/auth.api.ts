@@ -13,7 +13,7 @@ export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export function findSignInCode(text: string): string | undefined {
     const line = plainLine(text);
     const spaced = line.replace(/[ .-]/g, '');
-    return /^\d{6}$/.test(spaced) ? spaced : /(?<!\d)(\d{3})[ -]?(\d{3})(?!\d)/.exec(line)?.slice(1).join('');
+    return /^\d{6}$/.test(spaced) ? spaced : /(?:^|\D)(\d{3})[ -]?(\d{3})(?!\d)/.exec(line)?.slice(1).join('');
 }
 
 const codeField = z.string().transform((text, context) => {

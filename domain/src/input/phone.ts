@@ -5,7 +5,7 @@ const LONGEST_PASTE = 400;
 const CHAT_LINK = /(?:wa\.me\/|whatsapp[^ ]{0,20}[?&]phone=)(?:\+|%2b)?(\d+)/i;
 const LABEL = /^[^\d+(]*(?:\((?=\+))?/;
 // 044, 045, 01 and the 1 after +52 were dialled until 2019, and are still in many address books.
-const MEXICAN = /^(?:(?:\+|00)?52)?(?:04[45]|01|(?<=52)1)?([2-9]\d{9})$/;
+const MEXICAN = /^(?:(?:\+|00)?521|(?:(?:\+|00)?52)?(?:04[45]|01)?)([2-9]\d{9})$/;
 
 /** Reads a Mexican number into its one stored form: +52 and 10 digits. */
 export function parsePhone(text: string): Parsed<string> {
@@ -17,7 +17,7 @@ export function parsePhone(text: string): Parsed<string> {
     const dialled = typed
         .replace(LABEL, '')
         .replace(/[ ()./·_-]/g, '')
-        .replace(/(?<=\d)\D+$/, '');
+        .replace(/(\d)\D+$/, '$1');
     if (/^(?:\+|00)(?!52)\d\d/.test(dialled)) return { error: 'phoneForeign' };
     if (dialled.replace(/\D/g, '').length >= 20) return { error: 'phoneSeveral' };
     const national = MEXICAN.exec(dialled)?.[1];
