@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { filesIn, run, whenStale } from './stamps.mjs';
@@ -7,6 +7,8 @@ import { filesIn, run, whenStale } from './stamps.mjs';
 const OUTPUT = 'mobile/dist/web';
 const PAGE = `${OUTPUT}/index.html`;
 const WORKER = `${OUTPUT}/service-worker.js`;
+
+const scriptsOf = (page) => Array.from(page.matchAll(/<script src="([^"]+)"/g), ([, address]) => address);
 
 /** Tells the page and the service worker which build they belong to. services/appCode.web.ts reads the tags. */
 function stamp() {
@@ -21,7 +23,7 @@ function stamp() {
     const page = exported.replaceAll('%WEB_TITLE%', title).replace(sharedTag, '').replace('</head>', `${tags}</head>`);
     writeFileSync(PAGE, page);
 
-    const scripts = Array.from(page.matchAll(/<script src="([^"]+)"/g), ([, address]) => address);
+    const scripts = scriptsOf(page);
     for (const script of scripts) compileEarly(OUTPUT + script);
     const ownAssets = filesIn(`${OUTPUT}/assets/assets`).map((file) => `/${path.relative(OUTPUT, file)}`);
     const constants = `const BUILD = '${build}';\nconst SHELL = ${JSON.stringify([...scripts, shared, ...ownAssets])};\n`;
@@ -41,8 +43,14 @@ function compress() {
     }
 }
 
+function printSize() {
+    const sizes = scriptsOf(readFileSync(PAGE, 'utf8')).map((script) => statSync(`${OUTPUT}${script}.gz`).size);
+    console.log(`Home's JavaScript: ${Math.round(sizes.reduce((sum, size) => sum + size) / 1000)} kB gzipped`);
+}
+
 whenStale(`${OUTPUT}/.built`, ['mobile', 'domain', 'package-lock.json', 'scripts/build-web.mjs'], () => {
     run('npx expo export --platform web --output-dir dist/web', { cwd: 'mobile', env: { NODE_ENV: 'production' } });
     stamp();
     compress();
+    printSize();
 });

@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { MAX_SAVED_SEARCHES } from '../interest/savedSearches';
 import { idField, instantField, pageOf, pageQuery } from './fields';
 import { type FailureTable, contracts } from './route';
 import { searchFilters } from './search.api';
-
-export const MAX_SAVED_SEARCHES = 50;
 
 const savedSearch = z.object({ id: idField, filters: searchFilters, createdAt: instantField });
 export type SavedSearch = z.output<typeof savedSearch>;

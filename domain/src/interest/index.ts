@@ -1,2 +1,3 @@
 export * from './contactMessage';
 export * from './reminders';
+export * from './savedSearches';

@@ -1,4 +1,4 @@
-import type { FieldErrors } from '@mercado-textil/domain';
+import type { FieldErrors, Language } from '@mercado-textil/domain';
 import { validate } from '@mercado-textil/domain/api/validate';
 import { useMemo, useRef, useState } from 'react';
 import type { z } from 'zod';
@@ -13,8 +13,15 @@ type TextKeys<Values> = { [Key in keyof Values]-?: Values[Key] extends string ? 
  * goes to its field in `errors`, or to `problem` when it names none of this form's fields. In a `live` form, the fields
  * that have not been touched follow `initial` as it changes.
  */
-export function useForm<Schema extends z.ZodType, Values extends object>(
+export const useForm = <Schema extends z.ZodType, Values extends object>(
     schema: Schema,
+    initial: Values,
+    options?: { live?: boolean },
+) => useCheckedForm((values, language) => validate(schema, values, language), initial, options);
+
+/** The same with a plain function for a schema, for a form in the first download, which has no zod. */
+export function useCheckedForm<Values extends object, Valid>(
+    check: (values: Values, language: Language) => { value: Valid } | { fields: FieldErrors },
     initial: Values,
     { live = false } = {},
 ) {
@@ -43,9 +50,9 @@ export function useForm<Schema extends z.ZodType, Values extends object>(
     }
 
     /** Validates, then runs `save` with the schema's output. Answers whether it all went well. */
-    async function submit(save: (valid: z.output<Schema>) => unknown): Promise<boolean> {
+    async function submit(save: (valid: Valid) => unknown): Promise<boolean> {
         if (sending.current) return false;
-        const checked = validate(schema, values, language);
+        const checked = check(values, language);
         if ('fields' in checked) {
             fail(checked.fields);
             return false;

@@ -1,5 +1,4 @@
-import type { FailureCode, FieldErrors } from '@mercado-textil/domain';
-import { errorEnvelope } from '@mercado-textil/domain/api/common.api';
+import type { ErrorEnvelope, FailureCode, FieldErrors } from '@mercado-textil/domain';
 import type { AxiosError } from 'axios';
 import { currentTexts } from '../i18n';
 
@@ -38,13 +37,19 @@ export class ApiError extends Error {
     }
 }
 
-export function toApiError({ response, code }: AxiosError): ApiError {
+// Checked by hand, to keep zod out of the first download.
+const isEnvelope = (reply: unknown): reply is ErrorEnvelope =>
+    typeof (reply as Partial<ErrorEnvelope> | null)?.error?.requestId === 'string';
+
+export function toApiError({ response, code, config }: AxiosError, waitedMs: number): ApiError {
     const { errors } = currentTexts().common;
     if (code === 'ERR_CANCELED') return new ApiError(errors.unexpected, { kind: 'cancelled' });
-    if (code === 'ETIMEDOUT') return new ApiError(errors.timeout, { kind: 'timeout' });
+    // Android reports its own timeout as any other network error, so only the time waited tells them apart.
+    const waitedOut = !response && waitedMs >= (config?.timeout || Infinity);
+    if (code === 'ETIMEDOUT' || waitedOut) return new ApiError(errors.timeout, { kind: 'timeout' });
     if (!response) return new ApiError(errors.offline, { kind: 'offline' });
     // A proxy in front of the server answers without our envelope.
-    const failure = errorEnvelope.safeParse(response.data).data?.error;
+    const failure = isEnvelope(response.data) ? response.data.error : undefined;
     return new ApiError(failure?.message ?? errors.unexpected, {
         kind: 'refused',
         status: response.status,

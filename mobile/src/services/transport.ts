@@ -44,6 +44,7 @@ async function multipart(file: UploadFile, fields: unknown): Promise<FormData> {
 export async function send<Reply>(name: RouteName, parts: RequestParts, accessToken?: string): Promise<Reply> {
     const route = ROUTES[name];
     const { params, query = {}, body, file, idempotencyKey, signal, onProgress } = parts;
+    const sentAt = Date.now();
     try {
         const response = await http.request({
             method: route.method,
@@ -67,6 +68,6 @@ export async function send<Reply>(name: RouteName, parts: RequestParts, accessTo
             throw new ApiError(currentTexts().common.errors.offline, { kind: 'offline' });
         return response.data;
     } catch (error) {
-        throw isAxiosError(error) ? toApiError(error) : error;
+        throw isAxiosError(error) ? toApiError(error, Date.now() - sentAt) : error;
     }
 }

@@ -1,13 +1,12 @@
 import type { SearchFilters } from '@mercado-textil/domain';
-import { searchFilters } from '@mercado-textil/domain/api/search.api';
 
-const KEY = 'search';
+// Another version of the app may have other filters, so each reads only what it wrote. scripts/build-web.mjs sets the tag.
+const KEY = `search:${document.querySelector<HTMLMetaElement>('meta[name="build"]')?.content}`;
 
 /** This tab's search before it reloaded, which a cheap phone also does on the way back from WhatsApp. */
 export function keptSearch(): SearchFilters | undefined {
     try {
-        const kept = sessionStorage.getItem(KEY);
-        return kept ? searchFilters.parse(JSON.parse(kept)) : undefined;
+        return JSON.parse(sessionStorage.getItem(KEY) ?? 'null') ?? undefined;
     } catch {
         return undefined;
     }

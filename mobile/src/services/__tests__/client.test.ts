@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { getItemAsync } from 'expo-secure-store';
 import { failure, localServer } from '../../../testing/localServer';
@@ -70,6 +71,18 @@ describe('a call', () => {
         const shortened = jest.replaceProperty(http.defaults, 'timeout', 50);
         await expect(call('serverInfo')).rejects.toMatchObject({ kind: 'timeout', transient: true });
         shortened.restore();
+    });
+
+    it('knows a timeout that Android reports as a network error', async () => {
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+        const android = jest.replaceProperty(http.defaults, 'adapter', async (config) => {
+            clock.mockReturnValue(config.timeout);
+            throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+        });
+        const failure = await call('serverInfo').catch((error) => error);
+        android.restore();
+        clock.mockRestore();
+        expect(failure).toMatchObject({ kind: 'timeout' });
     });
 
     it('refuses a guest a member’s route without asking the server', async () => {

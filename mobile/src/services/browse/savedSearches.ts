@@ -1,5 +1,5 @@
 import type { SavedSearch, SearchFilters } from '@mercado-textil/domain';
-import { MAX_SAVED_SEARCHES } from '@mercado-textil/domain/api/savedSearches.api';
+import { MAX_SAVED_SEARCHES } from '@mercado-textil/domain/interest/savedSearches';
 import { hashKey, infiniteQueryOptions } from '@tanstack/react-query';
 import { currentTexts } from '../../i18n';
 import { unsorted } from '../../utils/searchFilters';
