@@ -1,49 +1,44 @@
-import { soldBy } from '@mercado-textil/domain';
+import type { SellingUnit } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { isBrowsable } from '../listings/visibility';
 import type { Notice } from './notices';
 import { notifyMembers } from './notifications.service';
 
+const SOLD_BY = sql<SellingUnit>`coalesce(listings.pack, listings.unit)`;
+
+interface Saver {
+    userId: string;
+    listingId: string;
+    from: number;
+    to: number;
+    unit: SellingUnit;
+    isCut: boolean | null;
+}
+
 /**
- * Compares the price with the last one that each saver could see. So a cut made while the listing was paused is told on
+ * Compares each price with the last one that each saver could see. So a cut made while the listing was paused is told on
  * resuming, and whoever saved it after the cut is told nothing.
  */
-export function announcePriceDrop(context: Context, { listingId }: { listingId: string }): Promise<void> {
+export function announcePriceDrops(context: Context, { listingIds }: { listingIds: string[] }): Promise<void> {
     return transact(context, async (trx) => {
-        const listing = await trx.db
-            .selectFrom('listings')
-            .select(['price', 'plusVat', 'unit', 'pack'])
-            .where('id', '=', listingId)
-            .where(isBrowsable(null))
-            .executeTakeFirst();
-        if (!listing) return;
-        const { price, plusVat } = listing;
-        const unit = soldBy(listing);
-        const outdated = sql<boolean>`
-            listing_id = ${listingId} and (known_price, known_unit, known_plus_vat)
-                is distinct from (${price}::numeric, ${unit}::text, ${plusVat}::boolean)`;
-
-        const savers = await trx.db
-            .selectFrom('favorites')
-            .select(['userId', 'knownPrice', 'knownUnit', 'knownPlusVat'])
-            .where(outdated)
-            .execute();
-        // $116 that becomes $100 plus VAT is no cut.
-        const notices = savers.flatMap(({ userId, knownPrice, knownUnit, knownPlusVat }): Notice[] =>
-            price !== null &&
-            knownPrice !== null &&
-            knownUnit === unit &&
-            (knownPlusVat || !plusVat) &&
-            price < knownPrice
-                ? [{ userId, type: 'price_drop', listingId, detail: { from: knownPrice, to: price, unit } }]
-                : [],
+        const { rows: savers } = await sql<Saver>`
+            update favorites set known_price = price, known_unit = ${SOLD_BY}, known_plus_vat = plus_vat
+            from favorites known join listings on listings.id = known.listing_id
+            where known.listing_id = any(${listingIds}::uuid[]) and ${isBrowsable(null)}
+                and (favorites.user_id, favorites.listing_id) = (known.user_id, known.listing_id)
+                and (favorites.known_price, favorites.known_unit, favorites.known_plus_vat)
+                    is distinct from (price, ${SOLD_BY}, plus_vat)
+            returning known.user_id, known.listing_id, known.known_price as "from", price as "to", ${SOLD_BY} as unit,
+                -- $116 that becomes $100 plus VAT is no cut.
+                price < known.known_price and known.known_unit = ${SOLD_BY} and (known.known_plus_vat or not plus_vat)
+                    as is_cut`.execute(trx.db);
+        const notices = savers.flatMap(({ userId, listingId, isCut, ...detail }): Notice[] =>
+            isCut ? [{ userId, type: 'price_drop', listingId, detail }] : [],
         );
         await notifyMembers(trx, notices);
-        await trx.db
-            .updateTable('favorites')
-            .set({ knownPrice: price, knownUnit: unit, knownPlusVat: plusVat })
-            .where(outdated)
-            .execute();
     });
 }
+
+export const announcePriceDrop = (context: Context, { listingId }: { listingId: string }) =>
+    announcePriceDrops(context, { listingIds: [listingId] });

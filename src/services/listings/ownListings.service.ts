@@ -1,10 +1,19 @@
-import { type Listing, type Page, type Received, type ReplyOf, type api, foldText } from '@mercado-textil/domain';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+    type Listing,
+    type ListingStatus,
+    type Page,
+    type Received,
+    type ReplyOf,
+    type api,
+    foldText,
+} from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context';
 import { Failure } from '../../failure';
 import { asWritten } from '../accounts/ownPhones';
 import type { Viewer } from '../accounts/viewer.service';
-import { mapPage, newestFirst } from '../paging';
+import { mapPage, newestFirst, oldestFirst } from '../paging';
 import type { ListingRow } from './listings.tables';
 import { selectListings, toListing } from './presentation';
 import { isOpenable } from './visibility';
@@ -32,22 +41,45 @@ export async function getOwnListing(
 export const lockOwnListing = (trx: Transaction, viewer: Viewer, id: string) =>
     getOwnListing(trx, viewer, id, { lock: true });
 
+/** What My listings shows for a filter. Each word must be in the title or the code. */
+export function isOwnAndMatches(ownerId: string, { status, q = '' }: { status?: ListingStatus[]; q?: string }) {
+    const searched = sql`concat_ws(' ', listings.folded_title, lower(listings.written->>'title'),
+        lower(coalesce(listings.written->>'sku', listings.sku)))`;
+    const conditions = [
+        sql`listings.owner_id = ${ownerId}`,
+        status?.length ? sql`listings.status in (${sql.join(status)})` : sql`listings.status <> 'removed'`,
+        ...foldText(q)
+            .split(' ')
+            .filter(Boolean)
+            .map((word) => sql`strpos(${searched}, ${word}) > 0`),
+    ];
+    return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
+}
+
 export async function listOwnListings(
     context: Context,
     ownerId: string,
-    { status, q = '', ...page }: Received<typeof api.myListings, 'query'>,
+    { status, q, ...page }: Received<typeof api.myListings, 'query'>,
 ): Promise<Page<Listing>> {
-    let query = selectListings(context.db).where('listings.ownerId', '=', ownerId);
-    query = status?.length
-        ? query.where('listings.status', 'in', status)
-        : query.where('listings.status', '<>', 'removed');
-    for (const word of foldText(q).split(' ').filter(Boolean)) {
-        query = query.where(
-            sql<boolean>`strpos(concat_ws(' ', listings.folded_title, lower(listings.written->>'title')), ${word}) > 0`,
-        );
-    }
+    const query = selectListings(context.db).where(isOwnAndMatches(ownerId, { status, q }));
     const rows = await newestFirst(query, ['listings.createdAt', 'listings.id'], page);
     return mapPage(rows, (row) => toListing(context, asWritten(row)));
+}
+
+const READ_AT_ONCE = 500;
+
+/** All but the removed, oldest first. They are read in parts, with a turn for other requests after each. */
+export async function allOwnListings({ db }: Context, ownerId: string): Promise<ListingRow[]> {
+    const own = db.selectFrom('listings').selectAll().where(isOwnAndMatches(ownerId, {}));
+    const listings: ListingRow[] = [];
+    let cursor: string | undefined;
+    do {
+        const page = await oldestFirst(own, ['createdAt', 'id'], { cursor, limit: READ_AT_ONCE });
+        listings.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+        await nextTurn();
+    } while (cursor);
+    return listings;
 }
 
 export async function countOwnListings({ db }: Context, ownerId: string): Promise<ReplyOf<typeof api.myListingCounts>> {

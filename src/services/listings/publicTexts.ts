@@ -34,4 +34,5 @@ export function withPublicTexts<Fields extends ListingTexts>(poster: MemberPhone
 }
 
 /** The value of `listings.written`. */
-export const originalTexts = (written: ListingTexts, shown: ListingTexts) => originalsOf(MASKED_FIELDS, written, shown);
+export const originalTexts = (written: ListingTexts, shown: ListingTexts): ListingTexts =>
+    JSON.parse(originalsOf(MASKED_FIELDS, written, shown));

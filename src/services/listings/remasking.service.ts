@@ -44,7 +44,7 @@ export async function remaskListings(trx: Transaction, { ownerId, after = FIRST_
                 municipality: shown.municipality,
                 sku: shown.sku,
                 attributes: JSON.stringify(shown.attributes),
-                written: originalTexts(asWritten(listing), shown),
+                written: JSON.stringify(originalTexts(asWritten(listing), shown)),
             })
             .where('id', '=', listing.id)
             .returningAll()
