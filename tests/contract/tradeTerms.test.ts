@@ -109,3 +109,46 @@ describe('a seller’s code', () => {
         expect((await server.guest.get('/listings', { ownerId: seller.id })).text).not.toContain('238500295');
     });
 });
+
+it('tells the terms on the shared page and in the WhatsApp text', async () => {
+    const [seller, buyer] = [await server.member(), await server.member()];
+    const attributes = { partNumber: 'B1837-012', fits: 'Juki <DDL-8700>', color: 'Negro, Rojo' };
+    const terms = { price: 89, priceTiers: TIERS, plusVat: true, pack: 'gross' as const, sku: 'BT-18', attributes };
+    const { id } = await seller.publish({ ...BUTTONS, ...terms });
+
+    const { url } = (await buyer.post('/events', { listingId: id, type: 'contact_whatsapp' })).body;
+    const message = new URL(url).searchParams.get('text');
+    const page = (await server.guest.get(`/anuncio/${id}`)).text;
+    for (const text of [
+        '$89 por gruesa más IVA',
+        'Mayoreo: $75 desde 50 gruesas; $68.50 desde 100 gruesas',
+        'Colores: Negro, Rojo',
+        'Número de parte: B1837-012',
+        'Clave: BT-18',
+    ]) {
+        expect(message).toContain(text);
+        expect(page).toContain(text);
+    }
+    expect(page).toContain('Compatible con: Juki &lt;DDL-8700&gt;');
+
+    const request = await seller.publish({ kind: 'request', neededBy: '2099-03-01' });
+    expect((await server.guest.get(`/anuncio/${request.id}`)).text).toContain('Para el 1 de marzo');
+});
+
+it('announces no price cut for a change of pack or VAT, and keeps a paused listing’s new terms private', async () => {
+    const [seller, buyer] = [await server.member(), await server.member()];
+    const { id } = await seller.publish({ ...BUTTONS, price: 116, pack: 'gross' });
+    await buyer.put(`/favorites/${id}`);
+    for (const changes of [{ price: 100, plusVat: true }, { price: 10, pack: 'dozen' }, { price: 9 }]) {
+        await seller.patch(`/listings/${id}`, changes).expect(200);
+        await server.settle();
+    }
+    const { items } = (await buyer.get('/notifications')).body;
+    expect(items).toMatchObject([{ type: 'price_drop', text: expect.stringContaining('de $10 a $9 por docena') }]);
+
+    await seller
+        .patch(`/listings/${id}`, { status: 'paused', sku: 'X1', priceTiers: [{ from: 5, price: 8 }] })
+        .expect(200);
+    const saved = { price: 116, pack: 'gross', plusVat: false, sku: null, priceTiers: [] };
+    expect((await buyer.get('/favorites')).body.items).toMatchObject([saved]);
+});

@@ -61,10 +61,11 @@ export function findColor(name: string): Color | undefined {
     );
 }
 
-/** The names in `attributes.color`, which need not be on the card. */
+/** The names in `attributes.color`, on the card or not. A list may end in "y", but "Blanco y negro" is one print. */
 export const splitColors = (text: string) => [
     ...new Set(
         text
+            .replace(/(,[^,]+) y ([^,]+)$/, '$1,$2')
             .split(',')
             .map((name) => capitalized(name.trim()))
             .filter(Boolean),

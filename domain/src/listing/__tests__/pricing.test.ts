@@ -76,5 +76,7 @@ it('reads a list of colors, on the card or not', () => {
     const names = splitColors('negro,  azul marino , , Negro, palo de rosa');
     expect(names).toEqual(['Negro', 'Azul marino', 'Palo de rosa']);
     expect(names.map((name) => colorName(name, 'en'))).toEqual(['Black', 'Navy', 'Palo de rosa']);
+    expect(splitColors('Blanco, negro y gris')).toEqual(['Blanco', 'Negro', 'Gris']);
+    expect(splitColors('Blanco y negro')).toEqual(['Blanco y negro']);
     expect(findColor('GUINDA')?.name.es).toBe('Vino');
 });
