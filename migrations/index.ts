@@ -14,6 +14,7 @@ import { abuseLimits } from './013_abuse_limits';
 import { tradeTerms } from './014_trade_terms';
 import { photoRemoval } from './015_photo_removal';
 import { writtenProfiles } from './016_written_profiles';
+import { searchInMemory } from './017_search_in_memory';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -33,4 +34,5 @@ export const MIGRATIONS: Record<string, string> = {
     '014_trade_terms': tradeTerms,
     '015_photo_removal': photoRemoval,
     '016_written_profiles': writtenProfiles,
+    '017_search_in_memory': searchInMemory,
 };

@@ -11,7 +11,7 @@ import { startScheduler } from './jobs/scheduler';
 import { startWorker } from './jobs/worker';
 import { checkAccess } from './services/accounts/access';
 import { identify } from './services/accounts/viewer.service';
-import { ensureSearchIndex } from './services/search/indexing.service';
+import { startSearch } from './services/search/sync/market.service';
 
 interface RunningServer {
     context: Context;
@@ -36,12 +36,13 @@ async function drain(http: Server): Promise<void> {
 
 async function listen(context: Context): Promise<RunningServer> {
     const { settings } = context;
-    await ensureSearchIndex(context);
     if (settings.DEMO) await (await import('./demo')).seedDemo(context);
+    const search = await startSearch(context);
 
     const { http, mount } = createHttpServer();
     http.listen(settings.PORT, settings.HOST);
-    await once(http, 'listening').catch((error: Error) => {
+    await once(http, 'listening').catch(async (error: Error) => {
+        await search.stop();
         throw new StartupError(`Settings HOST and PORT: ${error.message}`);
     });
     // With PORT=0 the address is known only now.
@@ -64,6 +65,7 @@ async function listen(context: Context): Promise<RunningServer> {
         async stop() {
             context.realtime.close();
             await Promise.all([drain(http), worker.stop(), scheduler.stop()]);
+            await search.stop();
             await closeContext(context);
         },
     };

@@ -3,7 +3,8 @@ import type { Request, Response } from 'express';
 import type { Context } from '../context';
 import type { Viewer } from '../services/accounts/viewer.service';
 import type { Idempotency } from '../services/idempotency/idempotency.service';
-import type { Grounded } from '../services/search/freshness/grounds';
+import type { JsonText } from '../services/jsonText';
+import type { MarketView } from '../services/search/sync/market.service';
 
 /** A request that has passed its route's guard and schemas. */
 export interface Call<R extends Route> {
@@ -25,5 +26,8 @@ export type Controller<R extends Route> = (
     call: Call<R>,
 ) => Promise<R['response'] extends object ? ReplyOf<R> : unknown>;
 
-/** Also says what its reply rests on, so that it can be reused. */
-export type SearchController<R extends Route> = (call: Call<R>) => Promise<Grounded<ReplyOf<R>>>;
+/** Also gets the market as the caller sees it. */
+export type SearchController<R extends Route> = (
+    call: Call<R>,
+    view: MarketView,
+) => Promise<ReplyOf<R> | JsonText<ReplyOf<R>>>;

@@ -7,23 +7,21 @@ import { deleteSavedSearch, listSavedSearches, saveSearch } from '../services/se
 import { suggest } from '../services/search/suggestions.service';
 import type { Controller, SearchController } from './controller';
 
-export const list: SearchController<typeof api.browse> = ({ context, viewer, query }) =>
-    browse(context, viewer?.id ?? null, query);
+export const list: SearchController<typeof api.browse> = ({ context, query }, view) => browse(context, view, query);
 
-export const count: SearchController<typeof api.searchCounts> = ({ context, viewer, query }) =>
-    countResults(context, viewer?.id ?? null, query);
+export const count: SearchController<typeof api.searchCounts> = ({ context, query }, view) =>
+    countResults(context, view, query);
 
-export const suggestions: SearchController<typeof api.suggestions> = ({ context, viewer, query }) =>
-    suggest(context, viewer?.id ?? null, query.q);
+export const suggestions: SearchController<typeof api.suggestions> = async ({ query }, view) => suggest(view, query.q);
 
-export const categories: SearchController<typeof api.categories> = ({ context, viewer, query, language }) =>
-    listCategories(context, viewer?.id ?? null, query.kind, language);
+export const categories: SearchController<typeof api.categories> = async ({ query, language }, view) =>
+    listCategories(view, query.kind, language);
 
-export const similar: Controller<typeof api.similarListings> = ({ context, viewer, params, query }) =>
-    listSimilar(context, viewer, params.id, query.limit);
+export const similar: SearchController<typeof api.similarListings> = ({ context, viewer, params, query }, view) =>
+    listSimilar(context, view, viewer, params.id, query.limit);
 
-export const matches: Controller<typeof api.listingMatches> = ({ context, viewer, params, query }) =>
-    listMatches(context, viewer, params.id, query.limit);
+export const matches: SearchController<typeof api.listingMatches> = ({ context, viewer, params, query }, view) =>
+    listMatches(context, view, viewer, params.id, query.limit);
 
 export const listSaved: Controller<typeof api.savedSearches> = ({ context, viewer, query }) =>
     listSavedSearches(context, viewer.id, query);

@@ -1,8 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
+import { JsonText } from '../services/jsonText';
 
 /** A JSON reply as it travels. */
-export interface PackedReply {
+interface PackedReply {
     bytes: Buffer;
     gzipped: boolean;
 }
@@ -15,7 +16,7 @@ export const takesGzip = (request: Request) => request.acceptsEncodings('gzip') 
 
 /** Replies are small, so packing one in place costs a fraction of streaming it through the thread pool. */
 export function packReply(reply: unknown, mayGzip: boolean): PackedReply {
-    const bytes = Buffer.from(JSON.stringify(reply));
+    const bytes = Buffer.from(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
     const gzipped = mayGzip && bytes.length >= SMALLEST_WORTH_PACKING;
     return { bytes: gzipped ? gzipSync(bytes, GZIP) : bytes, gzipped };
 }

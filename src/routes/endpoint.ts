@@ -4,11 +4,10 @@ import type { Context } from '../context';
 import type { Call, Controller, SearchController } from '../controllers/controller';
 import { Failure } from '../failure';
 import { readJson } from '../middleware/body.middleware';
-import { guard, viewerOf } from '../middleware/guard.middleware';
+import { guard, marketViewOf, searchGuard, viewerOf } from '../middleware/guard.middleware';
 import { languageOf } from '../middleware/language';
 import { type RateLimit, WRITE_RATE, limitRate, limitReads } from '../middleware/rateLimit.middleware';
 import { packReply, sendReply, takesGzip } from '../middleware/reply';
-import { type MakeReply, searchCache } from '../middleware/searchCache';
 import { withUpload } from '../middleware/upload.middleware';
 import { validOrFail } from '../validation';
 
@@ -31,13 +30,8 @@ function idempotencyOf(route: Route, request: Request, ownerId: string, body: un
     return { ownerId, path: pathOf(route, idsIn(request)), key, body };
 }
 
-function callOf<R extends Route>(
-    context: Context,
-    route: R,
-    request: Request,
-    response: Response,
-    viewer = viewerOf(response),
-): Call<R> {
+function callOf<R extends Route>(context: Context, route: R, request: Request, response: Response): Call<R> {
+    const viewer = viewerOf(response);
     const language = languageOf(request);
     const params = idsIn(request);
     const query = route.query && validOrFail(route.query, request.query, language);
@@ -56,7 +50,11 @@ function callOf<R extends Route>(
     } as Call<R>;
 }
 
-function answer<R extends Route>(context: Context, route: R, controller: Controller<R>): RequestHandler {
+function answer<R extends Route>(
+    context: Context,
+    route: R,
+    controller: (call: Call<R>) => Promise<unknown>,
+): RequestHandler {
     return async (request, response) => {
         const reply = await controller(callOf(context, route, request, response));
         if (response.headersSent) return;
@@ -84,31 +82,16 @@ export function endpoint<R extends Route>(route: R, controller: Controller<R>, l
     };
 }
 
-/**
- * A read whose reply depends only on its address, the language and the listings that the viewer can browse. One that
- * `counts` does not know whose listings it counted, so a guest's reply is no use to a member with blocks.
- */
+/** A read that the search index answers. */
 export function searchEndpoint<R extends Route & { method: 'get'; access: 'anyone' }>(
     route: R,
     controller: SearchController<R>,
-    { counts = false } = {},
 ): Endpoint {
     return {
         route,
         mount(router, context) {
-            const reuse = searchCache(context.db);
-            router.get(route.path, guard(context, route.access), limitReads(context), async (request, response) => {
-                const [caller, mayGzip] = [viewerOf(response), takesGzip(request)];
-                const make: MakeReply = async (viewer) => {
-                    const { reply, grounds } = await controller(callOf(context, route, request, response, viewer));
-                    return { reply: packReply(reply, mayGzip), grounds };
-                };
-                const packed =
-                    counts && caller && caller.acrossBlocks?.length !== 0
-                        ? (await make(caller)).reply
-                        : await reuse(`${languageOf(request)} ${mayGzip} ${request.url}`, caller, make);
-                sendReply(response.setHeader('Cache-Control', 'no-store'), 200, packed);
-            });
+            const search = (call: Call<R>) => controller(call, marketViewOf(call.response));
+            router.get(route.path, searchGuard(context), limitReads(context), answer(context, route, search));
         },
     };
 }

@@ -4,11 +4,11 @@ import { endpoint, searchEndpoint } from './endpoint';
 
 export const searchEndpoints = [
     searchEndpoint(api.browse, search.list),
-    searchEndpoint(api.searchCounts, search.count, { counts: true }),
+    searchEndpoint(api.searchCounts, search.count),
     searchEndpoint(api.suggestions, search.suggestions),
-    searchEndpoint(api.categories, search.categories, { counts: true }),
-    endpoint(api.similarListings, search.similar),
-    endpoint(api.listingMatches, search.matches),
+    searchEndpoint(api.categories, search.categories),
+    searchEndpoint(api.similarListings, search.similar),
+    searchEndpoint(api.listingMatches, search.matches),
     endpoint(api.savedSearches, search.listSaved),
     endpoint(api.saveSearch, search.save),
     endpoint(api.deleteSavedSearch, search.removeSaved),

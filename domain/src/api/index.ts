@@ -8,7 +8,7 @@ import type { Route } from './route';
 import type { RouteName } from './routes';
 import { saleFailures, saleRoutes } from './sales.api';
 import { savedSearchFailures, savedSearchRoutes } from './savedSearches.api';
-import { searchRoutes } from './search.api';
+import { searchFailures, searchRoutes } from './search.api';
 import { statisticsFailures, statisticsRoutes } from './statistics.api';
 import { trustFailures, trustRoutes } from './trust.api';
 
@@ -51,6 +51,7 @@ export const FAILURES = {
     ...commonFailures,
     ...authFailures,
     ...listingFailures,
+    ...searchFailures,
     ...savedSearchFailures,
     ...interestFailures,
     ...saleFailures,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PRICE_PLACES } from '../amounts';
 import { ATTRIBUTE_TEXT_MAX, type Attribute, type AttributeValue, CATEGORIES, KINDS, UNITS } from '../listing';
 import {
+    PAGE_SIZE,
     idField,
     listParam,
     optionalParam,
@@ -14,8 +15,8 @@ import {
 } from './fields';
 import { attributeShape } from './listingInput';
 import { listingCard } from './listings.api';
-import { contracts } from './route';
-import { SEARCH_TEXT_MAX, SORTS } from './searchLimits';
+import { type FailureTable, contracts } from './route';
+import { RADIUS_KM_MAX, RESULT_GROUPS, SEARCH_TEXT_MAX, SORTS } from './searchLimits';
 import { complain } from './validate';
 
 function attributeFilter(attribute: Attribute): z.ZodType<AttributeValue, AttributeValue> {
@@ -31,6 +32,15 @@ function attributeFilter(attribute: Attribute): z.ZodType<AttributeValue, Attrib
     }
 }
 
+const nearField = textField({ max: 90 }).superRefine((near, context) => {
+    const [, state] = /^(\w+):./.exec(near) ?? [];
+    if (stateField.safeParse(state).success) return;
+    complain(context, {
+        es: 'Escribe el estado y el municipio, como PUE:Tehuacán.',
+        en: 'Give the state and the municipality, as in PUE:Tehuacán.',
+    });
+});
+
 /** A search, as a query string or as the JSON of a saved search. Each attribute filters under its own key. */
 export const searchFilters = z
     .object({
@@ -43,6 +53,9 @@ export const searchFilters = z
         priceMax: optionalParam(queryAmount(PRICE_PLACES)),
         unit: optionalParam(z.enum(UNITS)),
         states: listParam(stateField),
+        /** Where distances are measured from. With `radiusKm` or `sort=nearest`, a member's own place is the default. */
+        near: optionalParam(nearField),
+        radiusKm: optionalParam(z.coerce.number<number | string>().min(0).max(RADIUS_KM_MAX)),
         ownerId: optionalParam(idField),
         verified: optionalParam(queryFlag),
         withPhotos: optionalParam(queryFlag),
@@ -61,24 +74,80 @@ export const searchFilters = z
 export type SearchFilters = z.output<typeof searchFilters>;
 
 const searchResult = listingCard.extend({
-    /** The words are only in its description. Such results come after all the others. */
+    businessName: z.string(),
+    /** Only when there are words to search for. */
+    group: z.enum(RESULT_GROUPS).optional(),
+    /** Its group is `mentions`. */
     mentionOnly: z.boolean().optional(),
+    /** Whole kilometers in a straight line from `near`, when the listing's place is known. */
+    distanceKm: z.number().optional(),
+    /** With `perSeller`, on a seller's last leading card: how many more of their matches follow later. */
+    moreFromSeller: z.number().optional(),
+    /** With `perSeller`: it is one of those that follow after every seller's leading cards. */
+    heldBack: z.boolean().optional(),
 });
 export type SearchResult = z.output<typeof searchResult>;
+
+/** What was read out of the words and applied. */
+const understood = z
+    .object({
+        priceMin: z.number(),
+        priceMax: z.number(),
+        states: z.array(stateField),
+        near: z.string(),
+        radiusKm: z.number(),
+        /** The amount wanted. It leaves out offers with a larger minimum order. */
+        quantity: z.number(),
+        unit: z.enum(UNITS),
+        /** The words after "sin". */
+        without: z.array(z.string()),
+        /** The sides of an "o". */
+        either: z.array(z.string()),
+    })
+    .partial();
+export type Understood = z.output<typeof understood>;
+
+/** One part of `understood`, for a chip: the words that said it, and the search text `q` that is left without it. */
+const understoodPart = z.object({ text: z.string(), filters: understood, q: z.string() });
+export type UnderstoodPart = z.output<typeof understoodPart>;
+
+/** A way to narrow a search: adding `filters` to it finds `count` listings. */
+const refinement = z.object({
+    facet: z.enum(['subcategory', 'brand', 'color', 'price']),
+    filters: z
+        .object({
+            category: z.enum(CATEGORIES),
+            subcategory: z.string(),
+            brand: z.string(),
+            color: z.string(),
+            priceMax: z.number(),
+        })
+        .partial(),
+    count: z.number(),
+});
+export type Refinement = z.output<typeof refinement>;
 
 const subcategoryKey = z.object({ category: z.enum(CATEGORIES), slug: z.string() });
 
 export const searchRoutes = contracts({
     browse: {
         summary: 'Browse, filter and search active listings',
-        query: searchFilters.safeExtend(pageQuery.shape),
+        query: searchFilters.safeExtend({
+            ...pageQuery.shape,
+            /** Each seller's first so many matches lead, and all their others follow. */
+            perSeller: optionalParam(z.coerce.number<number | string>().int().min(1).max(PAGE_SIZE.max)),
+        }),
         response: pageOf(searchResult).extend({
             /** The text that was searched for, when a word was corrected. */
             correctedQuery: z.string().optional(),
+            understood: understood.optional(),
+            understoodParts: z.array(understoodPart).optional(),
+            /** When nothing matches: the nearest words that find something, and those that were left out. */
+            fallback: z.object({ q: z.string(), dropped: z.array(z.string()) }).optional(),
         }),
     },
     searchCounts: {
-        summary: 'How many listings a search finds',
+        summary: 'How many listings a search finds, and the ways to narrow it',
         query: searchFilters,
         response: z.object({
             total: z.number(),
@@ -86,12 +155,17 @@ export const searchRoutes = contracts({
             otherKind: z.number(),
             /** With no results: the filter whose removal finds most. `keys` are the fields to drop. */
             relax: z.object({ keys: z.array(z.string()), total: z.number() }).nullable(),
+            refinements: z.array(refinement),
         }),
     },
     suggestions: {
-        summary: 'Completions and subcategories for a half-typed search',
+        summary: 'Completions, subcategories and businesses for a half-typed search',
         query: z.object({ q: textField({ max: SEARCH_TEXT_MAX }) }),
-        response: z.object({ queries: z.array(z.string()), subcategories: z.array(subcategoryKey) }),
+        response: z.object({
+            queries: z.array(z.string()),
+            subcategories: z.array(subcategoryKey),
+            businesses: z.array(z.object({ id: idField, businessName: z.string() })),
+        }),
     },
     categories: {
         summary: 'The category tree, with attributes and how many active listings each part has',
@@ -124,11 +198,19 @@ export const searchRoutes = contracts({
     similarListings: {
         summary: 'Active listings like this one. It may be a favorite that is gone',
         query: pageQuery.pick({ limit: true }),
-        response: pageOf(listingCard),
+        response: pageOf(searchResult),
     },
     listingMatches: {
         summary: 'Listings of the other kind that fit this one, same state first',
         query: pageQuery.pick({ limit: true }),
-        response: pageOf(listingCard),
+        response: pageOf(searchResult),
     },
 });
+
+export const searchFailures = {
+    place_needed: {
+        status: 400,
+        es: 'Elige un municipio de la lista para medir las distancias.',
+        en: 'Pick a municipality from the list to measure distances from.',
+    },
+} satisfies FailureTable;

@@ -1,10 +1,10 @@
+import { formatNumber } from '@mercado-textil/domain/amounts';
 import { CommonFilters } from '../components/browse/CommonFilters';
 import { MoreFilters } from '../components/browse/MoreFilters';
 import { Button, Screen, Text } from '../components/kit';
 import { useFilterForm } from '../hooks/browse/useFilterForm';
 import { useLeaveQuestion } from '../hooks/useLeaveQuestion';
 import { useTexts } from '../i18n';
-import { formatCount } from '../services/browse/activeFilters';
 import { goToTab } from '../services/navigation/navigationRef';
 import { setSearch } from '../stores/search';
 
@@ -29,7 +29,7 @@ export default function FiltersScreen() {
             actions={<Button compact variant="ghost" label={words.clear} onPress={form.clear} />}
             footer={
                 <Button
-                    label={total === undefined ? words.apply : `${words.apply} (${browse.count(formatCount(total))})`}
+                    label={total === undefined ? words.apply : `${words.apply} (${browse.count(formatNumber(total))})`}
                     disabledReason={!filters && words.fixFirst}
                     onPress={apply}
                 />

@@ -3,25 +3,19 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import { acrossBlocksFrom } from '../listings/visibility';
 import { perDatabase, sharedRead } from '../sharedReads';
 import { statement } from '../statement';
 import type { UserRow } from './accounts.tables';
 
-const MOST_BLOCKS_CARRIED = 50;
 const MOST_TOKENS_KEPT = 5000;
 
 /** Who is calling. `state` is null until the profile is set up. */
-export type Viewer = Pick<UserRow, 'id' | 'role' | 'status' | 'state'> & {
-    sessionId: string;
-    /** The members on the other side of a block, or null if they are too many to carry with each request. */
-    acrossBlocks: string[] | null;
-};
+export type Viewer = Pick<UserRow, 'id' | 'role' | 'status' | 'state'> & { sessionId: string };
 
-/** A phone sends one token many times, and checking its signature is a tenth of a reused reply's cost. */
+/** A phone sends one token many times, and checking its signature is a tenth of a search's cost. */
 const checkedTokens = perDatabase(() => new LRUCache<string, { sid: string; exp: number }>({ max: MOST_TOKENS_KEPT }));
 
-function sessionIdOf({ db, signingKey }: Context, accessToken: string): string {
+export function sessionIdOf({ db, signingKey }: Context, accessToken: string): string {
     const checked = checkedTokens(db).get(accessToken);
     if (checked && Date.now() < checked.exp * 1000) return checked.sid;
     try {
@@ -36,10 +30,7 @@ function sessionIdOf({ db, signingKey }: Context, accessToken: string): string {
 const viewersStatement = statement<{ sessionIds: string[] }, Viewer>(
     (value) => sql`
         select viewer.* from unnest(${value('sessionIds', 'uuid[]')}) wanted, lateral (
-            select users.id, role, status, state, sessions.id as session_id, (
-                select case when cardinality(ids) <= ${sql.lit(MOST_BLOCKS_CARRIED)} then to_json(ids) end
-                from (select array(${acrossBlocksFrom(sql`users.id`)} limit ${sql.lit(MOST_BLOCKS_CARRIED + 1)}) as ids offset 0) found
-            ) as across_blocks
+            select users.id, role, status, state, sessions.id as session_id
             from sessions join users on users.id = user_id where sessions.id = wanted offset 0
         ) viewer`,
 );

@@ -10,8 +10,7 @@ import { signingKeyPath } from '../../config/signingKey';
 import { StartupError } from '../../config/startupError';
 import { type Context, closeContext, openContext } from '../../context';
 import { filesOf } from '../media/photoFiles';
-import { voidReplies } from '../search/freshness/changes.service';
-import { ensureSearchIndex } from '../search/indexing.service';
+import { resetChanges } from '../search/sync/changeLog';
 import {
     ALLOW_MISSING_FLAG,
     BACKUP_FORMAT,
@@ -130,8 +129,7 @@ export async function restore(settings: Settings, folder: string, options: Backu
     try {
         await load(context, folder, manifest, options);
         await migrate(context.db);
-        await ensureSearchIndex(context);
-        await voidReplies(context);
+        await resetChanges(context);
         await sql`analyze`.execute(context.db);
     } finally {
         await closeContext(context);

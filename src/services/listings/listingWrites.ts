@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context';
-import { writeEntries } from '../search/indexing.service';
 import { evasionGuard } from '../trust/evasion';
 import type { NewRow } from './listingRules';
 import type { ListingRow } from './listings.tables';
@@ -32,12 +31,10 @@ export async function insertListings(
     for (const row of rows) await refuseEvasion(row);
     const fields = Object.keys(rows[0]);
     const columns = sql.join(fields.map((field) => sql.ref(field)));
-    const written = await sql<ListingRow>`
-        insert into listings (owner_id, ${columns}) select ${ownerId}, ${columns} from ${asTable(rows, fields)}
-        returning *`
+    await sql`
+        insert into listings (owner_id, ${columns}) select ${ownerId}, ${columns} from ${asTable(rows, fields)}`
         .execute(trx.db)
         .catch(explainTakenSku);
-    await writeEntries(trx.db, written.rows);
 }
 
 /** The caller holds the listings' locks. Any edit confirms that its listing is still available. */
@@ -50,7 +47,7 @@ export async function saveEdits(trx: Transaction, ownerId: string, edits: Edit[]
     const fields = (Object.keys(edits[0].after) as (keyof ListingRow)[]).filter(
         (field) => field === 'status' || isChanged(field),
     );
-    const written = await sql<ListingRow>`
+    await sql`
         update listings set
             ${sql.join(fields.map((field) => sql`${sql.ref(field)} = edited.${sql.ref(field)}`))},
             created_at = case when listings.status = 'draft' and edited.status = 'active' then now() else listings.created_at end,
@@ -59,9 +56,7 @@ export async function saveEdits(trx: Transaction, ownerId: string, edits: Edit[]
             edits.map(({ after }) => after),
             ['id', ...fields],
         )} edited
-        where listings.id = edited.id and listings.id = any(${edits.map(({ after }) => after.id)}::uuid[])
-        returning listings.*`
+        where listings.id = edited.id and listings.id = any(${edits.map(({ after }) => after.id)}::uuid[])`
         .execute(trx.db)
         .catch(explainTakenSku);
-    await writeEntries(trx.db, written.rows);
 }

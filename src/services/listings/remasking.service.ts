@@ -4,7 +4,6 @@ import type { Transaction } from '../../context';
 import { type TaskPayloads, enqueue } from '../../jobs/tasks';
 import { PHONE_COLUMNS, asWritten } from '../accounts/ownPhones';
 import { FIRST_ID } from '../paging';
-import { indexListing } from '../search/indexing.service';
 import { maskListingTexts, originalTexts } from './publicTexts';
 
 export const REMASK_BATCH = 200;
@@ -35,7 +34,7 @@ export async function remaskListings(trx: Transaction, { ownerId, after = FIRST_
         const shown = maskListingTexts(owner, listing);
         if (isDeepStrictEqual(shown, listing)) continue;
         const title = paddedTitle(shown.title);
-        const updated = await db
+        await db
             .updateTable('listings')
             .set({
                 title,
@@ -47,9 +46,7 @@ export async function remaskListings(trx: Transaction, { ownerId, after = FIRST_
                 written: JSON.stringify(originalTexts(asWritten(listing), shown)),
             })
             .where('id', '=', listing.id)
-            .returningAll()
-            .executeTakeFirstOrThrow();
-        await indexListing(trx, updated);
+            .execute();
     }
     if (listings.length === REMASK_BATCH) await enqueue(trx, 'phone_added', { ownerId, after: listings.at(-1)?.id });
 }

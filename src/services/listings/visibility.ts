@@ -23,10 +23,6 @@ export const acrossBlocksFrom = (viewer: Expression<string>) => sql`
     select blocked_id from blocks where blocker_id = ${viewer}
     union all select blocker_id from blocks where blocked_id = ${viewer}`;
 
-/** The ids for which `posterIsOpenTo` is false. Reading them once is quicker than testing many rows one by one. */
-export const postersClosedTo = (viewer: Expression<string>) =>
-    sql`(select id from users where status <> 'active' union (${acrossBlocksFrom(viewer)}))`;
-
 /** Listings that Browse shows, and that can be contacted, saved and matched. */
 export const isBrowsable = (viewer: Member | null) =>
     sql<boolean>`(listings.status = 'active' and ${posterIsOpenTo(viewer)})`;

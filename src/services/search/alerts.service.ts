@@ -1,52 +1,58 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { SearchFilters } from '@mercado-textil/domain';
 import { sql } from 'kysely';
+import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
 import { type Context, transact } from '../../context';
+import type { Notice } from '../interest/notices';
 import { notifyMembers } from '../interest/notifications.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { isBrowsable } from '../listings/visibility';
 import { anchorsIn } from './anchors';
-import { fromVerified } from './finding.service';
+import { searchQuery } from './criteria';
+import { withFinder } from './finder';
 import { toEntry } from './index/entries';
-import { shelvesOf } from './index/lexemes';
-import { written } from './index/query';
-import { criteriaOf } from './reading/criteria';
-import { type Need, readSearchText } from './reading/searchText';
+import { sellerTerm } from './index/terms';
+import { type SearchText, readSearchText } from './reading/searchText';
 import { findMatches } from './related.service';
+import { viewMarket } from './sync/market.service';
 
 const MOST_SUPPLIERS = 20;
+/** Requests are answered between batches of this many saved searches. */
+const BATCH = 100;
 
 /** Saved searches that may find the listing, each distinct one with all who saved it. */
 async function candidatesFor({ db }: Context, listing: ListingRow) {
+    const terms = [...toEntry(listing), sellerTerm(listing.ownerId)];
     const { rows } = await sql<{ filters: SearchFilters; members: string[] }>`
-        select filters, jsonb_agg(user_id) as members from (
-            select distinct saved_search_id from search_anchors
-            where anchor = any(${anchorsIn(toEntry(listing))}::text[])
-                and (select terms from search_entries where id = ${listing.id}) @@ facets
-        ) anchored join saved_searches on id = saved_search_id
-        where user_id <> ${listing.ownerId}
+        select filters, jsonb_agg(user_id) as members
+        from search_anchors, lateral (select * from saved_searches where id = saved_search_id offset 0) saved
+        where anchors && ${anchorsIn(terms)}::text[] and (facets <@ ${terms}::text[]) is true
+            and user_id <> ${listing.ownerId}
         group by filters`.execute(db);
     return rows;
 }
 
 async function membersSearchingFor(context: Context, listing: ListingRow): Promise<string[]> {
-    const readings = new Map<string, Need[]>();
-    const searches = [];
-    for (const { filters, members } of await candidatesFor(context, listing)) {
-        const text = filters.q ?? '';
-        const needs = readings.get(text) ?? (await readSearchText(context.db, null, text)).needs;
-        readings.set(text, needs);
-        const { query, amounts, verifiedOnly } = criteriaOf(filters, needs);
-        searches.push({ query: written(query, shelvesOf(filters.kind)), amounts, verifiedOnly, members });
-    }
-    if (searches.length === 0) return [];
+    const candidates = await candidatesFor(context, listing);
+    if (candidates.length === 0) return [];
+    const view = await viewMarket(context, null);
+    const doc = view.replica.index.ids.find(listing.id);
+    const readings = new Map<string | undefined, SearchText>();
+    const members = new Set<string>();
 
-    const { rows } = await sql<{ member: string }>`
-        select distinct unnest(members) as member
-        from search_entries listings, jsonb_to_recordset(${JSON.stringify(searches)}::text::jsonb)
-            as search (query tsquery, amounts jsonpath, "verifiedOnly" boolean, members uuid[])
-        where listings.id = ${listing.id} and terms @@ search.query and listings.amounts @@ search.amounts
-            and ${fromVerified(sql`search."verifiedOnly"`)}`.execute(context.db);
-    return rows.map((row) => row.member);
+    for (let at = 0; doc !== undefined && at < candidates.length; at += BATCH) {
+        withFinder(view, (finder) => {
+            const alone = Bitmap.and(finder.visible, Bitmap.of(doc));
+            for (const { filters, members: savers } of candidates.slice(at, at + BATCH)) {
+                const text = readings.get(filters.q) ?? readSearchText(filters.q, finder);
+                readings.set(filters.q, text);
+                if (finder.select(searchQuery(finder.index, filters, text), alone).isEmpty) continue;
+                for (const member of savers) members.add(member);
+            }
+        });
+        await endOfTurn();
+    }
+    return [...members];
 }
 
 /** Owners of offers that fit a request. Those told earlier count toward the limit, however often it is edited. */
@@ -58,30 +64,41 @@ async function suppliersFor(context: Context, request: ListingRow): Promise<stri
         .where('type', '=', 'match')
         .execute();
     const owners = new Set(told.map(({ userId }) => userId));
-    while (owners.size < MOST_SUPPLIERS) {
-        const wanted = MOST_SUPPLIERS - owners.size;
-        const offers = await findMatches(context, request.ownerId, request, wanted, [...owners]);
-        for (const { ownerId } of offers) owners.add(ownerId);
-        if (offers.length < wanted) break;
-    }
+    withFinder(await viewMarket(context, request.ownerId), (finder) => {
+        while (owners.size < MOST_SUPPLIERS) {
+            const wanted = MOST_SUPPLIERS - owners.size;
+            const offers = findMatches(finder, request, wanted, [...owners]);
+            for (const { doc } of offers) owners.add(finder.index.ownerOf(doc));
+            if (offers.length < wanted) break;
+        }
+    });
     return [...owners].slice(told.length);
 }
 
-/** Tells those who are looking for a listing. `notifyMembers` leaves out repeats and whoever is across a block. */
-export async function announceListing(context: Context, { listingId }: { listingId: string }): Promise<void> {
-    const listing = await context.db
+/** A notice for everyone who is looking for one of these listings. Not for use inside a transaction. */
+export async function noticesFor(context: Context, listingIds: string[]): Promise<Notice[]> {
+    const listings = await context.db
         .selectFrom('listings')
         .selectAll()
-        .where('id', '=', listingId)
+        .where(sql<boolean>`id = any(${listingIds}::uuid[])`)
         .where(isBrowsable(null))
-        .executeTakeFirst();
-    if (!listing) return;
+        .execute();
+    const notices: Notice[] = [];
+    for (const listing of listings) {
+        const { id: listingId } = listing;
+        const suppliers = listing.kind === 'request' ? await suppliersFor(context, listing) : [];
+        for (const userId of suppliers) notices.push({ userId, listingId, type: 'match' });
+        for (const userId of await membersSearchingFor(context, listing)) {
+            notices.push({ userId, listingId, type: 'saved_search' });
+        }
+        // The embedded database never yields by itself.
+        await endOfTurn();
+    }
+    return notices;
+}
 
-    const suppliers = listing.kind === 'request' ? await suppliersFor(context, listing) : [];
-    const searchers = await membersSearchingFor(context, listing);
-    const notices = [
-        ...suppliers.map((userId) => ({ userId, listingId, type: 'match' as const })),
-        ...searchers.map((userId) => ({ userId, listingId, type: 'saved_search' as const })),
-    ];
+/** `notifyMembers` leaves out repeats and whoever is across a block. */
+export async function announceListing(context: Context, { listingId }: { listingId: string }): Promise<void> {
+    const notices = await noticesFor(context, [listingId]);
     if (notices.length > 0) await transact(context, (trx) => notifyMembers(trx, notices));
 }

@@ -1,63 +1,103 @@
-import { type Received, type ReplyOf, type api, idField } from '@mercado-textil/domain';
+import { type Received, type ReplyOf, type Sort, type api, idField } from '@mercado-textil/domain';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { toCard } from '../listings/presentation';
+import { Failure } from '../../failure';
+import { type JsonText, listWith } from '../jsonText';
 import { decodeCursor, toPage } from '../paging';
-import { type FoundRow, findListings } from './finding.service';
-import type { Grounded } from './freshness/grounds';
-import { ladderOf } from './index/ladder';
-import { priceBand } from './index/lexemes';
-import { type Position, bucketsByAge, bucketsByPrice, reachesBetween, startOf } from './index/steps';
-import { criteriaOf, facetsOf, rankingOf } from './reading/criteria';
-import { readSearchText } from './reading/searchText';
+import type { Placed } from './cards';
+import { pointOf, searchQuery, withOrigin } from './criteria';
+import { type FairHit, fairPage } from './fairness';
+import { fallbackFor } from './fallback';
+import { type Finder, withFinder } from './finder';
+import { Order, type Position, type Run, take } from './index/order';
+import type { Measure } from './index/searchIndex';
+import { sellerTerm } from './index/terms';
+import { groupOf, levelsOf, runsOf } from './ranking';
+import { hasWords, readSearchText } from './reading/searchText';
+import type { MarketView } from './sync/market.service';
 
-function readCursor(cursor: string, sort: string): Position {
-    const [, ...position] = decodeCursor(z.tuple([z.literal(sort), z.int().min(0).max(999), z.int(), idField]), cursor);
-    return position;
+type Search = Received<typeof api.browse, 'query'>;
+type Results = ReplyOf<typeof api.browse>;
+
+/** A fair page passes over the listings that it holds back, so it sorts more at a time. */
+const FAIR_BATCH = 4;
+
+const cursorSchema = z.tuple([
+    z.string(),
+    z.tuple([z.int().min(0), z.number(), z.int(), idField]),
+    z.boolean(),
+    z.int(),
+]);
+
+interface Cursor {
+    position: Position;
+    isHeldBack: boolean;
+    /** When the newest listing was posted, as of the first page. */
+    asOf: number;
 }
 
-export async function browse(
-    context: Context,
-    viewer: string | null,
-    { cursor, limit, ...filters }: Received<typeof api.browse, 'query'>,
-): Promise<Grounded<ReplyOf<typeof api.browse>>> {
-    const { db } = context;
-    const { sort = 'newest' } = filters;
-    const after = cursor ? readCursor(cursor, sort) : startOf(filters);
-    const { needs, corrected, lookups } = await readSearchText(db, viewer, filters.q ?? '');
+function readCursor(cursor: string, sort: Sort): Cursor {
+    const [madeFor, position, isHeldBack, asOf] = decodeCursor(cursorSchema, cursor);
+    if (madeFor !== sort) throw new Failure('bad_cursor', { field: 'cursor' });
+    return { position, isHeldBack, asOf };
+}
 
-    const ranking = rankingOf(filters, needs);
-    const buckets =
-        sort === 'newest' ? bucketsByAge(ranking, await ladderOf(db, filters.kind)) : bucketsByPrice(ranking, filters);
-    // Past a category, too few of the newest listings fit for reading them in order to pay.
-    const isNarrow = sort === 'newest' && facetsOf({ ...filters, category: undefined }).length > 0;
-    const readsNear = needs.length === 0 && !isNarrow;
-    const rows = await findListings(db, viewer, criteriaOf(filters, needs), {
-        buckets,
-        limit: limit + 1,
-        sort,
-        after,
-        readsNear,
-        category: filters.category,
-    });
+function orderFor({ index }: Finder, sort: Sort, distance: Measure | undefined): Order {
+    if (sort === 'newest') return new Order(index);
+    return sort === 'nearest'
+        ? new Order(index, distance)
+        : new Order(index, index.price, sort === 'price_asc' ? 1 : -1);
+}
 
-    const bucketOf = (row: FoundRow) => {
-        if (!readsNear) return row.bucket;
-        if (sort === 'newest') return row.featured ? 0 : 1;
-        return buckets.findIndex(({ band }) => band === (row.price === null ? null : priceBand(row.price)));
+function findHits(finder: Finder, order: Order, runs: Iterable<Run>, { limit, perSeller }: Search, after?: Cursor) {
+    const wanted = limit + 1;
+    if (!perSeller) return take(order.hits(runs, wanted, after?.position), wanted).map((hit) => ({ ...hit, nth: 0 }));
+    return fairPage(finder.index, order, order.hits(runs, FAIR_BATCH * wanted), { perSeller, limit: wanted, after });
+}
+
+function findPage(finder: Finder, search: Search) {
+    const { index } = finder;
+    const text = readSearchText(search.q, finder);
+    const { understood, parts } = text;
+    const sort = search.sort ?? (understood.near ? 'nearest' : 'newest');
+    const after = search.cursor ? readCursor(search.cursor, sort) : undefined;
+    const origin = pointOf(understood.near ?? search.near);
+    const distance = origin && index.distanceFrom(origin);
+
+    const { perSeller = Infinity } = search;
+    const asOf = after?.asOf ?? index.latestUpTo.at(-1) ?? 0;
+    // A listing posted between pages would push one that was shown among those held back, and so show it twice.
+    const scope = after && search.perSeller ? index.postedBy(asOf, finder.visible) : finder.visible;
+    const matches = finder.select(searchQuery(index, search, text), scope);
+    const levels = levelsOf(text, sort === 'newest');
+    const order = orderFor(finder, sort, distance);
+    const hits = findHits(finder, order, runsOf(finder, matches, levels), search, after);
+    const page = toPage(hits, search.limit, (hit) => [sort, order.positionOf(hit), hit.nth > perSeller, asOf]);
+
+    function place({ run, doc, nth }: FairHit): Placed {
+        const group = hasWords(text) ? groupOf(run, levels) : undefined;
+        const km = distance?.(doc);
+        const added = {
+            group,
+            mentionOnly: group === 'mentions' || undefined,
+            distanceKm: Number.isNaN(km) ? undefined : km,
+            moreFromSeller:
+                (nth === perSeller && finder.count(sellerTerm(index.ownerOf(doc)), matches) - perSeller) || undefined,
+            heldBack: nth > perSeller || undefined,
+        };
+        return { doc, added };
+    }
+    return {
+        items: page.items.map(place),
+        nextCursor: page.nextCursor,
+        correctedQuery: text.corrected,
+        ...(parts.length > 0 && { understood, understoodParts: parts }),
+        fallback: matches.isEmpty && !after ? fallbackFor(finder, search, text) : undefined,
     };
-    const { items, nextCursor } = toPage(rows, limit, (row) => [sort, bucketOf(row), row.rank, row.id]);
-    const reply = {
-        items: items.map((row) => ({
-            ...toCard(context, row),
-            mentionOnly: buckets[row.bucket]?.group ? true : undefined,
-        })),
-        nextCursor,
-        correctedQuery: corrected,
-    };
+}
 
-    // The row past the page's end bounds it: whatever would come later leaves the page as it is.
-    const beyond = rows[limit];
-    const reaches = reachesBetween(buckets, sort, after, beyond && [bucketOf(beyond), beyond.rank, beyond.id]);
-    return { reply, grounds: { lookups, reaches, listings: rows.map(({ id, ownerId }) => ({ id, ownerId })) } };
+export async function browse(context: Context, view: MarketView, search: Search): Promise<JsonText<Results>> {
+    const located = await withOrigin(context, view.memberId, search);
+    const { items, ...rest } = withFinder(view, (finder) => findPage(finder, located));
+    return listWith<Results>(await view.replica.cards.toJson(context, items), rest);
 }

@@ -1,78 +1,61 @@
-import { type Kind, type ListingCard, type Page, otherKind, termKey } from '@mercado-textil/domain';
+import { type Kind, type Page, type SearchResult, isCatchAll, otherKind, termKey } from '@mercado-textil/domain';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import type { Viewer } from '../accounts/viewer.service';
+import { listWith } from '../jsonText';
 import type { ListingRow } from '../listings/listings.tables';
-import { type CardRow, toCard } from '../listings/presentation';
 import { isOpenable, posterIsOpenTo } from '../listings/visibility';
-import { findListings } from './finding.service';
-import { productsOf, termsOf } from './index/entries';
-import { ladderOf } from './index/ladder';
-import { facetLexeme } from './index/lexemes';
+import { meets } from './criteria';
+import { type Finder, withFinder } from './finder';
+import { productsOf, termsIn } from './index/entries';
+import { type Hit, Order, take } from './index/order';
 import { type Query, allOf, anyOf, not } from './index/query';
-import { bucketsByAge } from './index/steps';
-import { facetsOf, meets } from './reading/criteria';
-import { needOf } from './reading/searchText';
+import { FEATURED, facetTerm, filedTerm, sellerTerm } from './index/terms';
+import { runsOf } from './ranking';
+import { keysOf } from './reading/searchText';
+import type { MarketView } from './sync/market.service';
 import { SETTING_KEYS } from './vocabulary/filing';
 
 const MOST_TITLE_WORDS = 4;
 
-const sameState = ({ state }: ListingRow) => facetLexeme('state', state);
-const sameSubcategory = ({ kind, category, subcategory }: ListingRow) =>
-    allOf(facetsOf({ kind, category, subcategory }).map(anyOf));
+const sameState = ({ state }: ListingRow) => facetTerm('state', state);
+const sameSubcategory = ({ category, subcategory }: ListingRow, kind: Kind) =>
+    allOf([filedTerm({ category, slug: subcategory }), facetTerm('kind', kind)]);
+const anyKeyOf = (keys: string[]) => ({ ways: keys.map((key) => [key]) });
 
-/** A query for each of the first words of its title. */
-const titleWords = ({ title }: ListingRow) =>
-    termsOf(title)
-        .filter((term) => !term.tokens[0]?.purpose)
-        .slice(0, MOST_TITLE_WORDS)
-        .map((term) => meets(needOf(term), ['title', 'fields']));
+/** Listings with the first words of its title. */
+const sameWords = ({ title }: ListingRow, count: number) =>
+    allOf(
+        termsIn(title)
+            .filter((term) => !term.tokens[0]?.purpose)
+            .slice(0, count)
+            .map((term) => meets(anyKeyOf(keysOf(term)), ['title', 'fields'])),
+    );
 
-/** Splits each query in two: first the listings that also match `preferred`. */
-const preferring = (queries: Query[], preferred: Query) =>
-    queries.flatMap((query) => [allOf([query, preferred]), allOf([query, not(preferred)])]);
-
-async function findInOrder(
-    { db }: Context,
-    viewer: string | null,
-    wanted: { kind: Kind; queries: Query[]; exceptOwners: string[]; limit: number },
-): Promise<CardRow[]> {
-    const { kind, queries, exceptOwners, limit } = wanted;
-    const criteria = { kind, query: anyOf(queries), amounts: 'true', verifiedOnly: false, exceptOwners };
-    const ranking = queries.map((query) => [query]);
-    return findListings(db, viewer, criteria, { buckets: bucketsByAge(ranking, await ladderOf(db, kind)), limit });
+/** Those that satisfy the first of `preferred` lead, and so on. Featured listings and then the newest break ties. */
+function findInOrder(finder: Finder, query: Query, preferred: Query[], limit: number): Hit[] {
+    const levels = [...preferred, FEATURED].map((level) => [level]);
+    return take(new Order(finder.index).hits(runsOf(finder, finder.select(query), levels), limit), limit);
 }
 
 /** Of the same subcategory, unless the two titles name different products of it: a request for lino gets no manta. */
 function fitting(listing: ListingRow): Query {
-    const products = productsOf(listing).map((product) => facetLexeme('product', product));
-    const parts = [sameSubcategory(listing)];
-    if (products.length > 0) parts.push(anyOf([...products, facetLexeme('product')]));
+    const products = productsOf(listing).map((product) => facetTerm('product', product));
+    const parts = [sameSubcategory(listing, otherKind(listing.kind))];
+    if (products.length > 0) parts.push(anyOf([...products, facetTerm('product')]));
     // The catch-all subcategories say nothing about what a listing is.
-    if (/^otr[ao]s?-/.test(listing.subcategory)) {
-        const telling = termsOf(listing.title).filter((term) => !SETTING_KEYS.includes(termKey(term)));
-        if (telling.length > 0) parts.push(meets(telling.flatMap(needOf), ['title']));
+    if (isCatchAll(listing.subcategory)) {
+        const telling = termsIn(listing.title).filter((term) => !SETTING_KEYS.includes(termKey(term)));
+        if (telling.length > 0) parts.push(meets(anyKeyOf(telling.flatMap(keysOf)), ['title']));
     }
     return allOf(parts);
 }
 
 /** Other members' listings of the other kind that fit: the same state first, then those with the same words. */
-export function findMatches(
-    context: Context,
-    viewer: string | null,
-    listing: ListingRow,
-    limit: number,
-    exceptOwners: string[] = [],
-) {
-    const words = titleWords(listing);
-    const byState = preferring([fitting(listing)], sameState(listing));
-    return findInOrder(context, viewer, {
-        kind: otherKind(listing.kind),
-        queries: words.length > 0 ? preferring(byState, allOf(words)) : byState,
-        exceptOwners: [listing.ownerId, ...exceptOwners],
-        limit,
-    });
+export function findMatches(finder: Finder, listing: ListingRow, limit: number, exceptOwners: string[] = []): Hit[] {
+    const query = allOf([fitting(listing), not(anyOf([listing.ownerId, ...exceptOwners].map(sellerTerm)))]);
+    return findInOrder(finder, query, [sameState(listing), sameWords(listing, MOST_TITLE_WORDS)], limit);
 }
 
 async function readListing({ db }: Context, id: string, mayRead: Expression<SqlBool>): Promise<ListingRow> {
@@ -81,31 +64,41 @@ async function readListing({ db }: Context, id: string, mayRead: Expression<SqlB
     return listing;
 }
 
-const toCards = (context: Context, rows: CardRow[]): Page<ListingCard> => ({
-    items: rows.map((row) => toCard(context, row)),
-    nextCursor: null,
-});
+const toCards = async (context: Context, { replica }: MarketView, hits: Hit[]) =>
+    listWith<Page<SearchResult>>(await replica.cards.toJson(context, hits), { nextCursor: null });
 
-export async function listMatches(context: Context, viewer: Viewer | null, id: string, limit: number) {
+export async function listMatches(
+    context: Context,
+    view: MarketView,
+    viewer: Viewer | null,
+    id: string,
+    limit: number,
+) {
     const listing = await readListing(context, id, isOpenable(viewer));
-    return toCards(context, await findMatches(context, viewer?.id ?? null, listing, limit));
+    return toCards(
+        context,
+        view,
+        withFinder(view, (finder) => findMatches(finder, listing, limit)),
+    );
 }
 
 /** A favorite that is paused or removed cannot be opened, but still leads to others like it. */
 const isFavoriteOf = (viewer: string) => sql<boolean>`(${posterIsOpenTo(viewer)}
     and exists (select from favorites where user_id = ${viewer} and listing_id = listings.id))`;
 
-export async function listSimilar(context: Context, viewer: Viewer | null, id: string, limit: number) {
+export async function listSimilar(
+    context: Context,
+    view: MarketView,
+    viewer: Viewer | null,
+    id: string,
+    limit: number,
+) {
     const mayRead = viewer ? sql<boolean>`(${isOpenable(viewer)} or ${isFavoriteOf(viewer.id)})` : isOpenable(null);
     const listing = await readListing(context, id, mayRead);
-    const words = titleWords(listing).slice(0, 2);
-    const byWords =
-        words.length > 0 ? preferring([sameSubcategory(listing)], allOf(words)) : [sameSubcategory(listing)];
-    const rows = await findInOrder(context, viewer?.id ?? null, {
-        kind: listing.kind,
-        queries: preferring(byWords, sameState(listing)),
-        exceptOwners: [],
-        limit: limit + 1,
-    });
-    return toCards(context, rows.filter((row) => row.id !== id).slice(0, limit));
+    const preferred = [sameWords(listing, 2), sameState(listing)];
+    const hits = withFinder(view, (finder) =>
+        findInOrder(finder, sameSubcategory(listing, listing.kind), preferred, limit + 1),
+    );
+    const itself = view.replica.index.ids.find(id);
+    return toCards(context, view, hits.filter(({ doc }) => doc !== itself).slice(0, limit));
 }

@@ -10,6 +10,7 @@ import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { mapPage, newestFirst } from '../paging';
 import { writeAnchors } from './anchors';
+import { withOrigin } from './criteria';
 
 const COLUMNS = ['id', 'filters', 'createdAt'] as const;
 
@@ -24,7 +25,8 @@ export async function listSavedSearches({ db }: Context, userId: string, page: P
     return mapPage(await newestFirst(query, ['createdAt', 'id'], page), present);
 }
 
-export function saveSearch(context: Context, userId: string, wanted: SearchFilters): Promise<SavedSearch> {
+export async function saveSearch(context: Context, userId: string, given: SearchFilters): Promise<SavedSearch> {
+    const wanted = await withOrigin(context, userId, given);
     const states = wanted.states?.length ? [...new Set(wanted.states)].sort() : undefined;
     const filters = JSON.stringify({ ...wanted, states });
 

@@ -7,45 +7,65 @@ import {
     tradeLexicon,
     wordKey,
 } from '@mercado-textil/domain';
-import type { Context } from '../../context';
-import type { Grounded } from './freshness/grounds';
-import { NONE_LISTED, findListedWords } from './reading/listedWords';
+import { type Finder, withFinder } from './finder';
+import { nameWords } from './index/searchIndex';
+import { SHORTEST_LOOKUP } from './index/spellings';
+import { sellerTerm } from './index/terms';
 import { respell } from './reading/searchText';
 import { completionsOf, nearestWord } from './reading/spelling';
+import type { MarketView } from './sync/market.service';
 import { lexicon } from './vocabulary/lexicon';
 
 const MOST_QUERIES = 6;
 const MOST_SUBCATEGORIES = 3;
-const SHORTEST_LOOKUP = 3;
+const MOST_BUSINESSES = 3;
+/** The best names are picked among this many that fit. */
+const BUSINESSES_COMPARED = 200;
 
 /** The catalog's terms, each subcategory's main ones first. */
 const PHRASES = SUBCATEGORIES.flatMap(({ terms }) =>
     terms.map((term, position) => ({ position, text: term.toLowerCase(), folded: foldText(term) })),
 ).sort((one, other) => one.position - other.position);
 
-async function completeLastWord({ db }: Context, viewer: string | null, text: string) {
+function completeLastWord(finder: Finder, text: string): string[] {
     const [, before = '', last = ''] = /^(.*?)(\p{L}*)$/u.exec(text) ?? [];
     const start = foldText(last);
-    if (!start) return { completed: [], lookups: [] };
+    if (!start) return [];
 
-    const listed = start.length >= SHORTEST_LOOKUP ? await findListedWords(db, viewer, [start], start) : NONE_LISTED;
-    const known = completionsOf(start, listed.words);
+    const listed = start.length >= SHORTEST_LOOKUP ? finder.wordsStartingWith(start) : [];
+    const known = completionsOf(start, listed);
     const isTrade = (word: { folded: string }) => tradeLexicon().has(word.folded);
     const words = [...known.filter(isTrade), ...known.filter((word) => !isTrade(word))];
     const nearest = words.length === 0 && !lexicon.has(start) ? nearestWord(start) : undefined;
-    return { completed: (nearest ? [nearest] : words).map((word) => before + word.spelling), lookups: listed.lookups };
+    return (nearest ? [nearest] : words).map((word) => before + word.spelling);
 }
 
-export async function suggest(
-    context: Context,
-    viewer: string | null,
-    typed: string,
-): Promise<Grounded<ReplyOf<typeof api.suggestions>>> {
+/** Sellers with something listed, whose names have words that start with each of the typed ones. */
+function businessesNamed(finder: Finder, typed: string) {
+    const starts = nameWords(typed);
+    const whole = starts.join('');
+    if (whole.trim().length < SHORTEST_LOOKUP) return [];
+    const named = [];
+    for (const seller of finder.index.sellers.values()) {
+        const fits = starts.every((start) => seller.words.includes(start));
+        const isWanted = fits && (named.length < BUSINESSES_COMPARED || seller.words === whole);
+        if (isWanted && finder.isListed(sellerTerm(seller.id))) named.push(seller);
+    }
+    const rank = ({ words }: { words: string }) => words.length + (words.startsWith(whole) ? 0 : 1000);
+    return named
+        .sort((one, other) => rank(one) - rank(other))
+        .slice(0, MOST_BUSINESSES)
+        .map(({ id, businessName }) => ({ id, businessName }));
+}
+
+export function suggest(view: MarketView, typed: string): ReplyOf<typeof api.suggestions> {
     const text = respell(typed).toLowerCase();
     const folded = foldText(text);
-    const { completed, lookups } = await completeLastWord(context, viewer, text);
-    const grounds = { lookups, reaches: [], listings: [] };
-    if (!folded) return { reply: { queries: [], subcategories: [] }, grounds };
+    if (!folded) return { queries: [], subcategories: [], businesses: [] };
+    const [completed, businesses] = withFinder(
+        view,
+        (finder) => [completeLastWord(finder, text), businessesNamed(finder, typed)] as const,
+    );
 
     const phrases = PHRASES.filter((phrase) => phrase.folded.startsWith(folded)).map((phrase) => phrase.text);
     const queries = new Map<string, string>();
@@ -55,11 +75,11 @@ export async function suggest(
         if (!queries.has(key)) queries.set(key, query);
     }
     const [likeliest = text] = queries.values();
-    const reply = {
+    return {
         queries: [...queries.values()].slice(0, MOST_QUERIES),
         subcategories: [...new Set([...searchSubcategories(likeliest), ...searchSubcategories(text)])]
             .slice(0, MOST_SUBCATEGORIES)
             .map(({ category, slug }) => ({ category, slug })),
+        businesses,
     };
-    return { reply, grounds };
 }

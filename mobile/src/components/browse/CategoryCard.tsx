@@ -1,9 +1,9 @@
+import { formatNumber } from '@mercado-textil/domain/amounts';
 import type { Api, Category, ReplyOf, Subcategory } from '@mercado-textil/domain';
 import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
 import { Fragment } from 'react';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
-import { formatCount } from '../../services/browse/activeFilters';
 import { Card, Divider, Icon, IconDisc, Row } from '../kit';
 import { CATEGORY_LOOKS } from '../listing/categoryLook';
 
@@ -37,7 +37,7 @@ export function CategoryCard({ category, subcategories, counts, onToggle, onChoo
         <Card flush>
             <Row
                 label={full[language]}
-                hint={counts && browse.count(formatCount(counts.count))}
+                hint={counts && browse.count(formatNumber(counts.count))}
                 leading={!largeText && <IconDisc name={icon} size="lg" tone={tone} />}
                 trailing={onToggle && <Icon name={open ? 'chevron-up' : 'chevron-down'} color="muted" />}
                 aria-expanded={onToggle && open}
@@ -48,7 +48,7 @@ export function CategoryCard({ category, subcategories, counts, onToggle, onChoo
                     <Divider />
                     <Row
                         label={label}
-                        value={count === undefined ? undefined : formatCount(count)}
+                        value={count === undefined ? undefined : formatNumber(count)}
                         onPress={() => onChoose(slug)}
                     />
                 </Fragment>

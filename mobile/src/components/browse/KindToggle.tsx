@@ -1,7 +1,7 @@
+import { formatNumber } from '@mercado-textil/domain/amounts';
 import type { Kind } from '@mercado-textil/domain';
 import { KINDS } from '@mercado-textil/domain/listing/terms';
 import { useTexts } from '../../i18n';
-import { formatCount } from '../../services/browse/activeFilters';
 import { Segmented } from '../kit';
 
 interface KindToggleProps {
@@ -15,7 +15,7 @@ export function KindToggle({ kind, onChange, counts }: KindToggleProps) {
     const { browse } = useTexts();
     const options = KINDS.map((value) => {
         const count = value === kind ? counts?.total : counts?.otherKind;
-        return { value, label: browse.kinds[value], count: count ? formatCount(count) : undefined };
+        return { value, label: browse.kinds[value], count: count ? formatNumber(count) : undefined };
     });
     return <Segmented tabs label={browse.kind} options={options} value={kind} onChange={onChange} />;
 }

@@ -1,3 +1,4 @@
+import { formatNumber } from '@mercado-textil/domain/amounts';
 import type { Api, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { otherKind } from '@mercado-textil/domain/listing/terms';
 import { useNavigation } from '@react-navigation/native';
@@ -6,7 +7,7 @@ import { space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
-import { filterOfFields, formatCount } from '../../services/browse/activeFilters';
+import { filterOfFields } from '../../services/browse/activeFilters';
 import { requireAccount } from '../../services/navigation/signInFlow';
 import { changeSearch, endSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
@@ -57,7 +58,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
                         <Button
                             compact
                             variant="secondary"
-                            label={empty.relax(relax.label, browse.count(formatCount(relax.total)))}
+                            label={empty.relax(relax.label, browse.count(formatNumber(relax.total)))}
                             onPress={() => changeSearch(relax.removal)}
                         />
                     )}
@@ -65,7 +66,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
                         <Button
                             compact
                             variant={relax ? 'ghost' : 'secondary'}
-                            label={empty.otherSide(browse.kinds[otherKind(kind)], formatCount(counts.otherKind))}
+                            label={empty.otherSide(browse.kinds[otherKind(kind)], formatNumber(counts.otherKind))}
                             onPress={() => changeSearch({ kind: otherKind(kind) })}
                         />
                     ) : null}

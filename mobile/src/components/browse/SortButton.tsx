@@ -9,7 +9,7 @@ import { IconTile } from './IconTile';
 export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
     const { browse } = useTexts();
     const [open, setOpen] = useState(false);
-    const options = SORTS.map((value) => ({
+    const options = SORTS.filter((value) => value !== 'nearest').map((value) => ({
         value,
         label: browse.sorts[value],
         hint: value === 'newest' ? browse.featuredFirst : undefined,

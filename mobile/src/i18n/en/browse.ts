@@ -14,7 +14,7 @@ export const browse: typeof source = {
     mentions: 'Mentioned in the description',
     end: 'You have seen every listing.',
     sort: 'Sort',
-    sorts: { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' },
+    sorts: { newest: 'Newest', nearest: 'Nearest', price_asc: 'Lowest price', price_desc: 'Highest price' },
     featuredFirst: 'Featured listings come first',
     search: {
         placeholder: 'Search fabric, trims…',

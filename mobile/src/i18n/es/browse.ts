@@ -13,7 +13,7 @@ export const browse = {
     mentions: 'Lo mencionan en la descripción',
     end: 'Ya viste todos los anuncios.',
     sort: 'Ordenar',
-    sorts: { newest: 'Más recientes', price_asc: 'Menor precio', price_desc: 'Mayor precio' },
+    sorts: { newest: 'Más recientes', nearest: 'Más cerca', price_asc: 'Menor precio', price_desc: 'Mayor precio' },
     featuredFirst: 'Los destacados van primero',
     search: {
         placeholder: 'Buscar tela, máquina…',

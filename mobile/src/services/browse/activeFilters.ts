@@ -1,6 +1,5 @@
 import type { Attribute, AttributeValue, Language, SearchFilters } from '@mercado-textil/domain';
-import { formatMoney, formatNumber, perUnit } from '@mercado-textil/domain/amounts';
-import { COUNT_CAP } from '@mercado-textil/domain/api/searchLimits';
+import { formatMoney, perUnit } from '@mercado-textil/domain/amounts';
 import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
 import { ATTRIBUTES, formatAttribute } from '@mercado-textil/domain/listing/attributes';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
@@ -15,8 +14,6 @@ interface ActiveFilter {
     /** The change that removes it. */
     removal: Partial<SearchFilters>;
 }
-
-export const formatCount = (count: number) => `${formatNumber(count)}${count >= COUNT_CAP ? '+' : ''}`;
 
 function priceLabel({ priceMin, priceMax }: SearchFilters, words: Words): string | undefined {
     if (priceMin === undefined) return priceMax === undefined ? undefined : words.upTo(formatMoney(priceMax));

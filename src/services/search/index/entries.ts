@@ -2,13 +2,13 @@ import {
     ATTRIBUTES,
     type Attribute,
     type AttributeValue,
+    CONDITIONS,
     CONDITION_NAMES,
     type Term,
     type Unit,
     foldText,
     formatAttribute,
     readTerms,
-    soundKey,
     stateName,
     termKey,
     tokenize,
@@ -17,28 +17,34 @@ import {
 import type { ListingRow } from '../../listings/listings.tables';
 import { filingOf } from '../vocabulary/filing';
 import { isShortNumber, lexicon } from '../vocabulary/lexicon';
+import { labelsOf } from './labels';
 import {
     LONGEST_START,
-    PLACES,
-    type Place,
-    bandLexeme,
-    boundLexemes,
-    facetLexeme,
+    SPELLING,
+    ZONES,
+    type Zone,
+    facetTerm,
+    filedTerm,
     keysOfTerm,
-    priceBand,
     settingKey,
-    shelfOf,
     startKey,
     useKey,
-    wordLexeme,
-} from './lexemes';
+    wordTerm,
+} from './terms';
+
+/** The columns of a listing that its terms come from. */
+export const SOURCE_COLUMNS = [
+    ...(['kind', 'category', 'subcategory', 'title', 'description', 'attributes'] as const),
+    ...(['unit', 'condition', 'state', 'municipality', 'photos'] as const),
+];
+export type EntrySource = Pick<ListingRow, (typeof SOURCE_COLUMNS)[number]>;
 
 const UNIT_WORDS: Partial<Record<Unit, string>> = { kilo: 'kilo', meter: 'metro' };
 
 /** A poster's misspellings are put right as a searcher's are, so that each finds the other. */
-export const termsOf = (text: string) => readTerms(lexicon.respell(text));
+export const termsIn = (text: string) => readTerms(lexicon.respell(text));
 
-const attributesOf = ({ attributes }: ListingRow) =>
+const attributesOf = ({ attributes }: EntrySource) =>
     ATTRIBUTES.flatMap((attribute) => {
         const value = attributes[attribute.key];
         return value === undefined || value === false ? [] : [{ attribute, value }];
@@ -51,9 +57,9 @@ function attributeText(attribute: Attribute, value: AttributeValue): string {
 }
 
 /** Which of its subcategory's products a listing's title names. */
-export function productsOf({ category, subcategory, title }: ListingRow): string[] {
+export function productsOf({ category, subcategory, title }: EntrySource): string[] {
     const { products } = filingOf(category, subcategory);
-    const subject = termsOf(title).filter((term) => !term.tokens[0]?.purpose);
+    const subject = termsIn(title).filter((term) => !term.tokens[0]?.purpose);
     return subject.map(termKey).filter((key) => products.has(key));
 }
 
@@ -69,11 +75,11 @@ function startsOf(terms: Term[]): string[] {
         .map(startKey);
 }
 
-function keysByPlace(listing: ListingRow, fieldTexts: string[], namesProduct: boolean): Record<Place, string[]> {
+function keysByZone(listing: EntrySource, fieldTexts: string[], namesProduct: boolean): Record<Zone, string[]> {
     const filing = filingOf(listing.category, listing.subcategory);
-    const title = termsOf(listing.title);
+    const title = termsIn(listing.title);
     const subject = title.filter((term) => !term.tokens[0]?.purpose);
-    const fields = fieldTexts.flatMap(termsOf);
+    const fields = fieldTexts.flatMap(termsIn);
     const filed = [...filing.always, ...(namesProduct ? [] : filing.byDefault)];
     const setting = [...filing.setting, ...readTerms(UNIT_WORDS[listing.unit] ?? '').map(termKey)];
     // These count only as a whole: Nuevo León is neither new nor León, and vinipiel is not piel.
@@ -90,16 +96,13 @@ function keysByPlace(listing: ListingRow, fieldTexts: string[], namesProduct: bo
             ...startsOf([...fields, ...filed]),
         ],
         purpose: [...title.flatMap(keysOfTerm), ...startsOf(title)],
-        description: termsOf(listing.description).flatMap(keysOfTerm),
+        description: termsIn(listing.description).flatMap(keysOfTerm),
     };
 }
 
 function attributeFacets(attribute: Attribute, value: AttributeValue): string[] {
-    if (attribute.type === 'number') return boundLexemes(attribute, Number(value));
-    if (attribute.type !== 'text') return [facetLexeme(attribute.key, value)];
-    return termsOf(String(value))
-        .flatMap(keysOfTerm)
-        .map((key) => facetLexeme(attribute.key, key));
+    if (attribute.type !== 'text') return [facetTerm(attribute.key, value)];
+    return ['', ...termsIn(String(value)).flatMap(keysOfTerm)].map((key) => facetTerm(attribute.key, key));
 }
 
 const SHORTEST_WORD = 3;
@@ -111,19 +114,20 @@ function unknownWords(texts: string[]) {
             .join(' ')
             .toLowerCase()
             .match(/\p{L}+|\d+/gu) ?? [];
-    const words = [...new Set(spellings)].flatMap((spelling) => {
-        if (isShortNumber(spelling)) return [{ key: spelling, sound: spelling, spelling }];
+    return [...new Set(spellings)].filter((spelling) => {
+        if (isShortNumber(spelling)) return true;
         const folded = foldText(spelling);
-        const isWord = folded.length >= SHORTEST_WORD && tokenize(folded)[0]?.text === folded;
-        if (!isWord || lexicon.has(folded) || lexicon.soundAlike(folded)) return [];
-        return [{ key: wordKey(folded), sound: soundKey(folded), spelling }];
+        if (folded.length < SHORTEST_WORD || lexicon.has(folded)) return false;
+        return tokenize(folded)[0]?.text === folded && !lexicon.soundAlike(folded);
     });
-    return [...new Map(words.map((word) => [word.key, word])).values()];
 }
 
-/** Everything that search knows of a listing. */
-export function toEntry(listing: ListingRow) {
-    const { price } = listing;
+/** A request for goods that names no condition will take either. */
+const conditionsOf = ({ kind, category, condition }: EntrySource) =>
+    kind === 'request' && category !== 'services' && condition === 'na' ? CONDITIONS : [condition];
+
+/** Everything that a listing is found by. */
+export function toEntry(listing: EntrySource): string[] {
     const attributes = attributesOf(listing);
     const products = productsOf(listing);
     const fieldTexts = [
@@ -132,34 +136,20 @@ export function toEntry(listing: ListingRow) {
         ...attributes.map(({ attribute, value }) => attributeText(attribute, value)),
     ];
 
-    const places = new Map<string, Place>();
-    const keys = keysByPlace(listing, fieldTexts, products.length > 0);
-    for (const place of PLACES) for (const key of keys[place]) if (!places.has(key)) places.set(key, place);
+    const zones = new Map<string, Zone>();
+    const keys = keysByZone(listing, fieldTexts, products.length > 0);
+    for (const zone of ZONES) for (const key of keys[zone]) if (!zones.has(key)) zones.set(key, zone);
 
-    const facets = [
-        ...(['kind', 'category', 'subcategory', 'condition', 'unit', 'state', 'ownerId'] as const).map((field) =>
-            facetLexeme(field, listing[field]),
-        ),
-        ...['', listing.category, listing.subcategory].map((scope) =>
-            bandLexeme(scope, price === null ? null : priceBand(price)),
-        ),
-        ...(listing.photos.length > 0 ? [facetLexeme('photos')] : []),
-        ...(products.length > 0 ? products : ['']).map((product) => facetLexeme('product', product)),
+    const terms = [
+        ...[...zones].map(([key, zone]) => wordTerm(zone, key)),
+        ...(['kind', 'category', 'unit', 'state'] as const).map((field) => facetTerm(field, listing[field])),
+        ...conditionsOf(listing).map((condition) => facetTerm('condition', condition)),
+        filedTerm({ category: listing.category, slug: listing.subcategory }),
+        ...(listing.photos.length > 0 ? [facetTerm('photos')] : []),
+        ...(products.length > 0 ? products : ['']).map((product) => facetTerm('product', product)),
         ...attributes.flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
+        ...labelsOf(listing, new Set(keys.title)),
+        ...unknownWords([listing.title, listing.description, ...fieldTexts]).map((word) => facetTerm(SPELLING, word)),
     ];
-    const shelf = shelfOf(listing.kind, listing.featured);
-    const numbers = attributes.filter(({ attribute }) => attribute.type === 'number');
-
-    return {
-        keys: [...places.keys()],
-        facets,
-        lexemes: [...[...places].map(([key, place]) => wordLexeme(place, key)), ...facets].map(
-            (lexeme) => shelf + lexeme,
-        ),
-        amounts: {
-            ...(price !== null && { price }),
-            ...Object.fromEntries(numbers.map(({ attribute, value }) => [attribute.key, value])),
-        },
-        words: unknownWords([listing.title, listing.description, ...fieldTexts]),
-    };
+    return [...new Set(terms)];
 }

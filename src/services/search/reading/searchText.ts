@@ -4,6 +4,8 @@ import {
     type Term,
     type Token,
     UNIT_WORDS,
+    type Understood,
+    type UnderstoodPart,
     readTerms,
     replaceWords,
     stateName,
@@ -11,23 +13,40 @@ import {
     termKey,
     tokenize,
 } from '@mercado-textil/domain';
-import type { Database } from '../../../config/database';
-import type { Lookup } from '../freshness/grounds';
-import { LONGEST_START, settingKey, startKey, useKey } from '../index/lexemes';
+import { LONGEST_START, settingKey, startKey, useKey } from '../index/terms';
 import { SETTING_KEYS, USE_KEYS } from '../vocabulary/filing';
 import { isShortNumber, keysIn, lexicon, mayBeUnfinished, mayNameModel } from '../vocabulary/lexicon';
-import { NONE_LISTED, findListedNear, findListedWords } from './listedWords';
-import { completionsOf, nearestWord } from './spelling';
+import { completionsOf, nearSounds, nearestWord } from './spelling';
 
-/** One thing that a listing must have: any of these keys. */
-export type Need = string[];
-
-interface SearchText {
-    needs: Need[];
-    /** The text as it was understood, when a word was changed. */
-    corrected?: string;
-    lookups: Lookup[];
+/** One thing that a listing must have. */
+export interface Need {
+    /** The words that ask for it, folded. */
+    text: string;
+    /** A listing meets it by having all the keys of any one of these. */
+    ways: string[][];
+    /** It names the thing that is wanted. */
+    isSubject: boolean;
 }
+
+export interface SearchText {
+    /** A listing must meet all the needs of one side. There are several sides when the text has an "o". */
+    sides: Need[][];
+    /** What a listing must not have. */
+    without: Need[];
+    understood: Understood;
+    parts: UnderstoodPart[];
+    /** The text as it was read, when a word was changed. */
+    corrected?: string;
+}
+
+/** The words that the vocabulary lacks, in the listings that the searcher can see. */
+export interface ListedWords {
+    hasWord(key: string): boolean;
+    wordsStartingWith(start: string): KnownWord[];
+    wordsSounding(sounds: string[]): KnownWord[];
+}
+
+export const hasWords = ({ sides }: SearchText) => sides.some((needs) => needs.length > 0);
 
 // These bound the work that one text can cause.
 const MOST_TERMS = 12;
@@ -53,7 +72,7 @@ export function respell(text: string): string {
     return replaceWords(text, (word) => (isStart(word) ? undefined : lexicon.soundAlike(word)));
 }
 
-const keysOfWord = (word: KnownWord) => readTerms(word.spelling).flatMap(needOf);
+const keysOfWord = (word: KnownWord) => readTerms(word.spelling).flatMap(keysOf);
 
 /** The last number, when it may be the start of a model's. */
 function unfinishedNumber(tokens: Token[]): string | undefined {
@@ -62,14 +81,14 @@ function unfinishedNumber(tokens: Token[]): string | undefined {
     return followsModel && last?.type === 'number' && isShortNumber(last.key) ? last.key : undefined;
 }
 
-function endingKeys(tokens: Token[], listed: KnownWord[]): string[] {
+function endingKeys(tokens: Token[], listed: ListedWords): string[] {
     const number = unfinishedNumber(tokens);
-    if (number) return listed.some(({ key }) => key === number) ? [] : [startKey(number)];
+    if (number) return listed.hasWord(number) ? [] : [startKey(number)];
     const start = unfinishedWord(tokens);
     if (!start) return [];
     return isShort(start)
         ? [startKey(start)]
-        : completionsOf(start, listed).slice(0, MOST_COMPLETIONS).flatMap(keysOfWord);
+        : completionsOf(start, listed.wordsStartingWith(start)).slice(0, MOST_COMPLETIONS).flatMap(keysOfWord);
 }
 
 /** "5 hil" is on its way to "5 hilos", which the number alone already finds. */
@@ -86,7 +105,7 @@ const PHRASE_WORDS = new Set(
         .flatMap((tokens) => (tokens.length > 1 ? tokens.map((token) => token.key) : [])),
 );
 
-export function needOf({ concept, tokens }: Term): Need {
+export function keysOf({ concept, tokens }: Term): string[] {
     const literal = tokens.length === 1 ? tokens.map((token) => token.key) : [];
     return concept ? [concept, ...literal.filter((key) => PHRASE_WORDS.has(key))] : literal;
 }
@@ -96,13 +115,13 @@ const STATE_KEYS = new Set(STATE_CODES.flatMap((code) => readTerms(stateName(cod
 const isInseparable = (term: Term) => STATE_KEYS.has(termKey(term)) || term.tokens[0]?.key === 'maquina';
 
 /** A phrase is met by a synonym, or by all its words wherever they stand: "broche metálico de presión". */
-const needsOfPhrase = (phrase: Term): Need[] =>
+const needsOfPhrase = (phrase: Term): string[][] =>
     isInseparable(phrase)
-        ? [needOf(phrase)]
-        : phrase.tokens.map((token) => [termKey(phrase), token.key, ...readTerms(token.text).flatMap(needOf)]);
+        ? [keysOf(phrase)]
+        : phrase.tokens.map((token) => [termKey(phrase), token.key, ...readTerms(token.text).flatMap(keysOf)]);
 
-/** What a text that is spelled right asks for. `listed` are the words of listings that bear on its last one. */
-export function needsOf(text: string, listed: KnownWord[] = []): Need[] {
+/** What a text that is spelled right asks for. */
+export function needsOf(text: string, listed: ListedWords): Need[] {
     const all = readTerms(text);
     const tokens = all.flatMap((term) => term.tokens);
     const last = all.at(-1);
@@ -115,46 +134,42 @@ export function needsOf(text: string, listed: KnownWord[] = []): Need[] {
     const subject = keys.find((key) => !SETTING_KEYS.includes(key)) ?? SETTING_KEYS.find((key) => keys.includes(key));
     const firstTelling = keys.indexOf(subject ?? '');
 
-    const needs = terms.flatMap((term, at) => {
+    const keysByTerm = terms.map((term, at) => {
         if (term.tokens.length > 1) return needsOfPhrase(term);
         const key = termKey(term);
         const isGeneral = SETTING_KEYS.includes(key);
         const inSetting = isGeneral && key !== subject ? [settingKey(key)] : [];
         const asUse = USE_KEYS.has(key) && at > (isGeneral ? firstTelling : 0) ? [useKey(key)] : [];
-        return [[...needOf(term), ...inSetting, ...asUse, ...(term === last ? endingKeys(tokens, listed) : [])]];
+        return [[...keysOf(term), ...inSetting, ...asUse, ...(term === last ? endingKeys(tokens, listed) : [])]];
     });
-    // The index leaps furthest when it starts from a telling word.
-    const isCommon = (need: Need) => Number(need.some((key) => SETTING_KEYS.includes(key)));
-    return needs.map((need) => [...new Set(need)]).sort((one, other) => isCommon(one) - isCommon(other));
+    return terms.flatMap(({ tokens }, at) =>
+        (keysByTerm[at] ?? []).map((keys, nth, all) => ({
+            text: (all.length > 1 ? tokens.slice(nth, nth + 1) : tokens).map((token) => token.text).join(' '),
+            ways: [...new Set(keys)].map((key) => [key]),
+            isSubject: at === firstTelling,
+        })),
+    );
 }
 
-/** Reads what someone typed. The database is asked only about words that the vocabulary lacks. */
-export async function readSearchText(db: Database, viewer: string | null, typed: string): Promise<SearchText> {
-    if (!typed) return { needs: [], lookups: [] };
+/** Reads what someone typed. */
+export function readSearchText(typed: string | undefined, listed: ListedWords): SearchText {
+    if (!typed) return { sides: [[]], without: [], understood: {}, parts: [] };
     let text = respell(typed);
     const tokens = tokenize(text);
     const unfinished = unfinishedWord(tokens);
     const start = unfinished && !isShort(unfinished) && !endsInHalfUnit(tokens) ? unfinished : undefined;
-    const unknown = tokens.filter(isUnknown).slice(0, MOST_TERMS);
-
-    const asked = [...unknown.map((token) => token.text), unfinishedNumber(tokens) ?? []].flat();
-    const { words: listed, lookups } =
-        asked.length > 0 || start ? await findListedWords(db, viewer, asked, start) : NONE_LISTED;
-
-    const isHalfTyped = (word: string) => word === unfinished && (!start || completionsOf(start, listed).length > 0);
-    const typos = unknown
-        .filter(({ key, text: word }) => !listed.some((known) => known.key === key) && !isHalfTyped(word))
+    const isHalfTyped = (word: string) =>
+        word === unfinished && (!start || completionsOf(start, listed.wordsStartingWith(start)).length > 0);
+    const typos = tokens
+        .filter(isUnknown)
+        .slice(0, MOST_TERMS)
+        .filter(({ key, text: word }) => !listed.hasWord(key) && !isHalfTyped(word))
         .slice(0, MOST_TYPOS)
         .map((token) => token.text);
-    const near = typos.length > 0 ? await findListedNear(db, viewer, typos) : NONE_LISTED;
     if (typos.length > 0) {
-        text = replaceWords(text, (word) =>
-            typos.includes(word) ? nearestWord(word, near.words)?.spelling : undefined,
-        );
+        const near = listed.wordsSounding(typos.flatMap(nearSounds));
+        text = replaceWords(text, (word) => (typos.includes(word) ? nearestWord(word, near)?.spelling : undefined));
     }
-    return {
-        needs: needsOf(text, listed),
-        corrected: text === typed ? undefined : text,
-        lookups: [...lookups, ...near.lookups],
-    };
+    const corrected = text === typed ? undefined : text;
+    return { sides: [needsOf(text, listed)], without: [], understood: {}, parts: [], corrected };
 }

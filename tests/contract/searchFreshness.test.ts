@@ -1,8 +1,11 @@
-import { SORTS } from '@mercado-textil/domain';
+import { SORTS, api } from '@mercado-textil/domain';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { transact } from '../../src/context';
-import { followChanges, trimChanges } from '../../src/services/search/freshness/changes.service';
+import { browse } from '../../src/services/search/browse.service';
+import { readChanges, resetChanges, trimChanges } from '../../src/services/search/sync/changeLog';
+import { followMarket } from '../../src/services/search/sync/replica';
+import { eventually } from '../support/eventually';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -19,62 +22,70 @@ async function scene() {
         cards: (await viewer.get('/listings', { ownerId: seller.id }).expect(200)).body.items,
         total: (await viewer.get('/search/counts', { ownerId: seller.id }).expect(200)).body.total,
     });
-    // The second round files each viewer's reply past the first reading of the changes.
-    for (const viewer of [buyer, server.guest, buyer, server.guest]) expect((await read(viewer)).total).toBe(1);
+    for (const viewer of [buyer, server.guest]) expect((await read(viewer)).total).toBe(1);
     return { seller, buyer, moderator, id, path: `/listings/${id}`, read };
 }
 
 const NOTHING = { cards: [], total: 0 };
-const noteCards = (db, count: number) =>
-    sql`insert into search_changes (listing_id) select gen_random_uuid() from generate_series(1, ${count}::integer)`.execute(
-        db,
-    );
 const setUser = (id: string, columns) => server.db.updateTable('users').set(columns).where('id', '=', id).execute();
 
-/** Changes a price behind the cache's back, which shows whether a reply is reused. */
-const setPriceUnnoted = (id: string, price: number) =>
-    transact(server.context, async ({ db }) => {
-        await sql`set local search.notes_left = '-1'`.execute(db);
-        await db.updateTable('listings').set({ price }).where('id', '=', id).execute();
-    });
+/** Another process on the same database, which catches up only when it is asked something. */
+function otherProcess() {
+    const follower = followMarket(server.context);
+    return async (query) => {
+        const view = { replica: await follower.current(), memberId: null, blockedSellers: [] };
+        const reply = await browse(server.context, view, api.browse.query.parse(query));
+        await follower.finish();
+        return reply.parse();
+    };
+}
 
-it('reuses a guest’s reply for members too, with or without blocks elsewhere', async () => {
-    const [blocker, blocked] = [await server.member(), await server.member()];
-    await blocker.post('/blocks', { userId: blocked.id });
-    const { buyer, id, read } = await scene();
-    await setPriceUnnoted(id, 1);
-    const prices = [];
-    for (const viewer of [server.guest, buyer, await server.member(), blocker, blocked]) {
-        prices.push((await read(viewer)).cards[0].price);
-    }
-    expect(prices).toEqual([80, 80, 80, 80, 80]);
-});
-
-it('keeps a reply through changes to other listings', async () => {
-    const { buyer, id, read } = await scene();
-    await setPriceUnnoted(id, 1);
-    const other = await buyer.publish();
-    await buyer.patch(`/listings/${other.id}`, { price: 5 }).expect(200);
-    await buyer.delete(`/listings/${other.id}`).expect(200);
-    expect((await read()).cards[0].price).toBe(80);
-});
+async function trimAll() {
+    await sql`update search_changes set logged_at = now() - interval '1 day'`.execute(server.db);
+    // A transaction under way in any database of the cluster holds trimming back.
+    await eventually(async () => {
+        await trimChanges(server.context);
+        expect((await sql`select subject from search_changes`.execute(server.db)).rows).toEqual([
+            { subject: 'trimmed' },
+        ]);
+    }, 30_000);
+}
 
 it.each([
-    [
-        'one transaction changes many listings',
-        (db) => sql`select search_may_note() from generate_series(1, 101)`.execute(db),
-    ],
-    ['the process is far behind', (db) => noteCards(db, 1000)],
-    ['old changes are trimmed', (db) => noteCards(db, 5001).then(() => trimChanges(server.context))],
-])('reuses nothing once %s', async (_name, change) => {
-    const { id, read } = await scene();
-    await setPriceUnnoted(id, 1);
-    await change(server.db);
-    expect((await read()).cards[0].price).toBe(1);
-    expect((await sql`select from search_changes`.execute(server.db)).rows.length).toBeLessThan(5000);
+    ['nothing else happens', async () => undefined],
+    ['the change is trimmed from the log', trimAll],
+    ['the log is emptied, as by a restore', () => resetChanges(server.context)],
+])('a process that was paused shows a change when %s', async (_name, meanwhile) => {
+    const { seller, path } = await scene();
+    const ask = otherProcess();
+    expect((await ask({ ownerId: seller.id, priceMin: 80 })).items).toHaveLength(1);
+    await seller.patch(path, { price: 1 }).expect(200);
+    await meanwhile();
+    expect((await ask({ ownerId: seller.id, priceMax: 1 })).items).toMatchObject([{ price: 1 }]);
 });
 
-it('hides a blocked seller from a member with more blocks than a request carries', async () => {
+it('does not load everything again for a trim of changes that it has read', async () => {
+    await scene();
+    await trimAll();
+    const [checkpoint] = await readChanges(server.db);
+    await (await server.member()).publish();
+    expect((await readChanges(server.db, checkpoint))[1]).toEqual({ listing: [expect.any(String)] });
+});
+
+it('starts from stored entries, and works out again those that are lost or of another vocabulary', async () => {
+    const { seller, id } = await scene();
+    const entry = server.db.updateTable('searchEntries').where('listingId', '=', id);
+    const found = async (q) => (await otherProcess()({ ownerId: seller.id, q })).items.length;
+    await server.db.deleteFrom('searchEntries').execute();
+    expect(await found('denim')).toBe(1);
+
+    await entry.set({ terms: sql`replace(terms, '0=mezclilla', '0=lona')` }).execute();
+    expect([await found('denim'), await found('lona')]).toEqual([0, 1]);
+    await entry.set({ stamp: 0 }).execute();
+    expect([await found('denim'), await found('lona')]).toEqual([1, 0]);
+});
+
+it('hides a blocked seller from a member with many blocks', async () => {
     const { seller, buyer, read } = await scene();
     for (let made = 0; made < 55; made++) await buyer.post('/blocks', { userId: (await server.member()).id });
     expect((await read(buyer)).cards).toHaveLength(1);
@@ -82,7 +93,7 @@ it('hides a blocked seller from a member with more blocks than a request carries
     expect(await read(buyer)).toEqual(NOTHING);
 });
 
-it('is never stale while other readers keep it full', async () => {
+it('is never stale while others are reading', async () => {
     const { seller, path, read } = await scene();
     let reading = true;
     const readers = [1, 2, 3].map(async () => {
@@ -117,6 +128,7 @@ it.each([
     [{ price: 70 }, ({ seller, path }) => seller.patch(path, { price: 70 }).expect(200)],
     [{ quantityLeft: 30 }, ({ seller, path }) => seller.post(`${path}/sales`, { quantity: 20 }).expect(201)],
     [{ verified: true }, ({ seller }) => setUser(seller.id, { verified: 'verified' })],
+    [{ businessName: 'Telas Ana' }, ({ seller }) => seller.patch('/me', { businessName: 'Telas Ana' }).expect(200)],
     [{ title: 'Mezclilla nueva' }, ({ seller }) => seller.publish({ title: 'Mezclilla nueva' })],
 ])('the next reply shows %j', async (expected, change) => {
     const given = await scene();
@@ -124,7 +136,7 @@ it.each([
     expect((await given.read()).cards[0]).toMatchObject(expected);
 });
 
-it('keeps the replies of members with blocks apart, both ways', async () => {
+it('follows blocks as they come and go, both ways', async () => {
     const { seller, buyer, read } = await scene();
     const other = await server.member();
     await other.post('/blocks', { userId: (await server.member()).id });
@@ -141,7 +153,7 @@ it('keeps the replies of members with blocks apart, both ways', async () => {
     }
 });
 
-it('does not lend a suggestion that only a blocked seller’s listing supplies', async () => {
+it('does not give a suggestion that only a blocked seller’s listing supplies', async () => {
     const { seller, buyer } = await scene();
     await seller.publish({ title: 'Mezclilla Quilmarosa' });
     await buyer.post('/blocks', { userId: seller.id });
@@ -152,36 +164,19 @@ it('does not lend a suggestion that only a blocked seller’s listing supplies',
     expect(suggested).toEqual([['quilmarosa'], ['quilmarosa'], []]);
 });
 
-it('keeps languages and encodings apart', async () => {
-    const ask = (language: string, encoding: string) =>
-        server.guest.get('/categories').set({ 'Accept-Language': language, 'Accept-Encoding': encoding });
-    const [first, again, plain, english] = [
-        await ask('es', 'gzip'),
-        await ask('es', 'gzip'),
-        await ask('es', 'identity'),
-        await ask('en', 'gzip'),
-    ];
-    expect([again, plain].map(({ headers }) => headers['content-encoding'])).toEqual(['gzip', undefined]);
-    expect([again.body, plain.body]).toEqual([first.body, first.body]);
-    expect(english.body).not.toEqual(first.body);
-});
-
-it('checks the token before it reuses a reply', async () => {
+it('refuses the token of a session that has ended since its last search', async () => {
     const { seller, buyer } = await scene();
     await server.db.deleteFrom('sessions').where('userId', '=', buyer.id).execute();
     await buyer.get('/listings', { ownerId: seller.id }).expect(401);
 });
 
-it('is not emptied by views, favorites and contacts', async () => {
+it('logs no views, favorites or contacts', async () => {
     const { buyer, id } = await scene();
     await server.settle();
-    const changes = followChanges(server.db);
-    await changes.catchUp();
-    const before = changes.position();
+    const [checkpoint] = await readChanges(server.db);
     for (const type of ['view', 'contact_whatsapp']) await buyer.post('/events', { listingId: id, type }).expect(200);
     expect((await buyer.put(`/favorites/${id}`)).ok).toBe(true);
-    await changes.catchUp();
-    expect(changes.since(before)).toEqual([]);
+    expect((await readChanges(server.db, checkpoint))[1]).toEqual({});
 });
 
 // The embedded database has one connection, so its commits cannot overtake each other.
@@ -198,17 +193,12 @@ onPostgres('lets a poster overtake a slow commit, and then shows that commit too
 // "Zarvinta" is no known word, so how it and its typos are read depends on the listings of the moment.
 const TEXTS = ['Lona cruda', 'Forro para lona', 'Forro Zarvinta', 'Lona Zarvintos 87', 'Forro liso'];
 const SEARCHES = [
-    ...[undefined, 'lona', 'forro', 'zarvinta', 'zarvnita', 'zarv'].flatMap((q) =>
-        SORTS.map((sort) => ['/listings', { q, sort, limit: 2, states: 'ZAC' }]),
-    ),
-    ['/listings', { states: 'ZAC', priceMax: 50, limit: 2 }],
-    ['/listings', { states: 'ZAC', verified: true }],
-    ...['lona', 'zarvnita'].map((q) => ['/search/counts', { q, states: 'ZAC', priceMax: 50 }]),
-    ['/search/suggestions', { q: 'zarv' }],
-    ['/categories', {}],
-];
+    ...[undefined, 'lona', 'forro', 'zarvinta', 'zarvnita', 'zarv'].flatMap((q) => SORTS.map((sort) => ({ q, sort }))),
+    { priceMax: 50 },
+    { verified: true },
+].map((search) => ({ ...search, states: 'ZAC', near: 'PUE:Tehuacán', limit: 2 }));
 
-it('gives the reply that it would compute, whatever has happened since', async () => {
+it('gives the replies of a process that has just started, whatever has happened since its own start', async () => {
     const members = [await server.member(), await server.member(), await server.member()];
     const fields = fc.record({
         title: fc.constantFrom(...TEXTS),
@@ -226,20 +216,17 @@ it('gives the reply that it would compute, whatever has happened since', async (
         pause: ({ listing }) => edit(listing, { status: 'paused' }),
         resume: ({ listing }) => edit(listing, { status: 'active' }),
         sell: ({ listing }) => listing.owner.post(`/listings/${listing.id}/sales`, { quantity: 25 }),
-        block: ({ owner }) => members[0].post('/blocks', { userId: owner.id }),
-        unblock: ({ owner }) => members[0].delete(`/blocks/${owner.id}`),
+        verify: ({ owner, fields }) => setUser(owner.id, { verified: fields.featured ? 'verified' : 'none' }),
     };
-    const steps = fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...Object.keys(moves), 'post'), fc.nat(), fields)), 36);
+    const steps = fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...Object.keys(moves), 'post'), fc.nat(), fields)), 24);
 
     for (const [at, [move, pick, fields]] of steps.entries()) {
         const given = { owner: members[pick % 3], listing: listings[pick % listings.length], fields };
         await moves[at < 4 ? 'post' : move](given);
-        const viewer = at % 2 ? members[0] : server.guest;
-        await Promise.all(
-            SEARCHES.map(async ([path, query]) => {
-                const [kept, computed] = [await viewer.get(path, query), await viewer.get(path, { ...query, at })];
-                expect([move, path, query, kept.status, kept.body]).toEqual([move, path, query, 200, computed.body]);
-            }),
-        );
+        const ask = otherProcess();
+        for (const search of SEARCHES) {
+            const { body } = await server.guest.get('/listings', search).expect(200);
+            expect([move, search, body.items]).toEqual([move, search, (await ask(search)).items]);
+        }
     }
 });

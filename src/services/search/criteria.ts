@@ -1,0 +1,135 @@
+import {
+    ATTRIBUTES,
+    type Attribute,
+    type AttributeValue,
+    type Point,
+    SUBCATEGORIES,
+    type SearchFilters,
+    type StateCode,
+    type Understood,
+    locate,
+} from '@mercado-textil/domain';
+import type { Context } from '../../context';
+import { Failure } from '../../failure';
+import { termsIn } from './index/entries';
+import { type Query, allOf, anyOf, not } from './index/query';
+import type { SearchIndex } from './index/searchIndex';
+import { VERIFIED, ZONES, type Zone, facetTerm, filedTerm, sellerTerm, wordTerm } from './index/terms';
+import { type Need, type SearchText, keysOf } from './reading/searchText';
+
+// A search as a query of the index. Browse, counts and saved searches all ask in these terms.
+
+type Filters = Partial<SearchFilters>;
+
+const keyIn = (zones: readonly Zone[]) => (key: string) => zones.map((zone) => wordTerm(zone, key));
+
+export const meets = ({ ways }: Pick<Need, 'ways'>, zones: readonly Zone[]): Query =>
+    anyOf(
+        ways.flatMap((keys): Query[] =>
+            keys.length === 1 ? keys.flatMap(keyIn(zones)) : [allOf(keys.map(keyIn(zones)).map(anyOf))],
+        ),
+    );
+
+export const meetsAll = (needs: Need[], zones: readonly Zone[]) => allOf(needs.map((need) => meets(need, zones)));
+
+/** A word after "sin" rules a listing out unless it stands only in the description, which may well compare or deny. */
+export const lacks = (need: Need) => not(meets(need, ['title', 'fields']));
+
+export const wordsQuery = ({ sides, without }: SearchText): Query =>
+    allOf([anyOf(sides.map((needs) => meetsAll(needs, ZONES))), ...without.map(lacks)]);
+
+/** The title answers for a color, and for a brand that the seller did not give. "Para Juki" counts only for a part. */
+function textAttributeQuery(field: string, keys: string[]): Query {
+    const stated = keys.map((key) => facetTerm(field, key));
+    const inTitle = keys.flatMap(keyIn(['title']));
+    if (field === 'color') return anyOf([...stated, ...inTitle]);
+    if (field !== 'brand') return anyOf(stated);
+    const asPurpose = allOf([anyOf(keys.flatMap(keyIn(['purpose']))), facetTerm('role', 'part')]);
+    return anyOf([...stated, allOf([anyOf([...inTitle, asPurpose]), not(facetTerm('brand'))])]);
+}
+
+function attributeQuery(attribute: Attribute, value: AttributeValue): Query {
+    const { key: field } = attribute;
+    if (attribute.type === 'number') return { field, [attribute.filter === 'atLeast' ? 'min' : 'max']: Number(value) };
+    if (attribute.type !== 'text') return facetTerm(field, value);
+    return allOf(termsIn(String(value)).map((term) => textAttributeQuery(field, keysOf(term))));
+}
+
+/** The terms that a listing must have, all of them. */
+export function requiredTerms({ ownerId, category, subcategory, unit, condition, withPhotos, kind }: Filters) {
+    return [
+        ownerId && sellerTerm(ownerId),
+        category && (subcategory ? filedTerm({ category, slug: subcategory }) : facetTerm('category', category)),
+        unit && facetTerm('unit', unit),
+        condition !== 'any' && condition && facetTerm('condition', condition),
+        withPhotos && facetTerm('photos'),
+        kind && facetTerm('kind', kind),
+    ].filter((term) => typeof term === 'string');
+}
+
+/** The filters that bitmaps answer. */
+export function facetsQuery(filters: Filters): Query {
+    const { category, subcategory, states, verified } = filters;
+    const parts: Query[] = requiredTerms(filters);
+    if (subcategory && !category) {
+        parts.push(anyOf(SUBCATEGORIES.filter(({ slug }) => slug === subcategory).map(filedTerm)));
+    }
+    if (states?.length) parts.push(anyOf(states.map((state) => facetTerm('state', state))));
+    if (verified) parts.push(VERIFIED);
+    for (const attribute of ATTRIBUTES) {
+        const value = filters[attribute.key];
+        if (value !== undefined && value !== false) parts.push(attributeQuery(attribute, value));
+    }
+    return allOf(parts);
+}
+
+export function pointOf(near: string | undefined): Point | undefined {
+    return near === undefined ? undefined : locate(near.slice(0, 3) as StateCode, near.slice(4));
+}
+
+/** The filters that look at each listing, and so come last. */
+function rangesQuery(index: SearchIndex, { priceMin, priceMax, near, radiusKm }: Filters): Query {
+    const parts: Query[] = [];
+    if ((priceMin ?? priceMax) !== undefined) parts.push({ measure: index.price, min: priceMin, max: priceMax });
+    const origin = radiusKm === undefined ? undefined : pointOf(near);
+    if (origin) parts.push({ measure: index.distanceFrom(origin), max: radiusKm });
+    return allOf(parts);
+}
+
+/** A minimum order counts in its listing's unit, so it says nothing of an amount in another. */
+function acceptsOrder({ quantity, unit }: Understood): Query {
+    if (quantity === undefined) return allOf([]);
+    const asksMore = { field: 'minimumOrder', min: quantity + Number.EPSILON * quantity };
+    return not(allOf([asksMore, facetTerm('unit', unit ?? 'piece')]));
+}
+
+/** Both the filters and those that were read from the words. */
+export function filtersQuery(index: SearchIndex, filters: Filters, { understood }: SearchText): Query {
+    const { unit, ...read } = understood;
+    return allOf([
+        facetsQuery(filters),
+        facetsQuery(read),
+        acceptsOrder(understood),
+        rangesQuery(index, filters),
+        rangesQuery(index, read),
+    ]);
+}
+
+export const searchQuery = (index: SearchIndex, filters: Filters, text: SearchText): Query =>
+    allOf([wordsQuery(text), filtersQuery(index, filters, text)]);
+
+/** Fills in a member's own place where a search needs one, and refuses a search whose place cannot be found. */
+export async function withOrigin<Search extends Filters>({ db }: Context, memberId: string | null, search: Search) {
+    if (search.radiusKm === undefined && search.sort !== 'nearest') return search;
+    let { near } = search;
+    if (!near && memberId) {
+        const own = await db
+            .selectFrom('users')
+            .select(['state', 'municipality'])
+            .where('id', '=', memberId)
+            .executeTakeFirst();
+        if (own?.state) near = `${own.state}:${own.municipality}`;
+    }
+    if (!pointOf(near)) throw new Failure('place_needed', { field: 'near' });
+    return { ...search, near };
+}

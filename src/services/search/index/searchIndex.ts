@@ -1,0 +1,146 @@
+import { ATTRIBUTES, type Point, type StateCode, distanceKm, foldText, locate } from '@mercado-textil/domain';
+import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
+import { IdTable } from './idTable';
+import { Postings, lastingBitmap } from './postings';
+import { Spellings } from './spellings';
+import { FEATURED, LABEL_FIELDS, SPELLING, VERIFIED, sellerTerm } from './terms';
+
+/** What the index takes from a listing that guests can browse. */
+export interface IndexedListing {
+    id: string;
+    ownerId: string;
+    businessName: string;
+    verified: boolean;
+    featured: boolean;
+    price: number | null;
+    state: StateCode;
+    municipality: string;
+    /** In milliseconds. */
+    postedAt: number;
+    terms: string[];
+    /** Changes whenever the terms may have. */
+    stamp: number;
+}
+
+interface Seller {
+    id: string;
+    businessName: string;
+    /** The name's folded words, each after a space. */
+    words: string;
+}
+
+/** A number that each listing has, or NaN where it is unknown. */
+export type Measure = (doc: number) => number;
+
+/** The fields whose values a search goes through. */
+const LISTED_FIELDS = [
+    ...Object.values(LABEL_FIELDS),
+    ...ATTRIBUTES.filter(({ type }) => type === 'number').map(({ key }) => key),
+];
+
+export const nameWords = (name: string) => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).map((word) => ` ${word}`);
+
+/**
+ * The listings, each under a number called its doc, which indexes the arrays here. Numbers follow the order of arrival.
+ * A listing whose terms change takes a new number, and its old one is no longer browsable.
+ */
+export class SearchIndex {
+    readonly ids = new IdTable();
+    readonly browsable = lastingBitmap();
+    readonly postings = new Postings((term) => this.#noteTerm(term));
+    readonly spellings = new Spellings();
+    readonly sellers = new Map<string, Seller>();
+
+    readonly postedAt: number[] = [];
+    /** The latest `postedAt` up to each number, which tells a search by age when it can stop. */
+    readonly latestUpTo: number[] = [];
+    readonly #sellerOf: Seller[] = [];
+    readonly #prices: number[] = [];
+    readonly #stamps: number[] = [];
+    readonly #placeOf: number[] = [];
+
+    readonly #values = new Map<string, string[]>(LISTED_FIELDS.map((field) => [field, []]));
+    readonly #placeNumbers = new Map<string, number>();
+    readonly #points: (Point | undefined)[] = [];
+
+    /** Adds a listing, or brings up to date one that `hide` has just taken out. */
+    put(listing: IndexedListing): void {
+        const known = this.ids.find(listing.id);
+        const isSame =
+            known !== undefined && this.#stamps[known] === listing.stamp && this.postedAt[known] === listing.postedAt;
+        const doc = isSame ? known : this.#append(listing);
+        this.#prices[doc] = listing.price ?? NaN;
+        this.#sellerOf[doc] = this.#noteSeller(listing);
+        this.postings.toggle(FEATURED, doc, listing.featured);
+        this.postings.toggle(VERIFIED, doc, listing.verified);
+        this.browsable.add(doc);
+    }
+
+    /** Takes out the listings whose ids start like this, and gives their numbers. */
+    hide(idPrefix: string): number[] {
+        const docs = this.ids.withPrefix(idPrefix);
+        for (const doc of docs) this.browsable.delete(doc);
+        return docs;
+    }
+
+    /** Those of `docs` that were posted by then. */
+    postedBy(time: number, docs: Bitmap): Bitmap {
+        const later = [];
+        for (let doc = this.ids.size - 1; (this.latestUpTo[doc] ?? time) > time; doc--) {
+            if ((this.postedAt[doc] as number) > time) later.push(doc);
+        }
+        return Bitmap.andNot(docs, new Bitmap(later));
+    }
+
+    ownerOf = (doc: number) => (this.#sellerOf[doc] as Seller).id;
+
+    valuesOf = (field: string) => this.#values.get(field) ?? [];
+
+    readonly price: Measure = (doc) => this.#prices[doc] as number;
+
+    /** Whole kilometers from a point. */
+    distanceFrom(origin: Point): Measure {
+        const [placeOf, points] = [this.#placeOf, this.#points];
+        const known = new Float32Array(points.length).fill(-1);
+        return (doc) => {
+            const place = placeOf[doc] as number;
+            if (known[place] === -1) {
+                const point = points[place];
+                known[place] = point ? Math.round(distanceKm(origin, point)) : NaN;
+            }
+            return known[place] as number;
+        };
+    }
+
+    #append({ id, ownerId, postedAt, stamp, terms, state, municipality }: IndexedListing): number {
+        const doc = this.ids.add(id);
+        this.postedAt.push(postedAt);
+        this.latestUpTo.push(Math.max(postedAt, this.latestUpTo.at(-1) ?? postedAt));
+        this.#stamps.push(stamp);
+        this.#placeOf.push(this.#placeNumber(state, municipality));
+        this.postings.add(sellerTerm(ownerId), doc);
+        for (const term of terms) this.postings.add(term, doc);
+        return doc;
+    }
+
+    #noteSeller({ ownerId: id, businessName }: IndexedListing): Seller {
+        let seller = this.sellers.get(id);
+        if (!seller) this.sellers.set(id, (seller = { id, businessName: '', words: '' }));
+        if (seller.businessName === businessName) return seller;
+        return Object.assign(seller, { businessName, words: nameWords(businessName).join('') });
+    }
+
+    #placeNumber(state: StateCode, municipality: string): number {
+        const name = state + municipality;
+        let place = this.#placeNumbers.get(name);
+        if (place === undefined)
+            this.#placeNumbers.set(name, (place = this.#points.push(locate(state, municipality)) - 1));
+        return place;
+    }
+
+    #noteTerm(term: string): void {
+        const [, field = '', value = ''] = /^(\w+):(.+)/.exec(term) ?? [];
+        if (field === SPELLING) this.spellings.add(value);
+        else this.#values.get(field)?.push(value);
+    }
+}

@@ -1,0 +1,88 @@
+import { type Refinement, SUBCATEGORIES, type SearchFilters, termKey } from '@mercado-textil/domain';
+import type { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
+import { facetsQuery } from './criteria';
+import type { Finder } from './finder';
+import { termsIn } from './index/entries';
+import { chunksOf } from './index/query';
+import { LABEL_FIELDS, facetTerm, filedTerm } from './index/terms';
+
+const MOST_SUBCATEGORIES = 12;
+const MOST_LABELS = 8;
+const PRICE_SAMPLES = 100;
+
+const mostFirst = (one: { count: number }, other: { count: number }) => other.count - one.count;
+
+function bySubcategory(finder: Finder, docs: Bitmap): Refinement[] {
+    return SUBCATEGORIES.map(({ category, slug }) => ({
+        facet: 'subcategory' as const,
+        filters: { category, subcategory: slug },
+        count: finder.count(filedTerm({ category, slug }), docs),
+    }))
+        .sort(mostFirst)
+        .slice(0, MOST_SUBCATEGORIES);
+}
+
+/** The commonest names, each counted by the filter itself, which also finds its other spellings and longer names. */
+function byLabel(finder: Finder, docs: Bitmap, facet: 'brand' | 'color'): Refinement[] {
+    const field = LABEL_FIELDS[facet];
+    const commonest = finder.index
+        .valuesOf(field)
+        .map((name) => ({ name, count: finder.count(facetTerm(field, name), docs) }))
+        .filter(({ count }) => count > 0)
+        .sort((one, other) => mostFirst(one, other) || one.name.localeCompare(other.name))
+        .slice(0, MOST_LABELS);
+    const meanings = commonest.map(({ name }) => termsIn(name).map(termKey).join());
+    return commonest
+        .filter((_, at) => meanings[at] && meanings.indexOf(meanings[at]) === at)
+        .map(({ name }) => ({ [facet]: name }))
+        .map((filters) => ({ facet, filters, count: finder.select(facetsQuery(filters), docs).size }))
+        .sort(mostFirst);
+}
+
+/** Up to a price as people say it: 87 is 90, and 7,300 is 7,500. */
+function roundUp(price: number): number {
+    const step = Math.max(1, 10 ** Math.floor(Math.log10(price)) / 2);
+    return Math.ceil(price / step) * step;
+}
+
+/** Round prices under which about a quarter, a half and three quarters of the listings lie. */
+function byPrice({ index: { price } }: Finder, docs: Bitmap): Refinement[] {
+    const samples = Math.min(PRICE_SAMPLES, docs.size);
+    const prices = Array.from({ length: samples }, (_, at) =>
+        price(docs.select(Math.floor((at * docs.size) / samples))),
+    )
+        .filter((amount) => amount > 0)
+        .sort((one, other) => one - other);
+    if (prices.length === 0) return [];
+    const quartile = (nth: number) => roundUp(prices[Math.floor(((prices.length - 1) * nth) / 4)] as number);
+    const [low, middle, high] = [quartile(1), quartile(2), quartile(3)];
+
+    let [underLow, underMiddle, underHigh] = [0, 0, 0];
+    for (const chunk of chunksOf(docs)) {
+        for (let at = 0; at < chunk.length; at++) {
+            const amount = price(chunk[at] as number);
+            underLow += Number(amount <= low);
+            underMiddle += Number(amount <= middle);
+            underHigh += Number(amount <= high);
+        }
+    }
+    const counts = new Map([
+        [low, underLow],
+        [middle, underMiddle],
+        [high, underHigh],
+    ]);
+    return [...counts]
+        .filter(([, count]) => count < docs.size)
+        .map(([priceMax, count]) => ({ facet: 'price', filters: { priceMax }, count }));
+}
+
+/** Ways to narrow the listings that a search found, for each facet that it does not filter by yet. */
+export function refinementsOf(finder: Finder, docs: Bitmap, filters: SearchFilters): Refinement[] {
+    if (docs.isEmpty) return [];
+    return [
+        ...(filters.subcategory ? [] : bySubcategory(finder, docs)),
+        ...(filters.brand ? [] : byLabel(finder, docs, 'brand')),
+        ...(filters.color ? [] : byLabel(finder, docs, 'color')),
+        ...(filters.priceMax === undefined ? byPrice(finder, docs) : []),
+    ].filter(({ count }) => count > 0);
+}

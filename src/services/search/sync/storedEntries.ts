@@ -1,0 +1,92 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../../../config/database';
+import { isBrowsable } from '../../listings/visibility';
+import { FIRST_ID } from '../../paging';
+import { type EntrySource, SOURCE_COLUMNS, toEntry } from '../index/entries';
+import type { IndexedListing } from '../index/searchIndex';
+import { vocabularyVersion } from '../index/version';
+
+// Working out a listing's terms takes far longer than reading them, so search_entries keeps them for the next start. An
+// entry counts only while its stamp, a hash of the listing's texts and the vocabulary, is still the listing's.
+
+const SEPARATOR = '\t';
+const LOAD_BATCH = 2000;
+
+type Row = Omit<IndexedListing, 'terms'> & ({ terms: string; source: null } | { terms: null; source: EntrySource });
+
+export interface StoredListing extends IndexedListing {
+    /** Its terms were worked out just now, and are not stored yet. */
+    isNew: boolean;
+}
+
+const sourceOf = (column: string) => sql.ref(`listings.${column}`);
+
+/** The browsable ones among some rows of `listings`. */
+async function readRows(db: Database, listings: RawBuilder<unknown>): Promise<Row[]> {
+    const source = sql.join(SOURCE_COLUMNS.flatMap((column) => [sql.lit(column), sourceOf(column)]));
+    const { rows } = await sql<Row>`
+        select listings.id, owner_id, seller.*, featured, price, state, municipality, stamped.stamp, entry.terms,
+            date_part('epoch', created_at) * 1000 as posted_at,
+            case when entry.terms is null then jsonb_build_object(${source}) end as source
+        from (${listings}) listings
+        cross join lateral (
+            select coalesce(business_name, '') as business_name, verified = 'verified' as verified
+            from users where users.id = owner_id offset 0) seller
+        cross join lateral (
+            select hashtextextended(row(${sql.join(SOURCE_COLUMNS.map(sourceOf))})::text, ${vocabularyVersion()}) >> 11 as stamp
+            offset 0) stamped
+        left join lateral (
+            select terms from search_entries where listing_id = listings.id and stamp = stamped.stamp offset 0) entry on true
+        order by created_at, listings.id`.execute(db);
+    return rows;
+}
+
+function toListing(row: Row): StoredListing {
+    const terms = row.terms === null ? toEntry(row.source) : row.terms.split(SEPARATOR);
+    return { ...row, postedAt: Math.round(row.postedAt), terms, isNew: row.terms === null };
+}
+
+/** The browsable listings whose ids start with any of these. */
+export async function readListings(db: Database, idPrefixes: string[]): Promise<StoredListing[]> {
+    const listings = sql`
+        select listings.* from unnest(${idPrefixes}::text[]) prefix, lateral (
+            select * from listings
+            where id between rpad(prefix, 32, '0')::uuid and rpad(prefix, 32, 'f')::uuid and ${isBrowsable(null)} offset 0
+        ) listings`;
+    return (await readRows(db, listings)).map(toListing);
+}
+
+/** Every browsable listing, oldest first. The database reads the next batch while this one is used. */
+export async function* allListings(db: Database): AsyncGenerator<StoredListing[]> {
+    const readAfter = (postedAt: number, id: string) => {
+        const listings = sql`
+            select * from listings
+            where (created_at, id) > (${new Date(Math.round(postedAt))}, ${id}) and (${isBrowsable(null)}) is true
+            order by created_at, id limit ${LOAD_BATCH}`;
+        return readRows(db, listings);
+    };
+    let rows = await readAfter(0, FIRST_ID);
+    for (let last = rows.at(-1); last; last = rows.at(-1)) {
+        const next = readAfter(last.postedAt, last.id);
+        // A failure is thrown below, where it is awaited.
+        next.catch(() => undefined);
+        await new Promise(setImmediate);
+        yield rows.map(toListing);
+        rows = await next;
+    }
+}
+
+/** Skips a listing that someone is changing or deleting, since that change will have it read again. */
+export async function storeEntries(db: Database, listings: StoredListing[]): Promise<void> {
+    const entries = listings
+        .filter(({ isNew }) => isNew)
+        .map(({ id, stamp, terms }) => ({ id, stamp, terms: terms.join(SEPARATOR) }));
+    if (entries.length === 0) return;
+    await sql`
+        insert into search_entries
+        select entry.* from json_to_recordset(${JSON.stringify(entries)}::text::json) as entry (id uuid, stamp bigint, terms text),
+            lateral (select from listings where listings.id = entry.id for key share skip locked) listing
+        order by entry.id
+        on conflict (listing_id) do update set stamp = excluded.stamp, terms = excluded.terms
+            where search_entries.stamp <> excluded.stamp`.execute(db);
+}
