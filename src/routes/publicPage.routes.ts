@@ -2,7 +2,8 @@ import { publicListingPath } from '@mercado-textil/domain';
 import type { Router } from 'express';
 import type { Context } from '../context';
 import { showListingPage } from '../controllers/publicPage.controller';
+import { limitReads } from '../middleware/rateLimit.middleware';
 
 export function mountPublicPages(router: Router, context: Context): void {
-    router.get(publicListingPath(':id'), showListingPage(context));
+    router.get(publicListingPath(':id'), limitReads(context), showListingPage(context));
 }

@@ -2,22 +2,33 @@ import { PHOTO_LIMITS } from '@mercado-textil/domain/listing/terms';
 import type { PhotoProblem } from '../constants/photoProblems';
 import { currentTexts } from '../i18n';
 import type { UploadFile } from './filePart';
-import { inspectPicture } from './photos/inspectPicture';
+import { inspectPicture, isHeic } from './photos/inspectPicture';
 import { photoDevice } from './photos/photoDevice';
 import type { Original, PhotoSource } from './photos/types';
 
 export type { PhotoSource };
 
+/** Above the 200 megapixels of the largest phone cameras. The server's limits apply only to the shrunk copy. */
+const ORIGINAL_LIMITS = { bytes: 100 * 1024 * 1024, pixels: 210_000_000 };
+
+const exceeds = (original: Original, limits: typeof ORIGINAL_LIMITS) =>
+    original.bytes > limits.bytes || original.pixels > limits.pixels;
+
 /** Checks a chosen file and shrinks it to an upright JPEG. */
 export async function preparePhoto(original: Original): Promise<{ uri: string } | { problem: PhotoProblem }> {
-    if (original.bytes > PHOTO_LIMITS.bytes || original.pixels > PHOTO_LIMITS.pixels) return { problem: 'tooLarge' };
-    const verdict = await photoDevice.read(original.uri).then(inspectPicture, () => 'cutShort');
+    if (exceeds(original, ORIGINAL_LIMITS)) return { problem: 'tooLarge' };
+    const bytes = await photoDevice.read(original.uri).catch(() => undefined);
+    if (!bytes) return { problem: 'damaged' };
+    const [verdict, serverConverts] = [inspectPicture(bytes), isHeic(bytes)];
     if (verdict === 'cutShort') return { problem: 'damaged' };
-    // Another format, as an iPhone's HEIC, is taken if the device can decode it.
-    return photoDevice.shrink(original.uri).then(
-        (uri) => ({ uri }),
-        () => ({ problem: verdict === 'whole' ? 'damaged' : 'notPicture' }),
-    );
+    try {
+        return { uri: await photoDevice.shrink(original.uri) };
+    } catch {
+        if (exceeds(original, PHOTO_LIMITS)) return { problem: 'tooLarge' };
+        // Most browsers, and Android before 9, cannot decode HEIC, so it goes to the server as it is.
+        if (serverConverts) return { uri: original.uri };
+        return { problem: verdict === 'whole' ? 'damaged' : 'notPicture' };
+    }
 }
 
 /** A `message` is in the user's language and fit to show. After `denied`, also offer `Linking.openSettings()`. */

@@ -1,4 +1,6 @@
+import { previewOf } from '@mercado-textil/domain/listing/terms';
 import { useEffect, useState } from 'react';
+import { Image } from 'react-native';
 import { openPhoto, useTransfers } from '../../services/posting/uploads';
 import type { DraftPhoto } from '../../stores/draftSchema';
 
@@ -10,6 +12,17 @@ export function usePhotoUri(photo: DraftPhoto | undefined): string | null {
         if (keptId) void openPhoto(keptId).then(() => setSoughtId(keptId));
     }, [keptId]);
     const kept = useTransfers((transfers) => (keptId ? transfers[keptId]?.uri : undefined));
+    // A HEIC that this device cannot decode is kept as it came.
+    const [undrawable, setUndrawable] = useState<string>();
+    useEffect(() => {
+        if (kept)
+            Image.getSize(
+                kept,
+                () => undefined,
+                () => setUndrawable(kept),
+            );
+    }, [kept]);
+    if (kept && kept === undrawable) return photo?.url ? previewOf(photo.url) : null;
     const stillLooking = keptId !== undefined && keptId !== soughtId;
     return kept ?? (stillLooking ? null : (photo?.url ?? null));
 }

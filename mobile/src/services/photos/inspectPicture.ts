@@ -21,6 +21,9 @@ function jpegIsWhole(bytes: Uint8Array): boolean {
     return hasAfter(bytes, at, String.fromCharCode(JPEG.marker, JPEG.end));
 }
 
+export const isHeic = (bytes: Uint8Array) =>
+    spells(bytes, 4, 'ftyp') && ['heic', 'heix', 'mif1'].some((brand) => spells(bytes, 8, brand));
+
 /** Decoders fill the missing part of a half-downloaded picture with grey and say nothing, so the bytes are checked. */
 export function inspectPicture(bytes: Uint8Array): 'whole' | 'cutShort' | 'otherFormat' {
     const verdict = (whole: boolean) => (whole ? 'whole' : 'cutShort');
