@@ -1,7 +1,10 @@
+const { presets } = require('./babel.config');
+
 const babelOptions = (platform) => ({
-    configFile: require.resolve('./babel.config.js'),
+    // Presets run from last to first.
+    presets: [require.resolve('./testing/metroTransforms'), ...presets],
+    configFile: false,
     caller: { name: 'metro', bundler: 'jest', platform },
-    plugins: [require.resolve('./testing/requireLazily.js')],
 });
 
 const project = (platform) => ({
