@@ -8,7 +8,8 @@ import { type Realtime, createRealtime } from './config/realtime';
 import { type Redis, openRedis } from './config/redis';
 import { type Settings, publicUrlOf } from './config/settings';
 import { loadSigningKey } from './config/signingKey';
-import { type FileStore, openFileStore } from './config/storage';
+import type { FileStore } from './config/fileStore';
+import { openFileStore } from './config/storage';
 
 /** Everything outside the process that services use. */
 export interface Context {

@@ -2,7 +2,7 @@ import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely'
 import type { Logger } from 'pino';
 import { MIGRATIONS } from '../../migrations';
 import { Failure } from '../failure';
-import type { TaskTables } from '../jobs/tasks';
+import type { TaskTables } from '../jobs/tasks.tables';
 import type { AccountTables } from '../services/accounts/accounts.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
 import type { InterestTables } from '../services/interest/interest.tables';

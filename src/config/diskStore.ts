@@ -1,6 +1,6 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { FileStore } from './storage';
+import type { FileStore } from './fileStore';
 
 async function syncFolder(folder: string): Promise<void> {
     // Windows cannot sync a folder.

@@ -2,7 +2,7 @@ import { AwsClient } from 'aws4fetch';
 import { Failure } from '../failure';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
-import type { FileStore } from './storage';
+import type { FileStore } from './fileStore';
 
 const TIMEOUT_MS = 8000;
 

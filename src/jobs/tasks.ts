@@ -1,28 +1,7 @@
-import type { Generated, JSONColumnType } from 'kysely';
 import type { Context, Transaction } from '../context';
+import type { TaskPayloads, TaskType } from './tasks.tables';
 
-/** Work that follows a request without delaying it. */
-export interface TaskPayloads {
-    listing_published: { listingId: string };
-    /** A listing is back on sale, or changed in something that searches or savers go by. */
-    listing_changed: { listingId: string };
-    /** A member has a new number, which is yet to be masked in their listings after the one named. */
-    phone_added: { ownerId: string; after?: string };
-    /** Deleting a listing left photos with no owner. A database trigger adds this task. */
-    photos_released: Record<string, never>;
-}
-export type TaskType = keyof TaskPayloads;
-
-export interface TaskTables {
-    tasks: {
-        id: Generated<number>;
-        type: TaskType;
-        payload: JSONColumnType<TaskPayloads[TaskType]>;
-        attempts: Generated<number>;
-        runAt: Generated<Date>;
-    };
-    jobRuns: { name: string; slot: Date };
-}
+export type { TaskPayloads, TaskType };
 
 /** What one area does in the background. A task may run twice after a crash, so its handler must be repeatable. */
 export interface Jobs {

@@ -1,5 +1,4 @@
 import { readdir } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { transact } from '../../src/context';
 import { notifyMembers } from '../../src/services/interest/notifications.service';
@@ -197,7 +196,7 @@ it('does not keep other members from being notified meanwhile', async () => {
             ]),
         );
         // The embedded database has one connection, so there the batch waits for the commit.
-        await Promise.race([telling, sleep(500)]);
+        if (process.env.TEST_DATABASE_URL) await telling;
     });
     expect(await telling).toBe(1);
 });

@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { openDiskStore } from '../../config/diskStore';
 import { StartupError } from '../../config/startupError';
-import type { FileStore } from '../../config/storage';
+import type { FileStore } from '../../config/fileStore';
 import type { Context } from '../../context';
 import { hasOtherSigningKey } from '../../jobs/signingKeyCheck';
 import { filesOf } from '../media/photoFiles';
