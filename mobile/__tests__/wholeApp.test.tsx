@@ -107,6 +107,7 @@ const visits = ({ member, seller, own, other }) => ({
     Summary: { text: 'Generar', also: () => press('Generar').then(() => shows(/Podrás generar otro/)) },
     Verification: { text: /RFC/ },
     Blocked: { text: 'Negocio bloqueado' },
+    Counterparts: { text: 'Reportar un negocio' },
     Moderation: { text: /Mezclilla reportada/ },
 });
 

@@ -94,7 +94,7 @@ for (const [width, scale] of [
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
-            ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'legal/privacy'],
+            ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'cuenta/reportar', 'legal/privacy'],
             ...[`negocio/${theirs.ownerId}`, `coincidencias/${mine.id}`],
         ]) {
             await visit(path);

@@ -93,3 +93,22 @@ test('an upgrade replaces the kept app by the second start', async ({ server, op
         finish();
     }
 });
+
+test('the "…" menu, whose code went in an upgrade, brings the new app', async ({ server, open }) => {
+    const { id } = await (await server.member()).publish();
+    const page = await open(`/app/anuncio/${id}`);
+    await untilKept(page, 'AccountScreen');
+    const finish = await upgrade(server, page);
+    try {
+        await page.getByRole('button', { name: 'Más opciones' }).click();
+        await expect(page.locator('meta[name="build"]')).toHaveAttribute('content', 'next');
+    } finally {
+        finish();
+    }
+});
+
+test('a browser that holds a newer build is sent the older one after a rollback', async ({ server }) => {
+    const newerCopy = { 'If-Modified-Since': new Date(Date.now() + 60_000).toUTCString() };
+    for (const path of ['/', '/app/inicio', '/service-worker.js'])
+        await server.guest.get(path).set(newerCopy).expect(200);
+});

@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme';
 import { keepAppOnDevice } from '../services/appCode';
 import { navigationRef } from '../services/navigation/navigationRef';
 import { forgetAbandonedSignIn } from '../services/navigation/signInFlow';
+import { shieldFromTaps } from '../stores/tapShield';
 import { linking } from './linking';
 import { ALL_SCREENS } from './registry';
 
@@ -21,7 +22,18 @@ async function preloadScreens() {
     posting?.keepUploading();
 }
 
+const stackDepth = () => navigationRef.getRootState()?.routes.length;
+let depth: number | undefined;
+
+function handleStateChange() {
+    forgetAbandonedSignIn();
+    // Another screen's buttons are now where the last one's were.
+    if (stackDepth() !== depth) shieldFromTaps('bottom');
+    depth = stackDepth();
+}
+
 function handleReady() {
+    depth = stackDepth();
     hideSplash();
     setTimeout(preloadScreens, PRELOAD_AFTER_MS);
 }
@@ -43,7 +55,7 @@ export function AppNavigation({ children }: { children: ReactNode }) {
             linking={linking}
             documentTitle={DOCUMENT_TITLE}
             onReady={handleReady}
-            onStateChange={forgetAbandonedSignIn}
+            onStateChange={handleStateChange}
         >
             {children}
         </NavigationContainer>

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { BrandGradient, Icon, type IconName, Pressable, Text } from '../components/kit';
+import { TapShield } from '../components/kit/TapShield';
 import { border, radius, size, space } from '../constants/theme';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { makeStyles } from '../hooks/useTheme';
@@ -59,6 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                     </Pressable>
                 );
             })}
+            <TapShield zone="bottom" />
         </View>
     );
 }

@@ -3,7 +3,7 @@ import { ErrorState } from '../components/kit/EmptyState';
 import { Screen } from '../components/kit/Screen';
 import { SkeletonGroup } from '../components/kit/Skeleton';
 import { useOnline } from '../hooks/useOnline';
-import { reloadIfUpgraded } from '../services/appCode';
+import { loadCode } from '../services/loadCode';
 import type { ScreenComponent } from './screenTable';
 
 /** A screen whose code the web fetches when first needed. Unlike `React.lazy`, it tries again after a failure. */
@@ -19,12 +19,9 @@ export function lazyScreen(load: () => Promise<{ default: ComponentType<never> }
 
         useEffect(() => {
             if (status !== 'loading') return;
-            fetchCode().then(
+            loadCode(fetchCode).then(
                 () => setStatus('ready'),
-                () => {
-                    setStatus('failed');
-                    void reloadIfUpgraded();
-                },
+                () => setStatus('failed'),
             );
         }, [status]);
 

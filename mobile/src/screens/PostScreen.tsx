@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { SuspensionNotice } from '../components/account/SuspensionNotice';
 import { EmptyState, Screen } from '../components/kit';
 import { DraftLoader } from '../components/posting/DraftLoader';
 import { useLanguage, useTexts } from '../i18n';
@@ -19,6 +20,13 @@ export default function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
     });
     useEffect(keepUploading, []);
 
+    if (user?.status === 'suspended') {
+        return (
+            <Screen back="close" title={posting.titles.new}>
+                <SuspensionNotice />
+            </Screen>
+        );
+    }
     if (!user?.businessName) {
         return (
             <Screen back="close" title={posting.titles.new}>

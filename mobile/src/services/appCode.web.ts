@@ -30,11 +30,13 @@ async function servedBuild(): Promise<string | undefined> {
     return stamped('build', new DOMParser().parseFromString(page, 'text/html'));
 }
 
-/** A chunk that failed to load may have gone in an upgrade. The new app then opens at the same address. */
+/** A chunk that failed to load may have gone in a deployment. The app now served then opens at the same address. */
 export async function reloadIfUpgraded(): Promise<void> {
     const served = await servedBuild().catch(() => undefined);
     if (!served || served === stamped('build')) return;
     // Or it might answer with the old page again.
     await (await navigator.serviceWorker?.getRegistration())?.unregister();
     location.reload();
+    // The page is leaving, so the caller has no failure to show.
+    await new Promise(() => undefined);
 }

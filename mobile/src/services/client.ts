@@ -1,7 +1,9 @@
 import type { Api, RouteName, ParamsOf, ReplyOf, Route, Sent } from '@mercado-textil/domain';
 import { ROUTES } from '@mercado-textil/domain/api/routes';
 import { currentTexts } from '../i18n';
+import { currentUser, setUser } from '../stores/session';
 import { ApiError } from './ApiError';
+import { checkConnection } from './connectivity';
 import { accessToken, dropTokens } from './credentials';
 import type { UploadFile } from './filePart';
 import { type RequestParts, send } from './transport';
@@ -32,12 +34,7 @@ async function sendAs<Reply>(token: string | undefined, name: RouteName, parts: 
     });
 }
 
-/** Calls a route of the contract as the current member or guest. Fails with an `ApiError`. */
-export async function call<Name extends RouteName>(
-    name: Name,
-    ...[options]: CallArguments<Api[Name]>
-): Promise<ReplyOf<Api[Name]>> {
-    const parts = (options ?? {}) as RequestParts;
+async function sendSignedIn<Reply>(name: RouteName, parts: RequestParts): Promise<Reply> {
     const token = await accessToken();
     try {
         return await sendAs(token, name, parts);
@@ -49,6 +46,27 @@ export async function call<Name extends RouteName>(
         return await sendAs(renewed, name, parts);
     } catch (error) {
         if (isUnauthorized(error) && renewed && renewed === (await accessToken())) await dropTokens();
+        throw error;
+    }
+}
+
+/** Some failures say something about more than their own call. */
+function learnFrom(error: unknown): void {
+    if (!(error instanceof ApiError)) return;
+    if (error.kind === 'offline' || error.kind === 'timeout') void checkConnection();
+    const user = currentUser();
+    if (user && error.code === 'suspended') setUser({ ...user, status: 'suspended' });
+}
+
+/** Calls a route of the contract as the current member or guest. Fails with an `ApiError`. */
+export async function call<Name extends RouteName>(
+    name: Name,
+    ...[options]: CallArguments<Api[Name]>
+): Promise<ReplyOf<Api[Name]>> {
+    try {
+        return await sendSignedIn(name, (options ?? {}) as RequestParts);
+    } catch (error) {
+        learnFrom(error);
         throw error;
     }
 }

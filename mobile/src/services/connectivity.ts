@@ -28,3 +28,8 @@ export function watchConnectivity(): void {
         return () => subscription.remove();
     });
 }
+
+/** Asks again whether the server can be reached, as after a call that got no answer. */
+export async function checkConnection(): Promise<void> {
+    await NetInfo.refresh();
+}

@@ -1,9 +1,11 @@
 import type { Tokens, User } from '@mercado-textil/domain';
 import { currentLanguage } from '../i18n';
+import { forgetSentCodes } from '../stores/sentCodes';
 import { currentUser, useSession } from '../stores/session';
 import { call } from './client';
 import { dropTokens, heldToken, holdTokens } from './credentials';
 import { queryClient } from './queryClient';
+import { rememberSignOut, reportSignOuts } from './signOuts';
 import { tokenVault } from './tokenVault';
 import { send } from './transport';
 
@@ -24,17 +26,18 @@ export async function signIn(tokens: Tokens): Promise<User> {
     const user = await send<User>('me', {}, tokens.accessToken);
     await holdTokens(tokens);
     useSession.setState({ user });
+    forgetSentCodes();
     syncLanguage();
     // What a guest saw may not be what this member may see.
     void queryClient.invalidateQueries();
     return user;
 }
 
-/** Signs out here at once, and tells the server if it can be reached. */
+/** Signs out here at once, and tells the server as soon as it can be reached. */
 export async function signOut(): Promise<void> {
-    const body = heldToken();
+    await rememberSignOut(heldToken().refreshToken);
     await dropTokens();
-    send('logout', { body }).catch(() => undefined);
+    void reportSignOuts();
 }
 
 /** Reads the account again, as after a change of badge or status. */

@@ -3,6 +3,7 @@ import { prefetchHome } from './browse/queries';
 import { watchConnectivity } from './connectivity';
 import { restoreTokens } from './credentials';
 import { keepQueries, restoreQueries } from './offlineCache';
+import { keepReportingSignOuts } from './signOuts';
 
 let starting: Promise<void> | undefined;
 let started = false;
@@ -12,6 +13,7 @@ async function start(): Promise<void> {
     await Promise.allSettled([restoreQueries(), restoreStores().then(restoreTokens)]);
     keepQueries();
     prefetchHome();
+    keepReportingSignOuts();
     started = true;
 }
 

@@ -4,6 +4,7 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, set
 import { reportCrash } from './crashReports';
 
 const KEY = 'tokens';
+const SIGN_OUTS_KEY = 'signOuts';
 // A refresh can end just after the phone locks, and by then the server has retired the old token.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -23,4 +24,14 @@ export const tokenVault = {
     /** With a broken keystore, the sign-in lasts until the app closes. */
     write: (held: Tokens | null) =>
         (held ? setItemAsync(KEY, JSON.stringify(held), OPTIONS) : deleteItemAsync(KEY)).catch(reportCrash),
+    /** The refresh tokens of sign-ins that ended here, until the server has been told. */
+    async readSignOuts(): Promise<string[]> {
+        const stored = await getItemAsync(SIGN_OUTS_KEY).catch(() => null);
+        return stored ? stored.split(' ') : [];
+    },
+    writeSignOuts: (ended: string[]) =>
+        (ended.length > 0
+            ? setItemAsync(SIGN_OUTS_KEY, ended.join(' '), OPTIONS)
+            : deleteItemAsync(SIGN_OUTS_KEY)
+        ).catch(reportCrash),
 };

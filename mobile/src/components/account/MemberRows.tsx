@@ -4,7 +4,7 @@ import { useTexts } from '../../i18n';
 import { type IconName, Row, RowGroup } from '../kit';
 
 export function MemberRows({ user }: { user: User }) {
-    const { account } = useTexts();
+    const { account, trust } = useTexts();
     const navigation = useNavigation();
     const link = (screen: Exclude<keyof typeof account.rows, 'Poster'>, icon: IconName, hint?: string) => (
         <Row icon={icon} label={account.rows[screen]} hint={hint} onPress={() => navigation.navigate(screen)} />
@@ -35,6 +35,11 @@ export function MemberRows({ user }: { user: User }) {
                         {link('SavedSearches', 'bookmark-outline')}
                         {link('Contacted', 'chatbubbles-outline')}
                         {link('Blocked', 'ban-outline')}
+                        <Row
+                            icon="flag-outline"
+                            label={trust.counterparts.title}
+                            onPress={() => navigation.navigate('Counterparts')}
+                        />
                     </RowGroup>
                 </>
             )}

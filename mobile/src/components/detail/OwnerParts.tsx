@@ -5,12 +5,16 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
+import { goToTab } from '../../services/navigation/navigationRef';
 import { Button, Card, Text } from '../kit';
 
 /** What the owner has in place of the contact bar. */
 export function OwnerButton({ listing: { id, status } }: { listing: ListingCard }) {
-    const words = useTexts().listing;
+    const { common, listing: words } = useTexts();
     const navigation = useNavigation();
+    if (status === 'hidden') {
+        return <Button variant="secondary" label={common.tabs.MyListings} onPress={() => goToTab('MyListings')} />;
+    }
     return isEditable(status) ? (
         <Button icon="create-outline" label={words.edit} onPress={() => navigation.navigate('Post', { editId: id })} />
     ) : (

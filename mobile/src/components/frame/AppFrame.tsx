@@ -6,30 +6,42 @@ import { size } from '../../constants/theme';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { useTexts } from '../../i18n';
+import { useUser } from '../../stores/session';
+import { TapShield } from '../kit/TapShield';
 import { WindowInsets } from '../kit/windowInsets';
-import { OfflineStrip } from './OfflineStrip';
+import { StatusStrip } from './StatusStrip';
 
-/** What every screen gets: room for the keyboard, a readable width on a desktop, and the offline strip. */
+function useStatus() {
+    const { common, trust } = useTexts();
+    const suspended = useUser()?.status === 'suspended';
+    if (!useOnline()) return { icon: 'cloud-offline-outline', message: common.offlineBanner } as const;
+    return suspended ? ({ icon: 'hand-left-outline', message: trust.suspension.banner } as const) : undefined;
+}
+
+/** What every screen gets: room for the keyboard, a readable width on a desktop, and the status strip. */
 export function AppFrame({ children }: { children: ReactNode }) {
     const styles = useStyles();
     const { scheme } = useTheme();
-    const online = useOnline();
+    const status = useStatus();
+    const hasStrip = status !== undefined;
     const typing = useKeyboardShown();
     const insets = useSafeAreaInsets();
     // The strip takes the status bar's place, and the keyboard the home bar's.
     const insetsLeft = useMemo(
-        () => ({ ...insets, top: online ? insets.top : 0, bottom: typing ? 0 : insets.bottom }),
-        [online, typing, insets],
+        () => ({ ...insets, top: hasStrip ? 0 : insets.top, bottom: typing ? 0 : insets.bottom }),
+        [hasStrip, typing, insets],
     );
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.window}>
-            <StatusBar style={online && scheme === 'light' ? 'dark' : 'light'} />
+            <StatusBar style={!hasStrip && scheme === 'light' ? 'dark' : 'light'} />
             <View role="main" style={styles.page}>
-                {!online && <OfflineStrip />}
+                {status && <StatusStrip {...status} />}
                 <WindowInsets value={insets}>
                     <SafeAreaInsetsContext value={insetsLeft}>{children}</SafeAreaInsetsContext>
                 </WindowInsets>
+                <TapShield zone="screen" />
             </View>
         </KeyboardAvoidingView>
     );

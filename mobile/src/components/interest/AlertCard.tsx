@@ -1,13 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { type Tone, radius, shadow, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { haptics } from '../../services/haptics';
 import { Appear, IconButton, IconDisc, type IconName, Pressable, Text } from '../kit';
-
-const SHOWN_MS = 7000;
 
 export interface Alert {
     icon: IconName;
@@ -19,14 +14,6 @@ export interface Alert {
 export function AlertCard({ alert, onDismiss }: { alert: Alert; onDismiss: () => void }) {
     const styles = useStyles();
     const { notifications } = useTexts();
-    const { top } = useSafeAreaInsets();
-
-    useEffect(() => {
-        haptics.tap();
-        AccessibilityInfo.announceForAccessibility(alert.text);
-        const timer = setTimeout(onDismiss, SHOWN_MS);
-        return () => clearTimeout(timer);
-    }, [alert, onDismiss]);
 
     function open() {
         onDismiss();
@@ -34,7 +21,7 @@ export function AlertCard({ alert, onDismiss }: { alert: Alert; onDismiss: () =>
     }
 
     return (
-        <Appear from="above" role="alert" style={[styles.card, { top: top + space.sm }]}>
+        <Appear from="above" role="alert" style={styles.card}>
             <Pressable onPress={open} style={styles.body}>
                 <IconDisc name={alert.icon} tone={alert.tone} size="sm" />
                 <View style={styles.words}>
@@ -50,9 +37,6 @@ export function AlertCard({ alert, onDismiss }: { alert: Alert; onDismiss: () =>
 
 const useStyles = makeStyles(({ colors }) => ({
     card: {
-        position: 'absolute',
-        left: space.sm,
-        right: space.sm,
         flexDirection: 'row',
         alignItems: 'center',
         borderRadius: radius.lg,

@@ -2,17 +2,22 @@ import type { Notification } from '@mercado-textil/domain';
 import { UNREAD_CAP } from '@mercado-textil/domain/api/interest.api';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { currentTexts } from '../../i18n';
+import { haptics } from '../../services/haptics';
 import { navigationRef } from '../../services/navigation/navigationRef';
 import { latestNotificationQuery, refreshAfter } from '../../services/notifications';
 import { localPushGateway } from '../../services/push/localPushGateway';
 import type { PushGateway } from '../../services/push/PushGateway';
 import { onSystemAlertTap } from '../../services/push/systemAlerts';
 import { noteAnnounced } from '../../stores/announced';
+import { useMessageArea } from '../../stores/messageArea';
 import { currentUser } from '../../stores/session';
 import { type Alert, AlertCard } from './AlertCard';
 import { NOTIFICATION_LOOKS } from './notificationLook';
 import { openNotification } from './openNotification';
+
+const SHOWN_MS = 7000;
 
 const isMuted = ({ type }: Notification) =>
     Object.entries(currentUser()?.alerts ?? {}).some(([name, on]) => name === type && !on);
@@ -61,5 +66,17 @@ export function LiveAlerts({ gateway = localPushGateway }: { gateway?: PushGatew
         }
     }, [latest, raise]);
 
-    return alert ? <AlertCard alert={alert} onDismiss={dismiss} /> : null;
+    useEffect(() => {
+        if (!alert) return;
+        haptics.tap();
+        AccessibilityInfo.announceForAccessibility(alert.text);
+        useMessageArea.setState({ alert: <AlertCard alert={alert} onDismiss={dismiss} /> });
+        const timer = setTimeout(dismiss, SHOWN_MS);
+        return () => {
+            clearTimeout(timer);
+            useMessageArea.setState({ alert: null });
+        };
+    }, [alert, dismiss]);
+
+    return null;
 }

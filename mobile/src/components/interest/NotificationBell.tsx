@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTexts } from '../../i18n';
 import { requireAccount } from '../../services/navigation/signInFlow';
 import { latestNotificationQuery } from '../../services/notifications';
+import { currentUser } from '../../stores/session';
 import { IconButton } from '../kit';
 
 /** For the brand gradient. */
@@ -10,6 +11,7 @@ export function NotificationBell() {
     const { notifications } = useTexts();
     const navigation = useNavigation();
     const unread = useQuery({ ...latestNotificationQuery, enabled: false }).data?.unread ?? 0;
+    const open = () => navigation.navigate('Notifications');
     return (
         <IconButton
             icon="notifications-outline"
@@ -17,7 +19,8 @@ export function NotificationBell() {
             fill="glass"
             badge={unread}
             label={notifications.bell(unread)}
-            onPress={() => requireAccount(() => navigation.navigate('Notifications'))}
+            // A suspended member may read them too.
+            onPress={() => (currentUser() ? open() : requireAccount(open))}
         />
     );
 }

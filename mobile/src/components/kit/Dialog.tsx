@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useBackCloses } from '../../hooks/useBackCloses';
+import { useOverlay } from '../../hooks/useOverlay';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { useQuestion } from '../../stores/dialog';
 import { Button } from './Button';
 import { Card } from './Card';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -23,6 +25,7 @@ interface DialogProps {
 export function Dialog({ visible, title, message, onClose, children }: DialogProps) {
     const styles = useStyles();
     useBackCloses(visible, onClose);
+    useOverlay(visible);
     return (
         <Modal
             transparent
@@ -42,6 +45,7 @@ export function Dialog({ visible, title, message, onClose, children }: DialogPro
                         <View style={styles.content}>{children}</View>
                     </Card>
                 </ScrollView>
+                <TapShield zone="screen" />
             </KeyboardAvoidingView>
         </Modal>
     );

@@ -8,6 +8,8 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { IconButton } from './IconButton';
 import { KEYBOARD_SCROLLABLE } from './keyboardScrollable';
+import { MessageSlot } from './Messages';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 const useInsideTab = () => useContext(BottomTabBarHeightContext) !== undefined;
@@ -100,7 +102,13 @@ export function Screen({
             ) : (
                 <View style={styles.fill}>{children}</View>
             )}
-            {footer ? <View style={[styles.footer, { paddingBottom: bottom + space.smd }]}>{footer}</View> : null}
+            <MessageSlot />
+            {footer ? (
+                <View style={[styles.footer, { paddingBottom: bottom + space.smd }]}>
+                    {footer}
+                    <TapShield zone="bottom" />
+                </View>
+            ) : null}
         </View>
     );
 }

@@ -37,7 +37,11 @@ export function ListingMenu({ listing, visible, actions, onClose }: ListingMenuP
                     icon: 'people-outline',
                     onPress: () => actions.showMatches(listing),
                 },
-                { label: words.copy, icon: 'copy-outline', onPress: () => actions.copy(listing) },
+                status !== 'hidden' && {
+                    label: words.copy,
+                    icon: 'copy-outline',
+                    onPress: () => actions.copy(listing),
+                },
                 ownerMayMove(status, 'paused') && {
                     label: words.pause,
                     hint: words.pauseHint,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
+import { useUser } from '../../stores/session';
 import { Avatar, Divider, Pill, Row, Text } from '../kit';
 import { ListingThumbnail } from '../listing/ListingThumbnail';
 import { CaseCard } from './CaseCard';
@@ -32,7 +33,7 @@ function ListingRow({ listing }: { listing: ReviewedListing }) {
     const { common, trust } = useTexts();
     const navigation = useNavigation();
     const { id, status, hiddenReason, thumbnail, category } = listing;
-    const opens = status === 'active' || status === 'sold' || status === 'hidden';
+    const opens = status !== 'draft' && status !== 'removed';
     return (
         <Row
             leading={<ListingThumbnail thumbnail={thumbnail} category={category} style={styles.thumbnail} />}
@@ -47,13 +48,14 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
     const { trust } = useTexts();
     const texts = trust.moderation;
     const language = useLanguage();
+    const isOwn = useUser()?.id === member.id;
     const actions = [
         decisionAction('dismiss', id),
         listing && listing.status !== 'removed' && decisionAction('hide', listing.id),
-        !member.suspended && decisionAction('suspend', member.id),
+        !member.suspended && !isOwn && decisionAction('suspend', member.id),
     ];
     return (
-        <CaseCard memberId={member.id} actions={actions}>
+        <CaseCard member={member} actions={actions}>
             {listing && <ListingRow listing={listing} />}
             <MemberRow member={member} />
             <Divider />
@@ -96,7 +98,7 @@ export function VerificationCard({ request, onReview }: { request: PendingVerifi
     const texts = useTexts().trust.moderation;
     return (
         <CaseCard
-            memberId={request.member.id}
+            member={request.member}
             actions={[{ label: texts.review, icon: 'document-text-outline', onPress: onReview }]}
         >
             <MemberRow member={request.member} />
@@ -110,7 +112,7 @@ export function VerificationCard({ request, onReview }: { request: PendingVerifi
 
 export function HiddenCard({ listing }: { listing: HiddenListing }) {
     return (
-        <CaseCard memberId={listing.member.id} actions={[decisionAction('restore', listing.id)]}>
+        <CaseCard member={listing.member} actions={[decisionAction('restore', listing.id)]}>
             <ListingRow listing={listing} />
             <MemberRow member={listing.member} />
         </CaseCard>
@@ -119,7 +121,7 @@ export function HiddenCard({ listing }: { listing: HiddenListing }) {
 
 export function SuspendedCard({ member }: { member: Standing }) {
     return (
-        <CaseCard memberId={member.id} actions={[decisionAction('reinstate', member.id)]}>
+        <CaseCard member={member} actions={[decisionAction('reinstate', member.id)]}>
             <MemberRow member={member} />
         </CaseCard>
     );

@@ -5,6 +5,7 @@ import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
 import { EmptyState, Sheet, SkeletonGroup } from '../kit';
 import { PagedList } from '../listing/PagedList';
+import { LiftBar } from './LiftBar';
 import { HiddenCard, ReportCard, SuspendedCard, VerificationCard } from './QueueCards';
 import { ReviewForm } from './ReviewForm';
 
@@ -43,11 +44,14 @@ export const HiddenQueue = () => (
 );
 
 export const SuspendedQueue = () => (
-    <Queue
-        name="suspended"
-        load={(page) => call('suspendedMembers', page)}
-        renderItem={(member) => <SuspendedCard member={member} />}
-    />
+    <>
+        <LiftBar />
+        <Queue
+            name="suspended"
+            load={(page) => call('suspendedMembers', page)}
+            renderItem={(member) => <SuspendedCard member={member} />}
+        />
+    </>
 );
 
 export function VerificationQueue() {

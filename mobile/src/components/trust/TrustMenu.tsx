@@ -1,5 +1,6 @@
 import { type ComponentType, useState } from 'react';
 import { useTexts } from '../../i18n';
+import { loadCode } from '../../services/loadCode';
 import { toast } from '../../services/toast';
 import { useUser } from '../../stores/session';
 import { IconButton } from '../kit/IconButton';
@@ -15,7 +16,7 @@ export function TrustMenu(target: TrustTarget) {
 
     async function open() {
         try {
-            const { TrustSheets } = await import('./TrustSheets');
+            const { TrustSheets } = await loadCode(() => import('./TrustSheets'));
             setSheets(() => TrustSheets);
             setVisible(true);
         } catch {

@@ -18,6 +18,9 @@ export interface Unopened {
     number: string;
 }
 
+/** A quick reply can come before the second tap of a double tap. */
+const REPEAT_MS = 1000;
+
 const numberIn = (url: string) => formatPhone(/\d{12}/.exec(url)?.[0] ?? '');
 
 export const copyNumber = (number: string) =>
@@ -31,14 +34,17 @@ export function useContact(listingId: string) {
     const [unopened, setUnopened] = useState<Unopened>();
     // State is too slow to stop a double tap.
     const sending = useRef(false);
+    const last = useRef({ button: '', at: 0 });
 
     async function send(type: ContactType, question?: QuickQuestion) {
-        if (sending.current) return;
+        const button = question ?? type;
+        if (sending.current || (last.current.button === button && Date.now() - last.current.at < REPEAT_MS)) return;
         sending.current = true;
         setBusy(type);
         setUnopened(undefined);
         try {
             const url = await recordContact(listingId, type, question);
+            last.current = { button, at: Date.now() };
             const number = numberIn(url);
             const isCall = type === 'contact_call';
             if (!(await (isCall ? openDialer : openWhatsapp)(url))) return setUnopened({ type, url, number });

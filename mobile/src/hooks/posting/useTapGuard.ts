@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from '../../stores/tapShield';
 
 /** After `hold`, a view with these `pointerEvents` ignores touches for a moment, as the second of a double tap. */
 export function useTapGuard() {

@@ -27,7 +27,7 @@ export const auth: typeof source = {
     },
     email: {
         title: 'Sign in with e-mail',
-        intro: 'First time here? Enter your e-mail and choose a password.',
+        intro: 'First time here? Choose a password and tap Create my account.',
         address: 'E-mail',
         password: 'Password',
         passwordHint: (length) => `At least ${length} characters.`,
@@ -35,7 +35,8 @@ export const auth: typeof source = {
         hidePassword: 'Hide password',
         signIn: 'Sign in',
         forgot: 'I forgot my password',
-        offer: 'No account yet? Create it with these same details.',
+        unmatched:
+            'The e-mail or the password is wrong. If you have no account yet, create it with these same details.',
         create: 'Create my account',
     },
     reset: {

@@ -35,7 +35,7 @@ export const legal: typeof source = {
         'Your rights':
             "You can access, correct or cancel your data, or object to its use (ARCO rights), and withdraw your consent. Do it from Account, or write to the operator with your name, your account's number or address, and what you ask for.",
         'If you delete your account':
-            'We erase your profile, listings, photos and favorites. Views, contacts and sales remain without your name. If the account was suspended, we keep a keyed fingerprint of your sign-in and WhatsApp number, only to refuse their reuse. Earlier backups hold your data until the operator replaces them.',
+            'We erase your profile, listings, photos and favorites. Views, contacts, sales and reports remain without your name. Only to prevent abuse, we keep a keyed fingerprint of your sign-in if you made reports, and of your sign-in and WhatsApp number if you were reported or the account was suspended. Earlier backups hold your data until the operator replaces them.',
         'Changes to this notice': 'We publish them on this page.',
     },
 };

@@ -25,7 +25,7 @@ export const auth = {
     },
     email: {
         title: 'Entra con tu correo',
-        intro: '¿Es tu primera vez? Escribe tu correo y elige una contraseña.',
+        intro: '¿Es tu primera vez? Elige una contraseña y toca Crear mi cuenta.',
         address: 'Correo',
         password: 'Contraseña',
         passwordHint: (length: number) => `Al menos ${length} letras o números.`,
@@ -33,7 +33,7 @@ export const auth = {
         hidePassword: 'Ocultar contraseña',
         signIn: 'Entrar',
         forgot: 'Olvidé mi contraseña',
-        offer: '¿Aún no tienes cuenta? Créala con estos mismos datos.',
+        unmatched: 'El correo o la contraseña no coinciden. Si aún no tienes cuenta, créala con estos mismos datos.',
         create: 'Crear mi cuenta',
     },
     reset: {

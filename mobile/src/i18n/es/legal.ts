@@ -35,7 +35,7 @@ export const legal = {
         'Tus derechos':
             'Puedes acceder a tus datos, rectificarlos, cancelarlos u oponerte a su uso (derechos ARCO), y revocar tu consentimiento. Hazlo desde Cuenta, o escribe al responsable con tu nombre, el número o correo de tu cuenta y lo que pides.',
         'Si eliminas tu cuenta':
-            'Borramos tu perfil, anuncios, fotos y favoritos. Las visitas, contactos y ventas quedan sin tu nombre. Si la cuenta estaba suspendida, conservamos una huella cifrada de tu acceso y de tu WhatsApp, solo para impedir que se usen de nuevo. Los respaldos anteriores conservan tus datos hasta que el responsable los reemplaza.',
+            'Borramos tu perfil, anuncios, fotos y favoritos. Las visitas, contactos, ventas y reportes quedan sin tu nombre. Solo para prevenir abusos, conservamos una huella cifrada de tu acceso si hiciste reportes, y de tu acceso y tu WhatsApp si te reportaron o la cuenta estaba suspendida. Los respaldos anteriores conservan tus datos hasta que el responsable los reemplaza.',
         'Cambios a este aviso': 'Los publicamos en esta página.',
     } as Record<string, string>,
 };

@@ -13,6 +13,11 @@ export const trustScreens: ScreenTable<TrustParams> = {
         path: 'cuenta/bloqueados',
         needsAccount: true,
     },
+    Counterparts: {
+        screen: lazyScreen(() => import('../../screens/CounterpartsScreen')),
+        path: 'cuenta/reportar',
+        needsAccount: true,
+    },
     Moderation: {
         screen: lazyScreen(() => import('../../screens/ModerationScreen')),
         path: 'moderacion',

@@ -4,15 +4,17 @@ import { AuthCard } from '../../components/auth/AuthCard';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { CredentialFields } from '../../components/auth/CredentialFields';
+import { HaveCodeButton } from '../../components/auth/HaveCodeButton';
 import { Button, ErrorBox, toast } from '../../components/kit';
 import { useForm } from '../../hooks/useForm';
 import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
 import type { ScreenProps } from '../../services/navigation/types';
 import { tokenDelivery } from '../../services/session';
+import { notingSentCode } from '../../services/signInCodes';
 
 const newCredentials = api.resetPassword.body.pick({ email: true, password: true });
-const requestCode = (email: string) => call('requestPasswordReset', { body: { email } });
+const requestCode = (email: string) => notingSentCode('email', call('requestPasswordReset', { body: { email } }));
 
 export default function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>) {
     const { auth } = useTexts();
@@ -43,6 +45,7 @@ export default function PasswordResetScreen({ route }: ScreenProps<'PasswordRese
             <AuthCard title={auth.reset.title} intro={auth.reset.intro}>
                 <CredentialFields isNew field={form.field} onSubmit={send} />
                 <ErrorBox message={form.problem} />
+                <HaveCodeButton channel="email" onPress={() => form.submit(setChosen)} />
                 <Button label={auth.sendCode} loading={form.busy} onPress={send} />
             </AuthCard>
         </AuthFrame>

@@ -1,7 +1,9 @@
 import { StackActions } from '@react-navigation/native';
+import { currentTexts } from '../../i18n';
 import { setPreferences } from '../../stores/preferences';
 import { currentUser } from '../../stores/session';
-import { navigationRef } from './navigationRef';
+import { toast } from '../toast';
+import { goToTab, navigationRef } from './navigationRef';
 import type { RootParams } from './types';
 
 /** The screens that close when signing in ends. */
@@ -15,7 +17,7 @@ const SIGN_IN_STEPS: string[] = [
 
 let interrupted: (() => void) | undefined;
 
-// A suspended member cannot set up a profile, and hears why from the server.
+// A suspended member cannot set up a profile.
 const needsProfile = () => currentUser()?.businessName === null && currentUser()?.status === 'active';
 
 const firstStepIndex = () =>
@@ -32,11 +34,17 @@ function closeSteps(): void {
     setPreferences({ welcomed: true });
 }
 
+function explainSuspension(): void {
+    const { account, trust } = currentTexts();
+    toast.error(account.suspended, { label: trust.suspension.details, onPress: () => goToTab('Account') });
+}
+
 /**
  * Runs the action now for a member with a profile. Anyone else signs in first, comes back to the same screen, and then
  * it runs. It was made while they were a guest, so it should read the member with `currentUser()`.
  */
 export function requireAccount(action?: () => void): void {
+    if (currentUser()?.status === 'suspended') return explainSuspension();
     if (currentUser() && !needsProfile()) return action?.();
     interrupted = action;
     navigationRef.navigate(currentUser() ? 'ProfileSetup' : 'Welcome');
@@ -46,7 +54,7 @@ export function requireAccount(action?: () => void): void {
 export function finishSignIn(): void {
     const action = interrupted;
     closeSteps();
-    if (needsProfile()) return requireAccount(action);
+    if (needsProfile() || currentUser()?.status === 'suspended') return requireAccount(action);
     // Once the screen that asked is in front again.
     if (action) setTimeout(action);
 }

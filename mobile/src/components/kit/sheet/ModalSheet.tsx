@@ -2,7 +2,9 @@ import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../constants/theme';
 import { useBackCloses } from '../../../hooks/useBackCloses';
+import { useOverlay } from '../../../hooks/useOverlay';
 import { Appear } from '../Appear';
+import { TapShield } from '../TapShield';
 import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
 
 /** A browser's sheet: a plain modal, which keeps the gesture and animation libraries out of the web bundle. */
@@ -10,6 +12,7 @@ export function ModalSheet({ visible, title, closeLabel, onClose, onClosed, tall
     const styles = useSheetStyles();
     const { bottom } = useSafeAreaInsets();
     useBackCloses(visible, onClose);
+    useOverlay(visible);
     return (
         <Modal transparent visible={visible} aria-label={title} onRequestClose={onClose} onDismiss={onClosed}>
             <View style={styles.stage}>
@@ -24,6 +27,7 @@ export function ModalSheet({ visible, title, closeLabel, onClose, onClosed, tall
                 </Appear>
                 {/* Last, so that the modal's first focus goes to the panel. */}
                 <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[styles.scrim, { zIndex: -1 }]} />
+                <TapShield zone="screen" />
             </View>
         </Modal>
     );

@@ -11,6 +11,7 @@ import {
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { space } from '../../../constants/theme';
+import { useOverlay } from '../../../hooks/useOverlay';
 import { type InputComponent, InputContext } from '../Field';
 import { WindowInsets } from '../windowInsets';
 import { useOpenSheets } from './openSheets';
@@ -34,6 +35,7 @@ export function Sheet({ visible, title, closeLabel, onClose, onClosed, tall, flu
     const showing = useRef(false);
     const latestOnClose = useRef(onClose);
     const close = useCallback(() => latestOnClose.current(), []);
+    useOverlay(visible);
 
     useEffect(() => {
         latestOnClose.current = onClose;

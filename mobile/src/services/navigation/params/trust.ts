@@ -1,5 +1,6 @@
 export type TrustParams = {
     Verification: undefined;
     Blocked: undefined;
+    Counterparts: undefined;
     Moderation: undefined;
 };

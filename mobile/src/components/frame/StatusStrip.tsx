@@ -2,24 +2,23 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_TEXT_SCALE_MAX, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import { useTexts } from '../../i18n';
-import { Icon } from '../kit/Icon';
+import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
 
-export function OfflineStrip() {
+/** What holds for the whole app, above every screen. */
+export function StatusStrip({ icon, message }: { icon: IconName; message: string }) {
     const styles = useStyles();
-    const { common } = useTexts();
     const { top } = useSafeAreaInsets();
     return (
         <View role="alert" aria-live="polite" style={[styles.strip, { paddingTop: top + space.sm }]}>
-            <Icon name="cloud-offline-outline" size="sm" color="onBrand" />
+            <Icon name={icon} size="sm" color="onBrand" />
             <Text
                 variant="captionStrong"
                 color="onBrand"
                 maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
                 style={styles.message}
             >
-                {common.offlineBanner}
+                {message}
             </Text>
         </View>
     );
