@@ -1,2 +1,3 @@
-export const PHOTO_PROBLEMS = ['notPicture', 'damaged', 'tooLarge'] as const;
+/** `interrupted` is a photo that was still being prepared when the app closed. */
+export const PHOTO_PROBLEMS = ['notPicture', 'damaged', 'tooLarge', 'interrupted'] as const;
 export type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];

@@ -10,6 +10,7 @@ import { PhotoCarousel } from '../components/detail/PhotoCarousel';
 import { ShareButton } from '../components/detail/ShareButton';
 import { Heart } from '../components/interest/Heart';
 import { QueryView, Screen, TipBox } from '../components/kit';
+import { StaleWarning } from '../components/kit/StaleWarning';
 import { TrustMenu } from '../components/trust/TrustMenu';
 import { size, space } from '../constants/theme';
 import { useContact } from '../hooks/detail/useContact';
@@ -60,6 +61,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
         <Screen padded={false} actions={actions} footer={footer}>
             {card && <PhotoCarousel card={card} photos={photos} index={photoIndex} onIndex={setPhotoIndex} />}
             <View style={styles.content}>
+                <StaleWarning query={query} />
                 {status && status !== 'active' && status !== 'removed' && (
                     <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
                 )}

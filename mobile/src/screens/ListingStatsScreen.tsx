@@ -4,6 +4,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryView, Screen, SkeletonGroup, Text } from '../components/kit';
+import { StaleWarning } from '../components/kit/StaleWarning';
 import { PagedList } from '../components/listing/PagedList';
 import { SaleRow } from '../components/sales/SaleRow';
 import { DailyCard } from '../components/statistics/DailyCard';
@@ -11,6 +12,7 @@ import { ListingHeading } from '../components/statistics/ListingHeading';
 import { PeriodPicker } from '../components/statistics/PeriodPicker';
 import { Totals } from '../components/statistics/Totals';
 import { space } from '../constants/theme';
+import { useReloadWith } from '../hooks/useReloadWith';
 import { useTexts } from '../i18n';
 import type { ScreenProps } from '../services/navigation/types';
 import { salesQuery } from '../services/sales';
@@ -22,6 +24,7 @@ export default function ListingStatsScreen({ route: { params } }: ScreenProps<'L
     // The heading stays while another period loads.
     const figures = useQuery({ ...listingStatisticsQuery(params.id, days), placeholderData: keepPreviousData });
     const recorded = useInfiniteQuery(salesQuery(params.id, days));
+    useReloadWith(recorded, figures);
     const currentFigures = { ...figures, data: figures.isPlaceholderData ? undefined : figures.data };
 
     return (
@@ -33,6 +36,7 @@ export default function ListingStatsScreen({ route: { params } }: ScreenProps<'L
                         skeleton={<SkeletonGroup />}
                         header={
                             <View style={styles.header}>
+                                {!recorded.isRefetchError && <StaleWarning query={figures} />}
                                 <ListingHeading listing={listing} />
                                 <PeriodPicker value={days} onChange={setDays} />
                                 <QueryView query={currentFigures}>

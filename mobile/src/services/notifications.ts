@@ -2,7 +2,7 @@ import type { Notification } from '@mercado-textil/domain';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { LISTINGS, byCursor } from './listings';
-import { queryClient } from './queryClient';
+import { cheapToReload, queryClient } from './queryClient';
 import { reloadUser } from './session';
 
 const NOTIFICATIONS = 'notifications';
@@ -22,6 +22,14 @@ export const notificationsQuery = infiniteQueryOptions({
 
 export const refreshNotifications = () => queryClient.invalidateQueries({ queryKey: [NOTIFICATIONS] });
 
+/** The lists that a notification makes out of date. Others are left alone, since reloading them costs the member's data. */
+const OUTDATED_BY: Partial<Record<Notification['type'], string[]>> = {
+    moderation: ['myCounts'],
+    price_drop: ['favorites'],
+    saved_search: ['browse', 'searchCounts'],
+    match: ['browse', 'searchCounts', 'matches'],
+};
+
 const BURST_MS = 300;
 let burst: Notification[] = [];
 
@@ -31,13 +39,13 @@ function refreshAfterBurst(): void {
     burst = [];
     void refreshNotifications();
     if (types.has('verification') || types.has('moderation')) reloadUser().catch(() => undefined);
-    // Feeds are left alone, since reloading them costs the member's data.
+    const outdated = new Set<unknown>([...types].flatMap((type) => OUTDATED_BY[type] ?? []));
     void queryClient.invalidateQueries({
         queryKey: [LISTINGS],
-        predicate: ({ queryKey: [, list, id] }) =>
+        predicate: ({ queryKey: [, list, id], state }) =>
             list === 'mine' ||
-            (list === 'detail' && listingIds.has(id)) ||
-            (list === 'favorites' && types.has('price_drop')),
+            (outdated.has(list) && cheapToReload(state.data)) ||
+            (list === 'detail' && listingIds.has(id)),
     });
 }
 

@@ -1,13 +1,34 @@
-import type { Api, Period, Sent } from '@mercado-textil/domain';
+import type { Api, Listing, Period, Sent } from '@mercado-textil/domain';
+import { formatQuantity } from '@mercado-textil/domain/amounts';
 import { infiniteQueryOptions } from '@tanstack/react-query';
+import { currentLanguage } from '../i18n';
+import { type Attempt, useAttempts } from '../stores/attempts';
+import { newId } from '../utils/newId';
+import { attemptWrite, settleAttempts } from './attempts';
 import { call } from './client';
 import { LISTINGS, byCursor, refreshListings } from './listings';
 
 // A refusal usually means that the stock on screen is stale, so lists reload either way.
 const reload = () => void refreshListings();
 
-export const recordSale = (id: string, body: Sent<Api['recordSale'], 'body'>, idempotencyKey: string) =>
-    call('recordSale', { params: { id }, body, idempotencyKey }).finally(reload);
+export function recordSale({ id, ownerId, title, unit }: Listing, body: Sent<Api['recordSale'], 'body'>) {
+    const quantity = formatQuantity(body.quantity, unit, currentLanguage());
+    return attemptWrite(
+        { key: newId(), ownerId, kind: 'sale', listingId: id, title, quantity },
+        async (idempotencyKey) => {
+            const { sale } = await call('recordSale', { params: { id }, body, idempotencyKey }).finally(reload);
+            return sale.id;
+        },
+    );
+}
+
+/** Whether a sale of this listing got no reply, turned out to be recorded, and its seller has yet to answer that. */
+export async function hasUnseenSale(id: string): Promise<boolean> {
+    await settleAttempts(({ listingId }) => listingId === id);
+    return useAttempts.getState().attempts.some((attempt) => isSaleOf(id, attempt) && attempt.outcome === 'applied');
+}
+
+export const isSaleOf = (id: string, { kind, listingId }: Attempt) => kind === 'sale' && listingId === id;
 
 export const deleteSale = (id: string) => call('deleteSale', { params: { id } }).finally(reload);
 

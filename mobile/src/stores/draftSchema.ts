@@ -4,6 +4,7 @@ import { stateField } from '@mercado-textil/domain/api/fields';
 import { CATEGORIES, CONDITIONS, KINDS, UNITS } from '@mercado-textil/domain/listing/terms';
 import { z } from 'zod';
 import { PHOTO_PROBLEMS } from '../constants/photoProblems';
+import { newId } from '../utils/newId';
 
 const choices = z.array(z.object({ price: z.number(), unit: z.enum(UNITS).optional() }));
 const basis = z.enum(Object.keys(PRICE_BASIS_NAMES) as PriceBasis[]);
@@ -32,42 +33,54 @@ export const draftForm = z.object({
 });
 export type DraftForm = z.output<typeof draftForm>;
 
+const formOrBlank = draftForm.catch(() => draftForm.parse({}));
+const photoUrls = z.array(z.string()).catch([]);
+
 const draftPhoto = z.object({
     id: z.string(),
     /** Null until it is uploaded. */
-    url: z.string().nullable(),
+    url: z.string().nullable().catch(null),
     /** It came from this device, where a copy is kept, and not from a published listing. */
-    local: z.boolean(),
+    local: z.boolean().catch(true),
     /** A refused file keeps its tile, to say why, and is never published. */
-    problem: z.enum(PHOTO_PROBLEMS).optional(),
+    problem: z.enum(PHOTO_PROBLEMS).optional().catch('damaged'),
 });
 export type DraftPhoto = z.output<typeof draftPhoto>;
 
-/** The listing under edit as the editor saw it, which tells what they changed. */
+/** A listing as the poster last saw it, which tells what they have changed. */
 const editedListing = z.object({
     id: z.string(),
-    published: z.boolean(),
-    form: draftForm,
-    photos: z.array(z.string()),
-    expectedQuantity: z.number().nullable(),
+    published: z.boolean().catch(true),
+    form: formOrBlank,
+    photos: photoUrls,
+    expectedQuantity: z.number().nullable().catch(null),
 });
 export type EditedListing = z.output<typeof editedListing>;
 
-export const DRAFT_VERSION = 1;
+/** An added field needs only a `catch`. Raise this when a field changes its meaning, and see `draftFormats.ts`. */
+export const DRAFT_VERSION = 2;
 
 export const storedDraft = z.object({
     version: z.literal(DRAFT_VERSION),
     /** Its place in the store: one for a member's new listing, and one for each listing under edit. */
     slot: z.string(),
     ownerId: z.string(),
-    idempotencyKey: z.string(),
-    /** Publish was tried, so the listing may exist although no reply came. */
-    sent: z.boolean().catch(false),
+    idempotencyKey: z.string().catch(newId),
+    /** What was sent under that key, until it is known whether it arrived. A new listing has no `listingId`. */
+    sent: z
+        .object({ listingId: z.string().nullable(), form: draftForm.nullable(), photos: photoUrls })
+        .nullable()
+        .catch(null),
+    /** The draft turned out to be published, but has been changed since: into a correction, or into the next listing. */
+    publishedAs: editedListing.nullable().catch(null),
     /** The camera or gallery is open, and Android may close the app meanwhile. */
     picking: z.boolean().catch(false),
     step: z.number().int().min(0).max(3).catch(0),
-    form: draftForm,
-    photos: z.array(draftPhoto).catch([]),
-    editing: editedListing.nullable(),
+    form: formOrBlank,
+    photos: z
+        .array(draftPhoto.nullable().catch(null))
+        .transform((photos) => photos.filter((photo) => photo !== null))
+        .catch([]),
+    editing: editedListing.nullable().catch(null),
 });
 export type Draft = z.output<typeof storedDraft>;

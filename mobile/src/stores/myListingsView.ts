@@ -1,4 +1,4 @@
-import type { Listing, ListingStatus } from '@mercado-textil/domain';
+import type { ListingStatus } from '@mercado-textil/domain';
 import { create } from 'zustand';
 import { onSignOut } from './session';
 
@@ -26,6 +26,6 @@ const START: MyListingsView = { tab: 'active', search: '', publishedId: null };
 
 export const useMyListingsView = create(() => START);
 
-export const showPublished = ({ id }: Listing) => useMyListingsView.setState({ ...START, publishedId: id });
+export const showPublished = (id: string) => useMyListingsView.setState({ ...START, publishedId: id });
 
 onSignOut(() => useMyListingsView.setState(START));

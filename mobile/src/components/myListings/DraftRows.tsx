@@ -49,7 +49,7 @@ export function DraftRows({ ownerId, onServer, actions }: DraftRowsProps) {
         .filter(({ id }) => !local.some(({ editing }) => editing?.id === id));
     if (local.length + remote.length === 0) return null;
 
-    const hintOf = ({ editing, sent }: Draft) => (editing ? words.edit : sent ? words.unconfirmed : words.unsent);
+    const hintOf = ({ editing, sent }: Draft) => (sent ? words.unconfirmed : editing ? words.edit : words.unsent);
     async function discard({ slot }: Draft) {
         if (await confirmDiscard()) await discardDraft(slot);
     }

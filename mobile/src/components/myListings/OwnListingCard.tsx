@@ -13,7 +13,7 @@ import { type CardAction, CardActions } from '../kit/CardActions';
 import { ListingCardView } from '../listing/ListingCardView';
 import { StillAvailable, isStale } from './StillAvailable';
 
-export type RowSheet = 'menu' | 'sale' | 'terms';
+export type RowSheet = 'menu' | 'sale' | 'saleOfAll' | 'terms' | 'markSold';
 
 interface OwnListingCardProps {
     listing: Listing;

@@ -12,8 +12,10 @@ import { STATUS_TABS, useMyListingsView } from '../../stores/myListingsView';
 import { EmptyState, SearchField, Segmented } from '../kit';
 import { PagedList } from '../listing/PagedList';
 import { RecordSaleSheet } from '../sales/RecordSaleSheet';
+import { AttemptNotices } from './AttemptNotices';
 import { DraftRows } from './DraftRows';
 import { ListingMenu } from './ListingMenu';
+import { MarkSoldDialog } from './MarkSoldDialog';
 import { MatchesPreview } from './MatchesPreview';
 import { OwnListingCard, type RowSheet } from './OwnListingCard';
 import { TermsSheet } from './TermsSheet';
@@ -27,12 +29,12 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
     const words = useTexts().myListings;
     const { tab, search, publishedId } = useMyListingsView();
     const { listings, searching, countOf, total, serverDrafts } = useMyListings();
-    const actions = useListingActions();
 
     // The listing stays while its sheet slides away.
     const [chosen, setChosen] = useState<{ listing: Listing; sheet: RowSheet | null }>();
     const openSheet = useCallback((sheet: RowSheet, listing: Listing) => setChosen({ listing, sheet }), []);
     const closeSheet = () => setChosen((open) => open && { ...open, sheet: null });
+    const actions = useListingActions(useCallback((listing: Listing) => openSheet('markSold', listing), [openSheet]));
 
     const list = useRef<FlashListRef<Listing>>(null);
     useEffect(() => {
@@ -60,6 +62,7 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                 renderItem={renderItem}
                 header={
                     <View style={[styles.stack, styles.header]}>
+                        <AttemptNotices />
                         <DraftRows ownerId={ownerId} onServer={serverDrafts > 0} actions={actions} />
                         {((total ?? 0) >= SEARCH_FROM || search !== '') && (
                             <SearchField
@@ -93,7 +96,22 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                     />
                 }
             />
-            <RecordSaleSheet listing={chosen?.sheet === 'sale' ? chosen.listing : null} onClose={closeSheet} />
+            <RecordSaleSheet
+                listing={chosen?.sheet === 'sale' || chosen?.sheet === 'saleOfAll' ? chosen.listing : null}
+                startsWithAll={chosen?.sheet === 'saleOfAll'}
+                onClose={closeSheet}
+            />
+            {chosen?.sheet === 'markSold' && (
+                <MarkSoldDialog
+                    listing={chosen.listing}
+                    onRecordSale={() => openSheet('saleOfAll', chosen.listing)}
+                    onMarkSold={() => {
+                        closeSheet();
+                        void actions.confirmSold(chosen.listing);
+                    }}
+                    onClose={closeSheet}
+                />
+            )}
             {chosen && (
                 <>
                     <TermsSheet listing={chosen.listing} visible={chosen.sheet === 'terms'} onClose={closeSheet} />

@@ -6,11 +6,13 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { Button, ErrorBox, Sheet, Text } from '../kit';
 import { PriceField, QuantityField } from '../posting/TermFields';
+import { AttemptNotices } from './AttemptNotices';
 
-function TermsForm({ listing, onSaved }: { listing: Listing; onSaved: () => void }) {
+function TermsForm({ row, onSaved }: { row: Listing; onSaved: () => void }) {
     const { common, myListings } = useTexts();
     const offline = useOfflineReason();
-    const form = useTermsForm(listing, onSaved);
+    const form = useTermsForm(row, onSaved);
+    const { listing } = form;
     const sellsOut = listing.kind === 'offer' && form.values.quantity.trim() === '0';
     return (
         <View style={styles.form}>
@@ -18,6 +20,7 @@ function TermsForm({ listing, onSaved }: { listing: Listing; onSaved: () => void
             <PriceField unit={listing.unit} {...form.field('price')} />
             <QuantityField unit={listing.unit} {...form.field('quantity')} />
             {sellsOut && <Text variant="small">{myListings.zeroSells}</Text>}
+            <AttemptNotices about={({ listingId }) => listingId === listing.id} />
             <ErrorBox message={form.problem} />
             <Button label={common.save} loading={form.busy} disabledReason={offline} onPress={form.save} />
         </View>
@@ -29,7 +32,7 @@ export function TermsSheet({ listing, visible, onClose }: { listing: Listing; vi
     const { terms } = useTexts().myListings.actions;
     return (
         <Sheet visible={visible} title={terms} onClose={onClose}>
-            <TermsForm key={listing.id} listing={listing} onSaved={onClose} />
+            <TermsForm key={listing.id} row={listing} onSaved={onClose} />
         </Sheet>
     );
 }

@@ -1,3 +1,4 @@
+import type { SellingUnit } from '@mercado-textil/domain';
 import { PRICE_PLACES } from '@mercado-textil/domain/amounts';
 import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
 import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
@@ -11,20 +12,22 @@ import { TextField, type TextFieldProps } from '../kit/TextField';
 const UNFINISHED = /\d[.,]$/;
 
 interface AmountFieldProps extends TextFieldProps {
-    /** The text as typed. Read it with `parseAmount(value, places)`. */
+    /** The text as typed. Read it with `parseAmount(value, places, unit)`. */
     value: string;
     onChangeText: (text: string) => void;
     /** The decimals allowed; a price's by default. */
     places?: number;
+    /** What the amount counts or prices. Typing any other unit is refused. */
+    unit?: SellingUnit;
     /** How the amount is echoed, as "$15,000.00 por pieza". `hint` shows while the field is empty. */
     describe: (amount: number) => string;
 }
 
 /** Takes an amount as people type it, says what it understood, and asks when the text can mean two. */
-export function AmountField({ places = PRICE_PLACES, describe, hint, error, style, ...field }: AmountFieldProps) {
+export function AmountField({ places = PRICE_PLACES, unit, describe, hint, error, style, ...field }: AmountFieldProps) {
     const language = useLanguage();
     const words = useTexts().posting.amount;
-    const parsed = field.value.trim() ? parseAmount(field.value, places) : undefined;
+    const parsed = field.value.trim() ? parseAmount(field.value, places, unit) : undefined;
     const unread = parsed && 'error' in parsed ? parsed : undefined;
     const problem =
         unread &&

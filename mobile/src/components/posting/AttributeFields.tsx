@@ -36,6 +36,7 @@ function AttributeField({ attribute, value, unit, error, onChange }: AttributeFi
                 <AmountField
                     {...input}
                     places={attribute.places}
+                    unit={attribute.unit ? undefined : unit}
                     suffix={attribute.unit?.[language]}
                     describe={(amount) =>
                         attribute.unit

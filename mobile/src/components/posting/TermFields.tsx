@@ -17,6 +17,7 @@ export function PriceField({ unit, ...field }: TermFieldProps) {
         <AmountField
             {...field}
             label={useTexts().posting.terms.price}
+            unit={unit}
             prefix="$"
             placeholder={PRICE_TO_AGREE[language]}
             describe={(price) => formatPrice(price, unit, language, { exact: true })}
@@ -31,6 +32,7 @@ export function QuantityField({ unit, ...field }: TermFieldProps) {
             {...field}
             optional
             label={useTexts().posting.terms.quantity}
+            unit={unit}
             places={quantityPlaces(unit)}
             suffix={unitName(unit, language, 2)}
             describe={(quantity) => formatQuantity(quantity, unit, language)}

@@ -57,14 +57,16 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                 />
             </Findable>
             {form.category !== 'services' && (
-                <Field label={words.condition} error={errors.condition}>
-                    <Segmented
-                        label={words.condition}
-                        options={conditions}
-                        value={conditionOf(form)}
-                        onChange={(condition) => change({ condition })}
-                    />
-                </Field>
+                <Findable field="condition">
+                    <Field label={words.condition} error={errors.condition}>
+                        <Segmented
+                            label={words.condition}
+                            options={conditions}
+                            value={conditionOf(form)}
+                            onChange={(condition) => change({ condition })}
+                        />
+                    </Field>
+                </Findable>
             )}
             <StatePicker
                 value={form.state}

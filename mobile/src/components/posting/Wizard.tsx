@@ -1,4 +1,4 @@
-import type { Listing, User } from '@mercado-textil/domain';
+import type { User } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -42,14 +42,13 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
         leave();
     }
 
-    function finish(listing: Listing | null) {
+    function finish(publishedId: string | null) {
         void discardDraft(draft.slot);
-        const published = listing && !draft.editing?.published;
-        toast.success(published ? posting.published : common.saved);
-        if (published) showPublished(listing);
+        toast.success(publishedId ? posting.published : common.saved);
+        if (publishedId) showPublished(publishedId);
         // On a slow connection the poster may have gone elsewhere already.
         if (!navigation.isFocused()) return;
-        if (!published) return leave();
+        if (!publishedId) return leave();
         allowLeaving();
         goToTab('MyListings');
     }

@@ -8,7 +8,9 @@ import { useTexts } from '../../i18n';
 import { acceptedPhotos } from '../../services/posting/drafts';
 import { LAST_STEP, PHOTO_STEP } from '../../services/posting/steps';
 import type { Draft } from '../../stores/draftSchema';
-import { Button, ErrorBox } from '../kit';
+import { Button, ErrorBox, TipBox } from '../kit';
+import { AttemptNotices } from '../myListings/AttemptNotices';
+import { MissingPhotos } from './MissingPhotos';
 
 interface WizardFooterProps {
     draft: Draft;
@@ -22,10 +24,17 @@ export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
     const offline = useOfflineReason();
     // A double tap on Next must not skip a step, and least of all publish unseen.
     const guard = useTapGuard();
-    const { step } = draft;
+    const { step, publishedAs } = draft;
     const saving = draft.editing?.published ?? false;
     const skipping = step === PHOTO_STEP && !saving && acceptedPhotos(draft).length === 0;
-    const photosReason = { done: null, pending: posting.waitingForPhotos, failed: posting.photosFailed }[uploads];
+    const photosReason = {
+        done: null,
+        pending: posting.waitingForPhotos,
+        failed: posting.photosFailed,
+        interrupted: posting.photosInterrupted,
+    }[uploads];
+
+    const sending = { loading: wizard.busy, disabledReason: offline || photosReason, style: styles.button };
 
     function next() {
         guard.hold();
@@ -34,6 +43,19 @@ export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
 
     return (
         <>
+            <AttemptNotices
+                about={({ slot, kind, outcome }) => slot === draft.slot && !(kind === 'post' && outcome === 'applied')}
+            />
+            {publishedAs && (
+                <TipBox
+                    tone="success"
+                    icon="checkmark-circle-outline"
+                    message={posting.alreadyPublished.notice(publishedAs.form.title.trim())}
+                />
+            )}
+            {(saving || step > PHOTO_STEP) && step !== PHOTO_STEP && (
+                <MissingPhotos draft={draft} onReview={() => wizard.goTo(PHOTO_STEP)} />
+            )}
             <ErrorBox message={wizard.problem} />
             <View pointerEvents={guard.pointerEvents} style={styles.buttons}>
                 {step < LAST_STEP && (
@@ -44,13 +66,25 @@ export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
                         style={styles.button}
                     />
                 )}
+                {publishedAs && step === LAST_STEP && (
+                    <Button
+                        {...sending}
+                        label={posting.alreadyPublished.correct}
+                        variant="secondary"
+                        onPress={() => wizard.submit('publishedAs')}
+                    />
+                )}
                 {(saving || step === LAST_STEP) && (
                     <Button
-                        label={saving ? posting.saveChanges : posting.publish}
-                        loading={wizard.busy}
-                        disabledReason={offline || photosReason}
-                        onPress={wizard.submit}
-                        style={styles.button}
+                        {...sending}
+                        label={
+                            saving
+                                ? posting.saveChanges
+                                : publishedAs
+                                  ? posting.alreadyPublished.another
+                                  : posting.publish
+                        }
+                        onPress={() => wizard.submit()}
                     />
                 )}
             </View>

@@ -10,27 +10,42 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../../constants/theme';
+import { useAttemptNotices } from '../../hooks/myListings/useAttemptNotices';
+import { useLatestListing } from '../../hooks/myListings/useLatestListing';
 import { useSaleForm } from '../../hooks/sales/useSaleForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
+import { isSaleOf } from '../../services/sales';
 import { Button, Chip, ErrorBox, Sheet, Text } from '../kit';
+import { AttemptNotice } from '../myListings/AttemptNotices';
 import { AmountField } from '../posting/AmountField';
+import { ArrivedSale } from './ArrivedSale';
 
 const NOT_YET = '—';
 
-function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () => void }) {
+interface SaleFormProps {
+    listing: Listing;
+    /** Starts with all the stock as the quantity. */
+    startsWithAll?: boolean;
+    onClose: () => void;
+}
+
+function SaleForm({ listing: row, startsWithAll = false, onClose }: SaleFormProps) {
     const styles = useStyles();
     const { common, sales } = useTexts();
     const language = useLanguage();
     const offline = useOfflineReason();
-    const form = useSaleForm(listing, onRecorded);
+    const listing = useLatestListing(row);
+    const form = useSaleForm(listing, startsWithAll, onClose);
+    const [attempt] = useAttemptNotices((one) => isSaleOf(listing.id, one));
     const { unit } = listing;
     const outcome = [
         [sales.remaining, form.left === undefined ? NOT_YET : formatQuantity(form.left, unit, language)],
         [sales.total, form.total === undefined ? NOT_YET : formatMoney(form.total, { exact: true })],
     ];
 
+    if (attempt?.outcome === 'applied') return <ArrivedSale attempt={attempt} onDone={onClose} />;
     return (
         <View style={styles.form}>
             <View style={styles.line}>
@@ -48,12 +63,14 @@ function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () =>
                 {...form.quantityField}
                 label={sales.quantity}
                 suffix={unitName(unit, language, 0)}
+                unit={unit}
                 places={quantityPlaces(unit)}
                 describe={(sold) => formatQuantity(sold, unit, language)}
             />
             <AmountField
                 {...form.priceField}
                 label={sales.unitPrice(perUnit(unit, language))}
+                unit={unit}
                 prefix="$"
                 describe={(price) => formatPrice(price, unit, language, { exact: true })}
             />
@@ -66,6 +83,7 @@ function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () =>
                 ))}
                 {form.left === 0 && <Text variant="small">{sales.sellsOut}</Text>}
             </View>
+            {attempt && <AttemptNotice attempt={attempt} />}
             <ErrorBox message={form.problem} />
             <Button label={sales.confirm} onPress={form.submit} loading={form.busy} disabledReason={offline} />
         </View>
@@ -73,16 +91,29 @@ function SaleForm({ listing, onRecorded }: { listing: Listing; onRecorded: () =>
 }
 
 /** Open while `listing` is set. */
-export function RecordSaleSheet({ listing, onClose }: { listing: Listing | null; onClose: () => void }) {
+export function RecordSaleSheet({
+    listing,
+    startsWithAll,
+    onClose,
+}: Omit<SaleFormProps, 'listing'> & { listing: Listing | null }) {
     const { sales } = useTexts();
     // The form stays while the sheet slides away, and starts afresh each time that it opens.
-    const [shown, setShown] = useState({ listing, open: Boolean(listing), opening: 0 });
+    const [shown, setShown] = useState({ listing, startsWithAll, open: Boolean(listing), opening: 0 });
     if (Boolean(listing) !== shown.open) {
-        setShown(listing ? { listing, open: true, opening: shown.opening + 1 } : { ...shown, open: false });
+        setShown(
+            listing ? { listing, startsWithAll, open: true, opening: shown.opening + 1 } : { ...shown, open: false },
+        );
     }
     return (
         <Sheet visible={shown.open} title={sales.record} onClose={onClose}>
-            {shown.listing && <SaleForm key={shown.opening} listing={shown.listing} onRecorded={onClose} />}
+            {shown.listing && (
+                <SaleForm
+                    key={shown.opening}
+                    listing={shown.listing}
+                    startsWithAll={shown.startsWithAll}
+                    onClose={onClose}
+                />
+            )}
         </Sheet>
     );
 }

@@ -18,7 +18,8 @@ export function SaleRow({ sale, listing }: { sale: Sale; listing: ListingStatist
 
     async function askToDelete() {
         if (!online) return toast.error(common.noConnection);
-        const message = `${sales.deleteMessage(quantity)} ${listing.status === 'sold' ? sales.reopens : ''}`.trim();
+        const message =
+            `${sales.deleteMessage(quantity)} ${listing.status === 'sold' && listing.quantityLeft === 0 ? sales.reopens : ''}`.trim();
         const question = { title: sales.deleteTitle, message, confirmLabel: sales.deleteConfirm, danger: true };
         if (await confirm(question)) await deleteSale(sale.id).then(() => toast.success(sales.deleted), toast.error);
     }

@@ -16,7 +16,7 @@ export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) 
             <Text variant="heading">{listing.title}</Text>
             <View style={styles.facts}>
                 <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />
-                {quantityLeft ? (
+                {quantityLeft && status !== 'sold' ? (
                     <Text variant="small" color="secondary">
                         {describeQuantity(formatQuantity(quantityLeft, unit, language))}
                     </Text>

@@ -1,10 +1,11 @@
 import type { User } from '@mercado-textil/domain';
 import { profileInput } from '@mercado-textil/domain/api/profile.api';
 import { formatPhone } from '@mercado-textil/domain/input/phone';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { z } from 'zod';
 import { updateAccount } from '../../services/account';
 import { refreshListings } from '../../services/listings';
+import { reloadUser } from '../../services/session';
 import { useForm } from '../useForm';
 import { useLeaveQuestion } from '../useLeaveQuestion';
 
@@ -28,14 +29,25 @@ const profileAnswers = profileInput
     .extend({ takesCalls: z.boolean() })
     .transform(({ takesCalls, ...profile }) => (takesCalls ? { ...profile, callPhone: profile.whatsapp } : profile));
 
+type Answers = ReturnType<typeof answersOf>;
+
+/** Only what was touched is sent, so that a change made on another device is not undone. */
+function changesIn(profile: z.output<typeof profileAnswers>, touched: Partial<Answers>, { takesCalls }: Answers) {
+    const fields = new Set(Object.keys(touched));
+    if (fields.has('state') || fields.has('municipality')) fields.add('state').add('municipality');
+    if (fields.has('takesCalls') || (takesCalls && fields.has('whatsapp'))) fields.add('callPhone');
+    return Object.fromEntries(Object.entries(profile).filter(([field]) => fields.has(field)));
+}
+
 export function useProfileForm(user: User, onSaved: () => void) {
-    const [initial] = useState(() => answersOf(user));
-    const form = useForm(profileAnswers, initial);
+    const initial = answersOf(user);
+    const form = useForm(profileAnswers, initial, { live: true });
+    useEffect(() => void reloadUser().catch(() => undefined), []);
     const markSaved = useLeaveQuestion(JSON.stringify(form.values) !== JSON.stringify(initial));
 
     const save = () =>
-        form.submit(async (changes) => {
-            await updateAccount(changes);
+        form.submit(async (profile) => {
+            await updateAccount(user.businessName === null ? profile : changesIn(profile, form.touched, form.values));
             // Listings carry the poster's name, logo and badge.
             void refreshListings();
             markSaved();

@@ -15,7 +15,7 @@ import type { ToastAction } from '../../stores/toast';
 export type ListingActions = ReturnType<typeof useListingActions>;
 
 /** What an owner can do to a listing from its row. Each says how it went, and what cannot be undone asks first. */
-export function useListingActions() {
+export function useListingActions(askAboutSold: (listing: Listing) => void) {
     const { common, myListings: words } = useTexts();
     const navigation = useNavigation();
 
@@ -32,17 +32,10 @@ export function useListingActions() {
                 return false;
             }
         }
-        const change = ({ id }: Listing, changes: ListingChanges, done: string, undo?: ToastAction) =>
-            attempt(changeListing(id, changes), done, undo);
+        const change = (listing: Listing, changes: ListingChanges, done: string, undo?: ToastAction) =>
+            attempt(changeListing(listing, changes), done, undo);
         const resume = (listing: Listing) => change(listing, { status: 'active' }, words.done.resumed);
         const dropEdit = ({ ownerId, id }: Listing) => discardDraft(slotOf(ownerId, id));
-        const agrees = (question: typeof words.soldQuestion, { title }: Listing, danger: boolean) =>
-            confirm({
-                title: question.title,
-                message: question.message(title),
-                confirmLabel: question.confirm,
-                danger,
-            });
 
         /** The row has the whole listing, so the next screen shows it at once, even offline. */
         function handOver(listing: Listing): string {
@@ -69,17 +62,18 @@ export function useListingActions() {
                     label: common.undo,
                     onPress: () => resume(listing),
                 }),
-            async markSold(listing: Listing) {
-                if (!(await agrees(words.soldQuestion, listing, false))) return;
+            markSold: askAboutSold,
+            async confirmSold(listing: Listing) {
                 if (await change(listing, { status: 'sold' }, words.done.sold)) await dropEdit(listing);
             },
             async remove(listing: Listing) {
-                if (!(await agrees(words.deleteQuestion, listing, true))) return;
+                const { title, message, confirm: confirmLabel } = words.deleteQuestion;
+                if (!(await confirm({ title, message: message(listing.title), confirmLabel, danger: true }))) return;
                 const removal = call('deleteListing', { params: { id: listing.id } }).then(
                     () => void refreshListings(),
                 );
                 if (await attempt(removal, words.done.deleted)) await dropEdit(listing);
             },
         };
-    }, [common, words, navigation]);
+    }, [common, words, navigation, askAboutSold]);
 }

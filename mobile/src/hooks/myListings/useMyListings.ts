@@ -5,6 +5,7 @@ import { myCountsQuery, myListingsQuery } from '../../services/myListings';
 import { TAB_STATUSES, type StatusTab, tabCount, useMyListingsView } from '../../stores/myListingsView';
 import { useDebounced } from '../useDebounced';
 import { useReloadOnFocus } from '../useReloadOnFocus';
+import { useReloadWith } from '../useReloadWith';
 
 /** The member's listings under the chosen tab and search, and how many each tab holds. */
 export function useMyListings() {
@@ -12,8 +13,10 @@ export function useMyListings() {
     const settled = useDebounced(cutText(search.trim(), SEARCH_TEXT_MAX));
     const searched = search.trim() && settled;
     const listings = useInfiniteQuery(myListingsQuery(TAB_STATUSES[tab], searched));
-    const { data: counts, refetch } = useQuery(myCountsQuery);
-    useReloadOnFocus(refetch);
+    const countsQuery = useQuery(myCountsQuery);
+    const counts = countsQuery.data;
+    useReloadOnFocus(() => countsQuery.refetch({ cancelRefetch: false }));
+    useReloadWith(listings, countsQuery);
 
     return {
         listings,

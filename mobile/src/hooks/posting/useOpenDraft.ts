@@ -1,12 +1,20 @@
 import type { Listing, User } from '@mercado-textil/domain';
 import { isEditable } from '@mercado-textil/domain/listing/status';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { currentTexts } from '../../i18n';
 import type { PostParams } from '../../services/navigation/params/posting';
-import { copyDraft, discardDraft, editDraft, holdsWork, newDraft } from '../../services/posting/drafts';
+import {
+    copyDraft,
+    discardDraft,
+    editDraft,
+    holdsWork,
+    newDraft,
+    overtakenFields,
+} from '../../services/posting/drafts';
+import { toast } from '../../services/toast';
 import { confirm } from '../../stores/dialog';
-import { findDraft, slotOf, storeDraft, useDraftStorage } from '../../stores/drafts';
-import type { Draft } from '../../stores/draftSchema';
+import { adoptDraft, findDraft, slotOf, storeDraft, useDraftStorage } from '../../stores/drafts';
+import type { Draft, DraftForm } from '../../stores/draftSchema';
 
 /** Dismissing the question keeps the draft. */
 function mayReplace({ form }: Draft): Promise<boolean> {
@@ -36,11 +44,16 @@ export function useOpenDraft(user: User, { editId, copyId, prefill }: PostParams
     const slot = slotOf(user.id, editId);
     const ready = restored && (listing !== undefined || !(editId || copyId));
 
+    const abandoned = useRef<DraftForm | null>(undefined);
     // Runs again when a newer version of the listing arrives.
     useEffect(() => {
         if (!ready || !editId || !listing) return;
         const unfinished = findDraft(slot);
-        void storeDraft(slot, editDraft(user, listing, unfinished));
+        if (abandoned.current === undefined) abandoned.current = unfinished?.form ?? null;
+        const overtaken =
+            unfinished && abandoned.current ? overtakenFields(listing, unfinished, abandoned.current) : [];
+        if (overtaken.length > 0) toast.info(currentTexts().posting.draft.overtaken);
+        void storeDraft(slot, editDraft(user, listing, unfinished, overtaken));
         setOpened((before) => before ?? { slot, resumed: unfinished !== undefined && holdsWork(unfinished) });
     }, [ready, editId, listing, slot, user]);
 
@@ -49,6 +62,7 @@ export function useOpenDraft(user: User, { editId, copyId, prefill }: PostParams
         if (!ready || editId || asked) return;
         setAsked(true);
         async function open() {
+            await adoptDraft(slot);
             const waiting = findDraft(slot);
             const wanted = listing ? copyDraft(user, listing) : newDraft(user, prefill);
             const unsent = waiting && (holdsWork(waiting) || waiting.picking) ? waiting : undefined;

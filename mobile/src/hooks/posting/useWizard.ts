@@ -1,13 +1,15 @@
-import type { FieldErrors, Listing } from '@mercado-textil/domain';
-import { useRef, useState } from 'react';
+import type { FieldErrors } from '@mercado-textil/domain';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTexts } from '../../i18n';
 import { ApiError, errorMessage } from '../../services/ApiError';
+import { Unconfirmed } from '../../services/attempts';
 import { haptics } from '../../services/haptics';
 import { checkForm } from '../../services/posting/draftForm';
 import { photoUrls } from '../../services/posting/drafts';
 import { fieldOf, firstTrouble } from '../../services/posting/steps';
-import { submitDraft } from '../../services/posting/submitDraft';
-import { updateDraft } from '../../stores/drafts';
+import { type Target, readyToSend, submitDraft } from '../../services/posting/submitDraft';
+import { forgetAttempt, useAttempts } from '../../stores/attempts';
+import { findDraft, updateDraft } from '../../stores/drafts';
 import type { Draft, DraftForm } from '../../stores/draftSchema';
 
 /** What every step is given. */
@@ -20,7 +22,7 @@ export interface StepProps {
 }
 
 /** The wizard's answers, steps and errors. Every change is saved to the draft as it is made. */
-export function useWizard(draft: Draft, onDone: (listing: Listing | null) => void) {
+export function useWizard(draft: Draft, onDone: (publishedId: string | null) => void) {
     const words = useTexts().posting;
     const [errors, setErrors] = useState<FieldErrors>({});
     const [problem, setProblem] = useState<string>();
@@ -57,7 +59,7 @@ export function useWizard(draft: Draft, onDone: (listing: Listing | null) => voi
         showStep(step);
     }
 
-    async function submit() {
+    async function submit(target?: Target) {
         if (sending.current) return;
         const { valid, errors: found } = checkForm(draft.form, photoUrls(draft));
         if (!valid) return refuse(found);
@@ -65,15 +67,28 @@ export function useWizard(draft: Draft, onDone: (listing: Listing | null) => voi
         setBusy(true);
         setProblem(undefined);
         try {
-            onDone(await submitDraft(draft, valid));
+            const ready = await readyToSend(draft);
+            if (ready) return onDone(await submitDraft(ready, valid, target));
         } catch (error) {
             const failure = error instanceof ApiError ? error : undefined;
             const reassurance = failure?.transient ? ` ${words.safeToRetry}` : '';
-            refuse(failure?.fields ?? {}, errorMessage(error) + reassurance);
-            sending.current = false;
-            setBusy(false);
+            // The attempt's own notice speaks for an unconfirmed write.
+            refuse(failure?.fields ?? {}, error instanceof Unconfirmed ? undefined : errorMessage(error) + reassurance);
         }
+        sending.current = false;
+        setBusy(false);
     }
+
+    // A write that got no reply can turn out to have arrived, which ends the draft while it is on screen.
+    const arrived = useAttempts(({ attempts }) =>
+        attempts.find(({ key, outcome }) => key === draft.idempotencyKey && outcome === 'applied'),
+    );
+    const finishArrived = useEffectEvent(() => {
+        if (!arrived?.resultId || findDraft(slot)) return;
+        void forgetAttempt(arrived.key);
+        onDone(arrived.kind === 'post' || draft.editing?.published === false ? arrived.resultId : null);
+    });
+    useEffect(() => finishArrived(), [arrived]);
 
     return { errors, problem, sought, busy, seek, change, goTo, submit };
 }

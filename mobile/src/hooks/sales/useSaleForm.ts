@@ -1,17 +1,16 @@
 import type { Language, Listing } from '@mercado-textil/domain';
-import { formatMoney, formatQuantity, quantityPlaces } from '@mercado-textil/domain/amounts';
+import { PRICE_PLACES, formatMoney, formatQuantity, quantityPlaces } from '@mercado-textil/domain/amounts';
 import { FAILURES } from '@mercado-textil/domain/api';
 import { typedField } from '@mercado-textil/domain/api/fields';
 import { complain, validate } from '@mercado-textil/domain/api/validate';
 import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
 import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
 import { saleTotal, stockAfterSale } from '@mercado-textil/domain/sales/stock';
-import { useState } from 'react';
 import { z } from 'zod';
 import { useLanguage, useTexts } from '../../i18n';
-import { recordSale } from '../../services/sales';
+import { unlessUnconfirmed } from '../../services/attempts';
+import { hasUnseenSale, recordSale } from '../../services/sales';
 import { toast } from '../../services/toast';
-import { newId } from '../../utils/newId';
 import { useForm } from '../useForm';
 
 function saleFields(listing: Listing) {
@@ -21,28 +20,34 @@ function saleFields(listing: Listing) {
             formatQuantity(listing.quantityLeft ?? 0, listing.unit, language),
         );
     return z.object({
-        quantity: typedField((text) => parseAmount(text, quantityPlaces(listing.unit))).transform((sold, context) => {
-            const stock = stockAfterSale(listing, sold);
-            if ('left' in stock) return { sold, left: stock.left };
-            const { problem } = stock;
-            const text = problem === 'oversold' ? { es: oversold('es'), en: oversold('en') } : INPUT_PROBLEMS[problem];
-            complain(context, text);
-            return z.NEVER;
-        }),
-        unitPrice: typedField(parseAmount),
+        quantity: typedField((text) => parseAmount(text, quantityPlaces(listing.unit), listing.unit)).transform(
+            (sold, context) => {
+                const stock = stockAfterSale(listing, sold);
+                if ('left' in stock) return { sold, left: stock.left };
+                const { problem } = stock;
+                const text =
+                    problem === 'oversold' ? { es: oversold('es'), en: oversold('en') } : INPUT_PROBLEMS[problem];
+                complain(context, text);
+                return z.NEVER;
+            },
+        ),
+        unitPrice: typedField((text) => parseAmount(text, PRICE_PLACES, listing.unit)),
     });
 }
 
-export function useSaleForm(listing: Listing, onRecorded: () => void) {
+export function useSaleForm(listing: Listing, startsWithAll: boolean, onRecorded: () => void) {
     const { sales } = useTexts();
     const language = useLanguage();
     const schema = saleFields(listing);
-    const form = useForm(schema, {
-        quantity: '',
-        unitPrice: listing.price === null ? '' : amountToText(listing.price),
-    });
-    // One key for as long as the sheet is open, so that trying again after a lost reply counts once.
-    const [idempotencyKey] = useState(newId);
+    const everything = amountToText(listing.quantityLeft ?? 0, quantityPlaces(listing.unit));
+    const form = useForm(
+        schema,
+        {
+            quantity: startsWithAll ? everything : '',
+            unitPrice: listing.price === null ? '' : amountToText(listing.price),
+        },
+        { live: true },
+    );
 
     const quantity = schema.shape.quantity.safeParse(form.values.quantity).data;
     const unitPrice = schema.shape.unitPrice.safeParse(form.values.unitPrice).data;
@@ -50,16 +55,17 @@ export function useSaleForm(listing: Listing, onRecorded: () => void) {
     // An oversell shows while typing, but a zero may be on its way to "0.5".
     const typed = parseAmount(form.values.quantity, quantityPlaces(listing.unit));
     const typedProblem =
-        'value' in typed && typed.value > 0 && 'fields' in checked ? checked.fields.quantity : undefined;
+        !form.busy && 'value' in typed && typed.value > 0 && 'fields' in checked ? checked.fields.quantity : undefined;
 
     const submit = () =>
         form.submit(async (valid) => {
             const body = { quantity: valid.quantity.sold, unitPrice: valid.unitPrice };
-            const { sale } = await recordSale(listing.id, body, idempotencyKey);
+            // Most likely this is that same sale, entered again or corrected.
+            if (await hasUnseenSale(listing.id)) return;
+            if (!(await recordSale(listing, body).catch(unlessUnconfirmed))) return;
             onRecorded();
-            toast.success(
-                sales.recorded(formatQuantity(sale.quantity, listing.unit, language), formatMoney(sale.total)),
-            );
+            const total = Number(saleTotal(body.quantity, body.unitPrice));
+            toast.success(sales.recorded(formatQuantity(body.quantity, listing.unit, language), formatMoney(total)));
         });
 
     return {
@@ -67,7 +73,7 @@ export function useSaleForm(listing: Listing, onRecorded: () => void) {
         priceField: form.field('unitPrice'),
         left: quantity?.left,
         total: quantity && unitPrice !== undefined ? Number(saleTotal(quantity.sold, unitPrice)) : undefined,
-        sellAll: () => form.set('quantity', amountToText(listing.quantityLeft ?? 0, quantityPlaces(listing.unit))),
+        sellAll: () => form.set('quantity', everything),
         problem: form.problem,
         busy: form.busy,
         submit,

@@ -18,7 +18,7 @@ export const myListings: typeof source = {
     },
     drafts: {
         unsent: 'Unpublished draft',
-        unconfirmed: 'We could not tell if it was published. Open it and tap Publish: it will not be duplicated.',
+        unconfirmed: 'Sent, not confirmed',
         edit: 'Unsaved changes',
         discard: (title) => `Discard draft: ${title}`,
         more: 'Show more drafts',
@@ -53,6 +53,8 @@ export const myListings: typeof source = {
         title: 'Move it to Sold?',
         message: (title) => `“${title}” stops showing in searches and can no longer be edited.`,
         confirm: 'Yes, move to Sold',
+        recordHint: 'Record the sale so that it counts in your statistics. It cannot be done later.',
+        record: 'Record the sale',
     },
     deleteQuestion: {
         title: 'Delete this listing?',
@@ -60,6 +62,28 @@ export const myListings: typeof source = {
         confirm: 'Yes, delete',
     },
     zeroSells: 'At 0, the listing moves to Sold.',
+    attempts: {
+        unconfirmed: 'The signal dropped, and we do not know yet if it was saved. We will tell you in My listings.',
+        dismiss: 'Got it',
+        post: {
+            unknown: (title) =>
+                `We do not know yet if “${title}” was published. We will check when the signal returns.`,
+            applied: (title) => `“${title}” was published.`,
+            lost: (title) => `“${title}” was not published. Try again.`,
+        },
+        edit: {
+            unknown: (title) =>
+                `We do not know yet if your change to “${title}” was saved. We will check when the signal returns.`,
+            applied: (title) => `Your change to “${title}” was saved.`,
+            lost: (title) => `Your change to “${title}” was not saved. Try again.`,
+        },
+        sale: {
+            unknown: (title, quantity) =>
+                `We do not know yet if the sale of ${quantity} of “${title}” was recorded. We will check when the signal returns.`,
+            applied: (title, quantity) => `The sale of ${quantity} of “${title}” was recorded.`,
+            lost: (title, quantity) => `The sale of ${quantity} of “${title}” was not recorded. Try again.`,
+        },
+    },
     stillAvailable: {
         question: { offer: 'Still available?', request: 'Still looking for it?' },
         since: (ago) => `You updated it ${ago}.`,

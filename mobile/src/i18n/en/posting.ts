@@ -11,12 +11,19 @@ export const posting: typeof source = {
     saveChanges: 'Save changes',
     waitingForPhotos: 'Wait for the photos to upload',
     photosFailed: 'Retry or remove the photos that failed',
+    photosInterrupted: 'Check the missing photos',
     safeToRetry: 'Your listing is still here, and will not be duplicated.',
+    alreadyPublished: {
+        notice: (title) => `“${title}” was published, but without what you changed afterwards.`,
+        correct: 'Correct that listing',
+        another: 'Publish as another',
+    },
     draft: {
         saved: 'Draft saved',
         notSaved: 'Your phone has no room to save the draft. Keep the app open until you publish.',
         kept: 'Your draft is waiting in My listings.',
         editKept: 'Your changes are not saved yet. They are waiting in My listings.',
+        overtaken: 'The listing changed after your unsaved edit. Where they differ, we kept what is newer.',
         resumed: 'You are back where you left off.',
         startOver: 'Start over',
         untitled: 'Untitled listing',
@@ -99,6 +106,12 @@ export const posting: typeof source = {
         failed: 'Upload failed',
         notKept: 'Your phone has no room to keep the photo.',
         withoutPhotos: 'You can also post without photos.',
+        missing: (count) =>
+            count === 1
+                ? 'One photo was not added, and will not be in your listing.'
+                : `${count} photos were not added, and will not be in your listing.`,
+        review: 'See the photos',
+        leaveOut: (count) => (count === 1 ? 'Go on without it' : 'Go on without them'),
     },
     picker: {
         sources: { camera: 'Take a photo', gallery: 'Choose from gallery' },
@@ -115,6 +128,7 @@ export const posting: typeof source = {
             notPicture: 'This file is not a photo. Choose another.',
             damaged: 'The photo is damaged or cut short. Choose another.',
             tooLarge: 'The photo is over 15 MB or 50 megapixels.',
+            interrupted: 'The app closed before this photo was saved. Remove it and add it again.',
         },
     },
     terms: {
@@ -128,6 +142,7 @@ export const posting: typeof source = {
         quantityHint: { offer: 'How much you have. It lets you record sales.', request: 'How much you need.' },
         condition: 'Condition',
         anyCondition: 'Any',
+        conditionMissing: 'Choose whether it is new or used.',
         preview: 'How your listing will look',
     },
     priceQuestion: {

@@ -10,6 +10,7 @@ export const sales: typeof source = {
     sellsOut: 'With this sale, your listing moves to Sold.',
     confirm: 'Confirm sale',
     recorded: (quantity, total) => `Sale recorded: ${quantity} for ${total}.`,
+    arrived: { correct: 'Delete it and correct it', another: 'Record another sale' },
     title: 'Sales',
     none: 'No sales in these days.',
     quantityAt: (quantity, price) => `${quantity} at ${price}`,

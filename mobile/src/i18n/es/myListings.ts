@@ -13,7 +13,7 @@ export const myListings = {
     },
     drafts: {
         unsent: 'Borrador sin publicar',
-        unconfirmed: 'No supimos si se publicó. Ábrelo y toca Publicar: no se duplica.',
+        unconfirmed: 'Enviado, sin confirmar',
         edit: 'Cambios sin guardar',
         discard: (title: string) => `Borrar borrador: ${title}`,
         more: 'Ver más borradores',
@@ -48,6 +48,8 @@ export const myListings = {
         title: '¿Pasarlo a Vendidos?',
         message: (title: string) => `“${title}” deja de salir en las búsquedas y ya no se puede editar.`,
         confirm: 'Sí, pasar a Vendidos',
+        recordHint: 'Registra la venta para que cuente en tus estadísticas. Después ya no se puede.',
+        record: 'Registrar la venta',
     },
     deleteQuestion: {
         title: '¿Eliminar este anuncio?',
@@ -55,6 +57,28 @@ export const myListings = {
         confirm: 'Sí, eliminar',
     },
     zeroSells: 'Con 0, el anuncio pasa a Vendidos.',
+    attempts: {
+        unconfirmed: 'Se cortó la señal y aún no sabemos si se guardó. Te lo decimos en Mis anuncios.',
+        dismiss: 'Entendido',
+        post: {
+            unknown: (title: string) => `Aún no sabemos si “${title}” se publicó. Lo revisamos al volver la señal.`,
+            applied: (title: string) => `“${title}” sí se publicó.`,
+            lost: (title: string) => `“${title}” no se publicó. Inténtalo de nuevo.`,
+        },
+        edit: {
+            unknown: (title: string) =>
+                `Aún no sabemos si se guardó tu cambio a “${title}”. Lo revisamos al volver la señal.`,
+            applied: (title: string) => `Tu cambio a “${title}” sí se guardó.`,
+            lost: (title: string) => `Tu cambio a “${title}” no se guardó. Inténtalo de nuevo.`,
+        },
+        sale: {
+            unknown: (title: string, quantity: string) =>
+                `Aún no sabemos si se registró la venta de ${quantity} de “${title}”. Lo revisamos al volver la señal.`,
+            applied: (title: string, quantity: string) => `La venta de ${quantity} de “${title}” sí se registró.`,
+            lost: (title: string, quantity: string) =>
+                `La venta de ${quantity} de “${title}” no se registró. Inténtalo de nuevo.`,
+        },
+    },
     stillAvailable: {
         question: { offer: '¿Sigue disponible?', request: '¿Lo sigues buscando?' },
         since: (ago: string) => `Lo actualizaste ${ago}.`,

@@ -9,12 +9,19 @@ export const posting = {
     saveChanges: 'Guardar cambios',
     waitingForPhotos: 'Espera a que suban las fotos',
     photosFailed: 'Reintenta o quita las fotos que no subieron',
+    photosInterrupted: 'Revisa las fotos que faltan',
     safeToRetry: 'Tu anuncio sigue aquí y no se duplica.',
+    alreadyPublished: {
+        notice: (title: string) => `“${title}” sí se publicó, pero sin lo que cambiaste después.`,
+        correct: 'Corregir ese anuncio',
+        another: 'Publicar como otro',
+    },
     draft: {
         saved: 'Borrador guardado',
         notSaved: 'No hay espacio en tu teléfono para guardar el borrador. No cierres la app hasta publicar.',
         kept: 'Tu borrador te espera en Mis anuncios.',
         editKept: 'Aún no guardas tus cambios. Te esperan en Mis anuncios.',
+        overtaken: 'El anuncio cambió después de tu edición sin guardar. Donde no coinciden, dejamos lo más nuevo.',
         resumed: 'Sigues donde te quedaste.',
         startOver: 'Empezar de nuevo',
         untitled: 'Anuncio sin título',
@@ -97,6 +104,12 @@ export const posting = {
         failed: 'No se pudo subir',
         notKept: 'No hay espacio en tu teléfono para guardar la foto.',
         withoutPhotos: 'También puedes publicar sin fotos.',
+        missing: (count: number) =>
+            count === 1
+                ? 'Una foto no se agregó y no saldrá en tu anuncio.'
+                : `${count} fotos no se agregaron y no saldrán en tu anuncio.`,
+        review: 'Ver las fotos',
+        leaveOut: (count: number): string => (count === 1 ? 'Seguir sin ella' : 'Seguir sin ellas'),
     },
     picker: {
         sources: { camera: 'Tomar foto', gallery: 'Elegir de la galería' },
@@ -113,6 +126,7 @@ export const posting = {
             notPicture: 'Este archivo no es una foto. Elige otro.',
             damaged: 'La foto está dañada o incompleta. Elige otra.',
             tooLarge: 'La foto pasa de 15 MB o de 50 megapíxeles.',
+            interrupted: 'La app se cerró antes de guardar esta foto. Quítala y agrégala otra vez.',
         },
     },
     terms: {
@@ -126,6 +140,7 @@ export const posting = {
         quantityHint: { offer: 'Cuánto tienes. Sirve para registrar tus ventas.', request: 'Cuánto necesitas.' },
         condition: 'Condición',
         anyCondition: 'Cualquiera',
+        conditionMissing: 'Elige si es nuevo o usado.',
         preview: 'Así se verá tu anuncio',
     },
     priceQuestion: {

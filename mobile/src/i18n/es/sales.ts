@@ -8,6 +8,7 @@ export const sales = {
     sellsOut: 'Con esta venta, tu anuncio pasa a Vendidos.',
     confirm: 'Confirmar venta',
     recorded: (quantity: string, total: string) => `Venta registrada: ${quantity} por ${total}.`,
+    arrived: { correct: 'Borrarla y corregirla', another: 'Registrar otra venta' },
     title: 'Ventas',
     none: 'No hay ventas en estos días.',
     quantityAt: (quantity: string, price: string) => `${quantity} a ${price}`,

@@ -1,5 +1,8 @@
 import type { Listing, ListingChanges } from '@mercado-textil/domain';
+import type { Attempt } from '../../stores/attempts';
+import { newId } from '../../utils/newId';
 import { ApiError, failedWith } from '../ApiError';
+import { attemptWrite } from '../attempts';
 import { call } from '../client';
 import { refreshListings } from '../listings';
 
@@ -13,24 +16,27 @@ export class StaleStock extends ApiError {
     }
 }
 
-async function patch(id: string, body: ListingChanges): Promise<Listing> {
+async function patch(id: string, body: ListingChanges, idempotencyKey: string): Promise<Listing> {
     const params = { id };
     try {
-        return await call('updateListing', { params, body });
+        return await call('updateListing', { params, body, idempotencyKey });
     } catch (error) {
         if (!failedWith(error, 'stale_stock')) throw error;
         const current = await call('getListing', { params });
         void refreshListings(current);
         if (current.quantityLeft !== body.quantity) throw new StaleStock(error, current);
-        // The stock is already what was asked for, as when the reply to this same change was lost.
+        // The stock is already what was asked for, so there is nothing to ask about.
         const { quantity, expectedQuantity, ...rest } = body;
-        return current.status === 'sold' ? current : call('updateListing', { params, body: rest });
+        return current.status === 'sold' ? current : call('updateListing', { params, body: rest, idempotencyKey });
     }
 }
 
-/** Sends changes to a listing, and has every list show them. */
-export async function changeListing(id: string, changes: ListingChanges): Promise<Listing> {
-    const listing = await patch(id, changes);
-    void refreshListings(listing);
-    return listing;
-}
+/** Sends changes to a listing as the given attempt, and has every list show them. */
+export const sendChanges = (id: string, changes: ListingChanges, attempt: Omit<Attempt, 'outcome'>) =>
+    attemptWrite(attempt, async (key) => {
+        void refreshListings(await patch(id, changes, key));
+        return id;
+    });
+
+export const changeListing = ({ id, ownerId, title }: Listing, changes: ListingChanges) =>
+    sendChanges(id, changes, { key: newId(), ownerId, kind: 'edit', listingId: id, title });

@@ -44,10 +44,11 @@ export function formFrom(fields: Partial<NewListing> & Pick<AdvertProduct, 'pric
 /** The listing's fields as the form has them, and the amounts that could not be read. */
 export function readForm(form: DraftForm, photos: string[]) {
     const { kind, category, subcategory, title, description, state, municipality } = form;
+    const unit = unitOf(form);
     const unread: FieldErrors = {};
-    function amount(field: string, text: string, places: number): number | null {
+    function amount(field: string, text: string, places: number, per?: Unit): number | null {
         if (!text.trim()) return null;
-        const parsed = parseAmount(text, places);
+        const parsed = parseAmount(text, places, per);
         if ('value' in parsed) return parsed.value;
         unread[field] = INPUT_PROBLEMS[parsed.error][currentLanguage()];
         return null;
@@ -59,16 +60,20 @@ export function readForm(form: DraftForm, photos: string[]) {
         const typed = form.attributes[attribute.key];
         const value =
             attribute.type === 'number' && typed
-                ? amount(`attributes.${attribute.key}`, String(typed), attribute.places)
+                ? amount(
+                      `attributes.${attribute.key}`,
+                      String(typed),
+                      attribute.places,
+                      attribute.unit ? undefined : unit,
+                  )
                 : typed || null;
         if (value !== null) attributes[attribute.key] = value;
     }
 
-    const unit = unitOf(form);
     const fields = {
         ...{ kind, category, subcategory, title, description, attributes, photos, unit, state, municipality },
-        price: amount('price', form.price, PRICE_PLACES),
-        quantity: amount('quantity', form.quantity, quantityPlaces(unit)),
+        price: amount('price', form.price, PRICE_PLACES, unit),
+        quantity: amount('quantity', form.quantity, quantityPlaces(unit), unit),
         condition: conditionOf(form),
     };
     return { fields, unread };
@@ -82,6 +87,9 @@ export function checkForm(form: DraftForm, photos: string[]) {
     const errors: FieldErrors = { ...('fields' in checked && checked.fields), ...unread };
     if (!form.category) errors.category = words.kind.categoryMissing;
     if (!chosenSubcategory(form)) errors.subcategory = words.kind.subcategoryMissing;
+    // "Cualquiera" is an answer for a request only.
+    if (form.kind === 'offer' && form.category !== 'services' && fields.condition === 'na')
+        errors.condition = words.terms.conditionMissing;
     if (form.priceQuestion) errors.price = words.priceQuestion.unanswered;
     return { errors, valid: 'value' in checked && Object.keys(errors).length === 0 ? checked.value : undefined };
 }

@@ -1,4 +1,5 @@
 import type { Listing, NewListing, User } from '@mercado-textil/domain';
+import { forgetAttemptsOf } from '../../stores/attempts';
 import { draftsRestored, findDraft, slotOf, storeDraft, useDrafts } from '../../stores/drafts';
 import {
     DRAFT_VERSION,
@@ -28,7 +29,8 @@ export function newDraft(owner: User, fields: Partial<NewListing> = {}): Draft {
         slot: slotOf(owner.id),
         ownerId: owner.id,
         idempotencyKey: newId(),
-        sent: false,
+        sent: null,
+        publishedAs: null,
         picking: false,
         step: 0,
         form: formFrom({ ...fields, state, municipality }),
@@ -47,8 +49,31 @@ export const fieldsOf = (listing: Listing, quantity = listing.quantityLeft): New
 export const copyDraft = (owner: User, listing: Listing): Draft =>
     newDraft(owner, fieldsOf(listing, listing.quantityLeft || listing.quantityInitial));
 
+/**
+ * The fields of an abandoned edit that have since been given another value elsewhere, which is the newer one. `abandoned`
+ * is the form as it was left. The stock is not among them, since `expectedQuantity` guards it.
+ */
+export function overtakenFields(listing: Listing, { editing, form, sent }: Draft, abandoned: DraftForm) {
+    if (!editing || sent) return [];
+    const current = formFrom(fieldsOf(listing));
+    return changedKeys(editing.form, form).filter(
+        (key) =>
+            key !== 'quantity' &&
+            isSame(form[key], abandoned[key]) &&
+            !isSame(current[key], editing.form[key]) &&
+            !isSame(current[key], form[key]),
+    );
+}
+
 /** An edit of the listing as it is now. An edit left unfinished keeps what it changed, and takes the rest afresh. */
-export function editDraft(owner: User, listing: Listing, unfinished?: Draft): Draft {
+export function editDraft(
+    owner: User,
+    listing: Listing,
+    unfinished?: Draft,
+    overtaken: (keyof DraftForm)[] = [],
+): Draft {
+    // It is compared with what it sent, so it stays as it is until that write is settled.
+    if (unfinished?.sent) return unfinished;
     const fresh = { ...newDraft(owner, fieldsOf(listing)), slot: slotOf(owner.id, listing.id) };
     const editing: EditedListing = {
         id: listing.id,
@@ -60,7 +85,7 @@ export function editDraft(owner: User, listing: Listing, unfinished?: Draft): Dr
     if (!unfinished?.editing) return { ...fresh, editing };
 
     const before = unfinished.editing;
-    const changed = changedKeys(before.form, unfinished.form);
+    const changed = changedKeys(before.form, unfinished.form).filter((key) => !overtaken.includes(key));
     // A new stock was reckoned from the old one, so a sale since then must still be noticed.
     if (changed.includes('quantity')) editing.expectedQuantity = before.expectedQuantity;
     return {
@@ -90,6 +115,6 @@ export async function discardDraft(slot: string, next: Draft | null = null): Pro
 
 /** For a deleted account. Signing out keeps drafts, which only their owner sees. */
 export async function discardDraftsOf(ownerId: string): Promise<void> {
-    await draftsRestored;
+    await Promise.all([draftsRestored, forgetAttemptsOf(ownerId)]);
     for (const draft of useDrafts.getState().drafts) if (draft.ownerId === ownerId) await discardDraft(draft.slot);
 }

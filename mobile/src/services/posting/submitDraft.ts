@@ -1,82 +1,113 @@
-import type { Listing, ListingChanges, ListingFields } from '@mercado-textil/domain';
-import { isEditable } from '@mercado-textil/domain/listing/status';
+import type { ListingChanges, ListingFields } from '@mercado-textil/domain';
 import { currentTexts } from '../../i18n';
 import { findDraft, updateDraft } from '../../stores/drafts';
 import type { Draft, EditedListing } from '../../stores/draftSchema';
-import { newId } from '../../utils/newId';
 import { ApiError, failedWith } from '../ApiError';
+import { Unconfirmed, attemptWrite, settleSentDraft } from '../attempts';
 import { call } from '../client';
 import { refreshListings } from '../listings';
-import { StaleStock, changeListing } from './changeListing';
-import { changedKeys, formFrom, pick, readForm } from './draftForm';
-import { acceptedPhotos, fieldsOf, photoUrls } from './drafts';
+import { StaleStock, sendChanges } from './changeListing';
+import { changedKeys, pick, readForm } from './draftForm';
+import { acceptedPhotos, photoUrls } from './drafts';
+import { attemptOf, notSent } from './sentDrafts';
 import { uploadPhotos } from './uploads';
 
-type Baseline = Pick<EditedListing, 'form' | 'photos' | 'expectedQuantity'>;
+/** Which of a draft's links to a listing its changes go to. With neither, it is published as a new listing. */
+export type Target = 'editing' | 'publishedAs';
 
 /** Only what differs, so that nothing done to the listing from elsewhere is undone. */
-function changesSince(before: Baseline, draft: Draft, valid: ListingFields): ListingChanges {
+function changesSince(before: EditedListing, draft: Draft, valid: ListingFields): ListingChanges {
     const keys = changedKeys(readForm(before.form, before.photos).fields, readForm(draft.form, valid.photos).fields);
-    return { ...pick(valid, keys), ...(keys.includes('quantity') && { expectedQuantity: before.expectedQuantity }) };
+    return {
+        ...pick(valid, keys),
+        ...(keys.includes('quantity') && { expectedQuantity: before.expectedQuantity }),
+        ...(!before.published && { status: 'active' }),
+    };
 }
 
-const isEmpty = (changes: ListingChanges) => Object.keys(changes).length === 0;
-
-async function publish(draft: Draft, valid: ListingFields): Promise<Listing> {
-    await updateDraft(draft.slot, () => ({ sent: true }));
-    const listing = await call('createListing', { body: valid, idempotencyKey: draft.idempotencyKey });
-    void refreshListings(listing);
-    if (!draft.sent) return listing;
-
-    // An earlier try may have made the listing, and then the server answers with that one, without later changes.
-    const form = formFrom(fieldsOf(listing, listing.quantityInitial));
-    const changes = changesSince(
-        { form, photos: listing.photos, expectedQuantity: listing.quantityLeft },
-        draft,
-        valid,
-    );
-    if (isEditable(listing.status)) return isEmpty(changes) ? listing : changeListing(listing.id, changes);
-    if (listing.status === 'hidden') return listing;
-
-    // Its owner has since sold or deleted it, so this is a new listing.
-    const idempotencyKey = newId();
-    await updateDraft(draft.slot, () => ({ idempotencyKey }));
-    return publish({ ...draft, idempotencyKey, sent: false }, valid);
-}
-
-async function saveEdit(draft: Draft, editing: EditedListing, valid: ListingFields): Promise<Listing | null> {
-    const changes = changesSince(editing, draft, valid);
-    if (!editing.published) changes.status = 'active';
+/** Keeps in the draft what was sent, for as long as nobody knows whether it arrived. */
+async function whileSent(draft: Draft, listingId: string | null, write: () => Promise<string>): Promise<string> {
+    await updateDraft(draft.slot, () => ({ sent: { listingId, form: draft.form, photos: photoUrls(draft) } }));
     try {
-        return isEmpty(changes) ? null : await changeListing(editing.id, changes);
+        return await write();
     } catch (error) {
-        if (!(error instanceof StaleStock)) throw error;
-        // The poster is now told the real stock, so saving again is a choice.
-        const expectedQuantity = error.quantityLeft;
-        await updateDraft(draft.slot, (now) => ({ editing: now.editing && { ...now.editing, expectedQuantity } }));
+        if (!(error instanceof Unconfirmed)) await updateDraft(draft.slot, notSent);
         throw error;
     }
 }
 
-const send = (draft: Draft, valid: ListingFields) =>
-    draft.editing ? saveEdit(draft, draft.editing, valid) : publish(draft, valid);
+const publish = (draft: Draft, body: ListingFields) =>
+    whileSent(draft, null, () =>
+        attemptWrite(attemptOf(draft, null), async (idempotencyKey) => {
+            const listing = await call('createListing', { body, idempotencyKey });
+            void refreshListings(listing);
+            // Another tab published this same draft, and its listing has since been closed.
+            if (listing.status === 'sold' || listing.status === 'removed') {
+                throw new ApiError(currentTexts().common.errors.unexpected, {
+                    kind: 'refused',
+                    code: 'idempotency_key_reused',
+                });
+            }
+            return listing.id;
+        }),
+    );
 
-/** Publishes a draft or saves an edit. Null means that there was nothing to change. */
-export async function submitDraft(draft: Draft, valid: ListingFields): Promise<Listing | null> {
+async function send(draft: Draft, valid: ListingFields, target: Target): Promise<string | null> {
+    const before = draft[target];
+    if (!before) return publish(draft, valid);
+    const { id } = before;
+    const changes = changesSince(before, draft, valid);
+    if (Object.keys(changes).length === 0) return null;
     try {
-        return await send(draft, valid);
+        await whileSent(draft, id, () => sendChanges(id, changes, attemptOf(draft, id)));
+        return before.published ? null : id;
     } catch (error) {
-        if (!failedWith(error, 'photo_unknown') || !draft.photos.some(({ local }) => local)) throw error;
+        if (!(error instanceof StaleStock)) throw error;
+        // The poster is now told the real stock, so saving again is a choice.
+        const expectedQuantity = error.quantityLeft;
+        await updateDraft(draft.slot, (now) => ({ [target]: { ...(now[target] ?? before), expectedQuantity } }));
+        throw error;
     }
-    // The server sweeps unused uploads, so an old draft sends its photos again from the device.
+}
+
+/** The server sweeps unused uploads, so an old draft sends its photos again from the device. */
+async function uploadAgain(draft: Draft): Promise<void> {
     await updateDraft(draft.slot, ({ photos }) => ({
         photos: photos.map((photo) => (photo.local ? { ...photo, url: null } : photo)),
     }));
     await uploadPhotos(draft.slot);
-    const renewed = findDraft(draft.slot) ?? draft;
-    if (acceptedPhotos(renewed).filter(({ url }) => url).length < valid.photos.length) {
+    const uploaded = acceptedPhotos(findDraft(draft.slot) ?? draft).filter(({ url }) => url);
+    if (uploaded.length < acceptedPhotos(draft).length) {
         const message = currentTexts().posting.photosFailed;
         throw new ApiError(message, { kind: 'refused', fields: { photos: message } });
     }
-    return send(renewed, { ...valid, photos: photoUrls(renewed) });
+}
+
+/** Publishes a draft or saves its changes. Answers the listing's id if it has just been published. */
+export async function submitDraft(
+    draft: Draft,
+    valid: ListingFields,
+    target: Target = 'editing',
+): Promise<string | null> {
+    try {
+        return await send(draft, valid, target);
+    } catch (error) {
+        // Two browser tabs can start from one draft, and so from one key.
+        const keyTaken = failedWith(error, 'idempotency_key_reused') || failedWith(error, 'idempotency_key_cancelled');
+        if (failedWith(error, 'photo_unknown') && draft.photos.some(({ local }) => local)) await uploadAgain(draft);
+        else if (!keyTaken) throw error;
+    }
+    const renewed = findDraft(draft.slot) ?? { ...draft, ...notSent() };
+    return send(renewed, { ...valid, photos: photoUrls(renewed) }, target);
+}
+
+/**
+ * Learns what became of the draft's last write, if that is unknown, and answers the draft to send now. There is none if
+ * it turns out to be published already: it is then done, or its poster must say what the changes since are for.
+ */
+export async function readyToSend(draft: Draft): Promise<Draft | undefined> {
+    if (!draft.sent) return draft;
+    await settleSentDraft(draft.idempotencyKey);
+    const settled = findDraft(draft.slot);
+    return settled?.publishedAs?.id === draft.publishedAs?.id ? settled : undefined;
 }

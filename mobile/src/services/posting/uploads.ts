@@ -61,7 +61,7 @@ function unsent(slot: string): DraftPhoto[] {
 
 async function upload(slot: string, id: string): Promise<void> {
     const uri = await openPhoto(id);
-    if (!uri) return changePhoto(slot, id, { problem: 'damaged' });
+    if (!uri) return changePhoto(slot, id, { problem: 'interrupted' });
     const stop = new AbortController();
     inFlight.set(id, stop);
     const onProgress = (share: number) => setTransfer(id, { share });

@@ -57,9 +57,9 @@ test('a stock typed over a sale is refused with the real one, and saving again g
     await show(listing);
     const refusal = failure(409, 'stale_stock', { fields: { quantity: 'Ahora es 30.' } });
     server.on(patchRoute, ({ body }) => (body.expectedQuantity === 30 ? { body: listing } : refusal));
-    server.on(`GET /listings/${listing.id}`, () => ({ body: { ...listing, quantityLeft: 30 } }));
     await press('Precio y cantidad');
     fireEvent.changeText(screen.getByLabelText('Cantidad'), '45');
+    server.on(`GET /listings/${listing.id}`, () => ({ body: { ...listing, quantityLeft: 30 } }));
     await press('Guardar');
     expect(await screen.findByText('Ahora es 30.')).toBeOnTheScreen();
     await press('Guardar');

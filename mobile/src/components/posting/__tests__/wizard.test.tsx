@@ -13,7 +13,7 @@ import { sampleUser } from '../../../../testing/samples';
 import { navigationRef } from '../../../services/navigation/navigationRef';
 import PostScreen from '../../../screens/PostScreen';
 import { fieldsOf, newDraft } from '../../../services/posting/drafts';
-import { findDraft, slotOf, useDrafts } from '../../../stores/drafts';
+import { draftsRestored, findDraft, restoreDrafts, slotOf, useDrafts } from '../../../stores/drafts';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -40,8 +40,9 @@ async function paste(message) {
 }
 
 beforeEach(async () => {
-    await signInAs();
-    await useDrafts.setState({ drafts: [] });
+    await Promise.all([signInAs(), draftsRestored]);
+    await AsyncStorage.clear();
+    await restoreDrafts();
     server.on('POST /listings', () => ({ body: listing }));
 });
 
@@ -106,7 +107,7 @@ test('a double tap on the last Next does not publish, and one on Publish sends o
     await press('Seguir sin fotos');
     const publish = screen.getByRole('button', { name: 'Publicar' });
     fireEvent.press(publish);
-    expect(findDraft(slot).sent).toBe(false);
+    expect(findDraft(slot).sent).toBeNull();
 
     await waitFor(() => {
         fireEvent.press(publish);
@@ -157,10 +158,7 @@ test('a photo taken while Android closed the app is in the draft when it opens a
     const killed = renderScreen(PostScreen);
     await press('Tomar foto');
     killed.unmount();
-    const onDevice = await AsyncStorage.getItem('drafts');
-    await useDrafts.setState({ drafts: [] });
-    await AsyncStorage.setItem('drafts', onDevice);
-    await useDrafts.persist.rehydrate();
+    await restoreDrafts();
 
     getPendingResultAsync.mockResolvedValueOnce({ assets: [picture('taken.jpg')] });
     renderScreen(PostScreen);

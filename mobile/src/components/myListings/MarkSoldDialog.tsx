@@ -1,0 +1,30 @@
+import type { Listing } from '@mercado-textil/domain';
+import { canRecordSale } from '@mercado-textil/domain/sales/stock';
+import { useTexts } from '../../i18n';
+import { Button, Dialog, Text } from '../kit';
+
+interface MarkSoldDialogProps {
+    listing: Listing;
+    onRecordSale: () => void;
+    onMarkSold: () => void;
+    onClose: () => void;
+}
+
+/** A sold listing takes no more sales, so this is the last chance for the sale to count in the statistics. */
+export function MarkSoldDialog({ listing, onRecordSale, onMarkSold, onClose }: MarkSoldDialogProps) {
+    const { common, myListings } = useTexts();
+    const words = myListings.soldQuestion;
+    const recordable = canRecordSale(listing);
+    return (
+        <Dialog visible title={words.title} message={words.message(listing.title)} onClose={onClose}>
+            {recordable && (
+                <>
+                    <Text color="secondary">{words.recordHint}</Text>
+                    <Button label={words.record} onPress={onRecordSale} />
+                </>
+            )}
+            <Button label={words.confirm} variant={recordable ? 'secondary' : 'primary'} onPress={onMarkSold} />
+            <Button label={common.cancel} variant="ghost" onPress={onClose} />
+        </Dialog>
+    );
+}
