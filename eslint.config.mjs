@@ -67,6 +67,17 @@ const NO_LOOKBEHIND = ['Literal[raw=', 'TemplateElement[value.raw='].map((node) 
     message: 'No lookbehind: Safari before 16.4 rejects the whole script, and Hermes misreads some.',
 }));
 
+const NO_NEWER_METHODS = {
+    selector:
+        'MemberExpression[property.name=/^(toSorted|toReversed|toSpliced|groupBy|withResolvers|fromAsync|isWellFormed|toWellFormed)$/]',
+    message: 'Safari 15.4, the oldest browser that the app supports, lacks this method.',
+};
+
+const NO_BARE_IMPORT = {
+    selector: 'ImportDeclaration[specifiers.length=0]',
+    message: 'Export a function that starts it, and call that.',
+};
+
 export default defineConfig(
     globalIgnores(['**/dist', '**/.expo', '.cache', 'data', 'data-demo', 'mobile/android', 'mobile/ios']),
     js.configs.recommended,
@@ -99,8 +110,8 @@ export default defineConfig(
     ),
     {
         files: ['domain/src/**', 'mobile/src/**', 'mobile/public/**'],
-        ignores: [...TESTS, 'domain/src/advert/**', 'domain/src/search/wordKeys.ts', 'domain/src/input/hide*'],
-        rules: { 'no-restricted-syntax': ['error', ...NO_LOOKBEHIND] },
+        ignores: [...TESTS, '**/*.d.ts', 'domain/src/advert/**', 'domain/src/search/wordKeys.ts'],
+        rules: { 'no-restricted-syntax': ['error', ...NO_LOOKBEHIND, NO_NEWER_METHODS, NO_BARE_IMPORT] },
     },
     forbid(['mobile/src/*'], [DOMAIN_BY_FILE]),
     APP_LAYERS.map((folder) => forbid([`mobile/src/${folder}/**`], appPatterns(folder))),

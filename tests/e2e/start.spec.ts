@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { APP_NAME } from '@mercado-textil/domain';
 import { expect, expectAccessible, test } from './support';
 
@@ -53,4 +54,16 @@ test('a browser too old for the app is told so', async ({ server, open }) => {
     await page.goto('about:blank');
     await page.setContent(shell.replaceAll('@layer', '@unknown'));
     await expect(message).toBeInViewport();
+});
+
+test('Home’s JavaScript has no schemas, and stays within 450 kB gzipped', async ({ server }) => {
+    const read = async (path: string) => (await fetch(server.url + path)).text();
+    const addresses = Array.from(
+        (await read('/app/inicio')).matchAll(/<script src="(.+?)"/g),
+        ([, address]) => address,
+    );
+    const code = (await Promise.all(addresses.map(read))).join('');
+    expect(code.includes('listing-card')).toBe(true);
+    expect(code.includes('__zod_globalConfig')).toBe(false);
+    expect(gzipSync(code, { level: 9 }).length).toBeLessThanOrEqual(450_000);
 });

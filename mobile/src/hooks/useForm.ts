@@ -6,6 +6,8 @@ import { useLanguage } from '../i18n';
 import { ApiError, errorMessage } from '../services/ApiError';
 import { haptics } from '../services/haptics';
 
+export type Checked<Valid> = { value: Valid } | { fields: FieldErrors };
+
 type TextKeys<Values> = { [Key in keyof Values]-?: Values[Key] extends string ? Key : never }[keyof Values] & string;
 
 /**
@@ -21,7 +23,7 @@ export const useForm = <Schema extends z.ZodType, Values extends object>(
 
 /** The same with a plain function for a schema, for a form in the first download, which has no zod. */
 export function useCheckedForm<Values extends object, Valid>(
-    check: (values: Values, language: Language) => { value: Valid } | { fields: FieldErrors },
+    check: (values: Values, language: Language) => Checked<Valid>,
     initial: Values,
     { live = false } = {},
 ) {

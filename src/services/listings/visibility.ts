@@ -1,11 +1,11 @@
 import { PUBLIC_STATUSES } from '@mercado-textil/domain';
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import type { Viewer } from '../accounts/viewer.service';
+import type { UserRow } from '../accounts/accounts.tables';
 
 // Who may see whom and what. Every query takes its answer from this file.
 
 type Member = string | Expression<string>;
-type Looker = Pick<Viewer, 'id' | 'role'> | null;
+type Looker = Pick<UserRow, 'id' | 'role'> | null;
 
 export const notBlocked = (one: Member, other: Member) => sql<boolean>`(
     not exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
