@@ -40,10 +40,11 @@ async function allowed(call: PromiseLike<{ status: number }>) {
 
 /** Whether this change sends the member a notification. */
 async function notifies(member: Member, change: () => PromiseLike<unknown>) {
-    const before = (await notificationsOf(member)).length;
+    const total = async () => (await notificationsOf(member)).reduce((sum, { count }) => sum + count, 0);
+    const before = await total();
     await change();
     await server.settle();
-    return (await notificationsOf(member)).length > before;
+    return (await total()) > before;
 }
 
 const event = (type: string) => viewer.post('/events', { listingId: offer.id, type });
