@@ -1,6 +1,6 @@
 import { previewOf } from '@mercado-textil/domain/listing/terms';
 import { useEffect, useState } from 'react';
-import { Image } from 'react-native';
+import { photoDevice } from '../../services/photos/photoDevice';
 import { openPhoto, useTransfers } from '../../services/posting/uploads';
 import type { DraftPhoto } from '../../stores/draftSchema';
 
@@ -15,12 +15,7 @@ export function usePhotoUri(photo: DraftPhoto | undefined): string | null {
     // A HEIC that this device cannot decode is kept as it came.
     const [undrawable, setUndrawable] = useState<string>();
     useEffect(() => {
-        if (kept)
-            Image.getSize(
-                kept,
-                () => undefined,
-                () => setUndrawable(kept),
-            );
+        if (kept) void photoDevice.canDraw(kept).then((can) => can || setUndrawable(kept));
     }, [kept]);
     if (kept && kept === undrawable) return photo?.url ? previewOf(photo.url) : null;
     const stillLooking = keptId !== undefined && keptId !== soughtId;

@@ -47,6 +47,8 @@ export const photoDevice: PhotoDevice = {
 
     read: (uri) => new File(uri).bytes(),
 
+    canDraw: async () => true,
+
     async shrink(uri) {
         const { longEdge, quality } = PHOTO_LIMITS;
         const context = ImageManipulator.manipulate(uri);

@@ -43,6 +43,12 @@ export const photoDevice: PhotoDevice = {
 
     read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 
+    canDraw: (uri) =>
+        loadImage(uri).then(
+            () => true,
+            () => false,
+        ),
+
     async shrink(uri) {
         const image = await loadImage(uri);
         const scale = Math.min(1, PHOTO_LIMITS.longEdge / Math.max(image.width, image.height));

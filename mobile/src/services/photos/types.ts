@@ -20,6 +20,8 @@ export interface PhotoDevice {
     /** What was chosen while Android had the app closed to free memory. */
     recover(): Promise<Original[]>;
     read(uri: string): Promise<Uint8Array>;
+    /** False for a HEIC in a browser that cannot decode one. */
+    canDraw(uri: string): Promise<boolean>;
     /** The address of an upright JPEG within `PHOTO_LIMITS`. */
     shrink(uri: string): Promise<string>;
 }
