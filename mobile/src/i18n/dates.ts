@@ -11,6 +11,8 @@ const MINUTE_MS = 60_000;
 const STYLES = {
     /** 6 de enero de 2027 */
     long: { day: 'numeric', month: 'long', year: 'numeric' },
+    /** miércoles, 6 de enero */
+    weekday: { weekday: 'long', day: 'numeric', month: 'long' },
     /** 6 ene */
     short: { day: 'numeric', month: 'short' },
     /** enero de 2027 */

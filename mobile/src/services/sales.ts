@@ -1,5 +1,6 @@
 import type { Api, Listing, Period, Sent } from '@mercado-textil/domain';
 import { formatQuantity } from '@mercado-textil/domain/amounts';
+import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import { currentLanguage } from '../i18n';
 import { type Attempt, useAttempts } from '../stores/attempts';
@@ -11,8 +12,9 @@ import { LISTINGS, byCursor, refreshListings } from './listings';
 // A refusal usually means that the stock on screen is stale, so lists reload either way.
 const reload = () => void refreshListings();
 
-export function recordSale({ id, ownerId, title, unit }: Listing, body: Sent<Api['recordSale'], 'body'>) {
-    const quantity = formatQuantity(body.quantity, unit, currentLanguage());
+export function recordSale(listing: Listing, body: Sent<Api['recordSale'], 'body'>) {
+    const { id, ownerId, title } = listing;
+    const quantity = formatQuantity(body.quantity, soldBy(listing), currentLanguage());
     return attemptWrite(
         { key: newId(), ownerId, kind: 'sale', listingId: id, title, quantity },
         async (idempotencyKey) => {

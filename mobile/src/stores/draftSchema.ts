@@ -1,17 +1,9 @@
-import type { PriceBasis, PriceQuestion } from '@mercado-textil/domain';
-import { PRICE_BASIS_NAMES } from '@mercado-textil/domain/amounts';
 import { stateField } from '@mercado-textil/domain/api/fields';
-import { CATEGORIES, CONDITIONS, KINDS, UNITS } from '@mercado-textil/domain/listing/terms';
+import { CATEGORIES, CONDITIONS, KINDS, PACKS, UNITS } from '@mercado-textil/domain/listing/terms';
 import { z } from 'zod';
 import { PHOTO_PROBLEMS } from '../constants/photoProblems';
 import { newId } from '../utils/newId';
-
-const choices = z.array(z.object({ price: z.number(), unit: z.enum(UNITS).optional() }));
-const basis = z.enum(Object.keys(PRICE_BASIS_NAMES) as PriceBasis[]);
-const priceQuestion: z.ZodType<PriceQuestion> = z.union([
-    z.object({ reason: z.literal('basis'), amount: z.number(), basis, choices }),
-    z.object({ reason: z.enum(['ambiguous', 'several']), choices }),
-]);
+import { draftQuestions } from './draftQuestions';
 
 /** The wizard's answers, with amounts as they were typed. A stored field that no longer reads costs only itself. */
 export const draftForm = z.object({
@@ -22,14 +14,20 @@ export const draftForm = z.object({
     description: z.string().catch(''),
     attributes: z.record(z.string(), z.union([z.string(), z.boolean()])).catch({}),
     price: z.string().catch(''),
-    /** What a pasted message left open. It must be answered before publishing. */
-    priceQuestion: priceQuestion.nullable().catch(null),
+    priceTiers: z.array(z.object({ from: z.string(), price: z.string() })).catch([]),
+    plusVat: z.boolean().catch(false),
     quantity: z.string().catch(''),
     /** Null, here and in `condition`, follows the subcategory. */
     unit: z.enum(UNITS).nullable().catch(null),
     condition: z.enum(CONDITIONS).nullable().catch(null),
+    pack: z.enum(PACKS).nullable().catch(null),
+    sku: z.string().catch(''),
+    neededBy: z.iso.date().nullable().catch(null),
     state: stateField.nullable().catch(null),
     municipality: z.string().catch(''),
+    ...draftQuestions,
+    /** The fields read from a message or the title and not touched since, as `price` or `attributes.brand`. */
+    filledIn: z.array(z.string()).catch([]),
 });
 export type DraftForm = z.output<typeof draftForm>;
 

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, type Ref, createContext } from 'react';
+import { type ComponentType, type ReactNode, type Ref, createContext, useContext } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { font } from '../../constants/typography';
@@ -12,6 +12,9 @@ export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInpu
 /** A sheet on a phone needs its own input to move out of the keyboard's way. */
 export const InputContext = createContext<InputComponent>(TextInput);
 
+/** A mark that the fields inside it show beside their labels. */
+export const FieldTag = createContext<ReactNode>(undefined);
+
 export interface FieldProps {
     label: string;
     optional?: boolean;
@@ -24,12 +27,16 @@ export interface FieldProps {
 export function Field({ label, optional, hint, error, style, children }: FieldProps & { children: ReactNode }) {
     const styles = useFieldStyles();
     const { common } = useTexts();
+    const tag = useContext(FieldTag);
     return (
         <View style={[styles.field, style]}>
-            <Text variant="label">
-                {label}
-                {optional && <Text variant="small" color="muted">{` (${common.optional})`}</Text>}
-            </Text>
+            <View style={styles.labelRow}>
+                <Text variant="label" style={styles.label}>
+                    {label}
+                    {optional && <Text variant="small" color="muted">{` (${common.optional})`}</Text>}
+                </Text>
+                {tag}
+            </View>
             {children}
             {error ? (
                 <View role="alert" aria-live="polite" style={styles.error}>
@@ -52,6 +59,8 @@ const GROWS_IN_BROWSERS = { fieldSizing: 'content' };
 
 export const useFieldStyles = makeStyles(({ colors }) => ({
     field: { gap: space.xs + space.xxs },
+    labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    label: { flexShrink: 1 },
     error: { flexDirection: 'row', gap: space.xs },
     grow: { flex: 1 },
     answer: { flex: 1, paddingVertical: space.smd },

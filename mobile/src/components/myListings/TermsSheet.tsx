@@ -1,4 +1,5 @@
 import type { Listing } from '@mercado-textil/domain';
+import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTermsForm } from '../../hooks/myListings/useTermsForm';
@@ -17,8 +18,8 @@ function TermsForm({ row, onSaved }: { row: Listing; onSaved: () => void }) {
     return (
         <View style={styles.form}>
             <Text variant="bodyStrong">{listing.title}</Text>
-            <PriceField unit={listing.unit} {...form.field('price')} />
-            <QuantityField unit={listing.unit} {...form.field('quantity')} />
+            <PriceField unit={soldBy(listing)} {...form.field('price')} />
+            <QuantityField unit={soldBy(listing)} {...form.field('quantity')} />
             {sellsOut && <Text variant="small">{myListings.zeroSells}</Text>}
             <AttemptNotices about={({ listingId }) => listingId === listing.id} />
             <ErrorBox message={form.problem} />

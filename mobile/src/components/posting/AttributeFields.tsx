@@ -1,23 +1,32 @@
-import type { Attribute, Unit } from '@mercado-textil/domain';
+import type { Attribute, SellingUnit } from '@mercado-textil/domain';
 import { formatQuantity } from '@mercado-textil/domain/amounts';
+import { isMachinePart } from '@mercado-textil/domain/catalog/catalog';
 import { attributesFor, formatAttribute } from '@mercado-textil/domain/listing/attributes';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
-import { readForm, unitOf } from '../../services/posting/draftForm';
+import type { DraftForm } from '../../stores/draftSchema';
+import { chosenSubcategory, readForm, sellingUnitOf } from '../../services/posting/draftForm';
 import { Card, Chip, ChipRow, Divider, Field, FoldRow, SwitchRow, TextField } from '../kit';
 import { AmountField } from './AmountField';
+import { ColorField } from './ColorField';
 import { Findable } from './Findable';
 
 const EXAMPLES_SHOWN = 3;
+const PART_DETAILS = ['partNumber', 'fits'];
+
+function isPart(form: DraftForm): boolean {
+    const subcategory = chosenSubcategory(form);
+    return subcategory !== undefined && isMachinePart(subcategory);
+}
 
 interface AttributeFieldProps {
     attribute: Attribute;
     value: string | boolean | undefined;
     /** Counts an amount that has no unit of its own. */
-    unit: Unit;
+    unit: SellingUnit;
     error?: string;
     onChange: (value: string | boolean) => void;
 }
@@ -30,7 +39,15 @@ function AttributeField({ attribute, value, unit, error, onChange }: AttributeFi
 
     switch (attribute.type) {
         case 'text':
-            return <TextField {...input} placeholder={example(attribute.example)} style={styles.field} />;
+            if (attribute.key === 'color') return <ColorField {...input} style={styles.field} />;
+            return (
+                <TextField
+                    {...input}
+                    wraps={attribute.key === 'fits'}
+                    placeholder={example(attribute.example)}
+                    style={styles.field}
+                />
+            );
         case 'number':
             return (
                 <AmountField
@@ -68,10 +85,12 @@ function AttributeField({ attribute, value, unit, error, onChange }: AttributeFi
 
 /** The category's optional details, folded away behind a line that sums them up. */
 export function AttributeFields({ draft: { form }, errors, change }: Omit<StepProps, 'seek'>) {
-    const words = useTexts().posting.attributes;
+    const { attributes: words, review } = useTexts().posting;
     const language = useLanguage();
     const [open, setOpen] = useState(false);
-    const attributes = form.category ? attributesFor(form.category, form.kind) : [];
+    const attributes = (form.category ? attributesFor(form.category, form.kind) : []).filter(
+        ({ key }) => !PART_DETAILS.includes(key) || isPart(form) || key in form.attributes,
+    );
     const errorOf = ({ key }: Attribute) => errors[`attributes.${key}`];
     if (!open && attributes.some(errorOf)) setOpen(true);
 
@@ -82,13 +101,15 @@ export function AttributeFields({ draft: { form }, errors, change }: Omit<StepPr
         const text = formatAttribute(attribute, value, language);
         return attribute.type === 'flag' ? text : `${attribute.label[language]}: ${text}`;
     });
+    const isUnreviewed = attributes.some(({ key }) => form.filledIn.includes(`attributes.${key}`));
+    const summary = isUnreviewed ? review.summary(stated.join(' · ')) : stated.join(' · ');
     const examples = attributes.slice(0, EXAMPLES_SHOWN).map(({ label }) => label[language].toLowerCase());
 
     return (
         <Card flush>
             <FoldRow
                 label={words.title}
-                hint={stated.join(' · ') || words.hint(examples.join(', '))}
+                hint={summary || words.hint(examples.join(', '))}
                 open={open}
                 onChange={setOpen}
             />
@@ -100,7 +121,7 @@ export function AttributeFields({ draft: { form }, errors, change }: Omit<StepPr
                             <AttributeField
                                 attribute={attribute}
                                 value={form.attributes[attribute.key]}
-                                unit={unitOf(form)}
+                                unit={sellingUnitOf(form)}
                                 error={errorOf(attribute)}
                                 onChange={(value) =>
                                     change({ attributes: { ...form.attributes, [attribute.key]: value } })

@@ -20,7 +20,6 @@ export function DraftPreview({ draft }: { draft: Draft }) {
         <Field label={preview}>
             <ListingCardView
                 listing={{
-                    ...{ priceTiers: [], plusVat: false, pack: null, sku: null, neededBy: null },
                     ...fields,
                     ...{ category, state, thumbnail, verified },
                     title: hidePhones(cleanLine(title)),

@@ -1,24 +1,31 @@
 import { type ReactNode, createContext, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useTexts } from '../../i18n';
+import { Pill } from '../kit';
+import { FieldTag } from '../kit/Field';
 
 interface Finder {
     /** A new object each time that a field should be brought into view. */
     sought?: { field: string };
     scrollTo: (view: View) => void;
+    filledIn: string[];
 }
 
 export const FinderContext = createContext<Finder | null>(null);
 
-/** Lets the wizard scroll to a field, so that an error is never left below the fold. */
+/** Lets the wizard scroll to a field, so that an error is never left below the fold, and mark it for review. */
 export function Findable({ field, children }: { field: string; children: ReactNode }) {
-    const { sought, scrollTo } = useContext(FinderContext) ?? {};
+    const { tag } = useTexts().posting.review;
+    const { sought, scrollTo, filledIn } = useContext(FinderContext) ?? {};
     const view = useRef<View>(null);
     useEffect(() => {
         if (sought?.field === field && view.current) scrollTo?.(view.current);
     }, [sought, field, scrollTo]);
     return (
         <View ref={view} collapsable={false}>
-            {children}
+            <FieldTag value={filledIn?.includes(field) && <Pill label={tag} tone="gold" icon="sparkles-outline" />}>
+                {children}
+            </FieldTag>
         </View>
     );
 }

@@ -22,14 +22,16 @@ export function KindStep({ draft, errors, change, seek }: StepProps) {
     return (
         <>
             {!draft.editing && <PasteAdvert draft={draft} change={change} />}
-            <Field label={words.label}>
-                <Segmented
-                    label={words.label}
-                    options={KINDS.map((value) => ({ value, label: words[value] }))}
-                    value={form.kind}
-                    onChange={(kind) => change({ kind })}
-                />
-            </Field>
+            <Findable field="kind">
+                <Field label={words.label}>
+                    <Segmented
+                        label={words.label}
+                        options={KINDS.map((value) => ({ value, label: words[value] }))}
+                        value={form.kind}
+                        onChange={(kind) => change({ kind })}
+                    />
+                </Field>
+            </Findable>
             <Findable field="category">
                 <Field label={words.category} error={errors.category}>
                     <ChoiceTiles

@@ -8,8 +8,8 @@ import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { ActionSheet, Button, type MenuAction, Text, TextField, TipBox } from '../kit';
 
-const priceOf = ({ price, unit }: AdvertProduct, language: Language) =>
-    price === undefined ? undefined : `${formatMoney(price)} ${unit ? perUnit(unit, language) : ''}`.trim();
+const priceOf = ({ price, pack, unit }: AdvertProduct, language: Language) =>
+    price === undefined ? undefined : `${formatMoney(price)} ${unit ? perUnit(pack ?? unit, language) : ''}`.trim();
 
 /** "Pega tu mensaje": fills the wizard from an advert already written in a chat. */
 export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
@@ -61,6 +61,7 @@ export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
                 <View role="status" aria-live="polite">
                     <TipBox tone="success" icon="checkmark-circle-outline" message={words.filled}>
                         {advert.movedTo && <Text variant="label">{words.otherState(stateName(advert.movedTo))}</Text>}
+                        <Button compact variant="secondary" label={words.another} onPress={advert.paste} />
                     </TipBox>
                 </View>
             )}

@@ -1,10 +1,10 @@
-import type { Unit } from '@mercado-textil/domain';
+import type { SellingUnit } from '@mercado-textil/domain';
 import { PRICE_TO_AGREE, formatPrice, formatQuantity, quantityPlaces, unitName } from '@mercado-textil/domain/amounts';
 import { useLanguage, useTexts } from '../../i18n';
 import { AmountField } from './AmountField';
 
 interface TermFieldProps {
-    unit: Unit;
+    unit: SellingUnit;
     value: string;
     onChangeText: (text: string) => void;
     hint?: string;

@@ -4,19 +4,23 @@ import { CONDITION_NAMES, UNITS } from '@mercado-textil/domain/listing/terms';
 import { capitalized } from '@mercado-textil/domain/text';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
-import { conditionOf, unitOf } from '../../services/posting/draftForm';
+import { conditionOf, sellingUnitOf, unitOf } from '../../services/posting/draftForm';
+import { openQuestions } from '../../services/posting/questions';
 import { MunicipalityField } from '../account/MunicipalityField';
 import { Field, Segmented, StatePicker } from '../kit';
 import { DraftPreview } from './DraftPreview';
 import { Findable } from './Findable';
-import { PriceQuestionBox } from './PriceQuestionBox';
+import { QuestionBox } from './QuestionBox';
 import { PriceField, QuantityField } from './TermFields';
+import { TradeTermFields } from './TradeTermFields';
 
 export function TermsStep({ draft, errors, change }: StepProps) {
     const words = useTexts().posting.terms;
     const language = useLanguage();
     const { form } = draft;
-    const unit = unitOf(form);
+    const unit = sellingUnitOf(form);
+    const asked = openQuestions(form);
+    const [question] = asked;
     const conditions: { value: Condition; label: string }[] = [
         { value: 'new', label: CONDITION_NAMES.new[language] },
         { value: 'used', label: CONDITION_NAMES.used[language] },
@@ -25,28 +29,29 @@ export function TermsStep({ draft, errors, change }: StepProps) {
 
     return (
         <>
-            {form.priceQuestion ? (
-                <PriceQuestionBox question={form.priceQuestion} unit={unit} change={change} />
-            ) : (
-                <DraftPreview draft={draft} />
-            )}
+            {question ? <QuestionBox name={question} draft={draft} change={change} /> : <DraftPreview draft={draft} />}
             <Findable field="price">
                 <PriceField
                     unit={unit}
                     value={form.price}
-                    onChangeText={(price) => change({ price, priceQuestion: null })}
+                    onChangeText={(price) => change({ price })}
                     hint={words.help[form.kind]}
                     error={errors.price}
                 />
             </Findable>
-            <Field label={words.unit} error={errors.unit}>
-                <Segmented
-                    label={words.unit}
-                    options={UNITS.map((value) => ({ value, label: capitalized(unitName(value, language)) }))}
-                    value={unit}
-                    onChange={(chosen) => change({ unit: chosen })}
-                />
-            </Field>
+            <Findable field="unit">
+                <Field label={words.unit} error={errors.unit}>
+                    <Segmented
+                        label={words.unit}
+                        options={UNITS.map((value) => ({
+                            value,
+                            label: capitalized(unitName((value === 'piece' && form.pack) || value, language)),
+                        }))}
+                        value={asked.includes('unitQuestion') ? null : unitOf(form)}
+                        onChange={(chosen) => change({ unit: chosen, ...(chosen !== 'piece' && { pack: null }) })}
+                    />
+                </Field>
+            </Findable>
             <Findable field="quantity">
                 <QuantityField
                     unit={unit}
@@ -62,17 +67,20 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                         <Segmented
                             label={words.condition}
                             options={conditions}
-                            value={conditionOf(form)}
+                            value={asked.includes('conditionQuestion') ? null : conditionOf(form)}
                             onChange={(condition) => change({ condition })}
                         />
                     </Field>
                 </Findable>
             )}
-            <StatePicker
-                value={form.state}
-                onChange={(state) => state !== form.state && change({ state, municipality: '' })}
-                error={errors.state}
-            />
+            <TradeTermFields draft={draft} errors={errors} change={change} />
+            <Findable field="state">
+                <StatePicker
+                    value={form.state}
+                    onChange={(state) => state !== form.state && change({ state, municipality: '' })}
+                    error={errors.state}
+                />
+            </Findable>
             <Findable field="municipality">
                 <MunicipalityField
                     state={form.state}

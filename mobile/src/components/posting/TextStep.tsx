@@ -4,9 +4,11 @@ import { DESCRIPTION_MAX, TITLE_LENGTH } from '@mercado-textil/domain/listing/te
 import { countCharacters } from '@mercado-textil/domain/text';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useTexts } from '../../i18n';
+import { changesForTitle } from '../../services/posting/fillingIn';
 import { TextField, TipBox } from '../kit';
 import { AttributeFields } from './AttributeFields';
 import { Findable } from './Findable';
+import { SubcategoryHint } from './SubcategoryHint';
 
 const COUNT_FROM_SHARE = 0.75;
 
@@ -30,13 +32,14 @@ export function TextStep({ draft, errors, change }: StepProps) {
                     label={words.title}
                     placeholder={form.category ? words.examples[form.category] : undefined}
                     value={form.title}
-                    onChangeText={(title) => change({ title })}
+                    onChangeText={(title) => change(changesForTitle(form, title))}
                     hint={counter(form.title, TITLE_LENGTH.max)}
                     error={errors.title}
                     autoCapitalize="sentences"
                     returnKeyType="done"
                 />
             </Findable>
+            <SubcategoryHint draft={draft} change={change} />
             <Findable field="description">
                 <TextField
                     multiline

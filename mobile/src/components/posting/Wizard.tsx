@@ -1,5 +1,5 @@
 import type { User } from '@mercado-textil/domain';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useBackThroughSteps } from '../../hooks/posting/useBackThroughSteps';
@@ -12,6 +12,7 @@ import { discardDraft, holdsWork } from '../../services/posting/drafts';
 import type { Draft } from '../../stores/draftSchema';
 import { showPublished } from '../../stores/myListingsView';
 import { IconButton, Screen, toast } from '../kit';
+import { AlreadyListed } from './AlreadyListed';
 import { DraftNotice, WizardTitle } from './DraftStatus';
 import { FinderContext } from './Findable';
 import { KindStep } from './KindStep';
@@ -55,6 +56,14 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
 
     const { scroller, stepView, scrollTo } = useStepScroll(step);
     const Step = STEPS[step] ?? KindStep;
+    const isNew = !draft.editing && !draft.sent && !draft.publishedAs;
+    const alreadyListed = isNew && (
+        <AlreadyListed
+            user={user}
+            draft={draft}
+            onMoved={(editId) => navigation.dispatch(StackActions.replace('Post', { editId }))}
+        />
+    );
     return (
         <Screen
             back={step > 0 ? 'arrow' : 'close'}
@@ -74,9 +83,11 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
                 pointerEvents={wizard.busy ? 'none' : undefined}
                 style={styles.step}
             >
-                <FinderContext value={{ sought: wizard.sought, scrollTo }}>
+                {Step === TermsStep && alreadyListed}
+                <FinderContext value={{ sought: wizard.sought, scrollTo, filledIn: draft.form.filledIn }}>
                     <Step draft={draft} errors={wizard.errors} change={wizard.change} seek={wizard.seek} />
                 </FinderContext>
+                {Step === TextStep && alreadyListed}
             </View>
         </Screen>
     );

@@ -1,12 +1,6 @@
 import type { Listing } from '@mercado-textil/domain';
-import {
-    formatMoney,
-    formatPrice,
-    formatQuantity,
-    perUnit,
-    quantityPlaces,
-    unitName,
-} from '@mercado-textil/domain/amounts';
+import { formatMoney, formatQuantity, perUnit, quantityPlaces, unitName } from '@mercado-textil/domain/amounts';
+import { formatListingPrice, formatTierStart, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../../constants/theme';
@@ -33,13 +27,13 @@ interface SaleFormProps {
 
 function SaleForm({ listing: row, startsWithAll = false, onClose }: SaleFormProps) {
     const styles = useStyles();
-    const { common, sales } = useTexts();
+    const { common, sales, tradeTerms } = useTexts();
     const language = useLanguage();
     const offline = useOfflineReason();
     const listing = useLatestListing(row);
     const form = useSaleForm(listing, startsWithAll, onClose);
     const [attempt] = useAttemptNotices((one) => isSaleOf(listing.id, one));
-    const { unit } = listing;
+    const unit = soldBy(listing);
     const outcome = [
         [sales.remaining, form.left === undefined ? NOT_YET : formatQuantity(form.left, unit, language)],
         [sales.total, form.total === undefined ? NOT_YET : formatMoney(form.total, { exact: true })],
@@ -72,8 +66,13 @@ function SaleForm({ listing: row, startsWithAll = false, onClose }: SaleFormProp
                 label={sales.unitPrice(perUnit(unit, language))}
                 unit={unit}
                 prefix="$"
-                describe={(price) => formatPrice(price, unit, language, { exact: true })}
+                describe={(price) => formatListingPrice({ ...listing, price }, language, { exact: true })}
             />
+            {form.tier && (
+                <Text variant="small" color="success">
+                    {tradeTerms.tiers.applied(formatTierStart(form.tier, unit, language))}
+                </Text>
+            )}
             <View aria-live="polite" style={styles.outcome}>
                 {outcome.map(([label, value]) => (
                     <View key={label} accessible style={styles.line}>

@@ -1,6 +1,7 @@
 import type { ListingStatistics, Sale } from '@mercado-textil/domain';
 import { formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
 import { canDeleteSale } from '@mercado-textil/domain/sales/stock';
+import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
@@ -13,7 +14,7 @@ export function SaleRow({ sale, listing }: { sale: Sale; listing: ListingStatist
     const { common, sales } = useTexts();
     const language = useLanguage();
     const online = useOnline();
-    const quantity = formatQuantity(sale.quantity, listing.unit, language);
+    const quantity = formatQuantity(sale.quantity, soldBy(listing), language);
     const deletable = canDeleteSale(sale.createdAt);
 
     async function askToDelete() {

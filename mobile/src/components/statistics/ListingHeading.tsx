@@ -1,5 +1,6 @@
 import type { ListingStatistics } from '@mercado-textil/domain';
 import { formatQuantity } from '@mercado-textil/domain/amounts';
+import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
@@ -9,7 +10,7 @@ import { STATUS_TONES } from '../listing/categoryLook';
 export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) {
     const { common } = useTexts();
     const language = useLanguage();
-    const { kind, status, quantityLeft, unit } = listing;
+    const { kind, status, quantityLeft } = listing;
     const describeQuantity = kind === 'offer' ? common.stockLeft : common.quantityWanted;
     return (
         <View style={styles.heading}>
@@ -18,7 +19,7 @@ export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) 
                 <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />
                 {quantityLeft && status !== 'sold' ? (
                     <Text variant="small" color="secondary">
-                        {describeQuantity(formatQuantity(quantityLeft, unit, language))}
+                        {describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language))}
                     </Text>
                 ) : null}
             </View>

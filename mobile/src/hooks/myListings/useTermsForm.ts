@@ -1,7 +1,8 @@
 import type { Listing, ListingChanges, SellingUnit } from '@mercado-textil/domain';
-import { PRICE_PLACES, quantityPlaces } from '@mercado-textil/domain/amounts';
+import { PRICE_PLACES, formatMoney, quantityPlaces } from '@mercado-textil/domain/amounts';
 import { typedField } from '@mercado-textil/domain/api/fields';
 import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
+import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useTexts } from '../../i18n';
@@ -18,12 +19,17 @@ const textOf = (amount: number | null, places: number) => (amount === null ? '' 
 
 /** Changes a listing's price or stock from its row. A field that is not touched is not sent. */
 export function useTermsForm(row: Listing, onSaved: () => void) {
-    const { common, myListings } = useTexts();
+    const { common, myListings, tradeTerms } = useTexts();
     const listing = useLatestListing(row);
-    const { unit } = listing;
+    const unit = soldBy(listing);
     const places = quantityPlaces(unit);
+    const [firstTier] = listing.priceTiers;
+    const newPrice = optionalAmount(PRICE_PLACES, unit).refine(
+        (price) => !firstTier || (price ?? 0) > firstTier.price,
+        tradeTerms.tiers.staysAbove(formatMoney(firstTier?.price ?? 0)),
+    );
     const form = useForm(
-        z.object({ price: optionalAmount(PRICE_PLACES, unit), quantity: optionalAmount(places, unit) }),
+        z.object({ price: newPrice, quantity: optionalAmount(places, unit) }),
         { price: textOf(listing.price, PRICE_PLACES), quantity: textOf(listing.quantityLeft, places) },
         { live: true },
     );

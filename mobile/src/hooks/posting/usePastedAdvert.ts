@@ -4,9 +4,10 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
 import { haptics } from '../../services/haptics';
-import { formFrom } from '../../services/posting/draftForm';
 import { hasWriting } from '../../services/posting/drafts';
+import { formFromAdvert } from '../../services/posting/fillingIn';
 import { confirm } from '../../stores/dialog';
+import { useUser } from '../../stores/session';
 import type { StepProps } from './useWizard';
 
 // More letters than a keyboard adds in one go.
@@ -15,6 +16,7 @@ const PASTED_AT_ONCE = 20;
 /** From the clipboard or a typed message to a filled form, asking which product when it is a price list. */
 export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'draft' | 'change'>) {
     const words = useTexts().posting.paste;
+    const user = useUser();
     const [stage, setStage] = useState<'offered' | 'typing' | 'filled'>('offered');
     const [message, setMessage] = useState('');
     const [movedTo, setMovedTo] = useState<StateCode | null>(null);
@@ -22,26 +24,19 @@ export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'dr
 
     async function fill(product: AdvertProduct) {
         const question = { title: words.replaceTitle, message: words.replaceMessage, confirmLabel: words.replace };
-        if (hasWriting(form) && !(await confirm(question))) return;
-        // A choice already made, as the profile's place, stays unless the message makes another.
-        const { state, municipality, ...read } = formFrom(product);
-        const { kind, category, subcategory } = form;
-        const elsewhere = state !== form.state ? state : null;
-        change({
-            ...read,
-            kind: product.kind ?? kind,
-            ...(!product.category && { category, subcategory }),
-            ...(elsewhere && { state: elsewhere, municipality }),
-        });
-        setMovedTo(elsewhere);
+        if (!user || (hasWriting(form) && !(await confirm(question)))) return;
+        const filled = formFromAdvert(product, form, user);
+        change(filled);
+        setMovedTo(product.state && product.state !== user.state ? product.state : null);
         haptics.success();
         setMessage('');
         setStage('filled');
     }
 
     function take(advert: Advert) {
-        if (advert.products) setPriceList(advert);
-        else void fill({ ...advert.draft, priceQuestion: advert.priceQuestion });
+        const { draft, products, ...questions } = advert;
+        if (products) setPriceList(advert);
+        else void fill({ ...draft, ...questions });
     }
 
     /** Whatever else was pasted stays in the box, for the poster to judge. */

@@ -6,6 +6,7 @@ import { Unconfirmed } from '../../services/attempts';
 import { haptics } from '../../services/haptics';
 import { checkForm } from '../../services/posting/draftForm';
 import { photoUrls } from '../../services/posting/drafts';
+import { withChanges } from '../../services/posting/questions';
 import { fieldOf, firstTrouble } from '../../services/posting/steps';
 import { type Target, readyToSend, submitDraft } from '../../services/posting/submitDraft';
 import { forgetAttempt, useAttempts } from '../../stores/attempts';
@@ -35,8 +36,12 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
     const showStep = (step: number) => void updateDraft(slot, () => ({ step }));
 
     function change(changes: Partial<DraftForm>) {
-        void updateDraft(slot, ({ form }) => ({ form: { ...form, ...changes } }));
-        setErrors((shown) => Object.fromEntries(Object.entries(shown).filter(([path]) => !(fieldOf(path) in changes))));
+        void updateDraft(slot, ({ form }) => ({ form: withChanges(form, changes) }));
+        // Volume prices are judged against the price.
+        const mended = [...Object.keys(changes), ...('price' in changes ? ['priceTiers'] : [])];
+        setErrors((shown) =>
+            Object.fromEntries(Object.entries(shown).filter(([path]) => !mended.includes(fieldOf(path)))),
+        );
     }
 
     function refuse(fields: FieldErrors, message?: string) {

@@ -6,6 +6,8 @@ import { complain, validate } from '@mercado-textil/domain/api/validate';
 import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
 import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
 import { saleTotal, stockAfterSale } from '@mercado-textil/domain/sales/stock';
+import { priceFor, soldBy, tierFor } from '@mercado-textil/domain/listing/pricing';
+import { useState } from 'react';
 import { z } from 'zod';
 import { useLanguage, useTexts } from '../../i18n';
 import { unlessUnconfirmed } from '../../services/attempts';
@@ -17,10 +19,10 @@ function saleFields(listing: Listing) {
     const oversold = (language: Language) =>
         FAILURES.oversold[language].replace(
             '{quantity}',
-            formatQuantity(listing.quantityLeft ?? 0, listing.unit, language),
+            formatQuantity(listing.quantityLeft ?? 0, soldBy(listing), language),
         );
     return z.object({
-        quantity: typedField((text) => parseAmount(text, quantityPlaces(listing.unit), listing.unit)).transform(
+        quantity: typedField((text) => parseAmount(text, quantityPlaces(soldBy(listing)), soldBy(listing))).transform(
             (sold, context) => {
                 const stock = stockAfterSale(listing, sold);
                 if ('left' in stock) return { sold, left: stock.left };
@@ -31,7 +33,7 @@ function saleFields(listing: Listing) {
                 return z.NEVER;
             },
         ),
-        unitPrice: typedField((text) => parseAmount(text, PRICE_PLACES, listing.unit)),
+        unitPrice: typedField((text) => parseAmount(text, PRICE_PLACES, soldBy(listing))),
     });
 }
 
@@ -39,21 +41,25 @@ export function useSaleForm(listing: Listing, startsWithAll: boolean, onRecorded
     const { sales } = useTexts();
     const language = useLanguage();
     const schema = saleFields(listing);
-    const everything = amountToText(listing.quantityLeft ?? 0, quantityPlaces(listing.unit));
+    const everything = amountToText(listing.quantityLeft ?? 0, quantityPlaces(soldBy(listing)));
+    // The price follows the quantity's tier until the seller types one.
+    const [pricedFor, setPricedFor] = useState(0);
+    const proposed = priceFor(listing, pricedFor);
     const form = useForm(
         schema,
         {
             quantity: startsWithAll ? everything : '',
-            unitPrice: listing.price === null ? '' : amountToText(listing.price),
+            unitPrice: proposed === null ? '' : amountToText(proposed),
         },
         { live: true },
     );
 
     const quantity = schema.shape.quantity.safeParse(form.values.quantity).data;
+    if ((quantity?.sold ?? 0) !== pricedFor) setPricedFor(quantity?.sold ?? 0);
     const unitPrice = schema.shape.unitPrice.safeParse(form.values.unitPrice).data;
     const checked = validate(schema, form.values, language);
     // An oversell shows while typing, but a zero may be on its way to "0.5".
-    const typed = parseAmount(form.values.quantity, quantityPlaces(listing.unit));
+    const typed = parseAmount(form.values.quantity, quantityPlaces(soldBy(listing)));
     const typedProblem =
         !form.busy && 'value' in typed && typed.value > 0 && 'fields' in checked ? checked.fields.quantity : undefined;
 
@@ -65,12 +71,13 @@ export function useSaleForm(listing: Listing, startsWithAll: boolean, onRecorded
             if (!(await recordSale(listing, body).catch(unlessUnconfirmed))) return;
             onRecorded();
             const total = Number(saleTotal(body.quantity, body.unitPrice));
-            toast.success(sales.recorded(formatQuantity(body.quantity, listing.unit, language), formatMoney(total)));
+            toast.success(sales.recorded(formatQuantity(body.quantity, soldBy(listing), language), formatMoney(total)));
         });
 
     return {
         quantityField: { ...form.field('quantity'), error: form.errors.quantity ?? typedProblem },
         priceField: form.field('unitPrice'),
+        tier: unitPrice === proposed ? tierFor(listing, pricedFor) : undefined,
         left: quantity?.left,
         total: quantity && unitPrice !== undefined ? Number(saleTotal(quantity.sold, unitPrice)) : undefined,
         sellAll: () => form.set('quantity', everything),

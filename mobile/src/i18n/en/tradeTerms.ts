@@ -8,8 +8,9 @@ export const tradeTerms: typeof source = {
     tiers: {
         title: 'Volume prices',
         add: 'Add a volume price',
-        from: (position) => `Volume ${position}: from`,
-        price: (position) => `Volume ${position}: price`,
+        row: (position) => `Volume price ${position}`,
+        from: 'From',
+        price: 'At this price',
         remove: (position) => `Remove volume price ${position}`,
         upTo: (quantity) => `Under ${quantity}`,
         saving: (percent) => `${percent}% off`,

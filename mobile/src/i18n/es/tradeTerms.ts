@@ -6,8 +6,9 @@ export const tradeTerms = {
     tiers: {
         title: 'Precios de mayoreo',
         add: 'Agregar precio de mayoreo',
-        from: (position: number) => `Mayoreo ${position}: desde`,
-        price: (position: number) => `Mayoreo ${position}: precio`,
+        row: (position: number) => `Mayoreo ${position}`,
+        from: 'Desde',
+        price: 'A este precio',
         remove: (position: number) => `Quitar mayoreo ${position}`,
         upTo: (quantity: string) => `Menos de ${quantity}`,
         saving: (percent: number) => `${percent}% menos`,

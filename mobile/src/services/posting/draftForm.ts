@@ -1,4 +1,12 @@
-import type { AdvertProduct, Attributes, Condition, FieldErrors, NewListing, Unit } from '@mercado-textil/domain';
+import type {
+    AdvertQuestions,
+    Attributes,
+    Condition,
+    FieldErrors,
+    NewListing,
+    SellingUnit,
+    Unit,
+} from '@mercado-textil/domain';
 import { PRICE_PLACES, QUANTITY_PLACES, quantityPlaces } from '@mercado-textil/domain/amounts';
 import { newListing } from '@mercado-textil/domain/api/listingInput';
 import { validate } from '@mercado-textil/domain/api/validate';
@@ -8,14 +16,22 @@ import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
 import { ATTRIBUTES, attributesFor } from '@mercado-textil/domain/listing/attributes';
 import { currentLanguage, currentTexts } from '../../i18n';
 import { type DraftForm, draftForm } from '../../stores/draftSchema';
+import { readTiers, tierRowsFrom } from './draftTiers';
+import { QUESTIONS, openQuestions } from './questions';
 
-const chosenSubcategory = ({ category, subcategory }: DraftForm) =>
+export const chosenSubcategory = ({ category, subcategory }: DraftForm) =>
     category && subcategory ? findSubcategory(category, subcategory) : undefined;
 
-export const unitOf = (form: DraftForm): Unit => form.unit ?? chosenSubcategory(form)?.unit ?? 'piece';
+export const unitOf = (form: DraftForm): Unit =>
+    form.pack ? 'piece' : (form.unit ?? chosenSubcategory(form)?.unit ?? 'piece');
 
-export const conditionOf = (form: DraftForm): Condition =>
-    form.category === 'services' ? 'na' : (form.condition ?? chosenSubcategory(form)?.condition ?? 'new');
+export const sellingUnitOf = (form: DraftForm): SellingUnit => form.pack ?? unitOf(form);
+
+/** Until the poster says, a request takes either condition, and an offer has its subcategory's usual one. */
+export function conditionOf(form: DraftForm): Condition {
+    if (form.category === 'services') return 'na';
+    return form.condition ?? (form.kind === 'request' ? 'na' : (chosenSubcategory(form)?.condition ?? 'new'));
+}
 
 function attributeTexts(attributes: NewListing['attributes'] = {}): DraftForm['attributes'] {
     const texts: DraftForm['attributes'] = {};
@@ -29,11 +45,12 @@ function attributeTexts(attributes: NewListing['attributes'] = {}): DraftForm['a
 }
 
 /** The form that shows these fields, and that reads back as exactly them. */
-export function formFrom(fields: Partial<NewListing> & Pick<AdvertProduct, 'priceQuestion'>): DraftForm {
+export function formFrom(fields: Partial<NewListing> & AdvertQuestions): DraftForm {
     const { price, quantity, attributes, category, condition } = fields;
     return draftForm.parse({
         ...fields,
         price: price == null ? '' : amountToText(price),
+        priceTiers: tierRowsFrom(fields.priceTiers ?? []),
         quantity: quantity ? amountToText(quantity, QUANTITY_PLACES) : '',
         attributes: attributeTexts(attributes),
         // A service has no condition to carry into another category.
@@ -44,9 +61,9 @@ export function formFrom(fields: Partial<NewListing> & Pick<AdvertProduct, 'pric
 /** The listing's fields as the form has them, and the amounts that could not be read. */
 export function readForm(form: DraftForm, photos: string[]) {
     const { kind, category, subcategory, title, description, state, municipality } = form;
-    const unit = unitOf(form);
+    const unit = sellingUnitOf(form);
     const unread: FieldErrors = {};
-    function amount(field: string, text: string, places: number, per?: Unit): number | null {
+    function amount(field: string, text: string, places: number, per?: SellingUnit): number | null {
         if (!text.trim()) return null;
         const parsed = parseAmount(text, places, per);
         if ('value' in parsed) return parsed.value;
@@ -70,13 +87,24 @@ export function readForm(form: DraftForm, photos: string[]) {
         if (value !== null) attributes[attribute.key] = value;
     }
 
-    const fields = {
-        ...{ kind, category, subcategory, title, description, attributes, photos, unit, state, municipality },
+    const isOffer = kind === 'offer';
+    const pricing = {
         price: amount('price', form.price, PRICE_PLACES, unit),
+        unit: unitOf(form),
+        pack: form.pack,
+        plusVat: form.plusVat,
+    };
+    const tiers = readTiers(isOffer ? form.priceTiers : [], pricing);
+    const fields = {
+        ...{ kind, category, subcategory, title, description, attributes, photos, state, municipality },
+        ...pricing,
+        priceTiers: tiers.priceTiers,
+        sku: (isOffer && form.sku) || null,
+        neededBy: isOffer ? null : form.neededBy,
         quantity: amount('quantity', form.quantity, quantityPlaces(unit), unit),
         condition: conditionOf(form),
     };
-    return { fields, unread };
+    return { fields, unread: { ...tiers.errors, ...unread } };
 }
 
 /** Checks the form by the server's own rules. */
@@ -90,7 +118,10 @@ export function checkForm(form: DraftForm, photos: string[]) {
     // "Cualquiera" is an answer for a request only.
     if (form.kind === 'offer' && form.category !== 'services' && fields.condition === 'na')
         errors.condition = words.terms.conditionMissing;
-    if (form.priceQuestion) errors.price = words.priceQuestion.unanswered;
+    for (const name of openQuestions(form).filter((open) => QUESTIONS[open].required)) {
+        errors[QUESTIONS[name].field] =
+            name === 'priceQuestion' ? words.priceQuestion.unanswered : words.questions.unanswered;
+    }
     return { errors, valid: 'value' in checked && Object.keys(errors).length === 0 ? checked.value : undefined };
 }
 

@@ -45,9 +45,13 @@ export const fieldsOf = (listing: Listing, quantity = listing.quantityLeft): New
     status: undefined,
 });
 
-/** A sold listing is posted again with the stock that it started with. */
+/** A sold listing is posted again with the stock that it started with. A code belongs to one listing. */
 export const copyDraft = (owner: User, listing: Listing): Draft =>
-    newDraft(owner, fieldsOf(listing, listing.quantityLeft || listing.quantityInitial));
+    newDraft(owner, {
+        ...fieldsOf(listing, listing.quantityLeft || listing.quantityInitial),
+        sku: null,
+        neededBy: null,
+    });
 
 /**
  * The fields of an abandoned edit that have since been given another value elsewhere, which is the newer one. `abandoned`
@@ -96,8 +100,8 @@ export function editDraft(
     };
 }
 
-export const hasWriting = ({ title, description, price, quantity, attributes }: DraftForm) =>
-    [title, description, price, quantity, ...Object.values(attributes)].some(Boolean);
+export const hasWriting = ({ title, description, price, quantity, sku, attributes }: DraftForm) =>
+    [title, description, price, quantity, sku, ...Object.values(attributes)].some(Boolean);
 
 /** Whether dropping it would lose anything. */
 export function holdsWork(draft: Draft): boolean {

@@ -4,7 +4,7 @@ const STEP_FIELDS = [
     ['kind', 'category', 'subcategory'],
     ['title', 'description', 'attributes'],
     ['photos'],
-    ['price', 'unit', 'quantity', 'condition', 'state', 'municipality'],
+    ['price', 'unit', 'quantity', 'condition', 'priceTiers', 'neededBy', 'pack', 'sku', 'state', 'municipality'],
 ];
 
 export const PHOTO_STEP = 2;
@@ -17,7 +17,8 @@ export const fieldOf = (path: string) => path.replace(/\..*/, '');
 export function firstTrouble(errors: FieldErrors) {
     for (const [step, fields] of STEP_FIELDS.entries()) {
         const own = fields.flatMap((field) => Object.entries(errors).filter(([path]) => fieldOf(path) === field));
-        if (own[0]) return { step, field: own[0][0], errors: Object.fromEntries(own) };
+        if (own[0])
+            return { step, field: own[0][0].replace(/^priceTiers.*/, 'priceTiers'), errors: Object.fromEntries(own) };
     }
     return undefined;
 }

@@ -64,7 +64,7 @@ test('going forward stops at the first step that lacks something, and says what'
 });
 
 test('a message from another state moves the listing there, and asks for the municipality', async () => {
-    await paste('Vendo mezclilla 14 oz a $80 el metro. Estamos en Monterrey, Nuevo León');
+    await paste('Vendo mezclilla 14 oz a $80 el metro. Estamos en Nuevo León');
     expect(screen.getByText('Pusimos el anuncio en Nuevo León, como dice tu mensaje.')).toBeOnTheScreen();
     expect(findDraft(slot).form).toMatchObject({ state: 'NLE', municipality: '' });
 });
@@ -75,17 +75,17 @@ test('a message pasted into the box fills the form without another tap', async (
     expect(findDraft(slot).form).toMatchObject({ subcategory: 'mezclilla', price: '80' });
 });
 
-test('a price per dozen is not published until the poster answers', async () => {
-    await paste('Vendo cierres de latón de 15 cm a $120 la docena');
+test('a price that reads two ways is not published until the poster answers', async () => {
+    await paste('Vendo overlock usada en $15.000');
     await press(step(4), 'tab');
     await press('Publicar');
     expect(screen.getByText('Elige una respuesta o escribe el precio.')).toBeOnTheScreen();
     expect(server.received('POST /listings')).toEqual([]);
 
-    await press('$10.00 por pieza');
+    await press('$15,000.00 por pieza');
     await press('Publicar');
     await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
-    expect(server.received('POST /listings')).toMatchObject([{ body: { subcategory: 'cierres', price: 10 } }]);
+    expect(server.received('POST /listings')).toMatchObject([{ body: { subcategory: 'overlock', price: 15000 } }]);
     expect(findDraft(slot)).toBeUndefined();
 });
 
