@@ -1,85 +1,101 @@
 import { fitsPlaces } from '../amounts';
-import { parseAmount } from '../input';
+import { isMachinePart } from '../catalog';
+import { parseAmount } from '../input/amount';
 import {
     type AttributeKey,
     type AttributeValue,
     type Attributes,
-    type Category,
-    type Kind,
+    attributeTextMax,
     attributesFor,
-} from '../listing';
-import { type Passage, everyMatch, words } from './passage';
-import { properNames } from './title';
+} from '../listing/attributes';
+import { COLORS, joinColors } from '../listing/colors';
+import type { Kind } from '../listing/terms';
+import type { Head } from '../search/headNoun';
+import { type Found, namedPhrases, phraseTable } from '../search/phrases';
+import { brandNames } from '../search/vocabulary';
+import { modelOf, partNumberOf, fitsOf } from './codes';
+import { type Passage, textOf } from './passage';
 
-const BRAND = words`\b(?:juki|jack|brother|zoje|typical|singer|futura|siruba|pegasus|yamato|rimoldi|kansai|reece|pfaff|adler|consew|janome|bernina
-    |tajima|barudan|swf|ricoma|melco|feiya|eastman|gerber|lectra|epson|mimaki|roland|stoll|lonati|picanol|tonello)\b`;
-const MODEL = words`(?:(?<!para )${BRAND} (?:mod(?:elo)?\.? )?|\bmodelo:? )((?:[a-z]{1,4}-?|(?:ddl|mo|lh|lk|lbh) )?\d{1,4}[a-z\d-]{0,10})(?![\d.,]\d| ?(?:hilos|agujas|cabez|mil\b|pesos|pulg|v\b|volt))`;
-const COLOR = words`\b(?:azul (?:marino|rey|cielo)|verde (?:militar|botella|bandera)|gris (?:oxford|jaspe|perla)|negr[oa]|blanc[oa]|roj[oa]|azul|marino|verde|gris|beige|caqui|kaki|cafe|rosa|vino|amarill[oa]|naranja|morad[oa])(?=s?\b)`;
-const FIBER =
-    /\d{1,3} ?% ?(?:de )?(?:algodon|poliester|elastano|spandex|l[iy]cra|nylon|lino|lana|rayon|viscosa|acrilico|seda)/;
-const NUMBER = /\d[\d,.]{0,9}(?<![,.])(?: mil)?/;
+const FIBER = 'algodón|poliéster|poly|elastano|spandex|licra|nylon|lino|lana|rayón|viscosa|acrílico|seda';
+const METERS = 'm|mt(s)|metro(s)|cm(s)';
+const GOODS = 'pieza(s)|pza(s)|pz(s)|prendas|playeras|pantalones|camisas';
 
-/** The one thing that a pattern finds, as it was written. Two different finds leave it unsure. */
-function only({ written, folded }: Passage, pattern: RegExp): string | undefined {
-    const finds = everyMatch(folded, pattern).map(({ 0: whole, index, ...groups }) => {
-        const part = groups[1] ?? groups[2] ?? whole;
-        const start = index + whole.lastIndexOf(part);
-        return written.slice(start, start + part.length).toLowerCase();
-    });
-    return new Set(finds).size === 1 ? finds[0] : undefined;
+const facts = namedPhrases({
+    voltage: '110|220|440 v|volt(s)|voltios, luz|corriente|voltaje 110|220|440',
+    composition: `0 % de? ${FIBER}`,
+    width: `ancho de? 0, 0 ${METERS}? de ancho`,
+    weight: '0 oz|onzas|g|gr(s)|gramos|gsm',
+    size: '0 cm|mm',
+    weeklyCapacity: `0 mil? ${GOODS}? por|x semana, 0 mil? ${GOODS}? a la semana, 0 mil? ${GOODS}? semanales`,
+    minimumOrder: 'mínim@ de? compra|venta? de? 0 mil?',
+    shipsNationwide:
+        'envío(s)|enviamos gratis? a tod@ méxico, envío(s)|enviamos gratis? a tod@ el|la país|república, envío(s) nacional(es)',
+    givesInvoice: 'factura, facturo, facturamos, facturad@, facturación',
+    none: `no|sin se|doy|damos|hay|incluye|manejo? factura|facturo|facturamos, factura original, no hago|hay|hacemos envío(s), ancho de? 0 "|pulgadas,
+        mínim@ de? compra|venta? de? 0 mil? pesos|docena(s)|gruesa(s)|millar(es)|caja(s)|rollo(s), 0 y|a|x 0 cm|mm`,
+});
+
+const brands = phraseTable(() => brandNames().map((name) => [name, name] as const), 'stem');
+const colors = phraseTable(
+    () => COLORS.map(({ name, aliases }) => [[name.es, ...aliases].join(), name.es] as const),
+    'stem',
+);
+
+/** The one value that all the finds agree on. */
+const only = <Value>(values: Value[]) => (new Set(values).size === 1 ? values[0] : undefined);
+
+function numberIn({ words }: Passage, { at, next }: Found<string>): number | undefined {
+    const digits = words.slice(at, next).filter(({ type, text }) => type === 'number' || text === 'mil');
+    const parsed = parseAmount(digits.map(({ text }) => text).join(' '));
+    return 'value' in parsed ? parsed.value : undefined;
 }
 
-function amountIn(passage: Passage, pattern: RegExp): number | undefined {
-    const parsed = parseAmount(only(passage, pattern) ?? '');
-    return 'value' in parsed && parsed.value > 0 ? parsed.value : undefined;
+/** A width is written in meters or in centimeters. */
+const inMeters = (width = 0) => (width < 4 ? width : width >= 80 && Number.isInteger(width) ? width / 100 : undefined);
+
+function readColors({ words, mentionAt }: Passage): string {
+    // The raw cotton of "manta cruda" is no color, nor is a person's name.
+    const named = colors
+        .findAll(words)
+        .filter(
+            ({ at }) =>
+                !/^(sra|srita|señora|con|doña|santa)$/.test(words[at - 1]?.text ?? '') &&
+                mentionAt[at]?.senses[0]?.strength !== 'nouns',
+        );
+    return joinColors([...new Set(named.map(({ value }) => value))]);
 }
 
-function readWidth(passage: Passage): number | undefined {
-    const width = amountIn(
-        passage,
-        /\bancho(?: de|:)? (\d{1,3}(?:[.,]\d\d?)?)(?!\d| ?(?:"|pulg))|(?<![\d$.,])(\d{1,3}(?:[.,]\d\d?)?) ?(?:m|mts?|metros|cms?)?\.? de ancho/,
-    );
-    if (width === undefined || width < 4) return width;
-    return width >= 80 && Number.isInteger(width) ? width / 100 : undefined;
-}
+/** The attributes of the goods' category that a passage states plainly. */
+export function readAttributes(passage: Passage, head: Head, kind: Kind): Attributes | undefined {
+    const found = facts.findAll(passage.words);
+    const all = (name: string) => found.filter(({ value }) => value === name);
+    const written = (name: string) => all(name).map((span) => textOf(passage, span).toLowerCase());
+    const number = (name: string) => only(all(name).map((span) => numberIn(passage, span)));
+    const ownBrands = brands.findAll(passage.words).filter(({ at }) => passage.mentionAt[at]?.link !== 'purpose');
+    const isPart = isMachinePart(head.subcategory);
 
-const capitalized = (text?: string) => text?.replace(/^./, (letter) => letter.toUpperCase());
-
-const READERS: Partial<Record<AttributeKey, (passage: Passage) => AttributeValue | undefined>> = {
-    brand: (passage) => properNames().get(only(passage, words`(?<!para )${BRAND}`) ?? ''),
-    model: (passage) =>
-        only(passage, MODEL)
-            ?.toUpperCase()
-            .replace(/^(?:\d\d?|20[0-3]\d|110|220)$/, ''),
-    voltage: (passage) =>
-        only(passage, /\b(110|220|440) ?(?:v|volts?|voltios)\b|\b(?:luz|corriente|voltaje):? (110|220|440)\b/),
-    composition: (passage) => only(passage, words`${FIBER}(?:[ ,/y]{1,3}${FIBER})?`),
-    width: readWidth,
-    weight: (passage) => only(passage, /(?<![\d.])\d{1,3}(?:\.\d\d?)? ?(?:oz|onzas|g|grs?|gramos|gsm)\b/),
-    color: (passage) => capitalized(only(passage, COLOR)),
-    size: (passage) => only(passage, /(?<![\d./]|\d(?:,| y| a) )\d{1,3}(?:\.\d)? ?(?:cm|mm)\b(?! de ancho)/),
-    weeklyCapacity: (passage) =>
-        amountIn(passage, words`(?<![$\d,.]|\d a )(${NUMBER}) (?:(?!mil )[a-z]+ )?(?:(?:por|a la|x) semana|semanales)`),
-    minimumOrder: (passage) =>
-        amountIn(
-            passage,
-            words`\bminim[oa](?: de compra)?(?: de|:)? (${NUMBER})(?![\d,.]*(?: mil)? (?:pesos|docenas|gruesas|millares|cajas|rollos?))`,
-        ),
-    shipsNationwide: ({ folded }) =>
-        /(?<!\bno (?:hago |hay |hacemos )?|sin )\benvi[a-z]+ (?:gratis )?(?:a tod[oa] (?:mexico|el pais|la republica)|nacional)/.test(
-            folded,
-        ),
-    givesInvoice: ({ folded }) =>
-        /\bfactur/.test(folded) && !/\b(?:no|sin) (?:[a-z]+ ){0,2}factur|factura original/.test(folded),
-};
-
-/** The attributes of the category that a message states plainly. */
-export function readAttributes(passage: Passage, category: Category, kind: Kind): Attributes | undefined {
-    const stated = attributesFor(category, kind).flatMap((attribute) => {
-        const value = READERS[attribute.key]?.(passage);
+    const readers: Partial<Record<AttributeKey, () => AttributeValue | undefined>> = {
+        brand: () => only(ownBrands.map(({ value }) => value)),
+        model: () => (isPart ? undefined : modelOf(passage, ownBrands[0])),
+        partNumber: () => partNumberOf(passage, isPart),
+        fits: () => (isPart ? fitsOf(passage) : undefined),
+        voltage: () => number('voltage')?.toString(),
+        composition: () => [...new Set(written('composition'))].slice(0, 3).join(' '),
+        width: () => inMeters(number('width')),
+        weight: () => only(written('weight')),
+        color: () => readColors(passage),
+        size: () => only(written('size')),
+        weeklyCapacity: () => number('weeklyCapacity'),
+        minimumOrder: () => number('minimumOrder'),
+        shipsNationwide: () => all('shipsNationwide').length > 0,
+        givesInvoice: () => all('givesInvoice').length > 0,
+    };
+    const stated = attributesFor(head.subcategory.category, kind).flatMap((attribute) => {
+        const value = readers[attribute.key]?.();
         const fits =
-            attribute.type !== 'number' ||
-            (Number(value) <= attribute.max && fitsPlaces(Number(value), attribute.places));
+            attribute.type === 'number'
+                ? Number(value) <= attribute.max && fitsPlaces(Number(value), attribute.places)
+                : attribute.type !== 'text' || String(value).length <= attributeTextMax(attribute);
         return value && fits ? [[attribute.key, value] as const] : [];
     });
     return stated.length > 0 ? Object.fromEntries(stated) : undefined;

@@ -1,57 +1,56 @@
 import type { PriceBasis } from '../amounts';
-import type { Unit } from '../listing';
-import { words } from './passage';
+import type { Pack, Unit } from '../listing/terms';
+import { type PhraseList, phraseTable } from '../search/phrases';
 
-/** What goods are counted or priced by. `size` is how many of `unit` it holds, where that is fixed. */
+/** What goods are counted or priced by. A listing can be sold by it unless it has a `basis`. */
 export interface Measure {
-    names: RegExp;
+    names: PhraseList;
     unit?: Unit;
-    size?: number;
+    pack?: Pack;
     basis?: PriceBasis;
+    /** How many of `unit` it holds, where that is fixed. */
+    size?: number;
+    /** It holds other goods, as many as the seller says: "rollo de 50 m". */
+    isContainer?: boolean;
 }
 
-export const PIECE: Measure = {
-    unit: 'piece',
-    names: words`pie[zs]as?|p[zs]a?s?|pcs|unidad(?:es)?|uds?|conos?|prendas?|maquinas?|juegos?|pieles|piel|cueros?|hojas?
-        |playeras?|camisas?|blusas?|pantalon(?:es)?|jeans|sudaderas?|chamarras?|vestidos?|faldas?|gorras?|polos?|uniformes?
-        |batas?|filipinas?|mandiles|mandil|mochilas?|leggings?|sueter(?:es)?|logos?|bordados?|impresion(?:es)?|estampados?
-        |ojal(?:es)?|boton(?:es)?|cierres?|etiquetas?|parches?|madejas?|carretes?`,
-};
-export const OTHER: Measure = {
-    basis: 'other',
-    names: words`(?:millar(?:es)? de |mil |1,?000 )puntadas|metros? cuadrados?|m2|pies?|medio (?:kilo|metro)|cuarto
-        |horas?|hrs?|minutos?|min|dias?|semanas?|mes|tallas?|tintas?|litros?|galon|libras?|cm|centimetros?|gramos?
-        |tramo|corte|retazo|tira|carton|cartera|bote|frasco|sobre|pliego`,
-};
-export const LOT: Measure = { basis: 'lot', names: /lote|tod[oa]s?|amb[oa]s/ };
+const container = { unit: 'piece', isContainer: true } as const;
 
-// Longer names come first: "metro cuadrado" is no meter.
-const MEASURES: readonly Measure[] = [
-    OTHER,
-    { unit: 'meter', names: /metros?|mtr?o?s?|m/ },
-    { unit: 'kilo', names: /[kq]u?ilos?|kilogramos?|kgr?s?|kls?|k/ },
-    { unit: 'roll', names: /ro(?:ll|y)os?/ },
-    { unit: 'service', names: /servicios?|visita|revision|viaje|ponchado|molde|patron|trazo|diseño|modelo|curso/ },
-    { basis: 'gross', unit: 'piece', size: 144, names: /gruesas?|gruezas?|gsas?/ },
-    { basis: 'thousand', unit: 'piece', size: 1000, names: /millar(?:es)?|mill?/ },
-    { basis: 'hundred', unit: 'piece', size: 100, names: /cientos?|cien/ },
-    { basis: 'dozen', unit: 'piece', size: 12, names: /do[cs]enas?|doc|dz/ },
-    { basis: 'ton', unit: 'kilo', size: 1000, names: /toneladas?|tons?/ },
-    { basis: 'yard', unit: 'meter', size: 0.9144, names: /yardas?|yds?/ },
-    { basis: 'decimeter', names: /de[cs]imetros?|dc?m[2²s]?/ },
-    { basis: 'pair', names: /par(?:es)?/ },
-    { basis: 'box', names: /cajas?|cajitas?/ },
-    {
-        basis: 'pack',
-        names: /paquetes?(?! completo)|paq|pqt?e?|bolsas?|bolsitas?|bultos?|pacas?|costal(?:es)?|cubetas?|kits?/,
+const DECLARED = {
+    meter: { unit: 'meter', size: 1, names: 'metro(s), metro(s) lineal(es), m, mt(s), mtr(s), mto(s), ml' },
+    kilo: { unit: 'kilo', size: 1, names: 'kilo(s), kilogramo(s), kg(s), kgr(s), kl(s), k' },
+    piece: { unit: 'piece', size: 1, names: 'pieza(s), pz(s), pza(s), psa(s), pcs, unidad(es), ud(s), prenda(s)' },
+    roll: { unit: 'roll', isContainer: true, names: 'rollo(s), rollito(s)' },
+    service: { unit: 'service', names: 'servicio, visita, revisión, viaje, molde, patrón, trazo, diseño, curso' },
+    dozen: { unit: 'piece', pack: 'dozen', size: 12, names: 'docena(s), doc, dz' },
+    gross: { unit: 'piece', pack: 'gross', size: 144, names: 'gruesa(s), gsa(s)' },
+    thousand: { unit: 'piece', pack: 'thousand', size: 1000, names: 'millar(es)' },
+    cone: { ...container, pack: 'cone', size: 1, names: 'cono(s)' },
+    box: { ...container, pack: 'box', names: 'caja(s), cajita(s)' },
+    package: { ...container, pack: 'package', names: 'paquete(s), paq, pqt(e), bolsa(s), bolsita(s), sobre de|con' },
+    lot: { unit: 'piece', pack: 'lot', names: 'lote, todo el lote, lote completo' },
+    hundred: { basis: 'hundred', unit: 'piece', size: 100, names: 'ciento(s)' },
+    ton: { basis: 'ton', unit: 'kilo', size: 1000, names: 'tonelada(s), ton(s)' },
+    yard: { basis: 'yard', unit: 'meter', size: 0.9144, names: 'yarda(s), yd(s), yda(s)' },
+    decimeter: { basis: 'decimeter', names: 'decímetro(s), dm(s), dcm' },
+    pair: { basis: 'pair', names: 'par(es)' },
+    bale: { basis: 'pack', isContainer: true, names: 'bulto(s), paca(s), costal(es), cubeta(s)' },
+    /** Several at once, which may or may not be all that there is: "$900 por los 3". */
+    several: { basis: 'lot', names: 'tod@, tod@ junt@, amb@' },
+    other: {
+        basis: 'other',
+        names: `millar(es) de? puntadas, mil|1000 puntadas, metro(s) cuadrado(s), m 2, pie(s), medio kilo|metro, cuarto,
+            hora(s), hr(s), minuto(s), día(s), semana(s), mes(es), año(s), talla(s), tinta(s), litro(s), galón, libra(s), lbs,
+            cm(s), centímetro(s), mm, gramo(s), gr(s), g, oz, onzas, pulgada(s), pulg, tramo, tira, cartón, bote, frasco, pliego`,
     },
-    PIECE,
-    LOT,
-];
+} satisfies Record<string, Measure>;
 
-export const MEASURE_NAME = new RegExp(`(?:${MEASURES.map(({ names }) => names.source).join('|')})(?![a-zñ\\d])`);
+export const MEASURES: Record<keyof typeof DECLARED, Measure> = DECLARED;
 
-const WHOLE_NAMES = MEASURES.map((measure) => ({ measure, whole: words`^${measure.names}$` }));
+export const measureNames = phraseTable<Measure>(() =>
+    Object.values(MEASURES).map((measure) => [measure.names, measure]),
+);
 
-export const measureNamed = (name: string | undefined) =>
-    name === undefined ? undefined : WHOLE_NAMES.find(({ whole }) => whole.test(name))?.measure;
+/** The listing fields for selling by a measure. */
+export const unitFields = ({ unit, pack, basis }: Measure) =>
+    basis || !unit ? undefined : { unit, ...(pack && { pack }) };

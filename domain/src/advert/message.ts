@@ -1,11 +1,12 @@
-import { hidePhones } from '../input';
-import { DESCRIPTION_MAX } from '../listing';
+import { hidePhones } from '../input/hidePhones';
+import { DESCRIPTION_MAX } from '../listing/terms';
 import { cleanParagraphs } from '../text';
 
-const CHAT_HEADER =
-    /^(?:\[[\d/:.,\sapm-]{8,32}\]|\d\d?\/\d\d?\/\d{2,4},? [\d:.\sapm]{4,14}-) ?(?:[^:\n]{1,40}: )?|^\W{0,4}(?:reenviado(?: muchas veces)?|forwarded(?: many times)?)\W{0,3}$/gim;
-const STRUCK_OUT = /~(?=\S)([^~\n]{1,80})~/g;
-const MARKUP = /[*`]+|(?<![\p{L}\d])_+|_+(?![\p{L}\d])|^> /gmu;
+const CHAT_HEADER = /^(?:\[[\d/:.,\sapm-]{8,32}\]|\d\d?\/\d\d?\/\d{2,4},? [\d:.\sapm]{4,14}-) ?(?:[^:\n]{1,40}: )?/gim;
+const FORWARDED = /^\W{0,4}(?:reenviado(?: muchas veces)?|forwarded(?: many times)?)\W{0,3}$/gim;
+const STRUCK_OUT = /~(?=\S)[^~\n]{1,80}~/g;
+const MARKUP = /[*`]+|^> /gm;
+const ITALICS = /(^|[^\p{L}\d_])_+|_+(?![\p{L}\d_])/gu;
 
 const LONGEST_MESSAGE = DESCRIPTION_MAX * 2;
 
@@ -21,8 +22,11 @@ export function cleanMessage(pasted: string): string {
     const text = cleanParagraphs(readablePart(pasted))
         .replace(/[^\S\n]+/g, ' ')
         .replace(CHAT_HEADER, '')
+        .replace(FORWARDED, '')
         .replace(STRUCK_OUT, '')
-        .replace(MARKUP, '');
+        .replace(MARKUP, '')
+        .replace(/_+/g, '_')
+        .replace(ITALICS, '$1');
     return hidePhones(text)
         .replace(/ +/g, ' ')
         .replace(/ ?\n ?/g, '\n')

@@ -1,53 +1,92 @@
-import { foldText } from '../text';
+import { type Mention, findMentions } from '../search/mentions';
+import type { Found } from '../search/phrases';
+import { type Word, splitWords } from '../search/words';
 
-/** A stretch of a message, as written and folded. Both have the same length, so a place in one is a place in the other. */
+/** A message or a part of one, as words, with the trade's phrases among them. */
 export interface Passage {
-    written: string;
-    folded: string;
+    text: string;
+    words: Word[];
+    mentions: Mention[];
+    /** The mention that covers each word, if any. */
+    mentionAt: (Mention | undefined)[];
 }
 
+/** Some words, from index `at` up to but not including `next`. */
 export interface Span {
-    start: number;
-    end: number;
+    at: number;
+    next: number;
 }
 
-const PICTURES =
-    /[\p{Extended_Pictographic}•●▪►➢➤→✓|]|[\u{1f1e6}-\u{1f1ff}]|[\u{1f3fb}-\u{1f3ff}]|\ufe0f|\u200d|\u20e3/gu;
-const CLAUSE_BREAK = /[\n;!?|]|[,.](?= )/;
-const REACH = 70;
+/** How many words back a cue can be. The limit keeps reading time in proportion to the text. */
+const REACH = 14;
 
-/** Emoji and bullets separate thoughts as punctuation does, so each run of them becomes a bar. */
-export function passageOf(message: string): Passage {
-    const written = message
-        .replace(/\d\ufe0f?\u20e3(?= ?\p{L})/gu, '|')
+/** Turns the decorations of chat messages into the plain characters that they stand for. */
+const undecorated = (message: string) =>
+    message
+        .replace(/\d\ufe0f?\u20e3(?= ?\p{L})/gu, '•')
         .replace(/(?:💲|💵|💰)\ufe0f? ?(?=\d)/g, '$')
         .replace(/\ufe0f?\u20e3/g, '')
         .replace(/[\u{1d400}-\u{1d7ff}\uff01-\uff5e]/gu, (styled) => styled.normalize('NFKC'))
         .replace(/[\u2010-\u2015\u2212]/g, '-')
         .replace(/[´’]/g, "'")
-        .replace(/\b(gsa|doc|paq|pza|mill)\.(?= ?\$)/gi, '$1')
-        .replace(PICTURES, '|')
-        .replace(/\|[| ]*/g, '| ')
-        .replace(/\$[$ ]+/g, '$');
-    const folded = written.replace(/[^ -@[-~\n]/g, (sign) => (foldText(sign).length === 1 ? foldText(sign) : sign));
-    return { written, folded };
+        .replace(/[”″]/g, '"')
+        .replace(/×/g, 'x')
+        .replace(/\$[$ ]+/g, '$')
+        .replace(/\$\.(?=\d)/g, () => '$0.')
+        // An arrow or a row of dots leads from a label to its amount, and ends no sentence.
+        .replace(/ ?(?:\.{2,40}|…|-{0,2}>|→|➡\ufe0f?|👉|💲|💵|💰) ?(?=\$)/g, ': ');
+
+function passageFrom(text: string, words: Word[]): Passage {
+    const mentions = findMentions(words);
+    return { text, words, mentions, mentionAt: byWord(words, mentions) };
 }
 
-export const slicePassage = ({ written, folded }: Passage, { start, end }: Span): Passage => ({
-    written: written.slice(start, end),
-    folded: folded.slice(start, end),
-});
-
-const textBefore = (text: string, at: number) => text.slice(Math.max(0, at - REACH), at);
-export const textAfter = (text: string, at: number) => text.slice(at, at + REACH);
-
-/** The words of the same clause that lead up to a place. */
-export const clauseBefore = (text: string, at: number) => textBefore(text, at).split(CLAUSE_BREAK).pop() ?? '';
-
-/** A pattern written over several lines: line breaks and the indentation after them are not part of it. */
-export function words(parts: TemplateStringsArray, ...inserts: RegExp[]): RegExp {
-    const source = parts.raw.map((part, index) => part + (inserts[index] ? `(?:${inserts[index].source})` : ''));
-    return new RegExp(source.join('').replace(/\n */g, ''));
+export function passageOf(message: string): Passage {
+    const text = undecorated(message);
+    return passageFrom(text, splitWords(text));
 }
 
-export const everyMatch = (text: string, pattern: RegExp) => [...text.matchAll(new RegExp(pattern.source, 'g'))];
+export const withWords = ({ text }: Passage, words: Word[]) => passageFrom(text, words);
+
+/** For each word, the span that covers it. */
+export function byWord<Item extends Span>(words: readonly Word[], spans: readonly Item[]): (Item | undefined)[] {
+    const covering = words.map((): Item | undefined => undefined);
+    for (const span of spans) covering.fill(span, span.at, span.next);
+    return covering;
+}
+
+/** The spans that cover any word of a stretch, in order. */
+export const within = <Item>(covering: readonly (Item | undefined)[], { at, next }: Span): Item[] => [
+    ...new Set(covering.slice(at, next).filter((item): item is Item => item !== undefined)),
+];
+
+export const valuesIn = <Value>(covering: readonly (Found<Value> | undefined)[], span: Span) =>
+    within(covering, span).flatMap(({ values }) => values);
+
+export const textOf = ({ text, words }: Passage, { at, next }: Span) =>
+    next > at ? text.slice(words[at]?.start, words[next - 1]?.end) : '';
+
+export const sameClause = (words: readonly Word[], one: number, other: number) =>
+    words[one] !== undefined && words[one]?.clause === words[other]?.clause;
+
+/** The words of the same clause that lead up to an index. */
+export function leadUpTo(words: readonly Word[], index: number): Span {
+    let at = index;
+    while (index - at < REACH && sameClause(words, at - 1, index)) at--;
+    return { at, next: index };
+}
+
+/** The rest of the clause after a span. */
+export function restAfter(words: readonly Word[], { next: at }: Span): Span {
+    let next = at;
+    while (next - at < REACH && sameClause(words, next, at - 1)) next++;
+    return { at, next };
+}
+
+export const isEmpty = ({ at, next }: Span) => next <= at;
+
+/** A test for words of a short list, which is separated by spaces and has no accents. */
+export function oneOf(list: string) {
+    const listed = new Set(list.trim().split(/\s+/));
+    return (word: Word | undefined) => word !== undefined && listed.has(word.text);
+}

@@ -1,132 +1,193 @@
 import Big from 'big.js';
 import { PRICE_PLACES, fitsPlaces } from '../amounts';
 import type { Subcategory } from '../catalog';
-import type { Kind, Unit } from '../listing';
-import { LOT, MEASURE_NAME, type Measure, PIECE, measureNamed } from './measures';
-import { everyMatch, words } from './passage';
-import type { PriceMention } from './priceMentions';
-import type { Count } from './counts';
-import type { PriceChoice, PriceQuestion } from './types';
+import type { Kind } from '../listing/terms';
+import type { Amount } from './amounts';
+import { type Count, isStock } from './counts';
+import { priceTerms } from './cues/money';
+import { MEASURES, type Measure, measureNames, unitFields } from './measures';
+import { type Passage, isEmpty } from './passage';
+import { isWholeMachine } from './subject';
+import { findThresholds, tiersOf } from './tiers';
+import type { AdvertProduct, PriceChoice } from './types';
+import { impliedMeasure, isPlausible } from './unit';
 
-interface PriceReading {
-    price?: number;
-    unit?: Unit;
-    question?: PriceQuestion;
+export interface PriceReading extends Pick<AdvertProduct, 'price' | 'priceTiers' | 'plusVat' | 'priceQuestion'> {
+    /** What the price is for. */
+    measure?: Measure;
+    /** The counts that start a price, and so are not stock. */
+    thresholds?: Count[];
 }
 
 interface Context {
-    folded: string;
+    passage: Passage;
     counts: Count[];
     kind: Kind;
-    subject?: Subcategory;
+    goods?: Subcategory;
 }
 
-const SOLD_BY = words`(?<!\d ?[a-z]{0,8}\.? |\brinde .{0,20})\b(?:por|x|precio del?(?: la)?) (${MEASURE_NAME})`;
-const BULK_OF_TRIMS =
-    /\b(?:gruesas?|millar(?:es)?|docenas?|(?<!por )cientos?|cajas?|paquetes?|paq|bolsas?|par|yardas?)\b/;
-const BULK_OF_CLOTH = /\b(?:yardas?|decimetros?|pacas?|bultos?|costal|docenas?|millar)\b/;
-const WHOLE_LOT = /\b(?:lote|paquete de|todo junto|todas juntas|en conjunto|taller completo)\b/;
-/** Above these, a price with no unit beside a quantity is more likely that of the whole. */
-const USUAL_CEILING: Record<Unit, number> = { meter: 600, kilo: 600, piece: 60, roll: 8000, service: Infinity };
-/** Above these, a bare price of small goods is seldom that of one piece. */
-const DEAREST_PIECE: Record<string, number> = {
-    botones: 8,
-    broches: 8,
-    'remaches-ojillos': 5,
-    etiquetas: 8,
-    agujas: 20,
-    pedreria: 10,
-    cierres: 45,
-    herrajes: 60,
-};
-const PRICE_ON_REQUEST = /\bprecios? (?:de l[a-z]+ [a-z]+ )?(?:por|x|en|al) (?:inbox|mensaje|privado|whats|dm\b)/;
-/** Hides cost hundreds, so a smaller price for leather is by the decimeter. */
-const CHEAPEST_HIDE = 40;
+/** No advert of one product has more prices, and no question offers more. */
+const MOST_AMOUNTS = 12;
+const MOST_CHOICES = 6;
+const CHEAPEST_MACHINE = 800;
+const CHEAPEST_HOME_MACHINE = 100;
+const DEAREST_ACCESSORY = 4000;
 
-/** What the message says that the goods are sold by, away from any price: "venta por kilo". */
-function soldBy(folded: string): Measure | undefined {
-    const named = everyMatch(folded, SOLD_BY).flatMap(([, name]) => measureNamed(name) ?? []);
-    return named.find(
-        (measure) => measure.basis !== 'other' && measure.unit !== 'service' && !/\bpor tod/.test(folded),
+const valueOf = ({ readings }: Amount) => readings[readings.length - 1] ?? 0;
+const isLinked = ({ per }: Amount) => per?.isLinked === true;
+const isNear = (one: Amount, other: Amount) =>
+    valueOf(one) < valueOf(other) * 2.5 && valueOf(other) < valueOf(one) * 2.5;
+/** The items that pass a test, or all of them when none does. */
+const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
+    items.some(test) ? items.filter(test) : items;
+
+const isCalledPrice = ({ role }: Amount) => role === 'stated' || role === 'reduced' || role === 'retail';
+
+/** The amounts that may be the price of the goods, without those that a surer one rules out. */
+function candidatesOf(amounts: Amount[], { passage, goods }: Context): Amount[] {
+    const all = preferring(
+        amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS),
+        ({ role }) => role !== 'unsure',
     );
+    const surest =
+        all.find(isCalledPrice) ??
+        all.find((amount) => amount.role === 'plain' && isLinked(amount)) ??
+        all.find(({ role }) => role === 'plain');
+    if (!surest) return all;
+    const isConditional = ({ lead }: Amount) =>
+        passage.words.slice(lead.at, lead.next).some(({ text }) => text === 'si');
+    const reduced = all.filter((amount) => amount.role === 'reduced' && !isConditional(amount)).pop();
+
+    return all.filter((amount) => {
+        const { role, per } = amount;
+        const isReplaced =
+            reduced &&
+            amount.at < reduced.at &&
+            valueOf(amount) > valueOf(reduced) &&
+            (!per || !reduced.per || per.measure === reduced.per.measure);
+        if (isReplaced && isNear(amount, reduced)) {
+            reduced.per ??= per;
+            return false;
+        }
+        if (role === 'secondary') return false;
+        if (amount === surest || (role !== 'plain' && role !== 'labelled' && role !== 'limit')) return true;
+        // A far larger amount may be the real price, where the surest is only an extra's.
+        const dwarfs =
+            valueOf(amount) > valueOf(surest) &&
+            !isNear(amount, surest) &&
+            !surest.per &&
+            (!isCalledPrice(surest) || isWholeMachine(goods));
+        const isPeer = surest.role === 'plain' && !surest.per && !isEmpty(surest.lead) && !isWholeMachine(goods);
+        return (
+            dwarfs ||
+            (role === 'labelled' ? isPeer && isNear(amount, surest) : per !== undefined || isNear(amount, surest))
+        );
+    });
 }
 
-/** Small goods come in bulk, so any word for a bulk measure makes a bare price doubtful. */
-function bulkMeasure(folded: string, subject?: Subcategory): Measure | undefined {
-    const isSmall = subject?.category === 'trims' || subject?.slug === 'agujas';
-    const name = (isSmall ? BULK_OF_TRIMS : BULK_OF_CLOTH).exec(folded)?.[0];
-    return subject?.slug === 'empaque' && /^bolsa|^caja/.test(name ?? '') ? undefined : measureNamed(name);
+/** Whether the words, and for a machine the size of the amount, are enough to call it the price. */
+function isEvident(amount: Amount, { passage, kind, goods }: Context, isUndisclosed: boolean): boolean {
+    const { role, per, lead } = amount;
+    if (role === 'unsure' || role === 'limit') return false;
+    // A buyer's figure is a budget, unless it is the rate offered for work.
+    if (kind === 'request') return goods?.category === 'services' && isLinked(amount) && role === 'stated';
+    const cheapest =
+        goods?.slug === 'familiar' || goods?.slug === 'planchado' ? CHEAPEST_HOME_MACHINE : CHEAPEST_MACHINE;
+    if (isWholeMachine(goods) && valueOf(amount) < cheapest) return false;
+    if (isCalledPrice(amount)) return true;
+    if (role === 'labelled')
+        return !isUndisclosed && (isWholeMachine(goods) ? valueOf(amount) >= DEAREST_ACCESSORY : isLinked(amount));
+    if (role === 'secondary' && goods?.category === 'services') return false;
+    return !isUndisclosed || per !== undefined || isEmpty(lead) || lead.at <= (passage.mentions[0]?.at ?? 0);
 }
 
-/** What a price is for, when its own words do not say. */
-function impliedMeasure(mention: PriceMention, { folded, counts, subject }: Context): Measure | undefined {
-    const amount = mention.readings[0] ?? 0;
-    const stock = counts.find(({ holder }) => !holder);
-    const holder = counts.find((count) => count.holder)?.holder;
-    const bulk = holder ?? (stock ? undefined : bulkMeasure(folded, subject));
-    if (stock?.measure.basis === 'ton' && amount < USUAL_CEILING.kilo) return measureNamed('kilo');
-    if (mention.isEach) return stock?.measure ?? bulk ?? (subject?.unit === 'roll' ? undefined : PIECE);
-    const general = soldBy(folded);
-    if (general) return general;
-    if (/(?:^|[^\d.,])\d{1,2} ?(?:x|por) ?$/.test(mention.before)) return LOT;
-    if (bulk && !stock) return bulk;
-    if (subject?.slug === 'piel' && amount < CHEAPEST_HIDE) return measureNamed('decimetro');
-    const isRate = /\ba(?: solo)? $/.test(mention.before);
-    if (WHOLE_LOT.test(folded) && !(isRate && stock)) return LOT;
-    if (!stock || stock.amount === 1 || stock.measure.basis) return stock?.measure;
-
-    const unit = stock.measure.unit ?? 'piece';
-    const isDear = amount > USUAL_CEILING[unit];
-    const isTotal =
-        /\bpor(?: solo)? $/.test(mention.before) || (isDear && (!isRate || unit === 'meter' || unit === 'kilo'));
-    // "Recta Juki $6,500, tengo 3" prices one machine before it counts them.
-    return isTotal && (stock.start < mention.start || unit !== 'piece') ? LOT : stock.measure;
+/** The answers that an amount allows. One for a measure that no listing has becomes a price per unit, if that is exact. */
+function choicesFor(price: number, measure: Measure | undefined, counts: Count[]): PriceChoice[] {
+    if (!measure?.basis) return [{ price, ...(measure && unitFields(measure)) }];
+    const isLot = measure === MEASURES.several;
+    const [content, another] = counts.filter((count) => (isLot ? isStock(count) : count.holder === measure));
+    const inner = another ? undefined : content?.measure;
+    const unit = measure.unit ?? inner?.unit;
+    const size = measure.size ?? (inner && content && content.value * (inner.size ?? 1));
+    const each = unit && size ? Big(price).div(size).toNumber() : 0;
+    return [
+        ...(each > 0 && fitsPlaces(each, PRICE_PLACES) ? [{ price: each, unit }] : []),
+        ...(isLot ? [{ price, ...unitFields(MEASURES.lot) }] : []),
+    ];
 }
 
-/** An amount with no unit of its own that is likelier a budget, a side cost or the price of a pack. */
-function isDoubtful({ per, isEach, before, readings }: PriceMention, { folded, kind, subject }: Context): boolean {
-    if (per || isEach) return false;
-    if (kind === 'request') return !/\b(?:pag[oa]|ofrezco|precio)/.test(before);
-    return PRICE_ON_REQUEST.test(folded) || Number(readings[0]) > (DEAREST_PIECE[subject?.slug ?? ''] ?? Infinity);
-}
+/** The one price of a passage with its volume prices, or the question that its amounts raise. */
+export function readPrice(amounts: Amount[], context: Context): PriceReading {
+    const { passage, counts, goods } = context;
+    const terms = new Set(priceTerms.findAll(passage.words).map(({ value }) => value));
+    const candidates = candidatesOf(amounts, context);
+    // A price by the meter or the piece comes before one for a roll, a box or the lot.
+    const isSingle = ({ per }: Amount) => per?.measure?.size === 1;
+    const sellable = preferring(candidates, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);
+    const anchor =
+        sellable.find(isSingle) ??
+        sellable.find((amount) => amount.per && amount.role !== 'wholesale' && isNear(amount, sellable[0] ?? amount)) ??
+        sellable[0];
+    if (!anchor) return {};
 
-/** The price by the listing's unit, when it comes to whole centavos. */
-function choicesFor(amount: number, per: Measure | undefined, counts: Count[]): PriceChoice[] {
-    if (!per?.basis) return [{ price: amount, ...(per?.unit && { unit: per.unit }) }];
-    const contents = counts.filter(({ holder }) => (per === LOT ? !holder : holder === per));
-    const within = contents.length === 1 ? contents[0] : undefined;
-    const unit = per.unit ?? within?.measure.unit;
-    const size = per.size ?? (within && within.amount * (within.measure.size ?? 1));
-    if (!unit || !size) return [];
-    const price = Big(amount).div(size).toNumber();
-    return price > 0 && fitsPlaces(price, PRICE_PLACES) ? [{ price, unit }] : [];
-}
+    const rivals = candidates.filter((amount) => {
+        const measure = amount.per?.measure;
+        if (!measure) return !anchor.per?.measure || isNear(amount, anchor);
+        if (measure === anchor.per?.measure) return true;
 
-/** The one price of a message, or the question that its figures raise. */
-export function readPrice(mentions: PriceMention[], context: Context): PriceReading {
-    // "$8,200 cada una o las dos por 15 mil" has one price by the piece, and a deal.
-    const byUnit = mentions.filter(({ per }) => !per?.basis);
-    const isUnitStated = byUnit.length === 1 && byUnit.every(({ per, isEach }) => per || isEach);
-    const measured = (isUnitStated ? byUnit : mentions).map((mention) => ({
-        ...mention,
-        per: mention.per ?? impliedMeasure(mention, context),
-    }));
-    const [first] = measured;
-    if (!first) {
-        const general = soldBy(context.folded);
-        return { unit: general?.basis ? undefined : general?.unit };
-    }
-    const [amount = 0] = first.readings;
-    const unit = first.per?.basis ? undefined : first.per?.unit;
-    const everyChoice = measured.flatMap(({ readings, per }) =>
-        readings.flatMap((value) => choicesFor(value, per, context.counts)),
+        return !anchor.per?.measure && measure === MEASURES.piece;
+    });
+    const thresholds = findThresholds(passage, candidates, counts.slice(0, MOST_AMOUNTS * 2));
+    const [base = anchor, ...others] = [...rivals].sort((one, other) => valueOf(other) - valueOf(one));
+    const cheaper = others.filter((amount) => valueOf(amount) < valueOf(base));
+    const isVolumePrice = (amount: Amount) =>
+        amount.role === 'wholesale' ||
+        amount.role === 'limit' ||
+        thresholds.has(amount) ||
+        measureNames
+            .findAll(passage.words.slice(amount.lead.at, amount.at))
+            .some(({ value }) => value.isContainer && value !== amount.per?.measure);
+
+    const price = valueOf(base);
+    const said = anchor.per?.measure;
+    const byThreshold =
+        cheaper.length > 0
+            ? [base, ...cheaper].map((amount) => thresholds.get(amount)?.measure).find(Boolean)
+            : undefined;
+    let measure =
+        said ??
+        (byThreshold && isPlausible(price, byThreshold, goods)
+            ? byThreshold
+            : impliedMeasure(passage, { ...base, per: anchor.per }, counts, goods));
+    if (said && !isLinked(anchor) && said.isContainer && !isPlausible(price, said, goods)) measure = undefined;
+    // With nothing counted, "todo por $45,000" can only be the lot.
+    if (
+        measure === MEASURES.several &&
+        passage.words.some(({ text }) => text === 'lote') &&
+        (said || !counts.some(isStock))
+    )
+        measure = MEASURES.lot;
+
+    const spent = (cheaper.length > 0 ? candidates : []).flatMap((amount) =>
+        amount === candidates[0] && thresholds.get(amount)?.role !== 'threshold' ? [] : (thresholds.get(amount) ?? []),
     );
-    const choices = [...new Map(everyChoice.map((choice) => [`${choice.price} ${choice.unit}`, choice])).values()];
+    const reading = { measure, thresholds: spent };
+    const choicesOf = (list: Amount[]) => {
+        const all = list.flatMap(({ readings, per }) =>
+            readings.flatMap((value) => choicesFor(value, per?.measure ?? measure, counts)),
+        );
+        return [...new Map(all.map((choice) => [JSON.stringify(choice), choice])).values()].slice(0, MOST_CHOICES);
+    };
 
-    const isOne = measured.every(({ readings, per }) => readings[0] === amount && per?.basis === first.per?.basis);
-    if (!isOne || first.isBound || (!first.per?.basis && mentions.every((mention) => isDoubtful(mention, context))))
-        return { unit, question: { reason: 'several', choices } };
-    if (first.readings.length > 1) return { unit, question: { reason: 'ambiguous', choices } };
-    if (first.per?.basis) return { question: { reason: 'basis', amount, basis: first.per.basis, choices } };
-    return { price: amount, unit };
+    const isSettled = cheaper.every(isVolumePrice) && isEvident(base, context, terms.has('undisclosed'));
+    if (!isSettled) return { ...reading, priceQuestion: { reason: 'several', choices: choicesOf(rivals) } };
+    if (base.readings.length > 1)
+        return { ...reading, priceQuestion: { reason: 'ambiguous', choices: choicesOf([base]) } };
+    if (measure?.basis)
+        return {
+            ...reading,
+            priceQuestion: { reason: 'basis', amount: price, basis: measure.basis, choices: choicesOf([base]) },
+        };
+    const plusVat = terms.has('plusVat') || (terms.has('withVat') ? false : undefined);
+    return { ...reading, price, plusVat, priceTiers: measure && tiersOf(price, measure, cheaper, thresholds) };
 }

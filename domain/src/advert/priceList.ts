@@ -1,85 +1,95 @@
-import { MEASURE_NAME } from './measures';
-import { type Passage, type Span, slicePassage, words } from './passage';
-import { scan } from './product';
-import { type Subject, isExact, namesGoods, readSubject } from './subject';
+import type { Kind } from '../listing/terms';
+import { type Head, findHead } from '../search/headNoun';
+import type { Amount } from './amounts';
+import { statedCondition } from './condition';
+import { measureNames } from './measures';
+import { type Passage, type Span, leadUpTo, restAfter, textOf, withWords, within } from './passage';
+import { readProduct, scan } from './product';
+import { isWholeMachine } from './subject';
+import { titleOf } from './title';
+import type { AdvertProduct } from './types';
 
-interface ListEntry extends Span {
-    subject: Subject;
-    naming: string;
-}
+const MOST_PRODUCTS = 60;
 
-export interface PriceList {
-    entries: ListEntry[];
-    /** What stands before the first product and after the last, and holds for all. */
-    heading: Span;
-    footer: Span;
-}
-
-/** Words that begin another price for the same goods. */
-const TIER = words`^\W*(?:(?:o|y|precio|de|del|a|al|el|la|en|por|x|si|solo) )*(?:mayoreo|menudeo|medio mayoreo|publico|contado|credito|efectivo|tarjeta|con|sin|mas de|desde|partir|arriba|comprando|llevando|llevas|oferta|ahora|hasta|\$
-    |(?:\d[\d,]* (?:a \d[\d,]* )?)?(?:metros?|mts?|m|kilos?|kg|rollos?|piezas?|pzas?|docenas?|cientos?|millar|gruesas?|cajas?|paquetes?|lote|todo|todas)(?! de [a-z]))(?![a-z])`;
-const LONGEST_VARIANT = 3;
-const ENTRY_BREAK = words`[;|/](?!u\b| ?${MEASURE_NAME})|[,.] | y (?!medio)| - `;
-
-/** Where the entry whose price ends at `from` ends, given that the next price starts at `next`. */
-function entryEnd(folded: string, from: number, next: number): number {
-    const between = folded.slice(from, next);
-    const end = [between.indexOf('\n\n'), between.indexOf('\n'), between.search(ENTRY_BREAK)].find((at) => at >= 0);
-    const per = words`^(?: pesos)?(?: c/u| ?(?:el |la |x |por |/)?${MEASURE_NAME})?`.exec(between);
-    return from + (end ?? per?.[0].length ?? 0);
-}
-
-/** Where the first entry begins: at the last line, up to its price, that names goods. */
-function firstStart(folded: string, priceAt: number): number {
-    const breaks = [...folded.slice(0, priceAt).matchAll(/\n|:(?= [a-z])/g)]
-        .map(({ index }) => index + 1)
-        .slice(-4)
-        .reverse();
-    return (
-        breaks.find(
-            (at) =>
-                !TIER.test(folded.slice(at, priceAt + 1)) &&
-                (at === breaks[0] || readSubject(folded.slice(at, priceAt)).subcategory),
-        ) ?? 0
-    );
-}
-
-/** One line of a list. It is named by its own goods, or as a variant of the list's: "20 cm $3" under "Cierres". */
-function entryAt(passage: Passage, span: Span, whole: Subject, family: string): ListEntry | undefined {
-    const part = slicePassage(passage, span);
-    const own = readSubject(whole.category === 'services' ? `servicio ${part.folded}` : part.folded);
-    const isNamed = own.subcategory && isExact(own.subcategory);
-    const subject = isNamed ? own : whole;
-    const { naming } = scan(part, subject);
-    if (!naming || TIER.test(part.folded)) return undefined;
-    if (isNamed) return { ...span, subject, naming };
-    const isSetApart = /\d/.test(naming) || /^[\n|]/.test(part.folded) || passage.folded[span.start - 1] === '\n';
-    const isVariant = isSetApart && naming.split(' ').length <= LONGEST_VARIANT;
-    const variant = naming.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
-    return isVariant ? { ...span, subject, naming: `${family} ${variant}` } : undefined;
-}
-
-/** The products of a message that prices two or more, each under its own name. */
-export function readPriceList(passage: Passage, whole: Subject): PriceList | undefined {
-    const { folded } = passage;
-    const { mentions, naming } = scan(passage, whole);
-    if (!mentions[0] || mentions.length < 2) return undefined;
-
-    const heading = { start: 0, end: firstStart(folded, mentions[0].start) };
-    const isHeaded = namesGoods(folded.slice(0, heading.end));
-    const family = (isHeaded ? naming : naming.split(' ')[0]) ?? '';
-    const entries: ListEntry[] = [];
-    let start = heading.end;
-    mentions.forEach((mention, index) => {
-        const next = mentions[index + 1]?.start;
-        const endsMessage = next === undefined && !folded.includes('\n', mention.end);
-        const span = { start, end: endsMessage ? folded.length : entryEnd(folded, mention.end, next ?? folded.length) };
-        const entry = entryAt(passage, span, whole, family);
-        const previous = entries[entries.length - 1];
-        if (entry) entries.push(entry);
-        else if (previous) previous.end = span.end;
-        else entries.push({ ...span, subject: whole, naming });
-        start = span.end;
+/** Where the product that an amount prices is named, if it is not that of the amount before. */
+function startOfProduct(
+    passage: Passage,
+    amount: Amount,
+    from: number,
+    isFirst: boolean,
+    head: Head,
+): number | undefined {
+    const { words, mentionAt } = passage;
+    const line = words[amount.at]?.line ?? 0;
+    const named = within(mentionAt, { at: from, next: amount.at }).filter(({ link, senses, at }) => {
+        const isName = senses.some(
+            ({ strength, subcategory }) =>
+                (strength === 'nouns' || strength === 'broad') &&
+                (subcategory.category === 'services') === (head.subcategory.category === 'services'),
+        );
+        const opensClause = at - Math.max(leadUpTo(words, at).at, from) <= 2;
+        return (
+            isName &&
+            !measureNames.startingAt(words, at)?.value.isContainer &&
+            (isFirst || (opensClause && link !== 'purpose' && link !== 'extra' && line - (words[at]?.line ?? 0) <= 1))
+        );
     });
-    return entries.length > 1 ? { entries, heading, footer: { start, end: folded.length } } : undefined;
+    const name = named.find(({ at }) => words[at]?.line === line) ?? named[named.length - 1];
+    return name && Math.max(leadUpTo(words, name.at).at, from);
+}
+
+/** The products of a price list, each with its own price. An advert of one product has none. */
+export function readPriceList(passage: Passage, head: Head, kind: Kind): AdvertProduct[] | undefined {
+    const { words } = passage;
+    const priced = scan(passage, head).amounts.filter(
+        ({ role }) => role !== 'other' && role !== 'unsure' && role !== 'secondary',
+    );
+    const starts = priced
+        .flatMap((amount, index) => {
+            const start =
+                amount.role === 'wholesale' && index > 0
+                    ? undefined
+                    : startOfProduct(passage, amount, priced[index - 1]?.next ?? 0, index === 0, head);
+            return start ?? [];
+        })
+        .slice(0, MOST_PRODUCTS);
+    const last = priced[priced.length - 1];
+    if (starts.length < 2 || !last) return undefined;
+
+    const end = restAfter(words, last).next;
+    const entries = starts.map((at, index) => {
+        const span = { at, next: starts[index + 1] ?? end };
+        const part = withWords(passage, words.slice(span.at, span.next));
+        return { span, part, own: findHead(part.words, part.mentions, head.subcategory) };
+    });
+    const [first, ...others] = entries.map(({ own }) => own?.subcategory);
+    // A machine's table and a service's set-up charge are extras, and not products.
+    const areExtras = others.every((other) =>
+        isWholeMachine(first) ? !isWholeMachine(other) : first?.category === 'services' && other === first,
+    );
+    const repeatsName =
+        entries.every(
+            ({ part, own }) =>
+                own && own.subcategory === first && scan(part, own).amounts[0]?.per?.measure !== undefined,
+        ) && new Set(priced.map(({ per }) => per?.measure)).size > 1;
+    // So is a line that closes a long advert: "Cuellos a juego $14".
+    const [firstLines = 0, ...otherLines] = entries.map(({ part }) => new Set(part.words.map(({ line }) => line)).size);
+    const isAfterthought = firstLines > 2 && otherLines.every((lines) => lines === 1);
+    if (((areExtras || isAfterthought) && entries.length < 4) || repeatsName) return undefined;
+
+    const heading: Span = { at: 0, next: starts[0] ?? 0 };
+    const footer: Span = { at: end, next: words.length };
+    const above = passage.text.slice(0, words[heading.next]?.start).replace(/[^\p{L}\d:.!?)]+$/u, '');
+    const shared = withWords(passage, [...words.slice(0, heading.next), ...words.slice(end)]);
+    const sharedCondition = statedCondition(shared, { ...head, mention: { ...head.mention, at: -1 } });
+    return entries.map(({ span, part, own }) => {
+        const { conditionQuestion, ...product } = readProduct(part, own, kind);
+        const condition = product.condition ?? sharedCondition;
+        return {
+            ...product,
+            title: product.title ?? titleOf(textOf(passage, span), own),
+            description: [above, textOf(passage, span).replace(/^[yo] /, ''), textOf(passage, footer)].join('\n'),
+            ...(condition ? { condition } : { conditionQuestion }),
+        };
+    });
 }

@@ -1,33 +1,118 @@
-import { LOT, MEASURE_NAME, type Measure, OTHER, measureNamed } from './measures';
-import { words } from './passage';
+import type { Head } from '../search/headNoun';
+import { namedPhrases } from '../search/phrases';
+import type { Figure } from './figures';
+import { MEASURES, type Measure, measureNames } from './measures';
+import { type Passage, type Span, isEmpty, oneOf, restAfter, sameClause } from './passage';
+import { isWholeMachine } from './subject';
 
-const PER_AFTER = words`^ ?[(,]? ?(?:(?:precio |es )?(por|x|cada|[cp]?/) ?(?:el |la |cada |un |una )?|(el|la|al) )?(${MEASURE_NAME})`;
-const PER_MANY = words`^ ?(?:(?:(?:por|x) )?l[oa]s |el (?=10{2,3}\b|1,000)|(?:por cada|por|x|cada|c?/) ?)(?:\d(?![\d.,]* ?(?:%|de ancho))|dos|tres|cuatro|cinco|diez)`;
-const PER_UNKNOWN =
-    /^ (?:por|x|cada) (?!mayoreo|menudeo|inbox|whats|cambio|cierre|urgencia|liquid|falta|no |que|motivo|viaje|mudanza|renov|tiempo|esta|hoy|solo|ser |un[oa]\b|fin )[a-z]/;
-const PER_BEFORE = words`\b(${MEASURE_NAME})(?: (?:completo|cerrad[oa]|lineal|junto|juntas))?(?: (?:esta|sale|cuesta|queda|te lo dejo|lo doy))?(?: (?:a|en|por|de|solo|desde))*[ :=-]*$`;
-const COUNTED = /(?:\d|\bmil|\bpara|\bde|\bcon|\ben|\bsu|\ba) ?$/;
-const BEGINS_NEW_THOUGHT = /(?<!^mt|^kg)s$|^(?:tod|talla|modelo|maquina|servicio|corte|sobre|retazo|tira|carton)/;
-
-/** The measure that follows an amount. It is linked when "el", "por" or "/" ties it to the amount. */
-export function perAfter(rest: string): { per?: Measure; isLinked: boolean } {
-    const [, by, article, name = ''] = PER_AFTER.exec(rest) ?? [];
-    const per = measureNamed(name);
-    const isLinked = Boolean(by || article);
-    // With no link, only a bare unit is the price's own: "$85 metro", but not "$85 rollos de 50".
-    const isBareUnit = !BEGINS_NEW_THOUGHT.test(name) && !/^ ?,/.test(rest);
-    if (per && (isLinked || isBareUnit)) return { per, isLinked };
-    if (PER_MANY.test(rest)) return { per: LOT, isLinked: false };
-    return { per: PER_UNKNOWN.test(rest) ? OTHER : undefined, isLinked: false };
+/** What an amount buys. "C/u" names no measure, and buys one of whatever is counted. */
+export interface PricedBy {
+    measure?: Measure;
+    /** "El", "por" or "/" ties it to the amount, so it is beyond doubt. */
+    isLinked: boolean;
 }
 
-/** The measure that leads to an amount: "el metro a $85". */
-export function perBefore(before: string): Measure | undefined {
-    if (/\bl[oa]s (?:dos|tres|cuatro|\d{1,3}) (?:por|en|a) $/.test(before)) return LOT;
-    const found = PER_BEFORE.exec(before);
-    if (!found || COUNTED.test(before.slice(0, found.index))) return undefined;
-    const per = measureNamed(found[1]);
-    if (per === OTHER && !/\b(?:el|la|por|x) $/.test(before.slice(0, found.index))) return undefined;
-    // "Cierres $3" names the goods, not what the price is for.
-    return per?.unit === 'piece' && !per.basis && !/^p[iz]|^unidad|^cono/.test(found[0]) ? undefined : per;
+const connectors = namedPhrases({
+    each: 'c / u, cu, cada un@|1, por cada un@, la unidad',
+    link: 'por|x|cada|/ el|la|cada|un|una?, el, la, al, c|p /, precio por, es por|el',
+    plural: 'por|x? los|las',
+    tax: '+|más iva, neto(s), m n, mxn, pesos',
+});
+
+/** What a garment maker or a tanner prices by the piece. */
+const isPieceName = oneOf(
+    'maquina piel cuero hoja logo juego kit madeja carrete tubo impresion estampado bordado operacion',
+);
+const isReason = oneOf(
+    'mayoreo menudeo inbox whats cambio cierre urgencia liquidacion falta no que motivo viaje mudanza tiempo esta este hoy solo ser fin favor ella el volumen',
+);
+const isPlural = (text = '') => text.endsWith('s') && text.length > 3;
+const isBy = oneOf('por x cada');
+const isCounter = oneOf('en su para');
+
+/** The measure that follows an amount, and the index after it. */
+export function pricedByAfter(
+    { words, mentionAt }: Passage,
+    figure: Figure,
+    head?: Head,
+): { per?: PricedBy; next: number } {
+    const none = { next: figure.next };
+    let at = figure.next;
+    let connector = connectors.startingAt(words, at);
+    if (connector?.value === 'tax') connector = connectors.startingAt(words, (at = connector.next));
+    const nameAt = connector?.next ?? at;
+    const named = measureNames.startingAt(words, nameAt);
+    const next = connector?.value === 'each' ? nameAt : (named?.next ?? nameAt + 1);
+    const rest = restAfter(words, { at, next });
+    // Across a comma or a line, only a unit that stands alone is the amount's: "$85 (el metro)".
+    if (!sameClause(words, at, figure.at) && !(connector && isEmpty(rest) && (named || connector.value === 'each')))
+        return none;
+    if (connector?.value === 'each') return { per: { isLinked: true }, next };
+    if (!sameClause(words, nameAt, at)) return none;
+
+    const found = (measure: Measure, isLinked: boolean) => ({ per: { measure, isLinked }, next });
+    if (connector && !named && words[nameAt]?.type === 'number') {
+        const counted = measureNames.startingAt(words, nameAt + 1);
+        const isThousand = words[nameAt]?.sound === '1000' && (!counted || counted.value === MEASURES.piece);
+        const isOne = words[nameAt]?.sound === '1' && counted;
+        const measure = isOne ? counted.value : isThousand ? MEASURES.thousand : MEASURES.several;
+        return figure.hasCurrency ? { per: { measure, isLinked: true }, next: counted?.next ?? next } : none;
+    }
+    if (connector?.value === 'plural') return none;
+    if (named && connector) return found(named.value, true);
+    if (named) {
+        // "$85 metro" has its unit, but not "$85 rollos de 50" or "$85 rollo $4,000".
+        const startsAnother =
+            isPlural(words[nameAt]?.text) ||
+            (words[next]?.text === '$' && measureNames.startingAt(words, figure.at - 1));
+        const isUnit = named.value.unit !== 'service' && named.value !== MEASURES.other;
+        const isWhole = named.value === MEASURES.several;
+        return isUnit && (isWhole ? isEmpty(rest) : !startsAnother) ? found(named.value, false) : none;
+    }
+    if (!connector) return none;
+    const category = mentionAt[nameAt]?.senses.some(
+        ({ subcategory }) => subcategory.category === head?.subcategory.category,
+    );
+    if (isPieceName(words[nameAt]) || (category && head?.subcategory.category !== 'fabrics'))
+        return found(MEASURES.piece, true);
+    return isBy(words[at]) && words[nameAt]?.type === 'word' && !isReason(words[nameAt]) && figure.hasCurrency
+        ? found(MEASURES.other, false)
+        : none;
+}
+
+/** The measure that leads to an amount: "el metro a $85", "caja con 12 conos $300", "las dos por $900". */
+export function pricedByBefore(
+    { words }: Passage,
+    lead: Span,
+    figureAt: (Figure | undefined)[],
+    head?: Head,
+): PricedBy | undefined {
+    const phrases = measureNames
+        .findAll(words.slice(lead.at, lead.next))
+        .map((found) => ({ ...found, at: found.at + lead.at, next: found.next + lead.at }));
+    for (let at = lead.at; at < lead.next - 1; at++) {
+        const connector = connectors.startingAt(words, at)?.value;
+        if (connector === 'each') return { isLinked: true };
+        if (connector === 'plural' && figureAt[at + 1]) return { measure: MEASURES.several, isLinked: true };
+    }
+    for (const { at, next, value: measure } of phrases.reverse()) {
+        const before = at > lead.at ? words[at - 1] : undefined;
+        const isCounted = (figureAt[at - 1]?.afterMeasure === next && before?.sound !== '1') || isCounter(before);
+        const isGoods = at === head?.mention.at && measure !== MEASURES.cone && !head.isGeneral;
+        const isLinked = before !== undefined && connectors.startingAt(words, at - 1)?.value === 'link';
+        const isNear = lead.next - next <= 2;
+        if (isCounted || isGoods || (isPlural(words[at]?.text) && !measure.isContainer && measure !== MEASURES.several))
+            continue;
+        if (isWholeMachine(head?.subcategory) && measure.basis !== 'lot' && measure !== MEASURES.lot) continue;
+        const opensLead = at === lead.at && !isPlural(words[at]?.text);
+        if (
+            measure === MEASURES.other || measure.unit === 'service'
+                ? (isLinked || opensLead) && isNear
+                : measure.isContainer || isLinked || isNear || opensLead
+        ) {
+            if ((measure !== MEASURES.several && measure !== MEASURES.lot) || isNear)
+                return { measure, isLinked: isLinked && isNear };
+        }
+    }
+    return undefined;
 }

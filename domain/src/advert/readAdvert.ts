@@ -1,73 +1,65 @@
-import { hidePhones } from '../input';
-import { DESCRIPTION_MAX, type Kind } from '../listing';
+import { hidePhones } from '../input/hidePhones';
+import { DESCRIPTION_MAX } from '../listing/terms';
 import { cutText } from '../text';
-import { readCondition } from './condition';
 import { statedKind } from './kind';
 import { cleanMessage } from './message';
-import { type Passage, type Span, passageOf, slicePassage } from './passage';
-import { readState } from './place';
-import { type PriceList, readPriceList } from './priceList';
-import { readProduct, scan } from './product';
-import { readSubject } from './subject';
-import { titleOf } from './title';
+import { passageOf } from './passage';
+import { readPlace } from './place';
+import { readPriceList } from './priceList';
+import { readProduct } from './product';
+import { readSubject, withoutAsides } from './subject';
 import type { Advert, AdvertDraft, AdvertProduct } from './types';
+import { withoutGaps } from './withoutGaps';
 
-const withoutGaps = <Fields extends object>(fields: Fields) =>
-    Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
-
-const asDescription = (text: string) => hidePhones(cutText(text, DESCRIPTION_MAX)).trim();
-
-function productsOf(passage: Passage, { entries, heading, footer }: PriceList, kind: Kind): AdvertProduct[] {
-    const textOf = (span: Span) =>
-        slicePassage(passage, span)
-            .written.replace(/\| ?/g, '')
-            .replace(/^[\s,.;/-]+(?:y )?/, '')
-            .trim();
-    const [above, below] = [textOf(heading), textOf(footer)];
-    const shared = passageOf(`${above}\n${below}`).folded;
-    return entries.map((entry) => {
-        const product = readProduct(slicePassage(passage, entry), entry.subject, kind, shared);
-        return {
-            ...product,
-            condition: product.condition ?? readCondition(shared, product.category === 'machinery'),
-            title: titleOf(entry.naming, entry.subject),
-            description: asDescription([above, textOf(entry), below].join('\n')),
-        };
-    });
-}
+/** Cutting a text can leave digits that look like a phone. */
+const asDescription = (text = '') =>
+    (text.length > DESCRIPTION_MAX ? hidePhones(cutText(text, DESCRIPTION_MAX)) : text).trim();
 
 /** The value that all the products of a list agree on. */
 function common<Key extends keyof AdvertDraft>(products: AdvertProduct[], key: Key): AdvertProduct[Key] | undefined {
     return new Set(products.map((product) => product[key])).size === 1 ? products[0]?.[key] : undefined;
 }
 
+function asAdvert(product: AdvertProduct, products?: AdvertProduct[]): Advert {
+    const { priceQuestion, unitQuestion, stockQuestion, conditionQuestion, placeQuestion, ...draft } = product;
+    return withoutGaps({
+        draft: withoutGaps(draft),
+        products,
+        priceQuestion,
+        unitQuestion,
+        stockQuestion,
+        conditionQuestion,
+        placeQuestion,
+    });
+}
+
 /** Reads an advert pasted from a chat: the fields that it states, and what its poster must still be asked. */
 export function readAdvert(pasted: string): Advert {
     const message = cleanMessage(pasted);
     if (!message) return { draft: {} };
-    const passage = passageOf(message);
-    const subject = readSubject(passage.folded);
-    const kind = statedKind(passage.folded) ?? (subject.category && 'offer');
-    const general = { kind, state: readState(passage.folded) };
+    const whole = passageOf(message);
+    const stated = statedKind(whole);
+    const passage = withoutAsides(whole, readSubject(whole, stated));
+    const head = readSubject(passage, stated);
+    const kind = stated?.kind ?? (head && 'offer');
+    const general = { kind, ...readPlace(whole) };
     const description = asDescription(message);
-    const title = kind && titleOf(scan(passage, subject).naming, subject);
 
-    const list = readPriceList(passage, subject);
-    if (!list) {
-        const { priceQuestion, ...product } = readProduct(passage, subject, kind ?? 'offer');
-        return withoutGaps({ draft: withoutGaps({ ...general, ...product, title, description }), priceQuestion });
-    }
-    const products = productsOf(passage, list, kind ?? 'offer').map((product) =>
-        withoutGaps({ ...general, ...product }),
+    const listed = head && readPriceList(passage, head, kind ?? 'offer');
+    if (!listed) return asAdvert({ ...general, ...readProduct(passage, head, kind ?? 'offer'), description });
+
+    const products = listed.map((product) =>
+        withoutGaps({ ...general, ...product, description: asDescription(product.description) }),
     );
     const category = common(products, 'category');
     const agreed = {
         category,
         subcategory: category && common(products, 'subcategory'),
-        unit: common(products, 'unit'),
+        unit: common(products, 'pack') === products[0]?.pack ? common(products, 'unit') : undefined,
+        pack: common(products, 'pack'),
         condition: common(products, 'condition'),
     };
-    return { draft: withoutGaps({ ...general, ...agreed, title, description }), products };
+    return asAdvert({ ...general, ...agreed, title: products[0]?.title, description }, products);
 }
 
 /** The `POST /listings` fields that a message states. */

@@ -1,5 +1,5 @@
 import type { PriceBasis } from '../amounts';
-import type { Attributes, Category, Condition, Kind, Unit } from '../listing';
+import type { Attributes, Category, Condition, Kind, Pack, PriceTier, Unit } from '../listing';
 import type { StateCode } from '../states';
 
 /** The listing fields that a message stated. What it left unclear is absent. */
@@ -10,10 +10,10 @@ export interface AdvertDraft {
     title?: string;
     description?: string;
     price?: number;
-    priceTiers?: { from: number; price: number }[];
+    priceTiers?: PriceTier[];
     plusVat?: boolean;
     unit?: Unit;
-    pack?: 'dozen' | 'gross' | 'thousand' | 'box' | 'package' | 'cone' | 'lot';
+    pack?: Pack;
     quantity?: number;
     condition?: Condition;
     state?: StateCode;

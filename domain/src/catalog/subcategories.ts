@@ -13,11 +13,10 @@ const SECTIONS: Record<Category, CatalogSection> = {
 };
 
 export const SUBCATEGORIES: readonly Subcategory[] = CATEGORIES.flatMap((category) =>
-    SECTIONS[category].rows.map(([slug, es, en, terms, unusual]) => ({
+    SECTIONS[category].rows.map(([slug, es, en, unusual]) => ({
         category,
         slug,
         name: { es, en },
-        terms: terms.split(/,\s+/),
         ...SECTIONS[category].usual,
         ...unusual,
     })),

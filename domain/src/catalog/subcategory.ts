@@ -9,14 +9,12 @@ export interface Subcategory {
     /** The usual unit and condition, which a new listing starts with. */
     unit: Unit;
     condition: Condition;
-    /** Words that point to this subcategory, brands capitalised. They are not synonyms of each other. */
-    terms: readonly string[];
 }
 
 type Usual = Pick<Subcategory, 'unit' | 'condition'>;
 
-/** One category as it is written down: terms are separated by commas, and a row states only what is unusual. */
+/** One category as it is written down: a row states only what is unusual. */
 export interface CatalogSection {
     usual: Usual;
-    rows: readonly [slug: string, es: string, en: string, terms: string, unusual?: Partial<Usual>][];
+    rows: readonly [slug: string, es: string, en: string, unusual?: Partial<Usual>][];
 }

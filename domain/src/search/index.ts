@@ -1,4 +1,3 @@
-export * from './guessSubcategory';
 export * from './headNoun';
 export * from './lexicon';
 export * from './measures';

@@ -2,6 +2,7 @@ import { SUBCATEGORIES } from '../catalog';
 import { foldText } from '../text';
 import { NUMBER_WORDS, UNIT_WORDS } from './measures';
 import { synonymGroups } from './synonyms';
+import { termsOf } from './vocabulary';
 import { soundKey, soundOf, wordKey } from './wordKeys';
 import { FILLER_WORDS, MISSPELLINGS, lazy } from './wordLists';
 
@@ -59,7 +60,7 @@ export function createLexicon(texts: readonly string[]): Lexicon {
 }
 
 export const tradeTexts = () => [
-    ...SUBCATEGORIES.flatMap((entry) => [...entry.terms, entry.name.es]),
+    ...SUBCATEGORIES.flatMap((entry) => [...termsOf(entry), entry.name.es]),
     ...synonymGroups().flat(),
     ...UNIT_WORDS,
     ...NUMBER_WORDS,

@@ -2,8 +2,11 @@ import Fuse from 'fuse.js';
 import { SUBCATEGORIES, type Subcategory } from '../catalog';
 import type { Category } from '../listing/terms';
 import { foldText } from '../text';
-import { matchSubcategories } from './guessSubcategory';
+import { guessSubcategory } from './headNoun';
 import { tradeLexicon } from './lexicon';
+import { findMentions } from './mentions';
+import { termsOf } from './vocabulary';
+import { splitWords } from './words';
 import { lazy } from './wordLists';
 
 const LONGEST_PATTERN = 32;
@@ -12,7 +15,7 @@ const SHORTEST_FUZZY = 4;
 const labels = lazy(() =>
     [
         ...SUBCATEGORIES.map((subcategory) => ({ subcategory, label: subcategory.name.es })),
-        ...SUBCATEGORIES.flatMap((subcategory) => subcategory.terms.map((label) => ({ subcategory, label }))),
+        ...SUBCATEGORIES.flatMap((subcategory) => termsOf(subcategory).map((label) => ({ subcategory, label }))),
         ...SUBCATEGORIES.map((subcategory) => ({ subcategory, label: subcategory.name.en })),
     ].map(({ subcategory, label }) => ({ subcategory, label: foldText(label) })),
 );
@@ -27,11 +30,10 @@ export function searchSubcategories(text: string, category?: Category): Subcateg
     if (!typed) return within(SUBCATEGORIES);
 
     const starting = (start: string) => labels().filter(({ label }) => ` ${label}`.includes(` ${start}`));
-    const certain = within(
-        [...matchSubcategories(text), ...starting(typed), ...starting(foldText(tradeLexicon().respell(typed)))].map(
-            ({ subcategory }) => subcategory,
-        ),
-    );
+    const guessed = guessSubcategory(text, category);
+    const mentioned = findMentions(splitWords(text)).flatMap(({ senses }) => senses);
+    const matches = [...mentioned, ...starting(typed), ...starting(foldText(tradeLexicon().respell(typed)))];
+    const certain = within([...(guessed ? [guessed] : []), ...matches.map(({ subcategory }) => subcategory)]);
     if (certain.length > 0 || typed.length < SHORTEST_FUZZY) return certain;
     return within(
         fuse()

@@ -52,5 +52,5 @@ export function soundKey(word: string): string {
     const key = wordKey(word);
     // The final e must still be there to sound the letter before it: encage, piqué.
     const sound = soundOf(key.endsWith('o') ? key : word);
-    return sound.length > 3 ? sound.replace(/(?<=...)s?e?s?$/, '') : sound;
+    return sound.slice(0, 3) + sound.slice(3).replace(/s?e?s?$/, '');
 }

@@ -4,6 +4,7 @@ import {
     type api,
     foldText,
     searchSubcategories,
+    termsOf,
     tradeLexicon,
     wordKey,
 } from '@mercado-textil/domain';
@@ -23,8 +24,8 @@ const MOST_BUSINESSES = 3;
 const BUSINESSES_COMPARED = 200;
 
 /** The catalog's terms, each subcategory's main ones first. */
-const PHRASES = SUBCATEGORIES.flatMap(({ terms }) =>
-    terms.map((term, position) => ({ position, text: term.toLowerCase(), folded: foldText(term) })),
+const PHRASES = SUBCATEGORIES.flatMap((subcategory) =>
+    termsOf(subcategory).map((term, position) => ({ position, text: term.toLowerCase(), folded: foldText(term) })),
 ).sort((one, other) => one.position - other.position);
 
 function completeLastWord(finder: Finder, text: string): string[] {

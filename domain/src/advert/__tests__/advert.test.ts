@@ -1,10 +1,20 @@
 import fc from 'fast-check';
+import hardAdverts from '../../../../tests/fixtures/adverts.json';
+import shortAdverts from '../../../../tests/fixtures/short-adverts.json';
 import cases from '../../../../tests/fixtures/typed-inputs.json';
 import { listingFields, newListing } from '../../api';
 import { draftFromMessage, readAdvert } from '..';
 
-test.each(cases.messages)('reads $text', ({ text, want }) => {
+test.each([...cases.messages, ...shortAdverts.messages])('reads $text', ({ text, want }) => {
     expect({ price: null, ...draftFromMessage(text) }).toMatchObject(want);
+});
+
+test.each(hardAdverts)('is right or asks about $text', ({ text, want, ifRead = {} }) => {
+    const draft = draftFromMessage(text);
+    const { subcategory, ...fields } = want;
+    expect({ ...draft, ...draft.attributes }).toMatchObject(fields);
+    if (subcategory) expect(subcategory).toContain(draft.subcategory);
+    for (const name of Object.keys(ifRead).filter((field) => field in draft)) expect(draft[name]).toEqual(ifRead[name]);
 });
 
 test('a message about nothing fills in only the description', () => {
@@ -36,21 +46,38 @@ test('reads attributes and the state where they are plain', () => {
             attributes: { color: 'Azul marino', composition: '100% algodón', width: 1.5, givesInvoice: true },
         },
     );
-    const doubtful = draftFromMessage('Gabardina negra o roja, no facturo, envíos a Puebla');
+    const doubtful = draftFromMessage('Gabardina de 8 oz o 10 oz, no facturo, envíos a Puebla');
     expect(Object.keys(doubtful)).toEqual(['kind', 'category', 'subcategory', 'title', 'description']);
 });
 
 test.each([
-    ['Botón a $45 la gruesa', { reason: 'basis', amount: 45, basis: 'gross', choices: [] }],
     [
-        'Etiquetas $650 el millar',
-        { reason: 'basis', amount: 650, basis: 'thousand', choices: [{ price: 0.65, unit: 'piece' }] },
+        'Botón a $45 el ciento',
+        { reason: 'basis', amount: 45, basis: 'hundred', choices: [{ price: 0.45, unit: 'piece' }] },
     ],
+    ['Piel a $4.80 el decímetro', { reason: 'basis', amount: 4.8, basis: 'decimeter', choices: [] }],
     [
         'Manta, 500 metros por $9,000',
-        { reason: 'basis', amount: 9000, basis: 'lot', choices: [{ price: 18, unit: 'meter' }] },
+        {
+            reason: 'basis',
+            amount: 9000,
+            basis: 'lot',
+            choices: [
+                { price: 18, unit: 'meter' },
+                { price: 9000, unit: 'piece', pack: 'lot' },
+            ],
+        },
     ],
-    ['Recta Juki $4.500', { reason: 'ambiguous', choices: [{ price: 4.5 }, { price: 4500 }] }],
+    [
+        'Recta Juki $4.500',
+        {
+            reason: 'ambiguous',
+            choices: [
+                { price: 4.5, unit: 'piece' },
+                { price: 4500, unit: 'piece' },
+            ],
+        },
+    ],
     ['Chalis de $35 a $60', { reason: 'several', choices: [{ price: 35 }, { price: 60 }] }],
 ])('asks about the price of "%s"', (text, question) => {
     const { draft, priceQuestion } = readAdvert(text);
@@ -66,12 +93,14 @@ test('a price list gives one draft a product, each with the heading and the clos
     expect(products).toMatchObject([
         { title: 'Felpa', price: 120, unit: 'kilo', state: 'PUE', description: 'Ofertas:\nFelpa $120 kg\nEn Puebla' },
         { title: 'Popelina', subcategory: 'camiseria', price: 28, unit: 'meter' },
-        { title: 'Botones', category: 'trims', priceQuestion: { basis: 'dozen' } },
+        { title: 'Botones', category: 'trims', price: 6, pack: 'dozen' },
     ]);
 });
 
 describe('any message', () => {
-    const fragments = fc.constantFrom(...cases.messages.flatMap(({ text }) => text.split(/(?<=\s)/)));
+    const fragments = fc.constantFrom(
+        ...[...cases.messages, ...hardAdverts].flatMap(({ text }) => text.match(/\S+\s*/g)),
+    );
     const shuffled = fc
         .array(
             fc.oneof(
@@ -83,7 +112,13 @@ describe('any message', () => {
         .map((parts) => parts.join(''));
     const draftsOf = (text) => {
         const { draft, products = [] } = readAdvert(text);
-        return [draft, ...products.map(({ priceQuestion, ...product }) => product)];
+        return [
+            draft,
+            ...products.map(
+                ({ priceQuestion, unitQuestion, stockQuestion, conditionQuestion, placeQuestion, ...product }) =>
+                    product,
+            ),
+        ];
     };
 
     test('gives fields that the server takes unchanged', () => {

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { SUBCATEGORIES } from '../../catalog';
-import { guessSubcategory, readTerms, searchSubcategories, synonymGroups, termKey, tokenize, tradeLexicon } from '..';
+import {
+    guessSubcategory,
+    readTerms,
+    searchSubcategories,
+    synonymGroups,
+    termKey,
+    termsOf,
+    tokenize,
+    tradeLexicon,
+} from '..';
 
 const meaning = (text: string) => readTerms(text).map(termKey);
 
@@ -74,7 +83,7 @@ describe('the subcategory picker', () => {
 
     test('every term finds its subcategory', () => {
         const lost = SUBCATEGORIES.flatMap((entry) =>
-            entry.terms.filter((term) => !searchSubcategories(term, entry.category).includes(entry)),
+            termsOf(entry).filter((term) => !searchSubcategories(term, entry.category).includes(entry)),
         );
         expect(lost).toEqual([]);
     });

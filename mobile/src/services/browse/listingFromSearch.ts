@@ -1,7 +1,7 @@
 import type { Language, NewListing, SearchFilters } from '@mercado-textil/domain';
 import { findSubcategory } from '@mercado-textil/domain/catalog/catalog';
 import { TITLE_LENGTH, otherKind } from '@mercado-textil/domain/listing/terms';
-import { matchSubcategories } from '@mercado-textil/domain/search/guessSubcategory';
+import { guessSubcategory } from '@mercado-textil/domain/search/headNoun';
 import { cutText } from '@mercado-textil/domain/text';
 import type { Texts } from '../../i18n';
 import { filterAttributes } from '../../utils/searchFilters';
@@ -18,7 +18,7 @@ export function listingFromSearch(
     const kind = otherKind(filters.kind);
     const subcategory =
         (category && filters.subcategory && findSubcategory(category, filters.subcategory)) ||
-        matchSubcategories(q).find((match) => !category || match.subcategory.category === category)?.subcategory;
+        guessSubcategory(q, category);
     const thing = q.replace(OPENING, '').replace(/\?+$/, '') || subcategory?.name[language].toLowerCase();
     // A numeric filter is a limit, not a fact about the product.
     const attributes = filterAttributes({ category, kind })

@@ -1,4 +1,4 @@
-import { SUBCATEGORIES, createLexicon, foldText, tradeTexts, wordKey, wordsIn } from '@mercado-textil/domain';
+import { SUBCATEGORIES, termsOf, createLexicon, foldText, tradeTexts, wordKey, wordsIn } from '@mercado-textil/domain';
 import { COMMON_WORDS, TOWNS, WORD_STARTS } from './commonWords';
 import lookAlikes from './lookAlikes.json';
 
@@ -14,9 +14,9 @@ export const isLookAlike = (word: string) => lookAlikeKeys.has(wordKey(word));
 const wordStarts = new Set(keysIn(WORD_STARTS));
 export const mayBeUnfinished = (word: string) => !lexicon.has(word) || wordStarts.has(wordKey(word));
 
-const brandTerms = SUBCATEGORIES.flatMap((entry) => entry.terms).filter((term) => /^[A-Z]/.test(term));
-const brands = new Set(keysIn(brandTerms.join(' ').replace(/-/g, ' ')));
+const properNames = SUBCATEGORIES.flatMap(termsOf).filter((term) => /^[A-Z]/.test(term));
+const modelStarts = new Set(keysIn(properNames.join(' ').replace(/-/g, ' ')));
 export const isShortNumber = (word: string) => /^\d{2,3}$/.test(word);
 
 /** Whether a number after this word is likely a model's. */
-export const mayNameModel = (word: string) => !lexicon.has(word) || brands.has(wordKey(word));
+export const mayNameModel = (word: string) => !lexicon.has(word) || modelStarts.has(wordKey(word));

@@ -1,0 +1,29 @@
+import { namedPhrases } from '../../search/phrases';
+
+const SEEK = `busco|buscamos|busca|buscan|buscando|necesito|necesitamos|necesita|necesitan|ocupo|ocupamos|ocupa|ocupan|solicito|solicitamos|solicita|solicitan|requiero|requerimos|requiere|requieren`;
+
+/** The words with which people ask and offer. */
+export const kindCues = namedPhrases({
+    request: `${SEEK}, en busca de, compro, compramos, se compra(n), quiero|quisiera|queremos comprar|cotizar|conseguir|adquirir|mandar,
+        me|nos interesa(n), estoy|estamos interesad@, me|nos urge(n), urge(n) taller|mecánico|maquila|maquilero|costurera(s)|proveedor,
+        alguien, quién(es) me|nos? vende|venda|tiene|tenga|maneja|hace|haga|surte|fabrica|maquila|puede|repara|arregla|borda|sabe|distribuye|sublima|estampa|renta,
+        dónde puedo|se? consigo|conseguir|consigue|compro|comprar|venden|encuentro|encontrar, recomiendan, recomienden,
+        algún proveedor|taller|mecánico|contacto, tendrá(n), de casualidad, conocen|saben de? algún|alguna|un|una,
+        me hace(n) falta, me cotizan, me pueden cotizar`,
+    offer: `vendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
+        liquido, liquidamos, liquidación, traspaso, rento, buscas, necesitas, ocupas, llegó, llegaron, oferta, promoción,
+        ${SEEK}|urge|quiero vender|venderla|venderlo|sacar|desocupar|liquidar, me|nos urge vender|venderla|venderlo|sacar|desocupar`,
+    /** An offer, unless a request follows: "fabricamos uniformes y buscamos gabardina". */
+    introduction: 'hacemos, realizamos, manejamos, fabricamos, maquilamos, tenemos, tengo, contamos con, disponible(s)',
+    /** A workshop that seeks work offers a service. */
+    seeksWork: `${SEEK} más|nuevos? trabajo|chamba|cliente(s)|clientela|comprador(es)|distribuidores|marcas|pedidos|cortes`,
+    seeksSewing: `${SEEK} maquila|producción`,
+    ownWorkshop: `mi|nuestro taller, tengo|tenemos|somos|con un? taller, somos maquiladora|maquileros, soy costurera|maquilero,
+        tengo|tenemos|con 0 máquinas, taller con`,
+    /** A brand that offers work seeks a service. */
+    offersWork: `doy|damos trabajo|maquila, se da trabajo|maquila,
+        ofrezco|ofrecemos|tengo|tenemos|hay trabajo|corte(s)|maquila para|a taller(es)|maquileros|costureras`,
+    neither: `${SEEK} el|la|más? espacio|dinero|lana|efectivo, no la|lo|las|los|se? ${SEEK}, la|lo|las|los|que|usted|si|quien ${SEEK},
+        si|a alguien, si|a alguien le? ${SEEK}|interesa, alguien le? interesa|quiere|interesad@, alguien que le|quiera|ocupe|necesite|busque,
+        se ocupa para, se ocupó, no vendo`,
+});

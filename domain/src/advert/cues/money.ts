@@ -1,0 +1,66 @@
+import { namedPhrases } from '../../search/phrases';
+
+const SHIPPING = 'envío(s)|flete(s)|paquetería|entrega(s)|instalación';
+
+/** Words before an amount that say what it is. The nearest one decides. */
+export const cuesBefore = namedPhrases({
+    /** The price, even with no "$". */
+    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, cobro, cobramos, contado, efectivo, a|por|en tan? solo,
+        precio de? contado|venta`,
+    /** A price that replaces a higher one given earlier. */
+    reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, bajó, bajé, liquidación, remate, nuevo|último precio,
+        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, dejo, dejamos, doy, damos, remato, rematamos`,
+    /** The price, given a "$" or an "a" or "en". */
+    selling: `vendo, vendemos, vende, liquido, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga,
+        con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
+    /** The price, unless its subject is something else: "el envío cuesta". */
+    costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a',
+    retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
+    wholesale: `mayoreo, mayorista(s), por volumen|mayor|cantidad, distribuidor(es), precio de|a|al|por? mayoreo|mayorista(s),
+        por|x rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando`,
+    /** The price only when no other is given. */
+    secondary: `normal, regular, precio normal|regular, precio? de lista, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
+        lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
+    limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
+    other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
+        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, compramos, compró, pagué, pagamos por, pagando, actualmente pago|pagamos, pedía, tenía, daba, vendía,
+        nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
+        Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
+        invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
+        se le hizo|cambió|puso|metió|cambiaron, cobran, cobró, cobraron, cotizaron, ofrecen, ofrecieron, ofrecían, daban,
+        anticipo, enganche, aparta(s), aparto, apartar, apartado, apártal@, se aparta, separa(s), sepáral@, depósito, mensualidad(es), pagos, abono(s),
+        pago inicial, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
+        compra(s)|pedido(s)|monto mínim@, mínimo de compra, en|por compra(s)|pedidos, compras|pedidos mayores|arriba|de|superiores,
+        gratis a partir de, gratis desde|arriba|en|comprando, ${SHIPPING} gratis a partir de, ${SHIPPING} gratis desde|arriba|en|comprando,
+        muestrario, muestra(s), catálogo, diferencia, a cuenta, te doy, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo`,
+    /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
+    extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra,
+        precio|costo de|del ${SHIPPING}`,
+    /** A cost of upkeep, unless the advert offers that service. */
+    upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta, garantía',
+    /** Charged once before a service. */
+    setUp: 'ponchado, marco(s), revelado, digitalización, positivo(s), arte, inscripción',
+    none: 'no hago|hay|hacemos envío(s),  servicio|mantenimiento recién hecho, servicio|mantenimiento reciente, con garantía',
+});
+
+/** Words right after an amount and its unit. */
+export const cuesAfter = namedPhrases({
+    price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
+        o mejor oferta, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
+    retail: 'de|al|a|en|por? menudeo, al? público',
+    wholesale: 'de|al|a|en|por? mayoreo',
+    secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
+    limit: 'aprox, aproximadamente, o menos, máximo, de presupuesto, en adelante',
+    other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,
+        extra(s), adicional(es), aparte, más, menos, mensual(es), semanal(es), quincenal(es), a la semana|quincena, al mes, por semana|mes,
+        para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s), para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo`,
+});
+
+/** What a message says about its price as a whole. */
+export const priceTerms = namedPhrases({
+    undisclosed: `precio(s) solo? por|x|en|al inbox|mensaje|privado|whats|whatsapp|dm|teléfono|llamada, escucho|acepto|recibo ofertas, ofrezcan,
+        ofrezca, hagan su? oferta(s), pregunta|pregunte|pregunten por? el? precio, precio a convenir, precio según, mejor postor`,
+    plusVat:
+        '+|más el? iva, no incluye(n) el? iva, sin iva, antes de iva, iva aparte, iva no incluido, se agrega|suma el? iva',
+    withVat: 'iva ya? incluido, incluye(n) el? iva, con iva, neto(s)',
+});

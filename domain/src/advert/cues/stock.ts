@@ -1,0 +1,28 @@
+import { namedPhrases } from '../../search/phrases';
+
+/** Words before a count that say what it counts. */
+export const cuesBefore = namedPhrases({
+    /** It overrules any other count. */
+    remaining: 'queda(n), sobran, sobraron, restan, total, en total, últim@',
+    stock: `tengo, tenemos, hay, son, cantidad, existencia(s), disponible(s), disponibilidad, stock, inventario, cuento|contamos con,
+        llegaron, lote de, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
+        busco, buscamos, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
+    /** Where a volume price or a minimum order starts. */
+    threshold: `desde, a partir de, más de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
+        lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, min, menos de, hasta, por, x, +`,
+    other: `ancho, anchura, largo, alto, mide(n), medida(s), peso, pesa(n), gramaje, rinde(n), rendimiento, da, capacidad, producción,
+        producimos, talla(s), calibre, cal, número, num, no, modelo, mod, serie, código, clave, línea, año, del, velocidad, cada,
+        cortes|tramos|piezas|retazos de, taller con, eran, tenía, había, compré, vendí, vendieron, usé, ocupé, regalo, incluye, muestra(s),
+        consumo, consumimos, local, bodega, km`,
+});
+
+/** Words right after a count. */
+export const cuesAfter = namedPhrases({
+    remaining: 'en total, restantes',
+    stock: 'disponible(s), en existencia|stock|bodega|inventario, iguales, nada más',
+    threshold: 'en adelante, o más, y más, +, para|pa arriba, mínimo, como mínimo, de mínimo',
+    rough: 'aprox, aproximadamente, aproximados, más o menos',
+    other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,
+        a la semana|quincena, semanal(es), diari@, mensual(es), de cada, vendid@, apartad@, gratis`,
+    none: 'ancho|mínimo de? 0',
+});

@@ -1,0 +1,74 @@
+import { SUBCATEGORIES, type Subcategory } from '../catalog';
+import { type PhraseList, phraseTable } from './phrases';
+import { entryOf } from './vocabulary';
+import type { Entry } from './vocabulary/entry';
+import type { Word } from './words';
+
+export type Strength = keyof Entry;
+
+/** One thing that a phrase may mean. */
+export interface Sense {
+    subcategory: Subcategory;
+    strength: Strength;
+}
+
+/** A phrase of the trade vocabulary, found among some words. */
+export interface Mention {
+    at: number;
+    next: number;
+    clause: number;
+    senses: readonly Sense[];
+    /** How it hangs on what came before: "para over" is a purpose, "con mesa" an extra, "y over" another item. */
+    link?: Link;
+}
+
+type Link = 'purpose' | 'extra' | 'another';
+
+const LINKS: Record<Link | 'none', PhraseList> = {
+    purpose: 'para, pa, p /, compatible, compatible con, ideal, sirve, cose, for',
+    extra: 'con, c /, sin, incluye, trae, regalo, with, por',
+    another: 'y, o, +',
+    none: 'vendo, vende, vendemos, remato, busco, buscamos, tengo, tenemos, ofrezco, cuento|contamos con, quién, necesito, ocupo',
+};
+
+/** Trade words in their everyday sense: "por cierre de taller" sells no zippers. */
+const EVERYDAY: PhraseList = `por|x cierre, por|x? cierre|cambio de taller|negocio|fábrica|maquila|año|bodega|temporada|tienda|mercería,
+    punto medio|entrega|venta, en su? caja, por|x caja|bolsa|cono, flete incluido|gratis|aparte, gris oxford|perla,
+    mi|nuestro taller|maquila, servicio recién|reciente|hecho, mantenimiento recién|reciente, 0 puntadas por minuto,
+    ocupo|necesito lana, a pie, cuello redondo|v, doble hilo, ojal automático, enhebrador automático, color piel|perla|cristal,
+    a la orden, en taller, saldo a favor, tarjeta de crédito|débito, acepto|aceptamos tarjeta, guía de envío|rastreo,
+    central|terminal de autobuses`;
+
+const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
+    () => [
+        [EVERYDAY, 'everyday'],
+        ...(Object.entries(LINKS) as [Link | 'none', PhraseList][]).map(([link, list]) => [list, link] as const),
+        ...SUBCATEGORIES.flatMap((subcategory) =>
+            (Object.entries(entryOf(subcategory)) as [Strength, PhraseList][]).map(
+                ([strength, list]) => [list, { subcategory, strength }] as const,
+            ),
+        ),
+    ],
+    'stem',
+);
+
+/** The trade's phrases among some words, in order. A link holds to the end of its clause. */
+export function findMentions(words: readonly Word[]): Mention[] {
+    const mentions: Mention[] = [];
+    let link: Link | undefined;
+    let linkedClause = -1;
+    for (const { at, next, value, values } of vocabulary.findAll(words)) {
+        const clause = words[at]?.clause ?? 0;
+        if (clause !== linkedClause) link = undefined;
+        linkedClause = clause;
+        if (typeof value !== 'string') {
+            mentions.push({ at, next, clause, link, senses: values.filter((sense) => typeof sense !== 'string') });
+        } else if (value === 'another') {
+            // Before any goods, "y" joins something else: "buenas tardes y bendiciones, vendo…".
+            if (mentions[mentions.length - 1]?.clause === clause) link ??= value;
+        } else if (value !== 'everyday') {
+            link = value === 'none' ? undefined : value;
+        }
+    }
+    return mentions;
+}

@@ -1,0 +1,108 @@
+import type { Section } from './entry';
+
+const GARMENT = 'ropa|prenda|pantalón|jeans|vestido|falda|blusa|camisa|saco|traje|chamarra|uniforme';
+const GARMENT_PART = 'cierre|cremallera|botón|forro|resorte|elástico|cintura|manga|cuello|largo|talla|bastilla|costura';
+const MACHINE = 'máquina|recta|over|overlock|collareta|bordadora|cortadora';
+
+export const SERVICES: Section = {
+    'paquete-completo': {
+        nouns: 'paquete completo, full package, full pack, marca propia|privada, fabricación de ropa',
+    },
+    confeccion: {
+        general: `maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquilo, maquile, maquilen, confección,
+            confeccionar, confeccionamos, confecciono, confeccione, taller, taller de costura, costurera, overlista,
+            cosemos, ensamble, destajo, servicio|trabajo de costura, corte y confección, ropa`,
+    },
+    'maquila-mezclilla': { broad: 'pantalón, jeans, bermuda, short', leanings: 'mezclilla' },
+    'maquila-punto': {
+        broad: 'playera, camiseta, sudadera, hoodie, pants, jogger, maquila de punto',
+        hints: 'polo',
+    },
+    'maquila-plano': { broad: 'camisa, blusa, vestido, falda, guayabera, ropa de dama', hints: 'tejido plano' },
+    uniformes: {
+        broad: 'uniforme, filipina, bata, overol, scrub, mandil, delantal, camisola, ropa de trabajo',
+        hints: 'quirúrgico',
+    },
+    'deportiva-intima': {
+        broad: `ropa deportiva|interior|íntima, leggings, mallones, traje de baño, lencería, bóxer, faja, pijama, brasier,
+            pantaleta`,
+    },
+    sastreria: {
+        nouns: `sastre, sastrería, modista, compostura, arreglos, bastilla, dobladillo, ruedo, basta de ${GARMENT},
+            zurcido, remiendo, entallar, entallado, entubar, entubado, acortar, achicar, estrechar, ensanchar,
+            reparación|ajuste|ajustar|arreglar|reparar de ${GARMENT}|${GARMENT_PART},
+            cambio|cambiar|poner|colocación|subir de ${GARMENT_PART}, traje|vestido a la medida`,
+        broad: 'traje, saco, chamarra, chaleco, abrigo, blazer',
+    },
+    'blancos-accesorios': {
+        broad: 'sábanas, colchas, edredón, cortinas, manteles, cojines, mochilas, bolsas, tote bag, gorras, cachuchas, maquila de blancos',
+    },
+    'piel-calzado': {
+        nouns: 'marroquinería, talabartería, pespuntador, curtido, curtiduría, tenería, curtimos',
+        broad: 'pespunte, calzado, cinturones, carteras',
+    },
+    corte: {
+        nouns: `servicio|maquila|taller de corte, cortador, tendido, corte láser|industrial|automático, corte y tendido,
+            corte de bies, suaje`,
+        broad: 'corte de tela',
+        leanings: 'corte, cortamos',
+    },
+    patronaje: {
+        nouns: 'patronaje, patronista, graduación, graduar, escalado, ploteo, digitalización de patrones|moldes, moldería',
+        broad: 'patrones, moldes, trazo',
+        brands: 'Audaces, Optitex, AccuMark',
+    },
+    'diseno-muestras': {
+        nouns: 'diseño de modas, diseñador, diseñadora, ficha técnica, tech pack, muestrista, prototipo, desarrollo de muestras',
+        leanings: 'muestra, diseño',
+    },
+    bordado: {
+        nouns: 'bordado, bordamos, bordo, borda,  borde, bordar, bordador, ponchado, digitalización de logo',
+        brands: 'Wilcom',
+    },
+    serigrafia: {
+        nouns: 'serigrafía, serigrafiado, serigrafista',
+        broad: 'estampado, estampamos, estampo, estampa, estampe, estampar',
+        hints: 'screen',
+    },
+    'sublimacion-dtf': {
+        nouns: `sublimación, sublimamos, sublimo, sublima, sublime, DTF, DTG, impresión textil|digital, corte de vinil`,
+        broad: 'sublimado, sublimar, impresión',
+        hints: 'vinil, vinil textil',
+    },
+    lavanderia: {
+        nouns: 'lavandería, deslavado, deslavamos, lavamos, stone wash, stonewash',
+        broad: 'lavado',
+        hints: 'prelavado, suavizado, desgaste',
+    },
+    tenido: {
+        nouns: 'teñido, teñimos, teñir, tiña, tintorería, blanqueo, sanforizado, acabado de tela',
+        hints: 'tinte, afelpado, perchado',
+    },
+    tejido: {
+        nouns: 'maquila|servicio de tejido, tejido circular|rectilíneo, tejemos, hilatura, urdido',
+        broad: 'suéter, sweater, calcetín',
+    },
+    'procesos-especiales': {
+        nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, plisamos, servicio|maquila de ojal|presilla, smock`,
+        broad: 'plisado, fusionado, ojal',
+        hints: 'presilla, capitonado',
+    },
+    terminado: {
+        nouns: 'deshebrado, deshebre, deshebramos, planchado, planchamos, etiquetado',
+        broad: 'terminado',
+        hints: 'empaque, revisado, plancha',
+    },
+    mecanico: {
+        nouns: `mecánico, reparación, reparamos, reparo, repara, repare, reparar, mantenimiento, afilado, afinación,
+            servicio técnico, técnico en|de ${MACHINE}, servicio a|para|de ${MACHINE},
+            compostura|ajuste|arreglo|arregle|arregla|arreglamos|componga de una|mi? ${MACHINE}`,
+        broad: 'técnico',
+    },
+    'calidad-capacitacion': {
+        nouns: `control|auditoría de calidad, inspección, laboratorio textil, consultoría, asesoría, tiempos y movimientos,
+            curso, clases, capacitación`,
+    },
+    'fletes-renta': { nouns: 'flete, fletero, maniobras, renta, rento, rentamos, alquiler', broad: 'transporte' },
+    'otros-servicios': { general: 'servicio' },
+};

@@ -1,0 +1,94 @@
+import { foldText } from '../text';
+import { numberKey } from './measures';
+import { soundKey, soundOf } from './wordKeys';
+import { MISSPELLINGS, lazy, wordsIn } from './wordLists';
+
+/** The keys under which a word is looked up in a phrase table. */
+interface WordKeys {
+    type: 'word' | 'number' | 'sign';
+    /** Lower case, without accents. */
+    text: string;
+    /** Equal for spellings that sound alike: vendo and bendo, cinco and 5. */
+    sound: string;
+    /** Also equal for a word's plural, and for an adjective's other gender. */
+    stem: string;
+}
+
+/** A word, number or sign, with its place in the text. Unlike `tokenize`, this keeps the small words. */
+export interface Word extends WordKeys {
+    start: number;
+    end: number;
+    /** The spaces and punctuation before it. */
+    gap: string;
+    /** Serial numbers of the clause, sentence and line that it stands in. */
+    clause: number;
+    sentence: number;
+    line: number;
+}
+
+const PIECE = /\d+(?:[.,']\d+)*|\p{L}[\p{L}\p{M}]*|[$%"/+#€]|📍/gu;
+const SENTENCE_BREAK = /[^\s,:()[\]='*_~®™°º&–—-]/;
+const CLAUSE_BREAK = /[,()[\]]/;
+const LONGEST_WORD = 30;
+const MOST_REMEMBERED = 20_000;
+
+/** The period after one of these ends no sentence. */
+const LABELS = new Set(
+    wordsIn('a no num mod cal col av sr sra srita lic ing edo cd sta sto sn blvd calz gral min ref art'),
+);
+/** The period after one of these ends a sentence only before a capital or a number. */
+const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pzas pzs gsa doc paq mill aprox'));
+
+const misspelled = lazy(() => new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), foldText(right)])));
+const remembered = new Map<string, WordKeys>();
+
+function workOutKeys(written: string): WordKeys {
+    const text = foldText(written.slice(0, LONGEST_WORD));
+    const number = text === 'una' ? undefined : numberKey(text);
+    if (number) return { type: 'number', text, sound: number, stem: number };
+    if (!/^\p{L}/u.test(text)) return { type: 'sign', text, sound: text, stem: text };
+    // Words without a vowel are codes, where DB is not DV. In Mexico chiffon is a sheer and chifón a knit.
+    if (!/[aeiouy]/.test(text) || text === 'chiffon') return { type: 'word', text, sound: text, stem: text };
+    const stem = soundKey(text);
+    const meant = misspelled().get(stem);
+    return { type: 'word', text, sound: soundOf(text), stem: meant ? soundKey(meant) : stem };
+}
+
+/** Remembered, because working out a word's sound is most of the cost of reading a text. */
+function keysOf(written: string): WordKeys {
+    if (remembered.size > MOST_REMEMBERED) remembered.clear();
+    const keys = remembered.get(written) ?? workOutKeys(written);
+    remembered.set(written, keys);
+    return keys;
+}
+
+const isAbbreviated = (previous: string, next: string) =>
+    LABELS.has(previous) || (SHORT_UNITS.has(previous) && /^[a-z$]/.test(next));
+
+/** Splits a text into words. Commas and brackets end a clause; periods, emoji and bullets also end a sentence. */
+export function splitWords(text: string): Word[] {
+    const words: Word[] = [];
+    let [clause, sentence, line] = [0, 0, 0];
+    for (const { 0: written, index: start } of text.matchAll(PIECE)) {
+        const previous = words[words.length - 1];
+        const gap = text.slice(previous?.end ?? 0, start);
+        const marks = gap.startsWith('.') && isAbbreviated(previous?.text ?? '', written) ? gap.slice(1) : gap;
+        if (marks.includes('\n')) line++;
+        if (marks.includes('\n') || SENTENCE_BREAK.test(marks) || written === '📍') sentence++;
+        if (sentence !== previous?.sentence || CLAUSE_BREAK.test(marks)) clause++;
+        const { type, text: folded, sound, stem } = keysOf(written);
+        words.push({
+            type,
+            text: folded,
+            sound,
+            stem,
+            start,
+            end: start + written.length,
+            gap,
+            clause,
+            sentence,
+            line,
+        });
+    }
+    return words;
+}
