@@ -31,7 +31,7 @@ export function listingFromSearch(
         subcategory: subcategory?.slug,
         title: thing && cutText((kind === 'request' ? words.wanted : words.selling)(thing), TITLE_LENGTH.max),
         unit: filters.unit ?? subcategory?.unit,
-        condition: subcategory?.condition === 'na' ? 'na' : (condition ?? subcategory?.condition),
+        condition: subcategory?.condition === 'na' ? 'na' : condition,
         attributes: attributes.length > 0 ? Object.fromEntries(attributes) : undefined,
     };
     return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
