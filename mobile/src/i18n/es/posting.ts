@@ -128,7 +128,7 @@ export const posting = {
         problems: {
             notPicture: 'Este archivo no es una foto. Elige otro.',
             damaged: 'La foto está dañada o incompleta. Elige otra.',
-            tooLarge: 'La foto pasa de 15 MB o de 50 megapíxeles.',
+            tooLarge: 'La foto pesa demasiado. Elige otra o tómala con menos resolución.',
             interrupted: 'La app se cerró antes de guardar esta foto. Quítala y agrégala otra vez.',
         },
     },
