@@ -15,6 +15,7 @@ import { tradeTerms } from './014_trade_terms';
 import { photoRemoval } from './015_photo_removal';
 import { writtenProfiles } from './016_written_profiles';
 import { searchInMemory } from './017_search_in_memory';
+import { imports } from './018_imports';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, string> = {
     '015_photo_removal': photoRemoval,
     '016_written_profiles': writtenProfiles,
     '017_search_in_memory': searchInMemory,
+    '018_imports': imports,
 };

@@ -3,6 +3,7 @@ export * from './amounts';
 export * from './api';
 export * from './brand';
 export * from './catalog';
+export * from './priceLists';
 export * from './days';
 export * from './input';
 export * from './interest';

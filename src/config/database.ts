@@ -5,6 +5,7 @@ import { Failure } from '../failure';
 import type { TaskTables } from '../jobs/tasks.tables';
 import type { AccountTables } from '../services/accounts/accounts.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
+import type { ImportTables } from '../services/imports/imports.tables';
 import type { InterestTables } from '../services/interest/interest.tables';
 import type { ListingTables } from '../services/listings/listings.tables';
 import type { MediaTables } from '../services/media/media.tables';
@@ -21,6 +22,7 @@ interface Tables
         AccountTables,
         MediaTables,
         ListingTables,
+        ImportTables,
         TaskTables,
         SearchTables,
         InterestTables,

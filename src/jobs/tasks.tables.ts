@@ -5,6 +5,10 @@ export interface TaskPayloads {
     listing_published: { listingId: string };
     /** A listing is back on sale, or changed in something that searches or savers go by. */
     listing_changed: { listingId: string };
+    /** The same for the listings of one import or bulk change, of which each buyer is told once. */
+    listings_changed: { listingIds: string[] };
+    /** A member has an import that is being published. */
+    import_step: { ownerId: string };
     /** A member has a new number, which is yet to be masked in their listings after the one named. */
     phone_added: { ownerId: string; after?: string };
     /** Deleting a listing left photos with no owner. A database trigger adds this task. */

@@ -2,13 +2,18 @@ import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { PHOTO_LIMITS } from '@mercado-textil/domain';
+import { IMPORT_LIMITS, PHOTO_LIMITS, type Route } from '@mercado-textil/domain';
 import { Semaphore } from 'async-mutex';
 import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Context } from '../context';
 import { Failure } from '../failure';
 import { viewerOf } from './guard.middleware';
+
+const FILES = {
+    photo: { bytes: PHOTO_LIMITS.bytes, missing: 'photo_missing', tooLarge: 'photo_too_large' },
+    priceList: { bytes: IMPORT_LIMITS.bytes, missing: 'list_missing', tooLarge: 'list_too_large' },
+} as const;
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const ABANDONED_AFTER_MS = 10 * 60_000;
@@ -40,27 +45,29 @@ function waitingRoom(dataDir: string): string {
     return folder;
 }
 
-function refuse(error: NodeJS.ErrnoException): never {
-    if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw new Failure('photo_too_large');
-    throw error.syscall ? error : new Failure('unreadable_request', { field: 'file' });
-}
-
 /** Runs `handler` with the file in memory. Its slot lasts exactly as long as that work, whatever the socket does. */
-export function withUpload({ settings }: Context, handler: RequestHandler): RequestHandler {
-    const limits = { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10, fieldSize: 1024 };
-    const receive = promisify(multer({ dest: waitingRoom(settings.DATA_DIR), limits }).single('file'));
+export function withUpload({ settings }: Context, { accepts }: Route, handler: RequestHandler): RequestHandler {
+    const { bytes, missing, tooLarge } = FILES[accepts ?? 'photo'];
+    const limits = { fileSize: bytes, files: 1, fields: 10, fieldSize: 1024 };
+    const receive = promisify(
+        multer({ dest: waitingRoom(settings.DATA_DIR), limits, defParamCharset: 'utf8' }).single('file'),
+    );
+
+    function refuse(error: NodeJS.ErrnoException): never {
+        if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw new Failure(tooLarge);
+        throw error.syscall ? error : new Failure('unreadable_request', { field: 'file' });
+    }
 
     return async (request, response, next) => {
-        if (Number(request.get('Content-Length')) > PHOTO_LIMITS.bytes + FORM_OVERHEAD_BYTES)
-            throw new Failure('photo_too_large');
+        if (Number(request.get('Content-Length')) > bytes + FORM_OVERHEAD_BYTES) throw new Failure(tooLarge);
         await receive(request, response).catch(refuse);
         const { file } = request;
-        if (!file) throw new Failure('photo_missing', { field: 'file' });
+        if (!file) throw new Failure(missing, { field: 'file' });
 
         await inSlot(viewerOf(response)?.id, async () => {
             try {
                 if (request.socket.destroyed) return;
-                if (file.size === 0) throw new Failure('photo_missing', { field: 'file' });
+                if (file.size === 0) throw new Failure(missing, { field: 'file' });
                 file.buffer = await readFile(file.path);
             } finally {
                 await rm(file.path, { force: true });

@@ -77,7 +77,7 @@ export function endpoint<R extends Route>(route: R, controller: Controller<R>, l
             ];
             if (route.body && !route.upload) steps.push(readJson);
             const handler = answer(context, route, controller);
-            router[route.method](route.path, ...steps, route.upload ? withUpload(context, handler) : handler);
+            router[route.method](route.path, ...steps, route.upload ? withUpload(context, route, handler) : handler);
         },
     };
 }

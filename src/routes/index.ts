@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts.routes';
 import type { Endpoint } from './endpoint';
 import { idempotencyEndpoints } from './idempotency.routes';
+import { importEndpoints } from './imports.routes';
 import { interestEndpoints } from './interest.routes';
 import { listingEndpoints } from './listings.routes';
 import { mediaEndpoints } from './media.routes';
@@ -18,6 +19,7 @@ export const ENDPOINTS: Endpoint[] = [
     ...accountEndpoints,
     ...mediaEndpoints,
     ...saleEndpoints,
+    ...importEndpoints,
     ...idempotencyEndpoints,
     ...statisticsEndpoints,
     ...trustEndpoints,

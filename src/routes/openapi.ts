@@ -38,10 +38,13 @@ function requestBody({ body, upload }: Route) {
     return { content: { 'multipart/form-data': { schema: { type: 'object', properties, required } } } };
 }
 
+function success({ response, download, created }: Route) {
+    if (download) return { 200: { description: 'The file', content: { [download]: {} } } };
+    if (!response) return { 204: { description: 'Done' } };
+    return { [created ? 201 : 200]: { description: 'Done', content: json(jsonSchema(response, 'output')) } };
+}
+
 function operation(route: Route) {
-    const success = route.response
-        ? { [route.created ? 201 : 200]: { description: 'Done', content: json(jsonSchema(route.response, 'output')) } }
-        : { 204: { description: 'Done' } };
     return {
         summary: route.summary,
         description: `Access: ${route.access}.`,
@@ -50,7 +53,7 @@ function operation(route: Route) {
         parameters: parameters(route),
         requestBody: requestBody(route),
         responses: {
-            ...success,
+            ...success(route),
             default: { description: 'Refused', content: json({ $ref: '#/components/schemas/Error' }) },
         },
     };

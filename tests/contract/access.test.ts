@@ -2,6 +2,7 @@ import { type Route, api } from '@mercado-textil/domain';
 import { ENDPOINTS } from '../../src/routes';
 import { SCENES, type Scene } from '../support/accessScenes';
 import { startMailServer, startSmsGateway } from '../support/gateways';
+import { SMALL_LIST, csv } from '../support/priceLists';
 import { samplePhoto } from '../support/samples';
 import { startTestServer } from '../support/server';
 
@@ -39,6 +40,17 @@ const EXPECTED = {
     myListings:            [401, 200, 200, 403, 401, 200, 200],
     myListingCounts:       [401, 200, 200, 403, 401, 200, 200],
     settleWrite:           [401, 200, 200, 200, 401, 200, 200],
+
+    // Another member's import does not exist for the caller, and neither does their listing in a bulk change.
+    createImport:          [401, 201, 201, 403, 401, 201, 201],
+    myImports:             [401, 200, 200, 403, 401, 200, 200],
+    getImport:             [401, 404, 404, 403, 401, 200, 404],
+    importRows:            [401, 404, 404, 403, 401, 200, 404],
+    correctImport:         [401, 404, 404, 403, 401, 200, 404],
+    publishImport:         [401, 404, 404, 403, 401, 200, 404],
+    deleteImport:          [401, 404, 404, 403, 401, 204, 404],
+    exportListings:        [401, 200, 200, 403, 401, 200, 200],
+    changeListings:        [401, 404, 404, 403, 401, 200, 404],
 
     browse:                [200, 200, 200, 200, 401, 200, 200],
     searchCounts:          [200, 200, 200, 200, 401, 200, 200],
@@ -121,6 +133,7 @@ async function attempt(name: keyof typeof api, role: Role) {
 
     const route: Route = api[name];
     const path = route.path.replace(/:\w+/, id);
+    if (route.accepts) return client.post(path).attach('file', csv(SMALL_LIST), 'lista.csv');
     if (route.upload)
         return client
             .post(path)

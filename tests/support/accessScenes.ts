@@ -2,6 +2,7 @@ import type { api } from '@mercado-textil/domain';
 import { startSession } from '../../src/services/accounts/sessions.service';
 import { clientFor } from './client';
 import type { startMailServer, startSmsGateway } from './gateways';
+import { SMALL_LIST, csv, previewList } from './priceLists';
 import { SAMPLE_OFFER } from './samples';
 import type { TestServer } from './server';
 import { SAMPLE_PASSWORD } from './signUp';
@@ -34,6 +35,7 @@ async function mailedCode({ server, mail, caller }: Scene) {
 }
 
 const heldToken = async ({ server, caller }: Scene) => ({ body: await startSession(server.context, caller.id) });
+const theImport = async ({ owner }: Scene) => ({ id: (await previewList(owner, csv(SMALL_LIST))).id });
 const theOwner = ({ owner }: Scene) => ({ id: owner.id });
 const pendingRequest = async ({ owner }: Scene) => ({ id: (await askForBadge(owner)).body.id });
 
@@ -66,6 +68,12 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     createListing: () => ({ body: SAMPLE_OFFER }),
     updateListing: () => ({ body: { price: 75 } }),
     getPoster: theOwner,
+    getImport: theImport,
+    importRows: theImport,
+    correctImport: theImport,
+    publishImport: theImport,
+    deleteImport: theImport,
+    changeListings: ({ listing }) => ({ body: { ids: [listing.id], pricePercent: 5 } }),
     suggestions: () => ({ query: { q: 'mez' } }),
     saveSearch: () => ({ body: { filters: { q: 'lino' } } }),
     deleteSavedSearch: async ({ owner }) => (await owner.post('/saved-searches', { filters: { q: 'lino' } })).body,

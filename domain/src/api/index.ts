@@ -1,6 +1,7 @@
 import { authFailures, authRoutes } from './auth.api';
 import { commonFailures, commonRoutes } from './common.api';
 import { idempotencyFailures, idempotencyRoutes } from './idempotency.api';
+import { importFailures, importRoutes } from './imports.api';
 import { interestFailures, interestRoutes } from './interest.api';
 import { listingFailures, listingRoutes } from './listings.api';
 import { profileRoutes } from './profile.api';
@@ -16,6 +17,7 @@ export * from './auth.api';
 export * from './common.api';
 export * from './fields';
 export * from './idempotency.api';
+export * from './imports.api';
 export * from './interest.api';
 export * from './listingInput';
 export * from './listings.api';
@@ -36,6 +38,7 @@ export const api = {
     ...authRoutes,
     ...profileRoutes,
     ...listingRoutes,
+    ...importRoutes,
     ...searchRoutes,
     ...savedSearchRoutes,
     ...interestRoutes,
@@ -51,6 +54,7 @@ export const FAILURES = {
     ...commonFailures,
     ...authFailures,
     ...listingFailures,
+    ...importFailures,
     ...searchFailures,
     ...savedSearchFailures,
     ...interestFailures,

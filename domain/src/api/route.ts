@@ -7,8 +7,9 @@ interface Contract {
     summary: string;
     query?: z.ZodObject;
     body?: z.ZodType;
-    /** The body is multipart form data, with a picture in `file`. */
+    /** The body is multipart form data, with a picture in `file`, or what `accepts` names. */
     upload?: true;
+    accepts?: 'priceList';
     /** A repeated `Idempotency-Key` header returns the first result. Its service calls `writeOnce`. */
     idempotent?: true;
     /** Left out for a 204. */
@@ -43,7 +44,11 @@ export type Sent<R extends Route, Part extends 'query' | 'body'> = R[Part] exten
 export type Received<R extends Route, Part extends 'query' | 'body'> = R[Part] extends z.ZodType
     ? z.output<R[Part]>
     : undefined;
-export type ReplyOf<R extends Route> = R['response'] extends z.ZodType ? z.output<R['response']> : undefined;
+export type ReplyOf<R extends Route> = R['response'] extends z.ZodType
+    ? z.output<R['response']>
+    : R['download'] extends string
+      ? ArrayBuffer
+      : undefined;
 
 /** An expected failure. `{name}` in a message is filled in where it is raised. */
 type FailureDeclaration = Bilingual & { status: number };

@@ -13,6 +13,8 @@ export interface RouteAddress {
     /** Every `:parameter` is an id. */
     path: string;
     access: Access;
+    /** The reply is not JSON but a file of this media type. */
+    download?: string;
 }
 
 /**
@@ -49,6 +51,22 @@ export const ROUTES = {
     myListings: { method: 'get', path: '/me/listings', access: 'member' },
     myListingCounts: { method: 'get', path: '/me/listings/counts', access: 'member' },
     getPoster: { method: 'get', path: '/posters/:id', access: 'anyone' },
+
+    // imports.api.ts
+    createImport: { method: 'post', path: '/imports', access: 'trader' },
+    myImports: { method: 'get', path: '/imports', access: 'member' },
+    getImport: { method: 'get', path: '/imports/:id', access: 'member' },
+    importRows: { method: 'get', path: '/imports/:id/rows', access: 'member' },
+    correctImport: { method: 'patch', path: '/imports/:id', access: 'trader' },
+    publishImport: { method: 'post', path: '/imports/:id/publish', access: 'trader' },
+    deleteImport: { method: 'delete', path: '/imports/:id', access: 'member' },
+    exportListings: {
+        method: 'get',
+        path: '/me/listings/export',
+        access: 'member',
+        download: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    },
+    changeListings: { method: 'patch', path: '/me/listings', access: 'trader' },
 
     // search.api.ts
     browse: { method: 'get', path: '/listings', access: 'anyone' },

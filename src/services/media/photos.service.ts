@@ -45,17 +45,24 @@ export async function readPublicFile(context: Context, name: string, signature?:
 
 export const readPrivatePhoto = ({ files }: Context, key: string) => files.get(privateFile(key));
 
-/** Turns addresses into keys, in order. Only the owner's own uploads are taken. */
-export async function claimPhotos({ db }: Context, ownerId: string, urls: string[], field: string): Promise<string[]> {
-    const keys = [...new Set(urls.map((url) => keyInUrl(url) ?? ''))];
-    if (keys.length === 0) return [];
-    const { numUpdatedRows } = await db
+/** Those of the keys that are the owner's own uploads. It marks them as in use. */
+export async function keepOwnPhotos({ db }: Context, ownerId: string, keys: string[]): Promise<Set<string>> {
+    if (keys.length === 0) return new Set();
+    const kept = await db
         .updateTable('photos')
         .set({ usedAt: sql`now()` })
         .where('key', 'in', keys)
         .where('ownerId', '=', ownerId)
         .where('private', '=', false)
-        .executeTakeFirst();
-    if (Number(numUpdatedRows) !== keys.length) throw new Failure('photo_unknown', { field });
+        .returning('key')
+        .execute();
+    return new Set(kept.map(({ key }) => key));
+}
+
+/** Turns addresses into keys, in order. Only the owner's own uploads are taken. */
+export async function claimPhotos(context: Context, ownerId: string, urls: string[], field: string): Promise<string[]> {
+    const keys = [...new Set(urls.map((url) => keyInUrl(url) ?? ''))];
+    if ((await keepOwnPhotos(context, ownerId, keys)).size !== keys.length)
+        throw new Failure('photo_unknown', { field });
     return keys;
 }

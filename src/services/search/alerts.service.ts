@@ -7,6 +7,7 @@ import type { Notice } from '../interest/notices';
 import { notifyMembers } from '../interest/notifications.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { isBrowsable } from '../listings/visibility';
+import { chunksOf } from '../pacing';
 import { anchorsIn } from './anchors';
 import { searchQuery } from './criteria';
 import { withFinder } from './finder';
@@ -17,6 +18,8 @@ import { findMatches } from './related.service';
 import { viewMarket } from './sync/market.service';
 
 const MOST_SUPPLIERS = 20;
+const LISTINGS_AT_ONCE = 200;
+const NOTICES_AT_ONCE = 2000;
 /** Requests are answered between batches of this many saved searches. */
 const BATCH = 100;
 
@@ -76,7 +79,7 @@ async function suppliersFor(context: Context, request: ListingRow): Promise<stri
 }
 
 /** A notice for everyone who is looking for one of these listings. Not for use inside a transaction. */
-export async function noticesFor(context: Context, listingIds: string[]): Promise<Notice[]> {
+async function noticesFor(context: Context, listingIds: string[]): Promise<Notice[]> {
     const listings = await context.db
         .selectFrom('listings')
         .selectAll()
@@ -97,8 +100,26 @@ export async function noticesFor(context: Context, listingIds: string[]): Promis
     return notices;
 }
 
-/** `notifyMembers` leaves out repeats and whoever is across a block. */
-export async function announceListing(context: Context, { listingId }: { listingId: string }): Promise<void> {
-    const notices = await noticesFor(context, [listingId]);
-    if (notices.length > 0) await transact(context, (trx) => notifyMembers(trx, notices));
+/** `notifyMembers` leaves out repeats and whoever is across a block. It groups what it is given in one call. */
+export async function announceListings(context: Context, { listingIds }: { listingIds: string[] }): Promise<void> {
+    const byMember = new Map<string, Notice[]>();
+    for (const ids of chunksOf(listingIds, LISTINGS_AT_ONCE)) {
+        for (const notice of await noticesFor(context, ids)) {
+            const notices = byMember.get(notice.userId) ?? [];
+            byMember.set(notice.userId, notices);
+            notices.push(notice);
+        }
+    }
+    // One transaction for many members, but never part of a member's notices.
+    let batch: Notice[] = [];
+    for (const [index, notices] of [...byMember.values()].entries()) {
+        batch = batch.concat(notices);
+        if (batch.length < NOTICES_AT_ONCE && index < byMember.size - 1) continue;
+        await transact(context, (trx) => notifyMembers(trx, batch));
+        batch = [];
+        await endOfTurn();
+    }
 }
+
+export const announceListing = (context: Context, { listingId }: { listingId: string }) =>
+    announceListings(context, { listingIds: [listingId] });

@@ -1,0 +1,4 @@
+export * from './columnRoles';
+export * from './limits';
+export * from './pastedRows';
+export * from './repricing';

@@ -1,0 +1,143 @@
+import type { ColumnRole } from '@mercado-textil/domain';
+import { meaningOf, plainWords } from '../tables/labels';
+import type { Line, Table } from '../types';
+import { isFiller } from './words';
+
+export interface Value {
+    cell: string | number;
+    label: string;
+}
+
+/** Where something stands in the list. `id` is unique in the import; corrections and photos refer to it. */
+export interface Place {
+    id: number;
+    sheet: string;
+    line: number;
+}
+
+/** A row that describes a product, with its values by what they mean. */
+export interface SourceRow extends Place {
+    /** The nearest section heading above it. */
+    heading: string;
+    /** A role that several columns share has an entry for each, null where the cell is empty. */
+    values: Partial<Record<ColumnRole, (Value | null)[]>>;
+}
+
+/** A heading, a note or a total. */
+export interface Remark extends Place {
+    text: string;
+}
+
+export const allOf = (row: SourceRow, role: ColumnRole) => (row.values[role] ?? []).filter((value) => value !== null);
+export const valueOf = (row: SourceRow, role: ColumnRole): Value | undefined => allOf(row, role)[0];
+
+const TOTAL = /^(?:(?:gran|sub) ?)?(?:total(?:es)?|sumas?)(?: (?:general|del? .*|\d+.*))?$/;
+const NOTE = /^(?:precios? (?:sujet|mas|con|sin|no|en|inclu|valid|vigent)|vigencia|valido hasta|actualizad|elaboro)/;
+const LONGEST_HEADING = 60;
+
+/** What a variant takes from its product's row, where its own cell is empty. */
+const NOT_INHERITED: ReadonlySet<string> = new Set<ColumnRole>([
+    'code',
+    'listingId',
+    'stock',
+    'color',
+    'size',
+    'variant',
+    'optionValue',
+    'salePrice',
+    'productType',
+]);
+
+function valuesOf({ columns }: Table, { cells }: Line): SourceRow['values'] {
+    const values: SourceRow['values'] = {};
+    columns.forEach(({ role, label }, index) => {
+        const cell = cells[index] ?? null;
+        if (role) (values[role] ??= []).push(cell === null || isFiller(cell) ? null : { cell, label });
+    });
+    return values;
+}
+
+function inherit(row: SourceRow, from: SourceRow): void {
+    for (const role of Object.keys(from.values) as ColumnRole[]) {
+        if (!NOT_INHERITED.has(role) && !valueOf(row, role)) row.values[role] = from.values[role];
+    }
+}
+
+const OPTION_ROLES: ReadonlySet<ColumnRole | undefined> = new Set([
+    'color',
+    'width',
+    'size',
+    'brand',
+    'model',
+    'composition',
+    'material',
+    'weight',
+    'unit',
+] as const);
+
+/** Online shops keep a pair of columns for each option: its name, such as "Color", and its value. */
+function withOptions(row: SourceRow): SourceRow {
+    const values = { ...row.values };
+    row.values.optionValue?.forEach((value, index) => {
+        const label = String(row.values.optionName?.[index]?.cell ?? '');
+        if (!value || value.cell === 'Default Title') return;
+        const named = meaningOf(label)?.role;
+        const role = named && OPTION_ROLES.has(named) ? named : 'variant';
+        values[role] = [...(values[role] ?? []), { cell: value.cell, label }];
+    });
+    return { ...row, values };
+}
+
+function isRemark(row: SourceRow, texts: string[]): boolean {
+    if (valueOf(row, 'listingId')) return false;
+    const [first = ''] = texts;
+    const words = plainWords(first);
+    if (texts.length === 1 || TOTAL.test(words) || NOTE.test(words)) return true;
+    if (/^\D{1,30}:$/.test(first) && !valueOf(row, 'code')) return true;
+    return valueOf(row, 'productType')?.cell === 'variable';
+}
+
+const has = (row: SourceRow, ...roles: ColumnRole[]) => roles.some((role) => valueOf(row, role));
+
+/** Sorts a table's rows into products and remarks. `firstId` numbers them. */
+export function sortRows(table: Table, firstId: number): { rows: SourceRow[]; remarks: Remark[] } {
+    const rows: SourceRow[] = [];
+    const remarks: Remark[] = [];
+    const parents = new Map<string, SourceRow>();
+    // A lone line above the header is the list's title, which would misfile as much as it files.
+    let heading = table.preamble.length > 1 ? (table.preamble.at(-1) ?? '') : '';
+    let above: SourceRow | undefined;
+
+    table.rows.forEach((line, index) => {
+        const place = { id: firstId + index, sheet: table.sheet, line: line.line };
+        const row = { ...place, heading, values: valuesOf(table, line) };
+        const texts = line.cells.flatMap((cell) => (cell === null ? [] : String(cell)));
+        const group = valueOf(row, 'group')?.cell;
+        const isVariable = valueOf(row, 'productType')?.cell === 'variable';
+        // WooCommerce's variants name their parent by its code, or else as "id:" and the first column.
+        if (isVariable) for (const key of [valueOf(row, 'code')?.cell, `id:${texts[0]}`]) parents.set(`${key}`, row);
+
+        const isNamed = has(row, 'name');
+        const isVariant = !isNamed && has(row, 'color', 'size', 'variant', 'optionValue');
+        const parent = group === undefined ? isVariant && above : parents.get(`${group}`);
+        // A shop adds a row with nothing else for each further picture, and a list may end with bare sums.
+        const isBare =
+            !isNamed &&
+            !isVariant &&
+            !has(row, 'code', 'listingId', 'unit') &&
+            (parent || index === table.rows.length - 1 || !has(row, 'price'));
+
+        if (isBare || (isRemark(row, texts) && !(isVariant && parent && !texts.join().includes(':')))) {
+            const text = isVariable ? String(valueOf(row, 'name')?.cell) : texts.join(' ');
+            if (texts.length === 1 && text.length <= LONGEST_HEADING) heading = text;
+            if (!(isBare && parent)) remarks.push({ ...place, text });
+            above = undefined;
+            return;
+        }
+        if (parent) inherit(row, parent);
+        else if (group !== undefined) parents.set(`${group}`, row);
+        rows.push(withOptions(row));
+        above = row;
+    });
+    return { rows, remarks };
+}

@@ -1,0 +1,172 @@
+import {
+    INPUT_PROBLEMS,
+    PACKS,
+    PRICE_PLACES,
+    type PriceTier,
+    QUANTITY_PLACES,
+    type RowCorrection,
+    UNITS,
+    cleanLine,
+    formatMoney,
+    marketDay,
+    parseAmount,
+} from '@mercado-textil/domain';
+import { PROBLEMS, cellProblem } from '../plan/problems';
+import { type Doubts, QUESTIONS } from '../plan/questions';
+import { plainWords } from '../tables/labels';
+import { type DecimalMark, readAmount, splitAmount } from './amounts';
+import { type SourceRow, type Value, allOf, valueOf } from './sourceRows';
+import { type SoldBy, isDetailedUnit, namesForeignMoney, plusVatIn, readUnit, readYesNo, unitIn } from './words';
+
+/** What holds for a whole table. */
+export interface TableTerms {
+    decimalMark?: DecimalMark;
+    plusVat?: boolean;
+    soldBy?: SoldBy;
+    /** The note that puts its prices in another currency. */
+    foreignMoney?: string;
+}
+
+/** A line for the description, for what the listing has no field for. */
+export type Note = [label: string, text: string];
+
+/** The price, unit and stock that a row states. What it leaves empty is absent. */
+export interface Terms extends Partial<SoldBy> {
+    price?: number | null;
+    priceTiers?: PriceTier[];
+    plusVat?: boolean;
+    quantity?: number | null;
+    /** What the stock is counted in, where the list says. */
+    stockUnit?: SoldBy;
+    notes: Note[];
+}
+
+interface Reading {
+    row: SourceRow;
+    table: TableTerms;
+    doubts: Doubts;
+}
+
+const TO_AGREE =
+    /^(?:precio )?(?:a |por |bajo )?(?:convenir|tratar|consultar?|cotizar|cotizacion|preguntar?|negotiable|negociable)\b/;
+
+export function soldByOf(answer: string | null): SoldBy | undefined {
+    const [unit, pack] = [UNITS.find((one) => one === answer), PACKS.find((one) => one === answer)];
+    return pack ? { unit: 'piece', pack } : unit && { unit, pack: null };
+}
+
+function amountIn(
+    { cell }: Value,
+    role: 'price' | 'wholesalePrice' | 'wholesaleFrom' | 'stock',
+    reading: Reading,
+): number {
+    const { doubts, table } = reading;
+    const places = role === 'price' || role === 'wholesalePrice' ? PRICE_PLACES : QUANTITY_PLACES;
+    const { amount } = splitAmount(cell);
+    let parsed = readAmount(amount, places, table.decimalMark);
+    if ('error' in parsed && parsed.error === 'amountAmbiguous' && /\d[.,]\d{3}/.test(`${amount}`)) {
+        const mark = doubts.ask(QUESTIONS.decimalMark, String(cell)) as DecimalMark | null;
+        if (mark) parsed = readAmount(amount, places, mark, true);
+    }
+    if ('error' in parsed) throw cellProblem(role, cell, INPUT_PROBLEMS[parsed.error]);
+    return parsed.value;
+}
+
+/** A shop keeps the sale price of a sale that is over. */
+function isOnSale(row: SourceRow): boolean {
+    const lastDay = String(valueOf(row, 'saleEnds')?.cell)
+        .match(/\d{4}-\d\d-\d\d/g)
+        ?.at(-1);
+    return !lastDay || lastDay >= marketDay(new Date());
+}
+
+function priceIn(reading: Reading): number | null | undefined {
+    const { row, table } = reading;
+    const [regular, sale] = [valueOf(row, 'price'), valueOf(row, 'salePrice')];
+    if (regular && TO_AGREE.test(plainWords(regular.cell))) return null;
+    const foreign = [valueOf(row, 'currency')?.cell, regular?.label].find((text) => namesForeignMoney(`${text}`));
+    const currency = foreign ?? (valueOf(row, 'currency') ? undefined : table.foreignMoney);
+    if (regular && currency) throw cellProblem('currency', currency, INPUT_PROBLEMS.amountForeign);
+    const written = regular && amountIn(regular, 'price', reading);
+    // Outside our own export, a price of 0 is a formula over an empty cell, or a product that was never priced.
+    const price = written === 0 && !valueOf(row, 'listingId') ? undefined : written;
+    const isReduced = sale && isOnSale(row) && readYesNo(sale.cell) === undefined;
+    const reduced = (isReduced && amountIn(sale, 'price', reading)) || undefined;
+    return price && reduced ? Math.min(price, reduced) : (price ?? reduced);
+}
+
+/** The 50 of "Mayoreo (50+ m)" or "Desde 1,000 pzas". The 2 of "Mayoreo 2" only numbers the column. */
+function quantityInLabel(label: string): number | undefined {
+    const [digits = ''] = /\d[\d,]*(?![\d,]* ?%)/.exec(label) ?? [];
+    const parsed = parseAmount(digits, 0);
+    const isOrdinal = /(?:mayoreo|mayorista|precio|price) [1-4]$/.test(plainWords(label));
+    return 'value' in parsed && parsed.value > 1 && !isOrdinal ? parsed.value : undefined;
+}
+
+function tiersIn(basePrice: number, reading: Reading): Pick<Terms, 'priceTiers' | 'notes'> {
+    const { row, doubts } = reading;
+    const { wholesalePrice: prices, wholesaleFrom: quantities = [] } = row.values;
+    const tiers: PriceTier[] = [];
+    const notes: Note[] = [];
+    prices?.forEach((value, index) => {
+        const price = value && !TO_AGREE.test(plainWords(value.cell)) && amountIn(value, 'wholesalePrice', reading);
+        if (!value || !price || price === basePrice || (price > basePrice && valueOf(row, 'salePrice'))) return;
+        const stated =
+            quantities.length === prices.length ? quantities[index] : index === prices.length - 1 && quantities[0];
+        const label = cleanLine(value.label);
+        const from = stated
+            ? amountIn(stated, 'wholesaleFrom', reading)
+            : (quantityInLabel(label) ?? Number(doubts.ask(QUESTIONS.wholesaleFrom(label), formatMoney(price))));
+        if (from > 0) tiers.push({ from, price });
+        else notes.push([label, formatMoney(price)]);
+    });
+    const isStated = prices && (tiers.length > 0 || notes.length === 0);
+    return { priceTiers: isStated ? tiers.sort((a, b) => a.from - b.from) : undefined, notes };
+}
+
+/** A column that the seller pointed to has no telling label, and "Precio por pieza" outranks a unit of "caja". */
+function soldByIn({ row, table, doubts }: Reading): SoldBy | undefined {
+    const [price, unit] = [valueOf(row, 'price'), valueOf(row, 'unit')];
+    const withPrice = price && (splitAmount(price.cell).soldBy ?? unitIn(price.label));
+    if (withPrice || !unit) return withPrice ?? table.soldBy;
+    const words = plainWords(unit.cell).slice(0, 40);
+    const soldBy = readUnit(unit.cell) ?? soldByOf(doubts.ask(QUESTIONS.unknownUnit(words), String(unit.cell)));
+    if (!soldBy) throw cellProblem('unit', unit.cell, PROBLEMS.unknownUnit);
+    return soldBy;
+}
+
+function stockIn(reading: Reading): Pick<Terms, 'quantity' | 'stockUnit'> {
+    const stock = valueOf(reading.row, 'stock');
+    if (!stock) return {};
+    const { cell, label } = stock;
+    // Stock programs go below zero when sales are entered before deliveries.
+    if (/^'?-\d/.test(`${cell}`) || readYesNo(cell) === false) return { quantity: 0 };
+    if (!/\d/.test(`${cell}`) && readYesNo(cell)) return {};
+    return { quantity: amountIn(stock, 'stock', reading), stockUnit: splitAmount(cell).soldBy ?? unitIn(label) };
+}
+
+function plusVatOf({ row, table }: Reading): boolean | undefined {
+    const [flag, price] = [valueOf(row, 'plusVat'), valueOf(row, 'price')];
+    const flagged =
+        flag && (plusVatIn(`${flag.cell}`) ?? (/^iva$/i.test(flag.label) ? undefined : readYesNo(flag.cell)));
+    return flagged ?? (price && (plusVatIn(`${price.cell}`) ?? plusVatIn(price.label))) ?? table.plusVat;
+}
+
+/** A cell that the seller has corrected is not read, so its problem goes away. */
+export function readTerms(reading: Reading, correction: RowCorrection): Terms {
+    const price = correction.price === undefined ? priceIn(reading) : correction.price;
+    const { priceTiers, notes } = price
+        ? tiersIn(price, reading)
+        : { priceTiers: price === null ? [] : undefined, notes: [] };
+    const soldBy = correction.unit ? { unit: correction.unit, pack: correction.pack ?? null } : soldByIn(reading);
+    const stock = correction.quantity === undefined ? stockIn(reading) : { quantity: correction.quantity };
+    const unitNotes = allOf(reading.row, 'unit').filter(({ cell }) => isDetailedUnit(cell) || !readUnit(cell));
+    return {
+        price,
+        priceTiers,
+        plusVat: plusVatOf(reading),
+        ...soldBy,
+        ...stock,
+        notes: [...unitNotes.map(({ label, cell }): Note => [cleanLine(label), `${cell}`]), ...notes],
+    };
+}

@@ -1,0 +1,126 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+    type BulkChange,
+    type BulkResult,
+    type Language,
+    type PriceTier,
+    listingChanges,
+    withPercent,
+} from '@mercado-textil/domain';
+import { sql } from 'kysely';
+import { type Context, transact } from '../../context';
+import { Failure } from '../../failure';
+import { enqueue } from '../../jobs/tasks';
+import { validOrFail } from '../../validation';
+import { holdMember } from '../accounts/holdMember';
+import { type MemberPhones, asWritten } from '../accounts/ownPhones';
+import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
+import { chunksOf, mapPaced } from '../pacing';
+import { type Changes, editedRow, isNews } from './listingRules';
+import { type Edit, saveEdits } from './listingWrites';
+import type { ListingRow } from './listings.tables';
+import { isOwnAndMatches } from './ownListings.service';
+
+const EXAMPLES_SHOWN = 5;
+const PROBLEMS_SHOWN = 20;
+const EDITS_PER_STATEMENT = 1000;
+
+/** An id that is not one of the member's listings refuses the whole call, as a sign that the caller is confused. */
+async function selectChosen(
+    { db }: Context,
+    ownerId: string,
+    { ids, matching = {}, preview }: BulkChange,
+): Promise<ListingRow[]> {
+    const chosen = ids
+        ? sql<boolean>`owner_id = ${ownerId} and id = any(${ids}::uuid[])`
+        : sql<boolean>`${isOwnAndMatches(ownerId, matching)} and id <> all(${matching.except ?? []}::uuid[])`;
+    const listings = await db
+        .selectFrom('listings')
+        .selectAll()
+        .where(chosen)
+        .orderBy('id')
+        .$if(!preview, (query) => query.forNoKeyUpdate())
+        .execute();
+    if (ids && listings.length < new Set(ids).size) throw new Failure('listing_not_found');
+    return listings.sort((a, b) => +b.createdAt - +a.createdAt || (a.id < b.id ? 1 : -1));
+}
+
+/** Volume prices move too. One that rounding leaves level with the price above it is dropped, as it saves nothing. */
+function repriced({ price, priceTiers }: ListingRow, percent: number | undefined): Changes {
+    if (!percent || price === null) return {};
+    const base = withPercent(price, percent);
+    const tiers: PriceTier[] = [];
+    for (const tier of priceTiers) {
+        const moved = withPercent(tier.price, percent);
+        if (moved < (tiers.at(-1)?.price ?? base)) tiers.push({ ...tier, price: moved });
+    }
+    return { price: base, priceTiers: tiers };
+}
+
+async function planEdits(poster: MemberPhones, listings: ListingRow[], change: BulkChange, language: Language) {
+    const { pricePercent, status, featured, confirm } = change;
+    const edits: Edit[] = [];
+    const problems: BulkResult['problems'] = [];
+    await mapPaced(listings, (before) => {
+        try {
+            const changes = validOrFail(
+                listingChanges,
+                { ...repriced(before, pricePercent), status, featured },
+                language,
+            );
+            const after = editedRow(poster, before, changes, language);
+            if (confirm || !isDeepStrictEqual({ ...before, written: null }, { ...after, written: null }))
+                edits.push({ before, after });
+        } catch (error) {
+            if (!(error instanceof Failure)) throw error;
+            const { message, fields = {} } = error.describe(language);
+            problems.push({
+                id: before.id,
+                title: asWritten(before).title,
+                message: Object.values(fields)[0] ?? message,
+            });
+        }
+    });
+    const examples = edits.flatMap(({ before, after }) =>
+        before.price === null || after.price === null || before.price === after.price
+            ? []
+            : [{ id: before.id, title: asWritten(before).title, from: before.price, to: after.price }],
+    );
+    const result: BulkResult = {
+        updated: edits.length,
+        unchanged: listings.length - edits.length - problems.length,
+        skipped: problems.length,
+        examples: examples.slice(0, EXAMPLES_SHOWN),
+        problems: problems.slice(0, PROBLEMS_SHOWN),
+    };
+    return { edits, result };
+}
+
+/**
+ * Changes many of a member's listings in one transaction, so that no crash leaves half of the prices raised. A listing
+ * that cannot take the change, such as a sold one, is skipped.
+ */
+export function changeListings(
+    context: Context,
+    ownerId: string,
+    change: BulkChange,
+    language: Language,
+    idempotency: Idempotency | null,
+): Promise<BulkResult> {
+    return transact(context, async (trx) => {
+        const poster = await holdMember(trx, ownerId);
+        return writeOnce(trx, change.preview ? null : idempotency, async () => {
+            const { edits, result } = await planEdits(
+                poster,
+                await selectChosen(trx, ownerId, change),
+                change,
+                language,
+            );
+            if (change.preview) return result;
+            for (const chunk of chunksOf(edits, EDITS_PER_STATEMENT)) await saveEdits(trx, ownerId, chunk);
+            const listingIds = edits.filter(({ before, after }) => isNews(before, after)).map(({ after }) => after.id);
+            if (listingIds.length > 0) await enqueue(trx, 'listings_changed', { listingIds });
+            return result;
+        });
+    });
+}

@@ -1,0 +1,99 @@
+import { allItems } from '../support/priceLists';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+async function sellerWith(...listings: object[]) {
+    const seller = await server.member();
+    const ids: string[] = [];
+    for (const fields of listings) ids.push((await seller.publish(fields)).id);
+    const field = async (name: string) => {
+        const own = await allItems(seller, '/me/listings');
+        return ids.map((id) => own.find((listing) => listing.id === id)?.[name]);
+    };
+    return { seller, ids, field };
+}
+
+it('raises prices half up to the centavo, with their volume prices, and leaves "a convenir"', async () => {
+    const tiered = { price: 100, priceTiers: [{ from: 10, price: 90 }] };
+    const { seller, ids, field } = await sellerWith({ price: 80.1 }, { price: 0.1 }, { price: null }, tiered);
+    const { body } = await seller.patch('/me/listings', { ids, pricePercent: 5 }).expect(200);
+    expect(body).toMatchObject({ updated: 3, unchanged: 1, skipped: 0 });
+    expect(await field('price')).toEqual([84.11, 0.11, null, 105]);
+    expect((await field('priceTiers'))[3]).toEqual([{ from: 10, price: 94.5 }]);
+    const found = await server.guest.get('/listings', { ownerId: seller.id, priceMin: 101 });
+    expect(found.body.items).toMatchObject([{ price: 105 }]);
+});
+
+it('previews without writing', async () => {
+    const { seller, ids, field } = await sellerWith({ price: 80 });
+    const { body } = await seller.patch('/me/listings', { ids, pricePercent: -12.5, preview: true }).expect(200);
+    expect(body.examples).toMatchObject([{ id: ids[0], from: 80, to: 70 }]);
+    expect(await field('price')).toEqual([80]);
+});
+
+it('applies a repeated key once, and an id given twice once', async () => {
+    const { seller, ids, field } = await sellerWith({ price: 100 });
+    const raise = (pricePercent) =>
+        seller.patch('/me/listings', { ids: [...ids, ...ids], pricePercent }).set('Idempotency-Key', 'one');
+    const [first, second] = await Promise.all([raise(10).expect(200), raise(10).expect(200)]);
+    expect(second.body).toEqual(first.body);
+    await raise(20).expect(409);
+    expect(await field('price')).toEqual([110]);
+});
+
+it('pauses, resumes, features, confirms and deletes all that match', async () => {
+    const { seller, ids, field } = await sellerWith(
+        { title: 'Gabardina azul' },
+        { title: 'Gabardina roja' },
+        { title: 'Manta cruda' },
+    );
+    const change = async (body) => (await seller.patch('/me/listings', body).expect(200)).body;
+
+    await change({ matching: { q: 'gabardina' }, status: 'paused' });
+    expect(await field('status')).toEqual(['paused', 'paused', 'active']);
+    await change({ matching: { status: ['paused'], except: [ids[1]] }, status: 'active', featured: true });
+    expect([await field('status'), await field('featured')]).toEqual([
+        ['active', 'paused', 'active'],
+        [true, false, false],
+    ]);
+
+    await server.db
+        .updateTable('listings')
+        .set({ confirmedAt: new Date(0) })
+        .where('ownerId', '=', seller.id)
+        .execute();
+    expect(await change({ matching: {}, confirm: true })).toMatchObject({ updated: 3 });
+    expect(await field('confirmedAt')).not.toContain(new Date(0).toISOString());
+    await change({ ids: ids.slice(1), status: 'removed' });
+    expect(await field('status')).toEqual(['active', undefined, undefined]);
+});
+
+it('skips a listing that cannot take the change, and says why', async () => {
+    const { seller, ids, field } = await sellerWith({ price: 10 }, { price: 10 }, { price: 999_999_999 });
+    await seller.patch(`/listings/${ids[1]}`, { status: 'sold' }).expect(200);
+    const { body } = await seller.patch('/me/listings', { ids, pricePercent: 10 }).expect(200);
+    expect(body).toMatchObject({ updated: 1, skipped: 2 });
+    expect(body.problems.map(({ message }) => message).sort()).toEqual([
+        'Debe ser menos de mil millones.',
+        'Un anuncio vendido u oculto ya no se puede editar.',
+    ]);
+    expect(await field('price')).toEqual([11, 10, 999_999_999]);
+});
+
+it('changes nothing when an id is another member’s, or the call says too little', async () => {
+    const [{ seller, ids, field }, other] = [await sellerWith({ price: 10 }), await sellerWith({ price: 10 })];
+    await seller.patch('/me/listings', { ids: [...ids, ...other.ids], pricePercent: 50 }).expect(404);
+    for (const body of [{ ids }, { pricePercent: 5 }, { ids, pricePercent: -100 }, { ids: [], featured: true }]) {
+        await seller.patch('/me/listings', body).expect(400);
+    }
+    expect([await field('price'), await other.field('price')]).toEqual([[10], [10]]);
+});
+
+it('tells a saver of a cut', async () => {
+    const [{ seller, ids }, buyer] = [await sellerWith({ price: 100 }), await server.member()];
+    await buyer.put(`/favorites/${ids[0]}`).expect(200);
+    await seller.patch('/me/listings', { ids, pricePercent: -10 }).expect(200);
+    await server.settle();
+    expect((await buyer.get('/notifications')).body.items).toMatchObject([{ type: 'price_drop', listingId: ids[0] }]);
+});
