@@ -1,7 +1,7 @@
 import type { Listing } from '@mercado-textil/domain';
 import { canRecordSale } from '@mercado-textil/domain/sales/stock';
 import { useTexts } from '../../i18n';
-import { Button, Dialog, Text } from '../kit';
+import { Button, Dialog } from '../kit';
 
 interface MarkSoldDialogProps {
     listing: Listing;
@@ -15,14 +15,10 @@ export function MarkSoldDialog({ listing, onRecordSale, onMarkSold, onClose }: M
     const { common, myListings } = useTexts();
     const words = myListings.soldQuestion;
     const recordable = canRecordSale(listing);
+    const message = words.message(listing.title) + (recordable ? `\n\n${words.recordHint}` : '');
     return (
-        <Dialog visible title={words.title} message={words.message(listing.title)} onClose={onClose}>
-            {recordable && (
-                <>
-                    <Text color="secondary">{words.recordHint}</Text>
-                    <Button label={words.record} onPress={onRecordSale} />
-                </>
-            )}
+        <Dialog visible title={words.title} message={message} onClose={onClose}>
+            {recordable && <Button label={words.record} onPress={onRecordSale} />}
             <Button label={words.confirm} variant={recordable ? 'secondary' : 'primary'} onPress={onMarkSold} />
             <Button label={common.cancel} variant="ghost" onPress={onClose} />
         </Dialog>

@@ -4,9 +4,10 @@ import type { useDraftUploads } from '../../hooks/posting/useDraftUploads';
 import { useTapGuard } from '../../hooks/posting/useTapGuard';
 import type { useWizard } from '../../hooks/posting/useWizard';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
-import { useTexts } from '../../i18n';
+import { type Texts, useTexts } from '../../i18n';
 import { acceptedPhotos } from '../../services/posting/drafts';
 import { LAST_STEP, PHOTO_STEP } from '../../services/posting/steps';
+import type { Target } from '../../services/posting/submitDraft';
 import type { Draft } from '../../stores/draftSchema';
 import { Button, ErrorBox, TipBox } from '../kit';
 import { AttemptNotices } from '../myListings/AttemptNotices';
@@ -16,6 +17,17 @@ interface WizardFooterProps {
     draft: Draft;
     uploads: ReturnType<typeof useDraftUploads>;
     wizard: ReturnType<typeof useWizard>;
+}
+
+/** The last is the main one. A draft that turned out to be published is most likely a correction if it kept its title. */
+function sendButtons(
+    { editing, publishedAs, form }: Draft,
+    words: Texts['posting'],
+): { label: string; target: Target }[] {
+    if (!publishedAs) return [{ label: editing?.published ? words.saveChanges : words.publish, target: 'editing' }];
+    const correct = { label: words.alreadyPublished.correct, target: 'publishedAs' } as const;
+    const another = { label: words.alreadyPublished.another, target: 'editing' } as const;
+    return publishedAs.form.title === form.title ? [another, correct] : [correct, another];
 }
 
 /** Next, then Publish. An edit can be saved from any step. */
@@ -33,8 +45,6 @@ export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
         failed: posting.photosFailed,
         interrupted: posting.photosInterrupted,
     }[uploads];
-
-    const sending = { loading: wizard.busy, disabledReason: offline || photosReason, style: styles.button };
 
     function next() {
         guard.hold();
@@ -66,27 +76,18 @@ export function WizardFooter({ draft, uploads, wizard }: WizardFooterProps) {
                         style={styles.button}
                     />
                 )}
-                {publishedAs && step === LAST_STEP && (
-                    <Button
-                        {...sending}
-                        label={posting.alreadyPublished.correct}
-                        variant="secondary"
-                        onPress={() => wizard.submit('publishedAs')}
-                    />
-                )}
-                {(saving || step === LAST_STEP) && (
-                    <Button
-                        {...sending}
-                        label={
-                            saving
-                                ? posting.saveChanges
-                                : publishedAs
-                                  ? posting.alreadyPublished.another
-                                  : posting.publish
-                        }
-                        onPress={() => wizard.submit()}
-                    />
-                )}
+                {(saving || step === LAST_STEP) &&
+                    sendButtons(draft, posting).map(({ label, target }, index, all) => (
+                        <Button
+                            key={target}
+                            label={label}
+                            variant={index === all.length - 1 ? 'primary' : 'secondary'}
+                            loading={wizard.busy}
+                            disabledReason={offline || photosReason}
+                            onPress={() => wizard.submit(target)}
+                            style={styles.button}
+                        />
+                    ))}
             </View>
         </>
     );

@@ -131,7 +131,7 @@ export const posting: typeof source = {
             notPicture: 'This file is not a photo. Choose another.',
             damaged: 'The photo is damaged or cut short. Choose another.',
             tooLarge: 'The photo is too large. Choose another, or take it at a lower resolution.',
-            interrupted: 'The app closed before this photo was saved. Remove it and add it again.',
+            interrupted: 'The app closed before this photo was saved. Add it again.',
         },
     },
     terms: {

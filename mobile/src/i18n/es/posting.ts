@@ -129,7 +129,7 @@ export const posting = {
             notPicture: 'Este archivo no es una foto. Elige otro.',
             damaged: 'La foto está dañada o incompleta. Elige otra.',
             tooLarge: 'La foto pesa demasiado. Elige otra o tómala con menos resolución.',
-            interrupted: 'La app se cerró antes de guardar esta foto. Quítala y agrégala otra vez.',
+            interrupted: 'La app se cerró antes de guardar esta foto. Agrégala otra vez.',
         },
     },
     terms: {

@@ -32,7 +32,11 @@ async function addPhotos(slot: string, originals: Original[]): Promise<void> {
     const added = originals.slice(0, room).map((original) => ({ id: newId(), original }));
     for (const { id } of added) setTransfer(id, { phase: 'preparing' });
     await updateDraft(slot, ({ photos }) => ({
-        photos: [...photos, ...added.map(({ id }) => ({ id, url: null, local: true }))],
+        // These take the place of any that a closed app left unfinished.
+        photos: [
+            ...photos.filter(({ problem }) => problem !== 'interrupted'),
+            ...added.map(({ id }) => ({ id, url: null, local: true })),
+        ],
     }));
     // One at a time, since a cheap phone has no memory for two decoded photos.
     for (const { id, original } of added) await takeIn(slot, id, original);

@@ -186,6 +186,14 @@ describe('uploads', () => {
         expect([sent, states(), photoUrls(findDraft(slot))]).toEqual([['a'], ['damaged'], []]);
     });
 
+    test('that a closed app left unprepared are marked, and give way to those added next', async () => {
+        await updateDraft(slot, () => ({ photos: [{ id: 'lost', url: null, local: true }] }));
+        await retryUploads(slot);
+        expect(states()).toEqual(['interrupted']);
+        await add('a');
+        expect(states()).toEqual(['a']);
+    });
+
     test('wait for a connection, and for their owner to be the one signed in', async () => {
         onlineManager.setOnline(false);
         await add('a');
