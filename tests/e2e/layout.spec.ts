@@ -12,13 +12,25 @@ const OFFER = {
     ...PLACE,
 };
 
+const TERMS = {
+    priceTiers: [{ from: 1000, price: 11250.5 }],
+    plusVat: true,
+    sku: 'MZ-14-IND',
+    attributes: { color: 'Índigo, Azul marino, Gris Oxford, Negro, Verde botella, Palo de rosa' },
+};
+
 /** A moderator who also sells, saves, contacts and blocks, so that every screen has something on it. */
 async function busyMarket(server) {
     const me = await server.moderator();
     await me.patch('/me', { ...BUSINESS, ...PLACE }).expect(200);
     const [other, blocked] = [await server.member({ ...BUSINESS, ...PLACE }), await server.member(BUSINESS)];
-    const mine = await me.publish({ ...OFFER, photos: [await me.upload(), await me.upload()] });
-    const theirs = await other.publish({ ...OFFER, kind: 'request', attributes: { composition: 'Algodón' } });
+    const mine = await me.publish({ ...OFFER, ...TERMS, photos: [await me.upload(), await me.upload()] });
+    const theirs = await other.publish({
+        ...OFFER,
+        kind: 'request',
+        neededBy: '2099-09-30',
+        attributes: { composition: 'Algodón' },
+    });
     await me.patch(`/listings/${mine.id}`, { featured: true }).expect(200);
     for (const [member, { id }] of [
         [me, theirs],
@@ -86,7 +98,9 @@ for (const [width, scale] of [
         );
         await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
         await visit(`anuncio/${mine.id}`, /^Ampliar foto 1/);
-        await visit(`publicar?editId=${mine.id}`, /^Paso 2/, /^Más detalles/, /^Paso 3/, /^Paso 4/, /^Estado/);
+        const editing = `publicar?editId=${mine.id}`;
+        await visit(editing, /^Paso 2/, /^Más detalles/, /^Color/, 'Listo', /^Paso 3/, /^Paso 4/, /^Estado/);
+        await visit(editing, /^Paso 4/, /^Mayoreo, IVA/, /^Municipio/);
         await visit('publicar');
         await wizardOn(page).describe();
         await expectFits(page, 'no photos');

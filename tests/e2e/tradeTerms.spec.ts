@@ -66,7 +66,7 @@ test('a request starts as "Cualquiera", follows its title, and takes a day and a
     const { page, wizard, expectPublished, mine } = await startPoster();
     await page.getByRole('radio', { name: 'Busco' }).click();
     await wizard.describe({
-        category: 'Maquinaria',
+        category: 'Máquinas',
         subcategory: 'Máquinas rectas',
         title: 'Overlock Siruba de 5 hilos',
     });
@@ -83,9 +83,9 @@ test('a request starts as "Cualquiera", follows its title, and takes a day and a
     await page.getByRole('searchbox').fill('Rancho de los Sastres');
     await page.getByRole('radio', { name: 'Usar “Rancho de los Sastres”' }).click();
     await wizard.button('Municipio: Rancho de los Sastres').click();
-    await page.getByRole('searchbox').fill('san diego chalma');
+    await page.getByRole('searchbox').fill('cuallucatepec');
     await expectAccessible(page);
-    await page.getByRole('radio', { name: 'San Diego Chalma Municipio de Tehuacán' }).click();
+    await page.getByRole('radio', { name: 'Magdalena Cuayucatepec Municipio de Tehuacán' }).click();
     await page.context().setOffline(false);
     await wizard.publish.click();
 
@@ -93,7 +93,7 @@ test('a request starts as "Cualquiera", follows its title, and takes a day and a
     expect(await mine()).toMatchObject([
         {
             ...{ subcategory: 'overlock', condition: 'na', attributes: { brand: 'Siruba' } },
-            ...{ municipality: 'San Diego Chalma', neededBy: expect.any(String) },
+            ...{ municipality: 'Magdalena Cuayucatepec', neededBy: expect.any(String) },
         },
     ]);
     await expect(page.getByTestId('listing-card').first()).toContainText('Para el ');

@@ -60,7 +60,7 @@ export function MunicipalityField({ state, value, onChange, error }: Municipalit
             options={options}
             search={search}
             searchLabel={words.findMunicipality}
-            footnote={isCut ? words.typeForMore : undefined}
+            footnote={isCut ? `${words.typeForMore}\n${words.placesCredit}` : words.placesCredit}
             value={value}
             onChange={onChange}
             error={error}

@@ -12,7 +12,7 @@ export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInpu
 /** A sheet on a phone needs its own input to move out of the keyboard's way. */
 export const InputContext = createContext<InputComponent>(TextInput);
 
-/** A mark that the fields inside it show beside their labels. */
+/** A mark for the outermost field inside it to show beside its label. */
 export const FieldTag = createContext<ReactNode>(undefined);
 
 export interface FieldProps {
@@ -37,7 +37,7 @@ export function Field({ label, optional, hint, error, style, children }: FieldPr
                 </Text>
                 {tag}
             </View>
-            {children}
+            <FieldTag value={undefined}>{children}</FieldTag>
             {error ? (
                 <View role="alert" aria-live="polite" style={styles.error}>
                     <Icon name="alert-circle" size="sm" color="danger" />

@@ -83,12 +83,12 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                         <Text variant="small" color="muted">{` ${priceSuffix(listing, language)}`}</Text>
                     )}
                 </Text>
-                {active && <CardTerms listing={listing} />}
                 {details.length > 0 && (
                     <Text variant="small" color={active ? 'secondary' : 'muted'}>
                         {details.join(' · ')}
                     </Text>
                 )}
+                {active && <CardTerms listing={listing} />}
                 <View style={styles.place}>
                     <Icon name="location-outline" size="xs" color="muted" />
                     <Text variant="caption" color="muted" style={styles.placeName}>

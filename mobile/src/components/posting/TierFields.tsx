@@ -9,7 +9,6 @@ import { useLanguage, useTexts } from '../../i18n';
 import { sellingUnitOf } from '../../services/posting/draftForm';
 import { tierPath } from '../../services/posting/draftTiers';
 import { Button, Field, IconButton, Text } from '../kit';
-import { FieldTag } from '../kit/Field';
 import { AmountField } from './AmountField';
 
 /** Up to four rows of "from this many, this price". */
@@ -34,35 +33,34 @@ export function TierFields({ draft: { form }, errors, change }: Omit<StepProps, 
 
     return (
         <Field label={words.title} error={hasRowError ? undefined : errors.priceTiers}>
-            <FieldTag value={undefined}>
-                {rows.map((_, row) => (
-                    <View key={row}>
-                        <View style={styles.heading}>
-                            <Text variant="small" color="secondary">
-                                {words.row(row + 1)}
-                            </Text>
-                            <IconButton
-                                icon="trash-outline"
-                                color="muted"
-                                label={words.remove(row + 1)}
-                                onPress={() => change({ priceTiers: rows.filter((_other, index) => index !== row) })}
-                            />
-                        </View>
-                        <View style={styles.pair}>
-                            <AmountField
-                                {...input(row, 'from')}
-                                places={quantityPlaces(unit)}
-                                describe={(from) => formatQuantity(from, unit, language)}
-                            />
-                            <AmountField
-                                {...input(row, 'price')}
-                                prefix="$"
-                                describe={(price) => formatPrice(price, unit, language)}
-                            />
-                        </View>
+            {rows.map((_, row) => (
+                <View key={row}>
+                    <View style={styles.heading}>
+                        <Text variant="small" color="secondary">
+                            {words.row(row + 1)}
+                        </Text>
+                        <IconButton
+                            icon="trash-outline"
+                            color="muted"
+                            label={words.remove(row + 1)}
+                            onPress={() => change({ priceTiers: rows.filter((_other, index) => index !== row) })}
+                        />
                     </View>
-                ))}
-            </FieldTag>
+                    <View style={styles.pair}>
+                        <AmountField
+                            {...input(row, 'from')}
+                            places={quantityPlaces(unit)}
+                            describe={(from) => formatQuantity(from, unit, language)}
+                        />
+                        <AmountField
+                            {...input(row, 'price')}
+                            prefix="$"
+                            describe={(price) => formatPrice(price, unit, language)}
+                        />
+                    </View>
+                </View>
+            ))}
+
             {rows.length < MAX_PRICE_TIERS && (
                 <Button
                     compact

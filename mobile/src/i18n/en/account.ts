@@ -14,6 +14,7 @@ export const account: typeof source = {
         findMunicipality: 'Find your municipality or town',
         inMunicipality: (name) => `Municipality of ${name}`,
         useTyped: (name) => `Use “${name}”`,
+        placesCredit: 'Places from GeoNames, CC BY 4.0',
         typeForMore: 'Type the name above to see the others.',
         whatsapp: 'WhatsApp',
         whatsappHint: 'Only members who contact you get it.',

@@ -12,6 +12,7 @@ export const account = {
         findMunicipality: 'Busca tu municipio o pueblo',
         inMunicipality: (name: string) => `Municipio de ${name}`,
         useTyped: (name: string) => `Usar “${name}”`,
+        placesCredit: 'Lugares de GeoNames, CC BY 4.0',
         typeForMore: 'Escribe el nombre arriba para ver los demás.',
         whatsapp: 'WhatsApp',
         whatsappHint: 'Solo lo recibe quien tiene cuenta y te contacta.',
