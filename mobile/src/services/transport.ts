@@ -59,6 +59,7 @@ export async function send<Reply>(name: RouteName, parts: RequestParts, accessTo
                 ...(file && { 'Content-Type': 'multipart/form-data' }),
             },
             ...(file && { timeout: UPLOAD_TIMEOUT_MS }),
+            ...('download' in route && { responseType: 'arraybuffer', timeout: UPLOAD_TIMEOUT_MS }),
             signal,
             onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         });

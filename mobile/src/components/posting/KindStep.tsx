@@ -8,6 +8,7 @@ import { ChoiceTiles, Field, Segmented } from '../kit';
 import { CATEGORY_LOOKS } from '../listing/categoryLook';
 import { Findable } from './Findable';
 import { PasteAdvert } from './PasteAdvert';
+import { PriceListInvite } from './PriceListInvite';
 
 export function KindStep({ draft, errors, change, seek }: StepProps) {
     const words = useTexts().posting.kind;
@@ -56,6 +57,7 @@ export function KindStep({ draft, errors, change, seek }: StepProps) {
                     />
                 </Findable>
             )}
+            {!draft.editing && !form.category && <PriceListInvite />}
         </>
     );
 }

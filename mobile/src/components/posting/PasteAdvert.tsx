@@ -13,7 +13,7 @@ const priceOf = ({ price, pack, unit }: AdvertProduct, language: Language) =>
 
 /** "Pega tu mensaje": fills the wizard from an advert already written in a chat. */
 export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
-    const { posting } = useTexts();
+    const { imports, posting } = useTexts();
     const words = posting.paste;
     const language = useLanguage();
     const advert = usePastedAdvert(props);
@@ -41,6 +41,11 @@ export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
             )}
             {advert.stage === 'typing' && (
                 <View style={styles.box}>
+                    {advert.isTable && (
+                        <TipBox icon="list-outline" message={imports.offer.rows}>
+                            <Button compact label={imports.offer.action} onPress={advert.importAll} />
+                        </TipBox>
+                    )}
                     <TextField
                         multiline
                         label={words.label}
@@ -70,6 +75,12 @@ export function PasteAdvert(props: Pick<StepProps, 'draft' | 'change'>) {
                 title={words.whichProduct}
                 onClose={advert.closePriceList}
                 actions={[
+                    {
+                        label: imports.offer.products(products.length),
+                        hint: imports.offer.productsHint,
+                        icon: 'layers-outline',
+                        onPress: advert.importAll,
+                    },
                     ...products,
                     priceList && {
                         label: words.wholeList,

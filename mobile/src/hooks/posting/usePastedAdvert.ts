@@ -1,5 +1,7 @@
 import type { Advert, AdvertProduct, StateCode } from '@mercado-textil/domain';
 import { readAdvert } from '@mercado-textil/domain/advert';
+import { looksLikeRows } from '@mercado-textil/domain/priceLists/pastedRows';
+import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTexts } from '../../i18n';
@@ -17,6 +19,7 @@ const PASTED_AT_ONCE = 20;
 export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'draft' | 'change'>) {
     const words = useTexts().posting.paste;
     const user = useUser();
+    const navigation = useNavigation();
     const [stage, setStage] = useState<'offered' | 'typing' | 'filled'>('offered');
     const [message, setMessage] = useState('');
     const [movedTo, setMovedTo] = useState<StateCode | null>(null);
@@ -41,6 +44,7 @@ export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'dr
 
     /** Whatever else was pasted stays in the box, for the poster to judge. */
     function takeIfAdvert(text: string) {
+        if (looksLikeRows(text)) return;
         const advert = readAdvert(text);
         if (advert.draft.category || advert.products) take(advert);
     }
@@ -61,6 +65,8 @@ export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'dr
 
     return {
         ...{ stage, message, write, paste, fill, priceList, movedTo },
+        isTable: looksLikeRows(message),
+        importAll: () => navigation.navigate('PriceList', { pasted: message }),
         fillFromMessage: () => take(readAdvert(message)),
         closePriceList: () => setPriceList(undefined),
     };

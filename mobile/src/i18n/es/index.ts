@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { browse } from './browse';
 import { common } from './common';
 import { favorites } from './favorites';
+import { imports } from './imports';
 import { listing } from './listing';
 import { myListings } from './myListings';
 import { notifications } from './notifications';
@@ -18,6 +19,7 @@ export const es = {
     browse,
     common,
     favorites,
+    imports,
     listing,
     myListings,
     notifications,

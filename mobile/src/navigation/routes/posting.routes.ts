@@ -11,6 +11,16 @@ export const postingScreens: ScreenTable<PostingParams> = {
         preload: true,
         fromBelow: true,
     },
+    PriceList: {
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/imports')).PriceListScreen })),
+        path: 'lista',
+        needsAccount: true,
+    },
+    Import: {
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/imports')).ImportScreen })),
+        path: 'lista/:id',
+        needsAccount: true,
+    },
     Matches: {
         screen: lazyScreen(() => import('../../screens/MatchesScreen')),
         path: 'coincidencias/:id',

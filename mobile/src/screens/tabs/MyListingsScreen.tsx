@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { SignInPrompt } from '../../components/auth/SignInPrompt';
-import { Screen } from '../../components/kit';
+import { IconButton, Screen } from '../../components/kit';
 import { OwnListings } from '../../components/myListings/OwnListings';
 import { SharePageButton } from '../../components/myListings/SharePageButton';
 import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
 
 export default function MyListingsScreen() {
-    const { myListings } = useTexts();
+    const { imports, myListings } = useTexts();
+    const navigation = useNavigation();
     const user = useUser();
     if (!user) {
         return (
@@ -15,8 +17,18 @@ export default function MyListingsScreen() {
             </Screen>
         );
     }
+    const actions = (
+        <>
+            <IconButton
+                icon="document-text-outline"
+                label={imports.title}
+                onPress={() => navigation.navigate('PriceList')}
+            />
+            <SharePageButton user={user} />
+        </>
+    );
     return (
-        <Screen title={myListings.title} actions={<SharePageButton user={user} />} scroll={false}>
+        <Screen title={myListings.title} actions={actions} scroll={false}>
             <OwnListings key={user.id} ownerId={user.id} />
         </Screen>
     );

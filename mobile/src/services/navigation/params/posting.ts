@@ -10,5 +10,8 @@ export type PostParams = {
 
 export type PostingParams = {
     Post: PostParams | undefined;
+    /** `pasted` is text that is read at once. */
+    PriceList: { pasted?: string } | undefined;
+    Import: { id: string };
     Matches: { id: string };
 };
