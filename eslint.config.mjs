@@ -110,7 +110,7 @@ export default defineConfig(
     ),
     {
         files: ['domain/src/**', 'mobile/src/**', 'mobile/public/**'],
-        ignores: [...TESTS, '**/*.d.ts', 'domain/src/advert/**', 'domain/src/search/wordKeys.ts'],
+        ignores: [...TESTS, '**/*.d.ts'],
         rules: { 'no-restricted-syntax': ['error', ...NO_LOOKBEHIND, NO_NEWER_METHODS, NO_BARE_IMPORT] },
     },
     forbid(['mobile/src/*'], [DOMAIN_BY_FILE]),

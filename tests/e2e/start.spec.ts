@@ -1,5 +1,8 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { APP_NAME } from '@mercado-textil/domain';
+import { WEB_APP_DIR } from '../../src/config/paths';
 import { expect, expectAccessible, test } from './support';
 
 test('a member stays signed in across a reload, and a guest is asked to sign in', async ({ server, open }) => {
@@ -66,4 +69,14 @@ test('Home’s JavaScript has no schemas, and stays within 450 kB gzipped', asyn
     expect(code.includes('listing-card')).toBe(true);
     expect(code.includes('__zod_globalConfig')).toBe(false);
     expect(gzipSync(code, { level: 9 }).length).toBeLessThanOrEqual(450_000);
+});
+
+// Lint covers our own code. This covers the libraries too.
+test('no script has syntax that Safari 15.4 rejects', () => {
+    const scripts = readdirSync(WEB_APP_DIR, { recursive: true }).filter((name) => name.endsWith('.js'));
+    const lookbehindOrStaticBlock = /\(\?<[=!]|\bstatic ?\{/;
+    expect(scripts.length).toBeGreaterThan(1);
+    expect(
+        scripts.filter((name) => lookbehindOrStaticBlock.test(readFileSync(join(WEB_APP_DIR, name), 'utf8'))),
+    ).toEqual([]);
 });
