@@ -146,7 +146,9 @@ describe('words', () => {
         const piece = fc.oneof(
             fc.string({ unit: 'grapheme', maxLength: 6 }),
             fc.constantFrom(
-                ...'\' " \\ % & | ! : * ( ) <-> sin no de 14 oz 1/2 9,9.9 x ﷺ ½ İ mezcl a4 constructor'.split(' '),
+                ...'\' " \\ % & | ! : * ( ) <-> sin no de 14 oz 1/2 9,9.9 x ﷺ ½ İ mezcl a4 constructor o en puebla hasta mil $ 9-18 metros'.split(
+                    ' ',
+                ),
             ),
         );
         const texts = fc.tuple(fc.array(piece, { maxLength: 8 }), fc.constantFrom('', ' '));

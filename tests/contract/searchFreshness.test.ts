@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { transact } from '../../src/context';
 import { browse } from '../../src/services/search/browse.service';
 import { readChanges, resetChanges, trimChanges } from '../../src/services/search/sync/changeLog';
-import { followMarket } from '../../src/services/search/sync/replica';
+import { followMarket } from '../../src/services/search/sync/follower';
 import { eventually } from '../support/eventually';
 import { useServer } from '../support/server';
 
@@ -69,7 +69,7 @@ it('does not load everything again for a trim of changes that it has read', asyn
     await trimAll();
     const [checkpoint] = await readChanges(server.db);
     await (await server.member()).publish();
-    expect((await readChanges(server.db, checkpoint))[1]).toEqual({ listing: [expect.any(String)] });
+    expect((await readChanges(server.db, checkpoint))[1]).toMatchObject([{ subject: 'listing' }]);
 });
 
 it('starts from stored entries, and works out again those that are lost or of another vocabulary', async () => {
@@ -176,7 +176,7 @@ it('logs no views, favorites or contacts', async () => {
     const [checkpoint] = await readChanges(server.db);
     for (const type of ['view', 'contact_whatsapp']) await buyer.post('/events', { listingId: id, type }).expect(200);
     expect((await buyer.put(`/favorites/${id}`)).ok).toBe(true);
-    expect((await readChanges(server.db, checkpoint))[1]).toEqual({});
+    expect((await readChanges(server.db, checkpoint))[1]).toEqual([]);
 });
 
 // The embedded database has one connection, so its commits cannot overtake each other.

@@ -98,7 +98,7 @@ const understood = z
         radiusKm: z.number(),
         /** The amount wanted. It leaves out offers with a larger minimum order. */
         quantity: z.number(),
-        unit: z.enum(UNITS),
+        quantityUnit: z.enum(UNITS),
         /** The words after "sin". */
         without: z.array(z.string()),
         /** The sides of an "o". */

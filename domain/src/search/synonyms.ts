@@ -10,7 +10,7 @@ const MACHINES = `
     recta, plana, lockstitch
     cama plana, base plana
     overlock, over, over lock, sobrehiladora, remalladora, fileteadora, serger, orilladora
-    collareta, collarete, collaretera, cover, coverstitch, cover stitch, recubridora, tapacostura, tapa costura
+    collareta, collarete, collaretera, cover, collarín, coverstitch, cover stitch, recubridora, tapacostura, tapa costura
     dos agujas, doble aguja
     resortera, elastiquera
     multiagujas, multi agujas
@@ -18,7 +18,7 @@ const MACHINES = `
     ojaladora, ojaleadora, ojalera, máquina de ojal
     botonadora, botonera, pegabotón, pega botón, pegadora de botones
     presilladora, atracadora, bartack, bar tack, máquina de presilla
-    zigzag, zig zag
+    zigzag, zig zag, zigzadora, zigzagueadora
     dobladilladora, bastilladora
     puntada invisible, puntada ciega, blindstitch
     casera, familiar, doméstica
@@ -30,11 +30,25 @@ const MACHINES = `
     cortabies, corta bies
     plancha de calor, plancha transfer, plancha térmica, prensa térmica, termofijadora, prensa de calor
     caldera, generador de vapor
-    tendedora, carro tendedor
+    tendedora, carro tendedor, extendedora
     servomotor, servo, servo motor, motor ahorrador
     clutch, embrague
     refacción, repuesto
-    prensatelas, prensa telas
+    prensatelas, prensa telas, patita, pisacostura
+    garfio, gancho rotatorio, gancho rotativo, cangrejo
+    bobina, carretel, canilla
+    caja de bobina, portabobina, porta bobina, cajita de bobina
+    cuchilla, navaja
+    looper, áncora
+    impelente, dientes de arrastre, transportador
+    placa de aguja, planchuela, plancha de aguja
+    devanador, bobinador
+    descosedor, abreojales, descosturador
+    presecadora, presecador
+    horno, túnel de secado
+    rasero, racleta
+    Heavy Duty, HD
+    computarizada, computadorizada
     folder, embudo
     direct drive, motor directo, motor integrado
 `;
@@ -61,11 +75,14 @@ const FABRICS = `
     rayón, viscosa
     chalis, challis
     crepé, crep
-    satín, satén, raso
+    satín, satén, raso, satinado
     chifón, chiffon
     tafeta, tafetán
     guipur, guipure
-    pana, corduroy
+    pana, corduroy, cotelé
+    scuba, escuba
+    peluche, plush
+    sherpa, borrega, corderito
     terciopelo, velvet
     poquetín, pocketing
     nylon, nailon, nilón
@@ -91,8 +108,8 @@ const FABRICS = `
 const TRIMS = `
     avíos, habilitación, mercería
     cierre, zipper, cremallera
-    corredera, deslizador
-    broche de presión, snap
+    corredera, deslizador, cursor
+    broche de presión, botón de presión, snap
     ojillo, ojalillo, ojal metálico, ojete
     estoperol, tachuela
     resorte, elástico, cinta elástica
@@ -108,7 +125,10 @@ const TRIMS = `
     hotfix, hot fix
     brasier, brassiere, sostén
     plastiflecha, plasti flecha
-    gis, tiza, greda
+    gis, tiza, greda, jaboncillo
+    chaquira, mostacilla
+    tallero, indicador de talla, etiqueta de talla, marcador de talla
+    jaladera, tirador
     vinil, vinilo
     metálico, metal
 `;
@@ -116,8 +136,8 @@ const TRIMS = `
 const SERVICES = `
     paquete completo, full package, full pack
 
-    maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquile, maquilo
-    confección, costura, confeccionar, confeccionamos, confeccione
+    maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquile, maquilen, maquilan, maquilo
+    confección, costura, confeccionar, confeccionamos, confecciona, confeccionan, confeccione
     jeans, pantalón de mezclilla
     playera, camiseta
     sudadera, hoodie
@@ -136,17 +156,17 @@ const SERVICES = `
     graduación, escalado
     diseño, diseñador, diseñadora
     ficha técnica, tech pack
-    bordado, bordar, bordamos
+    bordado, bordar, bordamos, borda, bordan
     corte, cortar, cortamos
     plisado, plisar
     planchado, planchar
     serigrafía, serigrafiado, screen
-    sublimación, sublimado, sublimar, sublimable, sublimamos, sublime
-    estampado, estampar, estampamos, estampe
+    sublimación, sublimado, sublimar, sublimable, sublimamos, sublima, sublime
+    estampado, estampar, estampamos, estampan, estampe
     stone wash, stonewash
-    teñido, teñir
+    teñido, teñir, teñimos, tiñe, tiña
     deshebrado, deshebre
-    reparación, reparar, reparo, repare, reparamos, arregle, compostura
+    reparación, reparar, reparo, repara, reparan, repare, reparamos, arregla, arreglan, arregle, compostura, componer, compone, componga
     curso, capacitación
     asesoría, consultoría
     flete, transporte

@@ -27,6 +27,7 @@ function split(text: string): string[] {
         .replace(/\u2044/g, '/')
         .replace(/\b(?:no|num|mod|cal)\./g, 'num ')
         .replace(/\bp\//g, 'para ')
+        .replace(/\bno (?:tiene|trae|lleva|incluye)n?(?: el| la)?\b/g, 'sin')
         .replace(/\bc\/u?/g, ' ')
         .replace(/\bm2\b/g, ' ')
         .replace(/\b(?:buen|excelente|perfect)[oa]?s? (?:estado|calidad|condicion(?:es)?)\b/g, ' ')

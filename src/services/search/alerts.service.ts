@@ -13,7 +13,8 @@ import { searchQuery } from './criteria';
 import { withFinder } from './finder';
 import { toEntry } from './index/entries';
 import { sellerTerm } from './index/terms';
-import { type SearchText, readSearchText } from './reading/searchText';
+import { readSearchText } from './reading/searchText';
+import type { SearchText } from './reading/types';
 import { findMatches } from './related.service';
 import { viewMarket } from './sync/market.service';
 

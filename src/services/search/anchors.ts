@@ -1,4 +1,4 @@
-import { type SearchFilters, foldText, replaceWords, soundKey, tokenize } from '@mercado-textil/domain';
+import { type SearchFilters, foldText, soundKey } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import type { Context } from '../../context';
@@ -6,35 +6,29 @@ import { FIRST_ID } from '../paging';
 import { requiredTerms } from './criteria';
 import { SPELLING, facetTerm } from './index/terms';
 import { vocabularyVersion } from './index/version';
-import { type ListedWords, type Need, isUnknown, needsOf, respell, unfinishedWord } from './reading/searchText';
-import { nearestWord } from './reading/spelling';
+import { readSearchText } from './reading/searchText';
+import { NOTHING_LISTED, type Need } from './reading/types';
 
 // A saved search is filed under anchors, of which any listing that it could find has at least one. They only pick the
 // searches worth running for a new listing: the search itself decides.
 
 const BATCH = 1000;
-const NOTHING_LISTED: ListedWords = { hasWord: () => false, wordsStartingWith: () => [], wordsSounding: () => [] };
+const ALL_LISTED = { ...NOTHING_LISTED, hasWord: (key: string) => !/^\d/.test(key) };
 
-/** A typo or a completion keeps one end of a word as it was. */
+/** A typo, a completion or a compound keeps one end of a word as it was. */
 const endsOf = (word: string) => [`<${soundKey(word).slice(0, 2)}`, `>${soundKey(word).slice(-2)}`];
 
 /** General words and numbers are in too many listings to be good anchors. */
-function mostTelling(needs: Need[]): string[] {
-    const keys = needs.map(({ ways }) => ways.flat());
-    return keys.find((need) => !need.some((key) => /^[\d~^]/.test(key))) ?? keys[0] ?? [];
-}
+const isCommon = ({ ways }: Need) => ways.flat().some((key) => /^[\d~^]/.test(key));
 
 function anchorsOf(filters: SearchFilters): string[] {
-    const text = respell(filters.q ?? '');
-    const tokens = tokenize(text);
-    const start = unfinishedWord(tokens);
-    const unknown = tokens.filter(isUnknown).map((token) => token.text);
-
-    // How an unknown or unfinished word is read depends on the listings of the day, so each reading is anchored.
-    const corrected = replaceWords(text, (word) => (unknown.includes(word) ? nearestWord(word)?.spelling : undefined));
-    const open = [...unknown.slice(0, 1), ...(start ? [start] : [])].flatMap(endsOf);
-    const words = [...[text, corrected].flatMap((one) => mostTelling(needsOf(one, NOTHING_LISTED))), ...open];
-    return words.length > 0 ? [...new Set(words)] : requiredTerms(filters).slice(0, 1);
+    // How a word that the vocabulary lacks is read depends on the listings of the day, so both readings are anchored.
+    const sides = [NOTHING_LISTED, ALL_LISTED].flatMap((listed) => readSearchText(filters.q, listed).sides);
+    const needs = sides.map((side) => side.needs.find((need) => !isCommon(need)) ?? side.needs[0]);
+    const anchors = needs.flatMap((need) =>
+        need ? [...need.ways.flat(), ...endsOf(need.text)] : requiredTerms(filters).slice(0, 1),
+    );
+    return [...new Set(anchors)];
 }
 
 /** The anchors of a listing that has these terms. A word's term is the digit of its zone and then its key. */

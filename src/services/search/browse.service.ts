@@ -32,7 +32,7 @@ const cursorSchema = z.tuple([
 interface Cursor {
     position: Position;
     isHeldBack: boolean;
-    /** When the newest listing was posted, as of the first page. */
+    /** The first transaction that the first page had not seen. */
     asOf: number;
 }
 
@@ -55,7 +55,7 @@ function findHits(finder: Finder, order: Order, runs: Iterable<Run>, { limit, pe
     return fairPage(finder.index, order, order.hits(runs, FAIR_BATCH * wanted), { perSeller, limit: wanted, after });
 }
 
-function findPage(finder: Finder, search: Search) {
+function findPage(finder: Finder, search: Search, nextXid: number) {
     const { index } = finder;
     const text = readSearchText(search.q, finder);
     const { understood, parts } = text;
@@ -65,9 +65,9 @@ function findPage(finder: Finder, search: Search) {
     const distance = origin && index.distanceFrom(origin);
 
     const { perSeller = Infinity } = search;
-    const asOf = after?.asOf ?? index.latestUpTo.at(-1) ?? 0;
-    // A listing posted between pages would push one that was shown among those held back, and so show it twice.
-    const scope = after && search.perSeller ? index.postedBy(asOf, finder.visible) : finder.visible;
+    const asOf = after?.asOf ?? nextXid;
+    // A listing that came or went between pages would change which of its seller's lead, and so repeat or skip one.
+    const scope = after && search.perSeller ? finder.visibleBefore(asOf) : finder.visible;
     const matches = finder.select(searchQuery(index, search, text), scope);
     const levels = levelsOf(text, sort === 'newest');
     const order = orderFor(finder, sort, distance);
@@ -98,6 +98,6 @@ function findPage(finder: Finder, search: Search) {
 
 export async function browse(context: Context, view: MarketView, search: Search): Promise<JsonText<Results>> {
     const located = await withOrigin(context, view.memberId, search);
-    const { items, ...rest } = withFinder(view, (finder) => findPage(finder, located));
+    const { items, ...rest } = withFinder(view, (finder) => findPage(finder, located, view.replica.nextXid));
     return listWith<Results>(await view.replica.cards.toJson(context, items), rest);
 }

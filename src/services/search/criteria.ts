@@ -12,14 +12,17 @@ import {
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import { termsIn } from './index/entries';
+import { roleTerm } from './index/identity';
 import { type Query, allOf, anyOf, not } from './index/query';
 import type { SearchIndex } from './index/searchIndex';
-import { VERIFIED, ZONES, type Zone, facetTerm, filedTerm, sellerTerm, wordTerm } from './index/terms';
-import { type Need, type SearchText, keysOf } from './reading/searchText';
+import { VERIFIED, ZONES, type Zone, facetTerm, filedTerm, keysOf, sellerTerm, wordTerm } from './index/terms';
+import type { Exclusion, Need, SearchText } from './reading/types';
 
 // A search as a query of the index. Browse, counts and saved searches all ask in these terms.
 
 type Filters = Partial<SearchFilters>;
+
+const SMALLEST_AMOUNT = 0.0005;
 
 const keyIn = (zones: readonly Zone[]) => (key: string) => zones.map((zone) => wordTerm(zone, key));
 
@@ -32,11 +35,14 @@ export const meets = ({ ways }: Pick<Need, 'ways'>, zones: readonly Zone[]): Que
 
 export const meetsAll = (needs: Need[], zones: readonly Zone[]) => allOf(needs.map((need) => meets(need, zones)));
 
-/** A word after "sin" rules a listing out unless it stands only in the description, which may well compare or deny. */
-export const lacks = (need: Need) => not(meets(need, ['title', 'fields']));
+/** It says "sin motor" itself. */
+export const statesLack = ({ statedKey }: Exclusion) => anyOf(keyIn(ZONES)(statedKey));
+
+export const lacks = (exclusion: Exclusion) =>
+    not(allOf([meetsAll(exclusion.needs, ['title', 'fields', 'description']), not(statesLack(exclusion))]));
 
 export const wordsQuery = ({ sides, without }: SearchText): Query =>
-    allOf([anyOf(sides.map((needs) => meetsAll(needs, ZONES))), ...without.map(lacks)]);
+    allOf([anyOf(sides.map(({ needs }) => meetsAll(needs, ZONES))), ...without.map(lacks)]);
 
 /** The title answers for a color, and for a brand that the seller did not give. "Para Juki" counts only for a part. */
 function textAttributeQuery(field: string, keys: string[]): Query {
@@ -44,7 +50,7 @@ function textAttributeQuery(field: string, keys: string[]): Query {
     const inTitle = keys.flatMap(keyIn(['title']));
     if (field === 'color') return anyOf([...stated, ...inTitle]);
     if (field !== 'brand') return anyOf(stated);
-    const asPurpose = allOf([anyOf(keys.flatMap(keyIn(['purpose']))), facetTerm('role', 'part')]);
+    const asPurpose = allOf([anyOf(keys.flatMap(keyIn(['purpose']))), roleTerm('part')]);
     return anyOf([...stated, allOf([anyOf([...inTitle, asPurpose]), not(facetTerm('brand'))])]);
 }
 
@@ -97,21 +103,21 @@ function rangesQuery(index: SearchIndex, { priceMin, priceMax, near, radiusKm }:
 }
 
 /** A minimum order counts in its listing's unit, so it says nothing of an amount in another. */
-function acceptsOrder({ quantity, unit }: Understood): Query {
-    if (quantity === undefined) return allOf([]);
-    const asksMore = { field: 'minimumOrder', min: quantity + Number.EPSILON * quantity };
-    return not(allOf([asksMore, facetTerm('unit', unit ?? 'piece')]));
+function acceptsOrder({ quantity, quantityUnit }: Understood): Query {
+    if (quantity === undefined || !quantityUnit) return allOf([]);
+    const units = quantityUnit === 'piece' ? ['piece', 'service'] : [quantityUnit];
+    const asksMore = { field: 'minimumOrder', min: quantity + SMALLEST_AMOUNT };
+    return not(allOf([asksMore, anyOf(units.map((unit) => facetTerm('unit', unit)))]));
 }
 
 /** Both the filters and those that were read from the words. */
 export function filtersQuery(index: SearchIndex, filters: Filters, { understood }: SearchText): Query {
-    const { unit, ...read } = understood;
     return allOf([
         facetsQuery(filters),
-        facetsQuery(read),
+        facetsQuery(understood),
         acceptsOrder(understood),
         rangesQuery(index, filters),
-        rangesQuery(index, read),
+        rangesQuery(index, understood),
     ]);
 }
 

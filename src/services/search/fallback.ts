@@ -3,7 +3,8 @@ import { facetsQuery, filtersQuery, lacks, meets, searchQuery } from './criteria
 import type { Finder } from './finder';
 import { allOf } from './index/query';
 import { ZONES } from './index/terms';
-import { type Need, type SearchText, readSearchText } from './reading/searchText';
+import { readSearchText } from './reading/searchText';
+import type { Need, SearchText } from './reading/types';
 
 interface Fallback {
     q: string;
@@ -29,14 +30,16 @@ export function fallbackFor(finder: Finder, filters: SearchFilters, text: Search
     const part = text.parts.find(({ q }) => q && finds(q));
     if (part) return { q: part.q, dropped: [part.text] };
 
-    const [needs = []] = text.sides;
+    const needs = text.sides[0]?.needs ?? [];
     if (needs.length < 2) return undefined;
     const kept = nearestWords(finder, filters, text, needs);
     if (kept.length === 0) return undefined;
     const typed = new Map((text.corrected ?? filters.q)?.match(/\p{L}+/gu)?.map((word) => [foldText(word), word]));
     const asTyped = (need: Need) => need.text.replace(/\p{L}+/gu, (word) => typed.get(word) ?? word);
     return {
-        q: [...kept.map(asTyped), ...text.parts.map((part) => part.text)].join(' '),
+        q: [...kept.map(asTyped), ...text.parts.filter(({ filters }) => !filters.either).map((part) => part.text)].join(
+            ' ',
+        ),
         dropped: needs.filter((need) => !kept.includes(need)).map(asTyped),
     };
 }

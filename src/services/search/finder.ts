@@ -3,7 +3,7 @@ import { RoaringArenaAllocator, type RoaringBitmap32 as Bitmap } from 'roaring-w
 import { type Query, anyOf, not, select } from './index/query';
 import type { SearchIndex } from './index/searchIndex';
 import { SPELLING, facetTerm, sellerTerm } from './index/terms';
-import type { ListedWords } from './reading/searchText';
+import type { ListedWords } from './reading/types';
 import type { MarketView } from './sync/market.service';
 
 const MOST_COMPLETIONS = 20;
@@ -13,9 +13,14 @@ export class Finder implements ListedWords {
     readonly index: SearchIndex;
     readonly visible: Bitmap;
 
-    constructor({ replica: { index }, blockedSellers }: MarketView) {
-        this.index = index;
-        this.visible = select(index, not(anyOf(blockedSellers.map(sellerTerm))), index.browsable);
+    constructor(private readonly view: MarketView) {
+        this.index = view.replica.index;
+        this.visible = this.#unblocked(this.index.browsable);
+    }
+
+    /** Cards leave out those of these that are gone by now. */
+    visibleBefore(xid: number): Bitmap {
+        return this.#unblocked(this.view.replica.browsableBefore(xid));
     }
 
     select(query: Query, docs = this.visible): Bitmap {
@@ -44,6 +49,11 @@ export class Finder implements ListedWords {
 
     wordsSounding(sounds: string[]): KnownWord[] {
         return sounds.flatMap(this.index.spellings.withSound).filter(this.#isSeen);
+    }
+
+    #unblocked(docs: Bitmap): Bitmap {
+        const { blockedSellers } = this.view;
+        return blockedSellers.length > 0 ? this.select(not(anyOf(blockedSellers.map(sellerTerm))), docs) : docs;
     }
 
     readonly #isSeen = ({ spelling }: KnownWord) => this.isListed(facetTerm(SPELLING, spelling));

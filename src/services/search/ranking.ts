@@ -1,11 +1,16 @@
-import type { ResultGroup } from '@mercado-textil/domain';
+import { RESULT_GROUPS } from '@mercado-textil/domain';
 import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
-import { meetsAll } from './criteria';
+import { meets, meetsAll, statesLack } from './criteria';
 import type { Finder } from './finder';
+import { headTerm, roleTerm, titledTerm } from './index/identity';
 import type { Run } from './index/order';
-import { type Query, anyOf } from './index/query';
-import { FEATURED, ZONES } from './index/terms';
-import type { SearchText } from './reading/searchText';
+import { type Query, allOf, anyOf } from './index/query';
+import { FEATURED, ZONES, facetTerm, filedTerm } from './index/terms';
+import { hasWords } from './reading/searchText';
+import type { SearchText, Side } from './reading/types';
+import { SETTING_KEYS } from './vocabulary/filing';
+
+const OWN_ZONES = ['title', 'fields'] as const;
 
 /** Each level has fewer parts than this, so that a run's number spells out its part at each. */
 const BASE = 10;
@@ -28,11 +33,42 @@ export function* runsOf(finder: Finder, docs: Bitmap, levels: Query[][], outer =
     }
 }
 
-export const groupOf = (run: number, levels: Query[][]): ResultGroup =>
-    Math.floor(run / BASE ** (levels.length - 1)) ? 'mentions' : 'main';
+/** Listings that are the very thing that the words name. */
+function isNamedBy({ needs, head }: Side): Query {
+    const subject = needs.find(({ isSubject }) => isSubject);
+    const role = roleTerm(head?.role ?? 'thing');
+    // A brand, a model or a color names no thing, so all the words must be about the listing itself.
+    if (!head?.noun || !subject) return allOf([role, meetsAll(needs, OWN_ZONES)]);
+    if (head.role === 'service') return allOf([role, meets(subject, OWN_ZONES)]);
 
-export function levelsOf({ sides }: SearchText, isByAge: boolean): Query[][] {
-    const within = (zones: number) => anyOf(sides.map((needs) => meetsAll(needs, ZONES.slice(0, zones))));
-    if (sides.flat().length === 0) return isByAge ? [[FEATURED]] : [];
-    return [[within(3)], ...(isByAge ? [[FEATURED], [within(1), within(2)]] : [])];
+    const keys = subject.ways.flat();
+    const hasHead = keys.map(headTerm);
+    if (head.role === 'part') return allOf([role, anyOf([...hasHead, meets(subject, ['fields'])])]);
+    const isGeneral = head.isGeneral || keys.some((key) => SETTING_KEYS.includes(key));
+    const { subcategory } = head;
+    const scope = isGeneral
+        ? [facetTerm('category', subcategory.category)]
+        : [filedTerm(subcategory), titledTerm(subcategory)];
+    return allOf([role, anyOf([...hasHead, allOf([anyOf(scope), meets(subject, OWN_ZONES)])])]);
 }
+
+/** The levels that `runsOf` splits a search's matches by. Sorting by price or distance keeps only the groups. */
+export function levelsOf(text: SearchText, isByAge: boolean): Query[][] {
+    const { sides, without } = text;
+    const stated = without.length > 0 ? [[allOf(without.map(statesLack))]] : [];
+    if (!hasWords(text)) return isByAge ? [[FEATURED], ...stated] : [];
+
+    const within = (zones: number) => anyOf(sides.map(({ needs }) => meetsAll(needs, ZONES.slice(0, zones))));
+    const isNamed = (side: Side) =>
+        allOf([isNamedBy(side), ...(sides.length > 1 ? [meetsAll(side.needs, ZONES)] : [])]);
+    const undescribed = within(3);
+    const groups = [
+        anyOf(sides.map(isNamed)),
+        allOf([roleTerm('part'), undescribed]),
+        allOf([roleTerm('service'), undescribed]),
+        undescribed,
+    ];
+    return isByAge ? [groups, [FEATURED], ...stated, [within(1), within(2), undescribed]] : [groups];
+}
+
+export const groupOf = (run: number, levels: Query[][]) => RESULT_GROUPS[Math.floor(run / BASE ** (levels.length - 1))];

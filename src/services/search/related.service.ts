@@ -11,9 +11,8 @@ import { type Finder, withFinder } from './finder';
 import { productsOf, termsIn } from './index/entries';
 import { type Hit, Order, take } from './index/order';
 import { type Query, allOf, anyOf, not } from './index/query';
-import { FEATURED, facetTerm, filedTerm, sellerTerm } from './index/terms';
+import { FEATURED, facetTerm, filedTerm, keysOf, sellerTerm } from './index/terms';
 import { runsOf } from './ranking';
-import { keysOf } from './reading/searchText';
 import type { MarketView } from './sync/market.service';
 import { SETTING_KEYS } from './vocabulary/filing';
 

@@ -3,6 +3,7 @@ import {
     SUBCATEGORIES,
     type api,
     foldText,
+    replaceWords,
     searchSubcategories,
     termsOf,
     tradeLexicon,
@@ -12,7 +13,7 @@ import { type Finder, withFinder } from './finder';
 import { nameWords } from './index/searchIndex';
 import { SHORTEST_LOOKUP } from './index/spellings';
 import { sellerTerm } from './index/terms';
-import { respell } from './reading/searchText';
+import { soundAlikesIn } from './reading/corrections';
 import { completionsOf, nearestWord } from './reading/spelling';
 import type { MarketView } from './sync/market.service';
 import { lexicon } from './vocabulary/lexicon';
@@ -60,7 +61,8 @@ function businessesNamed(finder: Finder, typed: string) {
 }
 
 export function suggest(view: MarketView, typed: string): ReplyOf<typeof api.suggestions> {
-    const text = respell(typed).toLowerCase();
+    const alikes = soundAlikesIn(typed);
+    const text = replaceWords(typed, (word) => alikes.get(word)).toLowerCase();
     const folded = foldText(text);
     if (!folded) return { queries: [], subcategories: [], businesses: [] };
     const [completed, businesses] = withFinder(

@@ -14,10 +14,11 @@ import {
     tokenize,
     wordKey,
 } from '@mercado-textil/domain';
-import type { ListingRow } from '../../listings/listings.tables';
 import { filingOf } from '../vocabulary/filing';
 import { isShortNumber, lexicon } from '../vocabulary/lexicon';
+import { identityOf } from './identity';
 import { labelsOf } from './labels';
+import type { EntrySource } from './source';
 import {
     LONGEST_START,
     SPELLING,
@@ -31,14 +32,9 @@ import {
     useKey,
     wordTerm,
 } from './terms';
+import { numberVariants, wordVariants } from './variants';
 
-/** The columns of a listing that its terms come from. */
-export const SOURCE_COLUMNS = [
-    ...(['kind', 'category', 'subcategory', 'title', 'description', 'attributes'] as const),
-    ...(['unit', 'condition', 'state', 'municipality', 'photos'] as const),
-];
-export type EntrySource = Pick<ListingRow, (typeof SOURCE_COLUMNS)[number]>;
-
+const PURPOSE = /\s(?:para\s|p\/)/i;
 const UNIT_WORDS: Partial<Record<Unit, string>> = { kilo: 'kilo', meter: 'metro' };
 
 /** A poster's misspellings are put right as a searcher's are, so that each finds the other. */
@@ -53,7 +49,7 @@ const attributesOf = ({ attributes }: EntrySource) =>
 function attributeText(attribute: Attribute, value: AttributeValue): string {
     if (attribute.key === 'shipsNationwide') return 'envío nacional';
     if (attribute.key === 'width') return `ancho ${value} m`;
-    return attribute.type === 'number' ? '' : formatAttribute(attribute, value, 'es');
+    return attribute.type === 'number' || attribute.key === 'fits' ? '' : formatAttribute(attribute, value, 'es');
 }
 
 /** Which of its subcategory's products a listing's title names. */
@@ -62,6 +58,9 @@ export function productsOf({ category, subcategory, title }: EntrySource): strin
     const subject = termsIn(title).filter((term) => !term.tokens[0]?.purpose);
     return subject.map(termKey).filter((key) => products.has(key));
 }
+
+/** Texts that find a listing without saying what it is. */
+const asidesOf = ({ attributes, sku }: EntrySource) => [String(attributes.fits ?? ''), sku ?? ''];
 
 const isMeasure = (term: Term) => term.tokens[0]?.type === 'measure';
 
@@ -80,6 +79,7 @@ function keysByZone(listing: EntrySource, fieldTexts: string[], namesProduct: bo
     const title = termsIn(listing.title);
     const subject = title.filter((term) => !term.tokens[0]?.purpose);
     const fields = fieldTexts.flatMap(termsIn);
+    const asides = asidesOf(listing);
     const filed = [...filing.always, ...(namesProduct ? [] : filing.byDefault)];
     const setting = [...filing.setting, ...readTerms(UNIT_WORDS[listing.unit] ?? '').map(termKey)];
     // These count only as a whole: Nuevo León is neither new nor León, and vinipiel is not piel.
@@ -87,16 +87,28 @@ function keysByZone(listing: EntrySource, fieldTexts: string[], namesProduct: bo
     const asWhole = (term: Term) => (term.tokens.length > 1 || isMeasure(term) ? [termKey(term)] : keysOfTerm(term));
 
     return {
-        title: [...subject.flatMap(keysOfTerm), ...startsOf(subject), ...setting.map(settingKey)],
+        title: [
+            ...subject.flatMap(keysOfTerm),
+            ...startsOf(subject),
+            ...numberVariants(listing.title.split(PURPOSE)[0] ?? ''),
+        ],
         fields: [
             ...fields.flatMap(keysOfTerm),
             ...wholes.flatMap(asWhole),
-            ...filing.uses.map(useKey),
+            ...setting.map(settingKey),
+            ...wordVariants(subject),
+            ...[...fieldTexts, listing.sku ?? ''].flatMap(numberVariants),
             ...(['CMX', 'MEX'].includes(listing.state) ? [wordKey('mexico')] : []),
             ...startsOf([...fields, ...filed]),
         ],
-        purpose: [...title.flatMap(keysOfTerm), ...startsOf(title)],
-        description: termsIn(listing.description).flatMap(keysOfTerm),
+        purpose: [
+            ...[...title, ...asides.flatMap(termsIn)].flatMap(keysOfTerm),
+            ...startsOf(title),
+            ...wordVariants(title.filter((term) => !subject.includes(term))),
+            ...[listing.title, ...asides].flatMap(numberVariants),
+            ...filing.uses.map(useKey),
+        ],
+        description: [...termsIn(listing.description).flatMap(keysOfTerm), ...numberVariants(listing.description)],
     };
 }
 
@@ -148,8 +160,11 @@ export function toEntry(listing: EntrySource): string[] {
         ...(listing.photos.length > 0 ? [facetTerm('photos')] : []),
         ...(products.length > 0 ? products : ['']).map((product) => facetTerm('product', product)),
         ...attributes.flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
+        ...identityOf(listing),
         ...labelsOf(listing, new Set(keys.title)),
-        ...unknownWords([listing.title, listing.description, ...fieldTexts]).map((word) => facetTerm(SPELLING, word)),
+        ...unknownWords([listing.title, listing.description, ...fieldTexts, ...asidesOf(listing)]).map((word) =>
+            facetTerm(SPELLING, word),
+        ),
     ];
     return [...new Set(terms)];
 }

@@ -8,7 +8,7 @@ import {
     splitColors,
     termKey,
 } from '@mercado-textil/domain';
-import type { EntrySource } from './entries';
+import type { EntrySource } from './source';
 import { LABEL_FIELDS, facetTerm } from './terms';
 
 const keyed = (names: string[]) => names.map((name) => ({ name, keys: readTerms(name).map(termKey) }));

@@ -1,5 +1,4 @@
 import { ATTRIBUTES, type Point, type StateCode, distanceKm, foldText, locate } from '@mercado-textil/domain';
-import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
 import { IdTable } from './idTable';
 import { Postings, lastingBitmap } from './postings';
 import { Spellings } from './spellings';
@@ -63,7 +62,7 @@ export class SearchIndex {
     readonly #placeNumbers = new Map<string, number>();
     readonly #points: (Point | undefined)[] = [];
 
-    /** Adds a listing, or brings up to date one that `hide` has just taken out. */
+    /** Adds a listing, or brings it up to date. The caller has taken its earlier numbers out of `browsable`. */
     put(listing: IndexedListing): void {
         const known = this.ids.find(listing.id);
         const isSame =
@@ -74,22 +73,6 @@ export class SearchIndex {
         this.postings.toggle(FEATURED, doc, listing.featured);
         this.postings.toggle(VERIFIED, doc, listing.verified);
         this.browsable.add(doc);
-    }
-
-    /** Takes out the listings whose ids start like this, and gives their numbers. */
-    hide(idPrefix: string): number[] {
-        const docs = this.ids.withPrefix(idPrefix);
-        for (const doc of docs) this.browsable.delete(doc);
-        return docs;
-    }
-
-    /** Those of `docs` that were posted by then. */
-    postedBy(time: number, docs: Bitmap): Bitmap {
-        const later = [];
-        for (let doc = this.ids.size - 1; (this.latestUpTo[doc] ?? time) > time; doc--) {
-            if ((this.postedAt[doc] as number) > time) later.push(doc);
-        }
-        return Bitmap.andNot(docs, new Bitmap(later));
     }
 
     ownerOf = (doc: number) => (this.#sellerOf[doc] as Seller).id;

@@ -1,4 +1,4 @@
-import type { Term } from '@mercado-textil/domain';
+import { type Term, synonymGroups, tokenize } from '@mercado-textil/domain';
 
 // How a listing's words and fields are named in the index.
 
@@ -30,4 +30,18 @@ export const useKey = (key: string) => `~>${key}`;
 export function keysOfTerm({ concept, tokens }: Term): string[] {
     const words = concept && tokens.length === 1 ? [] : tokens.map((token) => token.key);
     return [...(concept ? [concept] : []), ...words, ...tokens.flatMap((token) => token.parts)];
+}
+
+/** A word with synonyms is indexed as itself only inside one of these phrases. */
+const PHRASE_WORDS = new Set(
+    synonymGroups()
+        .flat()
+        .map(tokenize)
+        .flatMap((tokens) => (tokens.length > 1 ? tokens.map((token) => token.key) : [])),
+);
+
+/** The keys by which a term of a search finds a listing's. */
+export function keysOf({ concept, tokens }: Term): string[] {
+    const literal = tokens.length === 1 ? tokens.map((token) => token.key) : [];
+    return concept ? [concept, ...literal.filter((key) => PHRASE_WORDS.has(key))] : literal;
 }

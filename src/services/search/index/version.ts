@@ -11,7 +11,7 @@ const sampleEntries = () =>
         const { category, slug, unit, condition } = subcategory;
         return toEntry({
             ...{ kind: 'offer', category, subcategory: slug, unit, condition, state: 'PUE', municipality: 'Tehuacán' },
-            ...{ title: termsOf(subcategory).join(' '), description: '', photos: [], attributes: {} },
+            ...{ title: termsOf(subcategory).join(' '), description: '', sku: null, photos: [], attributes: {} },
         });
     });
 

@@ -13,10 +13,19 @@ export interface Checkpoint {
     epoch: string;
 }
 
-/** The first eight digits of the ids of what has changed. `trimmed` means that some changes are no longer logged. */
-export type Changes = Partial<Record<'listing' | 'member' | 'trimmed', string[]>>;
+export interface Change {
+    /** `trimmed` means that some changes are no longer in the log. */
+    subject: 'listing' | 'member' | 'trimmed';
+    /** The first eight digits of its id. */
+    idPrefix: string;
+    /** The transaction that made it. */
+    xid: number;
+}
 
-const readLog = statement<{ seen: string | null }, Checkpoint & { changes: Changes | null }>((value) => {
+/** Transactions from this id on are past the checkpoint. */
+export const nextXidOf = ({ snapshot }: Checkpoint) => Number(snapshot.split(':')[1]);
+
+const readLog = statement<{ seen: string | null }, Checkpoint & { changes: Change[] | null }>((value) => {
     const seen = value('seen', 'text');
     return sql`
         select pg_current_snapshot()::text as snapshot,
@@ -26,10 +35,11 @@ const readLog = statement<{ seen: string | null }, Checkpoint & { changes: Chang
 });
 
 /** What was committed since a checkpoint. There are no `changes` if anything at all may have changed. */
-export async function readChanges(db: Database, since?: Checkpoint): Promise<[Checkpoint, Changes | undefined]> {
+export async function readChanges(db: Database, since?: Checkpoint): Promise<[Checkpoint, Change[] | undefined]> {
     const [row] = await readLog(db, { seen: since?.snapshot ?? null });
     const { snapshot, epoch, changes } = row as NonNullable<typeof row>;
-    return [{ snapshot, epoch }, epoch === since?.epoch && !changes?.trimmed ? (changes ?? {}) : undefined];
+    const isWhole = epoch === since?.epoch && !changes?.some(({ subject }) => subject === 'trimmed');
+    return [{ snapshot, epoch }, isWhole ? (changes ?? []) : undefined];
 }
 
 /** Replaces old changes with one row, which only a process that may have missed some of them will read. */

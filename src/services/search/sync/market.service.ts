@@ -4,7 +4,8 @@ import { acrossBlocksFrom } from '../../listings/visibility';
 import { perDatabase } from '../../sharedReads';
 import { statement } from '../../statement';
 import { refreshAnchors } from '../anchors';
-import { type Replica, followMarket } from './replica';
+import { followMarket } from './follower';
+import type { Replica } from './replica';
 
 /** An idle process catches up this often, so that its next search has little to wait for. */
 const IDLE_CHECK_MS = 2000;

@@ -2,8 +2,9 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../config/database';
 import { isBrowsable } from '../../listings/visibility';
 import { FIRST_ID } from '../../paging';
-import { type EntrySource, SOURCE_COLUMNS, toEntry } from '../index/entries';
+import { toEntry } from '../index/entries';
 import type { IndexedListing } from '../index/searchIndex';
+import { type EntrySource, SOURCE_COLUMNS } from '../index/source';
 import { vocabularyVersion } from '../index/version';
 
 // Working out a listing's terms takes far longer than reading them, so search_entries keeps them for the next start. An

@@ -59,6 +59,7 @@ export const TOWNS = `
     Almoloya Texcoco Chimalhuacán Cuautitlán Izcalli Tultitlán Iztapalapa Iztacalco Cuauhtémoc Azcapotzalco Coyoacán
     Venustiano Carranza Tulancingo Pachuca Tepeji Cuautepec Chiautempan Apizaco Torreón Gómez Palacio Lerdo Saltillo
     Mérida Motul Tijuana Mexicali Juárez Morelia Cuernavaca Xalapa Orizaba Apodaca Guadalupe Hermosillo Culiacán Cancún
+    Guadalajara GDL Monterrey MTY Nezahualcóyotl Neza
 `;
 
 /** Real words that are more often the start of a longer one, so they are completed when typed last. */

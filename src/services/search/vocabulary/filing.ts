@@ -8,7 +8,8 @@ const SETTING: Record<Category, string> = {
     trims: '',
     services: 'maquila, taller, ropa, prenda, confección',
 };
-const CATEGORY_WORDS: Record<Category, string> = { machinery: '', fabrics: '', trims: 'avíos', services: 'servicio' };
+/** True of all that is filed in a category. */
+const ALWAYS: Record<Category, string> = { machinery: '', fabrics: '', trims: 'avíos', services: 'servicio' };
 
 /** These are for machines without being any, so "agujas para máquina" finds them and "máquina recta" does not. */
 const PARTS = ['motores', 'refacciones', 'agujas', 'equipo-taller'];
@@ -31,7 +32,7 @@ function readFiling(category: Category, slug: string, line: string): Filing {
     const [always = '', byDefault = '', others = '', uses = ''] = line.split('|');
     const setting = termKeysIn(slug === 'familiar' ? SETTING[category].replace('industrial', '') : SETTING[category]);
     return {
-        always: termsIn(`${always},${CATEGORY_WORDS[category]}`),
+        always: termsIn(`${always},${ALWAYS[category]}`),
         byDefault: termsIn(byDefault),
         products: new Set(termKeysIn(`${byDefault},${others}`)),
         setting: PARTS.includes(slug) ? [] : setting,
