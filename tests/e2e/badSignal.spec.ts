@@ -103,7 +103,11 @@ test('a search outlives Back and a reload, and Back closes a photo first', async
     await expect(home.button('Buscar: mezclilla')).toBeVisible();
     await home.expectTitles(DENIM);
 
-    await page.evaluate(() => sessionStorage.setItem('search', '{"kind":"retired"}'));
+    // A tab that was last used by another version of the app.
+    await page.evaluate(() => {
+        sessionStorage.clear();
+        sessionStorage.setItem('search:another-build', '{"kind":"retired"}');
+    });
     await page.reload();
     await home.expectTitles(UNOPENED, DENIM);
 });
