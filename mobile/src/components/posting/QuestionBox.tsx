@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { StepProps } from '../../hooks/posting/useWizard';
 import { useLanguage, useTexts } from '../../i18n';
 import { sellingUnitOf } from '../../services/posting/draftForm';
-import { changesOf } from '../../services/posting/questions';
+import { changesOf, choicesFor } from '../../services/posting/questions';
 import type { Choice, QuestionName } from '../../stores/draftQuestions';
 import type { DraftForm } from '../../stores/draftSchema';
 import { Chip, ChipRow, TipBox } from '../kit';
@@ -49,7 +49,7 @@ export function QuestionBox({
         placeQuestion: [words.keepPlace(form.municipality), { placeQuestion: null }],
     };
     const last = lastAnswers[name];
-    const answers = (form[name]?.choices ?? []).map(
+    const answers = choicesFor(form, name, unit).map(
         (choice) => [labelOf(choice, unit, language), changesOf(choice)] as const,
     );
 

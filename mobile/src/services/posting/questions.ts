@@ -1,3 +1,4 @@
+import type { SellingUnit } from '@mercado-textil/domain';
 import { QUANTITY_PLACES } from '@mercado-textil/domain/amounts';
 import { amountToText } from '@mercado-textil/domain/input/amount';
 import type { Choice, QuestionName } from '../../stores/draftQuestions';
@@ -21,6 +22,13 @@ const hasCondition = ({ kind, category }: DraftForm) => kind === 'offer' && cate
 
 export const openQuestions = (form: DraftForm) =>
     NAMES.filter((name) => form[name] && (name !== 'conditionQuestion' || hasCondition(form)));
+
+/** The answers to offer. A stock in another unit is not among them once there is a price, which it would falsify. */
+export function choicesFor(form: DraftForm, name: QuestionName, pricedBy: SellingUnit): Choice[] {
+    const choices = form[name]?.choices ?? [];
+    if (name !== 'stockQuestion' || !form.price) return choices;
+    return choices.filter(({ pack, unit }) => (pack ?? unit ?? pricedBy) === pricedBy);
+}
 
 /** What choosing an answer changes in the form. */
 export const changesOf = ({

@@ -89,6 +89,24 @@ test('a price that reads two ways is not published until the poster answers', as
     expect(findDraft(slot)).toBeUndefined();
 });
 
+test('a machine that is neither new nor used is asked about, in one tap', async () => {
+    await paste('Vendo overlock Siruba 747 $8,500');
+    await press(step(4), 'tab');
+    expect(screen.getByRole('radio', { name: 'Usado' })).not.toBeChecked();
+    await press('Nuevo');
+    await press('Publicar');
+    await waitFor(() => expect(server.received('POST /listings')).toMatchObject([{ body: { condition: 'new' } }]));
+});
+
+test('a message’s volume prices, VAT and town are published as it states them', async () => {
+    await paste('Mezclilla 14 oz. Menudeo $89 el metro, mayoreo $75 desde 50 m, más IVA. Estamos en Moroleón');
+    await press(step(4), 'tab');
+    expect(screen.getByText(/^Revisa lo que llenamos: .*Mayoreo: \$75 desde 50 metros/)).toBeOnTheScreen();
+    await press('Publicar');
+    const body = { price: 89, priceTiers: [{ from: 50, price: 75 }], plusVat: true, municipality: 'Moroleón' };
+    await waitFor(() => expect(server.received('POST /listings')).toMatchObject([{ body }]));
+});
+
 test('a price list asks which product to post', async () => {
     await paste('Telas en oferta:\nMezclilla $85 el metro\nGabardina $62 el metro\nPopelina $38 el metro');
     await press(/Gabardina/);

@@ -5,7 +5,7 @@ import { moveIntoEdit } from '../alreadyListed';
 import { checkForm, conditionOf } from '../draftForm';
 import { copyDraft, newDraft } from '../drafts';
 import { changesForTitle, formFromAdvert } from '../fillingIn';
-import { changesOf, openQuestions, withChanges } from '../questions';
+import { changesOf, choicesFor, openQuestions, withChanges } from '../questions';
 
 const user = sampleUser();
 const blank = newDraft(user).form;
@@ -47,6 +47,15 @@ describe('a pasted advert', () => {
         );
         const reviewed = withChanges(form, { price: '8000', attributes: { brand: 'Jack', model: 'MO' } });
         expect(reviewed.filledIn).toEqual(['category', 'subcategory', 'title', 'attributes.model']);
+    });
+
+    it('offers no stock in a unit other than the price’s', () => {
+        const choices = [
+            { quantity: 500, unit: 'meter' },
+            { quantity: 5, unit: 'roll' },
+        ];
+        const form = formFromAdvert({ ...DENIM, price: 80, unit: 'meter', stockQuestion: { choices } }, blank, user);
+        expect(choicesFor(form, 'stockQuestion', 'meter')).toEqual([choices[0]]);
     });
 
     it('holds Publish back for the unit and the condition, but not for the stock or the place', () => {
