@@ -101,6 +101,7 @@ test('a business is rejected, asks again, and gets the badge', async ({ server, 
     await attachDocument(page, Buffer.from('plain text, not a picture'));
     await expect(shown(page, /no es una foto/)).toBeVisible();
     await attachDocument(page, await samplePhoto('beige', 1200, 1600));
+    await expect(page.getByRole('img', { name: 'Foto de tu documento' })).toBeVisible();
     await button(page, 'Atrás').click();
     await confirm(page, /Salir sin guardar/, 'Seguir aquí');
     await page.getByLabel('RFC').fill('xaxx');
