@@ -2,9 +2,10 @@ import { type Favorite, type Page, type Received, type api, foldText } from '@me
 import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import { type CardRow, selectCards, toCard } from '../listings/presentation';
+import { selectCards, toCard } from '../listings/presentation';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
+import { asLastSeen } from './lastSeen';
 
 const selectFavorites = ({ db }: Context, userId: string) =>
     selectCards(db)
@@ -20,16 +21,8 @@ const selectFavorites = ({ db }: Context, userId: string) =>
 
 type FavoriteRow = InferResult<ReturnType<typeof selectFavorites>>[number];
 
-const NO_TERMS = { priceTiers: [], plusVat: false, pack: null, sku: null, neededBy: null, attributes: {} };
-
-/** What the owner has done out of public view stays private, and a hidden listing shows no photo. */
-function asLastSeen(row: FavoriteRow): CardRow {
-    const cover = row.status === 'paused' && row.cover === row.saved.cover ? row.cover : null;
-    return { ...row, ...NO_TERMS, ...row.saved, cover, quantityLeft: null, featured: false };
-}
-
 const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
-    ...toCard(context, row.openable ? row : asLastSeen(row)),
+    ...toCard(context, row.openable ? row : asLastSeen(row, row.saved)),
     note: row.note,
     savedPrice: row.saved.price,
     savedUnit: row.saved.unit,

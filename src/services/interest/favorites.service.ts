@@ -6,8 +6,8 @@ import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { writeEvent } from './events.service';
 import { presentFavorite } from './favoriteCards.service';
-import type { SavedListing } from './interest.tables';
 import { lockTarget, requireAvailable } from './interestTarget';
+import { snapshotOf } from './lastSeen';
 import { notifyMembers } from './notifications.service';
 
 const UNDO_DEADLINE = sql<Date>`now() - interval '10 minutes'`;
@@ -29,14 +29,6 @@ interface Key {
 }
 
 const matching = ({ userId, listingId }: Key) => sql<boolean>`user_id = ${userId} and listing_id = ${listingId}`;
-
-function snapshotOf(listing: ListingRow): SavedListing {
-    const { kind, category, subcategory, title, foldedTitle, condition, state, municipality } = listing;
-    const { price, plusVat, unit, pack } = listing;
-    const cover = listing.photos[0] ?? null;
-    const facts = { kind, category, subcategory, title, foldedTitle, condition, state, municipality, cover };
-    return { ...facts, price, plusVat, unit, pack };
-}
 
 /** Brings back a favorite that was removed moments ago, with its note, its saved price and its place. */
 async function undoRemoval({ db }: Transaction, key: Key): Promise<boolean> {

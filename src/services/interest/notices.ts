@@ -5,12 +5,14 @@ type ModerationDetail = {
     action: 'listing_hidden' | 'listing_restored' | 'account_suspended' | 'account_restored';
 };
 type PriceDropDetail = { from: number; to: number; unit: SellingUnit };
+type QuoteDetail = { quoted: true };
 
-export type NotificationDetail = VerificationDetail | ModerationDetail | PriceDropDetail;
+export type NotificationDetail = VerificationDetail | ModerationDetail | PriceDropDetail | QuoteDetail;
 
 /** Something to tell one member. */
 export type Notice = { userId: string } & (
-    | { type: 'favorite' | 'contact'; listingId: string; actorId: string }
+    | { type: 'favorite'; listingId: string; actorId: string }
+    | { type: 'contact'; listingId: string; actorId: string; detail?: QuoteDetail }
     /** `listingId` is the other party's listing. */
     | { type: 'match' | 'saved_search'; listingId: string }
     | { type: 'price_drop'; listingId: string; detail: PriceDropDetail }

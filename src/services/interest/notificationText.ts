@@ -26,7 +26,10 @@ export interface NotificationRow {
     kind: Kind | null;
 }
 
-function describeDetail(detail: NotificationDetail, title: string): Bilingual {
+function describeDetail(detail: NotificationDetail, title: string, who: Bilingual): Bilingual {
+    if ('quoted' in detail) {
+        return { es: `${who.es} te mandó una cotización para ${title}`, en: `${who.en} sent you a quote for ${title}` };
+    }
     if ('to' in detail) {
         const { from, to, unit } = detail;
         return {
@@ -82,7 +85,7 @@ function describe(row: NotificationRow): Bilingual {
     const title = `“${row.title}”`;
     const who = { es: actorName ?? 'Alguien', en: actorName ?? 'Someone' };
     if (coversManyListings(row)) return describeMany(row, who);
-    if (detail) return describeDetail(detail, title);
+    if (detail) return describeDetail(detail, title, who);
     const times = count > 1 ? { es: ` (${count} veces)`, en: ` (${count} times)` } : { es: '', en: '' };
     switch (type) {
         case 'favorite':
