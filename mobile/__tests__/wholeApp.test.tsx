@@ -80,7 +80,7 @@ async function opensSheet(button, text) {
 }
 
 /** For each screen: its parameters, a text that shows once it has loaded, and what else to do there. */
-const visits = ({ member, seller, own, other }) => ({
+const visits = ({ priceList, member, seller, own, other }) => ({
     Home: { text: other.title, also: () => hearInterest(seller, own) },
     Favorites: { text: 'Pedir muestra' },
     MyListings: { text: own.title, also: () => recordSale(member, own) },
@@ -102,6 +102,8 @@ const visits = ({ member, seller, own, other }) => ({
     Notifications: { text: /Telas de prueba/ },
     Post: { params: { editId: own.id }, text: '¿Vendes o buscas?', also: () => walkWizard() },
     Matches: { params: { id: own.id }, text: 'Busco mezclilla' },
+    PriceList: { text: 'Sin terminar' },
+    Import: { params: { id: priceList.id }, text: 'Gabardina stretch', also: () => correctRow() },
     Statistics: { text: 'De dónde te buscan' },
     ListingStats: { params: { id: own.id }, text: 'Día por día' },
     Summary: { text: 'Generar', also: () => press('Generar').then(() => shows(/Podrás generar otro/)) },
@@ -124,6 +126,12 @@ async function recordSale(member, listing) {
     await press('Confirmar venta');
     await gone('Cantidad vendida');
     expect((await member.get(`/listings/${listing.id}`)).body.quantityLeft).toBe(25);
+}
+
+async function correctRow() {
+    await opensSheet(/^Gabardina stretch/, 'No publicar este');
+    await press('No publicar este');
+    await shows('Publicar 2 anuncios');
 }
 
 async function enlargePhoto() {

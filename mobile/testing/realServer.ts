@@ -1,4 +1,5 @@
 import { emptyStore } from '../../tests/support/database';
+import { SMALL_LIST, csv, previewList } from '../../tests/support/priceLists';
 import { runCommand, spawnServer } from '../../tests/support/serverProcess';
 import { signUp } from '../../tests/support/signUp';
 import { askForBadge, reportListing } from '../../tests/support/trust';
@@ -26,7 +27,8 @@ async function fillMarket(url: string, member) {
         member.post('/blocks', { userId: nuisance.id }),
     ]);
     expect(replies.filter(({ ok }) => !ok).map(({ body }) => body)).toEqual([]);
-    return { member, seller, own, other };
+    const priceList = await previewList(member, csv(SMALL_LIST));
+    return { member, seller, priceList, own, other };
 }
 
 /** Points the app at the real server, on which `member` trades and also moderates. */

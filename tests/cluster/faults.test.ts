@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { emptyStore } from '../support/database';
 import { eventually } from '../support/eventually';
 import { startPostgres } from '../support/postgres';
+import { csv, fabricList, previewList } from '../support/priceLists';
 import { SAMPLE_OFFER, samplePhoto } from '../support/samples';
 import { runCommand, spawnServer } from '../support/serverProcess';
 import { signUp } from '../support/signUp';
@@ -83,6 +84,23 @@ describe.each(['embedded', 'PostgreSQL'])('on the %s database', (database) => {
         },
         60_000 + ROUNDS * 30_000,
     );
+
+    it('publishes each row of a list once, when killed half-way', async () => {
+        const rows = 1500;
+        const server = await serverOn(database);
+        const seller = await signUp(server.url);
+        const { id } = await previewList(seller, csv(fabricList(rows).map((row) => row.slice(1))));
+        const current = async () => (await seller.get(`/imports/${id}`).expect(200)).body;
+        await seller.post(`/imports/${id}/publish`).expect(200);
+        while ((await current()).progress.done === 0);
+        await server.stop('SIGKILL');
+        await server.start();
+
+        // The task that was cut short comes due again after its lease.
+        while ((await current()).status !== 'done') await sleep(200);
+        expect((await current()).counts).toMatchObject({ created: rows, skipped: 0 });
+        expect((await seller.get('/me/listings/counts')).body.active).toBe(rows);
+    }, 120_000);
 
     it('refuses a photo on a full disk, leaves no part of it, and recovers', async () => {
         // A small disk that only this server sees.

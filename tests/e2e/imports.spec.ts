@@ -32,17 +32,23 @@ function importerOn(page) {
 }
 
 for (const [size, device] of Object.entries(SIZES)) {
-    test(`150 rows and 20 photos are published in at most 15 taps, and a guest finds them (${size})`, async ({ server, open }) => {
+    test(`150 rows and 20 photos are published in at most 15 taps, and a guest finds them (${size})`, async ({
+        server,
+        open,
+    }) => {
         test.slow();
         const seller = await server.member();
         const list = await workbook({ Precios: [['Telas de prueba: lista de precios'], [], ...fabricList(150)] });
         const photo = await samplePhoto();
-        const photos = Array.from({ length: 20 }, (_, index) => ({ ...file(`${codeOf(index)}.jpg`, photo), mimeType: 'image/jpeg' }));
+        const photos = Array.from({ length: 20 }, (_, index) => ({
+            ...file(`${codeOf(index)}.jpg`, photo),
+            mimeType: 'image/jpeg',
+        }));
         const page = await open('/app/inicio', { as: seller, ...device });
         const importer = importerOn(page);
 
         await importer.tap(page.getByText('Publicar', { exact: true }));
-        await importer.tap(importer.button(/¿Tienes una lista de precios\?/));
+        await importer.tap(importer.button(/¿Tienes lista de precios\?/));
         await importer.choose('Elegir archivo', file('Lista enero.xlsx', list));
         await importer.choose(/Agregar fotos/, photos);
         await expect(page.getByText('20 fotos acomodadas')).toBeVisible({ timeout: 90_000 });
@@ -113,8 +119,12 @@ test('doubts, rows, columns and photos are corrected in a preview that outlasts 
 });
 
 for (const [kind, text, offer] of [
-    ['rows', csvText(SMALL_LIST.slice(1), '\t'), 'Publicar toda la lista'],
-    ['products', 'Mezclilla 14 oz $85 el metro\nGabardina $72 el metro\nFelpa $140 el kilo', /Publicar los 3 productos/],
+    ['rows', csvText(SMALL_LIST, '\t'), 'Publicar toda la lista'],
+    [
+        'products',
+        'Mezclilla 14 oz $85 el metro\nGabardina $72 el metro\nFelpa $140 el kilo',
+        /Publicar los 3 productos/,
+    ],
 ] as const) {
     test(`pasting many ${kind} into the wizard offers the import`, async ({ server, open }) => {
         const page = await open('/app/publicar', { as: await server.member() });

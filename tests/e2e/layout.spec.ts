@@ -1,3 +1,4 @@
+import { SMALL_LIST, csv, previewList } from '../support/priceLists';
 import { askForBadge, reportListing } from '../support/trust';
 import { expect, test } from './support';
 import { expectFits, scaleText } from './support/layout';
@@ -104,6 +105,22 @@ for (const [width, scale] of [
         await visit('publicar');
         await wizardOn(page).describe();
         await expectFits(page, 'no photos');
+        const list = await previewList(
+            me,
+            csv([...SMALL_LIST, ['X-1', 'Bahía especial', 40, 'pza', 3], ['X-2', OFFER.title, 1, 'm', 1]]),
+        );
+        await me.patch(`/imports/${list.id}`, { photos: [{ name: 'IMG-0042.jpg', url: await me.upload() }] });
+        await visit('lista', /^Pegar una lista/);
+        await visit(
+            `lista/${list.id}`,
+            /^Acomodar/,
+            'Cerrar',
+            /^Columnas/,
+            /^Columnas/,
+            /^Mezclilla rígida 14/,
+            'Cerrar',
+            /^Aplicar/,
+        );
         await visit('moderacion', 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
         for (const path of [

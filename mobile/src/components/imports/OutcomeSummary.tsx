@@ -2,6 +2,7 @@ import type { ImportDetail, RowOutcome } from '@mercado-textil/domain';
 import { formatNumber } from '@mercado-textil/domain/amounts';
 import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone, radius, size, space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { Card, Text } from '../kit';
@@ -17,6 +18,7 @@ const SHOWN: [RowOutcome, Tone][] = [
 /** What publishing would do, at a glance. */
 export function OutcomeSummary({ detail: { fileName, counts } }: { detail: ImportDetail }) {
     const { colors } = useTheme();
+    const isLarge = useLargeText();
     const words = useTexts().imports.review;
     return (
         <Card style={styles.card}>
@@ -28,7 +30,10 @@ export function OutcomeSummary({ detail: { fileName, counts } }: { detail: Impor
             </View>
             <View role="status" aria-live="polite" style={styles.figures}>
                 {SHOWN.filter(([outcome]) => counts[outcome] > 0).map(([outcome, tone]) => (
-                    <View key={outcome} style={[styles.figure, { backgroundColor: colors[TONES[tone].tint] }]}>
+                    <View
+                        key={outcome}
+                        style={[styles.figure, !isLarge && styles.even, { backgroundColor: colors[TONES[tone].tint] }]}
+                    >
                         <Text variant="title" color={TONES[tone].ink}>
                             {formatNumber(counts[outcome])}
                         </Text>
@@ -43,6 +48,7 @@ export function OutcomeSummary({ detail: { fileName, counts } }: { detail: Impor
 const styles = StyleSheet.create({
     card: { gap: space.smd },
     figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    even: { flexBasis: 0 },
     figure: {
         flexGrow: 1,
         minWidth: size.thumbnail - space.md,

@@ -4,7 +4,7 @@ const count = (amount: number, noun: string) => `${amount} ${noun}${amount === 1
 
 export const imports: typeof source = {
     title: 'Load a price list',
-    invite: { label: 'Have a price list?', hint: 'Load it and publish everything at once.' },
+    invite: { label: 'Have a price list?', hint: 'Publish everything at once.' },
     offer: {
         rows: 'This looks like a list of products. We can make a listing of each row.',
         action: 'Publish the whole list',
@@ -17,8 +17,8 @@ export const imports: typeof source = {
         again: 'When your prices change, load the list again: your listings are updated, not duplicated.',
         choose: 'Choose a file',
         formats: 'Excel (.xlsx) or CSV, up to 5,000 rows',
-        paste: 'Paste rows or a message',
-        pasteHint: 'From Excel or WhatsApp',
+        paste: 'Paste a list',
+        pasteHint: 'Rows from Excel or a WhatsApp message',
         pasteLabel: 'Your list',
         pasteExample: 'Mezclilla 14 oz $85 el metro\nGabardina stretch $72 el metro',
         readPasted: 'Read what I pasted',

@@ -2,7 +2,7 @@ const count = (amount: number, one: string, many: string) => `${amount} ${amount
 
 export const imports = {
     title: 'Subir lista de precios',
-    invite: { label: '¿Tienes una lista de precios?', hint: 'Súbela y publica todo de una vez.' },
+    invite: { label: '¿Tienes lista de precios?', hint: 'Publica todo de una vez.' },
     offer: {
         rows: 'Esto parece una lista de productos. Podemos hacer un anuncio de cada renglón.',
         action: 'Publicar toda la lista',
@@ -15,8 +15,8 @@ export const imports = {
         again: 'Cuando cambien tus precios, sube la lista de nuevo: tus anuncios se actualizan y no se duplican.',
         choose: 'Elegir archivo',
         formats: 'Excel (.xlsx) o CSV, hasta 5,000 renglones',
-        paste: 'Pegar renglones o un mensaje',
-        pasteHint: 'De Excel o de WhatsApp',
+        paste: 'Pegar una lista',
+        pasteHint: 'Renglones de Excel o un mensaje de WhatsApp',
         pasteLabel: 'Tu lista',
         pasteExample: 'Mezclilla 14 oz $85 el metro\nGabardina stretch $72 el metro',
         readPasted: 'Leer lo que pegué',

@@ -1,5 +1,4 @@
 import { type FailureCode, IMPORT_LIMITS, cleanParagraphs } from '@mercado-textil/domain';
-import { CsvError, parse } from 'csv-parse/sync';
 import { decode } from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { filetypeextension } from 'magic-bytes.js';
@@ -8,13 +7,13 @@ import { mapPaced } from '../../pacing';
 import { findTables, isHeader, tableWithoutHeader } from '../tables/findTables';
 import { tableFromMessage } from '../tables/message';
 import type { Cell, Line, Sheet, Table } from '../types';
+import { readRecords, sampleRecords } from './csv';
 import { readWorkbook } from './workbook';
 
 /** Leaves room for headings and notes among the products. */
 const MAX_LINES = IMPORT_LIMITS.rows * 2;
 const MAX_COLUMNS = 200;
 const LONGEST_CELL = 10_000;
-const SAMPLE_LINES = 40;
 
 const ENCODINGS = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -22,10 +21,11 @@ const SEPARATORS = ['\t', ';', '|', ','];
 const REFUSED_FORMATS: Record<string, FailureCode> = {
     pdf: 'list_is_pdf',
     xls: 'list_is_old_workbook',
-    jpg: 'list_is_picture',
+    jpeg: 'list_is_picture',
     png: 'list_is_picture',
     webp: 'list_is_picture',
     heif: 'list_is_picture',
+    heic: 'list_is_picture',
     gif: 'list_is_picture',
     rtf: 'list_format',
     rar: 'list_format',
@@ -42,17 +42,6 @@ function toCell(value: unknown): Cell {
 const toLine = (line: number, values: unknown[]): Line => ({ line, cells: values.slice(0, MAX_COLUMNS).map(toCell) });
 const isFilled = ({ cells }: Line) => cells.some((cell) => cell !== null);
 
-const parseCsv = (text: string, delimiter: string, to: number, { lenient = false } = {}): string[][] =>
-    parse(text, {
-        delimiter,
-        to,
-        record_delimiter: ['\r\n', '\n', '\r'],
-        ltrim: true,
-        relax_column_count: true,
-        relax_quotes: true,
-        skip_records_with_error: lenient,
-    });
-
 /** Pasted rows may have no header. Their separator then gives most lines the same number of cells. */
 function isRegular(lines: Line[], separator: string): boolean {
     const widths = lines.map(({ cells }) => cells.length).filter((width) => width > 1);
@@ -65,7 +54,7 @@ function isRegular(lines: Line[], separator: string): boolean {
 /** The separator that reveals a header, or else regular rows. A message has none. */
 function separatorOf(text: string): string | undefined {
     const samples = SEPARATORS.filter((separator) => text.includes(separator)).map((separator) => {
-        const rows = parseCsv(text, separator, SAMPLE_LINES, { lenient: true });
+        const rows = sampleRecords(text, separator);
         return { separator, lines: rows.map((values, index) => toLine(index + 1, values)).filter(isFilled) };
     });
     const headed = samples.find(({ lines }) => lines.some(isHeader));
@@ -73,15 +62,13 @@ function separatorOf(text: string): string | undefined {
 }
 
 async function csvSheet(text: string, separator: string): Promise<Sheet> {
-    try {
-        // Excel writes a line of bare separators for each row that was ever formatted.
-        const rows = parseCsv(text, separator, MAX_LINES * 2);
-        const lines = await mapPaced([...rows.entries()], ([index, values]) => toLine(index + 1, values));
-        return { name: '', lines: lines.filter(isFilled) };
-    } catch (cause) {
-        if (!(cause instanceof CsvError)) throw cause;
-        throw new Failure('list_bad_quotes', { values: { line: Number(cause.records) }, cause });
+    const lines: Line[] = [];
+    for await (const { number, values } of readRecords(text, separator)) {
+        const line = toLine(number, values);
+        if (isFilled(line)) lines.push(line);
+        if (lines.length > MAX_LINES) break;
     }
+    return { name: '', lines };
 }
 
 async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
@@ -114,6 +101,7 @@ async function readText(bytes: Buffer): Promise<Table[]> {
 
 /** The tables of a workbook, a CSV file or pasted text. The contents decide which it is, not the file's name. */
 export async function readPriceList(bytes: Buffer): Promise<Table[]> {
+    if (bytes.length === 0) throw new Failure('list_missing');
     const formats = filetypeextension(bytes);
     const refusal = formats.map((format) => REFUSED_FORMATS[format]).find(Boolean);
     if (refusal) throw new Failure(refusal);

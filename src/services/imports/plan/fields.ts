@@ -82,11 +82,8 @@ function withNotes(description: string, notes: Note[]): string {
 }
 
 /** Stock that is counted in rolls says nothing exact about the meters that are priced, so it becomes a note. */
-function stockOf(
-    { terms: { quantity, stockUnit } }: Product,
-    unit: SoldBy,
-): { quantity?: number | null; notes: Note[] } {
-    if (!quantity) return { quantity: quantity === null ? null : undefined, notes: [] };
+function stockOf({ terms: { quantity, stockUnit } }: Product, unit: SoldBy): { quantity?: number; notes: Note[] } {
+    if (!quantity) return { notes: [] };
     const fits = !stockUnit || soldBy(stockUnit) === soldBy(unit);
     return fits
         ? { quantity, notes: [] }

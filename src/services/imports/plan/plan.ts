@@ -214,13 +214,17 @@ async function readTables({ tables, corrections, doubts }: Planning) {
         const table = { ...source, columns };
         const included = !corrections.excludedTables.includes(index);
         const { products, remarks } = included
-            ? await readProducts(table, { index, firstId: read.nextId }, corrections, doubts)
+            ? await readProducts(
+                  table,
+                  { index, firstId: read.nextId, room: IMPORT_LIMITS.rows - read.products.length },
+                  corrections,
+                  doubts,
+              )
             : { products: [], remarks: [] };
         read.products.push(...products);
         read.remarks.push(...remarks);
         read.overviews.push(overviewOf(table, included ? products.length : table.rows.length, included));
         read.nextId += table.rows.length;
-        if (read.products.length > IMPORT_LIMITS.rows) throw new Failure('list_too_long');
     }
     return read;
 }

@@ -39,8 +39,8 @@ function rounded(amount: number | string, places: number): Parsed<number> {
 }
 
 /**
- * Reads an amount as `parseAmount` does, with what the rest of the list shows of "1.250" and "1,250". A price with three
- * decimals stays ambiguous even then, since it may be a slip for thousands, until the seller has `confirmed` the mark.
+ * Reads an amount as `parseAmount` does, with what the rest of the list shows of "1.250" and "1,250". In a list with
+ * decimal points "1.250" may still be a slip for thousands, so it stays ambiguous until the mark is `confirmed`.
  */
 export function readAmount(
     amount: string | number,
@@ -54,7 +54,8 @@ export function readAmount(
     const isOtherwiseFine = 'value' in plain || plain.error === 'amountAmbiguous';
     if (separator && mark && isOtherwiseFine) {
         if (separator !== mark) return { value: Number(`${whole}${rest}`) };
-        return confirmed || places > PRICE_PLACES ? rounded(`${whole}.${rest}`, places) : { error: 'amountAmbiguous' };
+        if (confirmed || (mark === ',' && places > PRICE_PLACES)) return rounded(`${whole}.${rest}`, places);
+        if (mark === ',') return { error: 'amountAmbiguous' };
     }
     const isComputed = /^\d{1,12}(?:[.,]\d{4,20}|(?:\.\d{1,20})?e[+-]?\d\d?)$/i.test(amount);
     return isComputed ? rounded(amount.replace(',', '.'), places) : plain;

@@ -9,6 +9,7 @@ import {
     findColor,
 } from '@mercado-textil/domain';
 import { compile } from 'html-to-text';
+import { Failure } from '../../../failure';
 import { mapPaced } from '../../pacing';
 import { PROBLEMS, RowProblem } from '../plan/problems';
 import { type Doubts, QUESTIONS } from '../plan/questions';
@@ -81,7 +82,7 @@ function nameOf(written: string, heading: string): string {
     return isBare && heading ? `${heading.replace(/:$/, '')} ${written}` : written;
 }
 
-function describe(row: SourceRow, tableHint: string, correction: RowCorrection): Product {
+function describe(row: SourceRow, tableHint: string, correction: RowCorrection): Omit<Product, 'terms'> {
     const { id, sheet, line, heading } = row;
     const lineOf = (role: 'code' | 'listingId' | 'municipality') =>
         cleanLine(`${valueOf(row, role)?.cell ?? ''}`) || undefined;
@@ -106,8 +107,8 @@ function describe(row: SourceRow, tableHint: string, correction: RowCorrection):
         condition: readCondition(valueOf(row, 'condition')?.cell),
         state: readState(valueOf(row, 'state')?.cell),
         municipality: lineOf('municipality'),
-        available: flags.length > 0 ? flags.every(Boolean) : undefined,
-        terms: { notes: [] },
+        // Giving it stock by hand says that there is some.
+        available: flags.length > 0 && !correction.quantity ? flags.every(Boolean) : undefined,
         details: Object.fromEntries(
             ATTRIBUTES.flatMap(({ key }) =>
                 allOf(row, key)
@@ -127,11 +128,13 @@ function tableTermsOf(table: Table, rows: SourceRow[], remarks: Remark[]): Table
     const amounts = rows.flatMap((row) =>
         (['price', 'salePrice', 'wholesalePrice', 'stock', 'width'] as const).flatMap((role) => allOf(row, role)),
     );
+    const stocks = rows.flatMap((row) => allOf(row, 'stock'));
     const units = aboutPrices
         .flatMap((note) => /\b(?:por|x|per) \S+/i.exec(note) ?? [])
         .flatMap((per) => unitIn(per) ?? []);
     return {
         decimalMark: decimalMarkIn(amounts.map(({ cell }) => cell)),
+        padsStock: stocks.length > 1 && stocks.every(({ cell }) => /\.\d{3}$/.test(`${cell}`)),
         plusVat: notes.map(plusVatIn).find((flag) => flag !== undefined),
         soldBy: new Set(units).size === 1 ? units[0] : undefined,
         foreignMoney: aboutPrices.find((note) => namesForeignMoney(note) && !/peso|mxn|cambio/i.test(note)),
@@ -163,30 +166,29 @@ function withPriceColumn(table: Table, index: number, doubts: Doubts): Table | u
     return answer ? { ...table, columns } : undefined;
 }
 
-/** Reads a table's rows. `firstId` numbers them. */
+/** Reads a table's rows. `firstId` numbers them, and `room` is how many more products the list may have. */
 export async function readProducts(
     given: Table,
-    { index, firstId }: { index: number; firstId: number },
+    { index, firstId, room }: { index: number; firstId: number; room: number },
     corrections: Corrections,
     doubts: Doubts,
 ): Promise<{ products: Product[]; remarks: Remark[] }> {
     const priced = withPriceColumn(given, index, doubts);
     const table = priced ?? given;
     const { rows, remarks } = sortRows(table, firstId);
+    if (rows.length > room) throw new Failure('list_too_long');
     const terms = tableTermsOf(table, rows, remarks);
     const tableHint = `${table.sheet} ${table.columns.find(({ role }) => role === 'name')?.label ?? ''}`;
 
-    const products = await mapPaced(rows, (row) => {
-        const product = describe(row, tableHint, corrections.rows[row.id] ?? {});
-        try {
-            if (product.correction.leftOut) throw new RowProblem(PROBLEMS.leftOut);
-            if (!priced && product.correction.price === undefined) throw new RowProblem(PROBLEMS.noPriceColumn);
-            product.terms = readTerms({ row, table: terms, doubts }, product.correction);
-        } catch (problem) {
-            if (!(problem instanceof RowProblem)) throw problem;
-            product.problem = problem;
-        }
-        return product;
+    const products = await mapPaced(rows, (row): Product => {
+        const correction = corrections.rows[row.id] ?? {};
+        const product = {
+            ...describe(row, tableHint, correction),
+            ...readTerms({ row, table: terms, doubts }, correction),
+        };
+        if (correction.leftOut) return { ...product, problem: new RowProblem(PROBLEMS.leftOut) };
+        const lacksPrice = !priced && correction.price === undefined;
+        return lacksPrice ? { ...product, problem: new RowProblem(PROBLEMS.noPriceColumn) } : product;
     });
     return { products, remarks };
 }

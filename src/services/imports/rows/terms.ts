@@ -11,7 +11,7 @@ import {
     marketDay,
     parseAmount,
 } from '@mercado-textil/domain';
-import { PROBLEMS, cellProblem } from '../plan/problems';
+import { PROBLEMS, RowProblem, cellProblem } from '../plan/problems';
 import { type Doubts, QUESTIONS } from '../plan/questions';
 import { plainWords } from '../tables/labels';
 import { type DecimalMark, readAmount, splitAmount } from './amounts';
@@ -21,6 +21,8 @@ import { type SoldBy, isDetailedUnit, namesForeignMoney, plusVatIn, readUnit, re
 /** What holds for a whole table. */
 export interface TableTerms {
     decimalMark?: DecimalMark;
+    /** Its stock is always written with three decimals, as stock programs do. */
+    padsStock: boolean;
     plusVat?: boolean;
     soldBy?: SoldBy;
     /** The note that puts its prices in another currency. */
@@ -35,7 +37,7 @@ export interface Terms extends Partial<SoldBy> {
     price?: number | null;
     priceTiers?: PriceTier[];
     plusVat?: boolean;
-    quantity?: number | null;
+    quantity?: number;
     /** What the stock is counted in, where the list says. */
     stockUnit?: SoldBy;
     notes: Note[];
@@ -63,7 +65,7 @@ function amountIn(
     const { doubts, table } = reading;
     const places = role === 'price' || role === 'wholesalePrice' ? PRICE_PLACES : QUANTITY_PLACES;
     const { amount } = splitAmount(cell);
-    let parsed = readAmount(amount, places, table.decimalMark);
+    let parsed = readAmount(amount, places, table.decimalMark, role === 'stock' && table.padsStock);
     if ('error' in parsed && parsed.error === 'amountAmbiguous' && /\d[.,]\d{3}/.test(`${amount}`)) {
         const mark = doubts.ask(QUESTIONS.decimalMark, String(cell)) as DecimalMark | null;
         if (mark) parsed = readAmount(amount, places, mark, true);
@@ -146,27 +148,51 @@ function stockIn(reading: Reading): Pick<Terms, 'quantity' | 'stockUnit'> {
 }
 
 function plusVatOf({ row, table }: Reading): boolean | undefined {
-    const [flag, price] = [valueOf(row, 'plusVat'), valueOf(row, 'price')];
-    const flagged =
-        flag && (plusVatIn(`${flag.cell}`) ?? (/^iva$/i.test(flag.label) ? undefined : readYesNo(flag.cell)));
-    return flagged ?? (price && (plusVatIn(`${price.cell}`) ?? plusVatIn(price.label))) ?? table.plusVat;
+    const [vat, price] = [valueOf(row, 'plusVat'), valueOf(row, 'price')];
+    const stated = [vat?.cell, price?.cell, price?.label]
+        .map((text) => plusVatIn(`${text}`))
+        .find((flag) => flag !== undefined);
+    if (stated !== undefined || !vat) return stated ?? table.plusVat;
+    if (plusVatIn(vat.label) ?? /vat/i.test(vat.label)) return readYesNo(vat.cell);
+    // Under a bare "IVA", "sí" could mean either. An amount or a rate is tax that the price leaves out.
+    return table.plusVat ?? (/^\D?\s?0*[.,]?0*[1-9]/.test(`${vat.cell}`) || undefined);
 }
 
-/** A cell that the seller has corrected is not read, so its problem goes away. */
-export function readTerms(reading: Reading, correction: RowCorrection): Terms {
-    const price = correction.price === undefined ? priceIn(reading) : correction.price;
-    const { priceTiers, notes } = price
-        ? tiersIn(price, reading)
-        : { priceTiers: price === null ? [] : undefined, notes: [] };
-    const soldBy = correction.unit ? { unit: correction.unit, pack: correction.pack ?? null } : soldByIn(reading);
-    const stock = correction.quantity === undefined ? stockIn(reading) : { quantity: correction.quantity };
-    const unitNotes = allOf(reading.row, 'unit').filter(({ cell }) => isDetailedUnit(cell) || !readUnit(cell));
-    return {
+/**
+ * Reads what it can, and returns the first problem beside it. A cell that the seller has corrected is not read, so its
+ * problem goes away. A stock corrected to nothing is as an empty cell.
+ */
+export function readTerms(reading: Reading, correction: RowCorrection): { terms: Terms; problem?: RowProblem } {
+    let problem: RowProblem | undefined;
+    function attempt<Part>(read: () => Part): Part | undefined {
+        try {
+            return read();
+        } catch (error) {
+            if (!(error instanceof RowProblem)) throw error;
+            problem ??= error;
+            return undefined;
+        }
+    }
+
+    const price = correction.price === undefined ? attempt(() => priceIn(reading)) : correction.price;
+    const tiers = price ? attempt(() => tiersIn(price, reading)) : undefined;
+    const soldBy = correction.unit
+        ? { unit: correction.unit, pack: correction.pack ?? null }
+        : attempt(() => soldByIn(reading));
+    const stock =
+        correction.quantity === undefined
+            ? attempt(() => stockIn(reading))
+            : { quantity: correction.quantity ?? undefined };
+    const unitNotes = allOf(reading.row, 'unit')
+        .filter(({ cell }) => !correction.unit && (isDetailedUnit(cell) || !readUnit(cell)))
+        .map(({ label, cell }): Note => [cleanLine(label), `${cell}`]);
+    const terms = {
         price,
-        priceTiers,
+        priceTiers: price === null ? [] : tiers?.priceTiers,
         plusVat: plusVatOf(reading),
         ...soldBy,
         ...stock,
-        notes: [...unitNotes.map(({ label, cell }): Note => [cleanLine(label), `${cell}`]), ...notes],
+        notes: [...unitNotes, ...(tiers?.notes ?? [])],
     };
+    return { terms, problem };
 }

@@ -64,9 +64,6 @@ function roleByValues(column: Candidate): ColumnRole | null {
             return mostly(column, (value) => !/\d/.test(`${value}`) && readUnit(value)) ? 'unit' : role;
         case 'unit':
             return /^(presentacion|empaque)$/.test(plainWords(label)) && !mostly(column, readUnit) ? 'variant' : role;
-        case 'plusVat':
-            // A column of amounts of tax, beside prices without it.
-            return mostly(column, isAmount) && /^iva$/i.test(label) ? null : role;
         case 'code':
             return /^id\b/i.test(label) && isCounter(column) ? null : role;
         default:

@@ -10,14 +10,15 @@ const PREAMBLE_LINES = 12;
 
 const filled = ({ cells }: Line) => cells.filter((cell) => cell !== null);
 const textOf = (line: Line) => filled(line).join(' ');
-const hasAmounts = (line: Line) => line.cells.some(isAmount);
+const hasAmounts = (line: Line) => line.cells.some((cell) => isAmount(cell) && !meaningOf(cell));
 
-/** A line with no amounts that names two kinds of column, one of which names or prices the goods. */
+/** A line that names two kinds of column, one of which names or prices the goods. It takes more to outweigh an amount. */
 export function isHeader(line: Line): boolean {
-    if (hasAmounts(line)) return false;
     const meanings = line.cells.flatMap((cell) => meaningOf(cell) ?? []);
     const roles = new Set(meanings.map(({ role }) => role));
-    return roles.size >= 2 && [...NAMING, ...PRICING].some((role) => roles.has(role));
+    const [isNaming, isPricing] = [NAMING, PRICING].map((wanted) => wanted.some((role) => roles.has(role)));
+    if (roles.size < 2 || !(isNaming || isPricing)) return false;
+    return (roles.size > 2 && Boolean(isNaming && isPricing)) || !hasAmounts(line);
 }
 
 /** The lower half of a header has nothing under the column of names: "Menudeo" and "Mayoreo", or a row of units. */

@@ -3,64 +3,142 @@ import {
     DESCRIPTION_MAX,
     IMPORT_LIMITS,
     PRICE_BASIS_NAMES,
+    cleanLine,
     readAdvert,
 } from '@mercado-textil/domain';
 import { Failure } from '../../../failure';
 import { mapPaced } from '../../pacing';
-import type { Table } from '../types';
+import type { Line, Table } from '../types';
 import { type Exportable, exportLayout } from './exportLayout';
+import { plainWords } from './labels';
 
+/** The advert reader takes this much at once. */
+const LONGEST_ADVERT = DESCRIPTION_MAX * 2;
 const LONGEST_LINE = 500;
-const HEADING_LINES = 3;
+const MOST_LINES = IMPORT_LIMITS.rows * 3;
 
-const isPriced = (line: string) => /\$ ?\d|\d ?(?:pesos|mxn)\b|\s\d[\d,.]*$/i.test(line);
+const PRICE = /\$ ?\d(?:[\d,.]*\d)?|\d[\d,.]{0,15} ?(?:pesos|mxn)\b/i;
+const PER_UNIT = /^ ?(?:(?:\/|el |la |por |x )\p{L}+|c\/u)/iu;
+/** A line that starts so gives another price of the product above it. */
+const MORE_TERMS =
+    /^(?:$|(?:precio|mayoreo|menudeo|medio mayoreo|desde|a partir|mas de|comprando|antes|ahora|solo)\b|(?:el |la |por )?(?:metro|kilo|rollo|pieza|docena|caja)s?(?: completo| de \d.*)?$)/;
+const NOT_GOODS = /^(?:costo de |pedido |compra )?(?:envios?|fletes?|entregas?|minim[oa]|anticipo)\b/;
+const LEAD_IN = /^(?:[^\p{L}\d#]+|\d{1,3}[.)-]+ |(?:vendo|tengo|tenemos|hay|remato) )+/iu;
+const LEAD_OUT = /(?:[^\p{L}\d%")]| (?:a|en|de|por|solo|precio|menudeo)(?!\p{L})){1,80}$/iu;
 
 /** A price that the reader would have asked about is kept as text, so that its row names the doubt. */
 function withPriceDoubt({ priceQuestion: doubt, ...product }: AdvertProduct): Exportable {
     if (!doubt) return product;
-    const prices = doubt.choices.map(({ price }) => price);
     if (doubt.reason === 'basis') return { ...product, price: `$${doubt.amount} ${PRICE_BASIS_NAMES[doubt.basis].es}` };
-    const [low = 0] = prices.sort((a, b) => a - b);
-    return {
-        ...product,
-        price: doubt.reason === 'ambiguous' ? low.toFixed(3) : prices.map((price) => `$${price}`).join(' o ') + '?',
-    };
+    const prices = doubt.choices.map(({ price }) => price).sort((a, b) => a - b);
+    const choices = `¿${prices.map((price) => `$${price}`).join(' o ')}?`;
+    return { ...product, price: doubt.reason === 'ambiguous' ? prices[0]?.toFixed(3) : choices };
 }
 
-function productsIn(message: string): AdvertProduct[] {
-    const { draft, products, priceQuestion } = readAdvert(message);
-    return products ?? (draft.price !== undefined || priceQuestion ? [{ ...draft, priceQuestion }] : []);
+interface Entry {
+    line: number;
+    text: string;
+    /** The words before its price. A heading or a note has none. */
+    name?: string;
+    /** Later lines that belong to it. */
+    more: string[];
 }
 
-/** The reader takes a message of ordinary length. A longer one is read in parts, each under the heading before it. */
-function partsOf(lines: string[]): string[] {
-    const parts: string[][] = [[]];
-    let heading: string[] = [];
-    let length = 0;
-    lines.forEach((line, index) => {
-        if (length + line.length > DESCRIPTION_MAX && isPriced(lines[index - 1] ?? '')) {
-            parts.push(isPriced(line) ? [...heading] : []);
-            length = 0;
-        }
-        if (!isPriced(line))
-            heading = isPriced(lines[index - 1] ?? '') ? [line] : [...heading, line].slice(-HEADING_LINES);
-        parts.at(-1)?.push(line);
-        length += line.length + 1;
+/** Also counts the priced lines that follow no product, as they do where each product takes several lines. */
+function entriesOf(lines: string[]): { entries: Entry[]; strays: number } {
+    const entries: Entry[] = [];
+    let strays = 0;
+    lines.forEach((text, index) => {
+        if (!text) return;
+        const at = text.search(PRICE);
+        const name = at < 0 ? '' : text.slice(0, at).replace(LEAD_IN, '').replace(LEAD_OUT, '');
+        const above = entries.at(-1);
+        if (at < 0 || NOT_GOODS.test(plainWords(name))) entries.push({ line: index + 1, text, more: [] });
+        else if (!MORE_TERMS.test(plainWords(name))) entries.push({ line: index + 1, text, name, more: [] });
+        else if (above?.name && above.more.length < 5) above.more.push(text);
+        else strays++;
     });
-    return parts.map((part) => part.join('\n'));
+    return { entries, strays };
+}
+
+/** The seller's own name for it is kept, and it is filed later, when its heading is known. */
+function productsOnLine({ text, name, more }: Entry): Exportable[] {
+    if (!name) return [{ title: text }];
+    const { draft, products, priceQuestion } = readAdvert([text, ...more].join('\n'));
+    if (products && more.length === 0)
+        return products.map((one) => ({ ...withPriceDoubt(one), description: undefined }));
+
+    const [amount = ''] = PRICE.exec(text) ?? [];
+    const after = text.slice(text.search(PRICE) + amount.length);
+    const [perUnit = ''] = PER_UNIT.exec(after) ?? [];
+    const remark = after.slice(perUnit.length).replace(/^[^\p{L}\d]+/u, '');
+    // In an advert a lone amount may be something else. On a line of a list it is the price, unless it is "desde".
+    const isLone =
+        priceQuestion?.reason === 'several' && priceQuestion.choices.length === 1 && !/(?:desde|hasta)$/i.test(name);
+    const { category, subcategory, ...read } = withPriceDoubt({
+        ...draft,
+        priceQuestion: isLone ? undefined : priceQuestion,
+    });
+    return [
+        {
+            ...read,
+            // "300 m de mezclilla" starts with its stock.
+            title: draft.quantity && /^\d/.test(name) ? (draft.title ?? name) : name,
+            // The reader gives no terms for goods that it does not know.
+            price:
+                read.price ??
+                (PRICE.test(after) || /^ ?(?:-|a|o) ?\d/.test(after) ? `${amount}${after}` : `${amount}${perUnit}`),
+            // A price in the description would outlive the next change of price.
+            description: /\p{L}{4}/u.test(remark) && !/\$|\biva\b/i.test(remark) ? remark : undefined,
+        },
+    ];
+}
+
+/** "Gabardina negra 60". Whether that last number is a price is left for the seller to say. */
+function tableOfBareNumbers(lines: string[]): Table[] {
+    const rows = lines.flatMap((text, index): Line[] => {
+        const [, name, amount] = /^(.*\p{L}.*) (\d[\d,.]*)$/u.exec(text) ?? [];
+        const cells = name && amount ? [name.replace(LEAD_IN, '').replace(LEAD_OUT, ''), amount] : [text, null];
+        return text ? [{ line: index + 1, cells }] : [];
+    });
+    const columns = [
+        { label: '', role: 'name' as const },
+        { label: '', role: null },
+    ];
+    const numbered = rows.filter(({ cells }) => cells[1] !== null).length;
+    return numbered >= 2 && numbered >= rows.length / 2 ? [{ sheet: '', columns, preamble: [], rows }] : [];
+}
+
+/** Products that take several lines or share one. Where several paragraphs have a price, each is read by itself. */
+async function productsInProse(text: string): Promise<Exportable[]> {
+    const paragraphs = text.split(/\n{2,}/);
+    const isOneEach = paragraphs.filter((paragraph) => PRICE.test(paragraph)).length > 1;
+    const parts = isOneEach || text.length > LONGEST_ADVERT ? paragraphs : [text];
+    if (parts.some((part) => part.length > LONGEST_ADVERT)) return [];
+    const read = await mapPaced(parts, (part) => {
+        const { draft, products, priceQuestion } = readAdvert(part);
+        return products ?? (draft.price !== undefined || priceQuestion ? [{ ...draft, priceQuestion }] : []);
+    });
+    return read.flat().map(withPriceDoubt);
 }
 
 /** A message that names products and prices in words, as a table in our own layout. */
 export async function tableFromMessage(text: string): Promise<Table[]> {
-    const lines = text.split(/\r\n?|\n/, IMPORT_LIMITS.rows * 3).map((line) => line.trim());
-    if (lines.length >= IMPORT_LIMITS.rows * 3 || lines.filter(isPriced).length > IMPORT_LIMITS.rows) {
-        throw new Failure('list_too_long');
-    }
-    const isShort = text.length <= DESCRIPTION_MAX * 2;
-    if (!isShort && lines.some((line) => line.length > LONGEST_LINE)) return [];
-    const parts = isShort ? [text] : partsOf(lines.filter(Boolean));
-    const products = (await mapPaced(parts, productsIn)).flat();
+    const written = text.split(/\r\n?|\n/, MOST_LINES + 1);
+    if (written.length > MOST_LINES) throw new Failure('list_too_long');
+    const lines = written.map((line) => cleanLine(line.slice(0, LONGEST_ADVERT + 1).replace(/[*_]/g, '')));
+    const hasShortLines = lines.every((line) => line.length <= LONGEST_LINE);
+    if (hasShortLines && !lines.some((line) => PRICE.test(line))) return tableOfBareNumbers(lines);
+
+    const { entries, strays } = entriesOf(hasShortLines ? lines : []);
+    const named = entries.filter(({ name }) => name).length;
+    if (named > IMPORT_LIMITS.rows) throw new Failure('list_too_long');
+    const isLineByLine = named >= 2 && strays === 0;
+    const products = isLineByLine
+        ? await mapPaced(entries, (entry) => productsOnLine(entry).map((product) => ({ line: entry.line, product })))
+        : (await productsInProse(lines.join('\n'))).map((product, index) => [{ line: index + 1, product }]);
+
     const { columns, cellsOf } = exportLayout('es');
-    const rows = products.map((product, index) => ({ line: index + 1, cells: cellsOf(withPriceDoubt(product)) }));
+    const rows = products.flat().map(({ line, product }) => ({ line, cells: cellsOf(product) }));
     return rows.length > 0 ? [{ sheet: '', columns, preamble: [], rows }] : [];
 }
