@@ -19,6 +19,7 @@ import {
 } from './passage';
 import { type PricedBy, pricedByAfter, pricedByBefore } from './pricedBy';
 import { isWholeMachine } from './subject';
+import { isPlausible } from './unit';
 
 /**
  * What the words around an amount make of it: `stated` is called the price, and `reduced` a new, lower one. `plain`
@@ -40,7 +41,8 @@ export interface Amount extends Span {
 type Cue = ReturnType<typeof cuesBefore.findAll>[number]['value'];
 
 const isPreposition = oneOf('a en');
-const isFiller = oneOf('a en de es solo tan unicamente al el la por');
+const isFiller = oneOf('a en de es son serian solo tan unicamente al el la por x');
+const isConjunction = oneOf('y o a con sin ya solo');
 const isPlus = oneOf('+ mas');
 const isVariant = oneOf(
     'liso lisa estampado estampada color colores tonos chico mediano grande ancho talla cada c las los',
@@ -85,6 +87,10 @@ function isUnsignedMoney(
     const rest = restAfter(words, figure);
     const isClosed = isEmpty(rest) || cuesAfter.startingAt(words, figure.next) !== undefined;
     if (figure.measure && figure.measure !== MEASURES.several) {
+        // Nobody counts "3.50 pza" or "32.50 metro".
+        const hasCentavos = /\.\d0$/.test(figure.amount) && !words[figure.next]?.text.endsWith('s');
+        if (hasCentavos && (figure.measure.unit === 'piece' || (figure.measure.unit && value > 10 && !before)))
+            return true;
         return value !== 1 && isFullUnit(words[figure.next]) && (cue !== undefined || isPreposition(before));
     }
     if (
@@ -98,6 +104,11 @@ function isUnsignedMoney(
             : isClosed ||
                   (isDear && value >= CHEAPEST_UNSIGNED) ||
                   cuesBefore.startingAt(words, figure.next) !== undefined;
+    // "El metro a 72"
+    const unitAt = isPreposition(before) ? figure.at - 2 : figure.at - 1;
+    const opensWithUnit =
+        isFullUnit(words[unitAt]) && words.slice(leadUpTo(words, figure.at).at, unitAt).every(isFiller);
+    if (opensWithUnit && isClosed && sameClause(words, unitAt, figure.at)) return true;
     const followsName =
         mentionAt[figure.at] !== undefined ||
         mentionAt[figure.at - 1]?.senses.some(({ strength }) => strength === 'brands');
@@ -109,9 +120,23 @@ function isUnsignedMoney(
     if (!isDear || value < CHEAPEST_UNSIGNED || isYear(value)) return false;
     const isWrittenAsMoney = /mil|k|,/.test(figure.amount);
     if (isPreposition(before)) return isClosed || isWrittenAsMoney;
+    if (!before && isWrittenAsMoney && isConjunction(words[figure.next])) return true;
     return (
         isClosed &&
         (isConditionWord(before) || /mil|k/.test(figure.amount) || (!before && (isWrittenAsMoney || value % 50 === 0)))
+    );
+}
+
+/** A bare number much like the price before it: "68 el metro, de 100 en adelante a 63". */
+function isNextTier({ words }: Passage, figure: Figure, previous?: Amount): boolean {
+    const share = Number(readingsOf(figure, PRICE_PLACES)[0]) / Number(previous?.readings[0]);
+    if (!(share > 0.6 && share < 1.4) || figure.measure) return false;
+    const opensClause = !sameClause(words, figure.at - 1, figure.at);
+    if (opensClause) return ['limit', 'wholesale'].includes(cuesBefore.startingAt(words, figure.next)?.value ?? '');
+    return (
+        isPreposition(words[figure.at - 1]) &&
+        words[figure.at - 2]?.type !== 'number' &&
+        isEmpty(restAfter(words, figure))
     );
 }
 
@@ -191,21 +216,13 @@ export function findAmounts(passage: Passage, figures: Figure[], head?: Head): A
         const lead = leadOf(passage, figure, previous?.next ?? 0, cueAt);
         const { per: perAfter, next } = pricedByAfter(passage, figure, head);
         let start = figure.at;
-        while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
+        while (start > lead.at && (isFiller(words[start - 1]) || isFullUnit(words[start - 1])) && !cueAt[start - 1])
+            start--;
         const adjacent = start > lead.at ? cueAt[start - 1]?.value : undefined;
         const readings = readingsOf(figure, PRICE_PLACES);
-        // "68 el metro, de 100 en adelante a 63"
-        const share = Number(readings[0]) / Number(previous?.readings[0]);
-        const isNextTier =
-            share > 0.6 &&
-            share < 1 &&
-            !figure.measure &&
-            isPreposition(words[figure.at - 1]) &&
-            !figureAt[figure.at - 2] &&
-            isEmpty(restAfter(words, figure));
         const isMoney =
             figure.hasCurrency ||
-            isNextTier ||
+            isNextTier(passage, figure, previous) ||
             isUnsignedMoney(passage, figure, adjacent, perAfter, isWholeMachine(head?.subcategory));
         if (!isMoney || readings.length === 0) continue;
 
@@ -224,27 +241,29 @@ export function findAmounts(passage: Passage, figures: Figure[], head?: Head): A
             labelsNext && !(cues.length === 0 && amounts.length === 0 && trailing.value === 'retail')
                 ? undefined
                 : trailing;
-        const per = perAfter ?? pricedByBefore(passage, lead, figureAt, head);
+        const perBefore = pricedByBefore(passage, lead, figureAt, head);
+        // Cloth "por rollo $75" is still priced by the meter.
+        const isByRoll =
+            perBefore?.measure?.isContainer &&
+            !isPlausible(Math.max(...readings), perBefore.measure, head?.subcategory);
+        const per = perAfter ?? (isByRoll ? undefined : perBefore);
         const isOnTop =
             isPlus(words[figure.at - 1]) &&
             !/^[oy]$/.test(words[figure.at - 2]?.text ?? '') &&
             sameClause(words, figure.at - 2, figure.at);
         const unnamed = roleOfUnnamed(passage, lead, perAfter, head);
         const named = roleOf(cues, isOnTop ? 'other' : after?.value, per, head);
-        // "La mesa cuesta $800" has a verb, but not the goods for its subject.
-        const isOtherSubject =
-            named === 'stated' &&
+        // In "la mesa cuesta $800" and "pago en dos partes de $2,000", the verb is about something else.
+        const isMisplaced =
+            (named === 'stated' || named === 'reduced') &&
             unnamed !== 'plain' &&
-            cues.every((cue) => cue === 'costs') &&
-            after?.value !== 'price';
-        const amount = {
-            at: figure.at,
-            next: after?.next ?? next,
-            readings,
-            role: named && !isOtherSubject ? named : unnamed,
-            per,
-            lead,
-        };
+            after?.value !== 'price' &&
+            (cues.every((cue) => cue === 'costs') || (!adjacent && words[figure.at - 1]?.text === 'de'));
+        let role = named && !isMisplaced ? named : unnamed;
+        const isAside = words[leadUpTo(words, figure.at).at]?.gap.includes('(') && !per?.measure;
+        const isUpgrade = role === 'labelled' && words[lead.at]?.text === 'con' && previous;
+        if ((isAside && ['stated', 'plain', 'labelled'].includes(role)) || isUpgrade) role = 'secondary';
+        const amount = { at: figure.at, next: after?.next ?? next, readings, role, per, lead };
         if (previous) settlePair(passage, previous, amount);
         amounts.push(amount);
     }

@@ -73,7 +73,7 @@ export function findCounts(passage: Passage, figures: Figure[], amounts: Amount[
         const lead = leadUpTo(words, figure.at);
         let start = figure.at;
         while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
-        const isLabelled = start > lead.at || words[figure.at]?.gap.includes(':');
+        const isLabelled = start > lead.at || /[:(]/.test(words[start]?.gap ?? '');
         const before = isLabelled ? cueAt[start - 1]?.value : undefined;
 
         const named = sameClause(words, figure.next, figure.at) ? mentionAt[figure.next] : undefined;

@@ -19,7 +19,11 @@ const container = { unit: 'piece', isContainer: true } as const;
 const DECLARED = {
     meter: { unit: 'meter', size: 1, names: 'metro(s), metro(s) lineal(es), m, mt(s), mtr(s), mto(s), ml' },
     kilo: { unit: 'kilo', size: 1, names: 'kilo(s), kilogramo(s), kg(s), kgr(s), kl(s), k' },
-    piece: { unit: 'piece', size: 1, names: 'pieza(s), pz(s), pza(s), psa(s), pcs, unidad(es), ud(s), prenda(s)' },
+    piece: {
+        unit: 'piece',
+        size: 1,
+        names: 'pieza(s), pz(s), pza(s), psa(s), pcs, unidad(es), ud(s), prenda(s), juego(s)',
+    },
     roll: { unit: 'roll', isContainer: true, names: 'rollo(s), rollito(s)' },
     service: { unit: 'service', names: 'servicio, visita, revisión, viaje, molde, patrón, trazo, diseño, curso' },
     dozen: { unit: 'piece', pack: 'dozen', size: 12, names: 'docena(s), doc, dz' },
@@ -41,7 +45,7 @@ const DECLARED = {
         basis: 'other',
         names: `millar(es) de? puntadas, mil|1000 puntadas, metro(s) cuadrado(s), m 2, pie(s), medio kilo|metro, cuarto,
             hora(s), hr(s), minuto(s), día(s), semana(s), mes(es), año(s), talla(s), tinta(s), litro(s), galón, libra(s), lbs,
-            cm(s), centímetro(s), mm, gramo(s), gr(s), g, oz, onzas, pulgada(s), pulg, tramo, tira, cartón, bote, frasco, pliego`,
+            cm(s), centímetro(s), mm, gramo(s), gr(s), g, oz, onzas, pulgada(s), pulg, paquete completo, tramo, tira, cartón, bote, frasco, pliego`,
     },
 } satisfies Record<string, Measure>;
 

@@ -31,6 +31,7 @@ const undecorated = (message: string) =>
         .replace(/[´’]/g, "'")
         .replace(/[”″]/g, '"')
         .replace(/×/g, 'x')
+        .replace(/❌ ?(?=\$)/g, '• antes ')
         .replace(/\$[$ ]+/g, '$')
         .replace(/\$\.(?=\d)/g, () => '$0.')
         // An arrow or a row of dots leads from a label to its amount, and ends no sentence.

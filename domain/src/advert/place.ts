@@ -21,7 +21,7 @@ const LONGEST_NAME = 7;
 const MOST_CHOICES = 4;
 
 const isDoubtful = oneOf(DOUBTFUL_NAMES);
-const isPreposition = oneOf('en de');
+const isPreposition = oneOf('en de a');
 const isDirection = oneOf('en a');
 const isSaint = oneOf('san santa santo santiago ciudad cd');
 const leadsToPlace = oneOf(
@@ -124,7 +124,7 @@ export function readPlace(passage: Passage): Pick<AdvertProduct, 'state' | 'muni
 
     let end = 0;
     for (const name of names) {
-        if (name.at < end) continue;
+        if (name.at < end || (cueAt[name.at]?.next ?? 0) >= name.next) continue;
         const [word, following] = [words[name.at], words[name.next]];
         const isBeside = following && (following.sentence === word?.sentence || following.gap === '. ');
         const suffix = isBeside && (nameAt[name.next]?.state ?? STATE_SUFFIXES[following.text]);
@@ -155,14 +155,13 @@ export function readPlace(passage: Passage): Pick<AdvertProduct, 'state' | 'muni
         const meanings = paired ? [choiceOf(paired)] : meaningsOf(name);
         const isSingleWord = name.next - name.at === 1;
         const isObscure =
-            !name.state &&
-            name.places.every(({ isTown }) => isTown) &&
-            !isCued &&
-            (isSingleWord || before !== undefined || !isSaint(word));
+            !name.state && name.places.every(({ isTown }) => isTown) && !isSaint(word) && !USUAL_STATES[name.key];
         const isClear =
             meanings.length === 1 &&
             (paired || (!isObscure && (!isSingleWord || !isDoubtful(word) || (name.state && isCued))));
-        if (isClear && (isPlaced || (paired && !paired.isTown))) found[isCued ? 'cued' : 'plain'].push(...meanings);
+        if (isClear && (isPlaced || (paired && !(paired.isTown && isSingleWord))))
+            found[isCued ? 'cued' : 'plain'].push(...meanings);
+        else if (isObscure) continue;
         else if (isPlaced ? isCued || name.state || meanings.length > 1 : before?.text === 'en' && isClear)
             found.unsure.push(...meanings);
     }

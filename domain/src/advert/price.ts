@@ -45,15 +45,17 @@ const isCalledPrice = ({ role }: Amount) => role === 'stated' || role === 'reduc
 
 /** The amounts that may be the price of the goods, without those that a surer one rules out. */
 function candidatesOf(amounts: Amount[], { passage, goods }: Context): Amount[] {
-    const all = preferring(
-        amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS),
-        ({ role }) => role !== 'unsure',
-    );
+    const possible = amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS);
     const surest =
-        all.find(isCalledPrice) ??
-        all.find((amount) => amount.role === 'plain' && isLinked(amount)) ??
-        all.find(({ role }) => role === 'plain');
-    if (!surest) return all;
+        possible.find(isCalledPrice) ??
+        possible.find((amount) => amount.role === 'plain' && isLinked(amount)) ??
+        possible.find(({ role }) => role === 'plain');
+    if (!surest)
+        return possible.filter(
+            (amount) =>
+                amount.role !== 'unsure' || possible.every((other) => other.role === 'unsure' || isNear(amount, other)),
+        );
+    const all = possible.filter(({ role }) => role !== 'unsure');
     const isConditional = ({ lead }: Amount) =>
         passage.words.slice(lead.at, lead.next).some(({ text }) => text === 'si');
     const reduced = all.filter((amount) => amount.role === 'reduced' && !isConditional(amount)).pop();
@@ -71,17 +73,18 @@ function candidatesOf(amounts: Amount[], { passage, goods }: Context): Amount[] 
         }
         if (role === 'secondary') return false;
         if (amount === surest || (role !== 'plain' && role !== 'labelled' && role !== 'limit')) return true;
-        // A far larger amount may be the real price, where the surest is only an extra's.
-        const dwarfs =
-            valueOf(amount) > valueOf(surest) &&
-            !isNear(amount, surest) &&
+        // A larger amount may be the real price, where the surest is only an extra's.
+        const isLarger = valueOf(amount) > valueOf(surest);
+        if (isLarger && (isWholeMachine(goods) || (!surest.per && !isCalledPrice(surest) && !isNear(amount, surest))))
+            return true;
+        if (role !== 'labelled') return per !== undefined || isNear(amount, surest);
+        // "Ojal $0.60, botón $0.50"
+        const isLabelledToo =
+            surest.role === 'plain' &&
             !surest.per &&
-            (!isCalledPrice(surest) || isWholeMachine(goods));
-        const isPeer = surest.role === 'plain' && !surest.per && !isEmpty(surest.lead) && !isWholeMachine(goods);
-        return (
-            dwarfs ||
-            (role === 'labelled' ? isPeer && isNear(amount, surest) : per !== undefined || isNear(amount, surest))
-        );
+            passage.words[surest.lead.at]?.type === 'word' &&
+            !isWholeMachine(goods);
+        return isLabelledToo && isNear(amount, surest);
     });
 }
 
@@ -123,15 +126,21 @@ export function readPrice(amounts: Amount[], context: Context): PriceReading {
     const candidates = candidatesOf(amounts, context);
     // A price by the meter or the piece comes before one for a roll, a box or the lot.
     const isSingle = ({ per }: Amount) => per?.measure?.size === 1;
-    const sellable = preferring(candidates, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);
+    const sellable = preferring(
+        preferring(candidates, ({ role }) => role !== 'limit'),
+        ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot,
+    );
     const anchor =
         sellable.find(isSingle) ??
+        (sellable[0]?.per ? sellable.find(({ per }) => per?.measure?.size) : undefined) ??
         sellable.find((amount) => amount.per && amount.role !== 'wholesale' && isNear(amount, sellable[0] ?? amount)) ??
         sellable[0];
     if (!anchor) return {};
 
     const rivals = candidates.filter((amount) => {
         const measure = amount.per?.measure;
+        // A workshop's several rates are for several jobs.
+        if (goods?.category === 'services' && measure !== MEASURES.other) return true;
         if (!measure) return !anchor.per?.measure || isNear(amount, anchor);
         if (measure === anchor.per?.measure) return true;
 
@@ -159,7 +168,7 @@ export function readPrice(amounts: Amount[], context: Context): PriceReading {
         (byThreshold && isPlausible(price, byThreshold, goods)
             ? byThreshold
             : impliedMeasure(passage, { ...base, per: anchor.per }, counts, goods));
-    if (said && !isLinked(anchor) && said.isContainer && !isPlausible(price, said, goods)) measure = undefined;
+
     // With nothing counted, "todo por $45,000" can only be the lot.
     if (
         measure === MEASURES.several &&
@@ -179,8 +188,18 @@ export function readPrice(amounts: Amount[], context: Context): PriceReading {
         return [...new Map(all.map((choice) => [JSON.stringify(choice), choice])).values()].slice(0, MOST_CHOICES);
     };
 
-    const isSettled = cheaper.every(isVolumePrice) && isEvident(base, context, terms.has('undisclosed'));
-    if (!isSettled) return { ...reading, priceQuestion: { reason: 'several', choices: choicesOf(rivals) } };
+    const isSettled =
+        cheaper.every(isVolumePrice) &&
+        (base.role !== 'labelled' || cheaper.length === 0) &&
+        isEvident(base, context, terms.has('undisclosed'));
+    const isOneMeasure =
+        rivals.every(({ per }) => !per?.measure || per.measure === measure) && goods?.category !== 'services';
+    if (!isSettled)
+        return {
+            ...reading,
+            measure: isOneMeasure || rivals.length === 1 ? measure : undefined,
+            priceQuestion: { reason: 'several', choices: choicesOf(rivals) },
+        };
     if (base.readings.length > 1)
         return { ...reading, priceQuestion: { reason: 'ambiguous', choices: choicesOf([base]) } };
     if (measure?.basis)

@@ -54,7 +54,12 @@ export function readPriceList(passage: Passage, head: Head, kind: Kind): AdvertP
         })
         .slice(0, MOST_PRODUCTS);
     const last = priced[priced.length - 1];
-    if (starts.length < 2 || !last) return undefined;
+    // Under a heading that names a service, the prices are those of its steps.
+    const isBreakdown =
+        head.subcategory.category === 'services' &&
+        !head.isGeneral &&
+        words[head.mention.at]?.line !== words[priced[0]?.at ?? 0]?.line;
+    if (starts.length < 2 || !last || isBreakdown) return undefined;
 
     const end = restAfter(words, last).next;
     const entries = starts.map((at, index) => {

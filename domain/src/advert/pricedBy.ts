@@ -90,6 +90,9 @@ export function pricedByBefore(
     const phrases = measureNames
         .findAll(words.slice(lead.at, lead.next))
         .map((found) => ({ ...found, at: found.at + lead.at, next: found.next + lead.at }));
+    // "2 x $480"
+    if (lead.next - lead.at === 2 && isBy(words[lead.next - 1]) && figureAt[lead.at])
+        return { measure: MEASURES.several, isLinked: true };
     for (let at = lead.at; at < lead.next - 1; at++) {
         const connector = connectors.startingAt(words, at)?.value;
         if (connector === 'each') return { isLinked: true };

@@ -5,6 +5,9 @@ import { type Count, isStock } from './counts';
 import { MEASURES, type Measure, unitFields } from './measures';
 import type { AdvertProduct } from './types';
 
+/** In words. */
+const NEAR = 4;
+
 /** A count in another measure, when that is exact: 2 toneladas are 2,000 kilos, and 3,000 piezas are 3 millares. */
 export function countIn({ value, measure }: Pick<Count, 'value' | 'measure'>, target: Measure): number | undefined {
     if (!target.unit) return undefined;
@@ -55,9 +58,15 @@ export function readStock(
         ? direct
         : [...direct.filter(isStock), ...inTarget(multiplied(counts.slice(0, 12), target))];
     const remaining = measured.filter(({ role }) => role === 'remaining');
-    // A number with no measure and no cue is a rival only beside a count: "300 m en azul y 200 en negro".
+    const isCued = measured.some(({ role }) => role === 'stock');
+    // Once a count is called the stock, another rivals it only from nearby: "tengo 300 m en azul y 200 en negro".
     const candidates = (remaining.length > 0 ? remaining : measured).filter(
-        (count, index, all) => count.measure || isStock(count) || count.at - (all[index - 1]?.next ?? -9) <= 4,
+        (count, index, all) =>
+            count.role === 'stock' ||
+            count.role === 'remaining' ||
+            count.at - (all[index - 1]?.next ?? -Infinity) <= NEAR ||
+            (count.measure && !isCued && count.value > 1) ||
+            count.isByName,
     );
 
     const values = candidates.map(({ value }) => value);
@@ -66,8 +75,10 @@ export function readStock(
     const isRepeated =
         values.every((value) => value === first.value) &&
         (values.length === 1 || candidates.some(({ role }) => role !== first.role));
-    if (isRepeated && candidates.some(isStock)) return { quantity: first.value };
     const sum = values.reduce((total, value) => total.plus(value), Big(0)).toNumber();
+    // "Hay 500 m: 300 en azul y 200 en negro"
+    const isBrokenDown = values.length > 2 && sum === first.value * 2;
+    if ((isRepeated || isBrokenDown) && candidates.some(isStock)) return { quantity: first.value };
     const choices = [...new Set([sum, ...values])].slice(0, 4).filter((value) => !amountProblem(value, 3));
     return { stockQuestion: { choices: choices.map((quantity) => ({ quantity, ...fields })) } };
 }

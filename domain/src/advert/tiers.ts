@@ -5,9 +5,12 @@ import type { Measure } from './measures';
 import type { Passage } from './passage';
 import { countIn } from './stock';
 
+/** In words. */
+const NEAR = 3;
+
 /**
- * The count from which each amount applies. A count belongs to an amount of its own line, or of the next when it
- * stands alone. Where a line has several amounts, its first count shows whether counts come before or after them.
+ * The count from which each amount applies. A count belongs to the nearest amount of its own line, or else to
+ * the one that opens the next line, or else to the wholesale price.
  */
 export function findThresholds({ words }: Passage, amounts: Amount[], counts: Count[]): Map<Amount, Count> {
     const thresholds = new Map<Amount, Count>();
@@ -18,28 +21,19 @@ export function findThresholds({ words }: Passage, amounts: Amount[], counts: Co
         if (count.role === 'content' || count.role === 'stock' || count.role === 'remaining') continue;
         const following = amounts.find(({ at }) => at > count.at);
         const preceding = amounts.filter(({ at }) => at < count.at).pop();
-        const isCued = count.role === 'threshold';
         // In "$89 el metro desde 50 m $75" the first amount is the base price, which needs no count.
         const sides =
             preceding === amounts[0] && preceding?.role !== 'wholesale'
                 ? [following, preceding]
                 : [preceding, following];
+        const sharing = (level: 'clause' | 'sentence' | 'line') => sides.find((amount) => shares(level, count, amount));
+        const nextLine =
+            following && following.at - count.next <= NEAR && !thresholds.has(following) ? following : undefined;
+        const wholesale = amounts.find((amount) => amount.role === 'wholesale' && !thresholds.has(amount));
         const owner =
-            sides.find((amount) => shares('clause', count, amount) && (isCued || amount === following)) ??
-            (isCued
-                ? (sides.find((amount) => shares('sentence', count, amount)) ??
-                  sides.find((amount) => shares('line', count, amount)))
-                : undefined) ??
-            (isCued
-                ? [following, preceding].find(
-                      (amount) =>
-                          amount &&
-                          !thresholds.has(amount) &&
-                          (amount === following
-                              ? amount.at - count.next <= 3
-                              : amount.role === 'wholesale' && count.at - amount.next <= 6),
-                  )
-                : undefined);
+            count.role === 'threshold'
+                ? (sharing('clause') ?? sharing('sentence') ?? sharing('line') ?? nextLine ?? wholesale)
+                : shares('clause', count, following) && following;
         if (owner) thresholds.set(owner, count);
     }
     return thresholds;

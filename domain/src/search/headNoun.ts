@@ -47,6 +47,10 @@ const isName = (mention: Mention) => has(mention, 'nouns', 'broad', 'general');
 const isMachine = ({ subcategory }: Sense) => subcategory.category === 'machinery' && !isMachinePart(subcategory);
 const isAccessory = ({ subcategory }: Sense) => isMachinePart(subcategory) || subcategory.slug === 'equipo-taller';
 
+/** "5 hilos" and "DDL" tell a machine by themselves, but "portátil" and "40 x 60" do not. */
+const isModelLike = (words: Word[]) =>
+    !words.some(({ text }) => text === 'x') && words.some(({ text }) => !/[aeiou]/.test(text));
+
 /** Files a head that is not a sure noun, by weighing every mention of the categories that it may belong to. */
 function weigh(head: Mention, mentions: readonly Mention[], context?: Subcategory): Head | undefined {
     const named = head.senses.filter(({ strength }) => !isName(head) || /nouns|broad|general/.test(strength));
@@ -133,27 +137,23 @@ export function findHead(
         const sure = name.senses.find(({ strength }) => strength === 'nouns');
         if (sure) return { mention: name, subcategory: sure.subcategory, isGeneral: false };
         const head = weigh(name, mentions, context);
-        // "Mercería Lupita. Tul de 3 m" only greets with its first name.
-        const later = free.find((mention) => mention.clause > name.clause && has(mention, 'nouns'));
+        // "Mercería Lupita. Tul" and "saldo de listón" name their goods later, and in another category.
+        const later = free.find((mention) => mention.at > name.at && has(mention, 'nouns'));
+        const isVague = head?.isGeneral && !name.senses.some(isMachine) && head.subcategory.category !== 'services';
+        const isLeftover = name.senses[0]?.subcategory.slug === 'saldos';
         const givesWay =
-            later &&
-            head &&
-            isCatchAll(head.subcategory.slug) &&
-            (head.subcategory.category === 'trims' || name.senses[0]?.subcategory.slug === 'saldos');
-        return givesWay
-            ? findHead(
-                  words,
-                  mentions.filter(({ at }) => at >= later.at),
-                  context,
-              )
-            : head;
+            later && (isLeftover || (isVague && later.clause > name.clause && isCatchAll(head.subcategory.slug)));
+        return givesWay ? findHead(words, mentions.slice(mentions.indexOf(later)), context) : head;
     }
 
     const [first] = mentions;
     if (!first) return undefined;
     const supply = unknownSupply(words, first);
     if (supply || (context && isMachinePart(context))) return supply;
-    const clue = mentions.find(isName) ?? mentions.find((mention) => has(mention, 'brands')) ?? model;
+    const clue =
+        mentions.find(isName) ??
+        mentions.find((mention) => has(mention, 'brands')) ??
+        (model && isModelLike(words.slice(model.at, model.next)) ? model : undefined);
     if (!clue) return undefined;
     return isName(clue)
         ? findHead(

@@ -39,6 +39,9 @@ const LABELS = new Set(
 /** The period after one of these ends a sentence only before a capital or a number. */
 const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pzas pzs gsa doc paq mill aprox'));
 
+/** Words that only sound like a trade word: varias is not varillas, and chiffon is a sheer where chifón is a knit. */
+const DISTINCT = new Set(wordsIn('chiffon varia varias tina piquete top vicio pañal com mono'));
+
 const misspelled = lazy(() => new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), foldText(right)])));
 const remembered = new Map<string, WordKeys>();
 
@@ -47,8 +50,8 @@ function workOutKeys(written: string): WordKeys {
     const number = text === 'una' ? undefined : numberKey(text);
     if (number) return { type: 'number', text, sound: number, stem: number };
     if (!/^\p{L}/u.test(text)) return { type: 'sign', text, sound: text, stem: text };
-    // Words without a vowel are codes, where DB is not DV. In Mexico chiffon is a sheer and chifón a knit.
-    if (!/[aeiouy]/.test(text) || text === 'chiffon') return { type: 'word', text, sound: text, stem: text };
+    // Words without a vowel are codes, where DB is not DV.
+    if (!/[aeiouy]/.test(text) || DISTINCT.has(text)) return { type: 'word', text, sound: text, stem: text };
     const stem = soundKey(text);
     const meant = misspelled().get(stem);
     return { type: 'word', text, sound: soundOf(text), stem: meant ? soundKey(meant) : stem };

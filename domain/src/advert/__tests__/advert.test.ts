@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import hardAdverts from '../../../../tests/fixtures/adverts.json';
+import longAdverts from '../../../../tests/fixtures/long-adverts.json';
 import shortAdverts from '../../../../tests/fixtures/short-adverts.json';
 import cases from '../../../../tests/fixtures/typed-inputs.json';
 import { listingFields, newListing } from '../../api';
@@ -9,7 +10,7 @@ test.each([...cases.messages, ...shortAdverts.messages])('reads $text', ({ text,
     expect({ price: null, ...draftFromMessage(text) }).toMatchObject(want);
 });
 
-test.each(hardAdverts)('is right or asks about $text', ({ text, want, ifRead = {} }) => {
+test.each([...hardAdverts, ...longAdverts.messages])('is right or asks about $text', ({ text, want, ifRead = {} }) => {
     const draft = draftFromMessage(text);
     const { subcategory, ...fields } = want;
     expect({ ...draft, ...draft.attributes }).toMatchObject(fields);

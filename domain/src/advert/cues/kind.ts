@@ -10,7 +10,7 @@ export const kindCues = namedPhrases({
         dónde puedo|se? consigo|conseguir|consigue|compro|comprar|venden|encuentro|encontrar, recomiendan, recomienden,
         algún proveedor|taller|mecánico|contacto, tendrá(n), de casualidad, conocen|saben de? algún|alguna|un|una,
         me hace(n) falta, me cotizan, me pueden cotizar`,
-    offer: `vendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
+    offer: `vendo, vendiendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
         liquido, liquidamos, liquidación, traspaso, rento, buscas, necesitas, ocupas, llegó, llegaron, oferta, promoción,
         ${SEEK}|urge|quiero vender|venderla|venderlo|sacar|desocupar|liquidar, me|nos urge vender|venderla|venderlo|sacar|desocupar`,
     /** An offer, unless a request follows: "fabricamos uniformes y buscamos gabardina". */
@@ -21,7 +21,7 @@ export const kindCues = namedPhrases({
     ownWorkshop: `mi|nuestro taller, tengo|tenemos|somos|con un? taller, somos maquiladora|maquileros, soy costurera|maquilero,
         tengo|tenemos|con 0 máquinas, taller con`,
     /** A brand that offers work seeks a service. */
-    offersWork: `doy|damos trabajo|maquila, se da trabajo|maquila,
+    offersWork: `doy|damos trabajo|maquila, se da trabajo|maquila, pago|pagamos|paga a? $, atención maquileros|talleres|costureras,
         ofrezco|ofrecemos|tengo|tenemos|hay trabajo|corte(s)|maquila para|a taller(es)|maquileros|costureras`,
     neither: `${SEEK} el|la|más? espacio|dinero|lana|efectivo, no la|lo|las|los|se? ${SEEK}, la|lo|las|los|que|usted|si|quien ${SEEK},
         si|a alguien, si|a alguien le? ${SEEK}|interesa, alguien le? interesa|quiere|interesad@, alguien que le|quiera|ocupe|necesite|busque,

@@ -5,11 +5,11 @@ const SHIPPING = 'envío(s)|flete(s)|paquetería|entrega(s)|instalación';
 /** Words before an amount that say what it is. The nearest one decides. */
 export const cuesBefore = namedPhrases({
     /** The price, even with no "$". */
-    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, cobro, cobramos, contado, efectivo, a|por|en tan? solo,
+    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, dame, cobro, cobramos, contado, efectivo, a|por|en tan? solo,
         precio de? contado|venta`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, bajó, bajé, liquidación, remate, nuevo|último precio,
-        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, dejo, dejamos, doy, damos, remato, rematamos`,
+        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, dejo, dejamos, doy, damos, dando, dejando, remato, rematando, rematamos`,
     /** The price, given a "$" or an "a" or "en". */
     selling: `vendo, vendemos, vende, liquido, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
@@ -23,7 +23,7 @@ export const cuesBefore = namedPhrases({
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
-        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, compramos, compró, pagué, pagamos por, pagando, actualmente pago|pagamos, pedía, tenía, daba, vendía,
+        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
         nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
         Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
         invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
@@ -48,7 +48,7 @@ export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
         o mejor oferta, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
     retail: 'de|al|a|en|por? menudeo, al? público',
-    wholesale: 'de|al|a|en|por? mayoreo',
+    wholesale: 'de|al|a|en|por? mayoreo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,

@@ -3,8 +3,8 @@ import { STATE_CODES, type StateCode, stateAliases, stateName } from '../../stat
 
 /** Words that say what the places after them are. A cue holds until the next one, or the end of the sentence. */
 export const placeCues = namedPhrases({
-    here: `estoy, estamos, está(n) en, ubicad@, ubicación, ubicamos, ubico, localizad@, 📍, soy|somos de, encuentra(n), encuentro, encontramos,
-        recoger, recoge(n)|recoges, recogerl@, verl@, probarl@, visítanos, dirección, vivo en, radico, sede, venir|vengan|pasar por,
+    here: `estoy|estamos|ando|vivo|vivimos en|por|x, está(n) en, ubicad@, ubicación, ubicamos, ubico, localizad@, 📍, soy|somos de, encuentra(n), encuentro, encontramos,
+        recoger, recoge(n)|recoges, recogerl@, verl@, probarl@, visítanos, dirección, radico, sede, sucursal, sale de, calar, calarl@, puede(n) ver, venir|vengan|vienen|pasar|pasan|pasas por,
         bodega|local|tienda|planta|fábrica en, mi|nuestr@ taller|domicilio|casa|bodega|local|tienda`,
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
@@ -14,12 +14,12 @@ export const placeCues = namedPhrases({
         flete(s), paquetería, cobertura, ruta(s), salidas, viajo, voy, vamos, punto(s) medio(s), nos vemos, traíd@, traje, trajimos, viene(n),
         hech@, fabricad@, importad@, tejid@ en, comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza,
         preferencia, preferible, igual que, como, trabajó, estuvo, estaba, no, a domicilio,
-        enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
-        lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s) estamos|estoy, traíd@|importad@|viene(n) desde`,
+        paso|pasamos|puedo a? recoger|pasar, puedo ir, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
+        lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s) estamos|estoy en?, traíd@|importad@|viene(n) desde`,
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq, col, colonia, barrio, fracc,
         metro, metrobús, estación, plaza, mercado, parque, sr, sra, srita, señor, señora, señorita, don, doña, lic, ing, con, por, atte,
-        atentamente, familia, hermanos, textiles, telas, marca, tipo, estilo, color, modelo, calle de, portal, cerca de, min|minutos|hora(s) de, rumbo|junto a, lado de`,
+        atentamente, familia, hermanos, textiles, telas, marca, tipo, estilo, color, modelo, calle de, portal, cerca de, min|minutos|hora(s) de, rumbo|junto a, lado|parte de`,
     /** These end the reach of the cue before. */
     none: 'a tod@ méxico, a tod@ el|la país|república, a nivel nacional, nacional(es), entrega inmediata, contra entrega, recién hech@',
 });
@@ -74,6 +74,10 @@ export const USUAL_STATES: Record<string, StateCode> = {
     cuautitlan: 'MEX',
     metepec: 'MEX',
     tula: 'HID',
+    cancun: 'ROO',
+    villahermosa: 'TAB',
+    'ciudad juarez': 'CHH',
+    tulancingo: 'HID',
     cuautepec: 'HID',
     ocotlan: 'JAL',
     mazatlan: 'SIN',

@@ -9,9 +9,10 @@ export const SERVICES: Section = {
         nouns: 'paquete completo, full package, full pack, marca propia|privada, fabricación de ropa',
     },
     confeccion: {
-        general: `maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquilo, maquile, maquilen, confección,
-            confeccionar, confeccionamos, confecciono, confeccione, taller, taller de costura, costurera, overlista,
-            cosemos, ensamble, destajo, servicio|trabajo de costura, corte y confección, ropa`,
+        general: `maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquilo, maquile, maquilen,
+            confección, confeccionar, confeccionamos, confecciono, confeccione, taller, taller de costura,
+            costurera, overlista, cosemos, ensamble, destajo, servicio|trabajo de costura, corte y confección,
+            ropa, fabricación`,
     },
     'maquila-mezclilla': { broad: 'pantalón, jeans, bermuda, short', leanings: 'mezclilla' },
     'maquila-punto': {
@@ -31,7 +32,10 @@ export const SERVICES: Section = {
         nouns: `sastre, sastrería, modista, compostura, arreglos, bastilla, dobladillo, ruedo, basta de ${GARMENT},
             zurcido, remiendo, entallar, entallado, entubar, entubado, acortar, achicar, estrechar, ensanchar,
             reparación|ajuste|ajustar|arreglar|reparar de ${GARMENT}|${GARMENT_PART},
-            cambio|cambiar|poner|colocación|subir de ${GARMENT_PART}, traje|vestido a la medida`,
+            cambio|cambiar|poner|colocación|subir de ${GARMENT_PART}, traje|vestido a la medida,
+            confección a la? medida, prenda|camisa|pantalón a la? medida, alteraciones, dobladillar, alargar,
+            agrandar, estrechado, recoger bajo, bajo de ${GARMENT}, transformación de ${GARMENT},
+            forrar ${GARMENT}, parchado`,
         broad: 'traje, saco, chamarra, chaleco, abrigo, blazer',
     },
     'blancos-accesorios': {
@@ -48,7 +52,8 @@ export const SERVICES: Section = {
         leanings: 'corte, cortamos',
     },
     patronaje: {
-        nouns: 'patronaje, patronista, graduación, graduar, escalado, ploteo, digitalización de patrones|moldes, moldería',
+        nouns: `patronaje, patronista, graduación, graduar, escalado, ploteo, digitalización de patrones|moldes,
+            moldería, trazo de patrones|moldes, impresión de trazos|moldes|patrones, tizado`,
         broad: 'patrones, moldes, trazo',
         brands: 'Audaces, Optitex, AccuMark',
     },
@@ -66,7 +71,8 @@ export const SERVICES: Section = {
         hints: 'screen',
     },
     'sublimacion-dtf': {
-        nouns: `sublimación, sublimamos, sublimo, sublima, sublime, DTF, DTG, impresión textil|digital, corte de vinil`,
+        nouns: `sublimación, sublimamos, sublimo, sublima, sublime, DTF, DTG, impresión textil|digital,
+            corte de vinil, estampado digital|textil en vinil, impresión de playeras|telas`,
         broad: 'sublimado, sublimar, impresión',
         hints: 'vinil, vinil textil',
     },
