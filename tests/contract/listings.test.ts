@@ -102,6 +102,18 @@ describe('editing', () => {
         expect(Object.keys(body.error.fields).sort()).toEqual(['quantity', 'subcategory']);
     });
 
+    it('refuses a price that was typed over a newer one', async () => {
+        const seller = await server.member();
+        const { id } = await seller.publish({ price: 80.1 });
+        const edit = (changes) => seller.patch(`/listings/${id}`, changes);
+        await edit({ price: 95, expectedPrice: 80.1 }).expect(200);
+
+        const { error } = (await edit({ price: 70, expectedPrice: 80.1 }).expect(409)).body;
+        expect(error).toMatchObject({ code: 'stale_price', fields: { price: expect.stringContaining('$95') } });
+        await edit({ price: 70, expectedPrice: null }).expect(409);
+        expect((await edit({ price: 95, expectedPrice: 80.1 }).expect(200)).body.price).toBe(95);
+    });
+
     it('keeps sales accounted for when the stock is edited', async () => {
         const seller = await server.member();
         const { id } = await seller.publish({ quantity: 3.3 });

@@ -184,6 +184,8 @@ export const listingChanges = listingFields
         status: z.enum(STATUSES),
         /** The stock that the editor saw. If a sale came since, the edit is refused. */
         expectedQuantity: quantity,
+        /** The price that the editor saw. If it has changed since, a different new price is refused. */
+        expectedPrice: price,
     })
     .partial();
 export type ListingChanges = z.input<typeof listingChanges>;

@@ -141,6 +141,11 @@ export const listingFailures = {
         es: 'La existencia cambió mientras editabas: ahora es {quantity}. Revísala y guarda de nuevo.',
         en: 'The stock changed while you were editing: it is now {quantity}. Check it and save again.',
     },
+    stale_price: {
+        status: 409,
+        es: 'El precio cambió mientras editabas: ahora es {price}. Revísalo y guarda de nuevo.',
+        en: 'The price changed while you were editing: it is now {price}. Check it and save again.',
+    },
     sku_taken: {
         status: 409,
         es: 'Ya tienes otro anuncio con esa clave. Edita ese, o usa otra clave.',

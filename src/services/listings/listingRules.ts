@@ -7,8 +7,10 @@ import {
     checkRelatedFields,
     foldText,
     formatNumber,
+    formatPrice,
     isEditable,
     ownerMayMove,
+    soldBy,
 } from '@mercado-textil/domain';
 import Big from 'big.js';
 import { z } from 'zod';
@@ -55,6 +57,14 @@ function stockAfter(current: ListingRow, changes: Changes) {
     return { quantityLeft: quantity, quantityInitial: quantity === null ? null : sold.plus(quantity).toNumber() };
 }
 
+function refuseStalePrice(current: ListingRow, { price, expectedPrice }: Changes, language: Language): void {
+    if (expectedPrice === undefined || current.price === expectedPrice || current.price === price) return;
+    throw new Failure('stale_price', {
+        field: 'price',
+        values: { price: formatPrice(current.price, soldBy(current), language) },
+    });
+}
+
 function statusAfter(current: ListingStatus, wanted: ListingStatus | undefined): ListingStatus {
     if (wanted && wanted !== current && !ownerMayMove(current, wanted)) throw new Failure('status_move_refused');
     return wanted ?? current;
@@ -80,7 +90,7 @@ const withoutGaps = <Fields extends object>(fields: Fields) =>
 /** The row as the changes would leave it, but for its timestamps. */
 export function editedRow(poster: MemberPhones, current: ListingRow, given: Changes, language: Language): ListingRow {
     const changes = withoutGaps(given);
-    const { status: wanted, expectedQuantity, ...edits } = withPublicTexts(poster, changes);
+    const { status: wanted, expectedQuantity, expectedPrice, ...edits } = withPublicTexts(poster, changes);
     // What the edit leaves without meaning goes with it. Volume prices that no longer fit are refused instead.
     if (edits.category === 'services') edits.condition ??= 'na';
     if (edits.unit && edits.unit !== 'piece') edits.pack ??= null;
@@ -88,6 +98,7 @@ export function editedRow(poster: MemberPhones, current: ListingRow, given: Chan
     const { quantity, ...columns } = edits;
 
     if (current.status === 'removed' && !wanted) throw new Failure('listing_not_found');
+    refuseStalePrice(current, changes, language);
     let status = statusAfter(current.status, wanted);
     const edited = { ...current, ...columns, ...stockAfter(current, changes) };
 
