@@ -30,9 +30,7 @@
                 z-index: -1;
                 box-sizing: border-box;
                 width: 100%;
-                max-width: 640px;
                 height: 128px;
-                margin: 0 auto;
                 padding: 24px 16px;
                 border-bottom: 2px solid #c9a227;
                 border-radius: 0 0 24px 24px;
@@ -52,6 +50,11 @@
                     visibility: inherit;
                     content-visibility: hidden;
                 }
+            }
+            /* Inside the control, where a card's edge cannot clip it. 'auto' adds a light line, which shows on any fill. */
+            :focus-visible {
+                outline: 3px auto #1d5fb8;
+                outline-offset: -2px;
             }
             /* Fields show focus on their own border. */
             input:focus,
@@ -83,7 +86,16 @@
                     display: none;
                 }
             }
+            /* A wide window has side navigation, and no header of that shape. */
+            @media (min-width: 768px) {
+                body::before {
+                    display: none;
+                }
+            }
             @media (prefers-color-scheme: dark) {
+                :focus-visible {
+                    outline-color: #74aef7;
+                }
                 body {
                     background: #0a0a0b;
                 }

@@ -15,6 +15,7 @@ import { useStartup } from './hooks/useStartup';
 import { useLanguage } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { RootNavigator } from './navigation/RootNavigator';
+import { SideNavigation } from './navigation/SideNavigation';
 import { queryClient } from './services/queryClient';
 import { reloadUser } from './services/session';
 import { useUser } from './stores/session';
@@ -54,7 +55,7 @@ const Started = () => (
             <QueriesAfterFirstFrame>
                 <Upkeep />
                 <SheetProvider>
-                    <AppFrame>
+                    <AppFrame side={<SideNavigation />}>
                         <RootNavigator />
                         <Interest />
                     </AppFrame>

@@ -79,7 +79,8 @@ test('the sale sheet follows the stock, when it opens and after a refusal', asyn
 
 test('a listing’s totals reload with its sales', async ({ server, open }) => {
     const { page, selling, sellElsewhere } = await sellerWith({ server, open });
-    await selling.act(DENIM, 'Ver estadísticas');
+    await selling.act(DENIM, 'Más opciones');
+    await selling.press('Ver estadísticas');
     await expect(page.getByRole('group', { name: 'Valor vendido: $0' })).toBeVisible();
     await page.route('**/sales?*', (route) => route.abort());
     await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));

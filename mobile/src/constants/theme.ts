@@ -94,7 +94,17 @@ export type Tone = keyof typeof TONES;
 
 export const space = { xxs: 2, xs: 4, sm: 8, smd: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
-export const size = { touch: 48, control: 52, thumbnail: 104, dialog: 400, page: 640 } as const;
+export const size = {
+    touch: 48,
+    control: 52,
+    thumbnail: 104,
+    dialog: 400,
+    sheet: 520,
+    page: 640,
+    widePage: 1280,
+} as const;
+/** The narrowest window of each layout, and the width of the side navigation in it. */
+export const LAYOUTS = { tablet: { from: 768, side: 96 }, desktop: { from: 1120, side: 224 } } as const;
 export const iconSize = { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 export const border = { hairline: 1, strong: 2 } as const;
 export const shadow = { card: '0 2px 8px #0000000D', raised: '0 8px 24px #00000033' } as const;

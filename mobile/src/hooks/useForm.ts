@@ -75,6 +75,13 @@ export function useCheckedForm<Values extends object, Valid>(
         }
     }
 
+    /** Forgets what was typed. */
+    function reset() {
+        setTouched({});
+        setErrors({});
+        setProblem(undefined);
+    }
+
     /** The props of a `TextField`. */
     const field = (name: TextKeys<Values>) => ({
         value: values[name] as string,
@@ -82,5 +89,5 @@ export function useCheckedForm<Values extends object, Valid>(
         error: errors[name],
     });
 
-    return { values, touched, errors, problem, busy, set, field, submit };
+    return { values, touched, errors, problem, busy, set, field, submit, reset };
 }

@@ -1,32 +1,25 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import { BrandGradient, Icon, type IconName, Pressable, Text } from '../components/kit';
+import { BrandGradient, Icon, Pressable, Text } from '../components/kit';
 import { TapShield } from '../components/kit/TapShield';
 import { border, radius, size, space } from '../constants/theme';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../hooks/useTheme';
 import { useTexts } from '../i18n';
-import { navigationRef } from '../services/navigation/navigationRef';
-import { requireAccount } from '../services/navigation/signInFlow';
-
-// The shares make room for the longest label and keep Publicar in the middle.
-const TABS = [
-    { name: 'Home', icon: 'home-outline', activeIcon: 'home', share: 0.77 },
-    { name: 'Favorites', icon: 'heart-outline', activeIcon: 'heart', share: 1.27 },
-    { name: 'Publish', icon: 'add', activeIcon: 'add', share: 0.87 },
-    { name: 'MyListings', icon: 'pricetags-outline', activeIcon: 'pricetags', share: 1.27 },
-    { name: 'Account', icon: 'person-outline', activeIcon: 'person', share: 0.77 },
-] as const satisfies { name: string; icon: IconName; activeIcon: IconName; share: number }[];
+import { TABS, openWizard, tabBarRef } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const styles = useStyles();
     const { tabs } = useTexts().common;
-    if (useKeyboardShown()) return null;
+    const { wide } = useLayout();
+    useImperativeHandle(tabBarRef, () => ({ open }));
+    if (useKeyboardShown() || wide) return null;
 
     function open(name: string) {
         const route = state.routes.find((tab) => tab.name === name);
-        // Publicar is not a place: it opens the wizard over the current tab.
-        if (!route) return requireAccount(() => navigationRef.navigate('Post'));
+        if (!route) return openWizard();
         navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
         navigation.navigate(name);
     }

@@ -18,6 +18,8 @@ export interface ScreenEntry {
     /** Its code is fetched soon after the start, so that it opens offline on the web. */
     preload?: true;
     fromBelow?: true;
+    /** On a wide window it covers the side navigation too. */
+    fullWindow?: true;
 }
 
 export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;

@@ -16,7 +16,12 @@ import { call } from './client';
 import { refreshListings } from './listings';
 import { attemptOf, reconcileDraft } from './posting/sentDrafts';
 
-const ROUTE_OF = { post: ROUTES.createListing, edit: ROUTES.updateListing, sale: ROUTES.recordSale };
+const ROUTE_OF = {
+    post: ROUTES.createListing,
+    edit: ROUTES.updateListing,
+    sale: ROUTES.recordSale,
+    bulk: ROUTES.changeListings,
+};
 
 /** The reply was lost, and the server cannot be asked yet. The attempt's notice will say how it ended. */
 export class Unconfirmed extends ApiError {
@@ -28,11 +33,15 @@ export class Unconfirmed extends ApiError {
 const row = z.object({ id: z.string() });
 const written = z.union([row, z.object({ sale: row }).transform(({ sale }) => sale)]);
 
-/** The id of the listing or sale that the attempt wrote. Null means that it wrote nothing, and now never will. */
+/**
+ * The id of the listing or sale that the attempt wrote, or a bulk change's own key. Null means that it wrote nothing,
+ * and now never will.
+ */
 async function askServer({ kind, listingId, key }: Attempt): Promise<string | null> {
     const path = pathOf(ROUTE_OF[kind], { id: listingId ?? '' });
     const { applied, result } = await call('settleWrite', { body: { path, key } });
-    return applied ? written.parse(result).id : null;
+    if (!applied) return null;
+    return kind === 'bulk' ? key : written.parse(result).id;
 }
 
 const ownAttempts = () => useAttempts.getState().attempts.filter(({ ownerId }) => ownerId === currentUser()?.id);
@@ -75,6 +84,12 @@ const supersedes = (next: Attempt, earlier: Attempt) =>
     earlier.listingId === next.listingId &&
     (earlier.outcome === 'lost' || (earlier.outcome === 'applied' && earlier.kind === 'edit'));
 
+/** Whether two writes may change the same listing. */
+const overlap = (one: Attempt, other: Attempt) =>
+    one.kind !== 'post' &&
+    other.kind !== 'post' &&
+    (one.kind === 'bulk' || other.kind === 'bulk' || one.listingId === other.listingId);
+
 /**
  * Makes a write whose reply may be lost, and answers the id of what it wrote. Any failure but `Unconfirmed` means that
  * nothing was written. The attempt is on the device before it is sent, so it is settled after a restart too.
@@ -85,7 +100,7 @@ export async function attemptWrite(
 ): Promise<string> {
     const attempt: Attempt = { ...about, outcome: 'sending' };
     // An earlier write to this listing must not arrive after this one.
-    await settleAttempts(({ listingId }) => listingId !== null && listingId === attempt.listingId);
+    await settleAttempts((earlier) => overlap(earlier, attempt));
     for (const earlier of ownAttempts()) if (supersedes(attempt, earlier)) void forgetAttempt(earlier.key);
     await storeAttempt(attempt);
 

@@ -1,5 +1,5 @@
 import type { Listing, Page } from '@mercado-textil/domain';
-import { queryOptions } from '@tanstack/react-query';
+import { type InfiniteData, queryOptions } from '@tanstack/react-query';
 import { call } from './client';
 import { queryClient } from './queryClient';
 
@@ -13,9 +13,22 @@ export const listingQuery = (id: string) =>
         meta: { persist: true },
     });
 
+/** Until the lists have reloaded, a row that is edited in place would otherwise go back to its old values. */
+function showChanged(changed: Listing): void {
+    queryClient.setQueryData(listingQuery(changed.id).queryKey, changed);
+    const withChange = (page: Page<Listing>) => ({
+        ...page,
+        items: page.items.map((row) => (row.id === changed.id ? changed : row)),
+    });
+    queryClient.setQueriesData<InfiniteData<Page<Listing>>>(
+        { queryKey: [LISTINGS, 'mine'] },
+        (list) => list && { ...list, pages: list.pages.map(withChange) },
+    );
+}
+
 /** Call after anything that changes which listings show, or how. Pass the changed listing when the reply has it. */
 export function refreshListings(changed?: Listing): Promise<void> {
-    if (changed) queryClient.setQueryData(listingQuery(changed.id).queryKey, changed);
+    if (changed) showChanged(changed);
     // Kept, another tab of My listings would first open without the listing that has just moved into it.
     queryClient.removeQueries({ queryKey: [LISTINGS, 'mine'], predicate: (query) => query.getObserversCount() === 0 });
     return queryClient.invalidateQueries({ queryKey: [LISTINGS] });

@@ -6,9 +6,10 @@ const storedAttempt = z.object({
     /** Its `Idempotency-Key`. */
     key: z.string(),
     ownerId: z.string(),
-    kind: z.enum(['post', 'edit', 'sale']),
-    /** Null for a post. */
+    kind: z.enum(['post', 'edit', 'sale', 'bulk']),
+    /** Null for a post, and for a bulk change. */
     listingId: z.string().nullable(),
+    /** The listing's title, or a bulk change in words. */
     title: z.string(),
     /** A sale's quantity, in words. */
     quantity: z.string().optional(),

@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size } from '../../constants/theme';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
@@ -19,8 +18,8 @@ function useStatus() {
     return suspended ? ({ icon: 'hand-left-outline', message: trust.suspension.banner } as const) : undefined;
 }
 
-/** What every screen gets: room for the keyboard, a readable width on a desktop, and the status strip. */
-export function AppFrame({ children }: { children: ReactNode }) {
+/** What every screen gets: room for the keyboard, the status strip, and what stands at its `side` on a wide window. */
+export function AppFrame({ side, children }: { side?: ReactNode; children: ReactNode }) {
     const styles = useStyles();
     const { scheme } = useTheme();
     const status = useStatus();
@@ -36,6 +35,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.window}>
             <StatusBar style={!hasStrip && scheme === 'light' ? 'dark' : 'light'} />
+            {side}
             <View role="main" style={styles.page}>
                 {status && <StatusStrip {...status} />}
                 <WindowInsets value={insets}>
@@ -48,12 +48,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    window: { flex: 1, alignItems: 'center', backgroundColor: colors.inset },
-    page: {
-        flex: 1,
-        width: '100%',
-        maxWidth: size.page,
-        backgroundColor: colors.page,
-        boxShadow: `0 0 0 1px ${colors.hairline}`,
-    },
+    window: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+    page: { flex: 1 },
 }));

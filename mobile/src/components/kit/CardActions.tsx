@@ -11,8 +11,15 @@ export type CardAction = Pick<MenuAction, 'label' | 'icon' | 'onPress' | 'disabl
     'aria-label'?: string;
 };
 
-/** A card's divided footer. With large text the actions go one under another. False entries are skipped. */
-export function CardActions({ actions }: { actions: (CardAction | false | null)[] }) {
+interface CardActionsProps {
+    /** False entries are skipped. */
+    actions: (CardAction | false | null)[];
+    /** Lower, with no icons, for the rows of a long list. */
+    compact?: boolean;
+}
+
+/** A card's divided footer. With large text the actions go one under another. */
+export function CardActions({ actions, compact }: CardActionsProps) {
     const styles = useStyles();
     return (
         <View style={styles.actions}>
@@ -21,8 +28,13 @@ export function CardActions({ actions }: { actions: (CardAction | false | null)[
                 .map(({ label, icon, disabledReason, ...button }) => {
                     const ink = disabledReason ? 'muted' : 'brand';
                     return (
-                        <Pressable key={label} disabled={Boolean(disabledReason)} {...button} style={styles.action}>
-                            <Icon name={icon} size="sm" color={ink} />
+                        <Pressable
+                            key={label}
+                            disabled={Boolean(disabledReason)}
+                            {...button}
+                            style={[styles.action, compact && styles.compact]}
+                        >
+                            {!compact && <Icon name={icon} size="sm" color={ink} />}
                             <Text variant="captionStrong" color={ink} center>
                                 {label}
                             </Text>
@@ -54,4 +66,5 @@ const useStyles = makeStyles(({ colors }) => ({
         borderLeftWidth: border.hairline,
         borderColor: colors.hairline,
     },
+    compact: { minHeight: size.touch, justifyContent: 'center', gap: 0, paddingVertical: space.xs },
 }));

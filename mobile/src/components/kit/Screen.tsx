@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_TEXT_SCALE_MAX, border, size, space } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
+import { Column, useCenteredColumn } from '../../hooks/useLayout';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { IconButton } from './IconButton';
@@ -33,9 +34,16 @@ function Header({ title, back = 'arrow', onBack, actions, headerContent }: Heade
     const insideTab = useInsideTab();
     const hasBack = !insideTab && back !== 'none';
     const goBack = useGoBack();
+    const { gutter } = useContext(Column);
 
     return (
-        <View style={[styles.header, insideTab && styles.wrapping, { paddingTop: top + space.xs }]}>
+        <View
+            style={[
+                styles.header,
+                insideTab && styles.wrapping,
+                { paddingTop: top + space.xs, paddingHorizontal: gutter + space.xs },
+            ]}
+        >
             {hasBack && (
                 <IconButton
                     icon={back === 'close' ? 'close' : 'arrow-back'}
@@ -68,6 +76,8 @@ interface ScreenProps extends HeaderProps {
     scroll?: boolean;
     /** False for scrolling content that reaches the edges. */
     padded?: boolean;
+    /** On a wide window, it takes the room for a grid, a table or two columns, rather than one readable column. */
+    wide?: boolean;
     /** Fixed at the bottom, above the keyboard. */
     footer?: ReactNode;
     scrollRef?: Ref<ScrollView>;
@@ -78,6 +88,7 @@ export function Screen({
     header,
     scroll = true,
     padded = true,
+    wide,
     footer,
     scrollRef,
     children,
@@ -86,30 +97,39 @@ export function Screen({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const bottom = useInsideTab() ? 0 : insets.bottom;
+    const column = useCenteredColumn(wide);
+    const { gutter } = column;
 
     return (
-        <View style={[styles.screen, !footer && { paddingBottom: bottom }]}>
-            {header === undefined ? <Header {...headerProps} /> : header}
-            {scroll ? (
-                <ScrollView
-                    ref={scrollRef}
-                    {...KEYBOARD_SCROLLABLE}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[styles.content, padded && styles.padded]}
-                >
-                    {children}
-                </ScrollView>
-            ) : (
-                <View style={styles.fill}>{children}</View>
-            )}
-            <MessageSlot />
-            {footer ? (
-                <View style={[styles.footer, { paddingBottom: bottom + space.smd }]}>
-                    {footer}
-                    <TapShield zone="bottom" />
-                </View>
-            ) : null}
-        </View>
+        <Column value={column}>
+            <View style={[styles.screen, !footer && { paddingBottom: bottom }]}>
+                {header === undefined ? <Header {...headerProps} /> : header}
+                {scroll ? (
+                    <ScrollView
+                        ref={scrollRef}
+                        {...KEYBOARD_SCROLLABLE}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.content, padded && styles.padded, { marginHorizontal: gutter }]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[styles.fill, { paddingHorizontal: gutter }]}>{children}</View>
+                )}
+                <MessageSlot />
+                {footer ? (
+                    <View
+                        style={[
+                            styles.footer,
+                            { paddingBottom: bottom + space.smd, paddingHorizontal: gutter + space.md },
+                        ]}
+                    >
+                        {footer}
+                        <TapShield zone="bottom" />
+                    </View>
+                ) : null}
+            </View>
+        </Column>
     );
 }
 
@@ -133,7 +153,6 @@ const useStyles = makeStyles(({ colors }) => ({
     padded: { gap: space.md, padding: space.md, paddingBottom: space.lg },
     footer: {
         gap: space.sm,
-        paddingHorizontal: space.md,
         paddingTop: space.smd,
         borderTopWidth: border.hairline,
         borderColor: colors.hairline,

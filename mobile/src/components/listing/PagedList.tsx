@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useCallback, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useCallback, useContext, useMemo, useState } from 'react';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { Column, useLayout } from '../../hooks/useLayout';
 import { type PagedQuery, useListRows } from '../../hooks/useListRows';
 import { useOnline } from '../../hooks/useOnline';
 import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
@@ -9,10 +10,12 @@ import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { errorMessage } from '../../services/ApiError';
 import { cheapToReload } from '../../services/queryClient';
+import { type GridLine, gridLines } from '../../utils/gridLines';
 import { Button } from '../kit/Button';
 import { QueryView } from '../kit/QueryView';
 import { ErrorBox } from '../kit/TipBox';
 import { ListingCardSkeleton } from './ListingCardView';
+import { type ListHandle, PlainList } from './PlainList';
 
 // The phones' default. On the web it would be twice this, and every card drawn ahead downloads its picture.
 const DRAWN_AHEAD = 250;
@@ -29,14 +32,20 @@ interface PagedListProps<Item> {
     footer?: ReactNode;
     /** Listing cards by default. */
     skeleton?: ReactNode;
-    ref?: Ref<FlashListRef<Item>>;
+    /** Above an item that starts a group, across all columns. */
+    renderHeading?: (item: Item, index: number, items: Item[]) => ReactNode;
+    /** How many items stand side by side. */
+    columns?: number;
+    /** No gap between items, as in a table. */
+    gapless?: boolean;
+    ref?: Ref<ListHandle>;
 }
 
 /**
  * FlashList keeps the first visible row in place by its key. The top row has a fixed key, so that at the top new rows
  * show instead. Switching `maintainVisibleContentPosition` off for that would make the list jump on iOS.
  */
-const keyOf = (item: { id: string }, index: number) => (index === 0 ? 'top' : item.id);
+const keyOf = (line: { id: string }, index: number) => (index === 0 ? 'top' : line.id);
 
 /** An endless list over an infinite query, with all of its states. */
 export function PagedList<Item extends { id: string }>({
@@ -46,6 +55,9 @@ export function PagedList<Item extends { id: string }>({
     header,
     footer,
     skeleton = <ListingCardSkeleton />,
+    renderHeading,
+    columns = 1,
+    gapless,
     ref,
 }: PagedListProps<Item>) {
     const { colors } = useTheme();
@@ -55,6 +67,9 @@ export function PagedList<Item extends { id: string }>({
     const [scrolled, setScrolled] = useState(false);
     const pages = query.data?.pages;
     const items = useListRows(query, scrolled);
+    const { wide } = useLayout();
+    const { gutter } = useContext(Column);
+    const lines = useMemo(() => gridLines(items, columns, renderHeading), [items, columns, renderHeading]);
 
     useReloadOnFocus(() => {
         if (query.isEnabled && cheapToReload(query.data)) void query.refetch({ cancelRefetch: false });
@@ -73,11 +88,20 @@ export function PagedList<Item extends { id: string }>({
         if (!isError && data?.pages.length === pages?.length) void query.fetchNextPage({ cancelRefetch: false });
     }
 
-    const renderRow = useCallback(
-        ({ item, index }: { item: Item; index: number }) => (
-            <View style={styles.row}>{renderItem(item, index, items)}</View>
+    const renderLine = useCallback(
+        ({ item: { first, cells, heading } }: { item: GridLine<Item, ReactNode> }) => (
+            <View style={[styles.row, gapless && styles.gapless]}>
+                {heading}
+                <View style={styles.cells}>
+                    {Array.from({ length: columns }, (_, column) => (
+                        <View key={column} style={styles.cell}>
+                            {cells[column] && renderItem(cells[column], first + column, items)}
+                        </View>
+                    ))}
+                </View>
+            </View>
         ),
-        [renderItem, items],
+        [renderItem, items, columns, gapless],
     );
 
     const failure = (message: string, retry: () => unknown) => (
@@ -98,17 +122,21 @@ export function PagedList<Item extends { id: string }>({
         return online && inReach ? <View style={styles.row}>{skeleton}</View> : null;
     }
 
+    const List = wide && Platform.OS === 'web' ? (PlainList as typeof FlashList) : FlashList;
     return (
-        <FlashList
-            ref={ref}
-            data={items}
+        <List
+            ref={ref as Ref<never>}
+            data={lines}
             keyExtractor={keyOf}
-            renderItem={renderRow}
+            renderItem={renderLine}
             drawDistance={DRAWN_AHEAD}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
             keyboardShouldPersistTaps="handled"
+            // It reaches the screen's edges, so that it scrolls from the margins too.
+            style={{ marginHorizontal: -gutter }}
+            contentContainerStyle={{ paddingHorizontal: gutter }}
             refreshControl={
                 <RefreshControl
                     refreshing={pulling && online}
@@ -138,4 +166,7 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
     top: { height: space.md },
     row: { paddingHorizontal: space.md, paddingBottom: space.smd },
+    gapless: { paddingBottom: 0 },
+    cells: { flexDirection: 'row', gap: space.smd },
+    cell: { flex: 1 },
 });

@@ -1,18 +1,19 @@
-import type { Listing } from '@mercado-textil/domain';
 import { ownerMayMove } from '@mercado-textil/domain/listing/status';
-import type { ListingActions } from '../../hooks/myListings/useListingActions';
+import { useLayout } from '../../hooks/useLayout';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { ActionSheet } from '../kit';
+import { type OwnRowProps, TABLE_ACTIONS, useRowActions } from './rowActions';
 
-interface ListingMenuProps {
-    listing: Listing;
+interface ListingMenuProps extends OwnRowProps {
     visible: boolean;
-    actions: ListingActions;
     onClose: () => void;
 }
 
-export function ListingMenu({ listing, visible, actions, onClose }: ListingMenuProps) {
+export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
+    const { listing, actions } = row;
+    const rowActions = useRowActions(row);
+    const { wide } = useLayout();
     const { common, myListings } = useTexts();
     const words = myListings.actions;
     const disabledReason = useOfflineReason();
@@ -25,6 +26,12 @@ export function ListingMenu({ listing, visible, actions, onClose }: ListingMenuP
             title={listing.title}
             onClose={onClose}
             actions={[
+                ...(wide ? rowActions.slice(TABLE_ACTIONS) : []),
+                {
+                    label: words.statistics,
+                    icon: 'stats-chart-outline',
+                    onPress: () => actions.showStatistics(listing),
+                },
                 active && {
                     label: featured ? words.unfeature : words.feature,
                     hint: featured ? undefined : words.featureHint,

@@ -1,112 +1,82 @@
-import type { Listing } from '@mercado-textil/domain';
-import { isEditable } from '@mercado-textil/domain/listing/status';
-import { canRecordSale } from '@mercado-textil/domain/sales/stock';
+import { formatQuantity } from '@mercado-textil/domain/amounts';
+import { formatListingPrice, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { size, space } from '../../constants/theme';
-import type { ListingActions } from '../../hooks/myListings/useListingActions';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { View } from 'react-native';
+import { radius, size, space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
+import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
-import { Icon, IconButton, Pill, Pressable, Text, TipBox } from '../kit';
-import { type CardAction, CardActions } from '../kit/CardActions';
-import { ListingCardView } from '../listing/ListingCardView';
-import { StillAvailable, isStale } from './StillAvailable';
+import { toggleSelected, useIsSelected, useMyListingsView } from '../../stores/myListingsView';
+import { Card, Pressable, Text } from '../kit';
+import { CardActions } from '../kit/CardActions';
+import { CheckMark } from '../kit/Checkbox';
+import { type OwnRowProps, useRowActions } from './rowActions';
+import { RowMenuButton, RowNotice, RowPhoto, RowTags, RowTitle } from './RowParts';
 
-export type RowSheet = 'menu' | 'sale' | 'saleOfAll' | 'terms' | 'markSold';
-
-interface OwnListingCardProps {
-    listing: Listing;
-    actions: ListingActions;
-    onOpenSheet: (sheet: RowSheet, listing: Listing) => void;
-}
-
-/** The two or three things that a seller most needs in this status. The rest is in the menu. */
-function useRowActions({ listing, actions, onOpenSheet }: OwnListingCardProps): (CardAction | false)[] {
-    const { common, myListings } = useTexts();
-    const words = myListings.actions;
-    const offline = useOfflineReason();
-    const { kind, status } = listing;
-    return [
-        status === 'paused' && {
-            label: words.resume,
-            icon: 'play-outline',
-            disabledReason: offline,
-            onPress: () => actions.resume(listing),
-        },
-        (canRecordSale(listing) || (kind === 'offer' && status === 'sold')) && {
-            label: words.recordSale,
-            icon: 'cash-outline',
-            disabledReason: status === 'sold' ? common.statuses.sold : offline,
-            onPress: () => onOpenSheet('sale', listing),
-        },
-        status === 'active' && {
-            label: words.terms,
-            icon: 'pricetag-outline',
-            onPress: () => onOpenSheet('terms', listing),
-        },
-        isEditable(status) && { label: common.edit, icon: 'create-outline', onPress: () => actions.edit(listing) },
-        status === 'sold' && { label: words.copy, icon: 'copy-outline', onPress: () => actions.copy(listing) },
-    ];
-}
-
-export const OwnListingCard = memo(function OwnListingCard(props: OwnListingCardProps) {
-    const { listing, actions, onOpenSheet } = props;
-    const { common, myListings: words } = useTexts();
+/** A listing's compact row on a phone. While rows are being chosen, the whole of it is a checkbox. */
+export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
+    const { listing, actions } = props;
+    const styles = useStyles();
+    const { common } = useTexts();
+    const language = useLanguage();
     const rowActions = useRowActions(props);
-    const figures = formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, useLanguage());
+    const selecting = useMyListingsView(({ selection }) => selection !== null);
+    const selected = useIsSelected(listing.id);
+    const largeText = useLargeText();
+    const { quantityLeft, status } = listing;
+    const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
+    const toggle = () => toggleSelected(listing.id);
 
     return (
-        <ListingCardView
-            listing={listing}
-            onPress={actions.open}
-            tags={listing.kind === 'request' && <Pill label={common.kinds.request} tone="info" />}
-            corner={
-                <IconButton
-                    icon="ellipsis-vertical"
-                    color="secondary"
-                    label={`${common.moreOptions}: ${listing.title}`}
-                    onPress={() => onOpenSheet('menu', listing)}
-                />
-            }
-            footer={
-                <>
-                    <Pressable
-                        aria-label={`${figures}. ${words.actions.statistics}`}
-                        onPress={() => actions.showStatistics(listing)}
-                        style={styles.figures}
-                    >
-                        <Icon name="stats-chart-outline" size="sm" color="muted" />
-                        <Text variant="small" color="secondary" style={styles.words}>
-                            {figures}
-                        </Text>
-                        <Icon name="chevron-forward" size="sm" color="muted" />
-                    </Pressable>
-                    {listing.hiddenReason && (
-                        <View style={styles.notice}>
-                            <TipBox tone="danger" icon="eye-off-outline" message={words.hidden[listing.hiddenReason]} />
+        <Card flush testID="listing-card" style={[styles.card, selected && styles.selected]}>
+            <View style={styles.top}>
+                <Pressable
+                    {...(selecting && { role: 'checkbox', 'aria-checked': selected })}
+                    onPress={selecting ? toggle : () => actions.open(listing)}
+                    onLongPress={toggle}
+                    style={styles.body}
+                >
+                    {!largeText && <RowPhoto listing={listing} />}
+                    <View style={styles.facts}>
+                        <RowTitle listing={listing} />
+                        <View style={styles.terms}>
+                            <Text variant="label" color={status === 'active' ? 'brand' : 'muted'} style={styles.term}>
+                                {formatListingPrice(listing, language)}
+                            </Text>
+                            {quantityLeft && status !== 'sold' ? (
+                                <Text variant="caption" color="secondary" style={styles.term}>
+                                    {describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language))}
+                                </Text>
+                            ) : null}
+                        </View>
+                        <RowTags listing={listing}>
+                            <Text variant="caption" color="muted" style={styles.term}>
+                                {formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, language)}
+                            </Text>
+                        </RowTags>
+                    </View>
+                    {selecting && (
+                        <View style={styles.mark}>
+                            <CheckMark checked={selected} />
                         </View>
                     )}
-                    {isStale(listing) && (
-                        <View style={styles.notice}>
-                            <StillAvailable listing={listing} actions={actions} />
-                        </View>
-                    )}
-                    <CardActions actions={rowActions} />
-                </>
-            }
-        />
+                </Pressable>
+                {!selecting && <RowMenuButton {...props} />}
+            </View>
+            {!selecting && <RowNotice {...props} />}
+            {!selecting && <CardActions compact actions={rowActions} />}
+        </Card>
     );
 });
 
-const styles = StyleSheet.create({
-    figures: {
-        minHeight: size.touch,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
-        paddingHorizontal: space.md,
-    },
-    words: { flex: 1 },
-    notice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
-});
+const useStyles = makeStyles(({ colors }) => ({
+    card: { borderRadius: radius.lg },
+    selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
+    top: { flexDirection: 'row' },
+    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm, paddingRight: 0 },
+    facts: { flex: 1 },
+    terms: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+    term: { flexShrink: 1 },
+    mark: { width: size.touch - space.sm, alignItems: 'center' },
+}));

@@ -1,34 +1,42 @@
 import type { Listing } from '@mercado-textil/domain';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useBulkChange } from '../../hooks/myListings/useBulkChange';
 import { useListingActions } from '../../hooks/myListings/useListingActions';
 import { useMyListings } from '../../hooks/myListings/useMyListings';
+import { useSelection } from '../../hooks/myListings/useSelection';
+import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { navigationRef } from '../../services/navigation/navigationRef';
 import { requireAccount } from '../../services/navigation/signInFlow';
-import { STATUS_TABS, useMyListingsView } from '../../stores/myListingsView';
-import { EmptyState, SearchField, Segmented } from '../kit';
+import { useMyListingsView } from '../../stores/myListingsView';
+import { Button, Dialog, EmptyState, Screen } from '../kit';
 import { PagedList } from '../listing/PagedList';
+import type { ListHandle } from '../listing/PlainList';
 import { RecordSaleSheet } from '../sales/RecordSaleSheet';
 import { AttemptNotices } from './AttemptNotices';
 import { DraftRows } from './DraftRows';
+import { ListControls } from './ListControls';
 import { ListingMenu } from './ListingMenu';
 import { MarkSoldDialog } from './MarkSoldDialog';
 import { MatchesPreview } from './MatchesPreview';
-import { OwnListingCard, type RowSheet } from './OwnListingCard';
+import { OwnListingCard } from './OwnListingCard';
+import { TableRow } from './OwnListingsTable';
+import type { RowSheet } from './rowActions';
+import { SelectionBar } from './SelectionBar';
+import { SkippedListings } from './SkippedListings';
 import { TermsSheet } from './TermsSheet';
-
-// With fewer, they all show in a short scroll.
-const SEARCH_FROM = 5;
 
 const post = () => requireAccount(() => navigationRef.navigate('Post'));
 
-export function OwnListings({ ownerId }: { ownerId: string }) {
+export function OwnListings({ ownerId, headerActions }: { ownerId: string; headerActions: ReactNode }) {
     const words = useTexts().myListings;
-    const { tab, search, publishedId } = useMyListingsView();
-    const { listings, searching, countOf, total, serverDrafts } = useMyListings();
+    const { tab, publishedId, selection } = useMyListingsView();
+    const { wide } = useLayout();
+    const mine = useMyListings();
+    const { listings, total, serverDrafts } = mine;
+    const searching = mine.searched !== '';
 
     // The listing stays while its sheet slides away.
     const [chosen, setChosen] = useState<{ listing: Listing; sheet: RowSheet | null }>();
@@ -36,52 +44,54 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
     const closeSheet = () => setChosen((open) => open && { ...open, sheet: null });
     const actions = useListingActions(useCallback((listing: Listing) => openSheet('markSold', listing), [openSheet]));
 
-    const list = useRef<FlashListRef<Listing>>(null);
+    const list = useRef<ListHandle>(null);
+    const showTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
     useEffect(() => {
-        if (publishedId) list.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [publishedId]);
+        if (publishedId) showTop();
+    }, [publishedId, showTop]);
+
+    const selected = useSelection(mine);
+    // The notice of a lost reply is at the top.
+    const bulk = useBulkChange(ownerId, showTop);
+    const selecting = selection !== null && (!wide || selected.count !== 0);
 
     const renderItem = useCallback(
         (listing: Listing) => (
-            <View style={styles.stack}>
-                <OwnListingCard listing={listing} actions={actions} onOpenSheet={openSheet} />
+            <View>
+                {wide ? (
+                    <TableRow key={listing.id} listing={listing} actions={actions} onOpenSheet={openSheet} />
+                ) : (
+                    <OwnListingCard listing={listing} actions={actions} onOpenSheet={openSheet} />
+                )}
                 {listing.id === publishedId && listing.status === 'active' && (
-                    <MatchesPreview listing={listing} onSeeAll={actions.showMatches} />
+                    <View style={[styles.matches, wide && styles.matchesInTable]}>
+                        <MatchesPreview listing={listing} onSeeAll={actions.showMatches} />
+                    </View>
                 )}
             </View>
         ),
-        [actions, openSheet, publishedId],
+        [actions, openSheet, publishedId, wide],
     );
 
     const emptiness = searching ? 'search' : total === 0 && tab === 'active' ? 'first' : tab;
     return (
-        <>
+        <Screen
+            wide
+            title={words.title}
+            actions={headerActions}
+            scroll={false}
+            footer={selecting && <SelectionBar selected={selected} bulk={bulk} />}
+        >
             <PagedList
                 ref={list}
                 query={listings}
                 renderItem={renderItem}
+                gapless={wide}
                 header={
                     <View style={[styles.stack, styles.header]}>
                         <AttemptNotices />
                         <DraftRows ownerId={ownerId} onServer={serverDrafts > 0} actions={actions} />
-                        {((total ?? 0) >= SEARCH_FROM || search !== '') && (
-                            <SearchField
-                                label={words.search}
-                                value={search}
-                                onChangeText={(text) => useMyListingsView.setState({ search: text })}
-                            />
-                        )}
-                        <Segmented
-                            tabs
-                            label={words.title}
-                            options={STATUS_TABS.map((value) => ({
-                                value,
-                                label: words.tabs[value],
-                                count: countOf(value) ?? '…',
-                            }))}
-                            value={tab}
-                            onChange={(value) => useMyListingsView.setState({ tab: value })}
-                        />
+                        <ListControls {...mine} />
                     </View>
                 }
                 empty={
@@ -119,12 +129,24 @@ export function OwnListings({ ownerId }: { ownerId: string }) {
                         listing={chosen.listing}
                         visible={chosen.sheet === 'menu'}
                         actions={actions}
+                        onOpenSheet={openSheet}
                         onClose={closeSheet}
                     />
                 </>
             )}
-        </>
+            {bulk.partial && (
+                <Dialog visible title={words.bulk.updated(bulk.partial.updated)} onClose={bulk.dismissPartial}>
+                    <SkippedListings result={bulk.partial} />
+                    <Button label={words.attempts.dismiss} onPress={bulk.dismissPartial} />
+                </Dialog>
+            )}
+        </Screen>
     );
 }
 
-const styles = StyleSheet.create({ stack: { gap: space.smd }, header: { padding: space.md } });
+const styles = StyleSheet.create({
+    stack: { gap: space.smd },
+    header: { padding: space.md, paddingBottom: 0 },
+    matches: { paddingTop: space.smd },
+    matchesInTable: { paddingBottom: space.smd },
+});

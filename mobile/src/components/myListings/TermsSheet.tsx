@@ -2,6 +2,7 @@ import type { Listing } from '@mercado-textil/domain';
 import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLatestListing } from '../../hooks/myListings/useLatestListing';
 import { useTermsForm } from '../../hooks/myListings/useTermsForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
@@ -12,8 +13,8 @@ import { AttemptNotices } from './AttemptNotices';
 function TermsForm({ row, onSaved }: { row: Listing; onSaved: () => void }) {
     const { common, myListings } = useTexts();
     const offline = useOfflineReason();
-    const form = useTermsForm(row, onSaved);
-    const { listing } = form;
+    const listing = useLatestListing(row);
+    const form = useTermsForm(listing, onSaved);
     const sellsOut = listing.kind === 'offer' && form.values.quantity.trim() === '0';
     return (
         <View style={styles.form}>

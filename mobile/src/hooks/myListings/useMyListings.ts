@@ -7,9 +7,12 @@ import { useDebounced } from '../useDebounced';
 import { useReloadOnFocus } from '../useReloadOnFocus';
 import { useReloadWith } from '../useReloadWith';
 
+export type MyListings = ReturnType<typeof useMyListings>;
+
 /** The member's listings under the chosen tab and search, and how many each tab holds. */
 export function useMyListings() {
-    const { tab, search } = useMyListingsView();
+    const tab = useMyListingsView((view) => view.tab);
+    const search = useMyListingsView((view) => view.search);
     const settled = useDebounced(cutText(search.trim(), SEARCH_TEXT_MAX));
     const searched = search.trim() && settled;
     const listings = useInfiniteQuery(myListingsQuery(TAB_STATUSES[tab], searched));
@@ -20,7 +23,8 @@ export function useMyListings() {
 
     return {
         listings,
-        searching: searched !== '',
+        /** The text that the rows on screen were found by. */
+        searched,
         countOf: (name: StatusTab) => counts && tabCount(name, counts),
         total: counts && counts.active + counts.sold + counts.paused + counts.hidden,
         serverDrafts: counts?.draft ?? 0,

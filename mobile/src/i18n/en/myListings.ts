@@ -1,4 +1,8 @@
+import { formatNumber } from '@mercado-textil/domain/amounts';
 import type { myListings as source } from '../es/myListings';
+
+const counted = (count: number, noun: string) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+const listings = (count: number) => counted(count, 'listing');
 
 export const myListings: typeof source = {
     title: 'My listings',
@@ -62,6 +66,55 @@ export const myListings: typeof source = {
         confirm: 'Yes, delete',
     },
     zeroSells: 'At 0, the listing moves to Sold.',
+    table: {
+        columns: { listing: 'Listing', price: 'Price', quantity: 'Quantity', figures: 'Interest' },
+        unsaved: 'This change is not saved yet.',
+    },
+    selection: {
+        all: 'Select all',
+        some: 'Choose some',
+        row: (title) => `Select: ${title}`,
+        count: (count) => `${formatNumber(count)} selected`,
+        none: 'Tap those you want to change',
+        stop: 'Clear selection',
+        more: 'More actions',
+        waiting: 'The last change is not confirmed yet',
+    },
+    bulk: {
+        reprice: 'Change prices',
+        confirm: 'Confirm still available',
+        confirmHint: 'Buyers see that you updated them today.',
+        updated: (count) => `${listings(count)} updated`,
+        deleted: (count) => `${listings(count)} deleted`,
+        applied: 'Done: the change was saved',
+        nothing: 'They were already so. Nothing changed.',
+        skipped: (count) => `${listings(count)} cannot be changed`,
+        andMore: (count) => `And ${formatNumber(count)} more.`,
+        deleteQuestion: {
+            title: (count) => `Delete ${listings(count)}?`,
+            message: 'Their photos are deleted too. This cannot be undone.',
+        },
+    },
+    reprice: {
+        direction: 'Raise or lower',
+        directions: { raise: 'Raise', lower: 'Lower' },
+        percent: 'Percentage',
+        range: (max) => `Type a number above 0 and up to ${max}, such as 5 or 7.5.`,
+        hint: 'Volume prices change in the same way.',
+        described: {
+            raise: (percent) => `Raise prices ${percent}%`,
+            lower: (percent) => `Lower prices ${percent}%`,
+        },
+        preview: 'The new prices',
+        change: (from, to) => `from ${from} to ${to}`,
+        unchanged: (count) => `${listings(count)} unchanged, for having no price or because of rounding.`,
+        apply: {
+            raise: (count) => `Raise ${counted(count, 'price')}`,
+            lower: (count) => `Lower ${counted(count, 'price')}`,
+        },
+        needsPercent: 'Choose the percentage',
+        nothing: 'No price would change',
+    },
     attempts: {
         unconfirmed: 'The signal dropped, and we do not know yet if it was saved. We will tell you in My listings.',
         dismiss: 'Got it',
@@ -76,6 +129,12 @@ export const myListings: typeof source = {
                 `We do not know yet if your change to “${title}” was saved. We will check when the signal returns.`,
             applied: (title) => `Your change to “${title}” was saved.`,
             lost: (title) => `Your change to “${title}” was not saved. Try again.`,
+        },
+        bulk: {
+            unknown: (change) =>
+                `We do not know yet if “${change}” was applied. We will check when the signal returns.`,
+            applied: (change) => `“${change}” was applied. There is no need to repeat it.`,
+            lost: (change) => `“${change}” was not applied. Try again.`,
         },
         sale: {
             unknown: (title, quantity) =>

@@ -1,3 +1,8 @@
+import { formatNumber } from '@mercado-textil/domain/amounts';
+
+const counted = (count: number, one: string, many: string) => `${formatNumber(count)} ${count === 1 ? one : many}`;
+const listings = (count: number) => counted(count, 'anuncio', 'anuncios');
+
 export const myListings = {
     title: 'Mis anuncios',
     guestMessage: 'Publica gratis lo que vendes o lo que buscas, sin comisiones.',
@@ -57,6 +62,55 @@ export const myListings = {
         confirm: 'Sí, eliminar',
     },
     zeroSells: 'Con 0, el anuncio pasa a Vendidos.',
+    table: {
+        columns: { listing: 'Anuncio', price: 'Precio', quantity: 'Cantidad', figures: 'Interés' },
+        unsaved: 'Este cambio aún no se guarda.',
+    },
+    selection: {
+        all: 'Seleccionar todos',
+        some: 'Elegir algunos',
+        row: (title: string) => `Seleccionar: ${title}`,
+        count: (count: number) => counted(count, 'seleccionado', 'seleccionados'),
+        none: 'Toca los que quieras cambiar',
+        stop: 'Quitar selección',
+        more: 'Más acciones',
+        waiting: 'Falta confirmar el cambio anterior',
+    },
+    bulk: {
+        reprice: 'Cambiar precios',
+        confirm: 'Confirmar que siguen',
+        confirmHint: 'Los compradores ven que los actualizaste hoy.',
+        updated: (count: number) => counted(count, 'anuncio actualizado', 'anuncios actualizados'),
+        deleted: (count: number) => counted(count, 'anuncio eliminado', 'anuncios eliminados'),
+        applied: 'Listo: el cambio se guardó',
+        nothing: 'Ya estaban así. No cambió nada.',
+        skipped: (count: number) => `${listings(count)} no se ${count === 1 ? 'puede' : 'pueden'} cambiar`,
+        andMore: (count: number) => `Y ${formatNumber(count)} más.`,
+        deleteQuestion: {
+            title: (count: number) => `¿Eliminar ${listings(count)}?`,
+            message: 'Se eliminan también sus fotos. No se puede deshacer.',
+        },
+    },
+    reprice: {
+        direction: 'Subir o bajar',
+        directions: { raise: 'Subir', lower: 'Bajar' },
+        percent: 'Porcentaje',
+        range: (max: number) => `Escribe un número mayor que 0 y hasta ${max}, como 5 o 7.5.`,
+        hint: 'Los precios de mayoreo cambian igual.',
+        described: {
+            raise: (percent: number) => `Subir precios ${percent}%`,
+            lower: (percent: number) => `Bajar precios ${percent}%`,
+        },
+        preview: 'Así quedarían',
+        change: (from: string, to: string) => `de ${from} a ${to}`,
+        unchanged: (count: number) => `${listings(count)} sin cambio, por no tener precio o por el redondeo.`,
+        apply: {
+            raise: (count: number) => `Subir ${counted(count, 'precio', 'precios')}`,
+            lower: (count: number) => `Bajar ${counted(count, 'precio', 'precios')}`,
+        },
+        needsPercent: 'Elige el porcentaje',
+        nothing: 'Ningún precio cambiaría',
+    },
     attempts: {
         unconfirmed: 'Se cortó la señal y aún no sabemos si se guardó. Te lo decimos en Mis anuncios.',
         dismiss: 'Entendido',
@@ -70,6 +124,11 @@ export const myListings = {
                 `Aún no sabemos si se guardó tu cambio a “${title}”. Lo revisamos al volver la señal.`,
             applied: (title: string) => `Tu cambio a “${title}” sí se guardó.`,
             lost: (title: string) => `Tu cambio a “${title}” no se guardó. Inténtalo de nuevo.`,
+        },
+        bulk: {
+            unknown: (change: string) => `Aún no sabemos si se aplicó “${change}”. Lo revisamos al volver la señal.`,
+            applied: (change: string) => `“${change}” sí se aplicó. No hace falta repetirlo.`,
+            lost: (change: string) => `“${change}” no se aplicó. Inténtalo de nuevo.`,
         },
         sale: {
             unknown: (title: string, quantity: string) =>

@@ -4,16 +4,22 @@ import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const accountScreens: ScreenTable<AccountParams> = {
-    Welcome: { screen: WelcomeScreen, path: 'entrar', fromBelow: true },
+    Welcome: { screen: WelcomeScreen, path: 'entrar', fromBelow: true, fullWindow: true },
     CodeEntry: {
         screen: lazyScreen(() => import('../../screens/auth/CodeEntryScreen')),
         path: 'entrar/codigo',
         transient: true,
+        fullWindow: true,
     },
-    EmailSignIn: { screen: lazyScreen(() => import('../../screens/auth/EmailSignInScreen')), path: 'entrar/correo' },
+    EmailSignIn: {
+        screen: lazyScreen(() => import('../../screens/auth/EmailSignInScreen')),
+        path: 'entrar/correo',
+        fullWindow: true,
+    },
     PasswordReset: {
         screen: lazyScreen(() => import('../../screens/auth/PasswordResetScreen')),
         path: 'entrar/contrasena',
+        fullWindow: true,
     },
     ProfileSetup: {
         screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).ProfileSetupScreen })),

@@ -27,9 +27,5 @@ export default function MyListingsScreen() {
             <SharePageButton user={user} />
         </>
     );
-    return (
-        <Screen title={myListings.title} actions={actions} scroll={false}>
-            <OwnListings key={user.id} ownerId={user.id} />
-        </Screen>
-    );
+    return <OwnListings key={user.id} ownerId={user.id} headerActions={actions} />;
 }

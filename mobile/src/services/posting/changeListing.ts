@@ -1,18 +1,18 @@
 import type { Listing, ListingChanges } from '@mercado-textil/domain';
 import type { Attempt } from '../../stores/attempts';
 import { newId } from '../../utils/newId';
-import { ApiError, failedWith } from '../ApiError';
+import { ApiError } from '../ApiError';
 import { attemptWrite } from '../attempts';
 import { call } from '../client';
 import { refreshListings } from '../listings';
 
-/** The server refused a new stock because a sale came since the editor saw the old one. */
-export class StaleStock extends ApiError {
-    readonly quantityLeft: number | null;
+/** The server refused a new price or stock because it has changed since the editor saw it. */
+export class StaleEdit extends ApiError {
+    readonly current: Listing;
 
-    constructor(refusal: ApiError, { quantityLeft }: Listing) {
+    constructor(refusal: ApiError, current: Listing) {
         super(refusal.message, refusal);
-        this.quantityLeft = quantityLeft;
+        this.current = current;
     }
 }
 
@@ -21,13 +21,13 @@ async function patch(id: string, body: ListingChanges, idempotencyKey: string): 
     try {
         return await call('updateListing', { params, body, idempotencyKey });
     } catch (error) {
-        if (!failedWith(error, 'stale_stock')) throw error;
+        if (!(error instanceof ApiError && (error.code === 'stale_stock' || error.code === 'stale_price'))) throw error;
         const current = await call('getListing', { params });
         void refreshListings(current);
-        if (current.quantityLeft !== body.quantity) throw new StaleStock(error, current);
+        if (error.code === 'stale_price' || current.quantityLeft !== body.quantity) throw new StaleEdit(error, current);
         // The stock is already what was asked for, so there is nothing to ask about.
         const { quantity, expectedQuantity, ...rest } = body;
-        return current.status === 'sold' ? current : call('updateListing', { params, body: rest, idempotencyKey });
+        return current.status === 'sold' ? current : patch(id, rest, idempotencyKey);
     }
 }
 

@@ -6,7 +6,7 @@ import { ApiError, failedWith } from '../ApiError';
 import { Unconfirmed, attemptWrite, settleSentDraft } from '../attempts';
 import { call } from '../client';
 import { refreshListings } from '../listings';
-import { StaleStock, sendChanges } from './changeListing';
+import { StaleEdit, sendChanges } from './changeListing';
 import { changedKeys, pick, readForm } from './draftForm';
 import { acceptedPhotos, photoUrls } from './drafts';
 import { attemptOf, notSent } from './sentDrafts';
@@ -62,9 +62,9 @@ async function send(draft: Draft, valid: ListingFields, target: Target): Promise
         await whileSent(draft, id, () => sendChanges(id, changes, attemptOf(draft, id)));
         return before.published ? null : id;
     } catch (error) {
-        if (!(error instanceof StaleStock)) throw error;
+        if (!(error instanceof StaleEdit)) throw error;
         // The poster is now told the real stock, so saving again is a choice.
-        const expectedQuantity = error.quantityLeft;
+        const expectedQuantity = error.current.quantityLeft;
         await updateDraft(draft.slot, (now) => ({ [target]: { ...(now[target] ?? before), expectedQuantity } }));
         throw error;
     }

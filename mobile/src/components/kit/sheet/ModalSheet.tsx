@@ -2,6 +2,7 @@ import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../constants/theme';
 import { useBackCloses } from '../../../hooks/useBackCloses';
+import { useLayout } from '../../../hooks/useLayout';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { Appear } from '../Appear';
 import { TapShield } from '../TapShield';
@@ -11,12 +12,22 @@ import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
 export function ModalSheet({ visible, title, closeLabel, onClose, onClosed, tall, flush, children }: SheetProps) {
     const styles = useSheetStyles();
     const { bottom } = useSafeAreaInsets();
+    const { wide } = useLayout();
     useBackCloses(visible, onClose);
     useOverlay(visible);
     return (
         <Modal transparent visible={visible} aria-label={title} onRequestClose={onClose} onDismiss={onClosed}>
-            <View style={styles.stage}>
-                <Appear from="below" style={[styles.surface, styles.panel, tall && styles.tall]}>
+            <View style={[styles.stage, wide && styles.wideStage]}>
+                <Appear
+                    from="below"
+                    style={[
+                        styles.surface,
+                        styles.panel,
+                        tall && styles.tall,
+                        wide && styles.widePanel,
+                        wide && tall && styles.wideTall,
+                    ]}
+                >
                     <SheetHeader title={title} closeLabel={closeLabel} onClose={onClose} />
                     <ScrollView
                         keyboardShouldPersistTaps="handled"

@@ -9,8 +9,8 @@ import {
     BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useContext, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
-import { space } from '../../../constants/theme';
+import { BackHandler, Keyboard, View, useWindowDimensions } from 'react-native';
+import { size, space } from '../../../constants/theme';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { type InputComponent, InputContext } from '../Field';
 import { WindowInsets } from '../windowInsets';
@@ -30,6 +30,7 @@ const Background = ({ style }: BottomSheetBackgroundProps) => <View pointerEvent
 export function Sheet({ visible, title, closeLabel, onClose, onClosed, tall, flush, children }: SheetProps) {
     const styles = useSheetStyles();
     const insets = useContext(WindowInsets);
+    const marginHorizontal = Math.max(0, useWindowDimensions().width - size.page) / 2;
     const modal = useRef<BottomSheetModal>(null);
     // Dismissing a sheet that is not showing leaves it unable to open again.
     const showing = useRef(false);
@@ -102,6 +103,7 @@ export function Sheet({ visible, title, closeLabel, onClose, onClosed, tall, flu
             backdropComponent={Backdrop}
             backgroundComponent={Background}
             handleComponent={Handle}
+            style={{ marginHorizontal }}
             backgroundStyle={styles.surface}
             handleIndicatorStyle={styles.handle}
         >

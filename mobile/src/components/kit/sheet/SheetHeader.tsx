@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FIXED_TEXT_SCALE_MAX, radius, size, space } from '../../../constants/theme';
+import { FIXED_TEXT_SCALE_MAX, radius, shadow, size, space } from '../../../constants/theme';
 import { makeStyles } from '../../../hooks/useTheme';
 import { useTexts } from '../../../i18n';
 import { Button } from '../Button';
@@ -62,5 +62,8 @@ export const useSheetStyles = makeStyles(({ colors }) => ({
     stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
     panel: { width: '100%', maxWidth: size.page, maxHeight: '90%', paddingTop: space.sm },
+    wideStage: { justifyContent: 'center' },
+    widePanel: { maxWidth: size.sheet, borderRadius: radius.xl, overflow: 'hidden', boxShadow: shadow.raised },
+    wideTall: { maxHeight: size.page },
     tall: { height: '90%' },
 }));

@@ -39,9 +39,11 @@ test('a guest is asked to sign in', async () => {
     expect(currentRoute().name).toBe('Welcome');
 });
 
-test('a row’s figures lead to its statistics', async () => {
+test('a row shows its figures, and its menu leads to its statistics', async () => {
     await show(listing);
-    await press('1,200 vistas y 1 contacto. Ver estadísticas');
+    expect(screen.getByText('1,200 vistas y 1 contacto')).toBeOnTheScreen();
+    await press(/^Más opciones/);
+    await press('Ver estadísticas');
     expect(currentRoute()).toMatchObject({ name: 'ListingStats', params: { id: listing.id } });
 });
 

@@ -1,0 +1,74 @@
+import type { Listing } from '@mercado-textil/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space } from '../../constants/theme';
+import { useTexts } from '../../i18n';
+import { IconButton, Pill, Text, TipBox } from '../kit';
+import { STATUS_TONES } from '../listing/categoryLook';
+import { ListingThumbnail } from '../listing/ListingThumbnail';
+import type { OwnRowProps } from './rowActions';
+import { StillAvailable, isStale } from './StillAvailable';
+
+// What a listing's row shows both on a phone and in the table.
+
+export function RowPhoto({ listing: { thumbnail, category, status } }: { listing: Listing }) {
+    return (
+        <ListingThumbnail thumbnail={thumbnail} category={category} faded={status !== 'active'} style={styles.photo} />
+    );
+}
+
+export function RowTitle({ listing }: { listing: Listing }) {
+    return (
+        <Text variant="label" color={listing.status === 'active' ? 'text' : 'muted'} numberOfLines={2}>
+            {listing.title}
+        </Text>
+    );
+}
+
+/** Its status, kind and code, after `children`. */
+export function RowTags({ listing, children }: { listing: Listing; children?: ReactNode }) {
+    const { common } = useTexts();
+    const { status, featured, kind, sku } = listing;
+    return (
+        <View style={styles.tags}>
+            {children}
+            {status !== 'active' && <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />}
+            {status === 'active' && featured && <Pill label={common.featured} tone="featured" />}
+            {kind === 'request' && <Pill label={common.kinds.request} tone="info" />}
+            {sku ? <Pill label={sku} /> : null}
+        </View>
+    );
+}
+
+export function RowMenuButton({ listing, onOpenSheet }: OwnRowProps) {
+    const label = `${useTexts().common.moreOptions}: ${listing.title}`;
+    return (
+        <IconButton
+            icon="ellipsis-vertical"
+            color="secondary"
+            label={label}
+            onPress={() => onOpenSheet('menu', listing)}
+        />
+    );
+}
+
+/** Why it is hidden, or the question whether it is still available. */
+export function RowNotice({ listing, actions }: OwnRowProps) {
+    const { hidden } = useTexts().myListings;
+    if (!listing.hiddenReason && !isStale(listing)) return null;
+    return (
+        <View style={styles.notice}>
+            {listing.hiddenReason ? (
+                <TipBox tone="danger" icon="eye-off-outline" message={hidden[listing.hiddenReason]} />
+            ) : (
+                <StillAvailable listing={listing} actions={actions} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    photo: { width: size.control, height: size.control, borderRadius: radius.md },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xxs },
+    notice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+});
