@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContactBar } from '../components/detail/ContactBar';
 import { GoneListing } from '../components/detail/GoneListing';
-import { ListingBody } from '../components/detail/ListingBody';
+import { ListingBody, type ListingColumn } from '../components/detail/ListingBody';
 import { ListingSummary } from '../components/detail/ListingSummary';
 import { OwnerButton } from '../components/detail/OwnerParts';
 import { PhotoCarousel } from '../components/detail/PhotoCarousel';
 import { ShareButton } from '../components/detail/ShareButton';
+import { TwoColumns } from '../components/detail/TwoColumns';
 import { Heart } from '../components/interest/Heart';
 import { QueryView, Screen, TipBox } from '../components/kit';
 import { StaleWarning } from '../components/kit/StaleWarning';
@@ -16,6 +17,7 @@ import { size, space } from '../constants/theme';
 import { useContact } from '../hooks/detail/useContact';
 import { useOpenedListing } from '../hooks/detail/useOpenedListing';
 import { useFirstFrameDrawn } from '../hooks/useFirstFrameDrawn';
+import { useLayout } from '../hooks/useLayout';
 import { useTexts } from '../i18n';
 import type { ScreenProps } from '../services/navigation/types';
 import { useUser } from '../stores/session';
@@ -23,6 +25,7 @@ import { useUser } from '../stores/session';
 export default function ListingScreen({ route: { params } }: ScreenProps<'Listing'>) {
     const { notices } = useTexts().listing;
     const user = useUser();
+    const { wide } = useLayout();
     // The first frame has only what the tapped card knew, so that it shows at once.
     const whole = useFirstFrameDrawn();
     const { query, gone } = useOpenedListing(params.id, whole);
@@ -49,7 +52,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
             )}
         </>
     );
-    const footer =
+    const mainAction =
         whole &&
         (isOwn ? (
             <OwnerButton listing={card} />
@@ -57,20 +60,47 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
             card?.status === 'active' && <ContactBar contact={contact} canCall={!!listing?.canCall} />
         ));
 
+    const carousel = card && <PhotoCarousel card={card} photos={photos} index={photoIndex} onIndex={setPhotoIndex} />;
+    const summary = (
+        <>
+            <StaleWarning query={query} />
+            {status && status !== 'active' && status !== 'removed' && (
+                <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
+            )}
+            {card && <ListingSummary card={card} confirmedAt={listing?.confirmedAt} />}
+        </>
+    );
+    const body = (column: ListingColumn) =>
+        listing && <ListingBody listing={listing} isOwn={isOwn} contact={contact} column={column} />;
+    const loaded = (column: ListingColumn) => whole && <QueryView query={query}>{() => body(column)}</QueryView>;
+
+    if (wide) {
+        return (
+            <Screen wide actions={actions}>
+                <TwoColumns
+                    side={
+                        <>
+                            {summary}
+                            {mainAction}
+                            {loaded('besidePhotos')}
+                        </>
+                    }
+                    main={
+                        <>
+                            {carousel}
+                            {body('underPhotos')}
+                        </>
+                    }
+                />
+            </Screen>
+        );
+    }
     return (
-        <Screen padded={false} actions={actions} footer={footer}>
-            {card && <PhotoCarousel card={card} photos={photos} index={photoIndex} onIndex={setPhotoIndex} />}
+        <Screen padded={false} actions={actions} footer={mainAction}>
+            {carousel}
             <View style={styles.content}>
-                <StaleWarning query={query} />
-                {status && status !== 'active' && status !== 'removed' && (
-                    <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
-                )}
-                {card && <ListingSummary card={card} confirmedAt={listing?.confirmedAt} />}
-                {whole && (
-                    <QueryView query={query}>
-                        {(loaded) => <ListingBody listing={loaded} isOwn={isOwn} contact={contact} />}
-                    </QueryView>
-                )}
+                {summary}
+                {loaded('single')}
             </View>
         </Screen>
     );

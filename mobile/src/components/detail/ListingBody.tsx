@@ -1,4 +1,5 @@
 import type { Listing } from '@mercado-textil/domain';
+import { Fragment } from 'react';
 import type { Contact } from '../../hooks/detail/useContact';
 import { useTexts } from '../../i18n';
 import { Text, TipBox } from '../kit';
@@ -10,33 +11,44 @@ import { Section } from './Section';
 import { SimilarListings } from './SimilarListings';
 import { VolumePrices } from './VolumePrices';
 
+/** The order of the sections on a phone, and in each column of a wide window. */
+const ORDER = {
+    single: ['figures', 'instead', 'volume', 'description', 'poster', 'questions', 'details', 'safety', 'similar'],
+    besidePhotos: ['figures', 'volume', 'poster', 'questions', 'safety'],
+    underPhotos: ['instead', 'description', 'details', 'similar'],
+} as const;
+
+export type ListingColumn = keyof typeof ORDER;
+
+interface ListingBodyProps {
+    listing: Listing;
+    isOwn: boolean;
+    contact: Contact;
+    column: ListingColumn;
+}
+
 /** What follows the summary. On a sold listing, the similar ones come first. */
-export function ListingBody({ listing, isOwn, contact }: { listing: Listing; isOwn: boolean; contact: Contact }) {
+export function ListingBody({ listing, isOwn, contact, column }: ListingBodyProps) {
     const words = useTexts().listing;
     const { status } = listing;
     const canContact = status === 'active' && !isOwn;
     const similar = !isOwn && <SimilarListings listingId={listing.id} />;
-    return (
-        <>
-            {isOwn && <InterestFigures listing={listing} />}
-            {status === 'sold' && similar}
-            {status !== 'sold' && <VolumePrices listing={listing} />}
-            {listing.description ? (
-                <Section title={words.description}>
-                    <Text color="secondary" selectable>
-                        {listing.description}
-                    </Text>
-                </Section>
-            ) : null}
-            <PosterCard poster={listing.poster} />
-            {canContact && <QuickQuestions kind={listing.kind} contact={contact} />}
-            <ListingDetails listing={listing} />
-            {canContact && (
-                <>
-                    <TipBox icon="shield-outline" message={words.safety} />
-                    {similar}
-                </>
-            )}
-        </>
-    );
+    const sections = {
+        figures: isOwn && <InterestFigures listing={listing} />,
+        instead: status === 'sold' && similar,
+        volume: status !== 'sold' && <VolumePrices listing={listing} />,
+        description: listing.description !== '' && (
+            <Section title={words.description}>
+                <Text color="secondary" selectable>
+                    {listing.description}
+                </Text>
+            </Section>
+        ),
+        poster: <PosterCard poster={listing.poster} />,
+        questions: canContact && <QuickQuestions kind={listing.kind} contact={contact} />,
+        details: <ListingDetails listing={listing} />,
+        safety: canContact && <TipBox icon="shield-outline" message={words.safety} />,
+        similar: canContact && similar,
+    };
+    return ORDER[column].map((name) => <Fragment key={name}>{sections[name]}</Fragment>);
 }

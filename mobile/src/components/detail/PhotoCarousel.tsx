@@ -1,11 +1,12 @@
 import type { ListingCard } from '@mercado-textil/domain';
 import { previewOf } from '@mercado-textil/domain/listing/terms';
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { motion, radius, size, space } from '../../constants/theme';
+import { Column, useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
-import { Icon, Pressable, Text } from '../kit';
+import { Icon, IconButton, Pressable, Text } from '../kit';
 import { Image } from '../kit/Image';
 import { ListingThumbnail } from '../listing/ListingThumbnail';
 import { PhotoViewer } from './PhotoViewer';
@@ -13,6 +14,7 @@ import { PhotoViewer } from './PhotoViewer';
 const ASPECT = 4 / 3;
 // Of the window's height, so that the title and the price show without scrolling.
 const MAX_HEIGHT = 0.4;
+const MAX_HEIGHT_IN_COLUMN = 0.6;
 
 interface PhotoCarouselProps {
     /** Its small picture shows until the first photo has loaded. */
@@ -26,8 +28,13 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
     const styles = useStyles();
     const words = useTexts().listing.photos;
     const screen = useWindowDimensions();
-    const width = Math.min(screen.width, size.page);
-    const slide = { width, height: Math.min(width / ASPECT, screen.height * MAX_HEIGHT) };
+    const { wide } = useLayout();
+    const { width } = useContext(Column);
+    const slide = {
+        width,
+        height: Math.min(width / ASPECT, screen.height * (wide ? MAX_HEIGHT_IN_COLUMN : MAX_HEIGHT)),
+    };
+    const scroller = useRef<ScrollView>(null);
     const [enlarged, setEnlarged] = useState<number>();
     // Data is prepaid, so a photo is fetched only once it starts to slide into view.
     const [reached, setReached] = useState(0);
@@ -38,7 +45,18 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
     // In one place with the photos and without, or it would blink when they arrive.
     const underPhotos = <View style={StyleSheet.absoluteFill}>{index === 0 && backdrop(card.thumbnail)}</View>;
 
-    if (photos.length === 0) return card.thumbnail ? <View style={slide}>{underPhotos}</View> : null;
+    if (photos.length === 0) {
+        if (card.thumbnail) return <View style={[slide, wide && styles.framed]}>{underPhotos}</View>;
+        return (
+            wide && (
+                <ListingThumbnail
+                    thumbnail={null}
+                    category={card.category}
+                    style={[styles.framed, { height: slide.height / 2 }]}
+                />
+            )
+        );
+    }
 
     function follow(offset: number) {
         const position = Math.min(Math.max(offset / width, 0), photos.length - 1);
@@ -46,10 +64,28 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
         setReached((before) => Math.max(before, Math.ceil(position - 0.01)));
     }
 
+    /** A mouse cannot swipe. */
+    const arrow = (step: 1 | -1) => (
+        <IconButton
+            icon={step > 0 ? 'chevron-forward' : 'chevron-back'}
+            label={step > 0 ? words.next : words.previous}
+            color="onBrand"
+            fill="night"
+            onPress={() =>
+                scroller.current?.scrollTo({
+                    x: ((index + step + photos.length) % photos.length) * width,
+                    animated: false,
+                })
+            }
+            style={[styles.arrow, step > 0 ? styles.next : styles.previous]}
+        />
+    );
+
     return (
-        <View>
+        <View style={wide && styles.framed}>
             {underPhotos}
             <ScrollView
+                ref={scroller}
                 horizontal
                 pagingEnabled
                 showsHorizontalScrollIndicator={false}
@@ -76,6 +112,12 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
                     </Pressable>
                 ))}
             </ScrollView>
+            {wide && photos.length > 1 && (
+                <>
+                    {arrow(-1)}
+                    {arrow(1)}
+                </>
+            )}
             <View aria-hidden style={styles.counter}>
                 <Icon name="expand-outline" size="xs" color="onBrand" />
                 {photos.length > 1 && (
@@ -91,6 +133,10 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
 
 const useStyles = makeStyles(({ colors }) => ({
     backdrop: { borderRadius: 0 },
+    framed: { borderRadius: radius.xl, overflow: 'hidden' },
+    arrow: { position: 'absolute', top: '50%', marginTop: -size.touch / 2 },
+    previous: { left: space.smd },
+    next: { right: space.smd },
     counter: {
         position: 'absolute',
         right: space.smd,
