@@ -16,6 +16,7 @@ import { photoRemoval } from './015_photo_removal';
 import { writtenProfiles } from './016_written_profiles';
 import { searchInMemory } from './017_search_in_memory';
 import { imports } from './018_imports';
+import { leads } from './019_leads';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, string> = {
     '016_written_profiles': writtenProfiles,
     '017_search_in_memory': searchInMemory,
     '018_imports': imports,
+    '019_leads': leads,
 };

@@ -5,3 +5,4 @@ export const APP_SCHEME = 'mercadotextil';
 /** The web app keeps its screens here, since the API has the root. */
 export const WEB_APP_PATH = '/app';
 export const publicListingPath = (listingId: string) => `/anuncio/${listingId}`;
+export const publicBusinessPath = (userId: string) => `/negocio/${userId}`;

@@ -2,6 +2,7 @@ export * from './advert';
 export * from './amounts';
 export * from './api';
 export * from './brand';
+export * from './business';
 export * from './catalog';
 export * from './priceLists';
 export * from './days';

@@ -11,6 +11,7 @@ export const sampleUser = (changes: Partial<User> = {}): User => ({
     municipality: 'Tehuacán',
     whatsapp: '+522220000000',
     callPhone: null,
+    about: '',
     logoUrl: null,
     verified: 'none',
     role: 'member',

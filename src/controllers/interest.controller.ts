@@ -9,8 +9,8 @@ import { recordView } from '../services/interest/views.service';
 import type { Controller } from './controller';
 
 export const record: Controller<typeof api.recordEvent> = async ({ context, viewer, body, language, request }) => {
-    const { type, listingId, installId, question } = body;
-    if (type !== 'view') return { url: await recordContact(context, viewer, { type, listingId, question, language }) };
+    const { type, listingId, installId } = body;
+    if (type !== 'view') return { url: await recordContact(context, viewer, { ...body, type }, language) };
     await recordView(context, viewer, { listingId, installId, ip: ipKeyGenerator(request.ip ?? '') });
     return {};
 };

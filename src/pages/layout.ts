@@ -97,8 +97,53 @@ const STYLE = html`<style>
     }
     .poster {
         border-top: 1px solid var(--line);
-        padding-top: 12px;
-        margin-top: 4px;
+        margin: 4px 0 -12px;
+    }
+    .poster a {
+        display: inline-block;
+        padding: 12px 0;
+        color: var(--brand);
+        font-weight: 700;
+    }
+    .logo {
+        width: 72px;
+        aspect-ratio: 1;
+        border-radius: 50%;
+    }
+    h2 {
+        margin: 16px 0 8px;
+        font-size: 1.125rem;
+    }
+    .listings {
+        display: grid;
+        gap: 8px;
+        padding: 0;
+        list-style: none;
+    }
+    .listings a {
+        display: flex;
+        align-items: center;
+        gap: 12px;
+        padding: 8px;
+        background: var(--surface);
+        border: 1px solid var(--line);
+        border-radius: 16px;
+        line-height: 1.3;
+        text-decoration: none;
+    }
+    .listings img,
+    .listings i {
+        flex: none;
+        width: 72px;
+        aspect-ratio: 1;
+        border-radius: 12px;
+        background: var(--line);
+    }
+    .listings em {
+        display: block;
+        color: var(--brand);
+        font-style: normal;
+        font-weight: 600;
     }
     @media (min-height: 30em) {
         nav {

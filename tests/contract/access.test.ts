@@ -72,6 +72,12 @@ const EXPECTED = {
     listNotifications:     [401, 200, 200, 200, 401, 200, 200],
     markNotificationsRead: [401, 200, 200, 200, 401, 200, 200],
 
+    // The lead is another member, who allowed a reply. Even a suspended member can take that permission back.
+    listingLeads:          [401, 403, 404, 403, 401, 200, 403],
+    myLeads:               [401, 200, 200, 403, 401, 200, 200],
+    replyToLead:           [401, 403, 404, 403, 401, 200, 403],
+    forbidReply:           [401, 204, 204, 204, 401, 204, 204],
+
     // Only the owner has activity, and so a summary.
     recordSale:            [401, 403, 404, 403, 401, 201, 403],
     listSales:             [401, 403, 404, 403, 401, 200, 403],
@@ -128,11 +134,11 @@ async function attempt(name: keyof typeof api, role: Role) {
     const owner = await server.member();
     const caller = role === 'owner' ? owner : await server.member(role === 'moderator' ? { role } : {});
     const scene = { ...world, owner, caller, listing: await owner.publish() };
-    const { id = scene.listing.id, query, body = {} } = (await SCENES[name]?.(scene)) ?? {};
+    const { id = scene.listing.id, userId = id, query, body = {} } = (await SCENES[name]?.(scene)) ?? {};
     const client = await takeRole(role, scene);
 
     const route: Route = api[name];
-    const path = route.path.replace(/:\w+/, id);
+    const path = route.path.replace(':userId', userId).replace(/:\w+/, id);
     if (route.accepts) return client.post(path).attach('file', csv(SMALL_LIST), 'lista.csv');
     if (route.upload)
         return client

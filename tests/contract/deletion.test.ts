@@ -60,6 +60,7 @@ it.each([
         businessType: 'factory',
         state: 'TLA',
         municipality: 'Papalotla',
+        about: 'En Xochiquetzal tejemos desde 1980. Tel. 246 500 1111',
     };
     const numbers = { whatsapp: '2465001111', callPhone: '2465002222' };
     const { id } = (await member.patch('/me', { ...profile, ...numbers, logoUrl: await member.upload() }).expect(200))
@@ -93,6 +94,12 @@ it.each([
             .post('/reports', { targetUserId, listingId, reason: 'other', note: 'Caso Xochiquetzal' })
             .expect(ok);
     }
+    const wanted = await other.publish({ kind: 'request' });
+    const quote = { offerId: offer.id, note: 'Hecho en Xochiquetzal' };
+    await member
+        .post('/events', { listingId: wanted.id, type: 'contact_whatsapp', allowReply: true, quote })
+        .expect(ok);
+    await other.post(`/listings/${wanted.id}/leads/${id}/reply`).expect(ok);
     await member.post(`/listings/${offer.id}/sales`, { quantity: 20 }).set('Idempotency-Key', 'one').expect(ok);
     await member.patch(`/listings/${offer.id}`, { price: 70 }).expect(ok);
     await member.post('/saved-searches', { filters: { q: 'xochiquetzal' } }).expect(ok);
@@ -130,7 +137,7 @@ it.each([
     await server.guest.get(`/listings/${offer.id}`).expect(404);
     expect((await other.get('/notifications').expect(200)).text).not.toContain('Xochiquetzal');
     expect((await other.get('/favorites').expect(200)).body.items).toEqual([]);
-    expect((await other.get('/stats', { days: 7 })).body.totals).toMatchObject({ views: 1, contacts: 1 });
+    expect((await other.get('/stats', { days: 7 })).body.totals).toMatchObject({ views: 1, contacts: 2 });
     expect((await other.get(`/listings/${theirs.id}`)).body.favoriteCount).toBe(0);
     expect(await server.db.selectFrom('sales').select('total').where('ownerId', 'is', null).execute()).toContainEqual({
         total: 1600,

@@ -70,7 +70,7 @@ describe('contacts', () => {
         const url = new URL((await send(buyer, 'contact_whatsapp', { question: 'samples' }).expect(200)).body.url);
         expect(url.origin + url.pathname).toBe(`https://wa.me/${seller.user.whatsapp?.slice(1)}`);
         expect(url.searchParams.get('text')?.split('\n')).toEqual([
-            'Hola, vi tu anuncio en Mercado Textil:',
+            'Hola, te escribo de Confecciones Sol. Vi tu anuncio en Mercado Textil:',
             `${title} ($80 por metro)`,
             '¿Me puedes mandar muestras?',
             `${server.url}/anuncio/${listing.id}`,
@@ -78,12 +78,12 @@ describe('contacts', () => {
     });
 
     it('carries any title through the link', () => {
-        const options = { link: 'https://example.test/anuncio/1', language: 'es' } as const;
+        const options = { link: 'https://example.test/anuncio/1', sender: 'Sol', language: 'es' } as const;
         fc.assert(
             fc.property(fc.string({ unit: 'grapheme' }), (title) => {
                 const text = contactMessage({ kind: 'request', title, price: null, unit: 'kilo' }, options);
                 expect(new URL(whatsappLink('+525550000000', text)).searchParams.get('text')).toBe(text);
-                expect(text).toContain(`que buscas:\n${title} (A convenir)`);
+                expect(text).toContain(`que buscas:\n${title} (Presupuesto: A convenir)`);
             }),
         );
     });

@@ -23,6 +23,8 @@ export interface Scene {
 interface Input {
     /** For the path's parameter. The listing's by default. */
     id?: string;
+    /** For a path that names a member as well. */
+    userId?: string;
     query?: object;
     body?: object;
 }
@@ -41,6 +43,12 @@ const pendingRequest = async ({ owner }: Scene) => ({ id: (await askForBadge(own
 
 async function viewed({ server, listing }: Scene) {
     await server.guest.post('/events', { listingId: listing.id, type: 'view', installId: 'phone' }).expect(200);
+}
+
+async function contacted({ server, listing }: Scene) {
+    const buyer = await server.member();
+    await buyer.post('/events', { listingId: listing.id, type: 'contact_whatsapp', allowReply: true }).expect(200);
+    return { userId: buyer.id };
 }
 
 /** What makes each call valid, so that only who is calling can be the reason for a refusal. */
@@ -78,6 +86,8 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     saveSearch: () => ({ body: { filters: { q: 'lino' } } }),
     deleteSavedSearch: async ({ owner }) => (await owner.post('/saved-searches', { filters: { q: 'lino' } })).body,
     recordEvent: ({ listing }) => ({ body: { listingId: listing.id, type: 'contact_whatsapp' } }),
+    listingLeads: contacted,
+    replyToLead: contacted,
 
     settleWrite: () => ({ body: { path: '/listings', key: 'one' } }),
     recordSale: () => ({ body: { quantity: 1 } }),

@@ -3,6 +3,7 @@ import { commonFailures, commonRoutes } from './common.api';
 import { idempotencyFailures, idempotencyRoutes } from './idempotency.api';
 import { importFailures, importRoutes } from './imports.api';
 import { interestFailures, interestRoutes } from './interest.api';
+import { leadFailures, leadRoutes } from './leads.api';
 import { listingFailures, listingRoutes } from './listings.api';
 import { profileRoutes } from './profile.api';
 import type { Route } from './route';
@@ -19,6 +20,7 @@ export * from './fields';
 export * from './idempotency.api';
 export * from './imports.api';
 export * from './interest.api';
+export * from './leads.api';
 export * from './listingInput';
 export * from './listings.api';
 export * from './profile.api';
@@ -42,6 +44,7 @@ export const api = {
     ...searchRoutes,
     ...savedSearchRoutes,
     ...interestRoutes,
+    ...leadRoutes,
     ...saleRoutes,
     ...idempotencyRoutes,
     ...statisticsRoutes,
@@ -58,6 +61,7 @@ export const FAILURES = {
     ...searchFailures,
     ...savedSearchFailures,
     ...interestFailures,
+    ...leadFailures,
     ...saleFailures,
     ...idempotencyFailures,
     ...statisticsFailures,

@@ -2,19 +2,19 @@ import { z } from 'zod';
 import { QUICK_QUESTIONS } from '../interest';
 import { CATEGORIES, PACKS, UNITS } from '../listing';
 import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
+import { CONTACT_TYPES, quoteInput } from './leads.api';
 import { listingCard } from './listings.api';
 import { ALERT_TYPES } from './profile.api';
 import { type FailureTable, contracts } from './route';
 import { SEARCH_TEXT_MAX } from './searchLimits';
 
-const CONTACT_TYPES = ['contact_whatsapp', 'contact_call'] as const;
 const NOTIFICATION_TYPES = [...ALERT_TYPES, 'verification', 'moderation', 'reminder'] as const;
 const FAVORITE_NOTE_MAX = 300;
+const CHOSEN_COLOR_MAX = 400;
 export const POSTERS_A_DAY = 100;
 /** Counting unread notifications stops here. */
 export const UNREAD_CAP = 100;
 
-export type ContactType = (typeof CONTACT_TYPES)[number];
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 const favoriteNote = textField({ max: FAVORITE_NOTE_MAX, multiline: true });
@@ -31,7 +31,12 @@ export const favorite = listingCard.extend({
 });
 export type Favorite = z.output<typeof favorite>;
 
-const contactedListing = listingCard.extend({ contactedAt: instantField });
+/** A listing that can no longer be opened shows as it was at the latest contact. */
+const contactedListing = listingCard.extend({
+    contactedAt: instantField,
+    /** The poster may write back. */
+    allowReply: z.boolean(),
+});
 export type ContactedListing = z.output<typeof contactedListing>;
 
 export const marks = z.object({ favorites: z.array(idField), contacted: z.array(idField) });
@@ -67,6 +72,13 @@ export const interestRoutes = contracts({
             /** What a guest's views are counted by. */
             installId: z.string().min(1).max(200).optional(),
             question: z.enum(QUICK_QUESTIONS).optional(),
+            /** Lets the poster write back. Each contact replaces the answer given with the one before. */
+            allowReply: z.boolean().default(false),
+            /** On an offer: one of its colors, and how much the buyer wants. */
+            color: textField({ max: CHOSEN_COLOR_MAX }).optional(),
+            quantity: z.number().optional(),
+            /** On a request. It replaces the member's earlier quote. */
+            quote: quoteInput.optional(),
         }),
         response: z.object({ url: z.string().optional() }),
     },

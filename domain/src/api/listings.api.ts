@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { BUSINESS_TYPES } from '../business';
 import { type Attributes, CATEGORIES, CONDITIONS, KINDS, PACKS, STATUSES, UNITS } from '../listing';
 import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, stateField, textField } from './fields';
 import { listingChanges, newListing } from './listingInput';
-import { BUSINESS_TYPES } from './profile.api';
 import { type FailureTable, contracts } from './route';
 import { SEARCH_TEXT_MAX } from './searchLimits';
 
@@ -52,6 +52,9 @@ export const poster = z.object({
     memberSince: instantField,
 });
 export type Poster = z.output<typeof poster>;
+
+const business = poster.extend({ about: z.string() });
+export type Business = z.output<typeof business>;
 
 export const listing = listingCard.extend({
     description: z.string(),
@@ -105,8 +108,8 @@ export const listingRoutes = contracts({
         response: z.record(z.enum(STATUSES).exclude(['removed']), z.number()),
     },
     getPoster: {
-        summary: 'A poster’s public card',
-        response: poster,
+        summary: 'A poster’s public card, and what they say about their business',
+        response: business,
     },
 });
 

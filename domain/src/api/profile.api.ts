@@ -1,15 +1,14 @@
 import { z } from 'zod';
+import { ABOUT_MAX, BUSINESS_TYPES } from '../business';
 import { parsePhone } from '../input';
 import { LANGUAGES } from '../language';
 import { idField, instantField, stateField, textField, typedField } from './fields';
 import { contracts } from './route';
 
-export const BUSINESS_TYPES = ['workshop', 'factory', 'distributor', 'supplier', 'other'] as const;
 const VERIFICATION_STATES = ['none', 'pending', 'verified', 'rejected'] as const;
 /** The notifications whose alerts a member can turn off. */
 export const ALERT_TYPES = ['favorite', 'contact', 'match', 'saved_search', 'price_drop'] as const;
 
-export type BusinessType = (typeof BUSINESS_TYPES)[number];
 export type VerificationState = (typeof VERIFICATION_STATES)[number];
 export type AlertType = (typeof ALERT_TYPES)[number];
 
@@ -24,6 +23,7 @@ export const profileInput = z.object({
     whatsapp: typedField(parsePhone),
     callPhone: typedField<string | null>((text) => (text.trim() ? parsePhone(text) : { value: null })).nullish(),
     logoUrl: z.string().max(500).nullish(),
+    about: textField({ max: ABOUT_MAX, multiline: true }).optional(),
 });
 
 const profileChanges = profileInput
@@ -42,6 +42,7 @@ export const user = z.object({
     whatsapp: z.string().nullable(),
     callPhone: z.string().nullable(),
     logoUrl: z.string().nullable(),
+    about: z.string(),
     verified: z.enum(VERIFICATION_STATES),
     role: z.enum(['member', 'moderator']),
     plan: z.literal('pro_launch'),

@@ -91,6 +91,12 @@ export const ROUTES = {
     listNotifications: { method: 'get', path: '/notifications', access: 'account' },
     markNotificationsRead: { method: 'post', path: '/notifications/read', access: 'account' },
 
+    // leads.api.ts
+    listingLeads: { method: 'get', path: '/listings/:id/leads', access: 'member' },
+    myLeads: { method: 'get', path: '/me/leads', access: 'member' },
+    replyToLead: { method: 'post', path: '/listings/:id/leads/:userId/reply', access: 'trader' },
+    forbidReply: { method: 'delete', path: '/me/contacted/:listingId/reply', access: 'account' },
+
     // sales.api.ts
     recordSale: { method: 'post', path: '/listings/:id/sales', access: 'trader' },
     listSales: { method: 'get', path: '/listings/:id/sales', access: 'member' },

@@ -1,3 +1,7 @@
 export * from './contactMessage';
+export * from './quickQuestions';
+export * from './quotes';
 export * from './reminders';
 export * from './savedSearches';
+export * from './shareText';
+export * from './whatsappLink';

@@ -2,8 +2,10 @@ import type { Bilingual, Language } from '../language';
 import { ATTRIBUTES, type Attributes } from './attributes';
 import { colorName, joinColors, splitColors } from './colors';
 import { type Pricing, formatListingPrice, formatTier, soldBy } from './pricing';
+import type { Kind } from './terms';
 
 export interface TradeTerms extends Pricing {
+    kind?: Kind;
     sku?: string | null;
     neededBy?: string | null;
     attributes?: Attributes;
@@ -13,6 +15,7 @@ export const TERM_LABELS = {
     priceTiers: { es: 'Mayoreo', en: 'Volume prices' },
     colors: { es: 'Colores', en: 'Colors' },
     sku: { es: 'Clave', en: 'Code' },
+    budget: { es: 'Presupuesto', en: 'Budget' },
     neededBy: { es: 'Para el', en: 'Needed by' },
 } as const satisfies Record<string, Bilingual>;
 
@@ -43,6 +46,12 @@ export function tradeTermLines(listing: TradeTerms, language: Language): string[
     return neededBy ? [...lines, formatNeededBy(neededBy, language)] : lines;
 }
 
+/** A listing's price where nothing else says that a request's is a budget: "Presupuesto: $80 por metro". */
+export function formatAskedPrice(listing: TradeTerms, language: Language): string {
+    const price = formatListingPrice(listing, language);
+    return listing.kind === 'request' ? `${TERM_LABELS.budget[language]}: ${price}` : price;
+}
+
 /** A listing as a chat message names it: the title and price, then its terms. */
 export const listingText = (listing: TradeTerms & { title: string }, language: Language) =>
-    [`${listing.title} (${formatListingPrice(listing, language)})`, ...tradeTermLines(listing, language)].join('\n');
+    [`${listing.title} (${formatAskedPrice(listing, language)})`, ...tradeTermLines(listing, language)].join('\n');

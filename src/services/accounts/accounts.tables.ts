@@ -8,8 +8,9 @@ interface UserTable {
     businessType: BusinessType | null;
     state: StateCode | null;
     municipality: string | null;
+    about: Generated<string>;
     /** The member's originals of the texts above in which a phone number was masked. */
-    written: JSONColumnType<{ businessName?: string; municipality?: string }, string | undefined>;
+    written: JSONColumnType<{ businessName?: string; municipality?: string; about?: string }, string | undefined>;
     whatsapp: string | null;
     callPhone: string | null;
     logoKey: string | null;

@@ -14,7 +14,7 @@ import { asWritten, originalsOf, phonesOf, withoutPhones } from './ownPhones';
 
 type Changes = Received<typeof api.updateMe, 'body'>;
 
-const TEXTS = ['businessName', 'municipality'] as const;
+const TEXTS = ['businessName', 'municipality', 'about'] as const;
 
 function presentUser(context: Context, user: UserRow): User {
     const { logoKey, mutedAlerts, createdAt, written, ...row } = asWritten(user);
@@ -57,9 +57,9 @@ export async function updateUser(
             const phone = profile[field];
             if (phone && phone !== user[field]) await refuseBarredPhone(trx, user, phone, field);
         }
-        // A new number is also masked in the name that was already there.
+        // A new number is also masked in the texts that were already there.
         const edited = { ...user, ...columns };
-        const { businessName, municipality } = withoutPhones(edited, edited, TEXTS);
+        const { businessName, municipality, about } = withoutPhones(edited, edited, TEXTS);
         if (businessName !== user.businessName && user.verified !== 'none') {
             await withdrawVerification(trx, userId);
             documentReleased = true;
@@ -70,7 +70,8 @@ export async function updateUser(
                 ...columns,
                 businessName,
                 municipality,
-                written: originalsOf(TEXTS, { ...asWritten(user), ...columns }, { businessName, municipality }),
+                about,
+                written: originalsOf(TEXTS, { ...asWritten(user), ...columns }, { businessName, municipality, about }),
                 language: chosenLanguage,
                 logoKey: await logoKeyFor(trx, user, logoUrl),
                 mutedAlerts: ALERT_TYPES.filter((type) => !(alerts?.[type] ?? !user.mutedAlerts.includes(type))),

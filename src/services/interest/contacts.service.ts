@@ -7,10 +7,12 @@ import {
     POSTERS_A_DAY,
     type Page,
     type PageQuery,
-    type QuickQuestion,
+    type Received,
+    type api,
     contactMessage,
     marketDay,
     publicListingPath,
+    soldBy,
     whatsappLink,
 } from '@mercado-textil/domain';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
@@ -19,21 +21,24 @@ import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { checkAccess } from '../accounts/access';
 import { claimDailyQuota } from '../accounts/dailyQuota';
+import { PHONE_COLUMNS, withoutPhones } from '../accounts/ownPhones';
 import { personOfMember } from '../accounts/subjects';
 import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { selectCards, toCard } from '../listings/presentation';
-import { isOpenableAsMember } from '../listings/visibility';
+import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
 import { addToCounter, writeEvent } from './events.service';
+import { type CheckedQuote, readOrder, readQuote } from './inquiry';
 import { lockTarget, requireAvailable } from './interestTarget';
+import { asLastSeen, snapshotOf } from './lastSeen';
 import { notifyMembers } from './notifications.service';
 
-interface Contact {
-    listingId: string;
-    type: ContactType;
-    question?: QuickQuestion;
-    language: Language;
+type Contact = Omit<Received<typeof api.recordEvent, 'body'>, 'type'> & { type: ContactType };
+
+/** A contact, once it has been checked against its listing. */
+interface Inquiry extends Omit<Contact, 'quote'> {
+    quote?: CheckedQuote;
 }
 
 /** Keeps one person from harvesting everyone's numbers, whichever account they use. */
@@ -43,23 +48,68 @@ async function checkAllowance(trx: Transaction, person: string, posterId: string
     throw new Failure('too_many_contacts', { retryAfter: Math.ceil(waitMs / 1000) });
 }
 
-async function linkTo(trx: Transaction, listing: ListingRow, { type, question, language }: Contact): Promise<string> {
-    const { whatsapp, callPhone } = await trx.db
+const readProfile = ({ db }: Transaction, userId: string) =>
+    db
         .selectFrom('users')
-        .select(['whatsapp', 'callPhone'])
-        .where('id', '=', listing.ownerId)
-        .$narrowType<{ whatsapp: string }>()
+        .select([...PHONE_COLUMNS, 'businessName', 'language'])
+        .where('id', '=', userId)
+        .$narrowType<{ whatsapp: string; businessName: string }>()
         .executeTakeFirstOrThrow();
-    if (type === 'contact_call') {
+
+type Profile = Awaited<ReturnType<typeof readProfile>>;
+
+async function linkTo(trx: Transaction, listing: ListingRow, sender: Profile, inquiry: Inquiry): Promise<string> {
+    const { whatsapp, callPhone, language } = await readProfile(trx, listing.ownerId);
+    if (inquiry.type === 'contact_call') {
         if (!callPhone) throw new Failure('no_call_number');
         return `tel:${callPhone}`;
     }
-    const link = trx.publicUrl + publicListingPath(listing.id);
-    return whatsappLink(whatsapp, contactMessage(listing, { link, question, language }));
+    const { quote } = inquiry;
+    const linkOf = ({ id }: ListingRow) => trx.publicUrl + publicListingPath(id);
+    const offer = quote?.offer && { title: quote.offer.title, link: linkOf(quote.offer) };
+    const text = contactMessage(listing, {
+        ...inquiry,
+        sender: sender.businessName,
+        language,
+        link: linkOf(listing),
+        quote: quote && { ...quote.terms, unit: quote.unit, offer },
+    });
+    return whatsappLink(whatsapp, text);
+}
+
+async function saveLead({ db }: Transaction, userId: string, listing: ListingRow, sender: Profile, inquiry: Inquiry) {
+    const { type, question, color, quantity, quote, allowReply } = inquiry;
+    // What is undefined is left out of the statement, so the earlier value stays.
+    const latest = {
+        day: marketDay(new Date()),
+        type,
+        question,
+        color,
+        quantity,
+        quote: quote && JSON.stringify(withoutPhones(sender, quote.terms, ['note'])),
+        unit: quote?.unit ?? (quantity === undefined ? undefined : soldBy(listing)),
+        canReply: allowReply,
+        seen: JSON.stringify(snapshotOf(listing)),
+        repliedAt: null,
+    };
+    await db
+        .insertInto('contacts')
+        .values({ userId, listingId: listing.id, ...latest })
+        .onConflict((conflict) =>
+            conflict
+                .columns(['userId', 'listingId'])
+                .doUpdateSet({ ...latest, contactedAt: sql`now()`, count: sql`contacts.count + 1` }),
+        )
+        .execute();
 }
 
 /** Counts the contact and returns its link: the only way in which a poster's number leaves the server. */
-export function recordContact(context: Context, viewer: Viewer | null, contact: Contact): Promise<string> {
+export function recordContact(
+    context: Context,
+    viewer: Viewer | null,
+    contact: Contact,
+    language: Language,
+): Promise<string> {
     if (!viewer) throw new Failure('sign_in_required');
     checkAccess('trader', viewer);
     const { listingId } = contact;
@@ -69,20 +119,17 @@ export function recordContact(context: Context, viewer: Viewer | null, contact: 
         // One contact at a time for each person, so that the allowance holds.
         await sql`select pg_advisory_xact_lock(hashtextextended(${`contacts:${person}`}, 0))`.execute(trx.db);
         const listing = requireAvailable(await lockTarget(trx, viewer, listingId), viewer);
-        const day = marketDay(new Date());
+        const quote = contact.quote && (await readQuote(trx, listing, viewer.id, contact.quote));
+        const inquiry = { ...contact, ...readOrder(listing, contact, language), quote };
         await checkAllowance(trx, person, listing.ownerId);
-        const url = await linkTo(trx, listing, contact);
+        const sender = await readProfile(trx, viewer.id);
+        const url = await linkTo(trx, listing, sender, inquiry);
 
         await writeEvent(trx, contact.type, listing, viewer);
         await addToCounter(trx, listingId, 'contactCount');
-        await trx.db
-            .insertInto('contacts')
-            .values({ userId: viewer.id, listingId, day })
-            .onConflict((conflict) =>
-                conflict.columns(['userId', 'listingId']).doUpdateSet({ day, contactedAt: sql`now()` }),
-            )
-            .execute();
-        await notifyMembers(trx, [{ userId: listing.ownerId, type: 'contact', listingId, actorId: viewer.id }]);
+        await saveLead(trx, viewer.id, listing, sender, inquiry);
+        const detail = quote && ({ quoted: true } as const);
+        await notifyMembers(trx, [{ userId: listing.ownerId, type: 'contact', listingId, actorId: viewer.id, detail }]);
         return url;
     });
 }
@@ -92,11 +139,17 @@ export async function listContacted(
     userId: string,
     page: PageQuery,
 ): Promise<Page<ContactedListing>> {
+    const openable = isOpenableAsMember(userId);
     const query = selectCards(context.db)
         .innerJoin('contacts', 'contacts.listingId', 'listings.id')
-        .select('contacts.contactedAt')
+        .select(['contacts.contactedAt', 'contacts.canReply', 'contacts.seen', openable.as('openable')])
         .where('contacts.userId', '=', userId)
-        .where(isOpenableAsMember(userId));
+        .where(posterIsOpenTo(userId))
+        .where((eb) => eb.or([openable, eb('contacts.seen', 'is not', null)]));
     const rows = await newestFirst(query, ['contacts.contactedAt', 'contacts.listingId'], page);
-    return mapPage(rows, (row) => ({ ...toCard(context, row), contactedAt: row.contactedAt.toISOString() }));
+    return mapPage(rows, (row) => ({
+        ...toCard(context, row.openable || !row.seen ? row : asLastSeen(row, row.seen)),
+        contactedAt: row.contactedAt.toISOString(),
+        allowReply: row.canReply,
+    }));
 }

@@ -1,4 +1,11 @@
-import type { ContactType, NotificationType, StateCode, SellingUnit } from '@mercado-textil/domain';
+import type {
+    ContactType,
+    NotificationType,
+    QuickQuestion,
+    QuoteTerms,
+    StateCode,
+    SellingUnit,
+} from '@mercado-textil/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { ListingRow } from '../listings/listings.tables';
 import type { NotificationDetail } from './notices';
@@ -35,6 +42,27 @@ export type SavedListing = Pick<
     // Absent from what was saved before listings had them.
     Partial<Pick<ListingRow, 'pack' | 'plusVat'>> & { cover: string | null };
 
+export type StoredQuote = QuoteTerms & { offerId?: string };
+
+/** All of one member's contacts about one listing. A contact that leaves a detail out keeps the earlier one. */
+interface ContactTable {
+    userId: string;
+    listingId: string;
+    day: string;
+    contactedAt: Generated<Date>;
+    count: Generated<number>;
+    canReply: Generated<boolean>;
+    type: ContactType | null;
+    question: QuickQuestion | null;
+    color: string | null;
+    quantity: number | null;
+    quote: JSONColumnType<StoredQuote | null, string | undefined, string>;
+    /** What `quantity` or the quote's price counted, since the listing's unit can change. */
+    unit: SellingUnit | null;
+    seen: JSONColumnType<SavedListing | null, string | undefined, string>;
+    repliedAt: Date | null;
+}
+
 interface FavoriteTable {
     userId: string;
     listingId: string;
@@ -66,8 +94,7 @@ interface NotificationTable {
 
 export interface InterestTables {
     events: EventTable;
-    /** A member's latest contact about each listing. */
-    contacts: { userId: string; listingId: string; day: string; contactedAt: Generated<Date> };
+    contacts: ContactTable;
     favorites: FavoriteTable;
     /** Kept for a few minutes, so that a removal can be undone. */
     droppedFavorites: FavoriteTable & { droppedAt: Generated<Date> };

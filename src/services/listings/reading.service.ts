@@ -1,4 +1,4 @@
-import type { Listing, Poster } from '@mercado-textil/domain';
+import type { Business, Listing } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { PREPARED } from '../../config/postgresPool';
 import type { Context } from '../../context';
@@ -24,13 +24,14 @@ export async function presentListing(context: Context, id: string): Promise<List
     return toListing(context, asWritten(row));
 }
 
-export async function getPoster(context: Context, viewer: Viewer | null, id: string): Promise<Poster> {
+export async function getPoster(context: Context, viewer: Viewer | null, id: string): Promise<Business> {
     const row = await selectPosters(context.db)
+        .select('users.about')
         .where('users.id', '=', id)
         .$if(viewer?.role !== 'moderator', (query) =>
             query.where(posterIsOpenTo(viewer?.id ?? null, sql.ref('users.id'))),
         )
         .executeTakeFirst();
     if (!row) throw new Failure('not_found');
-    return toPoster(context, row);
+    return { ...toPoster(context, row), about: row.about };
 }

@@ -1,5 +1,5 @@
 import { parsePhone } from '@mercado-textil/domain/input/phone';
-import { whatsappLink } from '@mercado-textil/domain/interest/contactMessage';
+import { whatsappLink } from '@mercado-textil/domain/interest/whatsappLink';
 // On the web, expo-linking would replace this page, and the unsaved form with it.
 import { Linking } from 'react-native';
 import type { useProfileForm } from '../../hooks/account/useProfileForm';

@@ -1,5 +1,5 @@
 import type { StateCode, User } from '@mercado-textil/domain';
-import { BUSINESS_TYPES } from '@mercado-textil/domain/api/profile.api';
+import { BUSINESS_TYPES } from '@mercado-textil/domain/business';
 import { cleanLine } from '@mercado-textil/domain/text';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';

@@ -45,7 +45,7 @@ export function ListingBody({ listing, isOwn, contact, column }: ListingBodyProp
             </Section>
         ),
         poster: <PosterCard poster={listing.poster} />,
-        questions: canContact && <QuickQuestions kind={listing.kind} contact={contact} />,
+        questions: canContact && <QuickQuestions listing={listing} contact={contact} />,
         details: <ListingDetails listing={listing} />,
         safety: canContact && <TipBox icon="shield-outline" message={words.safety} />,
         similar: canContact && similar,

@@ -1,5 +1,5 @@
-import type { Kind } from '@mercado-textil/domain';
-import { QUICK_QUESTIONS } from '@mercado-textil/domain/interest/contactMessage';
+import type { ListingCard } from '@mercado-textil/domain';
+import { quickQuestionsFor } from '@mercado-textil/domain/interest/quickQuestions';
 import type { Contact } from '../../hooks/detail/useContact';
 import { useOnline } from '../../hooks/useOnline';
 import { useTexts } from '../../i18n';
@@ -7,13 +7,13 @@ import { Chip, ChipRow } from '../kit';
 import { Section } from './Section';
 
 /** Each opens WhatsApp with its own last sentence. */
-export function QuickQuestions({ kind, contact }: { kind: Kind; contact: Contact }) {
-    const words = useTexts().listing.contact[kind];
+export function QuickQuestions({ listing, contact }: { listing: ListingCard; contact: Contact }) {
+    const words = useTexts().listing.contact[listing.kind];
     const online = useOnline();
     return (
         <Section title={words.title}>
             <ChipRow>
-                {QUICK_QUESTIONS.map((question) => (
+                {quickQuestionsFor(listing).map((question) => (
                     <Chip
                         key={question}
                         label={words[question]}

@@ -1,0 +1,61 @@
+import {
+    BUSINESS_TYPE_NAMES,
+    type Bilingual,
+    type Language,
+    WEB_APP_PATH,
+    formatNumber,
+    publicBusinessPath,
+    stateName,
+} from '@mercado-textil/domain';
+import type { Context } from '../context';
+import type { Storefront } from '../services/listings/storefront.service';
+import { html } from './html';
+import { layout } from './layout';
+import { listingRows } from './listingRows';
+import { joined, previewTags } from './previewTags';
+
+const TEXTS = {
+    verified: { es: 'Negocio verificado', en: 'Verified business' },
+    none: { es: 'Sin anuncios por ahora', en: 'No listings for now' },
+    one: { es: 'anuncio', en: 'listing' },
+    many: { es: 'anuncios', en: 'listings' },
+    open: { es: 'Ver todo y contactar', en: 'See everything and contact' },
+    browse: { es: 'Ver otros anuncios', en: 'See other listings' },
+} satisfies Record<string, Bilingual>;
+
+/** A business's shared link: who it is, and its leading listings. */
+export function businessPage({ publicUrl }: Context, storefront: Storefront, language: Language): string {
+    const { business, listings, total, picture } = storefront;
+    const { businessName, businessType, about } = business;
+    const path = publicBusinessPath(business.id);
+    const count =
+        total === 0 ? TEXTS.none[language] : `${formatNumber(total)} ${TEXTS[total === 1 ? 'one' : 'many'][language]}`;
+    const facts = joined(
+        businessType !== 'other' && BUSINESS_TYPE_NAMES[language][businessType],
+        `${business.municipality}, ${stateName(business.state)}`,
+    );
+    const description = joined(about.replace(/\s+/g, ' '), facts, count);
+
+    return layout({
+        language,
+        title: businessName,
+        head: previewTags({ url: publicUrl + path, title: businessName, description, image: picture }),
+        body: html`<article>
+                <div>
+                    ${business.logoUrl && html`<img class="logo" src="${business.logoUrl}" alt="" />`}
+                    <h1>${businessName}</h1>
+                    <p>${joined(facts, business.verified && `✓ ${TEXTS.verified[language]}`)}</p>
+                    ${about && html`<p>${about}</p>`}
+                </div>
+            </article>
+            <h2>${count}</h2>
+            ${listingRows(listings, language)}
+            <nav>
+                ${
+                    total > 0
+                        ? html`<a href="${WEB_APP_PATH}${path}">${TEXTS.open[language]}</a>`
+                        : html`<a href="/">${TEXTS.browse[language]}</a>`
+                }
+            </nav>`,
+    });
+}

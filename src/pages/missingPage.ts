@@ -1,0 +1,28 @@
+import { type Bilingual, FAILURES, type Language } from '@mercado-textil/domain';
+import { html } from './html';
+import { layout } from './layout';
+
+const TITLES = {
+    listing: FAILURES.listing_not_found,
+    business: { es: 'Este negocio ya no está disponible.', en: 'This business is no longer available.' },
+} satisfies Record<string, Bilingual>;
+const HINT: Bilingual = {
+    es: 'Quizá se pausó o se retiró. Hay más telas, máquinas, avíos y maquila esperándote.',
+    en: 'It may have been paused or removed. There are more fabrics, machines, trims and services to see.',
+};
+const BROWSE: Bilingual = { es: 'Ver otros anuncios', en: 'See other listings' };
+
+export function missingPage(subject: keyof typeof TITLES, language: Language): string {
+    const title = TITLES[subject][language];
+    return layout({
+        language,
+        title,
+        body: html`<article>
+                <div>
+                    <h1>${title}</h1>
+                    <p>${HINT[language]}</p>
+                </div>
+            </article>
+            <nav><a href="/">${BROWSE[language]}</a></nav>`,
+    });
+}
