@@ -104,10 +104,7 @@ test('a search outlives Back and a reload, and Back closes a photo first', async
     await home.expectTitles(DENIM);
 
     // A tab that was last used by another version of the app.
-    await page.evaluate(() => {
-        sessionStorage.clear();
-        sessionStorage.setItem('search:another-build', '{"kind":"retired"}');
-    });
-    await page.reload();
+    await page.evaluate(() => sessionStorage.setItem('search', '{"kind":"retired"}'));
+    await page.goto('/');
     await home.expectTitles(UNOPENED, DENIM);
 });

@@ -80,7 +80,7 @@ test('a misspelled search says what it looked for, and labels mere mentions', as
     await expect(page.getByText('Mostrando resultados de “mezclilla”')).toBeVisible();
     await home.expectTitles(DENIM, 'Recta Juki pesada');
     const secondGroup = page.getByRole('heading', { name: 'Lo mencionan en la descripción' });
-    await expect(secondGroup.locator('..')).toContainText('Recta Juki pesada');
+    await expect(secondGroup.locator('../..')).toContainText('Recta Juki pesada');
     await expectAccessible(page);
     await page.getByRole('tab', { name: 'Solicitudes (1)' }).click();
     await home.expectTitles('Busco mezclilla negra');
@@ -133,7 +133,7 @@ test('categories show their counts, and are found by a trade word', async ({ ser
     await expectAccessible(page);
     await home.button('Todo en Máquinas 2').click();
     await home.expectTitles('Siruba 747', 'Juki 8700');
-    await home.button('Máquinas rectas').click();
+    await home.button('Máquinas rectas (1)').click();
     await home.expectTitles('Juki 8700');
 
     await home.button('Todas las categorías').click();
@@ -180,8 +180,9 @@ test('with no results, one tap drops the filter in the way, or starts a request'
     await (await server.member()).publish(IN_JALISCO);
     const page = await open('/', { as: await server.member() });
     const home = homeOn(page);
-    await home.button('Mi estado: Puebla').click();
     await home.search('mezclilla');
+    await home.expectTitles(DENIM);
+    await home.button('En Puebla').click();
     await expect(page.getByText('Ningún anuncio coincide: quita los filtros')).toBeVisible();
     await expectAccessible(page);
     await home.button('Quitar “Puebla” y ver 1 anuncio').click();

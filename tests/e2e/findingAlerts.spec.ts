@@ -8,7 +8,9 @@ test('a saved search tells its member of a new match, and runs again in a tap', 
     const [seller, buyer] = [await server.member(), await server.member()];
     const page = await open('/', { as: buyer });
     const home = homeOn(page);
-    await home.button('Mi estado: Puebla').click();
+    await home.openFilters();
+    await home.chooseState('Puebla');
+    await home.apply('0 anuncios');
     await home.search('mezclilla');
     await home.button('Guardar búsqueda').click();
     await expect(home.button('Búsqueda guardada')).toBeVisible();

@@ -98,6 +98,10 @@ export const size = {
     touch: 48,
     control: 52,
     thumbnail: 104,
+    /** The least width of a card in a strip, a grid and a list. */
+    stripCard: 148,
+    tile: 190,
+    row: 380,
     dialog: 400,
     sheet: 520,
     page: 640,

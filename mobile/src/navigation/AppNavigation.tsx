@@ -1,7 +1,7 @@
 import { APP_NAME } from '@mercado-textil/domain/brand';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTheme } from '../hooks/useTheme';
 import { keepAppOnDevice } from '../services/appCode';
 import { navigationRef } from '../services/navigation/navigationRef';
@@ -9,6 +9,7 @@ import { forgetAbandonedSignIn } from '../services/navigation/signInFlow';
 import { shieldFromTaps } from '../stores/tapShield';
 import { linking } from './linking';
 import { ALL_SCREENS } from './registry';
+import { startMirroringSearch } from './searchHistory';
 
 // Late enough to leave a slow connection to the first listings.
 const PRELOAD_AFTER_MS = 1500;
@@ -40,6 +41,7 @@ function handleReady() {
 
 export function AppNavigation({ children }: { children: ReactNode }) {
     const { scheme, colors } = useTheme();
+    useEffect(startMirroringSearch, []);
     const theme = useMemo(() => {
         const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
         return {

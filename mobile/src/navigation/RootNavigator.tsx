@@ -9,6 +9,7 @@ import { usePreferences } from '../stores/preferences';
 import { currentUser, useUser } from '../stores/session';
 import { ALL_SCREENS, STACK_SCREENS } from './registry';
 import { tabScreens } from './routes/tabs.routes';
+import { withSearchHistory } from './searchHistory';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -36,6 +37,7 @@ function Tabs() {
             tabBar={(props) => <TabBar {...props} />}
             screenLayout={guarded}
             screenOptions={{ headerShown: false }}
+            UNSTABLE_router={withSearchHistory}
             detachInactiveScreens
         >
             {Object.entries(tabScreens).map(([name, { screen }]) => (

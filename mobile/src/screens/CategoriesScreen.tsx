@@ -9,7 +9,7 @@ import { EmptyState, Screen, SearchField } from '../components/kit';
 import { useTexts } from '../i18n';
 import { categoriesQuery } from '../services/browse/queries';
 import { goToTab } from '../services/navigation/navigationRef';
-import { setSearch, useSearch } from '../stores/search';
+import { startSearch, useSearch } from '../stores/search';
 
 export default function CategoriesScreen() {
     const { common, browse } = useTexts();
@@ -24,7 +24,7 @@ export default function CategoriesScreen() {
 
     // A fresh search, so that Home shows as many listings as the row said.
     function choose(category: Category, subcategory?: string) {
-        setSearch({ kind, category, subcategory });
+        startSearch({ kind, category, subcategory });
         goToTab('Home');
     }
 

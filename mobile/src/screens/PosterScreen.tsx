@@ -33,7 +33,9 @@ export default function PosterScreen({ route }: ScreenProps<'Poster'>) {
             scroll={!poster}
             actions={poster && <TrustMenu posterId={poster.id} posterName={poster.businessName} />}
         >
-            <QueryView query={query}>{(loaded) => <PosterListings poster={loaded} />}</QueryView>
+            <QueryView query={query}>
+                {(loaded) => <PosterListings poster={loaded} search={route.params.search} />}
+            </QueryView>
         </Screen>
     );
 }

@@ -1,12 +1,19 @@
 import type { SearchFilters } from '@mercado-textil/domain';
+import { WEB_APP_PATH } from '@mercado-textil/domain/brand';
+import { fromParams, toParams } from '../utils/searchAddress';
 
-// Another version of the app may have other filters, so each reads only what it wrote. scripts/build-web.mjs sets the tag.
-const KEY = `search:${document.querySelector<HTMLMetaElement>('meta[name="build"]')?.content}`;
+const KEY = 'search';
 
-/** This tab's search before it reloaded, which a cheap phone also does on the way back from WhatsApp. */
+/**
+ * The search in Home's address. On another screen it is this tab's search before it reloaded, which a cheap phone also
+ * does on the way back from WhatsApp.
+ */
 export function keptSearch(): SearchFilters | undefined {
+    if (location.pathname === `${WEB_APP_PATH}/inicio`) {
+        return fromParams(Object.fromEntries(new URLSearchParams(location.search)));
+    }
     try {
-        return JSON.parse(sessionStorage.getItem(KEY) ?? 'null') ?? undefined;
+        return fromParams(JSON.parse(sessionStorage.getItem(KEY) ?? '{}'));
     } catch {
         return undefined;
     }
@@ -14,7 +21,7 @@ export function keptSearch(): SearchFilters | undefined {
 
 export function keepSearch(filters: SearchFilters): void {
     try {
-        sessionStorage.setItem(KEY, JSON.stringify(filters));
+        sessionStorage.setItem(KEY, JSON.stringify(toParams(filters)));
     } catch {
         // With storage blocked or full, the search still runs.
     }

@@ -1,8 +1,14 @@
 import { useAnnounced } from './announced';
+import { usePickedOrigin } from './origin';
 import { usePreferences } from './preferences';
 import { useRecentSearches } from './search';
 import { useSession } from './session';
+import { useViewed } from './viewed';
 
 /** Reads the stores that the first screen needs, and those that must be emptied on signing out even if never shown. */
 export const restoreStores = () =>
-    Promise.all([useAnnounced, usePreferences, useRecentSearches, useSession].map((store) => store.restored));
+    Promise.all(
+        [useAnnounced, usePickedOrigin, useViewed, usePreferences, useRecentSearches, useSession].map(
+            (store) => store.restored,
+        ),
+    );

@@ -5,10 +5,13 @@ import { foldText } from '@mercado-textil/domain/text';
 
 export const NO_FILTERS: SearchFilters = { kind: 'offer' };
 
-/** The attributes that can filter this search. With no category, those that every category has. */
-export function filterAttributes({ category, kind }: Pick<SearchFilters, 'category' | 'kind'>): Attribute[] {
-    const categories = category ? [category] : CATEGORIES;
-    return ATTRIBUTES.filter((attribute) => categories.every((one) => attributesFor(one, kind).includes(attribute)));
+/** The attributes that can filter this search. With no category, those that every category has, and those in use. */
+export function filterAttributes(filters: Pick<SearchFilters, 'category' | 'kind'>): Attribute[] {
+    const { category, kind } = filters;
+    if (category) return attributesFor(category, kind);
+    return ATTRIBUTES.filter((attribute) =>
+        CATEGORIES[attribute.key in filters ? 'some' : 'every']((one) => attributesFor(one, kind).includes(attribute)),
+    );
 }
 
 /** Changes some fields of a search or of its form, and drops those that no longer apply. */
@@ -24,12 +27,16 @@ export function withChanges<Filters extends Pick<SearchFilters, 'kind' | 'catego
     return Object.fromEntries(Object.entries(changed).filter(([key]) => !dropped.includes(key))) as Filters;
 }
 
+export const usesDistance = ({ radiusKm, sort }: Partial<SearchFilters>) =>
+    radiusKm !== undefined || sort === 'nearest';
+
 /** One form for each search, without the fields that say nothing, so that equal searches share a cache entry. */
-export function tidy({ states, condition, sort, ...others }: SearchFilters): SearchFilters {
+export function tidy({ states, condition, sort, near, ...others }: SearchFilters): SearchFilters {
     const fields = {
         ...others,
         states: states?.length ? [...states].sort() : undefined,
         condition: condition === 'any' ? undefined : condition,
+        near: usesDistance({ ...others, sort }) ? near : undefined,
         sort: sort === 'newest' ? undefined : sort,
     };
     const stated = Object.entries(fields).filter(([, value]) => value !== undefined && value !== '' && value !== false);

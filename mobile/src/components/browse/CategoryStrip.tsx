@@ -3,7 +3,7 @@ import { CATEGORY_NAMES } from '@mercado-textil/domain/catalog/catalog';
 import { CATEGORIES } from '@mercado-textil/domain/listing/terms';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TONES, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { useLanguage } from '../../i18n';
 import { Strip } from '../kit';
 import { CATEGORY_LOOKS } from '../listing/categoryLook';
@@ -26,7 +26,7 @@ export function CategoryStrip({ value, onChange, children }: CategoryStripProps)
                     key={category}
                     label={CATEGORY_NAMES[category].short[language]}
                     icon={CATEGORY_LOOKS[category].icon}
-                    ink={TONES[CATEGORY_LOOKS[category].tone].ink}
+                    tone={CATEGORY_LOOKS[category].tone}
                     selected={category === value}
                     onPress={() => onChange(category === value ? undefined : category)}
                 />

@@ -4,15 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { FilterForm } from '../../hooks/browse/useFilterForm';
 import { useLanguage, useTexts } from '../../i18n';
+import { readOrigin, useOrigin } from '../../stores/origin';
 import { Chip, ChipRow, Field, Segmented, StatesPicker, Text } from '../kit';
 import { AmountField } from '../posting/AmountField';
 import { CategoryStrip } from './CategoryStrip';
+import { RadiusChips } from './RadiusChips';
 import { SubcategoryPicker } from './SubcategoryPicker';
 
 export function CommonFilters({ form: { values, errors, change } }: { form: FilterForm }) {
     const { common, browse } = useTexts();
     const language = useLanguage();
     const words = browse.filters;
+    const origin = useOrigin();
+    const place = readOrigin(values.near ?? origin)?.municipality;
     const conditions = [
         { value: 'any', label: words.any },
         { value: 'new', label: CONDITION_NAMES.new[language] },
@@ -77,6 +81,13 @@ export function CommonFilters({ form: { values, errors, change } }: { form: Filt
                 ) : null}
             </View>
             <StatesPicker value={values.states ?? []} onChange={(states) => change({ states })} />
+            {place ? (
+                <RadiusChips
+                    label={browse.distance.from(place)}
+                    value={values.radiusKm}
+                    onChange={(radiusKm) => change({ radiusKm })}
+                />
+            ) : null}
         </>
     );
 }

@@ -2,31 +2,35 @@ import type { SearchFilters } from '@mercado-textil/domain';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
-import { useTexts } from '../../i18n';
-import { changeSearch } from '../../stores/search';
-import { isNarrowed } from '../../utils/searchFilters';
+import type { Results } from '../../hooks/browse/useResults';
+import { useLanguage, useTexts } from '../../i18n';
+import { understoodFilter } from '../../services/browse/activeFilters';
 import { Chip, ChipRow } from '../kit';
-import { MyStateButton } from './MyStateButton';
-import { SaveSearchChip } from './SaveSearchChip';
 
-/** The filters in use, each removed by a tap, and the shortcuts that go with them. */
-export function FilterChips({ filters, canNarrow }: { filters: SearchFilters; canNarrow: boolean }) {
+interface FilterChipsProps {
+    results: Results;
+    /** It already shows in the strip of categories. */
+    hidesCategory?: boolean;
+    onChange: (changes: Partial<SearchFilters>) => void;
+}
+
+/** The filters that were chosen or read from the words, each removed by a tap. They wrap, so none is out of sight. */
+export function FilterChips({ results: { filters, firstPage }, hidesCategory, onChange }: FilterChipsProps) {
     const { browse } = useTexts();
-    const narrowed = isNarrowed(filters);
-    // The category already shows in its strip.
-    const removable = useActiveFilters(filters).filter(({ removal }) => !('category' in removal));
-    if (filters.sort) removable.push({ label: browse.sorts[filters.sort], removal: { sort: undefined } });
-    // Several filters wrap, so that none is in force out of sight.
-    const oneLine = removable.length <= 1;
+    const language = useLanguage();
+    const chosen = useActiveFilters(filters).filter(({ removal }) => !(hidesCategory && 'category' in removal));
+    const chips = [
+        ...(firstPage?.understoodParts ?? []).map((part) => understoodFilter(part, language, browse.filters)),
+        ...chosen,
+        ...(filters.sort ? [{ label: browse.sorts[filters.sort], removal: { sort: undefined } }] : []),
+    ];
 
     return (
-        <View style={!oneLine && styles.inset}>
-            <ChipRow scroll={oneLine}>
-                {removable.map(({ label, removal }) => (
-                    <Chip key={label} removable label={label} onPress={() => changeSearch(removal)} />
+        <View style={styles.inset}>
+            <ChipRow>
+                {chips.map(({ label, removal }, index) => (
+                    <Chip key={index} removable label={label} onPress={() => onChange(removal)} />
                 ))}
-                {narrowed && canNarrow && !filters.states && <MyStateButton />}
-                {narrowed && <SaveSearchChip filters={filters} />}
             </ChipRow>
         </View>
     );

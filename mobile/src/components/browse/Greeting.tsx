@@ -9,6 +9,9 @@ import { Logo, Text } from '../kit';
 
 export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_TEXT_SCALE_MAX };
 
+/** With the gap under it. */
+export const GREETING_HEIGHT = size.touch + space.sm;
+
 export function Greeting() {
     const { browse } = useTexts();
     const name = useUser()?.businessName ?? APP_NAME;
@@ -30,6 +33,12 @@ export function Greeting() {
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    line: {
+        height: GREETING_HEIGHT,
+        paddingBottom: space.sm,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+    },
     words: { flex: 1 },
 });

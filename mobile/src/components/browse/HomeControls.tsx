@@ -1,71 +1,78 @@
-import type { Api, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import type { Results } from '../../hooks/browse/useResults';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
-import { Icon, Text } from '../kit';
+import { BusinessMatches } from './BusinessMatches';
 import { CategoryStrip } from './CategoryStrip';
 import { FilterChips } from './FilterChips';
 import { IconTile } from './IconTile';
 import { KindToggle } from './KindToggle';
-import { MyStateButton } from './MyStateButton';
+import { Refinements } from './Refinements';
+import { SaveSearchButton } from './SaveSearchButton';
+import { CorrectionNotice, DroppedFiltersNotice, FallbackNotice } from './SearchNotices';
 import { SortButton } from './SortButton';
-import { SubcategoryChips } from './SubcategoryChips';
-
-interface HomeControlsProps {
-    filters: SearchFilters;
-    counts?: ReplyOf<Api['searchCounts']>;
-    correctedQuery?: string;
-}
 
 /** What sits above the listings and scrolls away with them. */
-export function HomeControls({ filters, counts, correctedQuery }: HomeControlsProps) {
+export function HomeControls({ results }: { results: Results }) {
     const { browse } = useTexts();
     const navigation = useNavigation();
-    // With nothing found, the ways to narrow further give their room to the ways out.
-    const canNarrow = counts?.total !== 0;
+    const { filters, counts, exactCounts } = results;
+    const narrowed = isNarrowed(filters);
+    // Until a search names a thing, the categories are the way to narrow it.
+    const showsCategories = !filters.q && !filters.subcategory;
 
     return (
         <View style={styles.controls}>
-            <View style={[styles.inset, styles.choices]}>
-                <View style={styles.tools}>
-                    <View style={styles.toggle}>
-                        <KindToggle kind={filters.kind} counts={counts} onChange={(kind) => changeSearch({ kind })} />
-                    </View>
-                    {!isNarrowed(filters) && <MyStateButton tile />}
-                    <SortButton sort={filters.sort} />
+            {showsCategories && (
+                <View style={styles.categories}>
+                    <CategoryStrip value={filters.category} onChange={(category) => changeSearch({ category })}>
+                        <IconTile
+                            label={browse.categories.all}
+                            aria-label={browse.categories.allLabel}
+                            icon="grid-outline"
+                            tone="neutral"
+                            onPress={() => navigation.navigate('Categories')}
+                        />
+                    </CategoryStrip>
                 </View>
-                <CategoryStrip value={filters.category} onChange={(category) => changeSearch({ category })}>
-                    <IconTile
-                        label={browse.categories.all}
-                        aria-label={browse.categories.allLabel}
-                        icon="grid-outline"
-                        ink="secondary"
-                        onPress={() => navigation.navigate('Categories')}
+            )}
+            <View style={styles.tools}>
+                <View style={styles.toggle}>
+                    <KindToggle
+                        kind={filters.kind}
+                        counts={{ total: counts?.total, otherKind: exactCounts?.otherKind }}
+                        onChange={(kind) => changeSearch({ kind })}
                     />
-                </CategoryStrip>
-            </View>
-            {canNarrow && filters.category && !filters.subcategory && <SubcategoryChips category={filters.category} />}
-            <FilterChips filters={filters} canNarrow={canNarrow} />
-            {correctedQuery ? (
-                <View aria-live="polite" style={[styles.inset, styles.line, styles.notice]}>
-                    <Icon name="sparkles-outline" size="sm" color="brand" />
-                    <Text variant="small" color="brand" style={styles.grow}>
-                        {browse.corrected(correctedQuery)}
-                    </Text>
                 </View>
-            ) : null}
+                {narrowed ? (
+                    <SaveSearchButton filters={filters} />
+                ) : (
+                    <IconTile
+                        bare
+                        icon="location-outline"
+                        label={browse.distance.short}
+                        onPress={() => navigation.navigate('Distance', { nearestFirst: true })}
+                    />
+                )}
+                <SortButton sort={filters.sort} />
+            </View>
+            <FilterChips results={results} hidesCategory={showsCategories} onChange={changeSearch} />
+            {/* With nothing found, the ways to narrow further give their room to the ways out. */}
+            {narrowed && results.firstPage?.items.length !== 0 && <Refinements results={results} />}
+            <DroppedFiltersNotice />
+            <BusinessMatches results={results} />
+            <CorrectionNotice results={results} />
+            <FallbackNotice results={results} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    controls: { paddingTop: space.sm, paddingBottom: space.xs },
-    inset: { paddingHorizontal: space.md },
-    choices: { gap: space.sm, paddingBottom: space.xs },
-    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    controls: { paddingTop: space.xs, paddingBottom: space.xs },
+    categories: { paddingHorizontal: space.md, paddingTop: space.xs },
     // With large text the buttons go under the toggle.
     tools: {
         flexDirection: 'row',
@@ -73,8 +80,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'flex-end',
         columnGap: space.sm,
+        paddingHorizontal: space.md,
+        paddingBottom: space.sm,
     },
     toggle: { flexGrow: 1, flexShrink: 1 },
-    notice: { paddingVertical: space.xs },
-    grow: { flex: 1 },
 });

@@ -1,69 +1,87 @@
 import type { SearchFilters } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { border, radius, size, space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { changeSearch, endSearch } from '../../stores/search';
+import { isNarrowed } from '../../utils/searchFilters';
 import { BrandGradient, Icon, IconButton, LightStatusBar, Pressable, Text } from '../kit';
-import { Greeting, HEADER_LINE } from './Greeting';
+import { GREETING_HEIGHT, Greeting, HEADER_LINE } from './Greeting';
 
-/** While there are words to search for, the greeting gives its room to the results. */
-export function HomeHeader({ filters }: { filters: SearchFilters }) {
+interface HomeHeaderProps {
+    filters: SearchFilters;
+    /** How much of the greeting has scrolled away. With it, the header covers the list's first `GREETING_HEIGHT`. */
+    greetingHidden?: Animated.Value;
+}
+
+/** Only the search bar stays in view. The greeting belongs to the front page, and scrolls away with it. */
+export function HomeHeader({ filters, greetingHidden }: HomeHeaderProps) {
     const styles = useStyles();
     const { browse } = useTexts();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     const inUse = useActiveFilters(filters).length;
     const { q } = filters;
+    const narrowed = isNarrowed(filters);
+    const slide = (from: number, to: number) =>
+        greetingHidden?.interpolate({ inputRange: [0, GREETING_HEIGHT], outputRange: [from, to] }) ?? from;
+    const sliding = greetingHidden &&
+        !narrowed && [styles.covering, { transform: [{ translateY: slide(0, -GREETING_HEIGHT) }] }];
 
     return (
-        <BrandGradient style={[styles.header, { paddingTop: top + space.sm }]}>
-            <LightStatusBar />
-            {q ? null : <Greeting />}
-            <View style={styles.line}>
-                <View style={styles.bar}>
-                    {q ? (
-                        <IconButton icon="arrow-back" color="brand" label={browse.search.end} onPress={endSearch} />
-                    ) : null}
-                    <Pressable
-                        aria-label={q && browse.search.current(q)}
-                        onPress={() => navigation.navigate('Search')}
-                        style={[styles.field, !q && styles.emptyField]}
-                    >
-                        {q ? null : <Icon name="search-outline" color="brand" />}
-                        <Text {...HEADER_LINE} color={q ? 'text' : 'muted'} style={styles.grow}>
-                            {q ?? browse.search.placeholder}
-                        </Text>
-                    </Pressable>
-                    {q ? (
-                        <IconButton
-                            icon="close-circle"
-                            color="muted"
-                            label={browse.search.clear}
-                            onPress={() => changeSearch({ q: undefined })}
-                        />
-                    ) : null}
+        <Animated.View style={sliding}>
+            <BrandGradient style={[styles.header, { paddingTop: top + space.sm }]}>
+                <LightStatusBar />
+                {!narrowed && (
+                    <Animated.View style={{ opacity: slide(1, 0) }}>
+                        <Greeting />
+                    </Animated.View>
+                )}
+                <View style={styles.line}>
+                    <View style={styles.bar}>
+                        {narrowed ? (
+                            <IconButton icon="arrow-back" color="brand" label={browse.search.end} onPress={endSearch} />
+                        ) : null}
+                        <Pressable
+                            aria-label={q && browse.search.current(q)}
+                            onPress={() => navigation.navigate('Search')}
+                            style={[styles.field, !narrowed && styles.emptyField]}
+                        >
+                            {narrowed ? null : <Icon name="search-outline" color="brand" />}
+                            <Text {...HEADER_LINE} color={q ? 'text' : 'muted'} style={styles.grow}>
+                                {q ?? browse.search.placeholder}
+                            </Text>
+                        </Pressable>
+                        {q ? (
+                            <IconButton
+                                icon="close-circle"
+                                color="muted"
+                                label={browse.search.clear}
+                                onPress={() => changeSearch({ q: undefined })}
+                            />
+                        ) : null}
+                    </View>
+                    <IconButton
+                        icon="options-outline"
+                        color="onBrand"
+                        fill="glass"
+                        badge={inUse}
+                        label={browse.filters.button(inUse)}
+                        onPress={() => navigation.navigate('Filters')}
+                    />
                 </View>
-                <IconButton
-                    icon="options-outline"
-                    color="onBrand"
-                    fill="glass"
-                    badge={inUse}
-                    label={browse.filters.button(inUse)}
-                    onPress={() => navigation.navigate('Filters')}
-                />
-            </View>
-            <View style={styles.underline} />
-        </BrandGradient>
+                <View style={styles.underline} />
+            </BrandGradient>
+        </Animated.View>
     );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+    covering: { zIndex: 1, marginBottom: -GREETING_HEIGHT },
     header: {
-        gap: space.sm,
         paddingHorizontal: space.md,
         borderBottomLeftRadius: radius.xl,
         borderBottomRightRadius: radius.xl,
@@ -81,7 +99,7 @@ const useStyles = makeStyles(({ colors }) => ({
     emptyField: { paddingLeft: space.smd, paddingRight: space.xs },
     underline: {
         height: border.strong,
-        marginTop: space.xxs,
+        marginTop: space.sm,
         marginHorizontal: space.sm,
         borderRadius: radius.pill,
         backgroundColor: colors.gold,

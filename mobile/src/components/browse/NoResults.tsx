@@ -1,10 +1,10 @@
 import { formatNumber } from '@mercado-textil/domain/amounts';
-import type { Api, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { otherKind } from '@mercado-textil/domain/listing/terms';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
+import type { Results } from '../../hooks/browse/useResults';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
 import { filterOfFields } from '../../services/browse/activeFilters';
@@ -13,14 +13,8 @@ import { changeSearch, endSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
 import { Button, Card, EmptyState, IconDisc, Text } from '../kit';
 
-interface NoResultsProps {
-    filters: SearchFilters;
-    counts?: ReplyOf<Api['searchCounts']>;
-    correctedQuery?: string;
-}
-
 /** The ways on from a search that found nothing, the likeliest first. */
-export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
+export function NoResults({ results: { filters, exactCounts: counts, firstPage } }: { results: Results }) {
     const { browse } = useTexts();
     const largeText = useLargeText();
     const navigation = useNavigation();
@@ -29,7 +23,7 @@ export function NoResults({ filters, counts, correctedQuery }: NoResultsProps) {
     const { kind } = filters;
     const relax = counts?.relax && { ...filterOfFields(counts.relax.keys, active), total: counts.relax.total };
 
-    const search = { ...filters, q: correctedQuery ?? filters.q };
+    const search = { ...filters, q: firstPage?.correctedQuery ?? filters.q };
     const post = () => requireAccount(() => navigation.navigate('Post', { search }));
 
     if (!isNarrowed(filters)) {

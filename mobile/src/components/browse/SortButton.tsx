@@ -1,22 +1,32 @@
 import type { Sort } from '@mercado-textil/domain';
 import { SORTS } from '@mercado-textil/domain/api/searchLimits';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTexts } from '../../i18n';
+import { currentOrigin } from '../../stores/origin';
 import { changeSearch } from '../../stores/search';
 import { OptionList, Sheet } from '../kit';
 import { IconTile } from './IconTile';
 
 export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
     const { browse } = useTexts();
+    const navigation = useNavigation();
+    const needsPlace = useRef(false);
     const [open, setOpen] = useState(false);
-    const options = SORTS.filter((value) => value !== 'nearest').map((value) => ({
+    const options = SORTS.map((value) => ({
         value,
         label: browse.sorts[value],
         hint: value === 'newest' ? browse.featuredFirst : undefined,
     }));
     function pick(picked: Sort) {
         setOpen(false);
-        changeSearch({ sort: picked });
+        needsPlace.current = picked === 'nearest' && !currentOrigin();
+        if (!needsPlace.current) changeSearch({ sort: picked });
+    }
+
+    function askForPlace() {
+        if (needsPlace.current) navigation.navigate('Distance', { nearestFirst: true });
+        needsPlace.current = false;
     }
 
     return (
@@ -28,7 +38,7 @@ export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
                 aria-label={`${browse.sort}: ${browse.sorts[sort]}`}
                 onPress={() => setOpen(true)}
             />
-            <Sheet visible={open} title={browse.sort} onClose={() => setOpen(false)} flush>
+            <Sheet visible={open} title={browse.sort} onClose={() => setOpen(false)} onClosed={askForPlace} flush>
                 <OptionList label={browse.sort} options={options} chosen={[sort]} onPick={pick} />
             </Sheet>
         </>

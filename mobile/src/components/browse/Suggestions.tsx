@@ -5,6 +5,7 @@ import type { useSuggestions } from '../../hooks/browse/useSuggestions';
 import { useLanguage, useTexts } from '../../i18n';
 import { Icon, type IconName, Row, RowGroup } from '../kit';
 import { CATEGORY_LOOKS } from '../listing/categoryLook';
+import { BusinessRow } from './BusinessMatches';
 
 interface SuggestionsProps extends ReturnType<typeof useSuggestions> {
     onSearch: (text: string) => void;
@@ -14,7 +15,15 @@ interface SuggestionsProps extends ReturnType<typeof useSuggestions> {
 // An open keyboard leaves room for about five rows, and the subcategories should be among them.
 const WORDS_BEFORE_SUBCATEGORIES = 3;
 
-export function Suggestions({ text, recent, queries, subcategories, onSearch, onSubcategory }: SuggestionsProps) {
+export function Suggestions({
+    text,
+    recent,
+    queries,
+    subcategories,
+    businesses,
+    onSearch,
+    onSubcategory,
+}: SuggestionsProps) {
     const { browse } = useTexts();
     const language = useLanguage();
     const wordsRow = (words: string, icon: IconName, label = words) => (
@@ -47,6 +56,9 @@ export function Suggestions({ text, recent, queries, subcategories, onSearch, on
                     />
                 );
             })}
+            {businesses.map((business) => (
+                <BusinessRow key={business.id} {...business} />
+            ))}
             {words.slice(WORDS_BEFORE_SUBCATEGORIES)}
         </RowGroup>
     );

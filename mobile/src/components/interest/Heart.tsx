@@ -1,7 +1,10 @@
 import type { ListingCard } from '@mercado-textil/domain';
 import { onlineManager } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { radius, space } from '../../constants/theme';
 import { useIsFavorite } from '../../hooks/interest/useMarks';
 import { useOnline } from '../../hooks/useOnline';
+import { makeStyles } from '../../hooks/useTheme';
 import { currentTexts, useTexts } from '../../i18n';
 import { setFavorite } from '../../services/favorites';
 import { haptics } from '../../services/haptics';
@@ -17,8 +20,15 @@ function change(listingId: string, saved: boolean): void {
     setFavorite(listingId, saved).catch(toast.error);
 }
 
+interface HeartProps {
+    listing: Pick<ListingCard, 'id' | 'ownerId' | 'title' | 'status'>;
+    /** Puts it on a disc, so that it shows on any photo. */
+    onPhoto?: boolean;
+}
+
 /** Saves a listing or removes it, with undo. One's own listing has none. Offline it is gray, and a tap says why. */
-export function Heart({ listing }: { listing: Pick<ListingCard, 'id' | 'ownerId' | 'title' | 'status'> }) {
+export function Heart({ listing, onPhoto }: HeartProps) {
+    const styles = useStyles();
     const { favorites } = useTexts();
     const saved = useIsFavorite(listing.id);
     const online = useOnline();
@@ -31,13 +41,20 @@ export function Heart({ listing }: { listing: Pick<ListingCard, 'id' | 'ownerId'
     }
 
     return (
-        <IconButton
-            role="checkbox"
-            aria-checked={saved}
-            label={favorites.heart(listing.title)}
-            icon={saved ? 'heart' : 'heart-outline'}
-            color={online ? (saved ? 'brand' : 'secondary') : 'inputBorder'}
-            onPress={toggle}
-        />
+        <View>
+            {onPhoto && <View style={styles.disc} />}
+            <IconButton
+                role="checkbox"
+                aria-checked={saved}
+                label={favorites.heart(listing.title)}
+                icon={saved ? 'heart' : 'heart-outline'}
+                color={online ? (saved ? 'brand' : 'secondary') : 'inputBorder'}
+                onPress={toggle}
+            />
+        </View>
     );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+    disc: { position: 'absolute', inset: space.sm, borderRadius: radius.pill, backgroundColor: colors.surface },
+}));

@@ -5,6 +5,7 @@ import { useTexts } from '../../i18n';
 import { navigationRef } from '../../services/navigation/navigationRef';
 import { Pill } from '../kit';
 import { ListingCardView } from '../listing/ListingCardView';
+import { ListingTileView } from '../listing/ListingTileView';
 import { Heart } from './Heart';
 
 /** The card goes along, so that the screen has something to show at once. */
@@ -17,18 +18,21 @@ export function ContactedMark({ listingId }: { listingId: string }) {
 
 interface ListingCardProps {
     listing: Card;
+    shape?: 'row' | 'tile';
     /** In place of the "contacted" mark. */
     tags?: ReactNode;
     footer?: ReactNode;
 }
 
 /** A listing in any list. The heart and the mark watch their own state, so a tap redraws nothing else. */
-export const ListingCard = memo(function ListingCard({ listing, tags, footer }: ListingCardProps) {
+export const ListingCard = memo(function ListingCard({ listing, shape, tags, footer }: ListingCardProps) {
+    const isTile = shape === 'tile';
+    const CardView = isTile ? ListingTileView : ListingCardView;
     return (
-        <ListingCardView
+        <CardView
             listing={listing}
             onPress={openListing}
-            corner={<Heart listing={listing} />}
+            corner={<Heart listing={listing} onPhoto={isTile} />}
             tags={tags ?? <ContactedMark listingId={listing.id} />}
             footer={footer}
         />

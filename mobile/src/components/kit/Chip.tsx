@@ -16,10 +16,14 @@ interface ChipProps {
     selected?: boolean;
     /** An active filter: it shows a cross, and pressing it removes it. */
     removable?: boolean;
+    /** It shows an arrow, and pressing it offers choices. */
+    opensMenu?: boolean;
+    /** How many things it leads to. */
+    count?: string | number;
     disabled?: boolean;
 }
 
-export function Chip({ label, onPress, icon, selected, removable, disabled }: ChipProps) {
+export function Chip({ label, onPress, icon, selected, removable, opensMenu, count, disabled }: ChipProps) {
     const styles = useStyles();
     const { common } = useTexts();
     const ink = selected ? 'onBrand' : removable ? 'brand' : disabled ? 'muted' : 'text';
@@ -27,7 +31,7 @@ export function Chip({ label, onPress, icon, selected, removable, disabled }: Ch
         <Pressable
             role={selected === undefined ? 'button' : 'checkbox'}
             aria-checked={selected}
-            aria-label={removable ? common.remove(label) : label}
+            aria-label={removable ? common.remove(label) : count ? `${label} (${count})` : label}
             onPress={onPress}
             disabled={disabled}
             style={styles.target}
@@ -37,6 +41,12 @@ export function Chip({ label, onPress, icon, selected, removable, disabled }: Ch
                 <Text variant="label" color={ink} style={styles.label}>
                     {label}
                 </Text>
+                {count ? (
+                    <Text variant="small" color="muted">
+                        {count}
+                    </Text>
+                ) : null}
+                {opensMenu && <Icon name="chevron-down" size="xs" color="muted" />}
                 {removable && <Icon name="close" size="sm" color={ink} />}
             </View>
         </Pressable>

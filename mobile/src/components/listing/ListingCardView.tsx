@@ -1,31 +1,20 @@
-import type { ListingCard } from '@mercado-textil/domain';
-import { PRICE_TO_AGREE, formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
-import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
-import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
-import { stateName } from '@mercado-textil/domain/states';
 import { type ReactNode, memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLargeText, useTextScale } from '../../hooks/useTextScale';
-import { useLanguage, useTexts } from '../../i18n';
 import { Card } from '../kit/Card';
-import { Icon } from '../kit/Icon';
-import { Pill, VerifiedBadge } from '../kit/Pill';
 import { Pressable } from '../kit/Pressable';
 import { Divider } from '../kit/Row';
 import { Skeleton, SkeletonGroup } from '../kit/Skeleton';
 import { Text } from '../kit/Text';
+import { type CardFacts, CardFlag, CardPlace, CardPrice, CardSeller, CardStock } from './CardLines';
 import { CardTerms } from './CardTerms';
-import { STATUS_TONES } from './categoryLook';
 import { ListingThumbnail } from './ListingThumbnail';
 
 // On a narrower screen the photo gives way and the title gets more lines. Large text goes under the photo.
 const ROOMY_WIDTH = 340;
 
-/** What the card draws, which a draft also has before it is published. */
-export type CardFacts = Omit<ListingCard, 'id' | 'ownerId' | 'subcategory' | 'createdAt'>;
-
-interface ListingCardViewProps<Facts> {
+export interface ListingCardViewProps<Facts> {
     listing: Facts;
     /** Left out for a preview. */
     onPress?: (listing: Facts) => void;
@@ -38,18 +27,10 @@ interface ListingCardViewProps<Facts> {
 }
 
 function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, footer }: ListingCardViewProps<Facts>) {
-    const { common } = useTexts();
-    const language = useLanguage();
     const cramped = useWindowDimensions().width / useTextScale() < ROOMY_WIDTH;
     const stacked = useLargeText();
     const bodyStyle = [styles.body, stacked && styles.stackedBody];
-    const { title, price, quantityLeft, condition, status } = listing;
-    const active = status === 'active';
-    const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
-    const details = [
-        condition !== 'na' && CONDITION_NAMES[condition][language],
-        quantityLeft && status !== 'sold' && describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language)),
-    ].filter(Boolean);
+    const active = listing.status === 'active';
 
     const content = (
         <>
@@ -61,11 +42,7 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                     style={[styles.photo, cramped && styles.narrowPhoto, stacked && styles.stackedPhoto]}
                 />
                 <View style={styles.flag}>
-                    {active ? (
-                        listing.featured && <Pill label={common.featured} tone="featured" />
-                    ) : (
-                        <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />
-                    )}
+                    <CardFlag listing={listing} />
                 </View>
             </View>
             <View style={[styles.facts, !stacked && styles.beside]}>
@@ -75,34 +52,20 @@ function CardView<Facts extends CardFacts>({ listing, onPress, corner, tags, foo
                     numberOfLines={cramped ? 4 : 2}
                     style={!!corner && !stacked && styles.besideCorner}
                 >
-                    {title}
+                    {listing.title}
                 </Text>
-                <Text variant="heading" color={active ? 'brand' : 'muted'}>
-                    {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
-                    {price !== null && (
-                        <Text variant="small" color="muted">{` ${priceSuffix(listing, language)}`}</Text>
-                    )}
-                </Text>
-                {details.length > 0 && (
-                    <Text variant="small" color={active ? 'secondary' : 'muted'}>
-                        {details.join(' · ')}
-                    </Text>
-                )}
+                <CardPrice listing={listing} />
+                <CardStock listing={listing} />
                 {active && <CardTerms listing={listing} />}
-                <View style={styles.place}>
-                    <Icon name="location-outline" size="xs" color="muted" />
-                    <Text variant="caption" color="muted" style={styles.placeName}>
-                        {`${listing.municipality}, ${stateName(listing.state)}`}
-                    </Text>
-                    {listing.verified && <VerifiedBadge />}
-                </View>
+                <CardPlace listing={listing} />
+                <CardSeller listing={listing} />
                 {tags}
             </View>
         </>
     );
 
     return (
-        <Card flush testID="listing-card">
+        <Card flush testID="listing-card" style={styles.card}>
             {onPress ? (
                 <Pressable onPress={() => onPress(listing)} style={bodyStyle}>
                     {content}
@@ -137,7 +100,9 @@ export function ListingCardSkeleton({ count = 4 }: { count?: number }) {
 }
 
 const styles = StyleSheet.create({
-    body: { flexDirection: 'row', gap: space.smd, padding: space.sm, paddingRight: space.smd },
+    // Cards side by side are equally tall.
+    card: { flexGrow: 1 },
+    body: { flexGrow: 1, flexDirection: 'row', gap: space.smd, padding: space.sm, paddingRight: space.smd },
     stackedBody: { flexDirection: 'column' },
     photo: { width: size.thumbnail, minHeight: size.thumbnail, flexGrow: 1 },
     narrowPhoto: { width: size.thumbnail - space.md },
@@ -146,8 +111,6 @@ const styles = StyleSheet.create({
     beside: { flex: 1 },
     facts: { justifyContent: 'center', gap: space.xxs },
     besideCorner: { marginRight: space.xl },
-    place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    placeName: { flex: 1 },
     corner: { position: 'absolute', top: 0, right: 0 },
     bones: { gap: space.smd },
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useCallback, useContext, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useCallback, useContext, useMemo, useRef, useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { Column, useLayout } from '../../hooks/useLayout';
@@ -20,7 +20,7 @@ import { type ListHandle, PlainList } from './PlainList';
 // The phones' default. On the web it would be twice this, and every card drawn ahead downloads its picture.
 const DRAWN_AHEAD = 250;
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
     query: PagedQuery<Item>;
     /** The list adds the side padding and the gap. Rows are recycled, so they keep no state of their own. */
     renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
@@ -38,6 +38,9 @@ interface PagedListProps<Item> {
     columns?: number;
     /** No gap between items, as in a table. */
     gapless?: boolean;
+    /** The height of a header that lies over the top of the list. */
+    coveredTop?: number;
+    onScroll?: (offset: number) => void;
     ref?: Ref<ListHandle>;
 }
 
@@ -58,6 +61,8 @@ export function PagedList<Item extends { id: string }>({
     renderHeading,
     columns = 1,
     gapless,
+    coveredTop = 0,
+    onScroll,
     ref,
 }: PagedListProps<Item>) {
     const { colors } = useTheme();
@@ -69,7 +74,12 @@ export function PagedList<Item extends { id: string }>({
     const items = useListRows(query, scrolled);
     const { wide } = useLayout();
     const { gutter } = useContext(Column);
-    const lines = useMemo(() => gridLines(items, columns, renderHeading), [items, columns, renderHeading]);
+    const drawn = useRef<GridLine<Item, ReactNode>[]>([]);
+    const lines = useMemo(
+        () => gridLines(items, columns, renderHeading, drawn.current),
+        [items, columns, renderHeading],
+    );
+    drawn.current = lines;
 
     useReloadOnFocus(() => {
         if (query.isEnabled && cheapToReload(query.data)) void query.refetch({ cancelRefetch: false });
@@ -132,7 +142,10 @@ export function PagedList<Item extends { id: string }>({
             drawDistance={DRAWN_AHEAD}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
-            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            onScroll={({ nativeEvent: { contentOffset } }) => {
+                setScrolled(contentOffset.y > 0);
+                onScroll?.(contentOffset.y);
+            }}
             keyboardShouldPersistTaps="handled"
             // It reaches the screen's edges, so that it scrolls from the margins too.
             style={{ marginHorizontal: -gutter }}
@@ -141,12 +154,14 @@ export function PagedList<Item extends { id: string }>({
                 <RefreshControl
                     refreshing={pulling && online}
                     onRefresh={pull}
+                    progressViewOffset={coveredTop}
                     colors={[colors.brandFill]}
                     tintColor={colors.brand}
                 />
             }
             ListHeaderComponent={
                 <>
+                    {coveredTop > 0 && <View style={{ height: coveredTop }} />}
                     {header ?? <View style={styles.top} />}
                     {query.isRefetchError && online && !query.isFetching && failure(common.errors.stale, query.refetch)}
                 </>

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { failure, localServer } from '../../../testing/localServer';
 import { currentRoute, renderScreen, renderWithProviders, signInAs } from '../../../testing/render';
 import { sampleCard } from '../../../testing/samples';
-import { SaveSearchChip } from '../../components/browse/SaveSearchChip';
+import { SaveSearchButton } from '../../components/browse/SaveSearchButton';
 import HomeScreen from '../../screens/tabs/HomeScreen';
 import { NO_FILTERS } from '../../utils/searchFilters';
 import { keepFirstPage, resultsQuery } from '../../services/browse/queries';
@@ -21,7 +21,7 @@ beforeEach(() => {
     setSearch(NO_FILTERS);
     forgetSearches();
     server.on('GET /search/counts', ({ query }) => ({
-        body: { total: query.priceMin ? 2 : 7, otherKind: 0, relax: null },
+        body: { total: query.priceMin ? 2 : 7, otherKind: 0, relax: null, refinements: [] },
     }));
 });
 
@@ -60,7 +60,7 @@ describe('the filter form', () => {
 it('suggests recent searches, words and subcategories once each, after typing pauses', async () => {
     const subcategories = [{ category: 'fabrics', slug: 'mezclilla' }];
     server.on('GET /search/suggestions', () => ({
-        body: { queries: ['mezclilla', 'mezclilla rígida'], subcategories },
+        body: { queries: ['mezclilla', 'mezclilla rígida'], subcategories, businesses: [] },
     }));
     ['over', 'Mezclilla'].forEach(searchFor);
     const { result, rerender } = renderHook(useSuggestions, { wrapper, initialProps: '' });
@@ -117,7 +117,7 @@ describe('saving a search', () => {
     const save = () => fireEvent.press(screen.getByRole('button', { name: 'Guardar búsqueda' }));
 
     it('asks a guest to sign in', () => {
-        renderWithProviders(<SaveSearchChip filters={filters} />);
+        renderWithProviders(<SaveSearchButton filters={filters} />);
         save();
         expect(currentRoute().name).toBe('Welcome');
     });
@@ -126,7 +126,7 @@ describe('saving a search', () => {
         server.on('GET /saved-searches', () => ({ body: { items: [], nextCursor: null } }));
         server.on('POST /saved-searches', () => failure(409, 'too_many_saved_searches'));
         await signInAs();
-        renderWithProviders(<SaveSearchChip filters={filters} />);
+        renderWithProviders(<SaveSearchButton filters={filters} />);
         save();
         fireEvent.press(await screen.findByRole('button', { name: 'Ver' }));
         expect(currentRoute().name).toBe('SavedSearches');

@@ -20,7 +20,7 @@ export function useSuggestions(typed: string) {
         enabled: asked !== '',
         placeholderData: online && asked !== '' ? keepPreviousData : undefined,
     });
-    if (!text) return { text, recent: history, queries: [], subcategories: [] };
+    if (!text) return { text, recent: history, queries: [], subcategories: [], businesses: [] };
 
     const folded = foldText(text);
     const recent = history
@@ -31,6 +31,7 @@ export function useSuggestions(typed: string) {
         text,
         recent,
         queries: data?.queries.filter((query) => !listed.includes(foldText(query))) ?? [],
+        businesses: data?.businesses ?? [],
         subcategories: data?.subcategories.flatMap(({ category, slug }) => findSubcategory(category, slug) ?? []) ?? [],
     };
 }

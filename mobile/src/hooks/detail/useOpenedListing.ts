@@ -4,6 +4,7 @@ import { failedWith } from '../../services/ApiError';
 import { recordView } from '../../services/events';
 import { listingQuery } from '../../services/listings';
 import { currentUser } from '../../stores/session';
+import { rememberViewed } from '../../stores/viewed';
 import { useReloadOnFocus } from '../useReloadOnFocus';
 
 /** Loads a listing once `subscribed`, and records the view once the server has shown it. */
@@ -14,7 +15,9 @@ export function useOpenedListing(id: string, subscribed: boolean) {
 
     useReloadOnFocus(() => query.refetch({ cancelRefetch: false }));
     useEffect(() => {
-        if (ownerId && !gone && ownerId !== currentUser()?.id) void recordView(id);
+        if (!ownerId || gone || ownerId === currentUser()?.id) return;
+        rememberViewed(id);
+        void recordView(id);
     }, [id, ownerId, gone]);
 
     return { query, gone };

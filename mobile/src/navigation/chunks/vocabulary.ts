@@ -2,6 +2,7 @@
 // What two chunks share comes with every lazy screen.
 export { keepUploading } from '../../services/posting/uploads';
 export { default as CategoriesScreen } from '../../screens/CategoriesScreen';
+export { default as DistanceScreen } from '../../screens/DistanceScreen';
 export { default as ProfileSetupScreen } from '../../screens/auth/ProfileSetupScreen';
 export { default as EditProfileScreen } from '../../screens/EditProfileScreen';
 export { default as FiltersScreen } from '../../screens/FiltersScreen';

@@ -15,6 +15,11 @@ export const browseScreens: ScreenTable<BrowseParams> = {
         fromBelow: true,
         preload: true,
     },
+    Distance: {
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).DistanceScreen })),
+        path: 'distancia',
+        fromBelow: true,
+    },
     SavedSearches: {
         screen: lazyScreen(() => import('../../screens/SavedSearchesScreen')),
         path: 'busquedas',

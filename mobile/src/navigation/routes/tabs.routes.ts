@@ -1,10 +1,11 @@
 import HomeScreen from '../../screens/tabs/HomeScreen';
 import type { TabParams } from '../../services/navigation/params/tabs';
+import { SEARCH_PARAMS } from '../../utils/searchAddress';
 import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const tabScreens: ScreenTable<TabParams> = {
-    Home: { screen: HomeScreen, path: 'inicio' },
+    Home: { screen: HomeScreen, path: 'inicio', query: SEARCH_PARAMS },
     Favorites: {
         screen: lazyScreen(() => import('../../screens/tabs/FavoritesScreen')),
         path: 'favoritos',

@@ -1,52 +1,73 @@
-import type { SearchResult } from '@mercado-textil/domain';
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Animated } from 'react-native';
 import { AwaitingConnection } from '../../components/browse/AwaitingConnection';
+import { GREETING_HEIGHT } from '../../components/browse/Greeting';
 import { HomeControls } from '../../components/browse/HomeControls';
 import { HomeHeader } from '../../components/browse/HomeHeader';
+import { useHomeStrips } from '../../components/browse/HomeStrips';
 import { NoResults } from '../../components/browse/NoResults';
-import { renderResult } from '../../components/browse/renderResult';
+import { PlaceNeeded } from '../../components/browse/PlaceNeeded';
+import { ResultList } from '../../components/browse/ResultList';
 import { Screen, Text } from '../../components/kit';
-import { PagedList } from '../../components/listing/PagedList';
+import type { ListHandle } from '../../components/listing/PlainList';
 import { useBackEndsSearch } from '../../hooks/browse/useBackEndsSearch';
 import { useResults } from '../../hooks/browse/useResults';
 import { useTexts } from '../../i18n';
+import { failedWith } from '../../services/ApiError';
 import { useSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
 
 export default function HomeScreen() {
     const { browse } = useTexts();
     const filters = useSearch();
-    const { results, awaitsConnection, ...summary } = useResults(filters);
-    const list = useRef<FlashListRef<SearchResult>>(null);
+    const narrowed = isNarrowed(filters);
+    const results = useResults(filters);
+    const [atTop, setAtTop] = useState(true);
+    const strips = useHomeStrips(results, atTop);
+    const list = useRef<ListHandle>(null);
+    const [greetingHidden] = useState(() => new Animated.Value(0));
     useScrollToTop(list);
-    useBackEndsSearch(isNarrowed(filters));
+    useBackEndsSearch(narrowed);
     // On leaving a search, rather than on showing one: the first would measure the page for nothing.
-    useEffect(() => () => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+    useEffect(
+        () => () => {
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+            greetingHidden.setValue(0);
+        },
+        [filters, greetingHidden],
+    );
 
-    const controls = <HomeControls filters={filters} {...summary} />;
+    function followScroll(offset: number) {
+        greetingHidden.setValue(Math.min(Math.max(offset, 0), GREETING_HEIGHT));
+        setAtTop(offset < GREETING_HEIGHT);
+    }
+
+    const controls = <HomeControls results={results} />;
+    if (results.awaitsConnection || failedWith(results.pages.error, 'place_needed')) {
+        return (
+            <Screen header={<HomeHeader filters={filters} />} padded={false}>
+                {controls}
+                {results.awaitsConnection ? <AwaitingConnection /> : <PlaceNeeded />}
+            </Screen>
+        );
+    }
     return (
-        <Screen header={<HomeHeader filters={filters} />} scroll={awaitsConnection} padded={false}>
-            {awaitsConnection ? (
-                <>
-                    {controls}
-                    <AwaitingConnection />
-                </>
-            ) : (
-                <PagedList
-                    ref={list}
-                    query={results}
-                    renderItem={renderResult}
-                    header={controls}
-                    empty={<NoResults filters={filters} {...summary} />}
-                    footer={
-                        <Text variant="small" color="muted" center>
-                            {browse.end}
-                        </Text>
-                    }
-                />
-            )}
+        <Screen header={<HomeHeader filters={filters} greetingHidden={greetingHidden} />} scroll={false}>
+            <ResultList
+                ref={list}
+                results={results}
+                strips={strips}
+                coveredTop={narrowed ? 0 : GREETING_HEIGHT}
+                onScroll={followScroll}
+                header={controls}
+                empty={<NoResults results={results} />}
+                footer={
+                    <Text variant="small" color="muted" center>
+                        {browse.end}
+                    </Text>
+                }
+            />
         </Screen>
     );
 }

@@ -1,11 +1,12 @@
-import type { Attribute, AttributeValue, Language, SearchFilters } from '@mercado-textil/domain';
-import { formatMoney, perUnit } from '@mercado-textil/domain/amounts';
+import type { Attribute, AttributeValue, Language, SearchFilters, UnderstoodPart } from '@mercado-textil/domain';
+import { formatMoney, formatQuantity, perUnit } from '@mercado-textil/domain/amounts';
 import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
 import { ATTRIBUTES, formatAttribute } from '@mercado-textil/domain/listing/attributes';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
 import { stateName } from '@mercado-textil/domain/states';
 import { capitalized } from '@mercado-textil/domain/text';
 import type { Texts } from '../../i18n';
+import { readOrigin } from '../../stores/origin';
 
 type Words = Texts['browse']['filters'];
 
@@ -15,10 +16,16 @@ interface ActiveFilter {
     removal: Partial<SearchFilters>;
 }
 
-function priceLabel({ priceMin, priceMax }: SearchFilters, words: Words): string | undefined {
+function priceLabel({ priceMin, priceMax }: Partial<SearchFilters>, words: Words): string | undefined {
     if (priceMin === undefined) return priceMax === undefined ? undefined : words.upTo(formatMoney(priceMax));
     if (priceMax === undefined) return words.from(formatMoney(priceMin));
     return words.between(formatMoney(priceMin), formatMoney(priceMax));
+}
+
+function distanceLabel({ near, radiusKm }: Partial<SearchFilters>, words: Words): string | undefined {
+    const place = readOrigin(near)?.municipality;
+    if (radiusKm === undefined) return place && words.near(place);
+    return radiusKm === 0 && place ? place : words.radius(radiusKm, place);
 }
 
 function attributeLabel(attribute: Attribute, value: AttributeValue, language: Language, words: Words): string {
@@ -39,6 +46,7 @@ export function activeFilters(filters: SearchFilters, language: Language, words:
         ],
         [priceLabel(filters, words), { priceMin: undefined, priceMax: undefined }],
         [unit && capitalized(perUnit(unit, language)), { unit: undefined }],
+        [filters.radiusKm !== undefined && distanceLabel(filters, words), { radiusKm: undefined }],
         [filters.verified && words.verified, { verified: undefined }],
         [filters.withPhotos && words.withPhotos, { withPhotos: undefined }],
     ];
@@ -51,7 +59,18 @@ export function activeFilters(filters: SearchFilters, language: Language, words:
     return candidates.flatMap(([label, removal]) => (label ? [{ label, removal }] : []));
 }
 
-/** The fields that the server advises dropping, as one filter. */
+/** A filter that the server read from the words. Removing it searches for the other words. */
+export function understoodFilter({ text, filters, q }: UnderstoodPart, language: Language, words: Words): ActiveFilter {
+    const { states, quantity, quantityUnit } = filters;
+    const label =
+        priceLabel(filters, words) ??
+        distanceLabel(filters, words) ??
+        states?.map(stateName).join(', ') ??
+        (quantity && quantityUnit ? words.amount(formatQuantity(quantity, quantityUnit, language)) : capitalized(text));
+    return { label, removal: { q } };
+}
+
+/** Several fields as one filter, such as those that the server advises dropping. */
 export function filterOfFields(fields: string[], active: ActiveFilter[]): ActiveFilter {
     const named = active.filter(({ removal }) => fields.some((field) => field in removal));
     return {

@@ -1,6 +1,8 @@
 import type { Api, Kind, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
-import { NO_FILTERS, unsorted } from '../../utils/searchFilters';
+import { currentOrigin } from '../../stores/origin';
+import { useSearch } from '../../stores/search';
+import { tidy, unsorted } from '../../utils/searchFilters';
 import { call } from '../client';
 import { LISTINGS, byCursor } from '../listings';
 import { queryClient } from '../queryClient';
@@ -9,14 +11,23 @@ const RESULTS = [LISTINGS, 'browse'] as const;
 const SUGGESTIONS_FRESH_MS = 60_000;
 const PREFETCH_FRESH_MS = 5000;
 
+const LEADING_PER_SELLER = 3;
+const NEARBY = { sort: 'nearest', radiusKm: 150, perSeller: 2, limit: 10 } as const;
+
 let prefetchedAt = 0;
+
+// The origin is not in a query's key, so that a list keeps its place when a guest signs in.
+const withOrigin = (filters: SearchFilters) => ({ ...filters, near: filters.near ?? currentOrigin() });
 
 // Each search has its own key, so a late reply can only fill its own entry.
 export const resultsQuery = (filters: SearchFilters) =>
     infiniteQueryOptions({
         ...byCursor,
         queryKey: [...RESULTS, filters],
-        queryFn: ({ pageParam, signal }) => call('browse', { query: { ...filters, cursor: pageParam }, signal }),
+        queryFn: ({ pageParam, signal }) => {
+            const perSeller = filters.ownerId ? undefined : LEADING_PER_SELLER;
+            return call('browse', { query: { ...withOrigin(filters), perSeller, cursor: pageParam }, signal });
+        },
         // The reply of `prefetchHome` can arrive before Home is ready for it.
         refetchOnMount: ({ state }) =>
             state.isInvalidated || state.dataUpdatedAt < prefetchedAt || Date.now() - prefetchedAt > PREFETCH_FRESH_MS,
@@ -25,16 +36,23 @@ export const resultsQuery = (filters: SearchFilters) =>
 
 /** With no listings kept to show, Home's travel while the first screen is drawn. */
 export function prefetchHome(): void {
-    const home = resultsQuery(NO_FILTERS);
+    const home = resultsQuery(useSearch.getState());
     if (queryClient.getQueryData(home.queryKey)) return;
     prefetchedAt = Date.now();
     void queryClient.prefetchInfiniteQuery(home);
 }
 
+export const nearbyQuery = (kind: Kind, near: string | undefined) =>
+    queryOptions({
+        queryKey: [LISTINGS, 'nearby', kind, near],
+        queryFn: ({ signal }) => call('browse', { query: { ...NEARBY, kind, near }, signal }),
+        meta: { persist: true },
+    });
+
 export const countsQuery = (filters: SearchFilters) =>
     queryOptions({
         queryKey: [LISTINGS, 'searchCounts', unsorted(filters)],
-        queryFn: ({ signal }) => call('searchCounts', { query: unsorted(filters), signal }),
+        queryFn: ({ signal }) => call('searchCounts', { query: tidy(withOrigin(unsorted(filters))), signal }),
     });
 
 export const suggestionsQuery = (q: string) =>

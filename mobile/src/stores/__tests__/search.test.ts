@@ -11,9 +11,12 @@ import {
     searchFor,
     searchIn,
     setSearch,
+    undoDrop,
+    useDroppedFilters,
     useRecentSearches,
     useSearch,
 } from '../search';
+import { currentOrigin, pickOrigin } from '../origin';
 import { useSession } from '../session';
 
 const recent = () => useRecentSearches.getState().texts;
@@ -45,12 +48,44 @@ describe('the search of Home', () => {
         expect(useSearch.getState()).toStrictEqual({ kind: 'request', category: 'services' });
     });
 
-    it('looks for new words in every category, and keeps the other filters', () => {
-        setSearch({ kind: 'offer', q: 'lona', category: 'fabrics', subcategory: 'mezclilla', states: ['PUE'] });
-        searchFor('lona');
-        expect(useSearch.getState().subcategory).toBe('mezclilla');
-        searchFor('  over \n 5 hilos ');
-        expect(useSearch.getState()).toStrictEqual({ kind: 'offer', q: 'over 5 hilos', states: ['PUE'] });
+    it('keeps the category that the first words are typed in', () => {
+        setSearch({ kind: 'offer', category: 'fabrics', subcategory: 'mezclilla' });
+        searchFor('  azul \n 14 oz ');
+        expect(useSearch.getState()).toMatchObject({ q: 'azul 14 oz', category: 'fabrics', subcategory: 'mezclilla' });
+        expect(useDroppedFilters.getState().fields).toEqual([]);
+    });
+
+    it('looks for another thing in every category, says so, and can put the filters back', () => {
+        const filters = { kind: 'offer', category: 'fabrics', color: 'azul', states: ['PUE'] };
+        setSearch({ ...filters, q: 'lona' });
+        searchFor('cierres');
+        expect(useSearch.getState()).toStrictEqual({ kind: 'offer', q: 'cierres', states: ['PUE'] });
+        expect(useDroppedFilters.getState()).toMatchObject({ fields: ['category', 'color'], canRestore: true });
+        undoDrop();
+        expect(useSearch.getState()).toStrictEqual({ ...filters, q: 'cierres' });
+        expect(useDroppedFilters.getState().fields).toEqual([]);
+    });
+
+    it('keeps a brand without a category, and says when a category rules it out', () => {
+        changeSearch({ q: 'over', brand: 'Juki' });
+        expect(useSearch.getState().brand).toBe('Juki');
+        changeSearch({ category: 'fabrics' });
+        expect(useDroppedFilters.getState()).toMatchObject({ fields: ['brand'], canRestore: false });
+    });
+
+    it('carries a place only while it goes by distance, and prefers a member’s own to a guest’s', async () => {
+        pickOrigin('JAL:Zapopan');
+        changeSearch({ radiusKm: 50 });
+        expect(useSearch.getState()).toStrictEqual({ kind: 'offer', radiusKm: 50, near: 'JAL:Zapopan' });
+        changeSearch({ radiusKm: undefined });
+        expect(useSearch.getState()).toStrictEqual(NO_FILTERS);
+
+        await signInAs({ state: 'PUE', municipality: 'Tehuacán' });
+        expect(currentOrigin()).toBe('PUE:Tehuacán');
+        pickOrigin('GTO:León');
+        expect(currentOrigin()).toBe('GTO:León');
+        useSession.setState({ user: null });
+        expect(currentOrigin()).toBeUndefined();
     });
 
     it('keeps the price and the condition for the same thing, and drops them for another', () => {

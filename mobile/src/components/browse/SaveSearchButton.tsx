@@ -5,9 +5,10 @@ import { useOnline } from '../../hooks/useOnline';
 import { useTexts } from '../../i18n';
 import { isSameSearch, saveSearch } from '../../services/browse/savedSearches';
 import { requireAccount } from '../../services/navigation/signInFlow';
-import { Chip, toast } from '../kit';
+import { toast } from '../kit';
+import { IconTile } from './IconTile';
 
-export function SaveSearchChip({ filters }: { filters: SearchFilters }) {
+export function SaveSearchButton({ filters }: { filters: SearchFilters }) {
     const { common, browse } = useTexts();
     const navigation = useNavigation();
     const online = useOnline();
@@ -17,8 +18,14 @@ export function SaveSearchChip({ filters }: { filters: SearchFilters }) {
         online ? requireAccount(() => void saveSearch(filters, showList)) : toast.info(common.noConnection);
 
     return isSaved ? (
-        <Chip icon="bookmark" label={browse.saved.isSaved} onPress={showList} />
+        <IconTile
+            bare
+            icon="bookmark"
+            label={browse.saved.isSavedShort}
+            aria-label={browse.saved.isSaved}
+            onPress={showList}
+        />
     ) : (
-        <Chip icon="bookmark-outline" label={browse.saved.save} onPress={save} />
+        <IconTile bare icon="bookmark-outline" label={common.save} aria-label={browse.saved.save} onPress={save} />
     );
 }

@@ -1,0 +1,115 @@
+import type { ListingCard, SearchResult } from '@mercado-textil/domain';
+import { PRICE_TO_AGREE, formatMoney, formatNumber, formatQuantity } from '@mercado-textil/domain/amounts';
+import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
+import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
+import { stateName } from '@mercado-textil/domain/states';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useLanguage, useTexts } from '../../i18n';
+import { formatAgo } from '../../i18n/dates';
+import { Icon } from '../kit/Icon';
+import { Pill, VerifiedBadge } from '../kit/Pill';
+import { Text } from '../kit/Text';
+import { STATUS_TONES } from './categoryLook';
+
+// The lines that a card has in every shape.
+
+/** What a card draws, which a draft also has before it is published. A search adds the seller and the distance. */
+export type CardFacts = Omit<ListingCard, 'id' | 'ownerId' | 'subcategory' | 'createdAt'> &
+    Partial<Pick<SearchResult, 'createdAt' | 'businessName' | 'distanceKm'>>;
+
+interface LineProps {
+    listing: CardFacts;
+    /** For a tile, which is half as wide as a row. */
+    narrow?: boolean;
+}
+
+export function CardFlag({ listing: { status, featured } }: LineProps) {
+    const { common } = useTexts();
+    if (status !== 'active') return <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />;
+    return featured ? <Pill label={common.featured} tone="featured" /> : null;
+}
+
+export function CardPrice({ listing, narrow }: LineProps) {
+    const language = useLanguage();
+    const { price, status } = listing;
+    return (
+        <Text variant="heading" color={status === 'active' ? 'brand' : 'muted'}>
+            {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
+            {price !== null && (
+                <Text variant={narrow ? 'caption' : 'small'} color="muted">{` ${priceSuffix(listing, language)}`}</Text>
+            )}
+        </Text>
+    );
+}
+
+export function CardStock({ listing, narrow }: LineProps) {
+    const { common } = useTexts();
+    const language = useLanguage();
+    const { category, condition, quantityLeft, status } = listing;
+    const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
+    // Fabric and trims are new unless they say otherwise.
+    const isObvious = condition === 'na' || (condition === 'new' && category !== 'machinery');
+    const details = [
+        !isObvious && CONDITION_NAMES[condition][language],
+        quantityLeft && status !== 'sold' && describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language)),
+    ].filter(Boolean);
+    if (details.length === 0) return null;
+    return (
+        <Text variant={narrow ? 'caption' : 'small'} color={status === 'active' ? 'secondary' : 'muted'}>
+            {details.join(' · ')}
+        </Text>
+    );
+}
+
+export function CardPlace({ listing, narrow }: LineProps) {
+    const { distance } = useTexts().browse;
+    const { municipality, state, distanceKm, businessName, verified } = listing;
+    const away = distanceKm === 0 ? distance.here : distanceKm && distance.away(formatNumber(distanceKm));
+    return (
+        <View style={styles.line}>
+            {!narrow && <Icon name="location-outline" size="xs" color="muted" />}
+            <Text variant="caption" color="muted" style={styles.words}>
+                {away ? (
+                    <Text variant="captionStrong" color="secondary">
+                        {`${away} · `}
+                    </Text>
+                ) : null}
+                {`${municipality}, ${stateName(state)}`}
+            </Text>
+            {verified && !businessName && <VerifiedBadge />}
+        </View>
+    );
+}
+
+export function CardSeller({ listing: { businessName, verified, createdAt }, narrow }: LineProps) {
+    const language = useLanguage();
+    if (!businessName) return null;
+    return (
+        <View style={!narrow && styles.wrapping}>
+            <View style={styles.line}>
+                <Text variant="caption" color="secondary" style={styles.words}>
+                    {businessName}
+                </Text>
+                {verified && <VerifiedBadge />}
+            </View>
+            {createdAt ? (
+                <Text variant="caption" color="muted">
+                    {formatAgo(createdAt, language)}
+                </Text>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+    words: { flexShrink: 1 },
+    wrapping: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: space.sm,
+    },
+});

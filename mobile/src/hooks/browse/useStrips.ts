@@ -1,0 +1,36 @@
+import type { Kind } from '@mercado-textil/domain';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { failedWith } from '../../services/ApiError';
+import { nearbyQuery } from '../../services/browse/queries';
+import { listingQuery } from '../../services/listings';
+import { useOrigin } from '../../stores/origin';
+import { useUser } from '../../stores/session';
+import { forgetViewed, useViewed } from '../../stores/viewed';
+
+const VIEWED_FRESH_MS = 10 * 60_000;
+
+/** Other businesses' listings around the origin. `needsPlace` when there is none, or the server does not know it. */
+export function useNearby(kind: Kind, enabled: boolean) {
+    const near = useOrigin();
+    const userId = useUser()?.id;
+    const { data, error } = useQuery({ ...nearbyQuery(kind, near), enabled: enabled && near !== undefined });
+    return {
+        listings: data?.items.filter(({ ownerId, heldBack }) => ownerId !== userId && !heldBack) ?? [],
+        needsPlace: near === undefined || failedWith(error, 'place_needed'),
+    };
+}
+
+/** The listings last opened, as they are now. One that is sold, deleted or blocked is forgotten. */
+export function useViewedListings() {
+    const ids = useViewed((viewed) => viewed.ids);
+    const queries = useQueries({ queries: ids.map((id) => ({ ...listingQuery(id), staleTime: VIEWED_FRESH_MS })) });
+    const goneId = ids.find((_, at) => {
+        const { data, error } = queries[at] ?? {};
+        return failedWith(error, 'listing_not_found') || (data && data.status !== 'active');
+    });
+    useEffect(() => {
+        if (goneId) forgetViewed(goneId);
+    }, [goneId]);
+    return queries.flatMap(({ data }) => (data?.status === 'active' ? [data] : []));
+}
