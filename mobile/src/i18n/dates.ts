@@ -35,3 +35,12 @@ export function formatAgo(iso: string, language: Language, now = new Date()): st
         locale: LOCALES[language].words,
     });
 }
+
+const SHORT_AGE = { es: (amount: string) => `hace ${amount}`, en: (amount: string) => `${amount} ago` };
+
+/** As `formatAgo`, with minutes and hours cut short to fit a card: "hace 5 min". */
+export function formatAge(iso: string, language: Language, now = new Date()): string {
+    const minutes = Math.floor((now.getTime() - parseISO(iso).getTime()) / MINUTE_MS);
+    if (minutes >= 24 * 60) return formatAgo(iso, language, now);
+    return SHORT_AGE[language](minutes < 60 ? `${Math.max(1, minutes)} min` : `${Math.floor(minutes / 60)} h`);
+}

@@ -72,7 +72,7 @@ export function HomeControls({ results }: { results: Results }) {
 
 const styles = StyleSheet.create({
     controls: { paddingTop: space.xs, paddingBottom: space.xs },
-    categories: { paddingHorizontal: space.md, paddingTop: space.xs },
+    categories: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
     // With large text the buttons go under the toggle.
     tools: {
         flexDirection: 'row',

@@ -6,7 +6,7 @@ import { stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
-import { formatAgo } from '../../i18n/dates';
+import { formatAge } from '../../i18n/dates';
 import { Icon } from '../kit/Icon';
 import { Pill, VerifiedBadge } from '../kit/Pill';
 import { Text } from '../kit/Text';
@@ -33,13 +33,21 @@ export function CardFlag({ listing: { status, featured } }: LineProps) {
 export function CardPrice({ listing, narrow }: LineProps) {
     const language = useLanguage();
     const { price, status } = listing;
+    const suffix = price !== null && (
+        <Text
+            variant={narrow ? 'caption' : 'small'}
+            color="muted"
+        >{`${narrow ? '' : ' '}${priceSuffix(listing, language)}`}</Text>
+    );
+    // In a tile, a suffix that does not fit beside the price goes under it whole.
     return (
-        <Text variant="heading" color={status === 'active' ? 'brand' : 'muted'}>
-            {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
-            {price !== null && (
-                <Text variant={narrow ? 'caption' : 'small'} color="muted">{` ${priceSuffix(listing, language)}`}</Text>
-            )}
-        </Text>
+        <View style={styles.price}>
+            <Text variant="heading" color={status === 'active' ? 'brand' : 'muted'} style={styles.words}>
+                {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
+                {!narrow && suffix}
+            </Text>
+            {narrow && suffix}
+        </View>
     );
 }
 
@@ -75,7 +83,7 @@ export function CardPlace({ listing, narrow }: LineProps) {
                         {`${away} · `}
                     </Text>
                 ) : null}
-                {`${municipality}, ${stateName(state)}`}
+                {away ? stateName(state) : `${municipality}, ${stateName(state)}`}
             </Text>
             {verified && !businessName && <VerifiedBadge />}
         </View>
@@ -86,16 +94,16 @@ export function CardSeller({ listing: { businessName, verified, createdAt }, nar
     const language = useLanguage();
     if (!businessName) return null;
     return (
-        <View style={!narrow && styles.wrapping}>
-            <View style={styles.line}>
-                <Text variant="caption" color="secondary" style={styles.words}>
+        <View style={!narrow && styles.line}>
+            <View style={[styles.line, styles.words]}>
+                <Text variant="caption" color="secondary" numberOfLines={1} style={styles.words}>
                     {businessName}
                 </Text>
                 {verified && <VerifiedBadge />}
             </View>
             {createdAt ? (
-                <Text variant="caption" color="muted">
-                    {formatAgo(createdAt, language)}
+                <Text variant="caption" color="muted" style={!narrow && styles.age}>
+                    {formatAge(createdAt, language)}
                 </Text>
             ) : null}
         </View>
@@ -105,11 +113,6 @@ export function CardSeller({ listing: { businessName, verified, createdAt }, nar
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
     words: { flexShrink: 1 },
-    wrapping: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: space.sm,
-    },
+    price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+    age: { flexShrink: 0, marginLeft: 'auto' },
 });

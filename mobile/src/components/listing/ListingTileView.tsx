@@ -11,7 +11,6 @@ import { CardTerms } from './CardTerms';
 import type { ListingCardViewProps } from './ListingCardView';
 import { ListingThumbnail } from './ListingThumbnail';
 
-const PHOTO_ASPECT = 8 / 7;
 const SKELETON_ROWS = 2;
 
 interface ListingTileViewProps<Facts> extends ListingCardViewProps<Facts> {
@@ -31,7 +30,7 @@ export function ListingTileView<Facts extends CardFacts>(props: ListingTileViewP
                     <CardFlag listing={listing} />
                 </View>
                 <View style={styles.facts}>
-                    <Text variant="label" numberOfLines={brief ? 2 : 3}>
+                    <Text variant="label" numberOfLines={2}>
                         {listing.title}
                     </Text>
                     <CardPrice listing={listing} narrow />
@@ -76,10 +75,10 @@ export function ListingTileSkeleton({ columns }: { columns: number }) {
 const useStyles = makeStyles(({ colors }) => ({
     card: { flexGrow: 1, borderRadius: radius.lg },
     body: { flexGrow: 1 },
-    photo: { aspectRatio: PHOTO_ASPECT, borderRadius: 0 },
+    photo: { aspectRatio: 1, borderRadius: 0 },
     flag: { position: 'absolute', top: space.smd, left: space.sm, right: size.touch },
-    facts: { flexGrow: 1, gap: space.xxs, padding: space.sm },
-    source: { marginTop: 'auto', paddingTop: space.xs },
+    facts: { gap: space.xxs, padding: space.sm },
+    source: { paddingTop: space.xs },
     corner: { position: 'absolute', top: 0, right: 0 },
     skeletonRow: { flexDirection: 'row', gap: space.smd },
     skeletonCard: { flex: 1, borderRadius: radius.lg },

@@ -145,7 +145,7 @@ describe('a listing’s card', () => {
             />,
         );
         const card = screen.getByRole('button', { name: /Mezclilla/ });
-        for (const fact of ['$80 por metro', 'Nuevo · Hay 50 metros', 'Zapotlanejo, Jalisco', 'Destacado'])
+        for (const fact of ['$80 por metro', 'Hay 50 metros', 'Zapotlanejo, Jalisco', 'Destacado'])
             expect(within(card).getByText(fact)).toBeTruthy();
         expect(within(card).getByLabelText('Negocio verificado')).toBeTruthy();
         expect(within(card).queryByLabelText('Guardar')).toBeNull();
