@@ -262,6 +262,25 @@ describe('loading a list again', () => {
         ]);
     });
 
+    it('finds each listing as rows of the same name come and go, and keeps its wholesale quantity', async () => {
+        const seller = await server.member();
+        const list = (...rows) =>
+            csv([['Producto', 'Medida', 'Precio', 'Mayoreo'], ...rows.map((row) => ['Cierre de latón', ...row])]);
+        await publish(
+            seller,
+            await answer(seller, await previewList(seller, list(['15 cm', 4, 3])), 'wholesaleFrom:Mayoreo', '100'),
+        );
+        expect((await load(seller, list(['20 cm', 6], ['15 cm', 5, 4.5]))).counts).toMatchObject({
+            created: 1,
+            updated: 1,
+        });
+        expect((await load(seller, list(['20 cm', 7]))).counts).toMatchObject({ created: 0, updated: 1 });
+        expect(await listingsOf(seller)).toMatchObject([
+            { title: 'Cierre de latón 15 cm', price: 5, priceTiers: [{ from: 100, price: 4.5 }], description: '' },
+            { title: 'Cierre de latón 20 cm', price: 7 },
+        ]);
+    });
+
     it('pauses what is no longer listed only when told to, and what has run out', async () => {
         const seller = await server.member();
         await load(seller, csv(SMALL_LIST));

@@ -5,12 +5,25 @@ const SPELLED = ['cero|o', 'uno', 'dos', 'tres', 'cuatro', 'cinco', 'seis', 'sie
 /** Between two digits: a few signs, spaces or emoji, and one letter at most. */
 const GAP = '[^a-z0-9]{0,6}(?:[a-z][^a-z0-9]{0,3})??';
 
+/** A number without its area code. */
+const FEWEST_DIGITS = 7;
+
 const digitPattern = (digit: string) => `(?:${digit}|${SPELLED[Number(digit)]})`;
 const digitsPattern = (digits: string) => [...digits].map(digitPattern).join(GAP);
 
 function phonePattern(phone: string): string {
     const [area = '', ...local] = formatPhone(phone).split(' ');
     return `(?:${digitsPattern(area)}${GAP})?${digitsPattern(local.join(''))}`;
+}
+
+let latest: { phones: string; pattern: RegExp } | undefined;
+
+/** A price list masks thousands of texts for one writer, so the latest pattern is kept. */
+function patternOf(phones: string[]): RegExp {
+    if (latest?.phones !== phones.join()) {
+        latest = { phones: phones.join(), pattern: new RegExp(phones.map(phonePattern).join('|'), 'gu') };
+    }
+    return latest.pattern;
 }
 
 /**
@@ -29,11 +42,11 @@ const toPlain = (text: string) =>
  * sizes and prices too: a number without its area code, broken up in any way, or spelled digit by digit.
  */
 export function hideOwnPhones(text: string, phones: string[]): string {
-    if (phones.length === 0) return text;
+    if (phones.length === 0 || text.length < FEWEST_DIGITS) return text;
     const plain = toPlain(text);
     let masked = '';
     let copied = 0;
-    for (const { 0: phone, index } of plain.matchAll(new RegExp(phones.map(phonePattern).join('|'), 'gu'))) {
+    for (const { 0: phone, index } of plain.matchAll(patternOf(phones))) {
         // A fancy digit can take two code units, and the match begins at its second.
         masked += text.slice(copied, index).replace(/[\ud800-\udbff]$/, '') + HIDDEN_PHONE;
         copied = index + phone.length;

@@ -141,17 +141,26 @@ async function writeRows(
             and import_rows.position = written.position`.execute(trx.db);
 }
 
+/** Data that the database itself refuses (SQLSTATE classes 22 and 23) would be refused at every retry too. */
+function refusalIn(error: unknown): Failure | undefined {
+    if (error instanceof Failure) return error;
+    return /^2[23]...$/.test(String((error as { code?: unknown }).code))
+        ? new Failure('unreadable_request')
+        : undefined;
+}
+
 /** Writes the rows, or if a rule refuses any, each by itself, so that it holds back no other. */
 async function writeOrSkip(trx: Transaction, job: Job, poster: MemberPhones, rows: Waiting[]): Promise<void> {
     await sql`savepoint batch`.execute(trx.db);
     try {
         await writeRows(trx, job, poster, rows);
     } catch (error) {
-        if (!(error instanceof Failure)) throw error;
+        const failure = refusalIn(error);
+        if (!failure) throw error;
         await sql`rollback to savepoint batch`.execute(trx.db);
         const [only, another] = rows;
         if (only && !another) {
-            const problem = JSON.stringify({ problem: describeFailure(error, job.language), changes: [] });
+            const problem = JSON.stringify({ problem: describeFailure(failure, job.language), changes: [] });
             await trx.db
                 .updateTable('importRows')
                 .set({ outcome: 'skipped', write: null, summary: sql`summary || ${problem}::text::jsonb` })

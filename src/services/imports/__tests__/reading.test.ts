@@ -31,10 +31,13 @@ const listingsIn = async (file: Rows | string) => (await read(Array.isArray(file
 const refusalOf = (file: Buffer | Uint8Array | string) =>
     read(Buffer.from(file)).then(JSON.stringify, (error) => error.code ?? error);
 
-async function editedWorkbook(rows: Rows, edit: (sheet: string) => string) {
-    const parts = unzipSync(await workbook({ Hoja1: rows }));
-    const path = 'xl/worksheets/sheet1.xml';
-    return Buffer.from(zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }));
+async function editedWorkbook(
+    rows: Rows,
+    edit: (xml: string) => string,
+    { path = 'xl/worksheets/sheet1.xml', before = {} } = {},
+) {
+    const parts = unzipSync(await workbook({ ...before, Hoja1: rows }));
+    return Buffer.from(zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }, { level: 1 }));
 }
 
 describe('a list as people save it gives what a clean one gives', () => {
@@ -67,6 +70,14 @@ describe('a list as people save it gives what a clean one gives', () => {
                     Notas: [['Envíos', 'desde $150']],
                     A: [header, products[0]],
                     B: [header, ...products.slice(1)],
+                }),
+        ],
+        [
+            'a hidden sheet of costs',
+            () =>
+                editedWorkbook(SMALL_LIST, (xml) => xml.replace('<sheet ', '<sheet state="hidden" '), {
+                    path: 'xl/workbook.xml',
+                    before: { Costos: priced(1, 2, 3) },
                 }),
         ],
         ['a header on every page', () => csv([header, products[0], header, ...products.slice(1)])],
@@ -246,6 +257,16 @@ describe('prices', () => {
             listings: [{ quantity: 120 }],
             problems: [expect.stringContaining('1.500')],
         });
+    });
+
+    it('are missing where a formula was saved without its result', async () => {
+        const file = await editedWorkbook(SMALL_LIST, (xml) => xml.replace('<v>38</v>', '<f>19*2</f><v></v>'));
+        expect(await read(file)).toMatchObject({ listings: [{}, {}], problems: ['Le falta el precio.'] });
+    });
+
+    it('by two units make two listings', async () => {
+        const listings = await listingsIn('Producto,Precio,Unidad\nManta cruda,30,m\nManta cruda,2500,rollo');
+        expect(listings.map(({ title }) => title)).toEqual(['Manta cruda por metro', 'Manta cruda por rollo']);
     });
 
     it('are found under a header of two rows', async () => {

@@ -1,56 +1,67 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { IMPORT_LIMITS } from '@mercado-textil/domain';
-import { type UnzipFileInfo, unzipSync } from 'fflate';
+import { type UnzipFileInfo, strFromU8, unzipSync } from 'fflate';
 import { Failure } from '../../../failure';
+import type { Cell } from '../types';
+import { inThread, ranOut } from './thread';
 
-const HEAP_MB = 256;
-const TIMEOUT_MS = 15_000;
+// The reader fills in every cell up to the farthest one used, so without a limit a tiny file could take gigabytes.
+const READING_LIMITS = { heapMb: 256, timeoutMs: 15_000 };
+const WRITING_LIMITS = { heapMb: 1024, timeoutMs: 60_000 };
+
+const READ = `async (read, { bytes, maxRows, maxColumns }) => (await read(bytes)).map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data
+        .flatMap((cells, index) => (cells.some((cell) => cell !== null) ? [[index + 1, cells.slice(0, maxColumns)]] : []))
+        .slice(0, maxRows),
+}))`;
+const WRITE = '(write, { rows, options }) => write(rows, options).toBuffer()';
 
 type RawSheet = { name: string; rows: [line: number, cells: unknown[]][] };
 
-// The library fills in every cell up to the farthest one used, so a tiny file can ask for gigabytes. A thread of its own
-// bounds that, and keeps the parsing from delaying other requests.
-const READ_IN_THREAD = `
-const { parentPort, workerData: { library, bytes, maxRows, maxColumns } } = require('node:worker_threads');
-const filledRows = (data) => data
-    .flatMap((cells, index) => (cells.some((cell) => cell !== null) ? [[index + 1, cells.slice(0, maxColumns)]] : []))
-    .slice(0, maxRows);
-require(library)(bytes).then((sheets) =>
-    parentPort.postMessage(sheets.map(({ sheet, data }) => ({ name: sheet, rows: filledRows(data) }))));`;
+const INDEX = 'xl/workbook.xml';
 
-/** The archive's directory, read without unpacking anything. */
-function entriesOf(bytes: Buffer): UnzipFileInfo[] {
-    const entries: UnzipFileInfo[] = [];
-    try {
-        unzipSync(bytes, { filter: (entry) => !entries.push(entry) });
-    } catch (cause) {
-        throw new Failure('list_damaged', { cause });
-    }
-    return entries;
+/** The workbook's list of sheets. It checks the unpacked size from the archive's directory, before unpacking any sheet. */
+function readIndex(bytes: Buffer): string {
+    let unpacked = 0;
+    const filter = ({ name, originalSize }: UnzipFileInfo) => {
+        unpacked += originalSize;
+        if (unpacked > IMPORT_LIMITS.unpackedBytes) throw new Failure('list_unpacks_too_large');
+        return name === INDEX;
+    };
+    const index = unzipSync(bytes, { filter })[INDEX];
+    if (!index) throw new Failure('list_format');
+    return strFromU8(index);
 }
 
-/** The rows that have any value, of every sheet. A formula gives the result that was saved with it. */
+/** The rows that have any value, of each sheet that is not hidden. A formula gives the result that was saved with it. */
 export async function readWorkbook(bytes: Buffer, size: { maxRows: number; maxColumns: number }): Promise<RawSheet[]> {
-    const entries = entriesOf(bytes);
-    if (!entries.some(({ name }) => name === 'xl/workbook.xml')) throw new Failure('list_format');
-    const unpacked = entries.reduce((sum, { originalSize }) => sum + originalSize, 0);
-    if (unpacked > IMPORT_LIMITS.unpackedBytes) throw new Failure('list_unpacks_too_large');
-
-    const worker = new Worker(READ_IN_THREAD, {
-        eval: true,
-        execArgv: [],
-        workerData: { library: require.resolve('read-excel-file/universal'), bytes, ...size },
-        resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-    });
     try {
-        const [sheets] = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
-        return sheets as RawSheet[];
+        // Sellers hide the sheet that has their costs, and the reader does not say which sheets are hidden.
+        const tags = readIndex(bytes).match(/<(?:\w+:)?sheet [^<>]*/g) ?? [];
+        const sheets = await inThread<RawSheet[]>(
+            'read-excel-file/universal',
+            READ,
+            { bytes, ...size },
+            READING_LIMITS,
+        );
+        return sheets.filter((_, index) => !/ state="(?:veryH|h)idden"/.test(tags[index] ?? ''));
     } catch (cause) {
-        const { code } = cause as NodeJS.ErrnoException;
-        const ranOut = code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR';
-        throw new Failure(ranOut ? 'list_unpacks_too_large' : 'list_damaged', { cause });
-    } finally {
-        void worker.terminate();
+        if (cause instanceof Failure) throw cause;
+        throw new Failure(ranOut(cause) ? 'list_unpacks_too_large' : 'list_damaged', { cause });
     }
+}
+
+/** The text format keeps a code's zeros, and a title that starts with =, as they are even when the cell is edited. */
+const toWorkbookCell = (cell: Cell) => (typeof cell === 'string' ? { value: cell, format: '@' } : cell);
+
+/** One sheet, whose header stays in view. Widths are in characters. */
+export async function writeWorkbook(
+    sheet: string,
+    columns: { label: string; width: number }[],
+    cells: Cell[][],
+): Promise<Buffer> {
+    const header = columns.map(({ label }) => ({ value: label, fontWeight: 'bold' }));
+    const rows = [header, ...cells.map((row) => row.map(toWorkbookCell))];
+    const options = { sheet, stickyRowsCount: 1, columns: columns.map(({ width }) => ({ width })) };
+    return Buffer.from(await inThread<Uint8Array>('write-excel-file/node', WRITE, { rows, options }, WRITING_LIMITS));
 }

@@ -46,6 +46,7 @@ export function combineColors(products: Product[], catalogue: Catalogue, doubts:
         const [first] = rows;
         if (!first || new Set(rows.map(({ details }) => titleKey(`${details.color?.cell}`))).size < rows.length)
             continue;
+        if (rows.length === 1 && !catalogue.hasCombined(first)) continue;
         const combined = combine(first, rows);
         if (!combined || namesTaken.has(titleKey(first.name))) continue;
         const isPublishedApart = rows.some((row) => catalogue.byCode(row) ?? catalogue.byTitle(row)[0]);

@@ -8,6 +8,7 @@ import {
     type Kind,
     type ListingChanges,
     type NewListing,
+    type PriceTier,
     type StateCode,
     type Subcategory,
     TITLE_LENGTH,
@@ -15,6 +16,7 @@ import {
     attributesFor,
     cleanLine,
     countCharacters,
+    formatMoney,
     formatQuantity,
     soldBy,
 } from '@mercado-textil/domain';
@@ -28,7 +30,7 @@ import { type Filing, statedSubcategory } from './filing';
 import { isSameCode } from './matching';
 import { PROBLEMS, RowProblem } from './problems';
 import { type Doubts, QUESTIONS } from './questions';
-import { fitText, fitTitle, titleKey } from './titles';
+import { fitText, fitTitle, titleForms, titleKey } from './titles';
 
 function attributeValue(attribute: Attribute, { cell, label }: Value): AttributeValue | undefined {
     switch (attribute.type) {
@@ -90,20 +92,40 @@ function stockOf({ terms: { quantity, stockUnit } }: Product, unit: SoldBy): { q
         : { notes: [['Existencia', formatQuantity(quantity, soldBy(stockUnit), 'es')]] };
 }
 
+/** A volume price with no quantity keeps the one that its listing has. Failing that, the seller is asked. */
+function tiersOf({ title, terms: { wholesale } }: Product, current: PriceTier[], doubts: Doubts) {
+    const tiers: PriceTier[] = [];
+    const notes: Note[] = [];
+    const descending = wholesale?.toSorted((a, b) => b.price - a.price) ?? [];
+    descending.forEach(({ label, price, from: stated }, index) => {
+        const kept = current.length === descending.length ? current[index]?.from : undefined;
+        const from = stated ?? kept ?? Number(doubts.ask(QUESTIONS.wholesaleFrom(label), title));
+        if (from > 0) tiers.push({ from, price });
+        else notes.push([label, formatMoney(price)]);
+    });
+    return { priceTiers: wholesale && tiers.sort((a, b) => a.from - b.from), notes };
+}
+
 function statedFields(
     product: Product,
-    { category }: Pick<Subcategory, 'category'>,
+    { category, description, priceTiers: current }: Pick<ListingRow, 'category' | 'description' | 'priceTiers'>,
     unit: SoldBy,
-    description: string,
+    doubts: Doubts,
 ) {
     const { attributes, notes } = detailsOf(product, category, product.kind);
     const stock = stockOf(product, unit);
-    const { price, priceTiers, plusVat } = product.terms;
+    const { priceTiers, notes: tierNotes } = tiersOf(product, current, doubts);
+    const { price, plusVat } = product.terms;
     const fullName: Note[] = countCharacters(product.name) > TITLE_LENGTH.max ? [['', product.name]] : [];
     return {
         sku: product.sku,
         title: fitTitle(product.title, category),
-        description: withNotes(product.description ?? description, [...fullName, ...notes, ...stock.notes]),
+        description: withNotes(product.description ?? description, [
+            ...fullName,
+            ...notes,
+            ...tierNotes,
+            ...stock.notes,
+        ]),
         price,
         priceTiers,
         plusVat,
@@ -138,7 +160,12 @@ export function newFields(
     if (product.terms.price === undefined && doubts.ask(QUESTIONS.noPrice, product.title) !== 'agree') {
         throw new RowProblem(PROBLEMS.noPrice);
     }
-    const stated = statedFields(product, subcategory, unitOf(product, subcategory, doubts), '');
+    const stated = statedFields(
+        product,
+        { category, description: '', priceTiers: [] },
+        unitOf(product, subcategory, doubts),
+        doubts,
+    );
     const allowed: string[] = attributesFor(category, product.kind).map(({ key }) => key);
     const inTitle = Object.entries(product.listingId ? {} : (read.attributes ?? {})).filter(([key]) =>
         allowed.includes(key),
@@ -157,18 +184,16 @@ export function newFields(
     };
 }
 
-/** Capitals and accents do not rename a listing, and it keeps a color that it gained to stand apart from namesakes. */
+/** Capitals and accents do not rename a listing, and it keeps what its title gained to stand apart from namesakes. */
 const isSameTitle = ({ title, category }: ListingRow, product: Product) =>
-    [product.title, `${product.name} ${product.details.color?.cell}`].some(
-        (form) => titleKey(fitTitle(form, category)) === titleKey(title),
-    );
+    titleForms(product).some((form) => titleKey(fitTitle(form, category)) === titleKey(title));
 
 /** What a row says of a listing that the seller has. An empty cell, or a column that the list lacks, changes nothing. */
-export function statedChanges(product: Product, listing: ListingRow): ListingChanges {
+export function statedChanges(product: Product, listing: ListingRow, doubts: Doubts): ListingChanges {
     const filed = statedSubcategory(product);
     const category = filed?.category ?? listing.category;
     const { unit = listing.unit, pack = product.terms.unit ? null : listing.pack } = product.terms;
-    const stated = statedFields({ ...product, kind: listing.kind }, { category }, { unit, pack }, listing.description);
+    const stated = statedFields({ ...product, kind: listing.kind }, { ...listing, category }, { unit, pack }, doubts);
     const allowed: string[] = attributesFor(category, listing.kind).map(({ key }) => key);
     const kept = Object.entries(listing.attributes).filter(([key]) => allowed.includes(key));
     const isRenamed = product.name && (product.listingId || product.correction.title || !isSameTitle(listing, product));

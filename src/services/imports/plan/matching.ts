@@ -1,7 +1,8 @@
-import { CATEGORIES, isEditable, splitColors } from '@mercado-textil/domain';
+import { CATEGORIES, TITLE_LENGTH, isEditable, splitColors } from '@mercado-textil/domain';
 import type { ListingRow } from '../../listings/listings.tables';
+import { readWidth } from '../rows/amounts';
 import type { Product } from '../rows/products';
-import { fitTitle, groupBy, titleKey } from './titles';
+import { fitTitle, groupBy, titleForms, titleKey } from './titles';
 
 /** As the database compares codes. */
 const skuKey = (sku: string) => sku.replace(/[a-z]+/g, (letters) => letters.toUpperCase());
@@ -22,19 +23,33 @@ export function indexCatalogue(listings: ListingRow[]) {
     );
     const byTitle = groupBy(ordered, ({ title }) => titleKey(title));
 
-    const titled = ({ kind }: Product, title: string) =>
-        [...new Set(CATEGORIES.map((category) => fitTitle(title, category)))]
-            .flatMap((fitted) => byTitle.get(titleKey(fitted)) ?? [])
+    function titled({ kind }: Product, title: string): ListingRow[] {
+        if (byTitle.size === 0) return [];
+        // A short title was lengthened in a way that depends on its category.
+        const forms = title.length < TITLE_LENGTH.min ? CATEGORIES : CATEGORIES.slice(0, 1);
+        return forms
+            .flatMap((category) => byTitle.get(titleKey(fitTitle(title, category))) ?? [])
             .filter((listing) => listing.kind === kind);
+    }
 
-    /** A row's title gains or loses its color as namesakes come and go from one list to the next. */
     function namesakesOf(product: Product): ListingRow[] {
-        const color = String(product.details.color?.cell ?? '');
-        const isOfColor = (listing: ListingRow) => colorsOf(listing).join() === titleKey(color);
-        const others = color
-            ? [...titled(product, `${product.name} ${color}`), ...titled(product, product.name).filter(isOfColor)]
-            : [];
-        return [...titled(product, product.title), ...others];
+        const exact = titled(product, product.title);
+        if (exact.length > 0 || byTitle.size === 0) return exact;
+        const { details, terms } = product;
+        // Posted when it was the only one of its name.
+        const isFirstOfName = (listing: ListingRow) =>
+            (!terms.unit || terms.unit === listing.unit) &&
+            (['color', 'size', 'model', 'width'] as const).every((key) => {
+                const [stated, stored] = [details[key], listing.attributes[key]];
+                if (!stated || stored === undefined) return true;
+                return key === 'width'
+                    ? readWidth(stated.cell, stated.label) === stored
+                    : titleKey(`${stated.cell}`) === titleKey(`${stored}`);
+            });
+        return [
+            ...titleForms(product).flatMap((form) => titled(product, form)),
+            ...titled(product, product.name).filter(isFirstOfName),
+        ];
     }
 
     return {

@@ -14,8 +14,9 @@ import {
 import { Failure } from '../../../failure';
 import { validOrFail } from '../../../validation';
 import { type MemberPhones, asWritten } from '../../accounts/ownPhones';
-import { type Changes, type NewListing, editedRow, newRow } from '../../listings/listingRules';
+import { type Changes, type NewListing, editedRow } from '../../listings/listingRules';
 import type { ListingRow } from '../../listings/listings.tables';
+import { withPublicTexts } from '../../listings/publicTexts';
 import { mapPaced } from '../../pacing';
 import { type Product, isForSale, readProducts } from '../rows/products';
 import type { Place, Remark } from '../rows/sourceRows';
@@ -108,7 +109,8 @@ function planCreation(
         ...validOrFail(newListing, fields, language),
         photos: photos.length > 0 ? photos : (sold?.photos ?? []),
     };
-    newRow(seller, create);
+    // This refuses a title that is little more than a phone number.
+    withPublicTexts(seller, { title: create.title });
     const write = { create, takesCodeOf: product.sku && sold?.id };
     return { outcome: 'created', summary: summaryOf(product, shownOf(create, create.quantity)), write };
 }
@@ -144,7 +146,10 @@ function planChanges(
 }
 
 function planUpdate(product: Product, listing: ListingRow, photos: string[], planning: Planning): PlannedRow {
-    const stated = { ...statedChanges(product, listing), status: statusFor(product, listing, planning.doubts) };
+    const stated = {
+        ...statedChanges(product, listing, planning.doubts),
+        status: statusFor(product, listing, planning.doubts),
+    };
     const valid = validOrFail(listingChanges, differences(stated, listing), planning.language);
     const changes = differences({ ...valid, photos: photos.length > 0 ? photos : undefined }, listing);
     return planChanges(product, listing, changes, planning);

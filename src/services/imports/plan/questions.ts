@@ -9,6 +9,7 @@ import {
     type SellingUnit,
     UNITS,
     capitalized,
+    cutText,
     perUnit,
 } from '@mercado-textil/domain';
 
@@ -77,7 +78,7 @@ export const QUESTIONS = {
         byDefault: 'na',
     },
     wholesaleFrom: (label: string): Question => ({
-        id: `wholesaleFrom:${label}`.slice(0, 90),
+        id: cutText(`wholesaleFrom:${label}`, 90).trim(),
         text: { es: `¿Desde qué cantidad aplica “${label}”?`, en: `From what quantity does “${label}” apply?` },
         input: 'quantity',
         choices: { note: { es: 'Solo mencionarlo en la descripción', en: 'Just mention it in the description' } },

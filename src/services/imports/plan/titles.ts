@@ -6,6 +6,7 @@ import {
     countCharacters,
     cutText,
     foldText,
+    perUnit,
 } from '@mercado-textil/domain';
 import type { Product } from '../rows/products';
 
@@ -52,11 +53,30 @@ const TELLING = [
     'partNumber',
 ] as const;
 
-function traitsOf({ details, variants }: Product): string[] {
-    const texts = [...TELLING.map((key) => details[key]?.cell), variants.map(({ cell }) => cell).join(' ')];
-    return texts.map((text, index) =>
-        cleanLine(text && TELLING[index] === 'width' ? `ancho ${text}` : `${text ?? ''}`),
-    );
+/** What could tell a row from another of its name. Those under `lastResort` are used only if nothing else does. */
+function traitsOf({ details, variants, terms, hints }: Product) {
+    const stated = TELLING.map((key) => details[key] && `${key === 'width' ? 'ancho ' : ''}${details[key].cell}`);
+    const lines = (texts: (string | undefined)[]) => texts.map((text = '') => cleanLine(text));
+    return {
+        usual: lines([...stated, variants.map(({ cell }) => cell).join(' ')]),
+        lastResort: lines([terms.unit && perUnit(terms.pack ?? terms.unit, 'es'), hints.heading]),
+    };
+}
+
+function withSuffix(name: string, traits: string[]): string {
+    const suffix = fitText(cleanLine(traits.join(' ')), TITLE_LENGTH.max / 2);
+    return suffix ? `${fitText(name, TITLE_LENGTH.max - countCharacters(suffix) - 1)} ${suffix}` : name;
+}
+
+/** The titles that a row may have had, since namesakes come and go from one list to the next. */
+export function titleForms(product: Product): string[] {
+    const { usual, lastResort } = traitsOf(product);
+    const traits = [...usual, ...lastResort].filter(Boolean);
+    const pairs = traits.flatMap((trait, index) => traits.slice(index + 1).map((other) => [trait, other]));
+    return [
+        product.title,
+        ...[...traits.map((trait) => [trait]), ...pairs].map((some) => withSuffix(product.name, some)),
+    ];
 }
 
 /** Rows that share a name get what differs between them in their titles: "Gabardina Negro", "Gabardina Azul". */
@@ -64,15 +84,14 @@ export function tellNamesakesApart(products: Product[]): void {
     const unsettled = products.filter(({ name, listingId, correction }) => name && !listingId && !correction.title);
     for (const namesakes of groupBy(unsettled, ({ name }) => titleKey(name)).values()) {
         if (namesakes.length === 1) continue;
-        const traits = namesakes.map(traitsOf);
+        const all = namesakes.map(traitsOf);
+        const suffices = new Set(all.map(({ usual }) => usual.join())).size === namesakes.length;
+        const traits = all.map(({ usual, lastResort }) => (suffices ? usual : [...usual, ...lastResort]));
         const differs = (traits[0] ?? []).map((first, index) => traits.some((other) => other[index] !== first));
         namesakes.forEach((product, at) => {
-            const suffix = fitText(
-                cleanLine((traits[at] ?? []).filter((_, index) => differs[index]).join(' ')),
-                TITLE_LENGTH.max / 2,
-            );
-            product.title = cleanLine(
-                `${fitText(product.name, TITLE_LENGTH.max - countCharacters(suffix) - 1)} ${suffix}`,
+            product.title = withSuffix(
+                product.name,
+                (traits[at] ?? []).filter((_, index) => differs[index]),
             );
         });
     }

@@ -33,6 +33,7 @@ export const valueOf = (row: SourceRow, role: ColumnRole): Value | undefined => 
 
 const TOTAL = /^(?:(?:gran|sub) ?)?(?:total(?:es)?|sumas?)(?: (?:general|del? .*|\d+.*))?$/;
 const NOTE = /^(?:precios? (?:sujet|mas|con|sin|no|en|inclu|valid|vigent)|vigencia|valido hasta|actualizad|elaboro)/;
+const CONTACT = /^(?:tel(?:efonos?)?|cel(?:ular)?|whats ?app|correo|e ?mail|contacto|direccion|notas?|fecha)$/;
 const LONGEST_HEADING = 60;
 
 /** What a variant takes from its product's row, where its own cell is empty. */
@@ -92,7 +93,7 @@ function isRemark(row: SourceRow, texts: string[]): boolean {
     if (valueOf(row, 'listingId')) return false;
     const [first = ''] = texts;
     const words = plainWords(first);
-    if (texts.length === 1 || TOTAL.test(words) || NOTE.test(words)) return true;
+    if (texts.length === 1 || [TOTAL, NOTE, CONTACT].some((pattern) => pattern.test(words))) return true;
     if (/^\D{1,30}:$/.test(first) && !valueOf(row, 'code')) return true;
     return valueOf(row, 'productType')?.cell === 'variable';
 }
@@ -104,8 +105,11 @@ export function sortRows(table: Table, firstId: number): { rows: SourceRow[]; re
     const rows: SourceRow[] = [];
     const remarks: Remark[] = [];
     const parents = new Map<string, SourceRow>();
-    // A lone line above the header is the list's title, which would misfile as much as it files.
-    let heading = table.preamble.length > 1 ? (table.preamble.at(-1) ?? '') : '';
+    // The line above the header is the first heading, unless it is the list's title or a date.
+    let heading =
+        table.preamble
+            .slice(-1)
+            .find((text) => /^(?!lista|precios|cat[aá]logo)\D+$/i.test(text) && text.split(' ').length <= 3) ?? '';
     let above: SourceRow | undefined;
 
     table.rows.forEach((line, index) => {

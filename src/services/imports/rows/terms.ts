@@ -2,12 +2,11 @@ import {
     INPUT_PROBLEMS,
     PACKS,
     PRICE_PLACES,
-    type PriceTier,
     QUANTITY_PLACES,
     type RowCorrection,
     UNITS,
     cleanLine,
-    formatMoney,
+    cutText,
     marketDay,
     parseAmount,
 } from '@mercado-textil/domain';
@@ -32,10 +31,18 @@ export interface TableTerms {
 /** A line for the description, for what the listing has no field for. */
 export type Note = [label: string, text: string];
 
+/** A volume price, with the quantity that it starts at if the list says. */
+interface Wholesale {
+    label: string;
+    price: number;
+    from?: number;
+}
+
 /** The price, unit and stock that a row states. What it leaves empty is absent. */
 export interface Terms extends Partial<SoldBy> {
     price?: number | null;
-    priceTiers?: PriceTier[];
+    /** Empty when the list has columns for them and this row leaves them blank. */
+    wholesale?: Wholesale[];
     plusVat?: boolean;
     quantity?: number;
     /** What the stock is counted in, where the list says. */
@@ -105,33 +112,26 @@ function quantityInLabel(label: string): number | undefined {
     return 'value' in parsed && parsed.value > 1 && !isOrdinal ? parsed.value : undefined;
 }
 
-function tiersIn(basePrice: number, reading: Reading): Pick<Terms, 'priceTiers' | 'notes'> {
-    const { row, doubts } = reading;
+function wholesaleIn(basePrice: number, reading: Reading): Wholesale[] | undefined {
+    const { row } = reading;
     const { wholesalePrice: prices, wholesaleFrom: quantities = [] } = row.values;
-    const tiers: PriceTier[] = [];
-    const notes: Note[] = [];
-    prices?.forEach((value, index) => {
+    return prices?.flatMap((value, index) => {
         const price = value && !TO_AGREE.test(plainWords(value.cell)) && amountIn(value, 'wholesalePrice', reading);
-        if (!value || !price || price === basePrice || (price > basePrice && valueOf(row, 'salePrice'))) return;
+        if (!value || !price || price === basePrice || (price > basePrice && valueOf(row, 'salePrice'))) return [];
+        // One column of quantities beside several of prices belongs to the last.
         const stated =
             quantities.length === prices.length ? quantities[index] : index === prices.length - 1 && quantities[0];
         const label = cleanLine(value.label);
-        const from = stated
-            ? amountIn(stated, 'wholesaleFrom', reading)
-            : (quantityInLabel(label) ?? Number(doubts.ask(QUESTIONS.wholesaleFrom(label), formatMoney(price))));
-        if (from > 0) tiers.push({ from, price });
-        else notes.push([label, formatMoney(price)]);
+        return { label, price, from: stated ? amountIn(stated, 'wholesaleFrom', reading) : quantityInLabel(label) };
     });
-    const isStated = prices && (tiers.length > 0 || notes.length === 0);
-    return { priceTiers: isStated ? tiers.sort((a, b) => a.from - b.from) : undefined, notes };
 }
 
-/** A column that the seller pointed to has no telling label, and "Precio por pieza" outranks a unit of "caja". */
+/** The unit that goes with the price comes first: "Precio por pieza" outranks a unit of "caja". */
 function soldByIn({ row, table, doubts }: Reading): SoldBy | undefined {
     const [price, unit] = [valueOf(row, 'price'), valueOf(row, 'unit')];
     const withPrice = price && (splitAmount(price.cell).soldBy ?? unitIn(price.label));
     if (withPrice || !unit) return withPrice ?? table.soldBy;
-    const words = plainWords(unit.cell).slice(0, 40);
+    const words = cutText(plainWords(unit.cell), 40).trim();
     const soldBy = readUnit(unit.cell) ?? soldByOf(doubts.ask(QUESTIONS.unknownUnit(words), String(unit.cell)));
     if (!soldBy) throw cellProblem('unit', unit.cell, PROBLEMS.unknownUnit);
     return soldBy;
@@ -175,7 +175,7 @@ export function readTerms(reading: Reading, correction: RowCorrection): { terms:
     }
 
     const price = correction.price === undefined ? attempt(() => priceIn(reading)) : correction.price;
-    const tiers = price ? attempt(() => tiersIn(price, reading)) : undefined;
+    const wholesale = price ? attempt(() => wholesaleIn(price, reading)) : undefined;
     const soldBy = correction.unit
         ? { unit: correction.unit, pack: correction.pack ?? null }
         : attempt(() => soldByIn(reading));
@@ -188,11 +188,11 @@ export function readTerms(reading: Reading, correction: RowCorrection): { terms:
         .map(({ label, cell }): Note => [cleanLine(label), `${cell}`]);
     const terms = {
         price,
-        priceTiers: price === null ? [] : tiers?.priceTiers,
+        wholesale: price === null ? [] : wholesale,
         plusVat: plusVatOf(reading),
         ...soldBy,
         ...stock,
-        notes: [...unitNotes, ...(tiers?.notes ?? [])],
+        notes: unitNotes,
     };
     return { terms, problem };
 }
