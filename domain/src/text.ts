@@ -1,5 +1,6 @@
 /** Lower case without accents. The ñ stays, since paño is not pano. */
 export function foldText(text: string): string {
+    if (!/[^ -~]/.test(text)) return text.toLowerCase();
     return text
         .normalize('NFKD')
         .toLowerCase()

@@ -1,5 +1,6 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { chown, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -7,10 +8,11 @@ import { freePort } from './ports';
 
 const output = (program: string, ...input: string[]) => execFileSync(program, input, { encoding: 'utf8' }).trim();
 
-/** A throwaway PostgreSQL on loopback. `settings` are postgresql.conf names and values. */
-export async function startPostgres(settings: Record<string, string> = {}) {
+/** A PostgreSQL on loopback, thrown away unless it has a folder to be `keptIn`. `settings` are postgresql.conf's. */
+export async function startPostgres(settings: Record<string, string> = {}, keptIn?: string) {
     const programs = process.env.POSTGRES_BIN ?? output('pg_config', '--bindir');
-    const folder = await mkdtemp(path.join(tmpdir(), 'mercado-textil-postgres-'));
+    const folder = keptIn ?? (await mkdtemp(path.join(tmpdir(), 'mercado-textil-postgres-')));
+    await mkdir(folder, { recursive: true });
     // PostgreSQL refuses to run as root.
     const owner =
         process.getuid?.() === 0
@@ -32,13 +34,16 @@ export async function startPostgres(settings: Record<string, string> = {}) {
     const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start');
     const stop = () => run('pg_ctl', '-m', 'immediate', '-w', 'stop');
 
-    await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+    if (!existsSync(path.join(folder, 'data'))) {
+        await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+    }
     await start();
     return {
         url: `postgres://postgres@127.0.0.1:${port}/postgres`,
         start,
         stop,
         async remove() {
+            if (keptIn) return void (await run('pg_ctl', '-m', 'fast', '-t', '600', '-w', 'stop'));
             await stop();
             await rm(folder, { recursive: true });
         },

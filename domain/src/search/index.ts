@@ -1,6 +1,7 @@
 export * from './headNoun';
 export * from './lexicon';
 export * from './measures';
+export * from './remembering';
 export * from './searchSubcategories';
 export * from './synonyms';
 export * from './terms';

@@ -22,8 +22,10 @@ const concepts = lazy(
         ),
 );
 
+const phraseStarts = lazy(() => new Set([...concepts().keys()].flatMap((key) => /^.+?(?=_)/.exec(key) ?? [])));
+
 function termAt(tokens: Token[], at: number): Term {
-    for (let length = LONGEST_PHRASE; length > 0; length--) {
+    for (let length = phraseStarts().has(tokens[at]?.key ?? '') ? LONGEST_PHRASE : 1; length > 0; length--) {
         const phrase = tokens.slice(at, at + length);
         const concept = concepts().get(phraseKey(phrase));
         if (concept) return { tokens: phrase, concept };

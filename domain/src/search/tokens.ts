@@ -58,9 +58,10 @@ function sideMeasures(number: string, unit: string): string[] {
 
 /** The A of "Jack A4" is part of a model, unlike the a of "de 3 a 5" or "a 50 metros". */
 function isModelLetter(pieces: string[], at: number): boolean {
+    if (pieces[at] !== 'a' && pieces[at] !== 'e') return false;
     const [letter = '', number = '', after = ''] = pieces.slice(at, at + 3);
     const inRange = letter === 'a' && isNumber(pieces[at - 1]);
-    return /^[ae]$/.test(letter) && /^\d+$/.test(number) && !inRange && !measureKey(number, after);
+    return /^\d+$/.test(number) && !inRange && !measureKey(number, after);
 }
 
 /** The meaningful words of a listing or a search, in order, without filler. Both are read by this one function. */
@@ -68,37 +69,44 @@ export function tokenize(text: string): Token[] {
     const pieces = split(text);
     const tokens: Token[] = [];
     let purpose = false;
-    const add = (type: Token['type'], written: string, key: string, parts: string[] = []) =>
-        tokens.push({ type, text: written, key, parts, purpose });
 
     for (let at = 0; at < pieces.length; at++) {
-        const [piece = '', next = ''] = pieces.slice(at, at + 2);
+        const piece = pieces[at] ?? '';
+        const next = pieces[at + 1] ?? '';
         const number = numberKey(piece);
         const measure = number && measureKey(number, next);
         const numberParts = number ? [...new Set([number, ...number.split(/[/x]/)])] : [];
 
         if (measure) {
-            add('measure', `${piece} ${next}`, measure, [...numberParts, ...sideMeasures(number, next)]);
+            const parts = [...numberParts, ...sideMeasures(number, next)];
+            tokens.push({ type: 'measure', text: `${piece} ${next}`, key: measure, parts, purpose });
             at++;
         } else if (number && !FILLER_WORDS.has(piece)) {
             // Widths of cloth are often written without their unit.
             const shared =
                 seriesMeasure(pieces, at, number) ?? (/^[0-3]\.\d+$/.test(number) && measureKey(number, 'm'));
-            add('number', piece, number, shared ? [...numberParts, shared] : numberParts);
+            const parts = shared ? [...numberParts, shared] : numberParts;
+            tokens.push({ type: 'number', text: piece, key: number, parts, purpose });
         } else if (!/^\p{L}/u.test(piece)) {
             purpose &&= /["%]/.test(piece);
         } else if (piece === 'sin' || (piece === 'no' && !isNumber(next))) {
             // "Sin motor" must not be found by "motor".
             if (/^\p{L}/u.test(next) && !FILLER_WORDS.has(next)) {
-                add('negation', `${piece} ${next}`, `-${wordKey(next)}`);
+                tokens.push({
+                    type: 'negation',
+                    text: `${piece} ${next}`,
+                    key: `-${wordKey(next)}`,
+                    parts: [],
+                    purpose,
+                });
                 at++;
             }
         } else if (isModelLetter(pieces, at)) {
-            add('word', piece, piece);
+            tokens.push({ type: 'word', text: piece, key: piece, parts: [], purpose });
         } else if (FILLER_WORDS.has(piece) || (NUMBER_LABELS.has(piece) && isNumber(next))) {
             purpose ||= piece === 'para' && tokens.length > 0;
         } else {
-            add('word', piece, wordKey(piece));
+            tokens.push({ type: 'word', text: piece, key: wordKey(piece), parts: [], purpose });
         }
     }
     return tokens;

@@ -1,3 +1,4 @@
+import { remembering } from './remembering';
 import { wordsIn } from './wordLists';
 
 // Gender is dropped only from adjectives, since lona, lana, manta and bolsa each have a different masculine.
@@ -21,12 +22,12 @@ function singular(word: string): string {
 }
 
 /** What a folded word has in common with its plural and, for an adjective, its other gender. Not for display. */
-export function wordKey(word: string): string {
+export const wordKey = remembering((word) => {
     const key = singular(word);
     if (NATIONALITIES.has(key)) return singular(key.slice(0, -1));
     const feminine = (ADJECTIVE_ENDING.test(key) || ADJECTIVES.has(key)) && !NOT_ADJECTIVES.has(key);
     return feminine ? `${key.slice(0, -1)}o` : key;
-}
+});
 
 const SOUNDS: readonly [RegExp, string][] = [
     [/[cs]h/g, '#'],
@@ -48,9 +49,9 @@ const SOUNDS: readonly [RegExp, string][] = [
 export const soundOf = (word: string) => SOUNDS.reduce((sound, [from, to]) => sound.replace(from, to), word);
 
 /** The same for all forms and sound-alike spellings of a word. */
-export function soundKey(word: string): string {
+export const soundKey = remembering((word) => {
     const key = wordKey(word);
     // The final e must still be there to sound the letter before it: encage, piqué.
     const sound = soundOf(key.endsWith('o') ? key : word);
     return sound.slice(0, 3) + sound.slice(3).replace(/s?e?s?$/, '');
-}
+});

@@ -1,7 +1,6 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { SearchFilters } from '@mercado-textil/domain';
 import { sql } from 'kysely';
-import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
 import { type Context, transact } from '../../context';
 import type { Notice } from '../interest/notices';
 import { notifyMembers } from '../interest/notifications.service';
@@ -46,7 +45,7 @@ async function membersSearchingFor(context: Context, listing: ListingRow): Promi
 
     for (let at = 0; doc !== undefined && at < candidates.length; at += BATCH) {
         withFinder(view, (finder) => {
-            const alone = Bitmap.and(finder.visible, Bitmap.of(doc));
+            const alone = finder.only(doc);
             for (const { filters, members: savers } of candidates.slice(at, at + BATCH)) {
                 const text = readings.get(filters.q) ?? readSearchText(filters.q, finder);
                 readings.set(filters.q, text);

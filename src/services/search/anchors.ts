@@ -13,7 +13,7 @@ import { NOTHING_LISTED, type Need } from './reading/types';
 // searches worth running for a new listing: the search itself decides.
 
 const BATCH = 1000;
-const ALL_LISTED = { ...NOTHING_LISTED, hasWord: (key: string) => !/^\d/.test(key) };
+const ALL_LISTED = { ...NOTHING_LISTED, hasWord: (word: string) => !/^\d/.test(word) };
 
 /** A typo, a completion or a compound keeps one end of a word as it was. */
 const endsOf = (word: string) => [`<${soundKey(word).slice(0, 2)}`, `>${soundKey(word).slice(-2)}`];

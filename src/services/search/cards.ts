@@ -7,8 +7,8 @@ import { isBrowsable } from '../listings/visibility';
 import { statement } from '../statement';
 import type { SearchIndex } from './index/searchIndex';
 
-/** About 60 MB. */
-const MOST_CARDS = 100_000;
+/** About 35 MB. */
+const MOST_CARDS = 50_000;
 
 /** A listing on a page, with the fields that the search adds to its card. */
 export interface Placed {
@@ -42,10 +42,11 @@ export class CardCache {
         const kept = page.map(({ doc }) => this.#cards.get(doc));
         const missing = page.filter((_, at) => !kept[at]).map(({ doc }) => doc);
         const read = missing.length > 0 ? await this.#read(context, missing) : undefined;
-        const cards = page.flatMap(({ doc, added }, at) => {
+        const cards: string[] = [];
+        page.forEach(({ doc, added }, at) => {
             const card = kept[at] ?? read?.get(doc);
             const more = added ? JSON.stringify(added) : '{}';
-            return !card ? [] : more === '{}' ? card : `${card.slice(0, -1)},${more.slice(1)}`;
+            if (card) cards.push(more === '{}' ? card : `${card.slice(0, -1)},${more.slice(1)}`);
         });
         return `[${cards.join()}]`;
     }

@@ -26,12 +26,14 @@ const SMALLEST_AMOUNT = 0.0005;
 
 const keyIn = (zones: readonly Zone[]) => (key: string) => zones.map((zone) => wordTerm(zone, key));
 
-export const meets = ({ ways }: Pick<Need, 'ways'>, zones: readonly Zone[]): Query =>
-    anyOf(
-        ways.flatMap((keys): Query[] =>
-            keys.length === 1 ? keys.flatMap(keyIn(zones)) : [allOf(keys.map(keyIn(zones)).map(anyOf))],
-        ),
-    );
+export function meets({ ways }: Pick<Need, 'ways'>, zones: readonly Zone[]): Query {
+    const any: Query[] = [];
+    for (const keys of ways) {
+        if (keys.length > 1) any.push(allOf(keys.map(keyIn(zones)).map(anyOf)));
+        else for (const zone of zones) any.push(wordTerm(zone, keys[0] ?? ''));
+    }
+    return anyOf(any);
+}
 
 export const meetsAll = (needs: Need[], zones: readonly Zone[]) => allOf(needs.map((need) => meets(need, zones)));
 

@@ -1,5 +1,5 @@
-import type { KnownWord } from '@mercado-textil/domain';
-import { RoaringArenaAllocator, type RoaringBitmap32 as Bitmap } from 'roaring-wasm';
+import { type KnownWord, soundKey, wordKey } from '@mercado-textil/domain';
+import { type Docs, withScratch } from './index/docs';
 import { type Query, anyOf, not, select } from './index/query';
 import type { SearchIndex } from './index/searchIndex';
 import { SPELLING, facetTerm, sellerTerm } from './index/terms';
@@ -11,7 +11,7 @@ const MOST_COMPLETIONS = 20;
 /** Answers every question about the listings that one viewer can see. */
 export class Finder implements ListedWords {
     readonly index: SearchIndex;
-    readonly visible: Bitmap;
+    readonly visible: Docs;
 
     constructor(private readonly view: MarketView) {
         this.index = view.replica.index;
@@ -19,24 +19,30 @@ export class Finder implements ListedWords {
     }
 
     /** Cards leave out those of these that are gone by now. */
-    visibleBefore(xid: number): Bitmap {
+    visibleBefore(xid: number): Docs {
         return this.#unblocked(this.view.replica.browsableBefore(xid));
     }
 
-    select(query: Query, docs = this.visible): Bitmap {
+    /** To test one listing, at a cost that does not grow with the market. */
+    only(doc: number): Docs {
+        return this.visible.only(doc);
+    }
+
+    select(query: Query, docs = this.visible): Docs {
         return select(this.index, query, docs);
     }
 
     count(term: string, docs = this.visible): number {
-        return this.index.postings.count(term, docs);
+        return this.index.postings.get(term)?.countIn(docs) ?? 0;
     }
 
     isListed(term: string): boolean {
-        return this.index.postings.isInAny(term, this.visible);
+        return this.index.postings.get(term)?.isInAny(this.visible) ?? false;
     }
 
-    hasWord(key: string): boolean {
-        return this.index.spellings.withKey(key).some(this.#isSeen);
+    hasWord(word: string): boolean {
+        const key = wordKey(word);
+        return this.wordsSounding([soundKey(word)]).some((listed) => listed.key === key);
     }
 
     wordsStartingWith(start: string): KnownWord[] {
@@ -48,17 +54,23 @@ export class Finder implements ListedWords {
     }
 
     wordsSounding(sounds: string[]): KnownWord[] {
-        return sounds.flatMap(this.index.spellings.withSound).filter(this.#isSeen);
+        const words: KnownWord[] = [];
+        for (const sound of sounds) {
+            for (const word of this.index.spellings.withSound(sound)) if (this.#isSeen(word)) words.push(word);
+        }
+        return words;
     }
 
-    #unblocked(docs: Bitmap): Bitmap {
+    #unblocked(docs: Docs): Docs {
         const { blockedSellers } = this.view;
         return blockedSellers.length > 0 ? this.select(not(anyOf(blockedSellers.map(sellerTerm))), docs) : docs;
     }
 
-    readonly #isSeen = ({ spelling }: KnownWord) => this.isListed(facetTerm(SPELLING, spelling));
+    #isSeen({ spelling }: KnownWord): boolean {
+        return this.isListed(facetTerm(SPELLING, spelling));
+    }
 }
 
-/** Runs a search. Its bitmaps live in WebAssembly's memory and are freed on return, so `work` must not await. */
+/** Runs a search. Its sets are reused once it returns, so `work` must not await. */
 export const withFinder = <Result>(view: MarketView, work: (finder: Finder) => Result): Result =>
-    new RoaringArenaAllocator().with(() => work(new Finder(view)));
+    withScratch(() => work(new Finder(view)));

@@ -1,7 +1,7 @@
 import { RESULT_GROUPS } from '@mercado-textil/domain';
-import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
 import { meets, meetsAll, statesLack } from './criteria';
 import type { Finder } from './finder';
+import type { Docs } from './index/docs';
 import { headTerm, roleTerm, titledTerm } from './index/identity';
 import type { Run } from './index/order';
 import { type Query, allOf, anyOf } from './index/query';
@@ -19,7 +19,7 @@ const BASE = 10;
  * Splits listings at each level in turn: first those that satisfy the level's first query, then its second, and last
  * the rest. A part is worked out only when its turn comes.
  */
-export function* runsOf(finder: Finder, docs: Bitmap, levels: Query[][], outer = 0): Generator<Run> {
+export function* runsOf(finder: Finder, docs: Docs, levels: Query[][], outer = 0): Generator<Run> {
     const [queries, ...inner] = levels;
     if (!queries) return yield { number: outer, docs };
     let rest = docs;
@@ -28,8 +28,7 @@ export function* runsOf(finder: Finder, docs: Bitmap, levels: Query[][], outer =
         const part = query ? finder.select(query, rest) : rest;
         if (part.isEmpty) continue;
         yield* runsOf(finder, part, inner, outer * BASE + at);
-        if (part.size === rest.size) return;
-        rest = Bitmap.andNot(rest, part);
+        rest = rest.without(part);
     }
 }
 

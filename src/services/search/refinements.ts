@@ -1,18 +1,17 @@
 import { type Refinement, SUBCATEGORIES, type SearchFilters, termKey } from '@mercado-textil/domain';
-import type { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
 import { facetsQuery } from './criteria';
 import type { Finder } from './finder';
+import type { Docs } from './index/docs';
 import { termsIn } from './index/entries';
-import { chunksOf } from './index/query';
 import { LABEL_FIELDS, facetTerm, filedTerm } from './index/terms';
 
 const MOST_SUBCATEGORIES = 12;
 const MOST_LABELS = 8;
-const PRICE_SAMPLES = 100;
+const PRICE_SAMPLES = 500;
 
 const mostFirst = (one: { count: number }, other: { count: number }) => other.count - one.count;
 
-function bySubcategory(finder: Finder, docs: Bitmap): Refinement[] {
+function bySubcategory(finder: Finder, docs: Docs): Refinement[] {
     return SUBCATEGORIES.map(({ category, slug }) => ({
         facet: 'subcategory' as const,
         filters: { category, subcategory: slug },
@@ -23,7 +22,7 @@ function bySubcategory(finder: Finder, docs: Bitmap): Refinement[] {
 }
 
 /** The commonest names, each counted by the filter itself, which also finds its other spellings and longer names. */
-function byLabel(finder: Finder, docs: Bitmap, facet: 'brand' | 'color'): Refinement[] {
+function byLabel(finder: Finder, docs: Docs, facet: 'brand' | 'color'): Refinement[] {
     const field = LABEL_FIELDS[facet];
     const commonest = finder.index
         .valuesOf(field)
@@ -45,12 +44,10 @@ function roundUp(price: number): number {
     return Math.ceil(price / step) * step;
 }
 
-/** Round prices under which about a quarter, a half and three quarters of the listings lie. */
-function byPrice({ index: { price } }: Finder, docs: Bitmap): Refinement[] {
-    const samples = Math.min(PRICE_SAMPLES, docs.size);
-    const prices = Array.from({ length: samples }, (_, at) =>
-        price(docs.select(Math.floor((at * docs.size) / samples))),
-    )
+/** Round prices under which about a quarter, a half and three quarters of the latest listings lie. */
+function byPrice({ index: { price } }: Finder, docs: Docs): Refinement[] {
+    const [latest = []] = docs.chunks(PRICE_SAMPLES);
+    const prices = Array.from(latest, price)
         .filter((amount) => amount > 0)
         .sort((one, other) => one - other);
     if (prices.length === 0) return [];
@@ -58,12 +55,12 @@ function byPrice({ index: { price } }: Finder, docs: Bitmap): Refinement[] {
     const [low, middle, high] = [quartile(1), quartile(2), quartile(3)];
 
     let [underLow, underMiddle, underHigh] = [0, 0, 0];
-    for (const chunk of chunksOf(docs)) {
+    for (const chunk of docs.chunks()) {
         for (let at = 0; at < chunk.length; at++) {
             const amount = price(chunk[at] as number);
-            underLow += Number(amount <= low);
-            underMiddle += Number(amount <= middle);
-            underHigh += Number(amount <= high);
+            underLow += +(amount <= low);
+            underMiddle += +(amount <= middle);
+            underHigh += +(amount <= high);
         }
     }
     const counts = new Map([
@@ -77,7 +74,7 @@ function byPrice({ index: { price } }: Finder, docs: Bitmap): Refinement[] {
 }
 
 /** Ways to narrow the listings that a search found, for each facet that it does not filter by yet. */
-export function refinementsOf(finder: Finder, docs: Bitmap, filters: SearchFilters): Refinement[] {
+export function refinementsOf(finder: Finder, docs: Docs, filters: SearchFilters): Refinement[] {
     if (docs.isEmpty) return [];
     return [
         ...(filters.subcategory ? [] : bySubcategory(finder, docs)),

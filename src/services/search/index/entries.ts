@@ -9,6 +9,7 @@ import {
     foldText,
     formatAttribute,
     readTerms,
+    remembering,
     stateName,
     termKey,
     tokenize,
@@ -40,6 +41,9 @@ const UNIT_WORDS: Partial<Record<Unit, string>> = { kilo: 'kilo', meter: 'metro'
 /** A poster's misspellings are put right as a searcher's are, so that each finds the other. */
 export const termsIn = (text: string) => readTerms(lexicon.respell(text));
 
+/** Towns, conditions and attributes have few values. */
+const termsInField = remembering(termsIn);
+
 const attributesOf = ({ attributes }: EntrySource) =>
     ATTRIBUTES.flatMap((attribute) => {
         const value = attributes[attribute.key];
@@ -53,9 +57,9 @@ function attributeText(attribute: Attribute, value: AttributeValue): string {
 }
 
 /** Which of its subcategory's products a listing's title names. */
-export function productsOf({ category, subcategory, title }: EntrySource): string[] {
+export function productsOf({ category, subcategory, title }: EntrySource, terms = termsIn(title)): string[] {
     const { products } = filingOf(category, subcategory);
-    const subject = termsIn(title).filter((term) => !term.tokens[0]?.purpose);
+    const subject = terms.filter((term) => !term.tokens[0]?.purpose);
     return subject.map(termKey).filter((key) => products.has(key));
 }
 
@@ -63,6 +67,8 @@ export function productsOf({ category, subcategory, title }: EntrySource): strin
 const asidesOf = ({ attributes, sku }: EntrySource) => [String(attributes.fits ?? ''), sku ?? ''];
 
 const isMeasure = (term: Term) => term.tokens[0]?.type === 'measure';
+
+const asWhole = (term: Term) => (term.tokens.length > 1 || isMeasure(term) ? [termKey(term)] : keysOfTerm(term));
 
 function startsOf(terms: Term[]): string[] {
     return terms
@@ -74,17 +80,20 @@ function startsOf(terms: Term[]): string[] {
         .map(startKey);
 }
 
-function keysByZone(listing: EntrySource, fieldTexts: string[], namesProduct: boolean): Record<Zone, string[]> {
+function keysByZone(
+    listing: EntrySource,
+    title: Term[],
+    fieldTexts: string[],
+    namesProduct: boolean,
+): Record<Zone, string[]> {
     const filing = filingOf(listing.category, listing.subcategory);
-    const title = termsIn(listing.title);
     const subject = title.filter((term) => !term.tokens[0]?.purpose);
-    const fields = fieldTexts.flatMap(termsIn);
+    const fields = fieldTexts.flatMap(termsInField);
     const asides = asidesOf(listing);
     const filed = [...filing.always, ...(namesProduct ? [] : filing.byDefault)];
-    const setting = [...filing.setting, ...readTerms(UNIT_WORDS[listing.unit] ?? '').map(termKey)];
+    const setting = [...filing.setting, ...termsInField(UNIT_WORDS[listing.unit] ?? '').map(termKey)];
     // These count only as a whole: Nuevo León is neither new nor León, and vinipiel is not piel.
-    const wholes = [...filed, ...readTerms(stateName(listing.state))];
-    const asWhole = (term: Term) => (term.tokens.length > 1 || isMeasure(term) ? [termKey(term)] : keysOfTerm(term));
+    const wholes = [...filed, ...termsInField(stateName(listing.state))];
 
     return {
         title: [
@@ -102,7 +111,7 @@ function keysByZone(listing: EntrySource, fieldTexts: string[], namesProduct: bo
             ...startsOf([...fields, ...filed]),
         ],
         purpose: [
-            ...[...title, ...asides.flatMap(termsIn)].flatMap(keysOfTerm),
+            ...[...title, ...asides.flatMap(termsInField)].flatMap(keysOfTerm),
             ...startsOf(title),
             ...wordVariants(title.filter((term) => !subject.includes(term))),
             ...[listing.title, ...asides].flatMap(numberVariants),
@@ -114,7 +123,7 @@ function keysByZone(listing: EntrySource, fieldTexts: string[], namesProduct: bo
 
 function attributeFacets(attribute: Attribute, value: AttributeValue): string[] {
     if (attribute.type !== 'text') return [facetTerm(attribute.key, value)];
-    return ['', ...termsIn(String(value)).flatMap(keysOfTerm)].map((key) => facetTerm(attribute.key, key));
+    return ['', ...termsInField(String(value)).flatMap(keysOfTerm)].map((key) => facetTerm(attribute.key, key));
 }
 
 const SHORTEST_WORD = 3;
@@ -141,7 +150,8 @@ const conditionsOf = ({ kind, category, condition }: EntrySource) =>
 /** Everything that a listing is found by. */
 export function toEntry(listing: EntrySource): string[] {
     const attributes = attributesOf(listing);
-    const products = productsOf(listing);
+    const title = termsIn(listing.title);
+    const products = productsOf(listing, title);
     const fieldTexts = [
         listing.municipality,
         listing.condition === 'na' ? '' : CONDITION_NAMES[listing.condition].es,
@@ -149,7 +159,7 @@ export function toEntry(listing: EntrySource): string[] {
     ];
 
     const zones = new Map<string, Zone>();
-    const keys = keysByZone(listing, fieldTexts, products.length > 0);
+    const keys = keysByZone(listing, title, fieldTexts, products.length > 0);
     for (const zone of ZONES) for (const key of keys[zone]) if (!zones.has(key)) zones.set(key, zone);
 
     const terms = [

@@ -1,11 +1,10 @@
-import type { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
-import { chunksOf } from './query';
-import type { Measure, SearchIndex } from './searchIndex';
+import type { Docs, Measure } from './docs';
+import type { SearchIndex } from './searchIndex';
 
 /** A stretch of results that lies wholly before the next, such as one group's featured listings. */
 export interface Run {
     number: number;
-    docs: Bitmap;
+    docs: Docs;
 }
 
 export interface Hit {
@@ -70,7 +69,7 @@ export class Order {
     };
 
     /** Goes from the latest arrival back, and keeps only what beats the last of the best so far. */
-    #first(docs: Bitmap, count: number, after?: Position): number[] {
+    #first(docs: Docs, count: number, after?: Position): number[] {
         const { postedAt, latestUpTo } = this.index;
         const best: number[] = [];
         let [lastValue, lastPostedAt] = [Infinity, -Infinity];
@@ -80,15 +79,15 @@ export class Order {
             if (last !== undefined) [lastValue, lastPostedAt] = [this.#valueOf(last), postedAt[last] as number];
         };
 
-        for (const chunk of chunksOf(docs, this.measure ? undefined : count + 1)) {
-            for (let at = chunk.length - 1; at >= 0; at--) {
+        for (const chunk of docs.chunks(this.measure ? undefined : count + 1)) {
+            for (let at = 0; at < chunk.length; at++) {
                 const doc = chunk[at] as number;
                 const value = this.#valueOf(doc);
                 if (value > lastValue || (value === lastValue && (postedAt[doc] as number) < lastPostedAt)) continue;
                 if ((!after || this.#isAfter(doc, after)) && best.push(doc) === 2 * count) trim();
             }
             trim();
-            if (!this.measure && lastPostedAt > (latestUpTo[chunk[0] as number] as number)) break;
+            if (!this.measure && lastPostedAt > (latestUpTo[chunk.at(-1) as number] as number)) break;
         }
         return best;
     }

@@ -1,57 +1,61 @@
-import { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
+import type { Docs } from './docs';
+import { Posting } from './posting';
 
-/** Most terms are in a few listings, for which an array is smaller than a bitmap. */
-const LONGEST_ARRAY = 48;
+/** Parts the terms of a listing, which come as one text. */
+export const SEPARATOR = '\t';
+const RECENT_SLOTS = 2 ** 16;
 
-/** One that outlives the search that made it. */
-export const lastingBitmap = (docs: number[] = []) => new Bitmap(docs, null);
-
-/** The listings that have each term, by their numbers. */
+/** The listings that have each term. */
 export class Postings {
-    readonly #byTerm = new Map<string, number[] | Bitmap>();
+    readonly #byTerm = new Map<string, Posting>();
+    /** By a hash of the term. Cutting out each term to look it up in the map would take most of a start's time. */
+    readonly #recent = new Array<Posting | undefined>(RECENT_SLOTS).fill(undefined);
 
     constructor(private readonly onNewTerm: (term: string) => void) {}
 
-    add(term: string, doc: number): void {
-        const docs = this.#byTerm.get(term);
-        if (!docs) {
-            // A piece of a longer string would keep all of that string in memory.
-            const copy = Buffer.from(term).toString();
-            this.#byTerm.set(copy, [doc]);
-            this.onNewTerm(copy);
-        } else if (!Array.isArray(docs)) docs.add(doc);
-        else if (docs.push(doc) > LONGEST_ARRAY) this.#byTerm.set(term, lastingBitmap(docs));
+    get(term: string): Posting | undefined {
+        return this.#byTerm.get(term);
     }
 
-    /** For the few terms that come and go while the rest of a listing stays. */
-    toggle(term: string, doc: number, isSet: boolean): void {
-        if (!this.#byTerm.has(term)) this.#byTerm.set(term, lastingBitmap());
-        const docs = this.#byTerm.get(term) as Bitmap;
-        if (isSet) docs.add(doc);
-        else docs.delete(doc);
+    /** Adds the term if it is new. */
+    of(term: string): Posting {
+        let posting = this.#byTerm.get(term);
+        if (!posting) {
+            // A piece of a longer string would keep all of that string in memory.
+            posting = new Posting(Buffer.from(term).toString());
+            this.#byTerm.set(posting.term, posting);
+            this.onNewTerm(posting.term);
+        }
+        return posting;
+    }
+
+    append(terms: string, doc: number): void {
+        const separator = SEPARATOR.charCodeAt(0);
+        for (let start = 0, end = 0; start < terms.length; start = ++end) {
+            let hash = 0;
+            for (; end < terms.length && terms.charCodeAt(end) !== separator; end++) {
+                hash = (Math.imul(hash, 31) + terms.charCodeAt(end)) | 0;
+            }
+            const slot = hash & (RECENT_SLOTS - 1);
+            let posting = this.#recent[slot];
+            if (!posting || !standsAt(posting.term, terms, start, end)) {
+                posting = this.#recent[slot] = this.of(terms.slice(start, end));
+            }
+            posting.append(doc);
+        }
     }
 
     /** Those of `docs` that have any of the terms. */
-    withAny(terms: readonly string[], docs: Bitmap): Bitmap {
-        let found: Bitmap | undefined;
-        const few: number[] = [];
-        for (const term of terms) {
-            const posted = this.#byTerm.get(term);
-            if (!posted) continue;
-            if (Array.isArray(posted)) few.push(...posted.filter((doc) => docs.has(doc)));
-            else found = found ? found.orInPlace(Bitmap.and(docs, posted)) : Bitmap.and(docs, posted);
-        }
-        found ??= new Bitmap();
-        return few.length > 0 ? found.addMany(few) : found;
+    withAny(terms: readonly string[], docs: Docs): Docs {
+        const found = docs.blank();
+        for (const term of terms) this.#byTerm.get(term)?.addTo(found);
+        found.bits.intersection(docs.bits);
+        return found;
     }
+}
 
-    count(term: string, docs: Bitmap): number {
-        const posted = this.#byTerm.get(term) ?? [];
-        return Array.isArray(posted) ? posted.filter((doc) => docs.has(doc)).length : docs.andCardinality(posted);
-    }
-
-    isInAny(term: string, docs: Bitmap): boolean {
-        const posted = this.#byTerm.get(term) ?? [];
-        return Array.isArray(posted) ? posted.some((doc) => docs.has(doc)) : docs.intersects(posted);
-    }
+function standsAt(term: string, text: string, start: number, end: number): boolean {
+    if (term.length !== end - start) return false;
+    for (let at = 0; at < term.length; at++) if (term.charCodeAt(at) !== text.charCodeAt(start + at)) return false;
+    return true;
 }

@@ -1,6 +1,8 @@
 import { ATTRIBUTES, type Point, type StateCode, distanceKm, foldText, locate } from '@mercado-textil/domain';
+import { TypedFastBitSet as Bitset } from 'typedfastbitset';
+import { Docs, type Measure } from './docs';
 import { IdTable } from './idTable';
-import { Postings, lastingBitmap } from './postings';
+import { Postings } from './postings';
 import { Spellings } from './spellings';
 import { FEATURED, LABEL_FIELDS, SPELLING, VERIFIED, sellerTerm } from './terms';
 
@@ -16,7 +18,8 @@ export interface IndexedListing {
     municipality: string;
     /** In milliseconds. */
     postedAt: number;
-    terms: string[];
+    /** Joined by SEPARATOR. */
+    terms: string;
     /** Changes whenever the terms may have. */
     stamp: number;
 }
@@ -27,9 +30,6 @@ interface Seller {
     /** The name's folded words, each after a space. */
     words: string;
 }
-
-/** A number that each listing has, or NaN where it is unknown. */
-export type Measure = (doc: number) => number;
 
 /** The fields whose values a search goes through. */
 const LISTED_FIELDS = [
@@ -45,7 +45,6 @@ export const nameWords = (name: string) => (foldText(name).match(/[\p{L}\d]+/gu)
  */
 export class SearchIndex {
     readonly ids = new IdTable();
-    readonly browsable = lastingBitmap();
     readonly postings = new Postings((term) => this.#noteTerm(term));
     readonly spellings = new Spellings();
     readonly sellers = new Map<string, Seller>();
@@ -53,6 +52,7 @@ export class SearchIndex {
     readonly postedAt: number[] = [];
     /** The latest `postedAt` up to each number, which tells a search by age when it can stop. */
     readonly latestUpTo: number[] = [];
+    readonly #browsable = new Bitset();
     readonly #sellerOf: Seller[] = [];
     readonly #prices: number[] = [];
     readonly #stamps: number[] = [];
@@ -62,7 +62,7 @@ export class SearchIndex {
     readonly #placeNumbers = new Map<string, number>();
     readonly #points: (Point | undefined)[] = [];
 
-    /** Adds a listing, or brings it up to date. The caller has taken its earlier numbers out of `browsable`. */
+    /** Adds a listing, or brings it up to date. The caller has withdrawn its earlier numbers. */
     put(listing: IndexedListing): void {
         const known = this.ids.find(listing.id);
         const isSame =
@@ -70,9 +70,20 @@ export class SearchIndex {
         const doc = isSame ? known : this.#append(listing);
         this.#prices[doc] = listing.price ?? NaN;
         this.#sellerOf[doc] = this.#noteSeller(listing);
-        this.postings.toggle(FEATURED, doc, listing.featured);
-        this.postings.toggle(VERIFIED, doc, listing.verified);
-        this.browsable.add(doc);
+        this.postings.of(FEATURED).toggle(doc, listing.featured);
+        this.postings.of(VERIFIED).toggle(doc, listing.verified);
+        this.#browsable.add(doc);
+    }
+
+    /** Says whether it was browsable. */
+    withdraw(doc: number): boolean {
+        const was = this.#browsable.has(doc);
+        this.#browsable.remove(doc);
+        return was;
+    }
+
+    get browsable(): Docs {
+        return new Docs(0, this.#browsable.words.subarray(0, Math.ceil(this.ids.size / 32)));
     }
 
     ownerOf = (doc: number) => (this.#sellerOf[doc] as Seller).id;
@@ -101,8 +112,8 @@ export class SearchIndex {
         this.latestUpTo.push(Math.max(postedAt, this.latestUpTo.at(-1) ?? postedAt));
         this.#stamps.push(stamp);
         this.#placeOf.push(this.#placeNumber(state, municipality));
-        this.postings.add(sellerTerm(ownerId), doc);
-        for (const term of terms) this.postings.add(term, doc);
+        this.postings.of(sellerTerm(ownerId)).append(doc);
+        this.postings.append(terms, doc);
         return doc;
     }
 

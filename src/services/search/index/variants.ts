@@ -1,4 +1,4 @@
-import { type Term, readTerms } from '@mercado-textil/domain';
+import { type Term, readTerms, remembering } from '@mercado-textil/domain';
 import { joinedWords, splitWord } from '../reading/compounds';
 import { isUnknown } from '../reading/corrections';
 import { NOTHING_LISTED } from '../reading/types';
@@ -17,17 +17,17 @@ export const numberVariants = (text: string) => [
     ...rangeKeysIn(text),
 ];
 
+const keysMeant = remembering((word) => {
+    const meant = nearestWord(word);
+    return meant ? readTerms(meant.spelling).flatMap(keysOfTerm) : splitWord(word, NOTHING_LISTED).flat();
+});
+
 /** The words of the vocabulary that its own stand for, when they are misspelled, joined or split. */
 export function wordVariants(terms: Term[]): string[] {
     const tokens = terms.flatMap((term) => term.tokens);
     return tokens.flatMap((token, at) => {
         const next = tokens[at + 1];
         const joined = next ? joinedWords(token, next, NOTHING_LISTED).flat() : [];
-        if (!isUnknown(token) || token.text.length < SHORTEST_TYPO) return joined;
-        const meant = nearestWord(token.text);
-        const own = meant
-            ? readTerms(meant.spelling).flatMap(keysOfTerm)
-            : splitWord(token.text, NOTHING_LISTED).flat();
-        return [...joined, ...own];
+        return isUnknown(token) && token.text.length >= SHORTEST_TYPO ? [...joined, ...keysMeant(token.text)] : joined;
     });
 }

@@ -57,7 +57,7 @@ export function correctionsFor(text: string, listed: ListedWords): Map<string, s
         word === unfinishedWord(tokens) &&
         (endsInHalfUnit(tokens) || completionsOf(word, listed.wordsStartingWith(word)).length > 0);
     const typos = tokens
-        .filter((token) => isUnknown(token) && !corrections.has(token.text) && !listed.hasWord(token.key))
+        .filter((token) => isUnknown(token) && !corrections.has(token.text) && !listed.hasWord(token.text))
         .filter((token) => !isHalfOfWord(token, tokens, listed))
         .map((token) => token.text)
         .filter((word) => !isHalfTyped(word));

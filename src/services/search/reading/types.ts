@@ -33,7 +33,8 @@ export interface SearchText {
 
 /** The words that the vocabulary lacks, in the listings that the searcher can see. */
 export interface ListedWords {
-    hasWord(key: string): boolean;
+    /** In any number or gender. */
+    hasWord(word: string): boolean;
     wordsStartingWith(start: string): KnownWord[];
     wordsSounding(sounds: string[]): KnownWord[];
 }

@@ -49,7 +49,9 @@ export function followMarket({ db, log }: Context) {
 
     async function catchUp(): Promise<Replica> {
         const [checkpoint, changes] = await readChanges(db, held?.checkpoint);
-        if (held && changes && !held.replica.isWasteful) return apply(held.replica, changes, checkpoint);
+        if (held && changes && !(changes.length > 0 && held.replica.isWasteful)) {
+            return apply(held.replica, changes, checkpoint);
+        }
         // The old one goes first, so that memory need not hold both.
         held = undefined;
         const replica = await load();

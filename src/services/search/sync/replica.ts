@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import type { RoaringBitmap32 as Bitmap } from 'roaring-wasm';
 import type { Viewer } from '../../accounts/viewer.service';
 import { CardCache } from '../cards';
+import type { Docs } from '../index/docs';
 import { type IndexedListing, SearchIndex } from '../index/searchIndex';
 import type { Change } from './changeLog';
 
@@ -30,20 +30,21 @@ export class Replica {
     readonly #history: { doc: number; xid: number; came: boolean }[] = [];
 
     get isWasteful(): boolean {
-        return this.index.ids.size > 2 * this.index.browsable.size + SPARE_NUMBERS;
+        const { ids, browsable } = this.index;
+        return ids.size > 2 * browsable.size + SPARE_NUMBERS;
     }
 
     /** `listings` are those of the changed ones that are browsable now. */
     replaceListings(changes: Change[], listings: IndexedListing[]): void {
-        const { ids, browsable } = this.index;
-        const docsOf = ({ idPrefix }: Change) => ids.withPrefix(idPrefix);
-        const before = new Set(changes.flatMap(docsOf).filter((doc) => browsable.delete(doc)));
-        for (const listing of listings) this.index.put(listing);
+        const { index } = this;
+        const docsOf = ({ idPrefix }: Change) => index.ids.withPrefix(idPrefix);
+        const before = new Set(changes.flatMap(docsOf).filter((doc) => index.withdraw(doc)));
+        for (const listing of listings) index.put(listing);
         this.cards.forget(changes.flatMap(docsOf));
 
         for (const change of changes) {
             for (const doc of docsOf(change)) {
-                const came = browsable.has(doc);
+                const came = index.browsable.has(doc);
                 if (came !== before.has(doc)) this.#history.push({ doc, xid: change.xid, came });
             }
         }
@@ -51,11 +52,11 @@ export class Replica {
     }
 
     /** The listings that were browsable before a transaction, as far as this process remembers. */
-    browsableBefore(xid: number): Bitmap {
-        const docs = this.index.browsable.clone();
+    browsableBefore(xid: number): Docs {
+        const docs = this.index.browsable.copy();
         for (const { doc, came } of this.#history.filter((change) => change.xid >= xid).reverse()) {
-            if (came) docs.delete(doc);
-            else docs.add(doc);
+            if (came) docs.bits.remove(doc);
+            else docs.bits.add(doc);
         }
         return docs;
     }

@@ -3,6 +3,7 @@ import type { Database } from '../../../config/database';
 import { isBrowsable } from '../../listings/visibility';
 import { FIRST_ID } from '../../paging';
 import { toEntry } from '../index/entries';
+import { SEPARATOR } from '../index/postings';
 import type { IndexedListing } from '../index/searchIndex';
 import { type EntrySource, SOURCE_COLUMNS } from '../index/source';
 import { vocabularyVersion } from '../index/version';
@@ -10,8 +11,7 @@ import { vocabularyVersion } from '../index/version';
 // Working out a listing's terms takes far longer than reading them, so search_entries keeps them for the next start. An
 // entry counts only while its stamp, a hash of the listing's texts and the vocabulary, is still the listing's.
 
-const SEPARATOR = '\t';
-const LOAD_BATCH = 2000;
+const LOAD_BATCH = 1000;
 
 type Row = Omit<IndexedListing, 'terms'> & ({ terms: string; source: null } | { terms: null; source: EntrySource });
 
@@ -27,7 +27,7 @@ async function readRows(db: Database, listings: RawBuilder<unknown>): Promise<Ro
     const source = sql.join(SOURCE_COLUMNS.flatMap((column) => [sql.lit(column), sourceOf(column)]));
     const { rows } = await sql<Row>`
         select listings.id, owner_id, seller.*, featured, price, state, municipality, stamped.stamp, entry.terms,
-            date_part('epoch', created_at) * 1000 as posted_at,
+            round(date_part('epoch', created_at) * 1000) as posted_at,
             case when entry.terms is null then jsonb_build_object(${source}) end as source
         from (${listings}) listings
         cross join lateral (
@@ -43,8 +43,8 @@ async function readRows(db: Database, listings: RawBuilder<unknown>): Promise<Ro
 }
 
 function toListing(row: Row): StoredListing {
-    const terms = row.terms === null ? toEntry(row.source) : row.terms.split(SEPARATOR);
-    return { ...row, postedAt: Math.round(row.postedAt), terms, isNew: row.terms === null };
+    const terms = row.terms === null ? toEntry(row.source).join(SEPARATOR) : row.terms;
+    return Object.assign(row, { terms, isNew: row.terms === null });
 }
 
 /** The browsable listings whose ids start with any of these. */
@@ -62,7 +62,7 @@ export async function* allListings(db: Database): AsyncGenerator<StoredListing[]
     const readAfter = (postedAt: number, id: string) => {
         const listings = sql`
             select * from listings
-            where (created_at, id) > (${new Date(Math.round(postedAt))}, ${id}) and (${isBrowsable(null)}) is true
+            where (created_at, id) > (${new Date(postedAt)}, ${id}) and (${isBrowsable(null)}) is true
             order by created_at, id limit ${LOAD_BATCH}`;
         return readRows(db, listings);
     };
@@ -79,9 +79,7 @@ export async function* allListings(db: Database): AsyncGenerator<StoredListing[]
 
 /** Skips a listing that someone is changing or deleting, since that change will have it read again. */
 export async function storeEntries(db: Database, listings: StoredListing[]): Promise<void> {
-    const entries = listings
-        .filter(({ isNew }) => isNew)
-        .map(({ id, stamp, terms }) => ({ id, stamp, terms: terms.join(SEPARATOR) }));
+    const entries = listings.filter(({ isNew }) => isNew).map(({ id, stamp, terms }) => ({ id, stamp, terms }));
     if (entries.length === 0) return;
     await sql`
         insert into search_entries

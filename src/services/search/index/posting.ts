@@ -1,0 +1,80 @@
+import { TypedFastBitSet as Bitset } from 'typedfastbitset';
+import type { Docs } from './docs';
+
+/** Up to here a plain array is smaller than a typed one. */
+const LONGEST_PLAIN = 16;
+/** A term in more than one listing in this many is kept as a bitset. */
+const DENSE = 64;
+const SHORTEST_DENSE = 256;
+
+/** The listings that have one term: a rising list of their numbers while they are few, and then a bitset. */
+export class Posting {
+    #list: number[] | Uint32Array = [];
+    #length = 0;
+    #bits: Bitset | undefined;
+
+    constructor(readonly term: string) {}
+
+    /** Its number must be the highest yet. */
+    append(doc: number): void {
+        if (!this.#bits && this.#length === this.#list.length) this.#grow(doc);
+        if (this.#bits) this.#bits.add(doc);
+        else this.#list[this.#length++] = doc;
+    }
+
+    toggle(doc: number, isSet: boolean): void {
+        const bits = this.#bits ?? this.#makeDense();
+        if (isSet) bits.add(doc);
+        else bits.remove(doc);
+    }
+
+    addTo(docs: Docs): void {
+        if (this.#bits) return void docs.bits.union(docs.windowOf(this.#bits));
+        const [list, { words }, { firstWord }] = [this.#list, docs.bits, docs];
+        for (let at = this.#indexFrom(32 * firstWord); at < this.#length; at++) {
+            const doc = list[at] as number;
+            const word = (doc >>> 5) - firstWord;
+            if (word >= words.length) break;
+            words[word] = (words[word] as number) | (1 << doc);
+        }
+    }
+
+    countIn(docs: Docs): number {
+        if (this.#bits) return docs.bits.intersection_size(docs.windowOf(this.#bits));
+        let count = 0;
+        for (let at = 0; at < this.#length; at++) count += +docs.has(this.#list[at] as number);
+        return count;
+    }
+
+    isInAny(docs: Docs): boolean {
+        if (this.#bits) return docs.bits.intersects(docs.windowOf(this.#bits));
+        for (let at = 0; at < this.#length; at++) if (docs.has(this.#list[at] as number)) return true;
+        return false;
+    }
+
+    #indexFrom(doc: number): number {
+        let [low, high] = [0, doc === 0 ? 0 : this.#length];
+        while (low < high) {
+            const middle = (low + high) >> 1;
+            if ((this.#list[middle] as number) < doc) low = middle + 1;
+            else high = middle;
+        }
+        return low;
+    }
+
+    #grow(doc: number): void {
+        const length = this.#length;
+        if (length >= SHORTEST_DENSE && length * DENSE > doc) return void this.#makeDense();
+        const capacity = Math.ceil(1.5 * length) + 1;
+        const list = capacity <= LONGEST_PLAIN ? new Array<number>(capacity) : new Uint32Array(capacity);
+        if (list instanceof Uint32Array) list.set(this.#list);
+        else for (let at = 0; at < length; at++) list[at] = this.#list[at] as number;
+        this.#list = list;
+    }
+
+    #makeDense(): Bitset {
+        this.#bits = new Bitset(this.#list.slice(0, this.#length));
+        this.#list = [];
+        return this.#bits;
+    }
+}
