@@ -1,29 +1,22 @@
 const ID_BYTES = 16;
-const BUCKET_BITS = 20;
+const FIRST_CAPACITY = 64;
 const NONE = -1;
-
-const bucketOf = (prefix: number) => prefix >>> (32 - BUCKET_BITS);
 
 /** Numbers the ids of listings from 0. A million take 30 MB here, and four times that as the keys of a Map. */
 export class IdTable {
-    #bytes = Buffer.alloc(1024 * ID_BYTES);
-    /** Numbers whose ids start alike are chained, from the latest back. */
-    readonly #latest = new Int32Array(2 ** BUCKET_BITS).fill(NONE);
-    readonly #previous: number[] = [];
-
-    get size(): number {
-        return this.#previous.length;
-    }
+    #bytes = Buffer.alloc(FIRST_CAPACITY * ID_BYTES);
+    /** Numbers whose ids start alike share a bucket, and are chained, from the latest back. */
+    #latest = new Int32Array(FIRST_CAPACITY).fill(NONE);
+    #previous = new Int32Array(FIRST_CAPACITY);
+    size = 0;
 
     /** An id that is added again gets a new number. */
     add(id: string): number {
         const doc = this.size;
-        if (doc * ID_BYTES === this.#bytes.length) this.#bytes = Buffer.concat([this.#bytes], 2 * this.#bytes.length);
+        if (doc === this.#previous.length) this.#grow(2 * doc);
         this.#bytes.write(id.replaceAll('-', ''), doc * ID_BYTES, 'hex');
-        const bucket = bucketOf(this.#prefixOf(doc));
-        this.#previous.push(this.#latest[bucket] as number);
-        this.#latest[bucket] = doc;
-        return doc;
+        this.#chain(doc);
+        return this.size++;
     }
 
     idOf(doc: number): string {
@@ -35,7 +28,8 @@ export class IdTable {
     withPrefix(id: string): number[] {
         const prefix = parseInt(id.slice(0, 8), 16);
         const docs = [];
-        for (let doc = this.#latest[bucketOf(prefix)] as number; doc !== NONE; doc = this.#previous[doc] as number) {
+        const latest = this.#latest[prefix % this.#latest.length] as number;
+        for (let doc = latest; doc !== NONE; doc = this.#previous[doc] as number) {
             if (this.#prefixOf(doc) === prefix) docs.push(doc);
         }
         return docs;
@@ -48,6 +42,19 @@ export class IdTable {
     /** Orders two numbers as their ids sort. */
     compare(one: number, other: number): number {
         return this.#prefixOf(one) - this.#prefixOf(other) || this.idOf(one).localeCompare(this.idOf(other));
+    }
+
+    #chain(doc: number): void {
+        const bucket = this.#prefixOf(doc) % this.#latest.length;
+        this.#previous[doc] = this.#latest[bucket] as number;
+        this.#latest[bucket] = doc;
+    }
+
+    #grow(capacity: number): void {
+        this.#bytes = Buffer.concat([this.#bytes], capacity * ID_BYTES);
+        this.#latest = new Int32Array(capacity).fill(NONE);
+        this.#previous = new Int32Array(capacity);
+        for (let doc = 0; doc < this.size; doc++) this.#chain(doc);
     }
 
     #prefixOf(doc: number): number {

@@ -3,13 +3,13 @@ import { Posting } from './posting';
 
 /** Parts the terms of a listing, which come as one text. */
 export const SEPARATOR = '\t';
-const RECENT_SLOTS = 2 ** 16;
+const MOST_RECENT = 2 ** 16;
 
 /** The listings that have each term. */
 export class Postings {
     readonly #byTerm = new Map<string, Posting>();
     /** By a hash of the term. Cutting out each term to look it up in the map would take most of a start's time. */
-    readonly #recent = new Array<Posting | undefined>(RECENT_SLOTS).fill(undefined);
+    #recent = new Array<Posting | undefined>(256);
 
     constructor(private readonly onNewTerm: (term: string) => void) {}
 
@@ -30,13 +30,15 @@ export class Postings {
     }
 
     append(terms: string, doc: number): void {
+        const slots = this.#recent.length;
+        if (slots < MOST_RECENT && slots < 4 * this.#byTerm.size) this.#recent = new Array(4 * slots);
         const separator = SEPARATOR.charCodeAt(0);
         for (let start = 0, end = 0; start < terms.length; start = ++end) {
             let hash = 0;
             for (; end < terms.length && terms.charCodeAt(end) !== separator; end++) {
                 hash = (Math.imul(hash, 31) + terms.charCodeAt(end)) | 0;
             }
-            const slot = hash & (RECENT_SLOTS - 1);
+            const slot = hash & (this.#recent.length - 1);
             let posting = this.#recent[slot];
             if (!posting || !standsAt(posting.term, terms, start, end)) {
                 posting = this.#recent[slot] = this.of(terms.slice(start, end));
