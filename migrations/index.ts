@@ -17,6 +17,7 @@ import { writtenProfiles } from './016_written_profiles';
 import { searchInMemory } from './017_search_in_memory';
 import { imports } from './018_imports';
 import { leads } from './019_leads';
+import { defences } from './020_defences';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -39,4 +40,5 @@ export const MIGRATIONS: Record<string, string> = {
     '017_search_in_memory': searchInMemory,
     '018_imports': imports,
     '019_leads': leads,
+    '020_defences': defences,
 };

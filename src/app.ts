@@ -6,6 +6,7 @@ import { logRequests } from './middleware/requestLog.middleware';
 import { securityHeaders } from './middleware/security.middleware';
 import { ENDPOINTS } from './routes';
 import { mountAppLinks } from './routes/appLinks.routes';
+import { mountDigestPages } from './routes/digest.routes';
 import { mountApiDocs } from './routes/docs.routes';
 import { mountMediaFiles } from './routes/media.routes';
 import { mountPublicPages } from './routes/publicPage.routes';
@@ -22,6 +23,7 @@ export function buildApp(context: Context): Express {
     app.use(compression());
     mountMediaFiles(app, context);
     mountPublicPages(app, context);
+    mountDigestPages(app, context);
     mountAppLinks(app, context);
     mountApiDocs(
         app,

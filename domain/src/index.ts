@@ -16,3 +16,4 @@ export * from './places';
 export * from './search';
 export * from './states';
 export * from './text';
+export * from './trust/warnings';

@@ -25,6 +25,7 @@ export function ownListing(changes: Partial<Listing> = {}): Listing {
         viewCount: 0,
         contactCount: 0,
         favoriteCount: 0,
+        warnings: [],
         hiddenReason: null,
         updatedAt: now,
         confirmedAt: now,

@@ -4,6 +4,7 @@ import { MIGRATIONS } from '../../migrations';
 import { Failure } from '../failure';
 import type { TaskTables } from '../jobs/tasks.tables';
 import type { AccountTables } from '../services/accounts/accounts.tables';
+import type { DigestTables } from '../services/digest/digest.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
 import type { ImportTables } from '../services/imports/imports.tables';
 import type { InterestTables } from '../services/interest/interest.tables';
@@ -29,6 +30,7 @@ interface Tables
         SaleTables,
         IdempotencyTables,
         StatisticsTables,
+        DigestTables,
         TrustTables {}
 
 /** The pool, or a transaction on it. */

@@ -19,7 +19,7 @@ const cookieOptions = ({ publicUrl }: Context): CookieOptions => ({
 });
 
 /** An IPv6 customer has a whole network, which counts as one address. */
-const visitorOf = ({ request, language }: { request: Request; language: Language }): Visitor => ({
+export const visitorOf = ({ request, language }: { request: Request; language: Language }): Visitor => ({
     ip: ipKeyGenerator(request.ip ?? ''),
     language,
 });

@@ -1,5 +1,6 @@
 import type { api } from '@mercado-textil/domain';
 import { liftBar } from '../services/accounts/barred';
+import { clearFlags } from '../services/trust/flags.service';
 import { hideListing, restoreListing } from '../services/trust/hiding.service';
 import * as queue from '../services/trust/queue.service';
 import { dismissReports } from '../services/trust/reports.service';
@@ -18,6 +19,12 @@ export const listReports: Controller<typeof api.reportCases> = ({ context, viewe
 
 export const dismiss: Controller<typeof api.dismissReports> = ({ context, viewer, params }) =>
     dismissReports(context, viewer.id, params.id);
+
+export const listFlags: Controller<typeof api.flagCases> = ({ context, viewer, query }) =>
+    queue.listFlagCases(context, viewer.id, query);
+
+export const clear: Controller<typeof api.clearFlags> = ({ context, viewer, params }) =>
+    clearFlags(context, viewer.id, params.id);
 
 export const listHidden: Controller<typeof api.hiddenListings> = ({ context, viewer, query }) =>
     queue.listHiddenListings(context, viewer.id, query);

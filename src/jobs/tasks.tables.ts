@@ -11,6 +11,8 @@ export interface TaskPayloads {
     import_step: { ownerId: string };
     /** A member has a new number, which is yet to be masked in their listings after the one named. */
     phone_added: { ownerId: string; after?: string };
+    /** A business got the badge, and others may already use its name. */
+    business_verified: { userId: string };
     /** Deleting a listing left photos with no owner. A database trigger adds this task. */
     photos_released: Record<string, never>;
 }

@@ -13,9 +13,9 @@ import { html } from './html';
 import { layout } from './layout';
 import { listingRows } from './listingRows';
 import { joined, previewTags } from './previewTags';
+import { riskWarning, standingMark } from './trustMarks';
 
 const TEXTS = {
-    verified: { es: 'Negocio verificado', en: 'Verified business' },
     none: { es: 'Sin anuncios por ahora', en: 'No listings for now' },
     one: { es: 'anuncio', en: 'listing' },
     many: { es: 'anuncios', en: 'listings' },
@@ -44,13 +44,14 @@ export function businessPage({ publicUrl }: Context, storefront: Storefront, lan
                 <div>
                     ${business.logoUrl && html`<img class="logo" src="${business.logoUrl}" alt="" />`}
                     <h1>${businessName}</h1>
-                    <p>${joined(facts, business.verified && `✓ ${TEXTS.verified[language]}`)}</p>
+                    <p>${joined(facts, standingMark(business, language))}</p>
                     ${about && html`<p>${about}</p>`}
                 </div>
             </article>
             <h2>${count}</h2>
             ${listingRows(listings, language)}
             <nav>
+                ${riskWarning(business.warnings, language)}
                 ${
                     total > 0
                         ? html`<a href="${WEB_APP_PATH}${path}">${TEXTS.open[language]}</a>`

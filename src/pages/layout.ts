@@ -164,7 +164,7 @@ const STYLE = html`<style>
         text-align: center;
         text-decoration: none;
     }
-    nav a:first-child {
+    nav a:first-of-type {
         background: var(--fill);
         color: #fff;
     }

@@ -19,12 +19,12 @@ import type { Context } from '../context';
 import { html } from './html';
 import { layout } from './layout';
 import { joined, previewTags } from './previewTags';
+import { riskWarning, standingMark } from './trustMarks';
 
 const TEXTS = {
     sold: { es: 'Vendido', en: 'Sold' },
     found: { es: 'Ya lo consiguió', en: 'Already found' },
     wanted: { es: 'Se busca', en: 'Wanted' },
-    verified: { es: 'Negocio verificado', en: 'Verified business' },
     contact: { es: 'Ver anuncio y contactar', en: 'See listing and contact' },
     similar: { es: 'Ver anuncios parecidos', en: 'See similar listings' },
     openApp: { es: 'Ya tengo la app: abrir ahí', en: 'I have the app: open it there' },
@@ -45,6 +45,7 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
         `${listing.municipality}, ${stateName(listing.state)}`,
     );
     const summary = joined(tag, price, facts, ...terms);
+    const mark = standingMark(poster, language);
     const [photo] = listing.photos;
 
     return layout({
@@ -67,12 +68,12 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
                     ${terms.map((term) => html`<p>${term}</p>`)}
                     ${listing.description && html`<p>${listing.description}</p>`}
                     <p class="poster">
-                        <a href="${publicBusinessPath(poster.id)}">${poster.businessName}</a
-                        >${poster.verified && ` · ✓ ${TEXTS.verified[language]}`}
+                        <a href="${publicBusinessPath(poster.id)}">${poster.businessName}</a>${mark && ` · ${mark}`}
                     </p>
                 </div>
             </article>
             <nav>
+                ${riskWarning(listing.warnings, language)}
                 <a href="${WEB_APP_PATH}${path}">${TEXTS[sold ? 'similar' : 'contact'][language]}</a>
                 <a href="${APP_SCHEME}:/${WEB_APP_PATH}${path}">${TEXTS.openApp[language]}</a>
             </nav>`,

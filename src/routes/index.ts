@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts.routes';
+import { digestEndpoints } from './digest.routes';
 import type { Endpoint } from './endpoint';
 import { idempotencyEndpoints } from './idempotency.routes';
 import { importEndpoints } from './imports.routes';
@@ -22,6 +23,7 @@ export const ENDPOINTS: Endpoint[] = [
     ...importEndpoints,
     ...idempotencyEndpoints,
     ...statisticsEndpoints,
+    ...digestEndpoints,
     ...trustEndpoints,
     ...systemEndpoints,
 ];

@@ -16,6 +16,8 @@ export const trustEndpoints = [
     endpoint(api.reviewVerification, moderation.review),
     endpoint(api.reportCases, moderation.listReports),
     endpoint(api.dismissReports, moderation.dismiss),
+    endpoint(api.flagCases, moderation.listFlags),
+    endpoint(api.clearFlags, moderation.clear),
     endpoint(api.hiddenListings, moderation.listHidden),
     endpoint(api.hideListing, moderation.hide),
     endpoint(api.restoreListing, moderation.restore),

@@ -88,6 +88,10 @@ const EXPECTED = {
     summaryStatus:         [401, 200, 200, 403, 401, 200, 200],
     generateSummary:       [401, 409, 409, 403, 401, 201, 409],
 
+    myDigest:              [401, 200, 200, 403, 401, 200, 200],
+    setDigest:             [401, 200, 200, 403, 401, 200, 200],
+    requestDigestCode:     [401, 204, 204, 403, 401, 204, 204],
+
     // Being blocked does not stop anyone from reporting, or from blocking back.
     report:                [401, 201, 201, 403, 401, 403, 201],
     counterparts:          [401, 200, 200, 403, 401, 200, 200],
@@ -102,6 +106,8 @@ const EXPECTED = {
     reviewVerification:    [401, 403, 403, 403, 401, 403, 200],
     reportCases:           [401, 403, 403, 403, 401, 403, 200],
     dismissReports:        [401, 403, 403, 403, 401, 403, 204],
+    flagCases:             [401, 403, 403, 403, 401, 403, 200],
+    clearFlags:            [401, 403, 403, 403, 401, 403, 204],
     hiddenListings:        [401, 403, 403, 403, 401, 403, 200],
     hideListing:           [401, 403, 403, 403, 401, 403, 204],
     restoreListing:        [401, 403, 403, 403, 401, 403, 204],

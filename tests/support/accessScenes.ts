@@ -99,6 +99,8 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
         await scene.owner.post('/ai-summary').expect(201);
     },
 
+    setDigest: () => ({ body: { enabled: true } }),
+
     report: ({ owner, listing }) => ({ body: { targetUserId: owner.id, listingId: listing.id, reason: 'spam' } }),
     block: ({ owner }) => ({ body: { userId: owner.id } }),
     unblock: theOwner,
@@ -106,6 +108,10 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     verificationDocument: pendingRequest,
     reviewVerification: async (scene) => ({ ...(await pendingRequest(scene)), body: { status: 'approved' } }),
     dismissReports: async ({ server, listing }) => (await reportListing(await server.member(), listing)).body,
+    async clearFlags({ server, owner }) {
+        await owner.publish({ description: 'Pido anticipo' });
+        return server.db.selectFrom('flags').select('id').where('userId', '=', owner.id).executeTakeFirstOrThrow();
+    },
     async restoreListing({ moderator, listing }) {
         await moderator.put(`/moderation/hidden/${listing.id}`).expect(204);
     },

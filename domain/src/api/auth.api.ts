@@ -16,7 +16,7 @@ export function findSignInCode(text: string): string | undefined {
     return /^\d{6}$/.test(spaced) ? spaced : /(?:^|\D)(\d{3})[ -]?(\d{3})(?!\d)/.exec(line)?.slice(1).join('');
 }
 
-const codeField = pastedText.transform((text, context) => {
+export const codeField = pastedText.transform((text, context) => {
     const code = findSignInCode(text);
     if (!code) complain(context, { es: 'Escribe los 6 dígitos del código.', en: 'Enter the 6 digits of the code.' });
     return code ?? z.NEVER;

@@ -1,5 +1,6 @@
 import { authFailures, authRoutes } from './auth.api';
 import { commonFailures, commonRoutes } from './common.api';
+import { digestFailures, digestRoutes } from './digest.api';
 import { idempotencyFailures, idempotencyRoutes } from './idempotency.api';
 import { importFailures, importRoutes } from './imports.api';
 import { interestFailures, interestRoutes } from './interest.api';
@@ -16,6 +17,7 @@ import { trustFailures, trustRoutes } from './trust.api';
 
 export * from './auth.api';
 export * from './common.api';
+export * from './digest.api';
 export * from './fields';
 export * from './idempotency.api';
 export * from './imports.api';
@@ -48,6 +50,7 @@ export const api = {
     ...saleRoutes,
     ...idempotencyRoutes,
     ...statisticsRoutes,
+    ...digestRoutes,
     ...trustRoutes,
 } satisfies Record<RouteName, Route>;
 export type Api = typeof api;
@@ -65,6 +68,7 @@ export const FAILURES = {
     ...saleFailures,
     ...idempotencyFailures,
     ...statisticsFailures,
+    ...digestFailures,
     ...trustFailures,
 };
 export type FailureCode = keyof typeof FAILURES;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BUSINESS_TYPES } from '../business';
 import { type Attributes, CATEGORIES, CONDITIONS, KINDS, PACKS, STATUSES, UNITS } from '../listing';
+import { RISK_SIGNALS } from '../trust/warnings';
 import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, stateField, textField } from './fields';
 import { listingChanges, newListing } from './listingInput';
 import { type FailureTable, contracts } from './route';
@@ -53,7 +54,9 @@ export const poster = z.object({
 });
 export type Poster = z.output<typeof poster>;
 
-const business = poster.extend({ about: z.string() });
+const warnings = z.array(z.enum(RISK_SIGNALS));
+
+const business = poster.extend({ about: z.string(), warnings });
 export type Business = z.output<typeof business>;
 
 export const listing = listingCard.extend({
@@ -61,6 +64,8 @@ export const listing = listingCard.extend({
     photos: z.array(z.string()),
     quantityInitial: z.number().nullable(),
     poster,
+    /** What a buyer should beware of in its texts or its poster's. */
+    warnings,
     canCall: z.boolean(),
     viewCount: z.number(),
     contactCount: z.number(),

@@ -112,6 +112,11 @@ export const ROUTES = {
     summaryStatus: { method: 'get', path: '/ai-summary/status', access: 'member' },
     generateSummary: { method: 'post', path: '/ai-summary', access: 'member' },
 
+    // digest.api.ts
+    myDigest: { method: 'get', path: '/me/digest', access: 'member' },
+    setDigest: { method: 'put', path: '/me/digest', access: 'member' },
+    requestDigestCode: { method: 'post', path: '/me/digest/code', access: 'member' },
+
     // trust.api.ts
     report: { method: 'post', path: '/reports', access: 'trader' },
     counterparts: { method: 'get', path: '/me/counterparts', access: 'member' },
@@ -123,10 +128,12 @@ export const ROUTES = {
     verificationDocument: { method: 'get', path: '/verification/:id/document', access: 'member' },
     pendingVerifications: { method: 'get', path: '/moderation/verifications', access: 'moderator' },
     reportCases: { method: 'get', path: '/moderation/reports', access: 'moderator' },
+    flagCases: { method: 'get', path: '/moderation/flags', access: 'moderator' },
     hiddenListings: { method: 'get', path: '/moderation/hidden', access: 'moderator' },
     suspendedMembers: { method: 'get', path: '/moderation/suspended', access: 'moderator' },
     reviewVerification: { method: 'patch', path: '/moderation/verifications/:id', access: 'moderator' },
     dismissReports: { method: 'post', path: '/moderation/reports/:id/dismiss', access: 'moderator' },
+    clearFlags: { method: 'post', path: '/moderation/flags/:id/clear', access: 'moderator' },
     hideListing: { method: 'put', path: '/moderation/hidden/:listingId', access: 'moderator' },
     restoreListing: { method: 'delete', path: '/moderation/hidden/:listingId', access: 'moderator' },
     liftBar: { method: 'post', path: '/moderation/bars/lift', access: 'moderator' },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { parseEmail, parsePhone, parseRfc } from '../input';
+import { RISK_SIGNALS } from '../trust/warnings';
 import { idField, instantField, pageOf, pageQuery, textField, typedField } from './fields';
 import { listing, listingCard, poster } from './listings.api';
 import { type FailureTable, contracts } from './route';
@@ -95,6 +96,22 @@ const reportCase = z.object({
 });
 export type ReportCase = z.output<typeof reportCase>;
 
+const flagSignal = z.enum([...RISK_SIGNALS, 'verified_name']);
+export type FlagSignal = z.output<typeof flagSignal>;
+
+/** What the server found in one member's texts, and no moderator has seen yet. */
+const flagCase = z.object({
+    /** The id of its newest flag. */
+    id: idField,
+    member: standing,
+    /** Newest first. `listing` is the first that held it, or null for the profile. */
+    flags: z.array(
+        z.object({ id: idField, signal: flagSignal, excerpt: z.string(), listing: reviewedListing.nullable() }),
+    ),
+    createdAt: instantField,
+});
+export type FlagCase = z.output<typeof flagCase>;
+
 const hiddenListing = reviewedListing.extend({ member: standing });
 export type HiddenListing = z.output<typeof hiddenListing>;
 
@@ -154,6 +171,8 @@ export const trustRoutes = contracts({
     dismissReports: {
         summary: 'Dismiss every open report on this report’s target, and restore a listing that they hid',
     },
+    flagCases: queue('Members whose texts ask for a deposit or hold a bank number or a link, oldest first', flagCase),
+    clearFlags: { summary: 'Close a case, up to this flag. Buyers are still warned' },
     hiddenListings: queue('Hidden listings', hiddenListing),
     hideListing: {
         summary: 'Hide a listing, and uphold its reports',
@@ -194,8 +213,18 @@ export const trustFailures = {
     },
     copy_of_hidden: {
         status: 409,
-        es: 'Un anuncio tuyo igual a este fue ocultado, y no se puede publicar otra vez mientras un moderador no lo restablezca.',
-        en: 'A listing of yours like this one was hidden, and cannot be posted again unless a moderator restores it.',
+        es: 'Un anuncio tuyo con este título o estas fotos fue ocultado, y no se puede publicar otra vez mientras un moderador no lo restablezca.',
+        en: 'A listing of yours with this title or these photos was hidden, and cannot be posted again unless a moderator restores it.',
+    },
+    name_protected: {
+        status: 409,
+        es: 'Ese nombre es igual o muy parecido al de un negocio verificado. Si el tuyo se llama así, agrégale tu municipio o tu apellido.',
+        en: 'That name is the same as a verified business’s, or very close to it. If it is also yours, add your town or surname to it.',
+    },
+    name_misleading: {
+        status: 400,
+        es: 'El nombre no puede llevar palomitas, decir “verificado” ni ser el de esta app.',
+        en: 'The name cannot have ticks, say “verified” or be this app’s.',
     },
     phone_barred: {
         status: 403,

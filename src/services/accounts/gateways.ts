@@ -5,18 +5,25 @@ import type { Context } from '../../context';
 import { Failure } from '../../failure';
 
 export type Channel = 'sms' | 'email';
+export const channelOf = (authId: string): Channel => (authId.includes('@') ? 'email' : 'sms');
+
+export interface Mail {
+    subject: string;
+    text: string;
+    headers?: Record<string, string>;
+}
 
 /** Under the app's own timeout, so that the caller hears why. */
 const GATEWAY_TIMEOUT_MS = 10_000;
 
-const gatewayOf = (settings: Settings, channel: Channel) =>
-    channel === 'sms' ? settings.SMS_GATEWAY_URL : settings.SMTP_URL;
+export const hasGateway = (settings: Settings, channel: Channel) =>
+    Boolean(channel === 'sms' ? settings.SMS_GATEWAY_URL : settings.SMTP_URL);
 
 export const printsCodes = (settings: Settings, channel: Channel) =>
-    !settings.isPublic && !gatewayOf(settings, channel);
+    !settings.isPublic && !hasGateway(settings, channel);
 
 export const offersSignIn = (settings: Settings, channel: Channel) =>
-    !settings.isPublic || Boolean(gatewayOf(settings, channel));
+    !settings.isPublic || hasGateway(settings, channel);
 
 // No accents: SMS gateways lose them.
 const smsText = (code: string) => ({
@@ -42,7 +49,7 @@ async function sendSms(gateway: string, to: string, text: string): Promise<void>
     if (!reply.ok) throw Object.assign(new Error('refused'), { code: reply.status });
 }
 
-async function sendMail({ settings, publicUrl }: Context, to: string, mail: { subject: string; text: string }) {
+async function sendMail({ settings, publicUrl }: Context, to: string, mail: Mail) {
     const address = settings.MAIL_FROM ?? settings.OPERATOR_EMAIL ?? `no-reply@${new URL(publicUrl).hostname}`;
     await createTransport({
         url: settings.SMTP_URL,
@@ -52,16 +59,21 @@ async function sendMail({ settings, publicUrl }: Context, to: string, mail: { su
     }).sendMail({ from: { name: APP_NAME, address }, to, ...mail });
 }
 
-export async function deliverCode(context: Context, channel: Channel, to: string, code: string, language: Language) {
-    const gateway = gatewayOf(context.settings, channel);
-    if (!gateway) return console.log(`Code for ${to}: ${code}`);
+/** Sends a text as an SMS or a `Mail` as an e-mail. The caller has checked that there is a gateway for it. */
+export async function deliver(context: Context, to: string, message: string | Mail): Promise<void> {
+    const channel = typeof message === 'string' ? 'sms' : 'email';
     try {
-        if (channel === 'sms') await sendSms(gateway, to, smsText(code)[language]);
-        else await sendMail(context, to, mailText(code)[language]);
+        if (typeof message === 'string') await sendSms(context.settings.SMS_GATEWAY_URL ?? '', to, message);
+        else await sendMail(context, to, message);
     } catch (error) {
         // Never the message, which can quote the gateway's password and the code.
         const { name, code: reason, cause } = error as Error & { code?: string; cause?: { code?: string } };
         context.log.warn({ channel, type: name, reason: cause?.code ?? reason }, 'gateway failed');
         throw new Failure(channel === 'sms' ? 'sms_unavailable' : 'mail_unavailable');
     }
+}
+
+export async function deliverCode(context: Context, channel: Channel, to: string, code: string, language: Language) {
+    if (!hasGateway(context.settings, channel)) return console.log(`Code for ${to}: ${code}`);
+    await deliver(context, to, (channel === 'sms' ? smsText : mailText)(code)[language]);
 }

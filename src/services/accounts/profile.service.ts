@@ -6,6 +6,8 @@ import { remaskListings } from '../listings/remasking.service';
 import { photoUrl } from '../media/photoFiles';
 import { claimPhotos } from '../media/photos.service';
 import { removeOwnerlessPhotos } from '../media/removal.service';
+import { flagProfile } from '../trust/flags.service';
+import { refuseBorrowedName } from '../trust/names.service';
 import { inheritReports } from '../trust/reportHistory';
 import { withdrawVerification } from '../trust/verification.service';
 import type { UserRow } from './accounts.tables';
@@ -21,7 +23,7 @@ function presentUser(context: Context, user: UserRow): User {
     const alerts = Object.fromEntries(ALERT_TYPES.map((type) => [type, !mutedAlerts.includes(type)]));
     return {
         ...row,
-        logoUrl: logoKey && photoUrl(context, logoKey),
+        logoUrl: logoKey && photoUrl(context, logoKey, row.status === 'suspended'),
         alerts: alerts as User['alerts'],
         createdAt: createdAt.toISOString(),
     };
@@ -60,6 +62,9 @@ export async function updateUser(
         // A new number is also masked in the texts that were already there.
         const edited = { ...user, ...columns };
         const { businessName, municipality, about } = withoutPhones(edited, edited, TEXTS);
+        if (columns.businessName && businessName !== user.businessName) {
+            await refuseBorrowedName(trx, user, columns.businessName);
+        }
         if (businessName !== user.businessName && user.verified !== 'none') {
             await withdrawVerification(trx, userId);
             documentReleased = true;
@@ -82,6 +87,7 @@ export async function updateUser(
         const hasNewPhone = phonesOf(updated).some((phone) => !phonesOf(user).includes(phone));
         if (hasNewPhone) await remaskListings(trx, { ownerId: userId });
         if (updated.whatsapp !== user.whatsapp) await inheritReports(trx, updated);
+        await flagProfile(trx, updated);
         return presentUser(trx, updated);
     });
     if (documentReleased) await removeOwnerlessPhotos(context);

@@ -7,6 +7,7 @@ import { type Visitor, issueCode, redeemCode } from './codes.service';
 import { type Channel, offersSignIn } from './gateways';
 import { newAccountAllowance, wrongPasswordAllowance } from './limits';
 import { hashPassword, passwordMatches } from './passwords';
+import { markAddressProved } from './provedAddress';
 import { endSessionsOf, startSession } from './sessions.service';
 
 type Login = Received<typeof api.login, 'body'>;
@@ -67,6 +68,7 @@ async function setPasswordByCode(context: Context, { email, password, code }: Re
         const account = await openAccount(trx, email, 'email', visitor);
         await renew(trx, wrongPasswordAllowance(trx, email, visitor.ip));
         await storePassword(trx, account.id, hash);
+        await markAddressProved(trx, account.id);
         await endSessionsOf(trx, account.id);
         return startSession(trx, account.id);
     });

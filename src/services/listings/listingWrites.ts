@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context';
 import { evasionGuard } from '../trust/evasion';
+import { flagListings } from '../trust/flags.service';
 import type { NewRow } from './listingRules';
 import type { ListingRow } from './listings.tables';
 import { explainTakenSku } from './uniqueSku';
@@ -35,6 +36,11 @@ export async function insertListings(
         insert into listings (owner_id, ${columns}) select ${ownerId}, ${columns} from ${asTable(rows, fields)}`
         .execute(trx.db)
         .catch(explainTakenSku);
+    await flagListings(
+        trx,
+        ownerId,
+        rows.map((after) => ({ after })),
+    );
 }
 
 /** The caller holds the listings' locks. Any edit confirms that its listing is still available. */
@@ -59,4 +65,5 @@ export async function saveEdits(trx: Transaction, ownerId: string, edits: Edit[]
         where listings.id = edited.id and listings.id = any(${edits.map(({ after }) => after.id)}::uuid[])`
         .execute(trx.db)
         .catch(explainTakenSku);
+    await flagListings(trx, ownerId, edits);
 }

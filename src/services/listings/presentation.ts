@@ -3,6 +3,7 @@ import { type InferResult, type NotNull, sql } from 'kysely';
 import type { Database } from '../../config/database';
 import type { Context } from '../../context';
 import { photoUrl, thumbnailUrl } from '../media/photoFiles';
+import { signalsIn, textOfListing, textOfProfile } from '../trust/riskSignals';
 
 /** What `toCard` needs, from `listings` joined to its owner in `users`. */
 const CARD_COLUMNS = [
@@ -29,12 +30,16 @@ const CARD_COLUMNS = [
     'listings.status',
     'listings.createdAt',
     'users.verified',
+    'users.status as ownerStatus',
 ] as const;
 
 export const selectCards = (db: Database) =>
     db.selectFrom('listings').innerJoin('users', 'users.id', 'listings.ownerId').select(CARD_COLUMNS);
 
 export type CardRow = InferResult<ReturnType<typeof selectCards>>[number];
+
+/** Only its owner and moderators are ever given such a listing, and its photos need signed addresses. */
+const isOutOfView = ({ status, ownerStatus }: CardRow) => status === 'hidden' || ownerStatus !== 'active';
 
 export function toCard(context: Context, row: CardRow): ListingCard {
     return {
@@ -44,7 +49,7 @@ export function toCard(context: Context, row: CardRow): ListingCard {
         category: row.category,
         subcategory: row.subcategory,
         title: row.title,
-        thumbnail: row.cover && thumbnailUrl(context, row.cover, row.status === 'hidden'),
+        thumbnail: row.cover && thumbnailUrl(context, row.cover, isOutOfView(row)),
         price: row.price,
         priceTiers: row.priceTiers,
         plusVat: row.plusVat,
@@ -78,7 +83,7 @@ type WithProfile = Record<'businessName' | 'businessType' | 'posterState' | 'pos
 export const selectPosters = (db: Database) =>
     db
         .selectFrom('users')
-        .select(['users.id as ownerId', 'users.verified', ...POSTER_COLUMNS])
+        .select(['users.id as ownerId', 'users.verified', 'users.status as ownerStatus', ...POSTER_COLUMNS])
         .where('users.businessName', 'is not', null)
         .$narrowType<WithProfile>();
 
@@ -89,7 +94,7 @@ export function toPoster(context: Context, row: InferResult<ReturnType<typeof se
         businessType: row.businessType,
         state: row.posterState,
         municipality: row.posterMunicipality,
-        logoUrl: row.logoKey && thumbnailUrl(context, row.logoKey),
+        logoUrl: row.logoKey && row.ownerStatus === 'active' ? thumbnailUrl(context, row.logoKey) : null,
         verified: row.verified === 'verified',
         memberSince: row.memberSince.toISOString(),
     };
@@ -109,18 +114,22 @@ export const selectListings = (db: Database) =>
             'listings.updatedAt',
             'listings.confirmedAt',
             sql<boolean>`users.call_phone is not null`.as('canCall'),
+            'users.about',
+            'users.written as posterWritten',
             ...POSTER_COLUMNS,
         ])
         .$narrowType<WithProfile>();
 
 export function toListing(context: Context, row: InferResult<ReturnType<typeof selectListings>>[number]): Listing {
+    const texts = `${textOfListing(row)}\n${textOfProfile({ ...row, written: row.posterWritten })}`;
     return {
         ...toCard(context, row),
         description: row.description,
-        photos: row.photos.map((key) => photoUrl(context, key, row.status === 'hidden')),
+        photos: row.photos.map((key) => photoUrl(context, key, isOutOfView(row))),
         quantityInitial: row.quantityInitial,
         attributes: row.attributes,
         poster: toPoster(context, row),
+        warnings: signalsIn(texts, context.publicUrl),
         canCall: row.canCall,
         viewCount: row.viewCount,
         contactCount: row.contactCount,

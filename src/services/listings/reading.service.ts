@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import { asWritten } from '../accounts/ownPhones';
 import type { Viewer } from '../accounts/viewer.service';
+import { signalsIn, textOfProfile } from '../trust/riskSignals';
 import { selectListings, selectPosters, toListing, toPoster } from './presentation';
 import { isOpenable, posterIsOpenTo } from './visibility';
 
@@ -26,12 +27,12 @@ export async function presentListing(context: Context, id: string): Promise<List
 
 export async function getPoster(context: Context, viewer: Viewer | null, id: string): Promise<Business> {
     const row = await selectPosters(context.db)
-        .select('users.about')
+        .select(['users.about', 'users.written'])
         .where('users.id', '=', id)
         .$if(viewer?.role !== 'moderator', (query) =>
             query.where(posterIsOpenTo(viewer?.id ?? null, sql.ref('users.id'))),
         )
         .executeTakeFirst();
     if (!row) throw new Failure('not_found');
-    return { ...toPoster(context, row), about: row.about };
+    return { ...toPoster(context, row), about: row.about, warnings: signalsIn(textOfProfile(row), context.publicUrl) };
 }

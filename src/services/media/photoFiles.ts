@@ -23,7 +23,7 @@ function fileUrl(context: Context, key: string, file: string, isHidden: boolean)
     return `${context.publicUrl}${MEDIA_PATH}${signature}/${file}`;
 }
 
-/** With `isHidden`, the address opens a hidden listing's photo, so it is only for the owner and moderators. */
+/** With `isHidden`, the address opens a photo that is not public, so it is only for the owner and moderators. */
 export const photoUrl = (context: Context, key: string, isHidden = false) =>
     fileUrl(context, key, fullFile(key), isHidden);
 export const thumbnailUrl = (context: Context, key: string, isHidden = false) =>

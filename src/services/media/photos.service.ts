@@ -4,6 +4,7 @@ import { Failure } from '../../failure';
 import { type Allowance, spend } from '../accounts/allowances';
 import { subjectOf } from '../accounts/subjects';
 import { mayServePhoto } from './access';
+import { fingerprintOf } from './fingerprints';
 import { PUBLIC_FILE, cardFile, fullFile, keyInUrl, newPhotoKey, previewFile, privateFile } from './photoFiles';
 import { cleanPicture, smallerCopies } from './pictures';
 import { discardPhoto } from './removal.service';
@@ -22,14 +23,15 @@ export async function storePhoto(context: Context, ownerId: string, upload: Buff
     const key = newPhotoKey();
     await transact(context, (trx) => spend(trx, uploadAllowance(context, ownerId)));
     const picture = await cleanPicture(upload);
+    const copies = isPrivate ? null : await smallerCopies(picture);
+    const fingerprint = copies && (await fingerprintOf(copies.card));
     // The row comes first, so that no crash leaves a file that nothing would ever remove.
-    await db.insertInto('photos').values({ key, ownerId, private: isPrivate }).execute();
+    await db.insertInto('photos').values({ key, ownerId, private: isPrivate, fingerprint }).execute();
     try {
         await files.put(isPrivate ? privateFile(key) : fullFile(key), picture);
-        if (!isPrivate) {
-            const { card, preview } = await smallerCopies(picture);
-            await files.put(cardFile(key), card);
-            await files.put(previewFile(key), preview);
+        if (copies) {
+            await files.put(cardFile(key), copies.card);
+            await files.put(previewFile(key), copies.preview);
         }
     } catch (error) {
         await discardPhoto(context, key);

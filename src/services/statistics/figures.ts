@@ -34,7 +34,8 @@ function figuresByListing(db: Database, ownerId: string, firstDay: string) {
             fn.coalesce('activity.views', lit(0)).as('views'),
             fn.coalesce('activity.contacts', lit(0)).as('contacts'),
             fn.coalesce('activity.soldValue', lit(0)).as('soldValue'),
-            'title',
+            sql<string>`coalesce(written->>'title', title)`.as('title'),
+            'title as publicTitle',
             'status',
         ])
         .where('ownerId', '=', ownerId)

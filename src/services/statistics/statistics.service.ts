@@ -1,6 +1,7 @@
 import { type ListingStatistics, type Received, type Statistics, type api, idField } from '@mercado-textil/domain';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { asWritten } from '../accounts/ownPhones';
 import type { Viewer } from '../accounts/viewer.service';
 import { getOwnListing } from '../listings/ownListings.service';
 import { decodeCursor, mapPage, toPage } from '../paging';
@@ -22,7 +23,7 @@ export async function getStatistics(
     const { listings, ...overview } = await sellerFigures(db, ownerId, days);
     const rest = cursor ? rankedAfter(listings, cursor) : listings;
     const page = toPage(rest, limit, (row) => [row.contacts, row.views, row.id]);
-    return { ...overview, listings: mapPage(page, ({ category, ...row }) => row) };
+    return { ...overview, listings: mapPage(page, ({ category, publicTitle, ...row }) => row) };
 }
 
 export async function getListingStatistics(
@@ -31,7 +32,9 @@ export async function getListingStatistics(
     listingId: string,
     days: number,
 ): Promise<ListingStatistics> {
-    const { id, title, status, kind, unit, pack, quantityLeft } = await getOwnListing(context, viewer, listingId);
+    const { id, title, status, kind, unit, pack, quantityLeft } = asWritten(
+        await getOwnListing(context, viewer, listingId),
+    );
     const period = daysOf(days);
     const rows = await context.db
         .selectFrom('dailyStats')

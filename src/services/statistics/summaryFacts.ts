@@ -36,8 +36,9 @@ export function withoutContactData(title: string): string {
     );
 }
 
-const nameless = ({ title, views, contacts, soldValue }: RankedListing) => ({
+const nameless = ({ title, publicTitle, views, contacts, soldValue }: RankedListing) => ({
     title,
+    publicTitle,
     views,
     contacts,
     soldValue,

@@ -18,7 +18,11 @@ Under one heading, say how the business is doing. Under a second, give three to 
 Use only the figures given. Sellers can add photos, edit titles, descriptions and prices, feature listings for free, \
 and share a listing on WhatsApp.`;
 
-const scrubTitles = (key: string, value: unknown) => (key === 'title' ? withoutContactData(String(value)) : value);
+/** A title as its owner wrote it may hold their number, so the model gets the public one, scrubbed further. */
+function scrubTitles(this: { publicTitle?: string }, key: string, value: unknown) {
+    if (key === 'publicTitle') return undefined;
+    return key === 'title' ? withoutContactData(this.publicTitle ?? '') : value;
+}
 
 const REASONING = /^<think>[^]*?(?:<\/think>|$)/;
 const NOT_SHOWN = /<[^<>]*>|!\[[^[\]]*\]\([^()]*\)|```\w*/g;

@@ -1,35 +1,61 @@
+import { isDeepStrictEqual } from 'node:util';
 import { lazy } from '@mercado-textil/domain';
 import type { Transaction } from '../../context';
 import { Failure } from '../../failure';
 import { refuseSpareAccount } from '../accounts/barred';
 import type { ListingRow } from '../listings/listings.tables';
+import { isSamePhoto, readFingerprints } from '../media/fingerprints';
 
-type Posted = Pick<ListingRow, 'status' | 'subcategory' | 'foldedTitle'>;
+type Posted = Pick<ListingRow, 'status' | 'subcategory' | 'foldedTitle' | 'photos'>;
+const looksOf = ({ subcategory, foldedTitle, photos }: Posted) => ({ subcategory, foldedTitle, photos });
+
+async function readTakenDown(trx: Transaction, ownerId: string) {
+    const rows = await trx.db
+        .selectFrom('takedowns')
+        .innerJoin('listings', 'listings.id', 'takedowns.listingId')
+        .select(['listings.subcategory', 'listings.foldedTitle', 'listings.photos', 'takedowns.fingerprints'])
+        .where('takedowns.ownerId', '=', ownerId)
+        .execute();
+    const originals = [];
+    for (const row of rows) {
+        originals.push({ ...row, fingerprints: row.fingerprints ?? (await readFingerprints(trx, row.photos)) });
+    }
+    return originals;
+}
+type TakenDown = Awaited<ReturnType<typeof readTakenDown>>[number];
+
+/** Its cover, or most of its photos. A banner that the seller adds to every listing is neither. */
+function reusesPhotos([cover, ...rest]: string[], fingerprints: string[]): boolean {
+    if (!cover) return false;
+    const isReused = (original: string) => fingerprints.some((photo) => isSamePhoto(photo, original));
+    return isReused(cover) || rest.filter(isReused).length * 2 > rest.length + 1;
+}
 
 /** Another subcategory is allowed, since a wrong one is a reason for hiding that the owner can put right. */
-const isCopy = (one: Omit<Posted, 'status'>, other: Posted) =>
-    one.subcategory === other.subcategory && one.foldedTitle === other.foldedTitle;
+async function copiedBy(trx: Transaction, listing: Posted, originals: TakenDown[]): Promise<TakenDown[]> {
+    const alike = originals.filter(({ subcategory }) => subcategory === listing.subcategory);
+    const photos = alike.length > 0 ? await readFingerprints(trx, listing.photos) : [];
+    return alike.filter(
+        ({ foldedTitle, fingerprints }) => foldedTitle === listing.foldedTitle || reusesPhotos(fingerprints, photos),
+    );
+}
 
 /**
- * A check that refuses to publish what a hiding or a suspension took down. It reads the database at most once, however
- * many of the member's listings it is given. `before` is the listing as it was, if it is an edit.
+ * A check that refuses to publish what a hiding or a suspension took down. It reads the member's takedowns once,
+ * however many of their listings it is given. `before` is the listing as it was, if it is an edit.
  */
 export function evasionGuard(trx: Transaction, ownerId: string) {
     const checkAccount = lazy(() => refuseSpareAccount(trx, ownerId));
-    const takenDown = lazy(() =>
-        trx.db
-            .selectFrom('takedowns')
-            .innerJoin('listings', 'listings.id', 'takedowns.listingId')
-            .select(['listings.subcategory', 'listings.foldedTitle'])
-            .where('takedowns.ownerId', '=', ownerId)
-            .execute(),
-    );
+    const takenDown = lazy(() => readTakenDown(trx, ownerId));
 
     return async (listing: Posted, before?: Posted): Promise<void> => {
         if (listing.status === 'draft' || listing.status === 'removed') return;
         const isNew = !before || before.status === 'draft';
         if (isNew) await checkAccount();
-        if (!isNew && isCopy(before, listing)) return;
-        if ((await takenDown()).some((original) => isCopy(original, listing))) throw new Failure('copy_of_hidden');
+        if (!isNew && isDeepStrictEqual(looksOf(before), looksOf(listing))) return;
+        const copied = await copiedBy(trx, listing, await takenDown());
+        // A listing that already resembled the hidden one stays editable.
+        const resembled = isNew ? [] : await copiedBy(trx, before, copied);
+        if (copied.length > resembled.length) throw new Failure('copy_of_hidden');
     };
 }

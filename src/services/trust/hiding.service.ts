@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { notifyMembers } from '../interest/notifications.service';
+import { readFingerprints } from '../media/fingerprints';
 import { refuseOwnCase } from './impartiality';
 import { type LockedListing, lockListing } from './locks';
 
@@ -20,9 +21,10 @@ export async function hide(trx: Transaction, listing: LockedListing, reason: 're
         })
         .where('id', '=', listing.id)
         .execute();
+    const fingerprints = await readFingerprints(trx, listing.photos);
     await trx.db
         .insertInto('takedowns')
-        .values({ listingId: listing.id, ownerId: listing.ownerId, reason })
+        .values({ listingId: listing.id, ownerId: listing.ownerId, reason, fingerprints })
         .onConflict((conflict) => conflict.column('listingId').doUpdateSet({ reason }))
         .execute();
     if (listing.status !== 'hidden') await tellOwner(trx, listing, 'listing_hidden');

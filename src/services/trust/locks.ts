@@ -27,7 +27,7 @@ export async function lockListing({ db }: Transaction, id: string) {
     const listing = db.selectFrom('listings').where('listings.id', '=', id);
     await db.selectFrom('users').select('id').where('id', '=', listing.select('ownerId')).forNoKeyUpdate().execute();
     return listing
-        .select(['id', 'ownerId', 'title', 'status', 'statusBeforeHiding', 'hiddenReason'])
+        .select(['id', 'ownerId', 'title', 'photos', 'status', 'statusBeforeHiding', 'hiddenReason'])
         .forNoKeyUpdate()
         .executeTakeFirstOrThrow(() => new Failure('listing_not_found'));
 }

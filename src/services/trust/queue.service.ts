@@ -1,4 +1,5 @@
 import type {
+    FlagCase,
     HiddenListing,
     Page,
     PageQuery,
@@ -11,6 +12,7 @@ import { type NotNull, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import { selectCards, selectPosters, toCard, toPoster } from '../listings/presentation';
+import { thumbnailUrl } from '../media/photoFiles';
 import { newestFirst, oldestFirst } from '../paging';
 import { mayDecide } from './impartiality';
 import { targetOf } from './reports.service';
@@ -24,17 +26,17 @@ async function readStandings(context: Context, moderatorId: string, ids: string[
     const reports = (status: keyof Standing['reports']) =>
         sql<number>`(select count(*) from reports where target_user_id = users.id and reports.status = ${status})`;
     const rows = await selectPosters(context.db)
-        .select('users.status')
         .select([reports('open').as('open'), reports('actioned').as('actioned'), reports('dismissed').as('dismissed')])
         .where('users.id', '=', anyOf(ids))
         .execute();
     const decidesOwnCase = await mayDecide(context, moderatorId, moderatorId);
     return new Map(
-        rows.map(({ status, open, actioned, dismissed, ...row }) => [
+        rows.map(({ open, actioned, dismissed, ...row }) => [
             row.ownerId,
             {
                 ...toPoster(context, row),
-                suspended: status === 'suspended',
+                logoUrl: row.logoKey && thumbnailUrl(context, row.logoKey, row.ownerStatus === 'suspended'),
+                suspended: row.ownerStatus === 'suspended',
                 canDecide: row.ownerId !== moderatorId || decidesOwnCase,
                 reports: { open, actioned, dismissed },
             },
@@ -139,6 +141,37 @@ export async function listReportCases(
             reporterName: by,
             createdAt: new Date(at).toISOString(),
         })),
+    }));
+}
+
+/** One case for each member, paged by its first flag. A suspended member's case waits until they are reinstated. */
+export async function listFlagCases(context: Context, moderatorId: string, page: PageQuery): Promise<Page<FlagCase>> {
+    const inCase = context.db
+        .selectFrom('flags')
+        .where('flags.userId', '=', sql.ref<string>('opening.userId'))
+        .where('flags.cleared', '=', false);
+    const earlier = inCase.select('flags.id').where('flags.position', '<', sql.ref<number>('opening.position'));
+    const newestFlagFirst = inCase
+        .select(['flags.id', 'flags.signal', 'flags.excerpt', 'flags.listingId as listing'])
+        .orderBy('flags.position', 'desc');
+    const cases = context.db
+        .selectFrom('flags as opening')
+        .innerJoin('users', 'users.id', 'opening.userId')
+        .select(['opening.id', 'opening.userId', 'opening.createdAt', jsonArrayFrom(newestFlagFirst).as('flags')])
+        .where(sql<boolean>`not opening.cleared`)
+        .where('users.status', '=', 'active')
+        .where((eb) => eb.not(eb.exists(earlier)));
+
+    const rows = await oldestFirst(cases, ['opening.createdAt', 'opening.id'], page);
+    const listings = await readReviewedListings(
+        context,
+        rows.items.flatMap(({ flags }) => flags.map(({ listing }) => listing)),
+    );
+    return withStandings(context, moderatorId, rows, ({ id, createdAt, flags }, member) => ({
+        id: flags[0]?.id ?? id,
+        member,
+        flags: flags.map((flag) => ({ ...flag, listing: listings.get(flag.listing) ?? null })),
+        createdAt: createdAt.toISOString(),
     }));
 }
 

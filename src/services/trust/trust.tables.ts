@@ -1,4 +1,4 @@
-import type { Report, ReportReason, VerificationRequest } from '@mercado-textil/domain';
+import type { FlagSignal, Report, ReportReason, VerificationRequest } from '@mercado-textil/domain';
 import type { Generated, Selectable } from 'kysely';
 
 interface BlockTable {
@@ -49,6 +49,26 @@ interface TakedownTable {
     listingId: string;
     ownerId: string;
     reason: 'reports' | 'moderator';
+    /** Of its photos, the cover first. Null if it was hidden before they were kept. */
+    fingerprints: string[] | null;
+}
+
+export interface NewFlag {
+    signal: FlagSignal;
+    /** A member has one flag for each, however many of their texts repeat it. */
+    evidence: string;
+    excerpt: string;
+    /** Where it was first found. Null for the profile. */
+    listingId: string | null;
+}
+
+/** Something that a member wrote and a moderator should see. A member's open flags are one case. */
+interface FlagTable extends NewFlag {
+    id: Generated<string>;
+    position: Generated<number>;
+    userId: string;
+    cleared: Generated<boolean>;
+    createdAt: Generated<Date>;
 }
 
 export interface TrustTables {
@@ -57,4 +77,5 @@ export interface TrustTables {
     reports: ReportTable;
     suspensions: SuspensionTable;
     takedowns: TakedownTable;
+    flags: FlagTable;
 }

@@ -1,6 +1,7 @@
 import { type Received, type VerificationRequest, api } from '@mercado-textil/domain';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
+import { enqueue } from '../../jobs/tasks';
 import type { Viewer } from '../accounts/viewer.service';
 import { notifyMembers } from '../interest/notifications.service';
 import { readPrivatePhoto, storePhoto } from '../media/photos.service';
@@ -101,6 +102,7 @@ export async function reviewVerification(
             .where('id', '=', userId)
             .execute();
         if (documentKey) await releasePhoto(trx, documentKey);
+        if (status === 'approved') await enqueue(trx, 'business_verified', { userId });
         await notifyMembers(trx, [{ userId, type: 'verification', detail: { outcome: status, note } }]);
         return trx.db
             .updateTable('verificationRequests')
