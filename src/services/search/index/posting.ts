@@ -28,14 +28,21 @@ export class Posting {
         else bits.remove(doc);
     }
 
-    addTo(docs: Docs): void {
-        if (this.#bits) return void docs.bits.union(docs.windowOf(this.#bits));
-        const [list, { words }, { firstWord }] = [this.#list, docs.bits, docs];
-        for (let at = this.#indexFrom(32 * firstWord); at < this.#length; at++) {
+    get isDense(): boolean {
+        return this.#bits !== undefined;
+    }
+
+    /** Adds to `found` those of `docs` that have the term. A dense posting adds its others too. */
+    addTo(found: Docs, docs: Docs): void {
+        if (this.#bits) return void found.bits.union(found.windowOf(this.#bits));
+        const list = this.#list;
+        const from = docs.bits.words;
+        const to = found.bits.words;
+        for (let at = this.#indexFrom(32 * docs.firstWord); at < this.#length; at++) {
             const doc = list[at] as number;
-            const word = (doc >>> 5) - firstWord;
-            if (word >= words.length) break;
-            words[word] = (words[word] as number) | (1 << doc);
+            const word = (doc >>> 5) - docs.firstWord;
+            if (word >= to.length) break;
+            to[word] = (to[word] as number) | ((from[word] as number) & (1 << doc));
         }
     }
 
@@ -53,7 +60,8 @@ export class Posting {
     }
 
     #indexFrom(doc: number): number {
-        let [low, high] = [0, doc === 0 ? 0 : this.#length];
+        let low = 0;
+        let high = doc === 0 ? 0 : this.#length;
         while (low < high) {
             const middle = (low + high) >> 1;
             if ((this.#list[middle] as number) < doc) low = middle + 1;

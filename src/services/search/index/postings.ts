@@ -50,8 +50,13 @@ export class Postings {
     /** Those of `docs` that have any of the terms. */
     withAny(terms: readonly string[], docs: Docs): Docs {
         const found = docs.blank();
-        for (const term of terms) this.#byTerm.get(term)?.addTo(found);
-        found.bits.intersection(docs.bits);
+        let hasOthers = false;
+        for (const term of terms) {
+            const posting = this.#byTerm.get(term);
+            posting?.addTo(found, docs);
+            hasOthers ||= posting?.isDense ?? false;
+        }
+        if (hasOthers) found.bits.intersection(docs.bits);
         return found;
     }
 }

@@ -20,15 +20,20 @@ export const allOf = (queries: Query[]): Query => ({ all: queries });
 export const anyOf = (queries: Query[]): Query => ({ any: queries });
 export const not = (query: Query): Query => ({ not: query });
 
+function selectAll(index: SearchIndex, parts: Query[], docs: Docs): Docs {
+    let left = docs;
+    for (const part of parts) {
+        if (left !== docs && left.isEmpty) break;
+        left = select(index, part, left);
+    }
+    return left;
+}
+
 /** Those of `docs` that satisfy a query. It may be `docs` itself, so neither is to be changed. */
 export function select(index: SearchIndex, query: Query, docs: Docs): Docs {
-    if (docs.isEmpty) return docs;
     if (typeof query === 'string') return index.postings.withAny([query], docs);
-    if ('all' in query) return query.all.reduce((left, part) => select(index, part, left), docs);
-    if ('not' in query) {
-        const unwanted = select(index, query.not, docs);
-        return unwanted.isEmpty ? docs : docs.without(unwanted);
-    }
+    if ('all' in query) return selectAll(index, query.all, docs);
+    if ('not' in query) return docs.without(select(index, query.not, docs));
     if ('measure' in query) return docs.within(query.measure, query.min ?? 0, query.max ?? Infinity);
     if ('field' in query) {
         const { field, min = 0, max = Infinity } = query;

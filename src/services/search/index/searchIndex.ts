@@ -2,6 +2,7 @@ import { ATTRIBUTES, type Point, type StateCode, distanceKm, foldText, locate } 
 import { TypedFastBitSet as Bitset } from 'typedfastbitset';
 import { Docs, type Measure } from './docs';
 import { IdTable } from './idTable';
+import type { Posting } from './posting';
 import { Postings } from './postings';
 import { Spellings } from './spellings';
 import { FEATURED, LABEL_FIELDS, SPELLING, VERIFIED, sellerTerm } from './terms';
@@ -29,6 +30,7 @@ interface Seller {
     businessName: string;
     /** The name's folded words, each after a space. */
     words: string;
+    listings: Posting;
 }
 
 /** The fields whose values a search goes through. */
@@ -67,9 +69,9 @@ export class SearchIndex {
         const known = this.ids.find(listing.id);
         const isSame =
             known !== undefined && this.#stamps[known] === listing.stamp && this.postedAt[known] === listing.postedAt;
-        const doc = isSame ? known : this.#append(listing);
+        const seller = this.#noteSeller(listing);
+        const doc = isSame ? known : this.#append(listing, seller);
         this.#prices[doc] = listing.price ?? NaN;
-        this.#sellerOf[doc] = this.#noteSeller(listing);
         this.postings.of(FEATURED).toggle(doc, listing.featured);
         this.postings.of(VERIFIED).toggle(doc, listing.verified);
         this.#browsable.add(doc);
@@ -106,20 +108,24 @@ export class SearchIndex {
         };
     }
 
-    #append({ id, ownerId, postedAt, stamp, terms, state, municipality }: IndexedListing): number {
+    #append({ id, postedAt, stamp, terms, state, municipality }: IndexedListing, seller: Seller): number {
         const doc = this.ids.add(id);
         this.postedAt.push(postedAt);
         this.latestUpTo.push(Math.max(postedAt, this.latestUpTo.at(-1) ?? postedAt));
         this.#stamps.push(stamp);
         this.#placeOf.push(this.#placeNumber(state, municipality));
-        this.postings.of(sellerTerm(ownerId)).append(doc);
+        this.#sellerOf.push(seller);
+        seller.listings.append(doc);
         this.postings.append(terms, doc);
         return doc;
     }
 
     #noteSeller({ ownerId: id, businessName }: IndexedListing): Seller {
         let seller = this.sellers.get(id);
-        if (!seller) this.sellers.set(id, (seller = { id, businessName: '', words: '' }));
+        if (!seller) {
+            seller = { id, businessName: '', words: '', listings: this.postings.of(sellerTerm(id)) };
+            this.sellers.set(id, seller);
+        }
         if (seller.businessName === businessName) return seller;
         return Object.assign(seller, { businessName, words: nameWords(businessName).join('') });
     }

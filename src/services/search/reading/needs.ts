@@ -24,6 +24,8 @@ const MOST_COMPLETIONS = 50;
 /** They say how goods are sold, and few titles repeat them. */
 const OPTIONAL_KEYS = new Set(keysIn('rollo pieza cono semana mayoreo menudeo lote remate remato textil servicio'));
 
+const SECOND_LETTERS = ['', ...'abcdefghijklmnñopqrstuvwxyz'];
+
 const keysOfWord = (word: KnownWord) => readTerms(word.spelling).flatMap(keysOf);
 
 /** The last number, when it may be the start of a model's. */
@@ -39,6 +41,7 @@ function endingKeys(tokens: Token[], listed: ListedWords): string[] {
     if (number) return listed.hasWord(number) ? [] : [startKey(number)];
     const start = unfinishedWord(tokens);
     if (!start) return [];
+    if (start.length === 1) return SECOND_LETTERS.map((letter) => startKey(start + letter));
     return isShort(start)
         ? [startKey(start)]
         : completionsOf(start, listed.wordsStartingWith(start)).slice(0, MOST_COMPLETIONS).flatMap(keysOfWord);
