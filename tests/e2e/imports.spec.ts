@@ -3,11 +3,8 @@ import { SMALL_LIST, allItems, codeOf, csv, csvText, fabricList, workbook } from
 import { samplePhoto } from '../support/samples';
 import { expect, expectAccessible, test } from './support';
 import { homeOn } from './support/finding';
+import { SIZES } from './support/sizes';
 
-const SIZES = {
-    phone: {},
-    desktop: { viewport: { width: 1366, height: 768 }, isMobile: false, hasTouch: false },
-};
 const DONE = '¡Listo! Tu lista está publicada';
 
 const file = (name: string, buffer: Buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
@@ -31,7 +28,7 @@ function importerOn(page) {
     return importer;
 }
 
-for (const [size, device] of Object.entries(SIZES)) {
+for (const [size, device] of Object.entries({ phone: SIZES.phone, desktop: SIZES.desktop })) {
     test(`150 rows and 20 photos are published in at most 15 taps, and a guest finds them (${size})`, async ({
         server,
         open,

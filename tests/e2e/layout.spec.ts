@@ -2,6 +2,7 @@ import { SMALL_LIST, csv, previewList } from '../support/priceLists';
 import { askForBadge, reportListing } from '../support/trust';
 import { expect, test } from './support';
 import { expectFits, scaleText } from './support/layout';
+import { SIZES } from './support/sizes';
 import { wizardOn } from './support/wizard';
 
 const BUSINESS = { businessName: 'Distribuidora de Telas y Mezclillas Hermanos Villaseñor de Tehuacán' };
@@ -25,6 +26,7 @@ async function busyMarket(server) {
     const me = await server.moderator();
     await me.patch('/me', { ...BUSINESS, ...PLACE }).expect(200);
     const [other, blocked] = [await server.member({ ...BUSINESS, ...PLACE }), await server.member(BUSINESS)];
+    await me.publish({ title: 'Gabardina caqui', price: null });
     const mine = await me.publish({ ...OFFER, ...TERMS, photos: [await me.upload(), await me.upload()] });
     const theirs = await other.publish({
         ...OFFER,
@@ -50,14 +52,17 @@ async function busyMarket(server) {
     return { me, mine, theirs };
 }
 
-for (const [width, scale] of [
-    [320, 1],
-    [360, 2],
-]) {
+for (const [size, scale] of [
+    [{ viewport: { width: 320, height: 740 } }, 1],
+    [{ viewport: { width: 360, height: 740 } }, 2],
+    [SIZES.tablet, 1],
+    [SIZES.desktop, 1],
+] as const) {
+    const { width } = size.viewport;
     test(`every screen fits ${width} dp with text at ${scale * 100}%`, async ({ server, open }) => {
         test.slow();
         const { me, mine, theirs } = await busyMarket(server);
-        const device = { viewport: { width, height: 740 }, reducedMotion: 'reduce' } as const;
+        const device = { ...size, reducedMotion: 'reduce' } as const;
         let page = await open('/health/live', device);
 
         /** Opens an address, then taps the named controls in turn, and looks at the page after each. */
@@ -67,7 +72,7 @@ for (const [width, scale] of [
             await expectFits(page, path);
             for (const name of taps) {
                 const named = (role) => page.getByRole(role, { name, exact: true });
-                await named('button').or(named('tab')).or(named('radio')).first().click();
+                await named('button').or(named('tab')).or(named('radio')).or(named('checkbox')).first().click();
                 await expectFits(page, `${path} > ${name}`);
             }
         }
@@ -89,14 +94,14 @@ for (const [width, scale] of [
         await visit('inicio', 'Favoritos', 'Cuenta', 'Eliminar cuenta');
         await visit(
             'mis-anuncios',
-            'Registrar venta',
+            /^Registrar venta/,
             'Vendí todo',
             'Cerrar',
-            'Precio y cantidad',
-            'Cerrar',
+            ...(width < SIZES.tablet.viewport.width ? ['Precio y cantidad', 'Cerrar'] : []),
             /^Más opciones/,
             'Eliminar',
         );
+        await visit('mis-anuncios', 'Seleccionar todos', 'Más acciones', 'Cerrar', 'Cambiar precios', '5%');
         await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
         await visit(`anuncio/${mine.id}`, /^Ampliar foto 1/);
         const editing = `publicar?editId=${mine.id}`;
