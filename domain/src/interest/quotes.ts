@@ -1,10 +1,12 @@
+import Big from 'big.js';
+import { PRICE_PLACES } from '../amounts';
 import type { Bilingual, Language } from '../language';
-import { type Pricing, formatListingPrice } from '../listing/pricing';
+import { type Pricing, formatListingPrice, priceFor, soldBy } from '../listing/pricing';
 import { PACKS, type SellingUnit } from '../listing/terms';
 
 export const QUOTE_NOTE_MAX = 300;
 export const QUOTE_DAYS_MAX = 365;
-const VAT_RATE = 0.16;
+const VAT_FACTOR = 1.16;
 
 /** A supplier's answer to a request. */
 export interface QuoteTerms {
@@ -29,6 +31,56 @@ export function formatDays(days: number, language: Language): string {
     return `${days} ${language === 'es' ? 'día' : 'day'}${days === 1 ? '' : 's'}`;
 }
 
-/** What the buyer would pay for one unit, so that prices with and without "más IVA" compare fairly. */
-export const priceWithVat = ({ price, plusVat }: QuoteTerms) =>
-    price !== null && plusVat ? Math.round(price * (1 + VAT_RATE) * 100) / 100 : price;
+type Requested = Pricing & { quantityLeft: number | null };
+
+/** What an offer asks for the quantity that a request wants, when the two count the same unit. */
+export const offerPriceFor = (offer: Pricing, request: Requested) =>
+    priceFor(offer, soldBy(offer) === soldBy(request) ? (request.quantityLeft ?? 0) : 0);
+
+export type QuoteOrder = 'price' | 'days';
+
+interface Answer {
+    unit: SellingUnit;
+    quote?: QuoteTerms;
+}
+
+export interface ComparedQuote<Of extends Answer> {
+    answer: Of;
+    quote: NonNullable<Of['quote']>;
+    /** A price in another unit than the request's has no total, and is not ranked. */
+    sameUnit: boolean;
+    /** For the whole quantity, with VAT. */
+    total: number | null;
+    isCheapest: boolean;
+    isFastest: boolean;
+}
+
+/** Whether a value is the least of several that differ. What was not stated is infinite. */
+function leastAmong(values: number[]) {
+    const stated = values.filter(Number.isFinite);
+    const least = Math.min(...stated);
+    return (value: number) => value === least && stated.some((other) => other > least);
+}
+
+/** Ranks a request's quotes by what the buyer would pay, so a price "más IVA" counts with its VAT. */
+export function compareQuotes<Of extends Answer>(request: Requested, answers: Of[], order: QuoteOrder) {
+    const rows = answers.flatMap((answer) => {
+        const { quote } = answer;
+        if (!quote) return [];
+        const sameUnit = answer.unit === soldBy(request);
+        const paid = sameUnit && quote.price !== null ? Big(quote.price).times(quote.plusVat ? VAT_FACTOR : 1) : null;
+        const total =
+            paid && request.quantityLeft ? paid.times(request.quantityLeft).round(PRICE_PLACES).toNumber() : null;
+        return { answer, quote, sameUnit, total, price: paid?.toNumber() ?? Infinity, days: quote.days ?? Infinity };
+    });
+    const isCheapest = leastAmong(rows.map(({ price }) => price));
+    const isFastest = leastAmong(rows.map(({ days }) => days));
+    const tieBreak = order === 'price' ? 'days' : 'price';
+    return rows
+        .sort((one, other) => one[order] - other[order] || one[tieBreak] - other[tieBreak] || 0)
+        .map(({ price, days, ...row }): ComparedQuote<Of> => ({
+            ...row,
+            isCheapest: isCheapest(price),
+            isFastest: isFastest(days),
+        }));
+}

@@ -1,6 +1,7 @@
 import Fuse from 'fuse.js';
-import type { StateCode } from '../states';
+import { STATE_CODES, type StateCode, stateAliases, stateName } from '../states';
 import { type Place, placesIn } from './gazetteer';
+import { findPlace } from './lookup';
 import { placeKey } from './names';
 
 const SHORTEST_MISSPELLING = 4;
@@ -26,17 +27,40 @@ function spelledLike(places: Place[], key: string): Place[] {
         .map(({ item }) => item);
 }
 
+/** The places that have a word beginning with each typed word, in their name or in `context`. */
+function begunBy(key: string, places: Place[], context = ''): Place[] {
+    const starts = key.split(' ').map((word) => ` ${word}`);
+    return places.filter((place) => starts.every((start) => ` ${place.key} ${context}`.includes(start)));
+}
+
+function likeliestFirst(key: string, places: Place[]): Place[] {
+    const rank = (place: Place) => Number(place.isTown) * 2 + Number(!place.key.startsWith(key));
+    return places.sort((one, other) => rank(one) - rank(other));
+}
+
 /** A state's places for what was typed so far, likeliest first. With nothing typed, its municipalities. */
 export function searchPlaces(state: StateCode, typed: string): Place[] {
     const { all, named } = placesIn(state);
     const key = placeKey(typed);
     if (!key) return all.filter(({ isTown }) => !isTown);
 
-    const starts = key.split(' ').map((word) => ` ${word}`);
-    const rank = (place: Place) => Number(place.isTown) * 2 + Number(!place.key.startsWith(key));
-    const begun = all
-        .filter((place) => starts.every((start) => ` ${place.key}`.includes(start)))
-        .sort((one, other) => rank(one) - rank(other));
-    const found = [...new Set([...(named.get(key) ?? []), ...begun])];
+    const found = [...new Set([...(named.get(key) ?? []), ...likeliestFirst(key, begunBy(key, all))])];
     return found.length > 0 ? found : spelledLike(all, key);
+}
+
+/** The same over the whole country. The text may name the state too, as in "León, Gto.". */
+export function searchAllPlaces(typed: string): Place[] {
+    const key = placeKey(typed);
+    if (!key) return [];
+    const begun = STATE_CODES.flatMap((state) =>
+        begunBy(key, placesIn(state).all, placeKey([stateName(state), state, ...stateAliases(state)].join(' '))),
+    );
+    const exact = STATE_CODES.flatMap((state) => findPlace(state, typed) ?? []);
+    const found = [...new Set([...likeliestFirst(key, exact), ...likeliestFirst(key, begun)])];
+    return found.length > 0
+        ? found
+        : spelledLike(
+              STATE_CODES.flatMap((state) => searchPlaces(state, '')),
+              key,
+          );
 }

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { GivenConsent } from '../components/contact/GivenConsent';
 import { ListingCard } from '../components/interest/ListingCard';
 import { EmptyState, Screen, Text } from '../components/kit';
 import { PagedList } from '../components/listing/PagedList';
@@ -23,6 +24,7 @@ export default function ContactedScreen() {
                                 {contacted.when(formatAgo(listing.contactedAt, language))}
                             </Text>
                         }
+                        footer={listing.allowReply && <GivenConsent listingId={listing.id} />}
                     />
                 )}
                 empty={

@@ -29,10 +29,10 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
     // The first frame has only what the tapped card knew, so that it shows at once.
     const whole = useFirstFrameDrawn();
     const { query, gone } = useOpenedListing(params.id, whole);
-    const contact = useContact(params.id);
     const [photoIndex, setPhotoIndex] = useState(0);
     const listing = whole ? query.data : undefined;
     const card = listing ?? params.card;
+    const contact = useContact(params.id, card);
     if (gone) return <GoneListing id={params.id} />;
 
     const isOwn = card !== undefined && card.ownerId === user?.id;
@@ -57,7 +57,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
         (isOwn ? (
             <OwnerButton listing={card} />
         ) : (
-            card?.status === 'active' && <ContactBar contact={contact} canCall={!!listing?.canCall} />
+            card?.status === 'active' && <ContactBar listing={card} contact={contact} canCall={!!listing?.canCall} />
         ));
 
     const carousel = card && <PhotoCarousel card={card} photos={photos} index={photoIndex} onIndex={setPhotoIndex} />;

@@ -1,19 +1,25 @@
-import type { ContactType, QuickQuestion } from '@mercado-textil/domain';
+import type { Api, ContactType, Sent } from '@mercado-textil/domain';
 import { infiniteQueryOptions } from '@tanstack/react-query';
-import { installId } from '../stores/preferences';
+import { currentTexts } from '../i18n';
+import { installId, usePreferences } from '../stores/preferences';
 import { call } from './client';
 import { LISTINGS, byCursor } from './listings';
 import { setMark } from './marks';
+import { queryClient } from './queryClient';
+import { toast } from './toast';
 
 /** A view that is lost is not worth a message. */
 export const recordView = (listingId: string) =>
     call('recordEvent', { body: { listingId, type: 'view', installId: installId() } }).catch(() => undefined);
 
-/** Returns the link to open. */
-export async function recordContact(listingId: string, type: ContactType, question?: QuickQuestion): Promise<string> {
-    const { url } = await call('recordEvent', { body: { listingId, type, question } });
+type NewContact = Omit<Sent<Api['recordEvent'], 'body'>, 'allowReply'> & { type: ContactType };
+
+/** Returns the link to open. Show `ReplyConsent` beside whatever calls this. */
+export async function recordContact(contact: NewContact): Promise<string> {
+    const { allowReply } = usePreferences.getState();
+    const { url } = await call('recordEvent', { body: { ...contact, allowReply } });
     if (!url) throw new Error('A contact was answered without its link');
-    void setMark('contacted', listingId, true);
+    void setMark('contacted', contact.listingId, true);
     return url;
 }
 
@@ -23,3 +29,13 @@ export const contactedQuery = infiniteQueryOptions({
     queryFn: ({ pageParam, signal }) => call('myContacted', { query: { cursor: pageParam }, signal }),
     meta: { persist: true },
 });
+
+export async function withdrawReplyConsent(listingId: string): Promise<void> {
+    try {
+        await call('forbidReply', { params: { listingId } });
+        toast.success(currentTexts().leads.consent.withdrawn);
+        await queryClient.invalidateQueries(contactedQuery);
+    } catch (error) {
+        toast.error(error);
+    }
+}

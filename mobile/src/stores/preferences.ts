@@ -7,6 +7,8 @@ export const usePreferences = persistedStore('preferences', {
     language: oneOf('system', ...LANGUAGES),
     /** Welcome has been answered on this device, by signing in or by skipping. */
     welcomed: (stored) => stored === true,
+    /** Posters whom the member contacts may write back. */
+    allowReply: (stored) => stored !== false,
     installId: (stored) => (isText(stored) ? stored : null),
 });
 export type Preferences = ReturnType<typeof usePreferences.getState>;

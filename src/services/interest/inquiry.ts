@@ -6,7 +6,7 @@ import {
     amountProblem,
     findColor,
     foldText,
-    priceFor,
+    offerPriceFor,
     quantityPlaces,
     soldBy,
     splitColors,
@@ -60,8 +60,6 @@ export async function readQuote(
         .selectAll()
         .where((eb) => eb.and({ id: offerId, ownerId: supplierId, kind: 'offer', status: 'active' }))
         .executeTakeFirstOrThrow(() => new Failure('quoted_offer_unavailable', { field: 'quote.offerId' }));
-    const unit = soldBy(offer);
-    const wanted = unit === soldBy(request) ? (request.quantityLeft ?? 0) : 0;
-    const terms = { ...given, price: price ?? priceFor(offer, wanted), plusVat: plusVat ?? offer.plusVat };
-    return { terms, unit, offer };
+    const terms = { ...given, price: price ?? offerPriceFor(offer, request), plusVat: plusVat ?? offer.plusVat };
+    return { terms, unit: soldBy(offer), offer };
 }

@@ -4,7 +4,7 @@ import { useTexts } from '../../i18n';
 import { type IconName, Row, RowGroup } from '../kit';
 
 export function MemberRows({ user }: { user: User }) {
-    const { account, trust } = useTexts();
+    const { account, trust, leads } = useTexts();
     const navigation = useNavigation();
     const link = (screen: Exclude<keyof typeof account.rows, 'Poster'>, icon: IconName, hint?: string) => (
         <Row icon={icon} label={account.rows[screen]} hint={hint} onPress={() => navigation.navigate(screen)} />
@@ -34,6 +34,7 @@ export function MemberRows({ user }: { user: User }) {
                         {link('Notifications', 'notifications-outline')}
                         {link('SavedSearches', 'bookmark-outline')}
                         {link('Contacted', 'chatbubbles-outline')}
+                        <Row icon="people-outline" label={leads.title} onPress={() => navigation.navigate('Leads')} />
                         {link('Blocked', 'ban-outline')}
                         <Row
                             icon="flag-outline"

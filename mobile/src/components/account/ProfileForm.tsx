@@ -1,4 +1,4 @@
-import type { StateCode, User } from '@mercado-textil/domain';
+import type { User } from '@mercado-textil/domain';
 import { BUSINESS_TYPES } from '@mercado-textil/domain/business';
 import { cleanLine } from '@mercado-textil/domain/text';
 import { useEffect, useRef } from 'react';
@@ -7,14 +7,14 @@ import { useLogoUpload } from '../../hooks/account/useLogoUpload';
 import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { Button, ChoiceTiles, ErrorBox, Field, Screen, StatePicker, TextField, TipBox } from '../kit';
+import { Button, ChoiceTiles, ErrorBox, Field, Screen, TextField, TipBox } from '../kit';
 import { ContactFields } from './ContactFields';
 import { LogoField } from './LogoField';
-import { MunicipalityField } from './MunicipalityField';
+import { PlaceFields } from './PlaceFields';
 
 /** The whole page, for the first profile and for changes alike. */
 export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void }) {
-    const { common, account } = useTexts();
+    const { common, account, leads } = useTexts();
     const words = account.profile;
     const offline = useOfflineReason();
     const form = useProfileForm(user, onSaved);
@@ -29,11 +29,6 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
     useEffect(() => {
         if (errorAtTop) scroll.current?.scrollTo({ y: 0 });
     }, [errorAtTop]);
-
-    function chooseState(state: StateCode) {
-        if (values.state && state !== values.state) form.set('municipality', '');
-        form.set('state', state);
-    }
 
     const footer = (
         <>
@@ -71,14 +66,17 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
                     onChange={(type) => form.set('businessType', type)}
                 />
             </Field>
-            <StatePicker value={values.state} error={errors.state} onChange={chooseState} />
-            <MunicipalityField
-                state={values.state}
-                value={values.municipality}
-                error={errors.municipality}
-                onChange={(municipality) => form.set('municipality', municipality)}
-            />
+            <PlaceFields form={form} />
             <ContactFields form={form} />
+            {!isFirst && (
+                <TextField
+                    optional
+                    multiline
+                    label={leads.about.label}
+                    hint={leads.about.hint}
+                    {...form.field('about')}
+                />
+            )}
             <LogoField
                 name={values.businessName}
                 url={values.logoUrl}

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../constants/theme';
+import { useSignInReason } from '../../hooks/auth/useSignInReason';
 import { useTexts } from '../../i18n';
 import { BrandGradient, IconButton, LightStatusBar } from '../kit';
+import { SignInReasonCard } from './SignInReasonCard';
 
 interface AuthFrameProps {
     /** In place of the back button, at the far end of the bar. */
@@ -16,7 +18,8 @@ interface AuthFrameProps {
 /** The gradient page of every sign-in step. */
 export function AuthFrame({ action, onBack, children }: AuthFrameProps) {
     const { top, bottom } = useSafeAreaInsets();
-    const { common } = useTexts();
+    const { common, leads } = useTexts();
+    const reason = useSignInReason();
     const navigation = useNavigation();
     return (
         <BrandGradient style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
@@ -32,7 +35,10 @@ export function AuthFrame({ action, onBack, children }: AuthFrameProps) {
                 )}
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
-                <View style={styles.column}>{children}</View>
+                <View style={styles.column}>
+                    {reason && <SignInReasonCard reason={reason} title={leads.signIn.reason[reason.purpose]} />}
+                    {children}
+                </View>
             </ScrollView>
         </BrandGradient>
     );

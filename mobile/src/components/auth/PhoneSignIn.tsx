@@ -17,7 +17,7 @@ function checkPhone({ phone }: { phone: string }, language: Language): Checked<{
         : { fields: { phone: INPUT_PROBLEMS[parsed.error][language] } };
 }
 
-export function PhoneSignIn() {
+export function PhoneSignIn({ autoFocus }: { autoFocus: boolean }) {
     const { auth } = useTexts();
     const navigation = useNavigation();
     const form = useCheckedForm(checkPhone, { phone: '' });
@@ -30,7 +30,13 @@ export function PhoneSignIn() {
 
     return (
         <>
-            <PhoneField label={auth.phone} hint={auth.phoneHint} {...form.field('phone')} onSubmitEditing={send} />
+            <PhoneField
+                autoFocus={autoFocus}
+                label={auth.phone}
+                hint={auth.phoneHint}
+                {...form.field('phone')}
+                onSubmitEditing={send}
+            />
             <ErrorBox message={form.problem} />
             <HaveCodeButton channel="sms" onPress={() => form.submit(enterCode)} />
             <Button label={auth.sendCode} loading={form.busy} onPress={send} />

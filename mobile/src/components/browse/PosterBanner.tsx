@@ -1,4 +1,4 @@
-import type { Poster } from '@mercado-textil/domain';
+import type { Business } from '@mercado-textil/domain';
 import { stateName } from '@mercado-textil/domain/states';
 import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
@@ -8,7 +8,7 @@ import { formatDate } from '../../i18n/dates';
 import { Fact } from '../detail/Fact';
 import { Avatar, BrandGradient, Text, VerifiedBadge } from '../kit';
 
-export function PosterBanner({ poster }: { poster: Poster }) {
+export function PosterBanner({ poster }: { poster: Business }) {
     const styles = useStyles();
     const { common, listing } = useTexts();
     const language = useLanguage();
@@ -30,6 +30,11 @@ export function PosterBanner({ poster }: { poster: Poster }) {
                     {poster.verified && <VerifiedBadge labelled />}
                 </View>
             </View>
+            {poster.about ? (
+                <Text variant="small" color="onBrand">
+                    {poster.about}
+                </Text>
+            ) : null}
             <View style={styles.facts}>
                 <Fact onBrand icon="location-outline" text={`${poster.municipality}, ${stateName(poster.state)}`} />
                 <Fact onBrand icon="calendar-outline" text={since} />

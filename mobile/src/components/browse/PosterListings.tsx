@@ -1,4 +1,4 @@
-import type { Poster, SearchFilters } from '@mercado-textil/domain';
+import type { Business, SearchFilters } from '@mercado-textil/domain';
 import { SEARCH_TEXT_MAX } from '@mercado-textil/domain/api/searchLimits';
 import { cleanLine } from '@mercado-textil/domain/text';
 import { useMemo, useState } from 'react';
@@ -16,7 +16,7 @@ import { ResultList } from './ResultList';
 import { CorrectionNotice, FallbackNotice } from './SearchNotices';
 
 /** A business's listings, with a search of their own. It starts from `search`, if one led here. */
-export function PosterListings({ poster, search }: { poster: Poster; search?: SearchFilters }) {
+export function PosterListings({ poster, search }: { poster: Business; search?: SearchFilters }) {
     const words = useTexts().browse.poster;
     const [chosen, setChosen] = useState(search);
     const [typed, setTyped] = useState(search?.q ?? '');

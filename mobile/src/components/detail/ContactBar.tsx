@@ -1,19 +1,34 @@
+import type { ListingCard } from '@mercado-textil/domain';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import type { Contact } from '../../hooks/detail/useContact';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { Button } from '../kit';
+import { requireAccount } from '../../services/navigation/signInFlow';
+import { ReplyConsent } from '../contact/ReplyConsent';
+import { Button, IconButton } from '../kit';
 import { UnopenedDialog } from './UnopenedDialog';
 
-export function ContactBar({ contact, canCall }: { contact: Contact; canCall: boolean }) {
-    const words = useTexts().listing.contact;
+interface ContactBarProps {
+    listing: ListingCard;
+    contact: Contact;
+    canCall: boolean;
+}
+
+export function ContactBar({ listing, contact, canCall }: ContactBarProps) {
+    const texts = useTexts();
+    const words = texts.listing.contact;
+    const navigation = useNavigation();
     const { busy, unopened, dismiss, start } = contact;
     const disabledReason = useOfflineReason();
     const call = () => start('contact_call');
+    const isRequest = listing.kind === 'request';
+    const quote = () =>
+        requireAccount(() => navigation.navigate('Quote', { id: listing.id }), { listing, purpose: 'quote' });
 
     return (
-        <View>
+        <View style={styles.bar}>
             <View style={styles.buttons}>
                 <Button
                     variant="whatsapp"
@@ -24,7 +39,20 @@ export function ContactBar({ contact, canCall }: { contact: Contact; canCall: bo
                     onPress={() => start('contact_whatsapp')}
                     style={styles.main}
                 />
-                {canCall && (
+                {isRequest && (
+                    <Button
+                        variant="secondary"
+                        label={texts.leads.quote.open}
+                        disabledReason={disabledReason}
+                        onPress={quote}
+                        style={styles.other}
+                    />
+                )}
+                {/* Three labelled buttons do not fit a small phone. */}
+                {canCall && isRequest && !disabledReason && (
+                    <IconButton icon="call-outline" color="brand" label={words.call} onPress={call} />
+                )}
+                {canCall && !isRequest && (
                     <Button
                         variant="secondary"
                         icon="call-outline"
@@ -36,12 +64,15 @@ export function ContactBar({ contact, canCall }: { contact: Contact; canCall: bo
                     />
                 )}
             </View>
+            <ReplyConsent listingId={listing.id} />
             {unopened && <UnopenedDialog contact={unopened} onCall={canCall ? call : undefined} onClose={dismiss} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    // The checkbox's touch area reaches into the footer's padding.
+    bar: { marginBottom: -space.smd },
     // With large text the two stack.
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     main: { flexGrow: 3 },

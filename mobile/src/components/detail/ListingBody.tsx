@@ -2,6 +2,7 @@ import type { Listing } from '@mercado-textil/domain';
 import { Fragment } from 'react';
 import type { Contact } from '../../hooks/detail/useContact';
 import { useTexts } from '../../i18n';
+import { OrderFields } from '../contact/OrderFields';
 import { Text, TipBox } from '../kit';
 import { ListingDetails } from './ListingDetails';
 import { InterestFigures } from './OwnerParts';
@@ -13,8 +14,19 @@ import { VolumePrices } from './VolumePrices';
 
 /** The order of the sections on a phone, and in each column of a wide window. */
 const ORDER = {
-    single: ['figures', 'instead', 'volume', 'description', 'poster', 'questions', 'details', 'safety', 'similar'],
-    besidePhotos: ['figures', 'volume', 'poster', 'questions', 'safety'],
+    single: [
+        'figures',
+        'instead',
+        'volume',
+        'order',
+        'description',
+        'details',
+        'questions',
+        'poster',
+        'safety',
+        'similar',
+    ],
+    besidePhotos: ['figures', 'volume', 'order', 'questions', 'poster', 'safety'],
     underPhotos: ['instead', 'description', 'details', 'similar'],
 } as const;
 
@@ -37,6 +49,7 @@ export function ListingBody({ listing, isOwn, contact, column }: ListingBodyProp
         figures: isOwn && <InterestFigures listing={listing} />,
         instead: status === 'sold' && similar,
         volume: status !== 'sold' && <VolumePrices listing={listing} />,
+        order: canContact && <OrderFields listing={listing} order={contact.order} />,
         description: listing.description !== '' && (
             <Section title={words.description}>
                 <Text color="secondary" selectable>

@@ -27,7 +27,9 @@ export function OwnerButton({ listing: { id, status } }: { listing: ListingCard 
 }
 
 export function InterestFigures({ listing }: { listing: Listing }) {
-    const { interest } = useTexts().listing;
+    const texts = useTexts();
+    const { interest } = texts.listing;
+    const navigation = useNavigation();
     const figures = [
         [interest.views, listing.viewCount],
         [interest.contacts, listing.contactCount],
@@ -43,11 +45,22 @@ export function InterestFigures({ listing }: { listing: Listing }) {
                     </Text>
                 </View>
             ))}
+            {listing.contactCount > 0 && (
+                <Button
+                    compact
+                    variant="secondary"
+                    icon="people-outline"
+                    label={texts.leads.see}
+                    onPress={() => navigation.navigate('Leads', { listingId: listing.id })}
+                    style={styles.leads}
+                />
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     figures: { flexDirection: 'row', flexWrap: 'wrap' },
+    leads: { width: '100%', marginTop: space.smd },
     figure: { flexGrow: 1, alignItems: 'center', gap: space.xxs },
 });

@@ -1,4 +1,4 @@
-import { type Unopened, copyNumber } from '../../hooks/detail/useContact';
+import { type Unopened, copyNumber } from '../../hooks/detail/useContactLink';
 import { useTexts } from '../../i18n';
 import { openLink } from '../../services/contactLinks';
 import { Button, Dialog, Text, toast } from '../kit';

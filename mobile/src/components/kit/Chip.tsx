@@ -12,6 +12,8 @@ interface ChipProps {
     label: string;
     onPress: () => void;
     icon?: IconName;
+    /** In place of the icon, as a swatch. */
+    leading?: ReactNode;
     /** Makes it a checkbox. Without it the chip is a button. */
     selected?: boolean;
     /** An active filter: it shows a cross, and pressing it removes it. */
@@ -23,7 +25,7 @@ interface ChipProps {
     disabled?: boolean;
 }
 
-export function Chip({ label, onPress, icon, selected, removable, opensMenu, count, disabled }: ChipProps) {
+export function Chip({ label, onPress, icon, leading, selected, removable, opensMenu, count, disabled }: ChipProps) {
     const styles = useStyles();
     const { common } = useTexts();
     const ink = selected ? 'onBrand' : removable ? 'brand' : disabled ? 'muted' : 'text';
@@ -37,7 +39,7 @@ export function Chip({ label, onPress, icon, selected, removable, opensMenu, cou
             style={styles.target}
         >
             <View style={[styles.chip, removable && styles.removable, selected && styles.selected]}>
-                {icon && <Icon name={icon} size="sm" color={selected ? 'onBrand' : 'brand'} />}
+                {leading ?? (icon && <Icon name={icon} size="sm" color={selected ? 'onBrand' : 'brand'} />)}
                 <Text variant="label" color={ink} style={styles.label}>
                     {label}
                 </Text>

@@ -1,4 +1,5 @@
 import { ownerMayMove } from '@mercado-textil/domain/listing/status';
+import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
@@ -11,10 +12,11 @@ interface ListingMenuProps extends OwnRowProps {
 }
 
 export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
-    const { listing, actions } = row;
+    const { listing, actions, onOpenSheet } = row;
+    const navigation = useNavigation();
     const rowActions = useRowActions(row);
     const { wide } = useLayout();
-    const { common, myListings } = useTexts();
+    const { common, leads, myListings } = useTexts();
     const words = myListings.actions;
     const disabledReason = useOfflineReason();
     const { kind, status, featured } = listing;
@@ -27,6 +29,16 @@ export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
             onClose={onClose}
             actions={[
                 ...(wide ? rowActions.slice(TABLE_ACTIONS) : []),
+                {
+                    label: leads.title,
+                    icon: 'chatbubbles-outline',
+                    onPress: () => navigation.navigate('Leads', { listingId: listing.id }),
+                },
+                active && {
+                    label: leads.share.title,
+                    icon: 'share-social-outline',
+                    onPress: () => onOpenSheet('share', listing),
+                },
                 {
                     label: words.statistics,
                     icon: 'stats-chart-outline',

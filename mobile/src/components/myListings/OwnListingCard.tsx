@@ -8,7 +8,7 @@ import { useLargeText } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { toggleSelected, useIsSelected, useMyListingsView } from '../../stores/myListingsView';
-import { Card, Pressable, Text } from '../kit';
+import { Card, IconButton, Pressable, Text } from '../kit';
 import { CardActions } from '../kit/CardActions';
 import { CheckMark } from '../kit/Checkbox';
 import { type OwnRowProps, useRowActions } from './rowActions';
@@ -16,9 +16,9 @@ import { RowMenuButton, RowNotice, RowPhoto, RowTags, RowTitle } from './RowPart
 
 /** A listing's compact row on a phone. While rows are being chosen, the whole of it is a checkbox. */
 export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
-    const { listing, actions } = props;
+    const { listing, actions, onOpenSheet } = props;
     const styles = useStyles();
-    const { common } = useTexts();
+    const { common, leads } = useTexts();
     const language = useLanguage();
     const rowActions = useRowActions(props);
     const selecting = useMyListingsView(({ selection }) => selection !== null);
@@ -62,7 +62,19 @@ export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
                         </View>
                     )}
                 </Pressable>
-                {!selecting && <RowMenuButton {...props} />}
+                {!selecting && (
+                    <View>
+                        <RowMenuButton {...props} />
+                        {status === 'active' && (
+                            <IconButton
+                                icon="share-social-outline"
+                                color="secondary"
+                                label={leads.share.row(listing.title)}
+                                onPress={() => onOpenSheet('share', listing)}
+                            />
+                        )}
+                    </View>
+                )}
             </View>
             {!selecting && <RowNotice {...props} />}
             {!selecting && <CardActions compact actions={rowActions} />}

@@ -15,6 +15,8 @@ import { Button, Dialog, EmptyState, Screen } from '../kit';
 import { PagedList } from '../listing/PagedList';
 import type { ListHandle } from '../listing/PlainList';
 import { RecordSaleSheet } from '../sales/RecordSaleSheet';
+import { ShareSheet } from '../sharing/ShareSheet';
+import { ShareToGroups } from '../sharing/ShareToGroups';
 import { AttemptNotices } from './AttemptNotices';
 import { DraftRows } from './DraftRows';
 import { ListControls } from './ListControls';
@@ -65,6 +67,7 @@ export function OwnListings({ ownerId, headerActions }: { ownerId: string; heade
                 )}
                 {listing.id === publishedId && listing.status === 'active' && (
                     <View style={[styles.matches, wide && styles.matchesInTable]}>
+                        <ShareToGroups listing={listing} />
                         <MatchesPreview listing={listing} onSeeAll={actions.showMatches} />
                     </View>
                 )}
@@ -125,6 +128,7 @@ export function OwnListings({ ownerId, headerActions }: { ownerId: string; heade
             {chosen && (
                 <>
                     <TermsSheet listing={chosen.listing} visible={chosen.sheet === 'terms'} onClose={closeSheet} />
+                    <ShareSheet listing={chosen.listing} visible={chosen.sheet === 'share'} onClose={closeSheet} />
                     <ListingMenu
                         listing={chosen.listing}
                         visible={chosen.sheet === 'menu'}
@@ -147,6 +151,6 @@ export function OwnListings({ ownerId, headerActions }: { ownerId: string; heade
 const styles = StyleSheet.create({
     stack: { gap: space.smd },
     header: { padding: space.md, paddingBottom: 0 },
-    matches: { paddingTop: space.smd },
+    matches: { gap: space.smd, paddingTop: space.smd },
     matchesInTable: { paddingBottom: space.smd },
 });

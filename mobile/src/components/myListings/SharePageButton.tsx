@@ -1,9 +1,8 @@
 import type { User } from '@mercado-textil/domain';
-import { WEB_APP_PATH } from '@mercado-textil/domain/brand';
+import { publicBusinessPath } from '@mercado-textil/domain/brand';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useTexts } from '../../i18n';
 import { copyText } from '../../services/clipboard';
-import { posterPath } from '../../services/navigation/params/browse';
 import { canShareText, shareText } from '../../services/sharing';
 import { IconButton } from '../kit';
 
@@ -13,7 +12,7 @@ export function SharePageButton({ user: { id, businessName } }: { user: User }) 
     const publicUrl = useServerInfo().data?.publicUrl;
     if (!publicUrl || !businessName) return null;
 
-    const link = `${publicUrl}${WEB_APP_PATH}/${posterPath(id)}`;
+    const link = publicUrl + publicBusinessPath(id);
     const copy = () => copyText(link, words.copied);
     const share = () => (canShareText() ? shareText(`${words.message(businessName)} ${link}`).catch(copy) : copy());
     return <IconButton icon="share-social-outline" label={words.share} onPress={share} />;

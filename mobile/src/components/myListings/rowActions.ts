@@ -7,7 +7,7 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import type { CardAction } from '../kit/CardActions';
 
-export type RowSheet = 'menu' | 'sale' | 'saleOfAll' | 'terms' | 'markSold';
+export type RowSheet = 'menu' | 'sale' | 'saleOfAll' | 'terms' | 'markSold' | 'share';
 
 export interface OwnRowProps {
     listing: Listing;

@@ -22,6 +22,8 @@ function answersOf(user: User) {
         takesCalls,
         callPhone: user.callPhone && !takesCalls ? formatPhone(user.callPhone) : '',
         logoUrl: user.logoUrl,
+        // A session saved by an earlier release lacks it until it reloads.
+        about: user.about ?? '',
     };
 }
 

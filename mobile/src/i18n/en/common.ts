@@ -1,3 +1,4 @@
+import { BUSINESS_TYPE_NAMES } from '@mercado-textil/domain/business';
 import type { common as source } from '../es/common';
 
 export const common: typeof source = {
@@ -39,13 +40,7 @@ export const common: typeof source = {
         hidden: 'Hidden',
         removed: 'Removed',
     },
-    businessTypes: {
-        workshop: 'Workshop',
-        factory: 'Factory',
-        distributor: 'Distributor',
-        supplier: 'Supplier',
-        other: 'Other',
-    },
+    businessTypes: BUSINESS_TYPE_NAMES.en,
     leaveUnsaved: { title: 'Leave without saving?', confirmLabel: 'Leave without saving', cancelLabel: 'Stay here' },
     signInPrompt: {
         title: 'Sign in to your account',

@@ -4,6 +4,7 @@ import { browse } from './browse';
 import { common } from './common';
 import { favorites } from './favorites';
 import { imports } from './imports';
+import { leads } from './leads';
 import { listing } from './listing';
 import { myListings } from './myListings';
 import { notifications } from './notifications';
@@ -20,6 +21,7 @@ export const en = {
     common,
     favorites,
     imports,
+    leads,
     listing,
     myListings,
     notifications,

@@ -23,11 +23,11 @@ export const legal: typeof source = {
     },
     privacy: {
         'What data we handle':
-            "The mobile number or e-mail you sign in with; your business's name, type, state, municipality, phones and logo; your listings, photos, sales, favorites, saved searches, reports and blocks; and which listings you view and contact. If you ask for verification, also your RFC and a photo of a document. We ask for no sensitive or banking data.",
+            "The mobile number or e-mail you sign in with; your business's name, type, state, municipality, phones, logo and description; your listings, photos, sales, favorites, saved searches, reports and blocks; which listings you view and contact, what you ask, and your quotes. If you ask for verification, also your RFC and a photo of a document. We ask for no sensitive or banking data.",
         'What we use it for':
             'To let you in, publish your listings, put you in touch with other businesses, send you alerts, work out statistics and prevent fraud. We do not sell it or use it for advertising. You can turn alerts off in Account.',
         'Who sees it':
-            "Anyone sees your listings and your business's name, type, place and logo. Only members who contact you get your phone numbers. When you save or contact a listing, its owner sees your business's name. Only moderators see your RFC and document, and the document is erased once reviewed.",
+            "Anyone sees your listings and your business's name, type, place, logo and description. Members who contact you get your phone numbers. When you save a listing, its owner sees only your business's name. When you contact it, they also see your place and what you asked for or quoted, and can get your WhatsApp number to reply, unless you untick the box beside the button. You can withdraw that permission in Contacted. Only moderators see your RFC and document, and the document is erased once reviewed.",
         'Who it is shared with':
             'The providers that deliver your codes by SMS or e-mail, and the authorities when the law requires it. Your business summary is written from overall figures, with no contact data. If the app crashes, a technical report may be sent, without phones or addresses.',
         'What is kept on your device':
@@ -35,7 +35,7 @@ export const legal: typeof source = {
         'Your rights':
             "You can access, correct or cancel your data, or object to its use (ARCO rights), and withdraw your consent. Do it from Account, or write to the operator with your name, your account's number or address, and what you ask for.",
         'If you delete your account':
-            'We erase your profile, listings, photos and favorites. Views, contacts, sales and reports remain without your name. Only to prevent abuse, we keep a keyed fingerprint of your sign-in if you made reports, and of your sign-in and WhatsApp number if you were reported or the account was suspended. Earlier backups hold your data until the operator replaces them.',
+            'We erase your profile, listings, photos, favorites and quotes. Views, contacts, sales and reports remain without your name. Only to prevent abuse, we keep a keyed fingerprint of your sign-in if you made reports, and of your sign-in and WhatsApp number if you were reported or the account was suspended. Earlier backups hold your data until the operator replaces them.',
         'Changes to this notice': 'We publish them on this page.',
     },
 };

@@ -1,3 +1,5 @@
+import { BUSINESS_TYPE_NAMES } from '@mercado-textil/domain/business';
+
 export const common = {
     tabs: {
         Home: 'Inicio',
@@ -43,13 +45,7 @@ export const common = {
         hidden: 'Oculto',
         removed: 'Eliminado',
     },
-    businessTypes: {
-        workshop: 'Taller',
-        factory: 'Fábrica',
-        distributor: 'Distribuidor',
-        supplier: 'Proveedor',
-        other: 'Otro',
-    },
+    businessTypes: BUSINESS_TYPE_NAMES.es,
     leaveUnsaved: { title: '¿Salir sin guardar?', confirmLabel: 'Salir sin guardar', cancelLabel: 'Seguir aquí' },
     signInPrompt: {
         title: 'Entra a tu cuenta',

@@ -23,11 +23,11 @@ export const legal = {
     } as Record<string, string>,
     privacy: {
         'Qué datos tratamos':
-            'Tu celular o correo para entrar; el nombre, tipo, estado, municipio, teléfonos y logo de tu negocio; tus anuncios, fotos, ventas, favoritos, búsquedas guardadas, reportes y bloqueos; y qué anuncios ves y contactas. Si pides la verificación, también tu RFC y la foto de un documento. No pedimos datos sensibles ni bancarios.',
+            'Tu celular o correo para entrar; el nombre, tipo, estado, municipio, teléfonos, logo y descripción de tu negocio; tus anuncios, fotos, ventas, favoritos, búsquedas guardadas, reportes y bloqueos; qué anuncios ves y contactas, qué preguntas y tus cotizaciones. Si pides la verificación, también tu RFC y la foto de un documento. No pedimos datos sensibles ni bancarios.',
         'Para qué los usamos':
             'Para darte acceso, publicar tus anuncios, ponerte en contacto con otros negocios, enviarte avisos, calcular estadísticas y prevenir fraudes. No los vendemos ni los usamos para publicidad. Puedes apagar los avisos en Cuenta.',
         'Quién los ve':
-            'Cualquier persona ve tus anuncios y el nombre, tipo, lugar y logo de tu negocio. Tus teléfonos solo los recibe quien tiene cuenta y te contacta. Cuando guardas o contactas un anuncio, su dueño ve el nombre de tu negocio. Tu RFC y tu documento solo los ven los moderadores, y el documento se borra al revisarlo.',
+            'Cualquier persona ve tus anuncios y el nombre, tipo, lugar, logo y descripción de tu negocio. Tus teléfonos los recibe quien tiene cuenta y te contacta. Cuando guardas un anuncio, su dueño solo ve el nombre de tu negocio. Cuando lo contactas, ve también tu lugar y lo que pediste o cotizaste, y puede obtener tu WhatsApp para responderte, salvo que desmarques la casilla junto al botón. Puedes quitar ese permiso en Contactados. Tu RFC y tu documento solo los ven los moderadores, y el documento se borra al revisarlo.',
         'Con quién se comparten':
             'Con los proveedores que entregan tus códigos por SMS o correo, y con las autoridades cuando la ley lo exige. El resumen de tu negocio se escribe con cifras generales, sin datos de contacto. Si la app falla, puede enviarse un reporte técnico sin teléfonos ni correos.',
         'Qué se guarda en tu equipo':
@@ -35,7 +35,7 @@ export const legal = {
         'Tus derechos':
             'Puedes acceder a tus datos, rectificarlos, cancelarlos u oponerte a su uso (derechos ARCO), y revocar tu consentimiento. Hazlo desde Cuenta, o escribe al responsable con tu nombre, el número o correo de tu cuenta y lo que pides.',
         'Si eliminas tu cuenta':
-            'Borramos tu perfil, anuncios, fotos y favoritos. Las visitas, contactos, ventas y reportes quedan sin tu nombre. Solo para prevenir abusos, conservamos una huella cifrada de tu acceso si hiciste reportes, y de tu acceso y tu WhatsApp si te reportaron o la cuenta estaba suspendida. Los respaldos anteriores conservan tus datos hasta que el responsable los reemplaza.',
+            'Borramos tu perfil, anuncios, fotos, favoritos y cotizaciones. Las visitas, contactos, ventas y reportes quedan sin tu nombre. Solo para prevenir abusos, conservamos una huella cifrada de tu acceso si hiciste reportes, y de tu acceso y tu WhatsApp si te reportaron o la cuenta estaba suspendida. Los respaldos anteriores conservan tus datos hasta que el responsable los reemplaza.',
         'Cambios a este aviso': 'Los publicamos en esta página.',
     } as Record<string, string>,
 };

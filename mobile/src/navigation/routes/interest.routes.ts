@@ -11,6 +11,23 @@ export const interestScreens: ScreenTable<InterestParams> = {
         path: 'contactados',
         needsAccount: true,
     },
+    Leads: {
+        screen: lazyScreen(() => import('../../screens/LeadsScreen')),
+        path: 'interesados',
+        query: ['listingId', 'userId'],
+        needsAccount: true,
+    },
+    Quote: {
+        screen: lazyScreen(() => import('../../screens/QuoteScreen')),
+        path: 'cotizar/:id',
+        needsAccount: true,
+        fromBelow: true,
+    },
+    Quotes: {
+        screen: lazyScreen(() => import('../../screens/QuotesScreen')),
+        path: 'cotizaciones/:id',
+        needsAccount: true,
+    },
     Notifications: {
         screen: lazyScreen(() => import('../../screens/NotificationsScreen')),
         path: 'avisos',

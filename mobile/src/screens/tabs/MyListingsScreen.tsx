@@ -7,7 +7,7 @@ import { useTexts } from '../../i18n';
 import { useUser } from '../../stores/session';
 
 export default function MyListingsScreen() {
-    const { imports, myListings } = useTexts();
+    const { imports, leads, myListings } = useTexts();
     const navigation = useNavigation();
     const user = useUser();
     if (!user) {
@@ -19,6 +19,7 @@ export default function MyListingsScreen() {
     }
     const actions = (
         <>
+            <IconButton icon="people-outline" label={leads.title} onPress={() => navigation.navigate('Leads')} />
             <IconButton
                 icon="document-text-outline"
                 label={imports.title}

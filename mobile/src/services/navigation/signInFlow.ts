@@ -1,3 +1,4 @@
+import type { ContactType, ListingCard } from '@mercado-textil/domain';
 import { StackActions } from '@react-navigation/native';
 import { currentTexts } from '../../i18n';
 import { setPreferences } from '../../stores/preferences';
@@ -15,7 +16,15 @@ const SIGN_IN_STEPS: string[] = [
     'ProfileSetup',
 ] satisfies (keyof RootParams)[];
 
-let interrupted: (() => void) | undefined;
+/** What a guest was about to do, which the sign-in screens keep in view. */
+export interface SignInReason {
+    listing: ListingCard;
+    purpose: ContactType | 'quote';
+}
+
+let interrupted: { action?: () => void; reason?: SignInReason } | undefined;
+
+export const currentSignInReason = () => interrupted?.reason;
 
 // A suspended member cannot set up a profile.
 const needsProfile = () => currentUser()?.businessName === null && currentUser()?.status === 'active';
@@ -43,18 +52,18 @@ function explainSuspension(): void {
  * Runs the action now for a member with a profile. Anyone else signs in first, comes back to the same screen, and then
  * it runs. It was made while they were a guest, so it should read the member with `currentUser()`.
  */
-export function requireAccount(action?: () => void): void {
+export function requireAccount(action?: () => void, reason?: SignInReason): void {
     if (currentUser()?.status === 'suspended') return explainSuspension();
     if (currentUser() && !needsProfile()) return action?.();
-    interrupted = action;
+    interrupted = { action, reason };
     navigationRef.navigate(currentUser() ? 'ProfileSetup' : 'Welcome');
 }
 
 /** Call after `signIn`, and again after saving the first profile. */
 export function finishSignIn(): void {
-    const action = interrupted;
+    const { action, reason } = interrupted ?? {};
     closeSteps();
-    if (needsProfile() || currentUser()?.status === 'suspended') return requireAccount(action);
+    if (needsProfile() || currentUser()?.status === 'suspended') return requireAccount(action, reason);
     // Once the screen that asked is in front again.
     if (action) setTimeout(action);
 }

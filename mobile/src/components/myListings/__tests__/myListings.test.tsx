@@ -88,6 +88,6 @@ test('my page is shared as an address on the public server', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await show(listing);
     await press('Compartir mi página');
-    const message = `Mira los anuncios de Taller de muestra: https://mercado.example/app/negocio/${listing.ownerId}`;
+    const message = `Mira los anuncios de Taller de muestra: https://mercado.example/negocio/${listing.ownerId}`;
     await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
 });

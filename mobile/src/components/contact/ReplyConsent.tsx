@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { FIXED_TEXT_SCALE_MAX, size, space } from '../../constants/theme';
+import { useIsContacted } from '../../hooks/interest/useMarks';
+import { useTexts } from '../../i18n';
+import { withdrawReplyConsent } from '../../services/events';
+import { setPreferences, usePreferences } from '../../stores/preferences';
+import { Icon, Pressable, Text } from '../kit';
+
+/** Goes beside a contact button. The device remembers the answer, and a no also covers a contact already made here. */
+export function ReplyConsent({ listingId }: { listingId?: string }) {
+    const words = useTexts().leads.consent;
+    const allowed = usePreferences(({ allowReply }) => allowReply);
+    const contacted = useIsContacted(listingId ?? '');
+
+    function toggle() {
+        setPreferences({ allowReply: !allowed });
+        if (allowed && contacted && listingId) void withdrawReplyConsent(listingId);
+    }
+
+    return (
+        <Pressable role="checkbox" aria-checked={allowed} onPress={toggle} style={styles.line}>
+            <Icon name={allowed ? 'checkbox' : 'square-outline'} color={allowed ? 'brand' : 'muted'} />
+            <Text variant="small" color="secondary" maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX} style={styles.words}>
+                {words.label}
+            </Text>
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
+    words: { flexShrink: 1 },
+});
