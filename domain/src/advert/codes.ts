@@ -1,7 +1,8 @@
+import { isWholeMachine } from '../catalog';
+import { hasStrength, mayMean } from '../search/mentions';
 import { namedPhrases } from '../search/phrases';
 import { measureNames } from './measures';
 import { type Passage, type Span, oneOf, sameClause, textOf } from './passage';
-import { isWholeMachine } from './subject';
 
 const labels = namedPhrases({
     model: 'modelo, mod',
@@ -64,7 +65,7 @@ export function partNumberOf(passage: Passage, isPart: boolean): string | undefi
     if (label || !isPart) return label && codeFrom(label.next);
     for (let at = 0; at < words.length && !mentionAt[at]?.link; at = codeAt(passage, at).next) {
         const code = codeFrom(at);
-        const isMachineModel = mentionAt[at] ?? mentionAt[at - 1]?.senses.some(({ strength }) => strength === 'brands');
+        const isMachineModel = mentionAt[at] ?? hasStrength(mentionAt[at - 1], 'brands');
         const isCode = /^[A-Z\d-]+$/.test(code) && code.replace(/\D/g, '').length >= SHORTEST_PART_NUMBER - 1;
         if (isCode && !isMachineModel && words[at - 1]?.text !== '$') return code;
     }
@@ -74,8 +75,7 @@ export function partNumberOf(passage: Passage, isPart: boolean): string | undefi
 /** The machines after "para" or "compatible con", as written. */
 export function fitsOf(passage: Passage): string | undefined {
     const { words, mentions, mentionAt } = passage;
-    const namesMachine = (index: number) =>
-        mentionAt[index]?.senses.some(({ subcategory }) => isWholeMachine(subcategory));
+    const namesMachine = (index: number) => mayMean(mentionAt[index], isWholeMachine);
     const first = mentions.find(({ link, at }) => link === 'purpose' && namesMachine(at));
     if (!first) return undefined;
     let next = first.next;

@@ -1,9 +1,19 @@
-import type { Head } from '../search/headNoun';
+import { isWholeMachine } from '../catalog';
 import { findColor } from '../listing/colors';
-import type { Mention } from '../search/mentions';
+import { mayMean, namesGoods } from '../search/mentions';
 import { conditionCues } from './cues/condition';
-import { type Passage, type Span, isEmpty, leadUpTo, oneOf, restAfter, within } from './passage';
-import { isWholeMachine } from './subject';
+import {
+    type Passage,
+    type Span,
+    holdsHead,
+    isEmpty,
+    leadUpTo,
+    oneOf,
+    restatesGoods,
+    within,
+    wordAfter,
+    wordsOf,
+} from './passage';
 import type { AdvertProduct } from './types';
 
 /** Words that may stand beside "nueva" in a clause without being what is new. */
@@ -17,101 +27,91 @@ const mayFollow = oneOf(
 );
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
 
+const returnsToGoods = oneOf('es esta y totalmente completamente');
+
 /** Whether some words bring in a thing other than the goods: "con motor", "agujas". */
-function namesAnother({ words, mentionAt }: Passage, span: Span, head?: Head): boolean {
-    const isAccessory = ({ senses }: Mention) =>
-        senses.every(({ subcategory, strength }) => strength !== 'brands' && !isWholeMachine(subcategory)) &&
-        senses.some(({ strength }) => strength === 'nouns' || strength === 'broad');
-    const namesAccessory =
-        isWholeMachine(head?.subcategory) &&
-        within(mentionAt, span).some(
-            (mention) =>
-                isAccessory(mention) && mention.senses.some(({ subcategory }) => subcategory.category === 'machinery'),
-        );
-    return namesAccessory || words.slice(span.at, span.next).some(startsAnother);
+function namesAnother(passage: Passage, span: Span): boolean {
+    const namesAccessory = within(passage.mentionAt, span).some(
+        (mention) =>
+            namesGoods(mention) &&
+            mayMean(mention, ({ category }) => category === 'machinery') &&
+            !mayMean(mention, isWholeMachine),
+    );
+    return (namesAccessory && isWholeMachine(passage.goods)) || wordsOf(passage, span).some(startsAnother);
 }
 
-/** Whether an adjective describes the goods themselves: "recta nueva", but not "con motor nuevo" or "nuevos colores". */
-function describesGoods(passage: Passage, cue: Span, head?: Head): boolean {
-    const { words, mentionAt } = passage;
+/** For an adjective in the clause that names the goods: "recta nueva", but not "recta con motor nuevo". */
+function followsHead(passage: Passage, cue: Span): boolean {
+    const { words, mentionAt, head, goods } = passage;
+    const between = { at: head?.mention.next ?? 0, next: cue.at };
+    const last = words[cue.at - 1];
+    if (returnsToGoods(last)) return true;
+    // On a machine, an unknown noun is likely a part: "recta Juki pintura nueva".
+    const isKnown =
+        !last ||
+        last.type !== 'word' ||
+        last.text.length <= 3 ||
+        mentionAt[cue.at - 1] ||
+        isNeutral(last) ||
+        findColor(last.text);
+    const isNewPart =
+        !isKnown && between.next - between.at > 1 && isWholeMachine(goods) && words[cue.at]?.text.startsWith('nuev');
+    return !isNewPart && !namesAnother(passage, between);
+}
+
+/** For an adjective in another clause: "está nueva", but not "mesa nueva" or "nuevos colores". */
+function standsAlone(passage: Passage, cue: Span): boolean {
+    const { words, goods } = passage;
     const lead = leadUpTo(words, cue.at);
-    const before = words.slice(lead.at, lead.next);
-    const holdsHead = ({ at, next }: Span) => head !== undefined && head.mention.at >= at && head.mention.at < next;
-    if (head && holdsHead(lead)) {
-        const last = words[cue.at - 1];
-        if (/^(es|esta|y|totalmente|completamente)$/.test(last?.text ?? '')) return true;
-        // On a machine, an unknown noun is likely a part: "pintura nueva".
-        const followsUnknown =
-            !mentionAt[cue.at - 1] &&
-            cue.at > head.mention.next + 1 &&
-            last?.type === 'word' &&
-            last.text.length > 3 &&
-            !isNeutral(last) &&
-            !findColor(last.text);
-        const isPartNew = followsUnknown && isWholeMachine(head.subcategory) && words[cue.at]?.text.startsWith('nuev');
-        return !isPartNew && !namesAnother(passage, { at: head.mention.next, next: cue.at }, head);
-    }
     // "Incluye agujas y bobinas, nuevas"
     const earlier = { at: leadUpTo(words, cue.at - 1).at, next: cue.at };
-    if (
-        isEmpty(lead) &&
-        words[cue.at - 1]?.sentence === words[cue.at]?.sentence &&
-        !holdsHead(earlier) &&
-        namesAnother(passage, earlier, head)
-    )
-        return false;
-    const restates = (index: number) =>
-        mentionAt[index]?.senses.some(
-            ({ subcategory, strength }) => subcategory === head?.subcategory || strength === 'brands',
-        );
-    if (!before.every((word, index) => isNeutral(word) || word.type === 'number' || restates(lead.at + index)))
-        return false;
-    const rest = restAfter(words, cue);
-    const after = words[rest.at];
-    return (
-        isEmpty(rest) ||
-        mayFollow(after) ||
-        after?.type === 'number' ||
-        (restates(rest.at) === true && isWholeMachine(head?.subcategory)) ||
-        conditionCues.startingAt(words, rest.at) !== undefined
+    const continuesSentence = isEmpty(lead) && words[cue.at - 1]?.sentence === words[cue.at]?.sentence;
+    if (continuesSentence && !holdsHead(passage, earlier) && namesAnother(passage, earlier)) return false;
+
+    const isLeadNeutral = wordsOf(passage, lead).every(
+        (word, index) => isNeutral(word) || word.type === 'number' || restatesGoods(passage, lead.at + index),
     );
+    const after = wordAfter(words, cue);
+    const precedesMachine = isWholeMachine(goods) && restatesGoods(passage, cue.next);
+    const isComplete =
+        !after ||
+        mayFollow(after) ||
+        after.type === 'number' ||
+        conditionCues.startingAt(words, cue.next) !== undefined;
+    return isLeadNeutral && (isComplete || precedesMachine);
+}
+
+/** Whether a cue is about the goods themselves. */
+function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean {
+    const { words } = passage;
+    const lead = leadUpTo(words, cue.at);
+    if (cue.value === 'neverUsed')
+        return !namesAnother(passage, { at: lead.at, next: cue.at - Number(words[cue.at - 1]?.text === 'y') });
+    if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
+    if (!['new', 'used', 'ofUse'].includes(cue.value)) return true;
+    return holdsHead(passage, lead) ? followsHead(passage, cue) : standsAlone(passage, cue);
 }
 
 /** New or used, where the words are about the goods and agree. */
-export function statedCondition(passage: Passage, head?: Head): 'new' | 'used' | undefined {
-    const said = new Set<string>();
-    for (const cue of conditionCues.findAll(passage.words)) {
-        const { value } = cue;
-        if (value === 'ofUse') {
-            const rest = restAfter(passage.words, cue);
-            if ((isEmpty(rest) || mayFollow(passage.words[rest.at])) && describesGoods(passage, cue, head))
-                said.add('used');
-        } else if (value === 'new' || value === 'used') {
-            if (describesGoods(passage, cue, head)) said.add(value);
-        } else if (value === 'neverUsed') {
-            const lead = leadUpTo(passage.words, cue.at);
-            const isJoined = passage.words[cue.at - 1]?.text === 'y';
-            if (!namesAnother(passage, { at: lead.at, next: lead.next - Number(isJoined) }, head)) said.add(value);
-        } else {
-            said.add(value);
-        }
-    }
-    const isMachinery = head?.subcategory.category === 'machinery';
+export function statedCondition(passage: Passage): 'new' | 'used' | undefined {
+    const cues = conditionCues.findAll(passage.words).filter((cue) => isAboutGoods(passage, cue));
+    const said = new Set(cues.map(({ value }) => value));
+    // Cloth "de segunda" has flaws, and cloth "en buen estado" was stored well. Neither is used.
+    const isMachinery = passage.goods?.category === 'machinery';
     const isNew = said.has('new') || said.has('neverUsed');
-    const isUsed = said.has('used') || (said.has('worn') && isMachinery);
+    const isUsed = said.has('used') || said.has('ofUse') || (isMachinery && said.has('worn'));
     if (said.has('either') || (isNew && isUsed)) return undefined;
-    if (isNew || isUsed) return isNew ? 'new' : 'used';
-    return isMachinery && (said.has('works') || said.has('boughtNew')) ? 'used' : undefined;
+    if (isNew) return 'new';
+    return isUsed || (isMachinery && (said.has('works') || said.has('boughtNew'))) ? 'used' : undefined;
 }
 
 /** Only a machine on offer is asked about: cloth and trims are new unless the seller says otherwise. */
 export function readCondition(
     passage: Passage,
-    head: Head | undefined,
     isOffer: boolean,
 ): Pick<AdvertProduct, 'condition' | 'conditionQuestion'> {
-    if (head?.subcategory.category === 'services') return { condition: 'na' };
-    const condition = statedCondition(passage, head);
-    if (condition || !isOffer || head?.subcategory.category !== 'machinery') return { condition };
+    const category = passage.goods?.category;
+    const condition = category === 'services' ? 'na' : statedCondition(passage);
+    if (condition || !isOffer || category !== 'machinery') return { condition };
     return { conditionQuestion: { choices: [{ condition: 'used' }, { condition: 'new' }] } };
 }

@@ -10,7 +10,6 @@ import {
 } from '../listing/attributes';
 import { COLORS, joinColors } from '../listing/colors';
 import type { Kind } from '../listing/terms';
-import type { Head } from '../search/headNoun';
 import { type Found, namedPhrases, phraseTable } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { modelOf, partNumberOf, fitsOf } from './codes';
@@ -66,13 +65,15 @@ function readColors({ words, mentionAt }: Passage): string {
 }
 
 /** The attributes of the goods' category that a passage states plainly. */
-export function readAttributes(passage: Passage, head: Head, kind: Kind): Attributes | undefined {
+export function readAttributes(passage: Passage, kind: Kind): Attributes | undefined {
+    const { goods } = passage;
+    if (!goods) return undefined;
     const found = facts.findAll(passage.words);
     const all = (name: string) => found.filter(({ value }) => value === name);
     const written = (name: string) => all(name).map((span) => textOf(passage, span).toLowerCase());
     const number = (name: string) => only(all(name).map((span) => numberIn(passage, span)));
     const ownBrands = brands.findAll(passage.words).filter(({ at }) => passage.mentionAt[at]?.link !== 'purpose');
-    const isPart = isMachinePart(head.subcategory);
+    const isPart = isMachinePart(goods);
 
     const readers: Partial<Record<AttributeKey, () => AttributeValue | undefined>> = {
         brand: () => only(ownBrands.map(({ value }) => value)),
@@ -90,7 +91,7 @@ export function readAttributes(passage: Passage, head: Head, kind: Kind): Attrib
         shipsNationwide: () => all('shipsNationwide').length > 0,
         givesInvoice: () => all('givesInvoice').length > 0,
     };
-    const stated = attributesFor(head.subcategory.category, kind).flatMap((attribute) => {
+    const stated = attributesFor(goods.category, kind).flatMap((attribute) => {
         const value = readers[attribute.key]?.();
         const fits =
             attribute.type === 'number'

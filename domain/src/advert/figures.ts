@@ -1,7 +1,8 @@
+import { isWholeMachine } from '../catalog';
 import { parseAmount } from '../input/amount';
 import type { Word } from '../search/words';
 import { type Measure, measureNames } from './measures';
-import { type Passage, type Span, oneOf, sameClause } from './passage';
+import { type Passage, type Span, oneOf, wordAfter, wordBefore } from './passage';
 
 /** A number that stands on its own, and not in a model or a fraction. Its span takes in "$", "mil" and "pesos". */
 export interface Figure extends Span {
@@ -25,6 +26,8 @@ const isCurrency = oneOf('pesos peso pesitos mxn mn varos');
 const isCents = oneOf('centavos ctvs cts');
 const isScale = oneOf('mil millon millones');
 const leadsToThousand = oneOf('a en de tengo precio ocupo necesito hay quedan son vendo pido');
+const leadsToPrice = oneOf('a en precio pido');
+const isQuantified = oneOf('% v disponibles');
 const goesOnInWords = oneOf('medio media pico tantos');
 const isLink = oneOf('a x c por en');
 
@@ -44,69 +47,60 @@ function isPartOfCode(words: Word[], at: number): boolean {
     return before?.type === 'word' && isGlued(words, at) && !(isLink(before) && earlier?.type === 'number');
 }
 
-/** The digits and scale words from an index on: "12 500", "15 mil 500", "ocho mil quinientos", "15k". */
-function readNumber(words: Word[], at: number, isMoney: boolean): { amount: string; next: number } | undefined {
-    const follows = (index: number) => (sameClause(words, index, at) ? words[index] : undefined);
-    const isHundreds = (index: number) =>
-        /^\d{3}(\.\d\d)?$/.test(digitsOf(follows(index)) ?? '') &&
-        follows(index)?.gap === ' ' &&
-        !(
-            follows(index + 1) &&
-            (measureNames.startingAt(words, index + 1) ?? /^(%|v|disponibles)$/.test(follows(index + 1)?.text ?? ''))
-        );
-
-    const isBareThousand =
-        words[at]?.text === 'mil' && (!sameClause(words, at - 1, at) || leadsToThousand(words[at - 1]));
-    let amount = isBareThousand ? '1' : digitsOf(words[at]);
-    if (amount === undefined) return undefined;
-    let next = isBareThousand ? at : at + 1;
-    if (
-        /^\d{1,3}$/.test(amount) &&
-        isHundreds(next) &&
-        ((isMoney && amount.length < 3) || words[next]?.text === '000')
-    ) {
-        amount += ` ${digitsOf(words[next++])}`;
-    } else if (isScale(follows(next)) || (isMoney && follows(next)?.text === 'k' && isGlued(words, next))) {
-        amount += ` ${words[next++]?.text}`;
-        if (isHundreds(next)) amount += ` ${digitsOf(words[next++])}`;
-    }
-    const isSpelled = !/^\d/.test(words[next - 1]?.text ?? '');
-    const goesOn =
-        follows(next)?.text === 'y' && (goesOnInWords(follows(next + 1)) || (isSpelled && digitsOf(follows(next + 1))));
-    return goesOn ? { amount: '', next: next + 2 } : { amount, next };
+/** The three digits at an index, if they finish the number before them and count nothing of their own. */
+function hundredsAt(words: Word[], next: number): string | undefined {
+    const word = wordAfter(words, { next });
+    const following = wordAfter(words, { next: next + 1 });
+    const countsSomething = following && (isQuantified(following) || measureNames.startingAt(words, next + 1));
+    const digits = word?.gap === ' ' && !countsSomething ? digitsOf(word) : undefined;
+    return /^\d{3}(\.\d\d)?$/.test(digits ?? '') ? digits : undefined;
 }
 
-/** `isDear` says that "15k" is fifteen thousand pesos, and not fifteen kilos. */
-export function findFigures({ words }: Passage, isDear: boolean): Figure[] {
-    const figures: Figure[] = [];
-    for (let index = 0; index < words.length; index++) {
-        const hasSign = words[index - 1]?.text === '$' && figures[figures.length - 1]?.next !== index;
-        const number = readNumber(
-            words,
-            index,
-            hasSign ||
-                (isDear && /^(a|en|precio|pido)$/.test(words[index - 1]?.text ?? '')) ||
-                (isDear && words[index + 1]?.text === 'k'),
-        );
-        if (!number || (!hasSign && isPartOfCode(words, index))) continue;
+/** The digits and scale words from an index on: "12 500", "15 mil 500", "ocho mil quinientos", "15k". */
+function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, 'amount' | 'next'> | undefined {
+    const before = wordBefore(words, { at });
+    const isBareThousand = words[at]?.text === 'mil' && (!before || leadsToThousand(before));
+    const digits = isBareThousand ? '1' : digitsOf(words[at]);
+    if (digits === undefined) return undefined;
 
-        let { amount, next } = number;
-        const after = sameClause(words, next, index) ? words[next] : undefined;
+    const parts = [digits];
+    const scaleAt = isBareThousand ? at : at + 1;
+    const scale = isBareThousand ? words[at] : wordAfter(words, { next: scaleAt });
+    if (scale && (isScale(scale) || (isMoney && scale.text === 'k' && scale.gap === ''))) parts.push(scale.text);
+    const hundreds = hundredsAt(words, scaleAt + parts.length - 1);
+    const isSpacedThousands = /^\d{1,3}$/.test(digits) && (hundreds === '000' || (isMoney && digits.length < 3));
+    if (hundreds && (parts.length > 1 || isSpacedThousands)) parts.push(hundreds);
+
+    // "Dos mil y pico" and "treinta y cinco" are left unread, and not read short.
+    const next = scaleAt + parts.length - 1;
+    const sequel = wordAfter(words, { next })?.text === 'y' ? words[next + 1] : undefined;
+    const goesOn = goesOnInWords(sequel) || (!/^\d/.test(words[next - 1]?.text ?? '') && digitsOf(sequel));
+    return goesOn ? { amount: '', next: next + 2 } : { amount: parts.join(' '), next };
+}
+
+export function findFigures({ words, goods }: Passage): Figure[] {
+    const figures: Figure[] = [];
+    for (let at = 0; at < words.length; at++) {
+        const hasSign = words[at - 1]?.text === '$' && figures[figures.length - 1]?.next !== at;
+        // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.
+        const isMoney =
+            hasSign || (isWholeMachine(goods) && (leadsToPrice(words[at - 1]) || words[at + 1]?.text === 'k'));
+        const number = readNumber(words, at, isMoney);
+        if (!number || (!hasSign && isPartOfCode(words, at))) continue;
+
+        const after = wordAfter(words, number);
         const hasSignAfter =
-            !hasSign &&
-            after?.text === '$' &&
-            (words[next + 1]?.type !== 'number' || !sameClause(words, next + 1, next));
-        const isNamed = isCurrency(after) || isCents(after) || hasSignAfter;
-        if (isCents(after) && /^\d\d?$/.test(amount)) amount = `0.${amount.padStart(2, '0')}`;
-        if (isNamed) next++;
-        const measure = sameClause(words, next, index) ? measureNames.startingAt(words, next) : undefined;
-        const endsInLetters =
-            words[next]?.type === 'word' && words[next]?.gap === '' && !measure && !isLink(words[next]);
-        const hasCurrency = hasSign || isNamed;
-        if (amount && (hasCurrency || !endsInLetters)) {
-            const at = hasSign ? index - 1 : index;
+            !hasSign && after?.text === '$' && wordAfter(words, { next: number.next + 1 })?.type !== 'number';
+        const namesCurrency = isCurrency(after) || isCents(after) || hasSignAfter;
+        const next = number.next + Number(namesCurrency);
+        const measure = wordAfter(words, { next }) && measureNames.startingAt(words, next);
+        const hasCurrency = hasSign || namesCurrency;
+        const isCode = !hasCurrency && !measure && after?.type === 'word' && after.gap === '' && !isLink(after);
+        const amount =
+            isCents(after) && /^\d\d?$/.test(number.amount) ? `0.${number.amount.padStart(2, '0')}` : number.amount;
+        if (amount && !isCode) {
             figures.push({
-                at,
+                at: at - Number(hasSign),
                 next,
                 amount,
                 hasCurrency,
@@ -114,7 +108,7 @@ export function findFigures({ words }: Passage, isDear: boolean): Figure[] {
                 afterMeasure: measure?.next ?? next,
             });
         }
-        index = next - 1;
+        at = next - 1;
     }
     return figures;
 }

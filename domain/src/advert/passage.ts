@@ -1,5 +1,7 @@
-import { type Mention, findMentions } from '../search/mentions';
-import type { Found } from '../search/phrases';
+import type { Subcategory } from '../catalog';
+import type { Head } from '../search/headNoun';
+import { type Mention, findMentions, hasStrength, mayMean } from '../search/mentions';
+
 import { type Word, splitWords } from '../search/words';
 
 /** A message or a part of one, as words, with the trade's phrases among them. */
@@ -9,6 +11,9 @@ export interface Passage {
     mentions: Mention[];
     /** The mention that covers each word, if any. */
     mentionAt: (Mention | undefined)[];
+    /** The mention that names the goods, and their subcategory, once these are known. */
+    head?: Head;
+    goods?: Subcategory;
 }
 
 /** Some words, from index `at` up to but not including `next`. */
@@ -49,6 +54,8 @@ export function passageOf(message: string): Passage {
 
 export const withWords = ({ text }: Passage, words: Word[]) => passageFrom(text, words);
 
+export const withHead = (passage: Passage, head?: Head): Passage => ({ ...passage, head, goods: head?.subcategory });
+
 /** For each word, the span that covers it. */
 export function byWord<Item extends Span>(words: readonly Word[], spans: readonly Item[]): (Item | undefined)[] {
     const covering = words.map((): Item | undefined => undefined);
@@ -61,14 +68,28 @@ export const within = <Item>(covering: readonly (Item | undefined)[], { at, next
     ...new Set(covering.slice(at, next).filter((item): item is Item => item !== undefined)),
 ];
 
-export const valuesIn = <Value>(covering: readonly (Found<Value> | undefined)[], span: Span) =>
-    within(covering, span).flatMap(({ values }) => values);
-
 export const textOf = ({ text, words }: Passage, { at, next }: Span) =>
     next > at ? text.slice(words[at]?.start, words[next - 1]?.end) : '';
 
 export const sameClause = (words: readonly Word[], one: number, other: number) =>
     words[one] !== undefined && words[one]?.clause === words[other]?.clause;
+
+/** The word before a span, if it is of the same clause. */
+export const wordBefore = (words: readonly Word[], { at }: Pick<Span, 'at'>) =>
+    sameClause(words, at - 1, at) ? words[at - 1] : undefined;
+
+/** The word after a span, if it is of the same clause. */
+export const wordAfter = (words: readonly Word[], { next }: Pick<Span, 'next'>) =>
+    sameClause(words, next, next - 1) ? words[next] : undefined;
+
+export const wordsOf = ({ words }: Passage, { at, next }: Span) => words.slice(at, next);
+
+export const holdsHead = ({ head }: Passage, { at, next }: Span) =>
+    head !== undefined && head.mention.at >= at && head.mention.at < next;
+
+/** Whether the word at an index names the advert's own goods again, or a brand. */
+export const restatesGoods = ({ mentionAt, goods }: Passage, index: number) =>
+    hasStrength(mentionAt[index], 'brands') || mayMean(mentionAt[index], (subcategory) => subcategory === goods);
 
 /** The words of the same clause that lead up to an index. */
 export function leadUpTo(words: readonly Word[], index: number): Span {
@@ -78,7 +99,7 @@ export function leadUpTo(words: readonly Word[], index: number): Span {
 }
 
 /** The rest of the clause after a span. */
-export function restAfter(words: readonly Word[], { next: at }: Span): Span {
+export function restAfter(words: readonly Word[], { next: at }: Pick<Span, 'next'>): Span {
     let next = at;
     while (next - at < REACH && sameClause(words, next, at - 1)) next++;
     return { at, next };

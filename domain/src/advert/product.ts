@@ -1,60 +1,61 @@
+import { isWholeMachine } from '../catalog';
 import type { Kind } from '../listing/terms';
-import type { Head } from '../search/headNoun';
-import { findAmounts } from './amounts';
 import { readCondition } from './condition';
-import { findCounts, isStock } from './counts';
 import { readAttributes } from './details';
 import { findFigures } from './figures';
-import { MEASURES, unitFields } from './measures';
-import type { Passage } from './passage';
-import { readPrice } from './price';
-import { readStock, stockMeasure } from './stock';
-import { isWholeMachine } from './subject';
-import { namingWords, titleOf } from './title';
+import { MEASURES, type Measure, unitFields } from './measures';
+import { type Passage, oneOf } from './passage';
+import { findAmounts } from './price/amounts';
+import { readPrice } from './price/readPrice';
+import { soldBy, usualMeasures } from './price/unit';
+import { type Count, findCounts, isStock } from './stock/counts';
+import { readStock, stockMeasure } from './stock/readStock';
+import { titleOf } from './title';
 import type { AdvertProduct } from './types';
-import { soldBy, usualMeasures } from './unit';
 
-/** The sums of money and the counts of goods in a passage. */
-export function scan(passage: Passage, head?: Head) {
-    const figures = findFigures(passage, isWholeMachine(head?.subcategory));
-    const amounts = findAmounts(passage, figures, head);
-    return { amounts, counts: findCounts(passage, figures, amounts, head) };
+const namesLot = oneOf('lote todo toda todos todas');
+
+/** The counts that may tell the stock, given what the price buys. */
+function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pricedBy?: Measure): Count[] {
+    // A workshop's figures are its machines and its capacity.
+    if (goods?.category === 'services' && kind === 'offer') return [];
+    // The count that one price buys is the size of a pack, unless it is called the lot.
+    if (pricedBy !== MEASURES.several || words.some(namesLot)) return counts;
+    return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));
 }
 
 /** The terms on which one product is offered or sought. */
-export function readProduct(passage: Passage, head: Head | undefined, kind: Kind): AdvertProduct {
-    const goods = head?.subcategory;
-    const { amounts, counts } = scan(passage, head);
-    const { measure: pricedBy, thresholds = [], ...price } = readPrice(amounts, { passage, counts, kind, goods });
-
-    // A workshop's figures are its machines and its capacity, not stock.
-    const held =
-        goods?.category === 'services' && kind === 'offer' ? [] : counts.filter((count) => !thresholds.includes(count));
-    // The count that one price buys is the size of a pack, unless it is called the lot.
-    const isPackPrice =
-        pricedBy === MEASURES.several && !passage.words.some(({ text }) => /^(lote|tod[oa]s?)$/.test(text));
-    const stocked = held.map((count) =>
-        isPackPrice && count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' as const } : count,
+export function readProduct(passage: Passage, kind: Kind): AdvertProduct {
+    const { goods, head } = passage;
+    const figures = findFigures(passage);
+    const amounts = findAmounts(passage, figures);
+    const counts = findCounts(passage, figures, amounts);
+    const { measure: pricedBy, thresholds = [], ...price } = readPrice(passage, amounts, counts, kind);
+    const stock = stockCounts(
+        passage,
+        counts.filter((count) => !thresholds.includes(count)),
+        kind,
+        pricedBy,
     );
+
     const isUnitOpen = price.price !== undefined && !pricedBy;
-    const unpriced = stockMeasure(stocked) ?? soldBy(passage) ?? (isWholeMachine(goods) ? MEASURES.piece : undefined);
-    const measure = pricedBy && !pricedBy.basis ? pricedBy : isUnitOpen ? undefined : unpriced;
-    const leftOut = [
-        ...amounts,
-        ...counts.filter((count) => isStock(count) && !(count.isByName && count.at > (head?.mention.at ?? 0))),
-    ];
+    const unpriced = stockMeasure(stock) ?? soldBy(passage) ?? (isWholeMachine(goods) ? MEASURES.piece : undefined);
+    const measure = isUnitOpen || (pricedBy && !pricedBy.basis) ? pricedBy : unpriced;
+    const unitChoices = usualMeasures(goods).flatMap((usual) => unitFields(usual) ?? []);
+    // The 800 of "taller para 800 blusas" is part of the name.
+    const untitled = counts.filter(
+        (count) => isStock(count) && !(count.isByName && count.at > (head?.mention.at ?? 0)),
+    );
 
     return {
         category: goods?.category,
         subcategory: goods?.slug,
-        title: head && titleOf(namingWords(passage, head.mention, leftOut), head),
+        title: titleOf(passage, [...amounts, ...untitled]),
         ...price,
         ...(measure && unitFields(measure)),
-        unitQuestion: isUnitOpen
-            ? { choices: usualMeasures(goods).flatMap((usual) => unitFields(usual) ?? []) }
-            : undefined,
-        ...readStock(stocked, measure),
-        ...readCondition(passage, head, kind === 'offer'),
-        attributes: head && readAttributes(passage, head, kind),
+        unitQuestion: isUnitOpen ? { choices: unitChoices } : undefined,
+        ...readStock(stock, measure),
+        ...readCondition(passage, kind === 'offer'),
+        attributes: readAttributes(passage, kind),
     };
 }

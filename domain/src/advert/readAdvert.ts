@@ -4,12 +4,12 @@ import { cutText } from '../text';
 import { statedKind } from './kind';
 import { cleanMessage } from './message';
 import { passageOf } from './passage';
-import { readPlace } from './place';
+import { readPlace } from './place/readPlace';
 import { readPriceList } from './priceList';
 import { readProduct } from './product';
-import { readSubject, withoutAsides } from './subject';
+import { readSubject } from './subject';
 import type { Advert, AdvertDraft, AdvertProduct } from './types';
-import { withoutGaps } from './withoutGaps';
+import { withoutGaps } from './tidy';
 
 /** Cutting a text can leave digits that look like a phone. */
 const asDescription = (text = '') =>
@@ -39,24 +39,23 @@ export function readAdvert(pasted: string): Advert {
     if (!message) return { draft: {} };
     const whole = passageOf(message);
     const stated = statedKind(whole);
-    const passage = withoutAsides(whole, readSubject(whole, stated));
-    const head = readSubject(passage, stated);
-    const kind = stated?.kind ?? (head && 'offer');
-    const general = { kind, ...readPlace(whole) };
+    const passage = readSubject(whole, stated);
+    const kind = stated?.kind ?? (passage.head && 'offer');
+    const general = { kind, ...readPlace({ ...whole, head: passage.head }) };
     const description = asDescription(message);
 
-    const listed = head && readPriceList(passage, head, kind ?? 'offer');
-    if (!listed) return asAdvert({ ...general, ...readProduct(passage, head, kind ?? 'offer'), description });
+    const listed = readPriceList(passage, kind ?? 'offer');
+    if (!listed) return asAdvert({ ...general, ...readProduct(passage, kind ?? 'offer'), description });
 
     const products = listed.map((product) =>
         withoutGaps({ ...general, ...product, description: asDescription(product.description) }),
     );
     const category = common(products, 'category');
+    const isOneUnit = new Set(products.map(({ unit, pack }) => pack ?? unit)).size === 1;
     const agreed = {
         category,
         subcategory: category && common(products, 'subcategory'),
-        unit: common(products, 'pack') === products[0]?.pack ? common(products, 'unit') : undefined,
-        pack: common(products, 'pack'),
+        ...(isOneUnit && { unit: common(products, 'unit'), pack: common(products, 'pack') }),
         condition: common(products, 'condition'),
     };
     return asAdvert({ ...general, ...agreed, title: products[0]?.title, description }, products);

@@ -1,8 +1,7 @@
-import { type Subcategory, isMachinePart } from '../catalog';
 import { type Head, findHead } from '../search/headNoun';
 import { namedPhrases } from '../search/phrases';
 import type { StatedKind } from './kind';
-import { type Passage, withWords } from './passage';
+import { type Passage, sameClause, withHead, withWords } from './passage';
 
 /** The goods are named early. Further on come uses and terms. */
 const MOST_MENTIONS = 24;
@@ -12,40 +11,40 @@ const asides = namedPhrases({
         pregunta|pregunte|pregunten por nuestr@|otr@, tengo|tenemos|hay otr@`,
 });
 
-export const isWholeMachine = (subcategory?: Subcategory) =>
-    subcategory?.category === 'machinery' && !isMachinePart(subcategory) && subcategory.slug !== 'equipo-taller';
-
-/** What an advert is about. */
-export function readSubject({ words, mentions }: Passage, { kind, verb }: Partial<StatedKind> = {}): Head | undefined {
+function readHead({ words, mentions }: Passage, { kind, verb }: Partial<StatedKind> = {}): Head | undefined {
     const headFrom = (start: number) =>
         findHead(words, mentions.filter(({ at }) => at >= start).slice(0, MOST_MENTIONS));
     const first = headFrom(0);
-    if (!first || !verb || first.mention.at >= verb.at) return first;
+    const second = first && verb && first.mention.at < verb.at && headFrom(verb.next);
+    if (!second) return first;
 
     // What comes before the verb may only introduce the writer: "Taller de costura vende overlock".
-    const second = headFrom(verb.next);
-    const isObject = second && (words[second.mention.at]?.line ?? 0) - (words[verb.next - 1]?.line ?? 0) <= 1;
-    const isOtherCategory = second?.subcategory.category !== first.subcategory.category;
-    const isIntroduction =
+    const isOtherCategory = second.subcategory.category !== first.subcategory.category;
+    const isWriter =
         first.subcategory.category === 'services'
             ? isOtherCategory || kind === 'request'
-            : first.isGeneral && isOtherCategory;
-    const isBeside = second && words[second.mention.at]?.clause === words[verb.next - 1]?.clause;
-    return isObject && isIntroduction && (isBeside || first.isGeneral) ? second : first;
+            : isOtherCategory && first.isGeneral;
+    const linesApart = Number(words[second.mention.at]?.line) - Number(words[verb.at]?.line);
+    const isObject = sameClause(words, verb.at, second.mention.at) || (first.isGeneral && linesApart <= 1);
+    return isWriter && isObject ? second : first;
 }
 
-/** The passage without what it says of other goods: "También tengo una over en $8,000". */
-export function withoutAsides(passage: Passage, head?: Head): Passage {
+/** The passage with its goods, and without what it says of others: "También tengo una over en $8,000". */
+export function readSubject(passage: Passage, stated?: StatedKind): Passage {
     const { words, mentions } = passage;
-    const named = new Set(mentions.map(({ clause }) => clause));
-    const starts = new Map<number, number>();
+    const head = readHead(passage, stated);
+    const clausesWithGoods = new Set(mentions.map(({ clause }) => clause));
+    const asideStarts = new Map<number, number>();
     for (const { at } of asides.findAll(words).reverse()) {
         const word = words[at];
-        if (word && head && at > head.mention.at && named.has(word.clause)) starts.set(word.sentence, at);
+        if (word && head && at > head.mention.at && clausesWithGoods.has(word.clause))
+            asideStarts.set(word.sentence, at);
     }
-    if (starts.size === 0) return passage;
-    return withWords(
+    if (asideStarts.size === 0) return withHead(passage, head);
+
+    const rest = withWords(
         passage,
-        words.filter(({ sentence }, index) => index < (starts.get(sentence) ?? Infinity)),
+        words.filter(({ sentence }, index) => index < (asideStarts.get(sentence) ?? Infinity)),
     );
+    return withHead(rest, readHead(rest, stated));
 }

@@ -1,6 +1,6 @@
 import { hidePhones } from '../input/hidePhones';
 import { TITLE_LENGTH } from '../listing/terms';
-import type { Head } from '../search/headNoun';
+
 import { namedPhrases } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { FILLER_WORDS, lazy } from '../search/wordLists';
@@ -54,7 +54,7 @@ function inSentenceCase(text: string): string {
 }
 
 /** The words around the head noun, without greeting, verb, stock, price and terms. `figures` are left out. */
-export function namingWords(passage: Passage, head: Span, figures: Span[]): string {
+function namingWords(passage: Passage, head: Span, figures: Span[]): string {
     const { words, mentionAt } = passage;
     const figureAt = byWord(words, figures);
     const verbAt = byWord(words, kindCues.findAll(words));
@@ -85,11 +85,13 @@ export function namingWords(passage: Passage, head: Span, figures: Span[]): stri
 }
 
 /** A title from the naming words, or from the subcategory where those are too few. */
-export function titleOf(naming: string, head?: Head): string | undefined {
+export function titleOf(passage: Passage, figures: Span[]): string | undefined {
+    if (!passage.head) return undefined;
+    const naming = namingWords(passage, passage.head.mention, figures);
     const named = inSentenceCase(cleanLine(naming))
         .replace(SERVICE_VERB, (_verb, stem: string, link = ' de') => `${SERVICE_NOUNS[stem.toLowerCase()]}${link}`)
         .replace(/ de$/, '')
         .replace(TOO_VAGUE, '');
     const title = hidePhones(cutText(named, TITLE_LENGTH.max)).trim();
-    return [title, head?.subcategory.name.es].find((text = '') => countCharacters(text) >= TITLE_LENGTH.min);
+    return [title, passage.goods?.name.es].find((text = '') => countCharacters(text) >= TITLE_LENGTH.min);
 }

@@ -25,3 +25,7 @@ export const isCatchAll = (slug: string) => /^otr[ao]s?-/.test(slug);
 
 /** Whether a subcategory holds things for machines, and not machines. */
 export const isMachinePart = ({ slug }: { slug: string }) => ['motores', 'refacciones', 'agujas'].includes(slug);
+
+/** Whether a subcategory holds machines, and not their parts or a workshop's tools. */
+export const isWholeMachine = (subcategory?: { category: Category; slug: string }) =>
+    subcategory?.category === 'machinery' && !isMachinePart(subcategory) && subcategory.slug !== 'equipo-taller';

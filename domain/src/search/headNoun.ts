@@ -1,6 +1,6 @@
-import { type Subcategory, findSubcategory, isCatchAll, isMachinePart } from '../catalog';
+import { type Subcategory, findSubcategory, isCatchAll, isMachinePart, isWholeMachine } from '../catalog';
 import type { Category } from '../listing/terms';
-import { type Mention, type Sense, type Strength, findMentions } from './mentions';
+import { type Mention, type Strength, findMentions, hasStrength, mayMean, namesGoods } from './mentions';
 import { type Word, splitWords } from './words';
 
 /** What a title or a search is about: the blades of "cuchillas para over", and not the overlock. */
@@ -35,28 +35,21 @@ const WEIGHTS: Record<Strength, number> = {
 const BROAD_HEAD = 1.2;
 /** The share of its weight that a mention keeps after a link or in another clause, and again for each such name. */
 const DISTANT = 0.25;
-/** What an unknown thing is when it is "para" one of these. */
-const SUPPLIES_FOR: Record<string, [Category, string]> = {
-    serigrafia: ['trims', 'insumos-estampado'],
-    'sublimacion-dtf': ['trims', 'insumos-estampado'],
-};
+/** A list's heading counts for more than a brand, and less than a word of the title. */
+const HEADING = 0.96;
+const SURE_ENOUGH = 1;
+const PRINTING = ['serigrafia', 'sublimacion-dtf'];
 
-const has = ({ senses }: Mention, ...strengths: Strength[]) =>
-    senses.some(({ strength }) => strengths.includes(strength));
-const isName = (mention: Mention) => has(mention, 'nouns', 'broad', 'general');
-const isMachine = ({ subcategory }: Sense) => subcategory.category === 'machinery' && !isMachinePart(subcategory);
-const isAccessory = ({ subcategory }: Sense) => isMachinePart(subcategory) || subcategory.slug === 'equipo-taller';
-
-/** "5 hilos" and "DDL" tell a machine by themselves, but "portátil" and "40 x 60" do not. */
-const isModelLike = (words: Word[]) =>
-    !words.some(({ text }) => text === 'x') && words.some(({ text }) => !/[aeiou]/.test(text));
+const isName = (mention: Mention) => hasStrength(mention, 'nouns', 'broad', 'general');
+const isAccessory = (subcategory: Subcategory) => subcategory.category === 'machinery' && !isWholeMachine(subcategory);
+const unlinked = (mention: Mention) => ({ ...mention, link: undefined });
 
 /** Files a head that is not a sure noun, by weighing every mention of the categories that it may belong to. */
-function weigh(head: Mention, mentions: readonly Mention[], context?: Subcategory): Head | undefined {
-    const named = head.senses.filter(({ strength }) => !isName(head) || /nouns|broad|general/.test(strength));
-    const categories = new Set(named.map(({ subcategory }) => subcategory.category));
+function weigh(head: Mention, mentions: readonly Mention[], section?: Subcategory): Head | undefined {
+    const own = head.senses.filter((sense) => !isName(head) || isName({ ...head, senses: [sense] }));
+    const categories = new Set(own.map(({ subcategory }) => subcategory.category));
     // The motor and the scissors that come with a machine are not what is sold.
-    const isWholeMachine = !named.some(isAccessory);
+    const takesAccessories = own.some(({ subcategory }) => isAccessory(subcategory));
     const scores = new Map<Subcategory, number>();
     const add = (subcategory: Subcategory, score: number) => {
         const before = scores.get(subcategory) ?? 0;
@@ -64,104 +57,98 @@ function weigh(head: Mention, mentions: readonly Mention[], context?: Subcategor
         scores.set(subcategory, Math.max(before, score) + Math.min(before, score) / 10);
     };
 
-    for (const { subcategory, strength } of named) {
-        add(
-            subcategory,
-            (strength === 'broad' ? BROAD_HEAD : WEIGHTS[strength]) / (isCatchAll(subcategory.slug) ? 9 : 1),
-        );
+    for (const { subcategory, strength } of own) {
+        const score = strength === 'broad' ? BROAD_HEAD : WEIGHTS[strength];
+        add(subcategory, isCatchAll(subcategory.slug) ? score / 10 : score);
     }
-    let distantShare = DISTANT;
+    let distant = DISTANT;
     for (const mention of mentions.filter((other) => other !== head)) {
         const senses = mention.senses.filter(
-            (sense) => categories.has(sense.subcategory.category) && !(isWholeMachine && isAccessory(sense)),
+            ({ subcategory }) =>
+                categories.has(subcategory.category) && (takesAccessories || !isAccessory(subcategory)),
         );
-        const isNear = mention.clause === head.clause && !mention.link;
-        for (const { subcategory, strength } of senses)
-            add(subcategory, WEIGHTS[strength] * (isNear ? 1 : distantShare));
-        if (!isNear && has({ ...mention, senses }, 'nouns', 'broad')) distantShare *= DISTANT;
+        const share = mention.clause === head.clause && !mention.link ? 1 : distant;
+        for (const { subcategory, strength } of senses) add(subcategory, WEIGHTS[strength] * share);
+        if (share < 1 && namesGoods({ ...mention, senses })) distant *= DISTANT;
     }
-    for (const subcategory of [...scores.keys()].filter(({ category }) => category === context?.category)) {
-        add(subcategory, WEIGHTS.general);
-    }
-    if (context && categories.has(context.category) && !isCatchAll(context.slug)) add(context, WEIGHTS.brands * 1.2);
+    for (const subcategory of scores.keys())
+        if (subcategory.category === section?.category) add(subcategory, WEIGHTS.general);
+    if (section && categories.has(section.category) && !isCatchAll(section.slug)) add(section, HEADING);
 
     const [best] = [...scores].sort((one, other) => other[1] - one[1]);
-    return best && { mention: head, subcategory: best[0], isGeneral: best[1] < 1 };
+    return best && { mention: head, subcategory: best[0], isGeneral: best[1] < SURE_ENOUGH };
 }
 
-/** "Zapatilla para Juki 8700": a thing that the vocabulary lacks, for something that it knows. */
-function unknownSupply(words: readonly Word[], first: Mention): Head | undefined {
-    const opening = words.slice(0, first.at).filter(({ clause }) => clause === first.clause);
-    if (
-        first.link !== 'purpose' ||
-        opening.length < 2 ||
-        /^(ideal|especial|buen|excelente)/.test(opening[0]?.text ?? '')
-    ) {
-        return undefined;
-    }
-    const [sense] = first.senses;
-    const filing = first.senses.map(({ subcategory }) => SUPPLIES_FOR[subcategory.slug]).find(Boolean);
-    const subcategory = filing
-        ? findSubcategory(...filing)
-        : sense && isMachine(sense) && findSubcategory('machinery', 'refacciones');
-    return subcategory
-        ? {
-              mention: { ...first, at: first.at - opening.length, next: first.at - opening.length + 1 },
-              subcategory,
-              isGeneral: false,
-          }
-        : undefined;
+/** "Juki 8700, motor nuevo" is a machine, but "Juki motor" is a motor. */
+function leadingBrand(words: readonly Word[], free: Mention[], name: Mention): Mention | undefined {
+    const brand = free.find(
+        (mention) =>
+            (hasStrength(mention, 'brands') || isModel(words, mention)) &&
+            mention.senses.every(({ subcategory }) => isWholeMachine(subcategory)),
+    );
+    const isApart = brand && brand.at < name.at && (brand.next < name.at || brand.clause !== name.clause);
+    return isApart && !mayMean(name, isWholeMachine) ? brand : undefined;
+}
+
+function headNamed(name: Mention, mentions: readonly Mention[], section?: Subcategory): Head | undefined {
+    const sure = name.senses.find(({ strength }) => strength === 'nouns');
+    if (sure) return { mention: name, subcategory: sure.subcategory, isGeneral: false };
+
+    const head = weigh(name, mentions, section);
+    const later = mentions.find((mention) => mention.at > name.at && !mention.link && hasStrength(mention, 'nouns'));
+    if (!head || !later) return head;
+    // "Saldo de listón" and "Mercería Lupita. Tul" name their goods later, and in another category.
+    const isLeftover = mayMean(name, ({ slug }) => slug === 'saldos');
+    const isShopName = ['otras-telas', 'otros-avios'].includes(head.subcategory.slug) && later.clause > name.clause;
+    return isLeftover || isShopName ? headNamed(later, mentions, section) : head;
+}
+
+/** "Zapatilla para Juki 8700": a thing that the vocabulary lacks, for a machine or for printing. */
+function unknownSupply(words: readonly Word[], purpose: Mention): Head | undefined {
+    const at = words.findIndex(({ clause }) => clause === purpose.clause);
+    const isNamed = purpose.at - at > 1 && !/^(ideal|especial|buen|excelente)/.test(words[at]?.text ?? '');
+    if (purpose.link !== 'purpose' || !isNamed) return undefined;
+    const supply = mayMean(purpose, ({ slug }) => PRINTING.includes(slug))
+        ? findSubcategory('trims', 'insumos-estampado')
+        : isWholeMachine(purpose.senses[0]?.subcategory) && findSubcategory('machinery', 'refacciones');
+    return supply ? { mention: { ...purpose, at, next: at + 1 }, subcategory: supply, isGeneral: false } : undefined;
+}
+
+/** "5 hilos" and "DDL" tell a machine by themselves, but "portátil" and "40 x 60" do not. */
+function isModel(words: readonly Word[], mention: Mention): boolean {
+    const texts = words.slice(mention.at, mention.next).map(({ text }) => text);
+    const isCoded = !texts.includes('x') && texts.some((text) => !/[aeiou]/.test(text));
+    return (
+        isCoded &&
+        hasStrength(mention, 'hints') &&
+        mention.senses.every(({ subcategory }) => isWholeMachine(subcategory))
+    );
 }
 
 /**
- * The first name that hangs on no other decides what the goods are. `context` is what the section of a price list
- * holds, and settles what the words leave open.
+ * The first name that hangs on no other decides what the goods are. Without one, a brand or a model does. `section` is
+ * what the heading of a price list names, and settles what the words leave open.
  */
 export function findHead(
     words: readonly Word[],
     mentions: readonly Mention[],
-    context?: Subcategory,
+    section?: Subcategory,
 ): Head | undefined {
     const free = mentions.filter(({ link }) => !link);
     const name = free.find(isName);
-    // "Juki 8700, motor nuevo" is a machine, but "Juki motor" is a motor.
-    const model = free.find(
-        (mention) => has(mention, 'brands', 'hints') && !isName(mention) && mention.senses.every(isMachine),
-    );
-    if (model && name && model.next < name.at + (model.clause === name.clause ? 0 : 1)) {
-        const isOtherMachine = name.senses.some(isMachine);
-        if (!isOtherMachine && has(model, 'brands') && !(context && isMachinePart(context)))
-            return weigh(model, mentions);
-    }
+    // In a list of parts, a brand only says which machine the part fits.
+    const listsParts = section !== undefined && isMachinePart(section);
     if (name) {
-        const sure = name.senses.find(({ strength }) => strength === 'nouns');
-        if (sure) return { mention: name, subcategory: sure.subcategory, isGeneral: false };
-        const head = weigh(name, mentions, context);
-        // "Mercería Lupita. Tul" and "saldo de listón" name their goods later, and in another category.
-        const later = free.find((mention) => mention.at > name.at && has(mention, 'nouns'));
-        const isVague = head?.isGeneral && !name.senses.some(isMachine) && head.subcategory.category !== 'services';
-        const isLeftover = name.senses[0]?.subcategory.slug === 'saldos';
-        const givesWay =
-            later && (isLeftover || (isVague && later.clause > name.clause && isCatchAll(head.subcategory.slug)));
-        return givesWay ? findHead(words, mentions.slice(mentions.indexOf(later)), context) : head;
+        const brand = listsParts ? undefined : leadingBrand(words, free, name);
+        return brand ? weigh(brand, mentions) : headNamed(name, mentions, section);
     }
 
-    const [first] = mentions;
-    if (!first) return undefined;
-    const supply = unknownSupply(words, first);
-    if (supply || (context && isMachinePart(context))) return supply;
+    const supply = mentions[0] && unknownSupply(words, mentions[0]);
+    if (supply || listsParts) return supply;
+    if (mentions.some(isName)) return findHead(words, mentions.map(unlinked), section);
     const clue =
-        mentions.find(isName) ??
-        mentions.find((mention) => has(mention, 'brands')) ??
-        (model && isModelLike(words.slice(model.at, model.next)) ? model : undefined);
-    if (!clue) return undefined;
-    return isName(clue)
-        ? findHead(
-              words,
-              mentions.map((mention) => ({ ...mention, link: undefined })),
-              context,
-          )
-        : weigh(clue, mentions, context);
+        mentions.find((mention) => hasStrength(mention, 'brands')) ?? free.find((mention) => isModel(words, mention));
+    return clue && weigh(clue, mentions, section);
 }
 
 export function headNoun(text: string): HeadNoun | undefined {
@@ -169,31 +156,30 @@ export function headNoun(text: string): HeadNoun | undefined {
     const mentions = findMentions(words);
     const head = findHead(words, mentions);
     if (!head) return undefined;
+
     const { mention, subcategory, isGeneral } = head;
-    const role = subcategory.category === 'services' ? 'service' : isMachinePart(subcategory) ? 'part' : 'thing';
-    const named = isName(mention) ? words.slice(mention.at, mention.next) : [];
-    const rest = mentions
-        .filter(
-            ({ at, senses }) =>
-                at >= mention.next &&
-                senses.some((sense) =>
-                    role === 'service' ? sense.subcategory.category !== 'services' : isMachine(sense),
-                ),
-        )
-        .map((other) => ({ ...other, link: undefined }));
-    const target = role === 'thing' ? undefined : findHead(words, rest)?.subcategory;
-    return { noun: named.map((word) => word.text).join(' '), role, subcategory, isGeneral, target };
+    const noun = isName(mention)
+        ? words
+              .slice(mention.at, mention.next)
+              .map((word) => word.text)
+              .join(' ')
+        : '';
+    if (subcategory.category !== 'services' && !isMachinePart(subcategory))
+        return { noun, role: 'thing', subcategory, isGeneral };
+
+    const role = subcategory.category === 'services' ? 'service' : 'part';
+    const isTarget = role === 'part' ? isWholeMachine : ({ category }: Subcategory) => category !== 'services';
+    const rest = mentions.filter((other) => other.at >= mention.next && mayMean(other, isTarget));
+    return { noun, role, subcategory, isGeneral, target: findHead(words, rest.map(unlinked))?.subcategory };
 }
 
 /** The subcategory that a text is about, if its words tell. With a category, only that one's words are read. */
 export function guessSubcategory(text: string, category?: Category): Subcategory | undefined {
+    const isWanted = (subcategory?: Subcategory) => !category || subcategory?.category === category;
     const words = splitWords(text);
     const mentions = findMentions(words)
-        .map((mention) => ({
-            ...mention,
-            senses: mention.senses.filter((sense) => !category || sense.subcategory.category === category),
-        }))
+        .map((mention) => ({ ...mention, senses: mention.senses.filter(({ subcategory }) => isWanted(subcategory)) }))
         .filter(({ senses }) => senses.length > 0);
     const found = findHead(words, mentions)?.subcategory;
-    return !category || found?.category === category ? found : undefined;
+    return isWanted(found) ? found : undefined;
 }

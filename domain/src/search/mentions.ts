@@ -72,3 +72,12 @@ export function findMentions(words: readonly Word[]): Mention[] {
     }
     return mentions;
 }
+
+export const hasStrength = (mention: Mention | undefined, ...strengths: Strength[]) =>
+    mention?.senses.some(({ strength }) => strengths.includes(strength)) ?? false;
+
+/** Whether a mention names some goods, as a brand, a feature or a general word does not. */
+export const namesGoods = (mention: Mention | undefined) => hasStrength(mention, 'nouns', 'broad');
+
+export const mayMean = (mention: Mention | undefined, test: (subcategory: Subcategory) => boolean) =>
+    mention?.senses.some(({ subcategory }) => test(subcategory)) ?? false;

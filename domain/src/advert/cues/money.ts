@@ -1,4 +1,5 @@
 import { namedPhrases } from '../../search/phrases';
+import { oneOf } from '../passage';
 
 const SHIPPING = 'envío(s)|flete(s)|paquetería|entrega(s)|instalación';
 
@@ -42,6 +43,11 @@ export const cuesBefore = namedPhrases({
     setUp: 'ponchado, marco(s), revelado, digitalización, positivo(s), arte, inscripción',
     none: 'no hago|hay|hacemos envío(s),  servicio|mantenimiento recién hecho, servicio|mantenimiento reciente, con garantía',
 });
+
+export type Cue = ReturnType<typeof cuesBefore.findAll>[number]['value'];
+
+/** Words that may stand between a cue and its amount. */
+export const isFiller = oneOf('a en de es son serian solo tan unicamente al el la por x');
 
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({

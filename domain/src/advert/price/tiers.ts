@@ -1,9 +1,9 @@
-import { MAX_PRICE_TIERS, type PriceTier, tierProblem } from '../listing/pricing';
-import type { Amount } from './amounts';
-import type { Count } from './counts';
-import type { Measure } from './measures';
-import type { Passage } from './passage';
-import { countIn } from './stock';
+import { MAX_PRICE_TIERS, type PriceTier, tierProblem } from '../../listing/pricing';
+import type { Amount } from './amount';
+import type { Count } from '../stock/counts';
+import type { Measure } from '../measures';
+import type { Passage } from '../passage';
+import { countIn } from '../stock/readStock';
 
 /** In words. */
 const NEAR = 3;
@@ -50,7 +50,7 @@ export function tiersOf(
         .flatMap((amount) => {
             const count = thresholds.get(amount);
             const from = count && countIn(count, measure);
-            return from && from > 1 ? [{ from, price: amount.readings[0] ?? 0 }] : [];
+            return from && from > 1 ? [{ from, price: amount.value }] : [];
         })
         .sort((one, other) => one.from - other.from)
         .slice(0, MAX_PRICE_TIERS);

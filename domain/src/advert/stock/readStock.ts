@@ -1,12 +1,14 @@
 import Big from 'big.js';
-import { quantityPlaces } from '../amounts';
-import { amountProblem } from '../input/amount';
+import { AMOUNT_CEILING, quantityPlaces } from '../../amounts';
+import { amountProblem } from '../../input/amount';
 import { type Count, isStock } from './counts';
-import { MEASURES, type Measure, unitFields } from './measures';
-import type { AdvertProduct } from './types';
+import { MEASURES, type Measure, unitFields } from '../measures';
+import type { AdvertProduct } from '../types';
 
 /** In words. */
 const NEAR = 4;
+const MOST_CONTAINERS = 12;
+const MOST_CHOICES = 4;
 
 /** A count in another measure, when that is exact: 2 toneladas are 2,000 kilos, and 3,000 piezas are 3 millares. */
 export function countIn({ value, measure }: Pick<Count, 'value' | 'measure'>, target: Measure): number | undefined {
@@ -41,44 +43,51 @@ function multiplied(counts: Count[], target: Measure): Count[] {
     });
 }
 
-/** The stock in what the goods are sold by, or a question when the counts disagree or are not clearly stock. */
+/** The counts that may be the stock, in the measure that the goods are sold by. */
+function candidatesOf(counts: Count[], target: Measure): Count[] {
+    const converted = (list: Count[]) =>
+        list.flatMap((count) => {
+            const value = countIn(count, target);
+            return value ? [{ ...count, value }] : [];
+        });
+    const direct = converted(counts.filter((count) => isStock(count) || count.role === 'loose'));
+    const all = direct.some(({ measure }) => measure)
+        ? direct
+        : [...direct.filter(isStock), ...converted(multiplied(counts.slice(0, MOST_CONTAINERS), target))];
+    const remaining = all.filter(({ role }) => role === 'remaining');
+    if (remaining.length > 0) return remaining;
+
+    // Once a count is called the stock, another rivals it only from nearby: "tengo 300 m en azul y 200 en negro".
+    const isAnyCued = all.some(({ role }) => role === 'stock');
+    return all.filter((count, index) => {
+        const isBesideAnother = count.at - (all[index - 1]?.next ?? -Infinity) <= NEAR;
+        return (
+            count.role === 'stock' ||
+            count.isByName ||
+            isBesideAnother ||
+            (!isAnyCued && count.measure && count.value > 1)
+        );
+    });
+}
+
+/** The stock, or a question when the counts disagree or are not clearly stock. */
 export function readStock(
     counts: Count[],
     target: Measure | undefined,
 ): Pick<AdvertProduct, 'quantity' | 'stockQuestion'> {
     const fields = target && unitFields(target);
-    if (!target || !fields || target === MEASURES.lot) return {};
-    const inTarget = (list: Count[]) =>
-        list.flatMap((count) => {
-            const value = countIn(count, target);
-            return value ? [{ ...count, value }] : [];
-        });
-    const direct = inTarget(counts.filter((count) => isStock(count) || count.role === 'loose'));
-    const measured = direct.some(({ measure }) => measure)
-        ? direct
-        : [...direct.filter(isStock), ...inTarget(multiplied(counts.slice(0, 12), target))];
-    const remaining = measured.filter(({ role }) => role === 'remaining');
-    const isCued = measured.some(({ role }) => role === 'stock');
-    // Once a count is called the stock, another rivals it only from nearby: "tengo 300 m en azul y 200 en negro".
-    const candidates = (remaining.length > 0 ? remaining : measured).filter(
-        (count, index, all) =>
-            count.role === 'stock' ||
-            count.role === 'remaining' ||
-            count.at - (all[index - 1]?.next ?? -Infinity) <= NEAR ||
-            (count.measure && !isCued && count.value > 1) ||
-            count.isByName,
-    );
+    const candidates = fields && target !== MEASURES.lot ? candidatesOf(counts, target) : [];
+    const [first, ...others] = candidates;
+    if (!first) return {};
 
     const values = candidates.map(({ value }) => value);
-    const [first] = candidates;
-    if (!first) return {};
-    const isRepeated =
-        values.every((value) => value === first.value) &&
-        (values.length === 1 || candidates.some(({ role }) => role !== first.role));
     const sum = values.reduce((total, value) => total.plus(value), Big(0)).toNumber();
+    // Equal counts in the same role are two colors' stock, and not one count said twice.
+    const isRestated = others.every(({ value, role }) => value === first.value && role !== first.role);
     // "Hay 500 m: 300 en azul y 200 en negro"
-    const isBrokenDown = values.length > 2 && sum === first.value * 2;
-    if ((isRepeated || isBrokenDown) && candidates.some(isStock)) return { quantity: first.value };
-    const choices = [...new Set([sum, ...values])].slice(0, 4).filter((value) => !amountProblem(value, 3));
-    return { stockQuestion: { choices: choices.map((quantity) => ({ quantity, ...fields })) } };
+    const isBrokenDown = others.length > 1 && sum === first.value * 2;
+    if ((isRestated || isBrokenDown) && candidates.some(isStock)) return { quantity: first.value };
+
+    const quantities = [...new Set([sum, ...values])].filter((value) => value < AMOUNT_CEILING).slice(0, MOST_CHOICES);
+    return { stockQuestion: { choices: quantities.map((quantity) => ({ quantity, ...fields })) } };
 }

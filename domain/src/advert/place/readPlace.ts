@@ -1,0 +1,112 @@
+import type { Place } from '../../places/gazetteer';
+import type { Found } from '../../search/phrases';
+import { DOUBTFUL_NAMES, STATE_SUFFIXES, USUAL_STATES, placeCues } from '../cues/place';
+import { type Passage, type Span, byWord, oneOf, wordAfter, wordBefore } from '../passage';
+import { withoutRepeats } from '../tidy';
+import type { AdvertProduct, PlaceChoice } from '../types';
+import { type Name, choiceOf, findNames, meaningsOf } from './names';
+import { findScopes } from './scopes';
+
+/** A name with its article and its state: "la CDMX", "León, Gto." */
+interface Address extends Span {
+    name: Name;
+    /** The place that the name means in the state after it. */
+    paired?: Place;
+    /** A cue says that the seller or the goods are there. */
+    isCued: boolean;
+}
+
+type CueAt = (Found<string> | undefined)[];
+
+const MOST_CHOICES = 4;
+
+const isDoubtful = oneOf(DOUBTFUL_NAMES);
+const isArticle = oneOf('la el');
+const isPreposition = oneOf('en de a');
+const isSaint = oneOf('san santa santo santiago ciudad cd');
+const leadsToPlace = oneOf(
+    'es esta estan todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
+);
+const continuesStreet = oneOf('# no num esquina esq');
+const mayFollow = oneOf('centro capital y o a cerca por para con');
+
+/** The names that may be the seller's place: not a delivery point, a street, a person or a trade word. */
+function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt): Address[] {
+    const names = findNames(words);
+    const nameAt = byWord(words, names);
+    const scopes = findScopes(words, cueAt, nameAt);
+    const addresses: Address[] = [];
+    let next = 0;
+
+    for (const name of names) {
+        if (name.at < next || (cueAt[name.at]?.next ?? 0) >= name.next) continue;
+        const at =
+            name.at - Number((name.state === 'CMX' || name.state === 'MEX') && isArticle(wordBefore(words, name)));
+        const isCued = scopes[name.at] === 'here';
+        const before = wordBefore(words, { at });
+        if (before && cueAt[at - 1]?.value === 'namesake' && !(isCued && before.text === 'por')) continue;
+
+        const following = words[name.next];
+        const isBeside = following && (following.sentence === words[at]?.sentence || following.gap === '. ');
+        const suffix = isBeside && (nameAt[name.next]?.state ?? STATE_SUFFIXES[following.text]);
+        const paired = name.places.find(({ state }) => state === suffix);
+        next = paired ? (nameAt[name.next]?.next ?? name.next + 1) : name.next;
+        const after = wordAfter(words, { next });
+        const isSomethingElse = after?.type === 'number' || continuesStreet(after) || mentionAt[name.at];
+        if (scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
+            addresses.push({ at, next, name, paired, isCued });
+    }
+    return addresses;
+}
+
+/** Whether an address stands where a location does: after its cue, alone in its clause, or in "recta en Puebla". */
+function isPlaced({ words, head }: Passage, address: Address, cueAt: CueAt): boolean {
+    const { at, name, paired, isCued } = address;
+    const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
+    if (paired && (!paired.isTown || name.next - name.at > 1)) return true;
+    if (isCued) return !before || isPreposition(before) || cueAt[at - 1] !== undefined;
+    if (!before) return !after || mayFollow(after);
+    // "En Puebla" must be said of the goods, and not of a guarantee or a customer.
+    const subject = wordBefore(words, { at: at - 1 });
+    const isAboutGoods =
+        !subject || leadsToPlace(subject) || subject.type === 'number' || before.clause === head?.mention.clause;
+    return before.text === 'en' && isAboutGoods;
+}
+
+/** Villages are often named with everyday words, so one counts only with its state. */
+const isVillage = ({ words }: Passage, { name, paired }: Address) =>
+    !paired &&
+    !name.state &&
+    !USUAL_STATES[name.key] &&
+    !isSaint(words[name.at]) &&
+    name.places.every(({ isTown }) => isTown);
+
+/** "Guerrero" alone may be a surname, but "estamos en Guerrero" is the state. */
+const mayBeSurname = ({ words }: Passage, { name, paired, isCued }: Address) =>
+    !paired && name.next - name.at === 1 && isDoubtful(words[name.at]) && !(name.state && isCued);
+
+/** Where the goods are, if the message says, or the places to ask about. */
+export function readPlace(passage: Passage): Pick<AdvertProduct, 'state' | 'municipality' | 'placeQuestion'> {
+    const cueAt = byWord(passage.words, placeCues.findAll(passage.words));
+    const found: Record<'cued' | 'plain' | 'unsure', PlaceChoice[]> = { cued: [], plain: [], unsure: [] };
+    for (const address of findAddresses(passage, cueAt).filter((one) => !isVillage(passage, one))) {
+        const { name, paired, isCued } = address;
+        const meanings = paired ? [choiceOf(paired)] : meaningsOf(name);
+        const isClear = meanings.length === 1 && !mayBeSurname(passage, address);
+        if (!isPlaced(passage, address, cueAt)) {
+            if (isClear && wordBefore(passage.words, address)?.text === 'en') found.unsure.push(...meanings);
+        } else if (isClear) {
+            found[isCued ? 'cued' : 'plain'].push(...meanings);
+        } else if (isCued || name.state || meanings.length > 1) {
+            found.unsure.push(...meanings);
+        }
+    }
+
+    const sure = found.cued.length > 0 ? found.cued : found.plain;
+    const [state, otherState] = new Set(sure.map((choice) => choice.state));
+    const [municipality, otherTown] = new Set(sure.flatMap((choice) => choice.municipality ?? []));
+    if (state && !otherState && !otherTown) return { state, municipality };
+    if (state && !otherState && sure === found.cued) return { state };
+    const choices = withoutRepeats([...sure, ...found.unsure]).slice(0, MOST_CHOICES);
+    return choices.length > 0 ? { placeQuestion: { choices } } : {};
+}

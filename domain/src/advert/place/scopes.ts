@@ -1,0 +1,46 @@
+import type { Found } from '../../search/phrases';
+import type { Word } from '../../search/words';
+import { oneOf } from '../passage';
+import type { Name } from './names';
+
+/** Whether the places named at some point are the seller's or someone else's. */
+export type Scope = 'here' | 'elsewhere' | undefined;
+
+const PIN = '📍';
+const isDirection = oneOf('en a');
+
+function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean): Scope {
+    if (cue === 'here' || cue === 'elsewhere') return cue;
+    if (cue === 'area') return scope ?? 'here';
+    if (cue === 'origin' && isBeforeName) return 'here';
+    return cue === 'none' ? undefined : scope;
+}
+
+/** The scope of each word. A cue holds until the next one, or to the end of its sentence or its list of places. */
+export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], nameAt: (Name | undefined)[]): Scope[] {
+    let scope: Scope;
+    let isList = false;
+    let hasDestination = false;
+    return words.map((word, at) => {
+        const before = words[at - 1];
+        if (word.sentence !== before?.sentence) {
+            // The lines under "Entregas en:" list delivery points.
+            const isAnnounced = isDirection(before) || /:|👇|⬇/u.test(word.gap);
+            isList = (isList || isAnnounced) && (nameAt[at] !== undefined || word.text === PIN);
+            if (!isList && before?.text !== PIN) scope = undefined;
+        } else if (scope === 'elsewhere' && !hasDestination && word.gap.includes(',')) {
+            // "No hago envíos, Toluca"
+            scope = undefined;
+        }
+        hasDestination ||= isDirection(word) || nameAt[at] !== undefined;
+
+        const cue = cueAt[at];
+        const isBullet = isList && scope && word.text === PIN;
+        if (cue?.at === at && !isBullet && cue.next >= (nameAt[at]?.next ?? 0)) {
+            const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined);
+            hasDestination &&= next === scope;
+            scope = next;
+        }
+        return scope;
+    });
+}

@@ -1,0 +1,116 @@
+import { PRICE_PLACES } from '../../amounts';
+import type { Found } from '../../search/phrases';
+import { type Cue, cuesAfter, cuesBefore, isFiller } from '../cues/money';
+import { type Figure, readingsOf } from '../figures';
+import {
+    type Passage,
+    type Span,
+    byWord,
+    isEmpty,
+    leadUpTo,
+    sameClause,
+    textOf,
+    within,
+    wordAfter,
+    wordsOf,
+} from '../passage';
+import type { Amount } from './amount';
+import { pricedByAfter, pricedByBefore } from './pricedBy';
+import { roleOf } from './roles';
+import { isUnitName, isUnsignedMoney } from './unsigned';
+
+type CueAt = (Found<Cue> | undefined)[];
+
+/** In words. */
+const SHORT_LABEL = 3;
+
+/** The words from `from` on that lead up to a figure: its clause's, or else a label just before, as in "Precio:⏎$85". */
+function leadOf({ words }: Passage, { at }: Figure, from: number, cueAt: CueAt): Span {
+    const own = { at: Math.max(leadUpTo(words, at).at, from), next: at };
+    const label = { at: leadUpTo(words, at - 1).at, next: at };
+    if (!isEmpty(own) || label.at < from) return own;
+
+    const cued = cueAt.slice(label.at, at).map(Boolean);
+    const endsInCue = words[at - 1]?.sentence === words[at]?.sentence && cued.slice(-SHORT_LABEL).includes(true);
+    const isAnnounced = /[:(]/.test(words[at]?.gap ?? '') || words[label.at]?.text.startsWith('precio');
+    return endsInCue || isAnnounced || !cued.includes(false) ? label : own;
+}
+
+/** The cue that only small words part from the end of a lead: "precio por metro de solo". */
+function adjacentCue({ words }: Passage, lead: Span, cueAt: CueAt): Found<Cue> | undefined {
+    let index = lead.next - 1;
+    while (index >= lead.at && !cueAt[index] && (isFiller(words[index]) || isUnitName(words[index]))) index--;
+    return index >= lead.at ? cueAt[index] : undefined;
+}
+
+/** The cue that follows an amount. In "$89 mayoreo $75" that word is the second amount's. */
+function trailingCue({ words }: Passage, next: number): Found<Cue> | undefined {
+    const cue = wordAfter(words, { next }) && cuesAfter.startingAt(words, next);
+    return cue && (cue.value === 'other' || cue.value === 'retail' || wordAfter(words, cue)?.text !== '$')
+        ? cue
+        : undefined;
+}
+
+/** "De $70 a $62" is a cut, where "de $62 a $70" and "$62-$70" are ranges. */
+function settlePair(passage: Passage, first: Amount, second: Amount): void {
+    const { words } = passage;
+    if (!sameClause(words, first.at, second.at)) return;
+    const between = wordsOf(passage, { at: first.next, next: second.at })
+        .map(({ text }) => text)
+        .join(' ');
+    const isOther = first.role === 'other';
+    if (['a', 'a solo'].includes(between) && second.value < first.value) {
+        second.role = isOther && words[first.at - 1]?.text !== 'de' ? 'other' : 'stated';
+        second.per ??= first.per;
+        first.role = 'other';
+    } else if (['a', 'hasta', 'y'].includes(between) || (!between && words[second.at]?.gap.includes('-'))) {
+        first.role = second.role = isOther ? 'other' : 'limit';
+        first.per ??= second.per;
+    }
+}
+
+/** Every sum of money in a passage, with what it is. */
+export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
+    const cueAt = byWord(passage.words, cuesBefore.findAll(passage.words));
+    const figureAt = byWord(passage.words, figures);
+    const amounts: Amount[] = [];
+
+    for (const figure of figures) {
+        const previous = amounts[amounts.length - 1];
+        const readings = readingsOf(figure, PRICE_PLACES);
+        if (readings.length === 0 || figure.at < (previous?.next ?? 0)) continue;
+
+        const { at } = figure;
+        const value = Math.max(...readings);
+        const lead = leadOf(passage, figure, previous?.next ?? 0, cueAt);
+        const adjacent = adjacentCue(passage, lead, cueAt);
+        const { per: perAfter, next } = pricedByAfter(passage, figure);
+        if (
+            !figure.hasCurrency &&
+            !isUnsignedMoney({ passage, figure, value, cue: adjacent?.value, per: perAfter, previous })
+        )
+            continue;
+
+        const cues = within(cueAt, lead)
+            // "Desde 50 m $75" bounds the meters, and not the price.
+            .filter((cue) => cue.value !== 'limit' || cue === adjacent)
+            // Only its accent tells "costó" from "costo".
+            .map((cue) => (/costó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
+        const trailing = trailingCue(passage, next);
+        const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);
+        const role = roleOf(passage, {
+            at,
+            lead,
+            per,
+            perAfter,
+            cues,
+            cueAfter: trailing?.value,
+            isCueAdjacent: Boolean(adjacent),
+            isFirst: !previous,
+        });
+        const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
+        if (previous) settlePair(passage, previous, amount);
+        amounts.push(amount);
+    }
+    return amounts;
+}

@@ -1,0 +1,72 @@
+import { isWholeMachine } from '../../catalog';
+import { MEASURES } from '../measures';
+import { type Passage, wordsOf } from '../passage';
+import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
+
+/** No advert of one product has more prices. */
+const MOST_AMOUNTS = 12;
+
+/** The items that pass a test, or all of them when none does. */
+const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
+    items.some(test) ? items.filter(test) : items;
+
+/** In "precio $120, oferta $99" the second amount replaces the first. One that depends on an "if" replaces none. */
+function withoutReplaced(passage: Passage, amounts: Amount[]): Amount[] {
+    const isConditional = ({ lead }: Amount) => wordsOf(passage, lead).some(({ text }) => text === 'si');
+    const reduced = amounts.filter((amount) => amount.role === 'reduced' && !isConditional(amount)).pop();
+    if (!reduced) return amounts;
+    const replaced = amounts.filter((amount) => {
+        const isSameUnit = !amount.per || !reduced.per || amount.per.measure === reduced.per.measure;
+        return amount.at < reduced.at && amount.value > reduced.value && isSameUnit && isNear(amount, reduced);
+    });
+    const per = reduced.per ?? replaced.find((amount) => amount.per)?.per;
+    return amounts
+        .filter((amount) => !replaced.includes(amount))
+        .map((amount) => (amount === reduced ? { ...amount, per } : amount));
+}
+
+/** Whether an amount may be the price, although a surer one stands in the same advert. */
+function survives({ words, goods }: Passage, amount: Amount, surest: Amount): boolean {
+    if (hasRole(amount, 'secondary', 'unsure')) return false;
+    if (amount === surest || !hasRole(amount, 'plain', 'labelled', 'limit')) return true;
+    const isSurestWeak = surest.role === 'plain' && !surest.per;
+    // A larger amount may be the real price, where the surest is only an extra's.
+    if (amount.value > surest.value && (isWholeMachine(goods) || (isSurestWeak && !isNear(amount, surest))))
+        return true;
+    if (amount.role !== 'labelled') return amount.per !== undefined || isNear(amount, surest);
+    // "Ojal $0.60, botón $0.50" are equals.
+    return isSurestWeak && words[surest.lead.at]?.type === 'word' && !isWholeMachine(goods) && isNear(amount, surest);
+}
+
+/** The amounts that may be a price of the goods, by any measure. */
+export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
+    const possible = withoutReplaced(passage, amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS));
+    const plain = possible.filter(({ role }) => role === 'plain');
+    const surest = possible.find(isCalledPrice) ?? plain.find(({ per }) => per?.isLinked) ?? plain[0];
+    if (surest) return possible.filter((amount) => survives(passage, amount, surest));
+
+    const likelier = possible.filter(({ role }) => role !== 'unsure');
+    return possible.filter((amount) => amount.role !== 'unsure' || likelier.every((other) => isNear(amount, other)));
+}
+
+/** The candidate whose measure the listing takes. A meter, a kilo or a piece comes before a roll, a box or the lot. */
+export function findAnchor(candidates: Amount[]): Amount | undefined {
+    const exact = preferring(candidates, ({ role }) => role !== 'limit');
+    const sellable = preferring(exact, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);
+    const [first] = sellable;
+    if (!first) return undefined;
+    return (
+        sellable.find(({ per }) => per?.measure?.size === 1) ??
+        (first.per && sellable.find(({ per }) => per?.measure?.size)) ??
+        sellable.find((amount) => amount.per && amount.role !== 'wholesale' && isNear(amount, first)) ??
+        first
+    );
+}
+
+/** Whether a candidate prices the same measure as the anchor. All of a workshop's rates are rivals. */
+export function isRival({ goods }: Passage, amount: Amount, anchor: Amount): boolean {
+    const [measure, anchored] = [amount.per?.measure, anchor.per?.measure];
+    if (goods?.category === 'services' && measure !== MEASURES.other) return true;
+    if (!measure) return !anchored || isNear(amount, anchor);
+    return measure === (anchored ?? MEASURES.piece);
+}

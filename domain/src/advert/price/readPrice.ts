@@ -1,0 +1,125 @@
+import Big from 'big.js';
+import { PRICE_PLACES, fitsPlaces } from '../../amounts';
+import { isWholeMachine } from '../../catalog';
+import type { Kind } from '../../listing/terms';
+import { priceTerms } from '../cues/money';
+import { MEASURES, type Measure, measureNames, unitFields } from '../measures';
+import { type Passage, holdsHead, isEmpty, wordsOf } from '../passage';
+import { type Count, isStock } from '../stock/counts';
+import { withoutRepeats } from '../tidy';
+import type { AdvertProduct, PriceChoice } from '../types';
+import { type Amount, hasRole, isCalledPrice } from './amount';
+import { findAnchor, findCandidates, isRival } from './candidates';
+import { findThresholds, tiersOf } from './tiers';
+import { impliedMeasure, isPlausible } from './unit';
+
+interface PriceReading extends Pick<AdvertProduct, 'price' | 'priceTiers' | 'plusVat' | 'priceQuestion'> {
+    /** What the price is for. */
+    measure?: Measure;
+    /** The counts that start a volume price, and so are not stock. */
+    thresholds?: Count[];
+}
+
+const MOST_CHOICES = 6;
+const MOST_THRESHOLDS = 24;
+const CHEAPEST_MACHINE = 800;
+const CHEAPEST_HOME_MACHINE = 100;
+const DEAREST_ACCESSORY = 4000;
+
+/** Whether the words, and for a machine the size of the amount, are enough to call it the price. */
+function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: boolean): boolean {
+    const { goods } = passage;
+    const { role, value, per, lead } = amount;
+    const isService = goods?.category === 'services';
+    // A buyer's figure is a budget, unless it is the rate offered for work.
+    if (kind === 'request') return isService && role === 'stated' && per?.isLinked === true;
+    if (hasRole(amount, 'unsure', 'limit') || (role === 'secondary' && isService)) return false;
+
+    const isHomeMachine = goods?.slug === 'familiar' || goods?.slug === 'planchado';
+    if (isWholeMachine(goods) && value < (isHomeMachine ? CHEAPEST_HOME_MACHINE : CHEAPEST_MACHINE)) return false;
+    if (isCalledPrice(amount)) return true;
+    if (role === 'labelled')
+        return !isUndisclosed && (isWholeMachine(goods) ? value >= DEAREST_ACCESSORY : per?.isLinked === true);
+    return !isUndisclosed || per !== undefined || isEmpty(lead) || holdsHead(passage, lead);
+}
+
+/** Whether a lower amount is for buying more: "mayoreo $75", "desde 50 m $75", "por rollo $75 el metro". */
+function isVolumePrice(passage: Passage, amount: Amount, thresholds: Map<Amount, Count>): boolean {
+    const named = measureNames.findAll(wordsOf(passage, amount.lead));
+    const isByContainer = named.some(({ value }) => value.isContainer && value !== amount.per?.measure);
+    return hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByContainer;
+}
+
+/** The answers that an amount allows. A measure that no listing has gives a price per unit, if that is exact. */
+function choicesFor(price: number, measure: Measure | undefined, counts: Count[]): PriceChoice[] {
+    if (!measure?.basis) return [{ price, ...(measure && unitFields(measure)) }];
+    const isLot = measure === MEASURES.several;
+    const [content, another] = counts.filter((count) => (isLot ? isStock(count) : count.holder === measure));
+    const inner = another ? undefined : content?.measure;
+    const unit = measure.unit ?? inner?.unit;
+    const size = measure.size ?? (inner && content && content.value * (inner.size ?? 1));
+    const each = unit && size ? Big(price).div(size).toNumber() : 0;
+    const choices: PriceChoice[] = each > 0 && fitsPlaces(each, PRICE_PLACES) ? [{ price: each, unit }] : [];
+    return isLot ? [...choices, { price, ...unitFields(MEASURES.lot) }] : choices;
+}
+
+/** What the base price buys: its own unit, that of its volume prices' counts, or what the rest of the advert implies. */
+function measureOf(passage: Passage, base: Amount, counts: Count[], counted?: Measure): Measure | undefined {
+    const said = base.per?.measure;
+    const measure =
+        said ??
+        (counted && isPlausible(base.value, counted, passage.goods) ? counted : impliedMeasure(passage, base, counts));
+    // "Lote de máquinas, todo por $45,000"
+    const isLot = passage.words.some(({ text }) => text === 'lote') && (said !== undefined || !counts.some(isStock));
+    return measure === MEASURES.several && isLot ? MEASURES.lot : measure;
+}
+
+/** The one price of a passage with its volume prices, or the question that its amounts raise. */
+export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], kind: Kind): PriceReading {
+    const candidates = findCandidates(passage, amounts);
+    const anchor = findAnchor(candidates);
+    if (!anchor) return {};
+
+    // The dearest of the rivals is the base price, if the others are volume prices.
+    const rivals = candidates.filter((amount) => isRival(passage, amount, anchor));
+    const base = rivals.reduce((dearest, amount) => (amount.value > dearest.value ? amount : dearest), anchor);
+    const cheaper = rivals.filter(({ value }) => value < base.value);
+    const starts = findThresholds(passage, cheaper.length > 0 ? candidates : [], counts.slice(0, MOST_THRESHOLDS));
+    const thresholds = [...starts].filter(([amount]) => amount !== candidates[0]).map(([, count]) => count);
+    const counted = [base, ...cheaper].map((amount) => starts.get(amount)?.measure).find(Boolean);
+    const measure = measureOf(passage, { ...base, per: anchor.per }, counts, counted);
+    const choicesOf = (list: Amount[]) =>
+        withoutRepeats(
+            list.flatMap(({ readings, per }) =>
+                readings.flatMap((value) => choicesFor(value, per?.measure ?? measure, counts)),
+            ),
+        ).slice(0, MOST_CHOICES);
+
+    const terms = new Set(priceTerms.findAll(passage.words).map(({ value }) => value));
+    const isSole = cheaper.every((amount) => base.role !== 'labelled' && isVolumePrice(passage, amount, starts));
+    if (!isSole || !isEvident(passage, base, kind, terms.has('undisclosed'))) {
+        const isOneMeasure = rivals.length === 1 || passage.goods?.category !== 'services';
+        return {
+            measure: isOneMeasure ? measure : undefined,
+            thresholds,
+            priceQuestion: { reason: 'several', choices: choicesOf(rivals) },
+        };
+    }
+    const choices = choicesOf([base]);
+    if (base.readings.length > 1) return { measure, thresholds, priceQuestion: { reason: 'ambiguous', choices } };
+    if (measure?.basis)
+        return {
+            measure,
+            thresholds,
+            priceQuestion: { reason: 'basis', amount: base.value, basis: measure.basis, choices },
+        };
+
+    const plusVat = terms.has('plusVat') || (terms.has('withVat') ? false : undefined);
+    return {
+        measure,
+        thresholds,
+        price: base.value,
+        plusVat,
+        priceTiers: measure && tiersOf(base.value, measure, cheaper, starts),
+    };
+}

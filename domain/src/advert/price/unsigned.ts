@@ -1,0 +1,108 @@
+import { isWholeMachine } from '../../catalog';
+import { hasStrength } from '../../search/mentions';
+import { type Cue, cuesAfter, cuesBefore, isFiller } from '../cues/money';
+import type { Figure } from '../figures';
+import { MEASURES } from '../measures';
+import { type Passage, leadUpTo, oneOf, wordAfter, wordBefore, wordsOf } from '../passage';
+import type { Amount, PricedBy } from './amount';
+
+/** A number with no "$" or "pesos", and what stands around it. */
+interface Unsigned {
+    passage: Passage;
+    figure: Figure;
+    value: number;
+    /** The cue right before it. */
+    cue?: Cue;
+    per?: PricedBy;
+    previous?: Amount;
+}
+
+const CHEAPEST_MACHINE = 500;
+
+export const isUnitName = oneOf('metro kilo pieza rollo');
+export const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
+const isPreposition = oneOf('a en');
+const isConjunction = oneOf('y o a con sin ya solo');
+const isSpecification = oneOf(
+    'del calibre cal numero num no talla modelo mod ancho rinde año serie linea tex desde de',
+);
+/** These take a count as their object, so a price after them needs its "a" or "en". */
+const takesCount = oneOf('doy damos dando dejo dejamos dejando remato rematando rematamos remate');
+
+const isYear = (value: number) => value >= 1980 && value <= 2035;
+const before = ({ passage, figure }: Unsigned) => wordBefore(passage.words, figure);
+const cueAfter = ({ passage, figure }: Unsigned) => cuesAfter.startingAt(passage.words, figure.next)?.value;
+const endsClause = (number: Unsigned) =>
+    !wordAfter(number.passage.words, number.figure) || cueAfter(number) !== undefined;
+const isMachineSized = ({ passage, value }: Unsigned) => isWholeMachine(passage.goods) && value >= CHEAPEST_MACHINE;
+
+/** "3.50 pza" and "a 85 metro" are prices, where "300 metros" is a count. */
+function isRate(number: Unsigned): boolean {
+    const { passage, figure, value, cue } = number;
+    const unit = passage.words[figure.next];
+    const hasCentavos = /\.\d0$/.test(figure.amount) && !unit?.text.endsWith('s');
+    if (hasCentavos && figure.measure?.unit && (figure.measure.unit === 'piece' || (value > 10 && !before(number))))
+        return true;
+    return value !== 1 && isUnitName(unit) && (cue !== undefined || isPreposition(before(number)));
+}
+
+/** A number much like the price before it: "68 el metro, de 100 en adelante a 63". */
+function isNextTier(number: Unsigned): boolean {
+    const {
+        passage: { words },
+        figure,
+        value,
+        previous,
+    } = number;
+    if (!previous || Math.abs(value / previous.value - 1) >= 0.4) return false;
+    if (!before(number)) return ['limit', 'wholesale'].includes(cuesBefore.startingAt(words, figure.next)?.value ?? '');
+    return isPreposition(before(number)) && words[figure.at - 2]?.type !== 'number' && !wordAfter(words, figure);
+}
+
+/** "El metro a 72" */
+function followsUnit(number: Unsigned): boolean {
+    const lead = wordsOf(number.passage, leadUpTo(number.passage.words, number.figure.at));
+    const [unit, another] = lead.filter((word) => !isFiller(word));
+    return isUnitName(unit) && !another && endsClause(number);
+}
+
+/** "Juki 8700" and "calibre 120" */
+function isSpecified(number: Unsigned): boolean {
+    const {
+        passage: { mentionAt },
+        figure,
+    } = number;
+    const isModel = mentionAt[figure.at] !== undefined || hasStrength(mentionAt[figure.at - 1], 'brands');
+    return isSpecification(before(number)) || (isModel && !isPreposition(before(number)));
+}
+
+/** A large number in an advert for a machine: "en 6500", "usada 8500", "12 mil", or "3,800" on its own line. */
+function isMachinePrice(number: Unsigned): boolean {
+    const { passage, figure, value } = number;
+    if (!isMachineSized(number) || isYear(value)) return false;
+    const isScaled = /mil|k/.test(figure.amount);
+    const isWrittenAsMoney = isScaled || figure.amount.includes(',');
+    if (isPreposition(before(number))) return endsClause(number) || isWrittenAsMoney;
+    if (before(number)) return endsClause(number) && (isScaled || isConditionWord(before(number)));
+    return endsClause(number)
+        ? isWrittenAsMoney || value % 50 === 0
+        : isWrittenAsMoney && isConjunction(passage.words[figure.next]);
+}
+
+/** Whether a number with no "$" or "pesos" is money. That takes words which say so. */
+export function isUnsignedMoney(number: Unsigned): boolean {
+    const { passage, figure, value, cue, per } = number;
+    if (figure.measure && figure.measure !== MEASURES.several) return isRate(number);
+    if (isNextTier(number)) return true;
+    if (cue && ['price', 'retail', 'wholesale', 'reduced'].includes(cue) && !takesCount(before(number))) {
+        const leadsToAnother = cuesBefore.startingAt(passage.words, figure.next) !== undefined;
+        return per !== undefined || endsClause(number) || isMachineSized(number) || leadsToAnother;
+    }
+    if (followsUnit(number)) return true;
+    if (isSpecified(number)) return false;
+    if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;
+    if (cueAfter(number) === 'price') return !isYear(value) || isPreposition(before(number));
+    if (cue && isPreposition(before(number)) && (endsClause(number) || value >= CHEAPEST_MACHINE))
+        return !isYear(value) || cue === 'selling';
+    return isMachinePrice(number);
+}

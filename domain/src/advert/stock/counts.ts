@@ -1,0 +1,174 @@
+import { PRICE_PLACES, QUANTITY_PLACES } from '../../amounts';
+import { isWholeMachine } from '../../catalog';
+import { mayMean, namesGoods } from '../../search/mentions';
+import type { Found } from '../../search/phrases';
+import { cuesAfter, cuesBefore } from '../cues/stock';
+import { type Figure, readingsOf } from '../figures';
+import { MEASURES, type Measure, measureNames } from '../measures';
+import { type Passage, type Span, byWord, leadUpTo, oneOf, sameClause, wordAfter, wordsOf } from '../passage';
+
+/** A number of goods. Its span takes in its measure. */
+export interface Count extends Span {
+    value: number;
+    /** Absent when the words leave it unsaid, as in "quedan 150". */
+    measure?: Measure;
+    /**
+     * `remaining` and `stock` are said to be what there is. `plain` stands where a stock would, and `loose` does not.
+     * `threshold` starts a volume price or a minimum order, and `content` is what a roll or a box holds.
+     */
+    role: 'remaining' | 'stock' | 'plain' | 'loose' | 'threshold' | 'content';
+    /** What holds a content. */
+    holder?: Measure;
+    /** It is approximate, or one of a series, so nothing is worked out from it. */
+    isRough: boolean;
+    /** It counts the goods by their name, as in "3 rectas". */
+    isByName: boolean;
+}
+
+const isFiller = oneOf(
+    'de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya compra venta en',
+);
+const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
+const joinsContent = oneOf('de con c / trae traen tiene contiene');
+const joinsSeries = oneOf('a al y o');
+const isEach = oneOf('por x cada el la / c');
+const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos');
+const followsBareCount = oneOf('a en y de pero $');
+const WIDEST_CLOTH = 4;
+const MOST_MACHINES = 200;
+
+/** The cues that give a count its role, the strongest first. */
+const CUED_ROLES = ['threshold', 'remaining', 'stock'] as const;
+
+export const isStock = ({ role }: Count) => role === 'remaining' || role === 'stock' || role === 'plain';
+
+/** The roll of "50 m por rollo", or of "5 rollos de 50 m cada uno". */
+function holderAfter({ words }: Passage, figure: Figure, earlier?: Count): Measure | undefined {
+    const next = figure.afterMeasure + Number(isRoughly(words[figure.afterMeasure]));
+    const link = wordAfter(words, { next });
+    if (!isEach(link)) return undefined;
+    const isEachOne = link?.text === 'cada' || link?.text === 'c';
+    const holder =
+        measureNames.startingAt(words, next + 1)?.value ??
+        (isEachOne ? (earlier?.measure ?? MEASURES.roll) : undefined);
+    return holder?.unit && holder !== figure.measure ? holder : undefined;
+}
+
+/** The roll of "rollo de 50 m". */
+function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
+    const lead = wordsOf(passage, leadUpTo(passage.words, figure.at));
+    const holders = measureNames.findAll(lead).filter(({ value }) => value.isContainer && value !== figure.measure);
+    return holders.reverse().find(({ next }) => next === lead.length || lead.slice(next - 1).some(joinsContent))?.value;
+}
+
+/** What a figure counts, and the index after the words that say so. The 3 of "3 rectas" counts pieces. */
+function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
+    const named = wordAfter(words, figure) && mentionAt[figure.next];
+    const isGarment = goods?.category === 'services' && mayMean(named, ({ category }) => category === 'services');
+    const isGoods =
+        named &&
+        (named === head?.mention || (namesGoods(named) && (isGarment || mayMean(named, (one) => one === goods))));
+    if (isGoods && goods?.category !== 'fabrics' && (!figure.measure || goods?.slug === 'empaque')) {
+        return { measure: MEASURES.piece, isByName: true, next: figure.next, end: named.next };
+    }
+    const measure = figure.measure ?? (isPieceName(words[figure.next]) ? MEASURES.piece : undefined);
+    return { measure, isByName: false, next: figure.afterMeasure, end: figure.afterMeasure };
+}
+
+/** The cue before a figure, past any small words, and whether only such words lead up to it. */
+function leadInTo({ words }: Passage, figure: Figure, cueAt: (Found<string> | undefined)[]) {
+    const lead = leadUpTo(words, figure.at);
+    let start = figure.at;
+    while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
+    const opensClause = start === lead.at;
+    const isLabelled = !opensClause || /[:(]/.test(words[start]?.gap ?? '');
+    return { opensClause, before: isLabelled ? cueAt[start - 1]?.value : undefined };
+}
+
+/** A cloth's width, a machine's specification, or the thread size in "hilo 120 caja con 12". */
+function isSpecification(
+    { words, goods }: Passage,
+    { value, measure, next }: Omit<Count, 'role'>,
+    isCued: boolean,
+): boolean {
+    if (isWholeMachine(goods) && (value > MOST_MACHINES || (measure ?? MEASURES.piece) !== MEASURES.piece)) return true;
+    if (measure === MEASURES.meter) return value < WIDEST_CLOTH && !(isCued && Number.isInteger(value));
+    return measure?.isContainer === true && value > 1 && !words[next - 1]?.text.endsWith('s');
+}
+
+function readCount(
+    passage: Passage,
+    figure: Figure,
+    cueAt: (Found<string> | undefined)[],
+    earlier?: Count,
+): Count | undefined {
+    const { words, head, goods } = passage;
+    const { measure, isByName, next, end } = countedBy(passage, figure);
+    const { opensClause, before } = leadInTo(passage, figure, cueAt);
+    const after = wordAfter(words, { next: end }) && cuesAfter.startingAt(words, end)?.value;
+    // Nobody stocks "1.500 piezas" in thousandths, but tons and kilos are weighed in them.
+    const readings = readingsOf(figure, measure === MEASURES.ton ? QUANTITY_PLACES : PRICE_PLACES);
+    if (
+        readings.length === 0 ||
+        before === 'other' ||
+        after === 'other' ||
+        measure === MEASURES.other ||
+        measure === MEASURES.several
+    )
+        return undefined;
+
+    const value = Math.max(...readings);
+    const isRough =
+        after === 'rough' || isRoughly(words[figure.at - 1]) || (readings.length > 1 && measure === MEASURES.kilo);
+    const count = { at: figure.at, next, value, measure, isByName, isRough };
+    const cued = CUED_ROLES.find((role) => role === before || role === after);
+    const following = wordAfter(words, { next });
+    // "Tengo 30 colores" counts something else.
+    const countsOther = !measure && following && !after && !followsBareCount(following) && !following.gap.includes('-');
+    if (countsOther || isSpecification(passage, count, cued !== undefined)) return undefined;
+
+    const isAnnounced = before === 'stock' || before === 'remaining';
+    const holder = holderAfter(passage, figure, earlier) ?? (isAnnounced ? undefined : holderBefore(passage, figure));
+    if (holder || (goods?.slug === 'hilos' && measure?.unit === 'meter')) return { ...count, holder, role: 'content' };
+    const isPlain =
+        measure && (value > 1 || isByName) && (opensClause || words[figure.at]?.clause === head?.mention.clause);
+    return { ...count, role: cued ?? (isPlain ? 'plain' : 'loose') };
+}
+
+/** Whether a figure goes on from the count before it: "de 50 a 99 metros", "rollos de 80 y 95 m". */
+function continuesSeries({ words }: Passage, figure: Figure, earlier: Count): boolean {
+    const between = figure.at - earlier.next;
+    const link = between === 1 ? words[figure.at - 1] : undefined;
+    const isJoined = between === 0 ? words[figure.at]?.gap.includes('-') : joinsSeries(link);
+    return (
+        Boolean(isJoined) &&
+        sameClause(words, earlier.at, figure.at) &&
+        (earlier.role === 'content' || link?.text !== 'y')
+    );
+}
+
+/** The figures that count goods: not widths, capacities, models or `amounts` of money. */
+export function findCounts(passage: Passage, figures: Figure[], amounts: Span[]): Count[] {
+    const { words, mentionAt } = passage;
+    const cueAt = byWord(words, cuesBefore.findAll(words));
+    const amountAt = byWord(words, amounts);
+    const counts: Count[] = [];
+
+    for (const figure of figures.filter(({ at, hasCurrency }) => !hasCurrency && !amountAt[at] && !mentionAt[at])) {
+        const earlier = counts[counts.length - 1];
+        if (earlier && continuesSeries(passage, figure, earlier)) {
+            const role = earlier.role === 'content' ? 'content' : 'threshold';
+            counts[counts.length - 1] = {
+                ...earlier,
+                next: figure.afterMeasure,
+                measure: earlier.measure ?? figure.measure,
+                role,
+                isRough: true,
+            };
+            continue;
+        }
+        const count = readCount(passage, figure, cueAt, earlier);
+        if (count) counts.push(count);
+    }
+    return counts;
+}
