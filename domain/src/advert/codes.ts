@@ -12,7 +12,8 @@ const labels = namedPhrases({
 const isSpecification = oneOf(
     'hilos agujas aguja cabezas cabezales puntadas mil pesos v volts w hp disponibles colores',
 );
-const isPrefix = (text: string) => text.length <= 3 && !/^(de|del|en|a|y|o|con|por|la|el|x|al|es|sin)$/.test(text);
+const isPrefix = (text: string) =>
+    text.length <= 3 && !/^(de|del|en|a|y|o|con|por|la|el|x|al|es|sin|pro|cie)$/.test(text);
 const endsFit = oneOf('$ a en precio nuevo nueva nuevos nuevas original originales solo');
 const LONGEST_CODE = 9;
 const SHORTEST_PART_NUMBER = 6;

@@ -1,6 +1,7 @@
 import { isWholeMachine } from '../catalog';
-import { findColor } from '../listing/colors';
+
 import { mayMean, namesGoods } from '../search/mentions';
+import { colorNames } from './cues/colors';
 import { conditionCues } from './cues/condition';
 import {
     type Passage,
@@ -14,6 +15,8 @@ import {
     wordAfter,
     wordsOf,
 } from './passage';
+import type { Amount } from './price/amount';
+import { isPricedAsNew } from './price/amounts';
 import type { AdvertProduct } from './types';
 
 /** Words that may stand beside "nueva" in a clause without being what is new. */
@@ -26,8 +29,6 @@ const mayFollow = oneOf(
     'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
 );
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
-
-const returnsToGoods = oneOf('es esta y totalmente completamente');
 
 /** Whether some words bring in a thing other than the goods: "con motor", "agujas". */
 function namesAnother(passage: Passage, span: Span): boolean {
@@ -45,7 +46,8 @@ function followsHead(passage: Passage, cue: Span): boolean {
     const { words, mentionAt, head, goods } = passage;
     const between = { at: head?.mention.next ?? 0, next: cue.at };
     const last = words[cue.at - 1];
-    if (returnsToGoods(last)) return true;
+    // "Con mesa y es nueva" returns to the goods.
+    if (last?.text === 'y' || (isNeutral(last) && words[cue.at - 2]?.text === 'y')) return true;
     // On a machine, an unknown noun is likely a part: "recta Juki pintura nueva".
     const isKnown =
         !last ||
@@ -53,7 +55,7 @@ function followsHead(passage: Passage, cue: Span): boolean {
         last.text.length <= 3 ||
         mentionAt[cue.at - 1] ||
         isNeutral(last) ||
-        findColor(last.text);
+        colorNames.startingAt(words, cue.at - 1);
     const isNewPart =
         !isKnown && between.next - between.at > 1 && isWholeMachine(goods) && words[cue.at]?.text.startsWith('nuev');
     return !isNewPart && !namesAnother(passage, between);
@@ -93,8 +95,19 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
 }
 
 /** New or used, where the words are about the goods and agree. */
-export function statedCondition(passage: Passage): 'new' | 'used' | undefined {
-    const cues = conditionCues.findAll(passage.words).filter((cue) => isAboutGoods(passage, cue));
+export function statedCondition(passage: Passage, amounts: Amount[] = []): 'new' | 'used' | undefined {
+    // "Nueva $15,000, esta en $9,000" speaks of another machine.
+    const comparisons = new Set(
+        amounts
+            .filter((amount) => amount.role === 'other' && isPricedAsNew(passage, amount))
+            .map(({ lead }) => passage.words[lead.at]?.clause),
+    );
+    const cues = conditionCues
+        .findAll(passage.words)
+        .filter(
+            (cue) =>
+                isAboutGoods(passage, cue) && !(cue.value === 'new' && comparisons.has(passage.words[cue.at]?.clause)),
+        );
     const said = new Set(cues.map(({ value }) => value));
     // Cloth "de segunda" has flaws, and cloth "en buen estado" was stored well. Neither is used.
     const isMachinery = passage.goods?.category === 'machinery';
@@ -109,9 +122,10 @@ export function statedCondition(passage: Passage): 'new' | 'used' | undefined {
 export function readCondition(
     passage: Passage,
     isOffer: boolean,
+    amounts: Amount[] = [],
 ): Pick<AdvertProduct, 'condition' | 'conditionQuestion'> {
     const category = passage.goods?.category;
-    const condition = category === 'services' ? 'na' : statedCondition(passage);
+    const condition = category === 'services' ? 'na' : statedCondition(passage, amounts);
     if (condition || !isOffer || category !== 'machinery') return { condition };
     return { conditionQuestion: { choices: [{ condition: 'used' }, { condition: 'new' }] } };
 }

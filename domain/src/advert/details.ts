@@ -8,11 +8,12 @@ import {
     attributeTextMax,
     attributesFor,
 } from '../listing/attributes';
-import { COLORS, joinColors } from '../listing/colors';
+import { joinColors } from '../listing/colors';
 import type { Kind } from '../listing/terms';
 import { type Found, namedPhrases, phraseTable } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { modelOf, partNumberOf, fitsOf } from './codes';
+import { colorNames } from './cues/colors';
 import { type Passage, textOf } from './passage';
 
 const FIBER = 'algodón|poliéster|poly|elastano|spandex|licra|nylon|lino|lana|rayón|viscosa|acrílico|seda';
@@ -22,7 +23,7 @@ const GOODS = 'pieza(s)|pza(s)|pz(s)|prendas|playeras|pantalones|camisas';
 const facts = namedPhrases({
     voltage: '110|220|440 v|volt(s)|voltios, luz|corriente|voltaje 110|220|440',
     composition: `0 % de? ${FIBER}`,
-    width: `ancho de? 0, 0 ${METERS}? de ancho`,
+    width: `ancho de? 0, 0 ${METERS}? de ancho, ancho es de 0`,
     weight: '0 oz|onzas|g|gr(s)|gramos|gsm',
     size: '0 cm|mm',
     weeklyCapacity: `0 mil? ${GOODS}? por|x semana, 0 mil? ${GOODS}? a la semana, 0 mil? ${GOODS}? semanales`,
@@ -31,14 +32,10 @@ const facts = namedPhrases({
         'envío(s)|enviamos gratis? a tod@ méxico, envío(s)|enviamos gratis? a tod@ el|la país|república, envío(s) nacional(es)',
     givesInvoice: 'factura, facturo, facturamos, facturad@, facturación',
     none: `no|sin se|doy|damos|hay|incluye|manejo? factura|facturo|facturamos, factura original, no hago|hay|hacemos envío(s), ancho de? 0 "|pulgadas,
-        mínim@ de? compra|venta? de? 0 mil? pesos|docena(s)|gruesa(s)|millar(es)|caja(s)|rollo(s), 0 y|a|x 0 cm|mm`,
+        mínim@ de? compra|venta? de? 0 mil? pesos|docena(s)|gruesa(s)|millar(es)|caja(s)|rollo(s), 0 y|a|x 0 cm|mm, $ 0`,
 });
 
 const brands = phraseTable(() => brandNames().map((name) => [name, name] as const), 'stem');
-const colors = phraseTable(
-    () => COLORS.map(({ name, aliases }) => [[name.es, ...aliases].join(), name.es] as const),
-    'stem',
-);
 
 /** The one value that all the finds agree on. */
 const only = <Value>(values: Value[]) => (new Set(values).size === 1 ? values[0] : undefined);
@@ -53,8 +50,8 @@ function numberIn({ words }: Passage, { at, next }: Found<string>): number | und
 const inMeters = (width = 0) => (width < 4 ? width : width >= 80 && Number.isInteger(width) ? width / 100 : undefined);
 
 function readColors({ words, mentionAt }: Passage): string {
-    // The raw cotton of "manta cruda" is no color, nor is a person's name.
-    const named = colors
+    // Rosa is also a person's name.
+    const named = colorNames
         .findAll(words)
         .filter(
             ({ at }) =>

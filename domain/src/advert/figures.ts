@@ -47,11 +47,12 @@ function isPartOfCode(words: Word[], at: number): boolean {
     return before?.type === 'word' && isGlued(words, at) && !(isLink(before) && earlier?.type === 'number');
 }
 
-/** The three digits at an index, if they finish the number before them and count nothing of their own. */
-function hundredsAt(words: Word[], next: number): string | undefined {
+/** The three digits at an index, if they finish the number before them and count nothing of their own. Those of "2 mil 500 metros" may. */
+function hundredsAt(words: Word[], next: number, mayCount: boolean): string | undefined {
     const word = wordAfter(words, { next });
     const following = wordAfter(words, { next: next + 1 });
-    const countsSomething = following && (isQuantified(following) || measureNames.startingAt(words, next + 1));
+    const countsSomething =
+        following && (isQuantified(following) || (!mayCount && measureNames.startingAt(words, next + 1)));
     const digits = word?.gap === ' ' && !countsSomething ? digitsOf(word) : undefined;
     return /^\d{3}(\.\d\d)?$/.test(digits ?? '') ? digits : undefined;
 }
@@ -67,7 +68,7 @@ function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, '
     const scaleAt = isBareThousand ? at : at + 1;
     const scale = isBareThousand ? words[at] : wordAfter(words, { next: scaleAt });
     if (scale && (isScale(scale) || (isMoney && scale.text === 'k' && scale.gap === ''))) parts.push(scale.text);
-    const hundreds = hundredsAt(words, scaleAt + parts.length - 1);
+    const hundreds = hundredsAt(words, scaleAt + parts.length - 1, parts.length > 1 && !isMoney);
     const isSpacedThousands = /^\d{1,3}$/.test(digits) && (hundreds === '000' || (isMoney && digits.length < 3));
     if (hundreds && (parts.length > 1 || isSpacedThousands)) parts.push(hundreds);
 
@@ -115,6 +116,8 @@ export function findFigures({ words, goods }: Passage): Figure[] {
 
 /** What a figure can mean: nothing, one amount, or two as in "15.000". */
 export function readingsOf({ amount }: Pick<Figure, 'amount'>, places: number): number[] {
+    // Most figures are plain, and a message may hold two thousand.
+    if (/^[1-9]\d{0,8}$/.test(amount)) return [Number(amount)];
     const parsed = parseAmount(amount, places);
     return ('value' in parsed ? [parsed.value] : (parsed.readings ?? [])).filter((value) => value > 0);
 }

@@ -36,6 +36,7 @@ const undecorated = (message: string) =>
         .replace(/[´’]/g, "'")
         .replace(/[”″]/g, '"')
         .replace(/×/g, 'x')
+        .replace(/(^|[^\d ]) ?\bMXN ?(?=\d)/g, '$1 $$')
         .replace(/❌ ?(?=\$)/g, '• antes ')
         .replace(/\$[$ ]+/g, '$')
         .replace(/\$\.(?=\d)/g, () => '$0.')
@@ -91,10 +92,10 @@ export const holdsHead = ({ head }: Passage, { at, next }: Span) =>
 export const restatesGoods = ({ mentionAt, goods }: Passage, index: number) =>
     hasStrength(mentionAt[index], 'brands') || mayMean(mentionAt[index], (subcategory) => subcategory === goods);
 
-/** The words of the same clause that lead up to an index. */
-export function leadUpTo(words: readonly Word[], index: number): Span {
+/** The words of the same clause or sentence that lead up to an index. */
+export function leadUpTo(words: readonly Word[], index: number, level: 'clause' | 'sentence' = 'clause'): Span {
     let at = index;
-    while (index - at < REACH && sameClause(words, at - 1, index)) at--;
+    while (index - at < REACH && at > 0 && words[at - 1]?.[level] === words[index]?.[level]) at--;
     return { at, next: index };
 }
 

@@ -3,11 +3,11 @@ import type { Kind } from '../listing/terms';
 import { findHead } from '../search/headNoun';
 import { mayMean, namesGoods } from '../search/mentions';
 import { statedCondition } from './condition';
-import { findFigures } from './figures';
+
 import { measureNames } from './measures';
 import { type Passage, leadUpTo, restAfter, textOf, withHead, withWords, within } from './passage';
 import { type Amount, hasRole } from './price/amount';
-import { findAmounts } from './price/amounts';
+
 import { readProduct } from './product';
 import type { AdvertProduct } from './types';
 
@@ -50,11 +50,9 @@ function isOneProduct(entries: Passage[], amounts: Amount[]): boolean {
 }
 
 /** The products of a price list, each with its own price. An advert of one product has none. */
-export function readPriceList(passage: Passage, kind: Kind): AdvertProduct[] | undefined {
+export function readPriceList(passage: Passage, kind: Kind, money: Amount[]): AdvertProduct[] | undefined {
     const { words, head, goods } = passage;
-    const amounts = findAmounts(passage, findFigures(passage)).filter(
-        (amount) => !hasRole(amount, 'other', 'unsure', 'secondary'),
-    );
+    const amounts = money.filter((amount) => !hasRole(amount, 'other', 'unsure', 'secondary'));
     const starts = amounts
         .flatMap((amount, index) => startOfProduct(passage, amount, amounts[index - 1]) ?? [])
         .slice(0, MOST_PRODUCTS);

@@ -24,11 +24,15 @@ function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pri
     return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));
 }
 
-/** The terms on which one product is offered or sought. */
-export function readProduct(passage: Passage, kind: Kind): AdvertProduct {
-    const { goods, head } = passage;
+/** The figures of a passage, and the sums of money among them. */
+export function scan(passage: Passage) {
     const figures = findFigures(passage);
-    const amounts = findAmounts(passage, figures);
+    return { figures, amounts: findAmounts(passage, figures) };
+}
+
+/** The terms on which one product is offered or sought. */
+export function readProduct(passage: Passage, kind: Kind, { figures, amounts } = scan(passage)): AdvertProduct {
+    const { goods, head } = passage;
     const counts = findCounts(passage, figures, amounts);
     const { measure: pricedBy, thresholds = [], ...price } = readPrice(passage, amounts, counts, kind);
     const stock = stockCounts(
@@ -55,7 +59,7 @@ export function readProduct(passage: Passage, kind: Kind): AdvertProduct {
         ...(measure && unitFields(measure)),
         unitQuestion: isUnitOpen ? { choices: unitChoices } : undefined,
         ...readStock(stock, measure),
-        ...readCondition(passage, kind === 'offer'),
+        ...readCondition(passage, kind === 'offer', amounts),
         attributes: readAttributes(passage, kind),
     };
 }

@@ -1,4 +1,3 @@
-import { hidePhones } from '../input/hidePhones';
 import { DESCRIPTION_MAX } from '../listing/terms';
 import { cutText } from '../text';
 import { statedKind } from './kind';
@@ -6,14 +5,12 @@ import { cleanMessage } from './message';
 import { passageOf } from './passage';
 import { readPlace } from './place/readPlace';
 import { readPriceList } from './priceList';
-import { readProduct } from './product';
+import { readProduct, scan } from './product';
 import { readSubject } from './subject';
 import type { Advert, AdvertDraft, AdvertProduct } from './types';
 import { withoutGaps } from './tidy';
 
-/** Cutting a text can leave digits that look like a phone. */
-const asDescription = (text = '') =>
-    (text.length > DESCRIPTION_MAX ? hidePhones(cutText(text, DESCRIPTION_MAX)) : text).trim();
+const asDescription = (text = '') => (text.length > DESCRIPTION_MAX ? cutText(text, DESCRIPTION_MAX) : text).trim();
 
 /** The value that all the products of a list agree on. */
 function common<Key extends keyof AdvertDraft>(products: AdvertProduct[], key: Key): AdvertProduct[Key] | undefined {
@@ -44,8 +41,9 @@ export function readAdvert(pasted: string): Advert {
     const general = { kind, ...readPlace({ ...whole, head: passage.head }) };
     const description = asDescription(message);
 
-    const listed = readPriceList(passage, kind ?? 'offer');
-    if (!listed) return asAdvert({ ...general, ...readProduct(passage, kind ?? 'offer'), description });
+    const scanned = scan(passage);
+    const listed = readPriceList(passage, kind ?? 'offer', scanned.amounts);
+    if (!listed) return asAdvert({ ...general, ...readProduct(passage, kind ?? 'offer', scanned), description });
 
     const products = listed.map((product) =>
         withoutGaps({ ...general, ...product, description: asDescription(product.description) }),

@@ -1,5 +1,7 @@
 import { type Head, findHead } from '../search/headNoun';
+import { type Mention, hasStrength, mayMean, namesGoods } from '../search/mentions';
 import { namedPhrases } from '../search/phrases';
+import type { Word } from '../search/words';
 import type { StatedKind } from './kind';
 import { type Passage, sameClause, withHead, withWords } from './passage';
 
@@ -7,7 +9,7 @@ import { type Passage, sameClause, withHead, withWords } from './passage';
 const MOST_MENTIONS = 24;
 
 const asides = namedPhrases({
-    also: `también|además vendo|vendemos|tengo|tenemos|manejo|manejamos|hay|remato|contamos|cuento, tengo|tenemos|vendo|manejamos también,
+    also: `también|tmb|tb|además vendo|vendemos|tengo|tenemos|manejo|manejamos|hay|remato|contamos|cuento, tengo|tenemos|vendo|manejamos también,
         pregunta|pregunte|pregunten por nuestr@|otr@, tengo|tenemos|hay otr@`,
 });
 
@@ -29,6 +31,16 @@ function readHead({ words, mentions }: Passage, { kind, verb }: Partial<StatedKi
     return isWriter && isObject ? second : first;
 }
 
+/** In "Telas Lupita⏎Llegó lino" the first noun is the shop's, so the head moves to the clause that names the linen. */
+function atItsName({ mentions }: Passage, head: Head): Head {
+    const isOwn = (mention: Mention) => mayMean(mention, (subcategory) => subcategory === head.subcategory);
+    const isNamedBeside = mentions.some(
+        (mention) => mention.clause === head.mention.clause && isOwn(mention) && !hasStrength(mention, 'general'),
+    );
+    const name = mentions.find((mention) => mention.at > head.mention.at && isOwn(mention) && namesGoods(mention));
+    return name && !isNamedBeside && hasStrength(head.mention, 'general') ? { ...head, mention: name } : head;
+}
+
 /** The passage with its goods, and without what it says of others: "También tengo una over en $8,000". */
 export function readSubject(passage: Passage, stated?: StatedKind): Passage {
     const { words, mentions } = passage;
@@ -40,11 +52,9 @@ export function readSubject(passage: Passage, stated?: StatedKind): Passage {
         if (word && head && at > head.mention.at && clausesWithGoods.has(word.clause))
             asideStarts.set(word.sentence, at);
     }
-    if (asideStarts.size === 0) return withHead(passage, head);
 
-    const rest = withWords(
-        passage,
-        words.filter(({ sentence }, index) => index < (asideStarts.get(sentence) ?? Infinity)),
-    );
-    return withHead(rest, readHead(rest, stated));
+    const isKept = ({ sentence }: Word, index: number) => index < (asideStarts.get(sentence) ?? Infinity);
+    const rest = asideStarts.size === 0 ? passage : withWords(passage, words.filter(isKept));
+    const found = rest === passage ? head : readHead(rest, stated);
+    return withHead(rest, found && atItsName(rest, found));
 }

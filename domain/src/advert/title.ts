@@ -1,6 +1,6 @@
-import { hidePhones } from '../input/hidePhones';
 import { TITLE_LENGTH } from '../listing/terms';
 
+import { hasStrength } from '../search/mentions';
 import { namedPhrases } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { FILLER_WORDS, lazy } from '../search/wordLists';
@@ -23,7 +23,7 @@ const isLooseEnd = oneOf(
     'a al en de del el la los las por x y o con para que solo tan us entre mas cada hasta me es son sale cuesta esta un una / + #',
 );
 const isOpener = oneOf(
-    'atencion gran super promocion oportunidad remato remate liquido llego llegaron quedan hacemos realizamos fabricamos manejamos somos soy lote',
+    'atencion gran super promocion oportunidad remato remate liquido llego llegar llegaron quedan hacemos realizamos fabricamos manejamos somos soy lote',
 );
 const isPause = oneOf('con para que en y');
 
@@ -88,10 +88,15 @@ function namingWords(passage: Passage, head: Span, figures: Span[]): string {
 export function titleOf(passage: Passage, figures: Span[]): string | undefined {
     if (!passage.head) return undefined;
     const naming = namingWords(passage, passage.head.mention, figures);
-    const named = inSentenceCase(cleanLine(naming))
+    // In a workshop's advert, "playeras" is the sewing of them.
+    const isGarment =
+        passage.goods?.slug.startsWith('maquila-') &&
+        hasStrength(passage.head.mention, 'broad') &&
+        !/maquila/i.test(naming);
+    const named = inSentenceCase(cleanLine(isGarment ? `maquila de ${naming.toLowerCase()}` : naming))
         .replace(SERVICE_VERB, (_verb, stem: string, link = ' de') => `${SERVICE_NOUNS[stem.toLowerCase()]}${link}`)
         .replace(/ de$/, '')
         .replace(TOO_VAGUE, '');
-    const title = hidePhones(cutText(named, TITLE_LENGTH.max)).trim();
+    const title = cutText(named, TITLE_LENGTH.max).trim();
     return [title, passage.goods?.name.es].find((text = '') => countCharacters(text) >= TITLE_LENGTH.min);
 }

@@ -28,7 +28,7 @@ const LINKS: Record<Link | 'none', PhraseList> = {
     purpose: 'para, pa, p /, compatible, compatible con, ideal, sirve, cose, for',
     extra: 'con, c /, sin, incluye, trae, regalo, with, por',
     another: 'y, o, +',
-    none: 'vendo, vende, vendemos, remato, busco, buscamos, tengo, tenemos, ofrezco, cuento|contamos con, quién, para ustedes|ti|todos|quien|venta, necesito, ocupo',
+    none: 'vendo, vende, vendemos, remato, busco, buscamos, tengo, tenemos, ofrezco, cuento|contamos con, quién, libre|disponible|disponibilidad|capacidad|espacio para, para ustedes|ti|todos|quien|venta, bolsa|caja|paquete|kit|set|juego|lote con 0, necesito, ocupo',
 };
 
 /** Trade words in their everyday sense: "por cierre de taller" sells no zippers. */

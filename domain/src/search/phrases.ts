@@ -88,16 +88,24 @@ export function phraseTable<Value>(
             const followsWord = index > at && words[index - 1]?.type === 'word';
             return followsWord ? longestFrom(node, words, at, index + 1) : undefined;
         }
-        let longest: Found<Value> | undefined;
-        for (const name of word.type === 'number' ? [word[key], ANY_NUMBER] : [word[key]]) {
-            const child = node.children.get(name);
-            if (!child) continue;
-            const { values } = child;
-            const here = values[0] === undefined ? undefined : { at, next: index + 1, value: values[0], values };
-            const found = longestFrom(child, words, at, index + 1) ?? here;
-            if (found && found.next > (longest?.next ?? 0)) longest = found;
-        }
-        return longest;
+        const exact = endingAtOrAfter(node.children.get(word[key]), words, at, index + 1);
+        if (word.type !== 'number') return exact;
+        const any = endingAtOrAfter(node.children.get(ANY_NUMBER), words, at, index + 1);
+        return any && any.next > (exact?.next ?? 0) ? any : exact;
+    }
+
+    function endingAtOrAfter(
+        node: Node<Value> | undefined,
+        words: readonly Word[],
+        at: number,
+        next: number,
+    ): Found<Value> | undefined {
+        if (!node) return undefined;
+        const { values } = node;
+        return (
+            longestFrom(node, words, at, next) ??
+            (values[0] === undefined ? undefined : { at, next, value: values[0], values })
+        );
     }
 
     /** The phrase that starts at an index. */

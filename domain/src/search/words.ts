@@ -40,7 +40,7 @@ const LABELS = new Set(
 const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pzas pzs gsa doc paq mill aprox'));
 
 /** Words that only sound like a trade word: varias is not varillas, and chiffon is a sheer where chifón is a knit. */
-const DISTINCT = new Set(wordsIn('chiffon varia varias tina piquete top vicio pañal com mono'));
+const DISTINCT = new Set(wordsIn('chiffon viyela varia varias tina piquete top vicio pañal com mono'));
 
 const misspelled = lazy(() => new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), foldText(right)])));
 const remembered = new Map<string, WordKeys>();
@@ -51,7 +51,8 @@ function workOutKeys(written: string): WordKeys {
     if (number) return { type: 'number', text, sound: number, stem: number };
     if (!/^\p{L}/u.test(text)) return { type: 'sign', text, sound: text, stem: text };
     // Words without a vowel are codes, where DB is not DV.
-    if (!/[aeiouy]/.test(text) || DISTINCT.has(text)) return { type: 'word', text, sound: text, stem: text };
+    if (!/[aeiouy]/.test(text)) return { type: 'word', text, sound: text, stem: text };
+    if (DISTINCT.has(text)) return { type: 'word', text, sound: text, stem: `=${text}` };
     const stem = soundKey(text);
     const meant = misspelled().get(stem);
     return { type: 'word', text, sound: soundOf(text), stem: meant ? soundKey(meant) : stem };

@@ -86,6 +86,27 @@ test.each([
     expect(priceQuestion).toEqual(question);
 });
 
+test.each([
+    ['Felpa negra $120', 'unit', 'unitQuestion', [{ unit: 'kilo' }, { unit: 'meter' }, { unit: 'roll' }]],
+    [
+        'Mezclilla $85 el metro\n300 m azul\n200 m negro',
+        'quantity',
+        'stockQuestion',
+        [500, 300, 200].map((quantity) => ({ quantity, unit: 'meter' })),
+    ],
+    [
+        'Over Pegasus con motor nuevo $7,000',
+        'condition',
+        'conditionQuestion',
+        [{ condition: 'used' }, { condition: 'new' }],
+    ],
+    ['Recta Juki $6,000\nGuerrero', 'state', 'placeQuestion', [{ state: 'GRO' }]],
+])('leaves "%s" without its %s, and asks', (text, field, question, choices) => {
+    const advert = readAdvert(text);
+    expect(advert.draft).not.toHaveProperty(field);
+    expect(advert[question]).toEqual({ choices });
+});
+
 test('a price list gives one draft a product, each with the heading and the closing lines', () => {
     const { draft, products } = readAdvert(
         'Ofertas:\n• Felpa $120 kg\n• Popelina $28 m\n• Botones $6 la docena\nEn Puebla',

@@ -8,7 +8,7 @@ export const conditionCues = namedPhrases({
     used: 'usad@, usadit@, segunda|2da mano, reacondicionad@, reconstruid@, restaurad@',
     neverUsed:
         'sigue(n) en su? caja, no la|lo llegué a usar|ocupar, nunca se|la|lo|las|los|fue? usó|usé|usaron|usad@|ocupó|ocupé|utilizó|utilizad@, no es|son|está? usad@|reacondicionad@',
-    worn: `seminuev@, semi nuev@|usad@, como|casi|prácticamente|parece(n)|quedó ${NEW}, como si fuera ${NEW}, no es|son|está ${NEW},
+    worn: `seminuev@, semi nuev@|usad@, como|casi|prácticamente|parece(n)|quedó ${NEW}, como si fuera ${NEW}, igual que|a ${NEW}, se ve(n) ${NEW}, no es|son|está ${NEW},
         poco|poquito|medio uso, con uso, de segunda, año(s)|mes(es)|semanas|horas de uso|trabajo, tiempo de uso, detalles|marcas|señales de uso,
         usé|usó|uso|ocupé|ocupó|ocupo muy? poco, usó|usé solo? una|un|dos|2|3|pocas vez|veces|mes(es)|año(s), ya no la|lo|las|los uso|ocupo|usamos|ocupamos,
         casi no la|lo|se? usé|usó|ocupé|ocupó, único|un dueño, única dueña`,
@@ -19,12 +19,13 @@ export const conditionCues = namedPhrases({
         funciona(n)|trabaja(n)|cose(n)|jala(n) muy? bien|bonito|perfecto|perfectamente|excelente, tiene como? 0 años,
 
         buen|excelente|perfecto estado, buenas|excelentes|perfectas|óptimas condiciones, detalle(s) estético(s),
-        recién ajustad@|afinad@|reparad@, servicio|mantenimiento recién|reciente, para refacciones|reparar`,
+        la|lo uso|usé|usaba|usamos|usábamos|ocupamos|ocupo|ocupé|ocupaba, muy|bien cuidad@, todavía|aún cose|funciona|sirve, se le cambió|cambiaron|hizo,
+        tiene 0 meses|años conmigo, recién ajustad@|afinad@|reparad@, servicio|mantenimiento recién|reciente, para refacciones|reparar`,
     /** New when it was bought, so used unless the seller says that it never was. */
     boughtNew: `compré|compró|compramos|compraron|comprad@|sacamos|saqué ${NEW}`,
     either: `${NEW} o|y|u de? usad@|seminuev@|uso, usad@|seminuev@ o|y ${NEW}, ${NEW} / usad@, ${NEW} y / o usad@, no importa si|que`,
     none: `${NEW} te? cuesta(n)|vale(n)|anda(n)|sale(n)|ronda(n), ${NEW} está(n) en, ${NEW} me? costó|costaba, nuevo León|Laredo, de nuevo, año nuevo,
         precio de? ${NEW}, de segunda calidad, entrega(n)|entregamos|entrego armada|probada? y? funcionando|trabajando,
-        no ${NEW},
+        no ${NEW}, no la|lo uso|usé|ocupo|ocupé,
         ${NEW} colección|temporada|colores|tonos|diseños|modelos|precios|generación|versión|línea|lote|estampado(s)|llegada, tiene 0 años de garantía`,
 });

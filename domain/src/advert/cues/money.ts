@@ -30,7 +30,7 @@ export const cuesBefore = namedPhrases({
         invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
         se le hizo|cambió|puso|metió|cambiaron, cobran, cobró, cobraron, cotizaron, ofrecen, ofrecieron, ofrecían, daban,
         anticipo, enganche, aparta(s), aparto, apartar, apartado, apártal@, se aparta, separa(s), sepáral@, depósito, mensualidad(es), pagos, abono(s),
-        pago inicial, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
+        pago inicial, con tan? solo, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
         compra(s)|pedido(s)|monto mínim@, mínimo de compra, en|por compra(s)|pedidos, compras|pedidos mayores|arriba|de|superiores,
         gratis a partir de, gratis desde|arriba|en|comprando, ${SHIPPING} gratis a partir de, ${SHIPPING} gratis desde|arriba|en|comprando,
         muestrario, muestra(s), catálogo, diferencia, a cuenta, te doy, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo`,
@@ -38,10 +38,10 @@ export const cuesBefore = namedPhrases({
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra,
         precio|costo de|del ${SHIPPING}`,
     /** A cost of upkeep, unless the advert offers that service. */
-    upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta, garantía',
+    upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta',
     /** Charged once before a service. */
     setUp: 'ponchado, marco(s), revelado, digitalización, positivo(s), arte, inscripción',
-    none: 'no hago|hay|hacemos envío(s),  servicio|mantenimiento recién hecho, servicio|mantenimiento reciente, con garantía',
+    none: 'no hago|hay|hacemos envío(s),  servicio|mantenimiento recién hecho, servicio|mantenimiento reciente, meses de garantía|uso|trabajo',
 });
 
 export type Cue = ReturnType<typeof cuesBefore.findAll>[number]['value'];
@@ -52,11 +52,11 @@ export const isFiller = oneOf('a en de es son serian solo tan unicamente al el l
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
-        o mejor oferta, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
+        o mejor oferta, +|más|aparte el|los? ${SHIPPING}|gastos|comisión, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
     retail: 'de|al|a|en|por? menudeo, al? público',
     wholesale: 'de|al|a|en|por? mayoreo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
-    limit: 'aprox, aproximadamente, o menos, máximo, de presupuesto, en adelante',
+    limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,
         extra(s), adicional(es), aparte, más, menos, mensual(es), semanal(es), quincenal(es), a la semana|quincena, al mes, por semana|mes,
         para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s), para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo`,

@@ -3,7 +3,7 @@ import { STATE_CODES, type StateCode, stateAliases, stateName } from '../../stat
 
 /** Words that say what the places after them are. A cue holds until the next one, or the end of the sentence. */
 export const placeCues = namedPhrases({
-    here: `estoy|estamos|ando|vivo|vivimos en|por|x, está(n) en, ubicad@, ubicación, ubicamos, ubico, localizad@, 📍, soy|somos de, encuentra(n), encuentro, encontramos,
+    here: `estoy|estamos|ando|vivo|vivimos en|por|x, está(n) en, ubicad@, ubicación, ubicamos, ubico, localizad@, 📍, soy|somos de|d, encuentra(n), encuentro, encontramos,
         recoger, recoge(n)|recoges, recogerl@, verl@, probarl@, visítanos, dirección, radico, sede, sucursal, sale de, calar, calarl@, puede(n) ver, venir|vengan|vienen|pasar|pasan|pasas por,
         bodega|local|tienda|planta|fábrica en, mi|nuestr@ taller|domicilio|casa|bodega|local|tienda`,
     /** Like `here`, but a delivery may have these too. */
@@ -14,7 +14,7 @@ export const placeCues = namedPhrases({
         flete(s), paquetería, cobertura, ruta(s), salidas, viajo, voy, vamos, punto(s) medio(s), nos vemos, traíd@, traje, trajimos, viene(n),
         hech@, fabricad@, importad@, tejid@ en, comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza,
         preferencia, preferible, igual que, como, trabajó, estuvo, estaba, no, a domicilio,
-        paso|pasamos|puedo a? recoger|pasar, puedo ir, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
+        paso|pasamos|puedo a? recoger|pasar, puedo ir, si, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
         lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s) estamos|estoy en?, traíd@|importad@|viene(n) desde`,
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq, col, colonia, barrio, fracc,

@@ -5,15 +5,16 @@ export const cuesBefore = namedPhrases({
     /** It overrules any other count. */
     remaining: 'queda(n), sobran, sobraron, restan, total, en total, últim@',
     stock: `tengo, tenemos, hay, son, cantidad, existencia(s), disponible(s), disponibilidad, stock, inventario, cuento|contamos con,
-        llegaron, lote de, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
+        llegaron, en|la venta, lote de, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
         busco, buscamos, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
-        lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, min, menos de, hasta, por, x, +`,
+        lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, menos de, hasta, por, x, +`,
     other: `ancho, anchura, largo, alto, mide(n), medida(s), peso, pesa(n), gramaje, rinde(n), rendimiento, da, capacidad, producción,
         producimos, talla(s), calibre, cal, número, num, no, modelo, mod, serie, código, clave, línea, año, del, velocidad, cada,
         cortes|tramos|piezas|retazos de, taller con, eran, tenía, había, compré, vendí, vendieron, usé, ocupé, regalo, incluye, muestra(s),
-        consumo, consumimos, local, bodega, km`,
+        presentación, consumo, consumimos, local, bodega, km`,
+    none: 'rollo(s)|caja(s)|paquete(s)|bolsa(s)|cono(s)|pieza(s) son|pesa(n)',
 });
 
 /** Words right after a count. */

@@ -1,7 +1,7 @@
 import type { Place } from '../../places/gazetteer';
 import type { Found } from '../../search/phrases';
 import { DOUBTFUL_NAMES, STATE_SUFFIXES, USUAL_STATES, placeCues } from '../cues/place';
-import { type Passage, type Span, byWord, oneOf, wordAfter, wordBefore } from '../passage';
+import { type Passage, type Span, byWord, oneOf, restAfter, within, wordAfter, wordBefore } from '../passage';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PlaceChoice } from '../types';
 import { type Name, choiceOf, findNames, meaningsOf } from './names';
@@ -63,6 +63,8 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt): Address[] {
 function isPlaced({ words, head }: Passage, address: Address, cueAt: CueAt): boolean {
     const { at, name, paired, isCued } = address;
     const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
+    // "En Puebla entrego gratis"
+    if (!isCued && within(cueAt, restAfter(words, address)).some(({ value }) => value === 'elsewhere')) return false;
     if (paired && (!paired.isTown || name.next - name.at > 1)) return true;
     if (isCued) return !before || isPreposition(before) || cueAt[at - 1] !== undefined;
     if (!before) return !after || mayFollow(after);

@@ -7,7 +7,7 @@ import type { Name } from './names';
 export type Scope = 'here' | 'elsewhere' | undefined;
 
 const PIN = '📍';
-const isDirection = oneOf('en a');
+const isDirection = oneOf('en a de');
 
 function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean): Scope {
     if (cue === 'here' || cue === 'elsewhere') return cue;

@@ -6,6 +6,7 @@ import {
     type Passage,
     type Span,
     byWord,
+    holdsHead,
     isEmpty,
     leadUpTo,
     sameClause,
@@ -14,7 +15,7 @@ import {
     wordAfter,
     wordsOf,
 } from '../passage';
-import type { Amount } from './amount';
+import { type Amount, hasRole, isNear } from './amount';
 import { pricedByAfter, pricedByBefore } from './pricedBy';
 import { roleOf } from './roles';
 import { isUnitName, isUnsignedMoney } from './unsigned';
@@ -51,6 +52,14 @@ function trailingCue({ words }: Passage, next: number): Found<Cue> | undefined {
         : undefined;
 }
 
+/** "Nueva $15,000" or "nueva en $15,000", away from the clause that names the goods. */
+export function isPricedAsNew(passage: Passage, { lead }: Amount): boolean {
+    const last = wordsOf(passage, lead)
+        .filter((word) => !isFiller(word))
+        .pop();
+    return /^nuev[oa]s?$/.test(last?.text ?? '') && !holdsHead(passage, lead);
+}
+
 /** "De $70 a $62" is a cut, where "de $62 a $70" and "$62-$70" are ranges. */
 function settlePair(passage: Passage, first: Amount, second: Amount): void {
     const { words } = passage;
@@ -67,6 +76,16 @@ function settlePair(passage: Passage, first: Amount, second: Amount): void {
         first.role = second.role = isOther ? 'other' : 'limit';
         first.per ??= second.per;
     }
+}
+
+/** A lower amount after a like one may be compared with it. */
+function settleComparison(passage: Passage, first: Amount, second: Amount): void {
+    if (second.value >= first.value || !isNear(first, second) || second.per) return;
+    // "Nueva $15,000, esta en $9,000"
+    if (isPricedAsNew(passage, first) && hasRole(second, 'stated', 'reduced', 'plain', 'labelled'))
+        first.role = 'other';
+    // "Antes $78 el metro, ahora $62"
+    if (first.role === 'other' && second.role === 'reduced') second.per = first.per;
 }
 
 /** Every sum of money in a passage, with what it is. */
@@ -100,6 +119,7 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);
         const role = roleOf(passage, {
             at,
+            next,
             lead,
             per,
             perAfter,
@@ -110,6 +130,7 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         });
         const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
         if (previous) settlePair(passage, previous, amount);
+        if (previous) settleComparison(passage, previous, amount);
         amounts.push(amount);
     }
     return amounts;

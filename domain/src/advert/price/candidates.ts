@@ -50,11 +50,12 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
 }
 
 /** The candidate whose measure the listing takes. A meter, a kilo or a piece comes before a roll, a box or the lot. */
-export function findAnchor(candidates: Amount[]): Amount | undefined {
+export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | undefined {
     const exact = preferring(candidates, ({ role }) => role !== 'limit');
     const sellable = preferring(exact, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);
     const [first] = sellable;
-    if (!first) return undefined;
+    // A machine has no measure to choose.
+    if (!first || isWholeMachine(goods)) return first;
     return (
         sellable.find(({ per }) => per?.measure?.size === 1) ??
         (first.per && sellable.find(({ per }) => per?.measure?.size)) ??

@@ -58,7 +58,7 @@ function perBareUnit(
     figure: Figure,
     { at, next, value: measure }: Found<Measure>,
 ): Following | undefined {
-    const labelsNext = words[next]?.text === '$' && measureNames.startingAt(words, figure.at - 1);
+    const labelsNext = wordAfter(words, { next })?.text === '$' && measureNames.startingAt(words, figure.at - 1);
     const isOwn =
         measure === MEASURES.several ? !wordAfter(words, { next }) : !isPlural(words[at]?.text) && !labelsNext;
     return isOwn && measure.unit !== 'service' && measure !== MEASURES.other
@@ -77,7 +77,9 @@ function perFollowing(passage: Passage, figure: Figure): Following | undefined {
 
     const unit = link.value === 'each' ? link : named;
     // Across a comma or a line, only a unit that stands alone is the amount's: "$85 (el metro)".
-    if (!isBeside && (!unit || wordAfter(words, unit))) return undefined;
+    const following = unit && words[unit.next];
+    const standsAlone = unit && following?.sentence !== words[at]?.sentence && following?.text !== '$';
+    if (!isBeside && !standsAlone) return undefined;
     if (link.value === 'each') return linked(undefined, link.next);
     const object = wordAfter(words, link);
     if (object?.type === 'number' && !named) return figure.hasCurrency ? perNumber(passage, link.next) : undefined;
@@ -126,8 +128,8 @@ export function pricedByBefore(
     for (const found of measureNames.findAll(wordsOf(passage, lead)).reverse()) {
         const named = { ...found, at: lead.at + found.at, next: lead.at + found.next };
         const before = found.at > 0 ? words[named.at - 1] : undefined;
-        const isCounted =
-            (figureAt[named.at - 1]?.afterMeasure === named.next && before?.sound !== '1') || isCounter(before);
+        const isOne = before?.sound === '1' && words[named.at - 2]?.text !== 'de';
+        const isCounted = (figureAt[named.at - 1]?.afterMeasure === named.next && !isOne) || isCounter(before);
         const isLinked = before !== undefined && connectors.startingAt(words, named.at - 1)?.value === 'link';
         if (isCounted || !leadsToPrice(passage, lead, named, isLinked)) continue;
         // Cloth "por rollo $75" is still priced by the meter.

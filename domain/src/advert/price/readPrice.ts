@@ -4,7 +4,7 @@ import { isWholeMachine } from '../../catalog';
 import type { Kind } from '../../listing/terms';
 import { priceTerms } from '../cues/money';
 import { MEASURES, type Measure, measureNames, unitFields } from '../measures';
-import { type Passage, holdsHead, isEmpty, wordsOf } from '../passage';
+import { type Passage, holdsHead, isEmpty, leadUpTo, wordsOf } from '../passage';
 import { type Count, isStock } from '../stock/counts';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PriceChoice } from '../types';
@@ -45,9 +45,11 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
 
 /** Whether a lower amount is for buying more: "mayoreo $75", "desde 50 m $75", "por rollo $75 el metro". */
 function isVolumePrice(passage: Passage, amount: Amount, thresholds: Map<Amount, Count>): boolean {
-    const named = measureNames.findAll(wordsOf(passage, amount.lead));
-    const isByContainer = named.some(({ value }) => value.isContainer && value !== amount.per?.measure);
-    return hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByContainer;
+    const named = measureNames.findAll(wordsOf(passage, leadUpTo(passage.words, amount.at, 'sentence')));
+    const isBulk = (measure: Measure) =>
+        measure.isContainer ?? [MEASURES.lot, MEASURES.several, MEASURES.piece].includes(measure);
+    const isByBulk = named.some(({ value }) => isBulk(value) && value !== (amount.per?.measure ?? MEASURES.piece));
+    return hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByBulk;
 }
 
 /** The answers that an amount allows. A measure that no listing has gives a price per unit, if that is exact. */
@@ -77,7 +79,7 @@ function measureOf(passage: Passage, base: Amount, counts: Count[], counted?: Me
 /** The one price of a passage with its volume prices, or the question that its amounts raise. */
 export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], kind: Kind): PriceReading {
     const candidates = findCandidates(passage, amounts);
-    const anchor = findAnchor(candidates);
+    const anchor = findAnchor(passage, candidates);
     if (!anchor) return {};
 
     // The dearest of the rivals is the base price, if the others are volume prices.

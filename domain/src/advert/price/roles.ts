@@ -1,5 +1,5 @@
-import { findColor } from '../../listing/colors';
 import { namesGoods } from '../../search/mentions';
+import { colorNames } from '../cues/colors';
 import { type Cue, cuesBefore, isFiller } from '../cues/money';
 import { measureNames } from '../measures';
 import {
@@ -10,6 +10,7 @@ import {
     oneOf,
     restatesGoods,
     sameClause,
+    wordAfter,
     wordBefore,
     wordsOf,
 } from '../passage';
@@ -17,7 +18,7 @@ import { type Amount, type PricedBy, type Role, hasRole } from './amount';
 import { isConditionWord } from './unsigned';
 
 /** What is known of an amount before its role is. */
-interface Evidence extends Pick<Amount, 'at' | 'lead' | 'per'> {
+interface Evidence extends Pick<Amount, 'at' | 'next' | 'lead' | 'per'> {
     /** The cues among the words that lead up to it, in order. */
     cues: Cue[];
     /** Whether the last of them stands right before it. */
@@ -41,16 +42,19 @@ const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue ===
 
 /** The role that the cues give. The nearest one before the amount decides. */
 function cuedRole({ goods }: Passage, { cues, cueAfter, per }: Evidence): Role | undefined {
-    // Shipping and repairs are not charged by the meter or the piece.
+    // Repairs are not charged by the meter or the piece.
     const hasOwnUnit = per?.isLinked && per.measure?.unit !== undefined && per.measure.unit !== 'service';
     const ignored: Cue[] = ['none', 'costs'];
-    if (hasOwnUnit) ignored.push('extra');
+
     if (hasOwnUnit || goods?.category === 'services') ignored.push('upkeep');
     const telling = cues.filter((cue) => !ignored.includes(cue));
     const nearest = telling[telling.length - 1];
 
-    if (cueAfter === 'other' || nearest === 'upkeep') return 'other';
+    if (cueAfter === 'other') return 'other';
+    if (nearest === 'upkeep') return 'unsure';
     if (nearest === 'setUp') return 'secondary';
+    // "Envíos a todo México $85 el metro" may be the price, or the freight.
+    if (nearest === 'extra' && hasOwnUnit) return 'unsure';
     // "Nueva cuesta más de $6,000" is other money, until a word such as "ahora" returns to the goods.
     if (!saysPrice(nearest) && (telling.includes('other') || telling.includes('extra'))) return 'other';
     const label = [nearest, telling.find((cue) => cue === 'retail' || cue === 'wholesale'), cueAfter].find(isLabel);
@@ -65,7 +69,8 @@ function describesGoods(passage: Passage, lead: Span): boolean {
     const leading = wordsOf(passage, lead);
     const opening = lead.at + leading.findIndex((word) => !isFiller(word));
     const word = opening < lead.at ? undefined : words[opening];
-    if (word?.type !== 'word' || isVariant(word) || isConditionWord(word) || findColor(word.text)) return true;
+    if (word?.type !== 'word' || isVariant(word) || isConditionWord(word) || colorNames.startingAt(words, opening))
+        return true;
     if (restatesGoods(passage, opening) || measureNames.startingAt(words, opening)) return true;
     const holdsCount = leading.some(
         ({ type }, index) => type === 'number' && measureNames.startingAt(words, lead.at + index + 1)?.value.unit,
@@ -74,12 +79,17 @@ function describesGoods(passage: Passage, lead: Span): boolean {
 }
 
 /** The role that the other words before an amount give. */
-function uncuedRole(passage: Passage, { lead, perAfter }: Evidence): Role {
+function uncuedRole(passage: Passage, { lead, next, perAfter, cueAfter }: Evidence): Role {
     const leading = wordsOf(passage, lead);
     // "Motor nuevo de $2,500"
     const isCost =
         leading.length > 1 && leading[leading.length - 1]?.text === 'de' && leading[leading.length - 2]?.text !== 'es';
-    if (isCost && !perAfter) return 'unsure';
+    // "$100 de gasolina"
+    const isForOther =
+        !cueAfter &&
+        wordAfter(passage.words, { next })?.text === 'de' &&
+        !describesGoods(passage, { at: next + 1, next: next + 2 });
+    if ((isCost || isForOther) && !perAfter) return 'unsure';
     if (holdsHead(passage, lead)) return 'plain';
     if (!perAfter && leading.some(isNarrative)) return 'unsure';
     if (describesGoods(passage, lead)) return 'plain';

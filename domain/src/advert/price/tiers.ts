@@ -33,7 +33,9 @@ export function findThresholds({ words }: Passage, amounts: Amount[], counts: Co
         const owner =
             count.role === 'threshold'
                 ? (sharing('clause') ?? sharing('sentence') ?? sharing('line') ?? nextLine ?? wholesale)
-                : shares('clause', count, following) && following;
+                : [following, preceding === wholesale ? wholesale : undefined].find((amount) =>
+                      shares(amount === following ? 'clause' : 'sentence', count, amount),
+                  );
         if (owner) thresholds.set(owner, count);
     }
     return thresholds;

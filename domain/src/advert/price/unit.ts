@@ -76,7 +76,11 @@ export function impliedMeasure(passage: Passage, amount: Amount, counts: Count[]
     const { goods } = passage;
     const fits = (measure?: Measure) => (measure && isPlausible(amount.value, measure, goods) ? measure : undefined);
     const counted = stockMeasure(counts);
-    const holder = counts.find((count) => count.holder?.isContainer)?.holder;
+    // A box that is mentioned only after the price is one more way to buy: "$28 c/u, 12 conos por caja".
+    const holder = counts.find(
+        (count) =>
+            count.holder?.isContainer && (count.at < amount.at || count.holder === roll || count.holder === cone),
+    )?.holder;
     // "C/u" is one of whatever can be counted.
     if (amount.per) {
         if (counted?.unit === 'piece' || counted === roll) return counted;

@@ -56,7 +56,10 @@ function isNextTier(number: Unsigned): boolean {
     } = number;
     if (!previous || Math.abs(value / previous.value - 1) >= 0.4) return false;
     if (!before(number)) return ['limit', 'wholesale'].includes(cuesBefore.startingAt(words, figure.next)?.value ?? '');
-    return isPreposition(before(number)) && words[figure.at - 2]?.type !== 'number' && !wordAfter(words, figure);
+    const isIntroduced = words[figure.at]?.gap.includes(':')
+        ? words[figure.at - 2]?.type === 'number'
+        : isPreposition(before(number)) && words[figure.at - 2]?.type !== 'number';
+    return isIntroduced && !wordAfter(words, figure);
 }
 
 /** "El metro a 72" */
@@ -83,7 +86,8 @@ function isMachinePrice(number: Unsigned): boolean {
     const isScaled = /mil|k/.test(figure.amount);
     const isWrittenAsMoney = isScaled || figure.amount.includes(',');
     if (isPreposition(before(number))) return endsClause(number) || isWrittenAsMoney;
-    if (before(number)) return endsClause(number) && (isScaled || isConditionWord(before(number)));
+    const saysPrice = wordsOf(passage, leadUpTo(passage.words, figure.at)).some(({ text }) => text === 'precio');
+    if (before(number)) return endsClause(number) && (isScaled || saysPrice || isConditionWord(before(number)));
     return endsClause(number)
         ? isWrittenAsMoney || value % 50 === 0
         : isWrittenAsMoney && isConjunction(passage.words[figure.next]);

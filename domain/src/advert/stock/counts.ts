@@ -26,10 +26,10 @@ export interface Count extends Span {
 }
 
 const isFiller = oneOf(
-    'de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya compra venta en',
+    'de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya en',
 );
 const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
-const joinsContent = oneOf('de con c / trae traen tiene contiene');
+const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
 const joinsSeries = oneOf('a al y o');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos');
@@ -54,11 +54,17 @@ function holderAfter({ words }: Passage, figure: Figure, earlier?: Count): Measu
     return holder?.unit && holder !== figure.measure ? holder : undefined;
 }
 
-/** The roll of "rollo de 50 m". */
+/** The roll of "rollo de 50 m" and "rollo (50 m)". A bolt of cloth is also called a piece. */
 function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
-    const lead = wordsOf(passage, leadUpTo(passage.words, figure.at));
-    const holders = measureNames.findAll(lead).filter(({ value }) => value.isContainer && value !== figure.measure);
-    return holders.reverse().find(({ next }) => next === lead.length || lead.slice(next - 1).some(joinsContent))?.value;
+    const { words } = passage;
+    const isInBrackets = words[leadUpTo(words, figure.at).at]?.gap.includes('(');
+    const lead = wordsOf(passage, leadUpTo(words, figure.at, isInBrackets ? 'sentence' : 'clause'));
+    const canHold = (measure: Measure) =>
+        measure.isContainer ?? (measure === MEASURES.piece && figure.measure === MEASURES.meter);
+    const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value) && value !== figure.measure);
+    return holders
+        .reverse()
+        .find(({ next }) => lead.slice(next).every(isRoughly) || lead.slice(next - 1).some(joinsContent))?.value;
 }
 
 /** What a figure counts, and the index after the words that say so. The 3 of "3 rectas" counts pieces. */
@@ -93,7 +99,7 @@ function isSpecification(
 ): boolean {
     if (isWholeMachine(goods) && (value > MOST_MACHINES || (measure ?? MEASURES.piece) !== MEASURES.piece)) return true;
     if (measure === MEASURES.meter) return value < WIDEST_CLOTH && !(isCued && Number.isInteger(value));
-    return measure?.isContainer === true && value > 1 && !words[next - 1]?.text.endsWith('s');
+    return measure?.isContainer === true && value > 1 && /^.{3,}[^s]$/.test(words[next - 1]?.text ?? '');
 }
 
 function readCount(
@@ -132,6 +138,7 @@ function readCount(
     if (holder || (goods?.slug === 'hilos' && measure?.unit === 'meter')) return { ...count, holder, role: 'content' };
     const isPlain =
         measure && (value > 1 || isByName) && (opensClause || words[figure.at]?.clause === head?.mention.clause);
+    if (!cued && !isPlain && isWholeMachine(goods)) return undefined;
     return { ...count, role: cued ?? (isPlain ? 'plain' : 'loose') };
 }
 

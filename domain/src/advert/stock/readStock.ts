@@ -54,20 +54,17 @@ function candidatesOf(counts: Count[], target: Measure): Count[] {
     const all = direct.some(({ measure }) => measure)
         ? direct
         : [...direct.filter(isStock), ...converted(multiplied(counts.slice(0, MOST_CONTAINERS), target))];
-    const remaining = all.filter(({ role }) => role === 'remaining');
-    if (remaining.length > 0) return remaining;
+    const cuedRole = all.some(({ role }) => role === 'remaining') ? 'remaining' : 'stock';
 
     // Once a count is called the stock, another rivals it only from nearby: "tengo 300 m en azul y 200 en negro".
-    const isAnyCued = all.some(({ role }) => role === 'stock');
-    return all.filter((count, index) => {
-        const isBesideAnother = count.at - (all[index - 1]?.next ?? -Infinity) <= NEAR;
-        return (
-            count.role === 'stock' ||
-            count.isByName ||
-            isBesideAnother ||
-            (!isAnyCued && count.measure && count.value > 1)
-        );
-    });
+    const isAnyCued = all.some(({ role }) => role === cuedRole);
+    const candidates: Count[] = [];
+    for (const count of all) {
+        const isBeside = count.at - (candidates[candidates.length - 1]?.next ?? -Infinity) <= NEAR;
+        const isRival = isAnyCued ? count.role === cuedRole : count.isByName || (count.measure && count.value > 1);
+        if (isRival || isBeside) candidates.push(count);
+    }
+    return candidates;
 }
 
 /** The stock, or a question when the counts disagree or are not clearly stock. */

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { SUBCATEGORIES } from '../../catalog';
 import {
+    entryOf,
     guessSubcategory,
+    headNoun,
     readTerms,
     searchSubcategories,
     synonymGroups,
@@ -10,6 +12,8 @@ import {
     tokenize,
     tradeLexicon,
 } from '..';
+
+import { expandPhrases } from '../phrases';
 
 const meaning = (text: string) => readTerms(text).map(termKey);
 
@@ -71,6 +75,26 @@ test.each([
     ['Singer recta industrial', 'recta'],
     ['Buenos días a todos', undefined],
 ])('"%s" is about %s', (text, slug) => expect(guessSubcategory(text)?.slug).toBe(slug));
+
+test.each([
+    ['over 5 hilos', 'over', 'thing', 'overlock', undefined],
+    ['Recta Jack para mezclilla', 'recta', 'thing', 'recta', undefined],
+    ['Cuchillas para over 5 hilos', 'cuchillas', 'part', 'refacciones', 'overlock'],
+    ['Looper over Siruba', 'looper', 'part', 'refacciones', 'overlock'],
+    ['reparar overlock', 'reparar', 'service', 'mecanico', 'overlock'],
+    ['juki 8700', '', 'thing', 'recta', undefined],
+])('the head of "%s" is "%s", a %s', (text, noun, role, slug, target) => {
+    const head = headNoun(text);
+    expect([head.noun, head.role, head.subcategory.slug, head.target?.slug]).toEqual([noun, role, slug, target]);
+});
+
+test('every subcategory has words, and each noun files under its own', () => {
+    expect(SUBCATEGORIES.filter((entry) => termsOf(entry).length === 0)).toEqual([]);
+    const misfiled = SUBCATEGORIES.flatMap((entry) =>
+        expandPhrases(entryOf(entry).nouns).filter((noun) => guessSubcategory(noun) !== entry),
+    );
+    expect(misfiled).toEqual([]);
+});
 
 describe('the subcategory picker', () => {
     test.each([

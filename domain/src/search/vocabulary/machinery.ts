@@ -68,7 +68,7 @@ export const MACHINERY: Section = {
         broad: 'máquina casera|familiar|doméstica, máquina de pedal, semiindustrial, semi industrial',
         general: 'máquina de|para coser|costura, sewing machine',
         hints: `casera, familiar, doméstica, portátil, mini, hogar, principiantes, 0 puntadas, 0 tipos de puntadas,
-            0 patrones, Heavy Duty, Facilita, Fashion Mate,
+            0 patrones, Heavy Duty, Facilita Pro?, Fashion Mate,
             Singer Simple|Start|Promise|Tradition|Brilliance|Talent, Stylist, Quantum, Confidence, Starlet,
             Florencia, Singer M|MX|SC|HD|C|SM 0, antigua, acolchar, quilting,
             Brother XL|XM|XR|BX|BM|CS|CE|SH|JS|JX|SM|ST|LX|LS|GX|VX|FS|SQ|CP|HC|PS 0, Juki HZL|TL, Innov is,
