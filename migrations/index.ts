@@ -18,6 +18,7 @@ import { searchInMemory } from './017_search_in_memory';
 import { imports } from './018_imports';
 import { leads } from './019_leads';
 import { defences } from './020_defences';
+import { matching } from './021_matching';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -41,4 +42,5 @@ export const MIGRATIONS: Record<string, string> = {
     '018_imports': imports,
     '019_leads': leads,
     '020_defences': defences,
+    '021_matching': matching,
 };

@@ -18,7 +18,7 @@ export const sampleUser = (changes: Partial<User> = {}): User => ({
     plan: 'pro_launch',
     status: 'active',
     language: 'es',
-    alerts: { favorite: true, contact: true, match: true, saved_search: true, price_drop: true },
+    alerts: { favorite: true, contact: true, match: true, saved_search: true, price_drop: true, favorite_sold: true },
     createdAt: '2026-01-15T18:00:00.000Z',
     ...changes,
 });

@@ -9,6 +9,7 @@ import type { IdempotencyTables } from '../services/idempotency/idempotency.tabl
 import type { ImportTables } from '../services/imports/imports.tables';
 import type { InterestTables } from '../services/interest/interest.tables';
 import type { ListingTables } from '../services/listings/listings.tables';
+import type { MatchingTables } from '../services/matching/matching.tables';
 import type { MediaTables } from '../services/media/media.tables';
 import type { SaleTables } from '../services/sales/sales.tables';
 import type { SearchTables } from '../services/search/search.tables';
@@ -26,6 +27,7 @@ interface Tables
         ImportTables,
         TaskTables,
         SearchTables,
+        MatchingTables,
         InterestTables,
         SaleTables,
         IdempotencyTables,

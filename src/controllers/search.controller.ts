@@ -2,7 +2,6 @@ import type { api } from '@mercado-textil/domain';
 import { browse } from '../services/search/browse.service';
 import { listCategories } from '../services/search/categories.service';
 import { countResults } from '../services/search/counts.service';
-import { listMatches, listSimilar } from '../services/search/related.service';
 import { deleteSavedSearch, listSavedSearches, saveSearch } from '../services/search/savedSearches.service';
 import { suggest } from '../services/search/suggestions.service';
 import type { Controller, SearchController } from './controller';
@@ -16,12 +15,6 @@ export const suggestions: SearchController<typeof api.suggestions> = async ({ qu
 
 export const categories: SearchController<typeof api.categories> = async ({ query, language }, view) =>
     listCategories(view, query.kind, language);
-
-export const similar: SearchController<typeof api.similarListings> = ({ context, viewer, params, query }, view) =>
-    listSimilar(context, view, viewer, params.id, query.limit);
-
-export const matches: SearchController<typeof api.listingMatches> = ({ context, viewer, params, query }, view) =>
-    listMatches(context, view, viewer, params.id, query.limit);
 
 export const listSaved: Controller<typeof api.savedSearches> = ({ context, viewer, query }) =>
     listSavedSearches(context, viewer.id, query);

@@ -1,11 +1,21 @@
+import type { Context } from '../context';
 import { sweepAlertClaims } from '../services/interest/alerts';
 import { sweepDroppedFavorites } from '../services/interest/favorites.service';
-import { announcePriceDrop, announcePriceDrops } from '../services/interest/priceDrops.service';
+import { announcePriceDrops } from '../services/interest/priceDrops.service';
 import { remindOfStaleListings } from '../services/interest/reminders.service';
-import type { Jobs } from './tasks';
+import { announceSales } from '../services/interest/soldFavorites.service';
+import type { Jobs, TaskPayloads } from './tasks';
+
+async function tellSavers(context: Context, changed: TaskPayloads['listings_changed']): Promise<void> {
+    await announcePriceDrops(context, changed);
+    await announceSales(context, changed);
+}
 
 export const interestJobs: Jobs = {
-    onTask: { listing_changed: announcePriceDrop, listings_changed: announcePriceDrops },
+    onTask: {
+        listing_changed: (context, { listingId }) => tellSavers(context, { listingIds: [listingId] }),
+        listings_changed: tellSavers,
+    },
     scheduled: {
         // Mid-morning, when a workshop is open.
         remindOfStaleListings: { cron: '0 10 * * *', run: remindOfStaleListings },

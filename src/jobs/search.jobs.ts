@@ -1,4 +1,4 @@
-import { announceListing, announceListings } from '../services/search/alerts.service';
+import { announceListing, announceListings } from '../services/matching/announcing.service';
 import { trimChanges } from '../services/search/sync/changeLog';
 import type { Jobs } from './tasks';
 

@@ -3,7 +3,7 @@ import type { Generated, JSONColumnType } from 'kysely';
 /** Work that follows a request without delaying it. */
 export interface TaskPayloads {
     listing_published: { listingId: string };
-    /** A listing is back on sale, or changed in something that searches or savers go by. */
+    /** A listing is sold or back on sale, or changed in something that searches or savers go by. */
     listing_changed: { listingId: string };
     /** The same for the listings of one import or bulk change, of which each buyer is told once. */
     listings_changed: { listingIds: string[] };

@@ -5,6 +5,7 @@ import { idempotencyEndpoints } from './idempotency.routes';
 import { importEndpoints } from './imports.routes';
 import { interestEndpoints } from './interest.routes';
 import { listingEndpoints } from './listings.routes';
+import { matchingEndpoints } from './matching.routes';
 import { mediaEndpoints } from './media.routes';
 import { saleEndpoints } from './sales.routes';
 import { searchEndpoints } from './search.routes';
@@ -15,6 +16,7 @@ import { trustEndpoints } from './trust.routes';
 /** Express tries them in order, so the busiest come first. */
 export const ENDPOINTS: Endpoint[] = [
     ...searchEndpoints,
+    ...matchingEndpoints,
     ...listingEndpoints,
     ...interestEndpoints,
     ...accountEndpoints,

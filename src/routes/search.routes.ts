@@ -7,8 +7,6 @@ export const searchEndpoints = [
     searchEndpoint(api.searchCounts, search.count),
     searchEndpoint(api.suggestions, search.suggestions),
     searchEndpoint(api.categories, search.categories),
-    searchEndpoint(api.similarListings, search.similar),
-    searchEndpoint(api.listingMatches, search.matches),
     endpoint(api.savedSearches, search.listSaved),
     endpoint(api.saveSearch, search.save),
     endpoint(api.deleteSavedSearch, search.removeSaved),

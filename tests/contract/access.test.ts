@@ -58,6 +58,8 @@ const EXPECTED = {
     categories:            [200, 200, 200, 200, 401, 200, 200],
     similarListings:       [200, 200, 404, 200, 401, 200, 200],
     listingMatches:        [200, 200, 404, 200, 401, 200, 200],
+    listingPriceRange:     [200, 200, 404, 200, 401, 200, 200],
+    priceRange:            [200, 200, 200, 200, 401, 200, 200],
     savedSearches:         [401, 200, 200, 403, 401, 200, 200],
     saveSearch:            [401, 201, 201, 403, 401, 201, 201],
     deleteSavedSearch:     [401, 404, 404, 403, 401, 204, 404],

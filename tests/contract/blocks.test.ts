@@ -110,7 +110,8 @@ it.each(Object.entries(BARRIERS).slice(0, 2))('sends no news of the poster when 
     const socket = await listenAs(server.url, viewer.accessToken);
     async function makeNews(price: number) {
         await poster.patch(`/listings/${offer.id}`, { price }).expect(200);
-        await poster.publish({ title: 'Mezclilla lavada' });
+        await poster.publish({ title: 'Gabardina lavada', subcategory: 'gabardina' });
+        await poster.publish();
         await poster.put(`/favorites/${request.id}`);
         await poster.post('/events', { listingId: request.id, type: 'contact_whatsapp' });
     }
@@ -124,12 +125,7 @@ it.each(Object.entries(BARRIERS).slice(0, 2))('sends no news of the poster when 
     const written = await notificationsOf(viewer);
     const types = (await socket.next(written.length - earlier)).map(({ type }) => type);
     socket.close();
-    expect(types.filter((type) => type !== 'match').sort()).toEqual([
-        'contact',
-        'favorite',
-        'price_drop',
-        'saved_search',
-    ]);
+    expect(types.sort()).toEqual(['contact', 'favorite', 'match', 'price_drop', 'saved_search']);
 });
 
 it('hides a suspended poster from guests and shared links, and a blocked one from nobody else', async () => {

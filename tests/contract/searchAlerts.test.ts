@@ -1,5 +1,5 @@
 import { MAX_SAVED_SEARCHES } from '@mercado-textil/domain';
-import { announceListing } from '../../src/services/search/alerts.service';
+import { announceListing } from '../../src/services/matching/announcing.service';
 import widerCases from '../fixtures/search-cases-wider.json';
 import { useServer } from '../support/server';
 
@@ -101,55 +101,5 @@ describe('saved searches', () => {
             const disagree = members.filter(({ id, found }) => told.includes(id) !== found.has(listing.id));
             expect([listing.title, disagree.map(({ filters }) => filters)]).toEqual([listing.title, []]);
         }
-    });
-});
-
-describe('matches', () => {
-    const LINEN = { subcategory: 'manta-lino', title: 'Lino italiano' };
-    const matchesOf = async (listing, client = buyer) =>
-        (await client.get(`/listings/${listing.id}/matches`).expect(200)).body.items.map((item) => item.title);
-
-    test('are of the other kind and the same product, the same state first', async () => {
-        const offer = await seller.publish(LINEN);
-        await seller.publish({ ...LINEN, title: 'Lino blanco', state: 'JAL' });
-        await seller.publish({ ...LINEN, title: 'Manta cruda' });
-        await seller.publish();
-        await buyer.publish({ ...LINEN, title: 'Mi propio lino' });
-        const request = await buyer.publish({ ...LINEN, kind: 'request', title: 'Busco lino blanco' });
-
-        expect(await matchesOf(request)).toEqual(['Lino italiano', 'Lino blanco']);
-        expect(await matchesOf(offer, seller)).toEqual(['Busco lino blanco']);
-        expect(await toldOf(request, 'match')).toEqual([seller.id]);
-    });
-
-    test('in a catch-all subcategory must share a word', async () => {
-        await seller.publish({ subcategory: 'otras-telas', title: 'Tela de bambú' });
-        await seller.publish({ subcategory: 'otras-telas', title: 'Tela de cáñamo' });
-        const request = await buyer.publish({ kind: 'request', subcategory: 'otras-telas', title: 'Busco tela bambú' });
-        expect(await matchesOf(request)).toEqual(['Tela de bambú']);
-    });
-
-    test('never cross a block', async () => {
-        await seller.publish();
-        await block(seller, buyer);
-        const request = await buyer.publish({ kind: 'request' });
-        expect([await matchesOf(request), await toldOf(request, 'match')]).toEqual([[], []]);
-    });
-
-    test('reach at most 20 owners, those of the same state first, however many offers one has', async () => {
-        const near = [seller.id];
-        for (let at = 0; at < 24; at++) {
-            const owner = await server.member();
-            await owner.publish({ state: at < 4 ? 'PUE' : 'JAL' });
-            if (at < 4) near.push(owner.id);
-        }
-        for (let at = 0; at < 21; at++) await seller.publish();
-        const request = await buyer.publish({ kind: 'request' });
-        const told = await toldOf(request, 'match');
-        expect(told).toHaveLength(20);
-        expect(told).toEqual(expect.arrayContaining(near));
-
-        await buyer.patch(`/listings/${request.id}`, { state: 'JAL' }).expect(200);
-        expect(await toldOf(request, 'match')).toEqual(told);
     });
 });

@@ -83,6 +83,7 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     deleteImport: theImport,
     changeListings: ({ listing }) => ({ body: { ids: [listing.id], pricePercent: 5 } }),
     suggestions: () => ({ query: { q: 'mez' } }),
+    priceRange: () => ({ query: SAMPLE_OFFER }),
     saveSearch: () => ({ body: { filters: { q: 'lino' } } }),
     deleteSavedSearch: async ({ owner }) => (await owner.post('/saved-searches', { filters: { q: 'lino' } })).body,
     recordEvent: ({ listing }) => ({ body: { listingId: listing.id, type: 'contact_whatsapp' } }),

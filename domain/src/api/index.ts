@@ -6,6 +6,7 @@ import { importFailures, importRoutes } from './imports.api';
 import { interestFailures, interestRoutes } from './interest.api';
 import { leadFailures, leadRoutes } from './leads.api';
 import { listingFailures, listingRoutes } from './listings.api';
+import { matchingRoutes } from './matching.api';
 import { profileRoutes } from './profile.api';
 import type { Route } from './route';
 import type { RouteName } from './routes';
@@ -25,6 +26,7 @@ export * from './interest.api';
 export * from './leads.api';
 export * from './listingInput';
 export * from './listings.api';
+export * from './matching.api';
 export * from './profile.api';
 export * from './route';
 export * from './routes';
@@ -44,6 +46,7 @@ export const api = {
     ...listingRoutes,
     ...importRoutes,
     ...searchRoutes,
+    ...matchingRoutes,
     ...savedSearchRoutes,
     ...interestRoutes,
     ...leadRoutes,

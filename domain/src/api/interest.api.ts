@@ -3,7 +3,7 @@ import { QUICK_QUESTIONS } from '../interest';
 import { CATEGORIES, PACKS, UNITS } from '../listing';
 import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
 import { CONTACT_TYPES, quoteInput } from './leads.api';
-import { listingCard } from './listings.api';
+import { listing, listingCard } from './listings.api';
 import { ALERT_TYPES } from './profile.api';
 import { type FailureTable, contracts } from './route';
 import { SEARCH_TEXT_MAX } from './searchLimits';
@@ -21,6 +21,7 @@ const favoriteNote = textField({ max: FAVORITE_NOTE_MAX, multiline: true });
 
 /** A listing that can no longer be opened shows as it was when it was saved. */
 export const favorite = listingCard.extend({
+    ...listing.pick({ canCall: true, warnings: true }).shape,
     /** Only the member who saved it reads this. */
     note: z.string(),
     savedPrice: z.number().nullable(),
@@ -92,7 +93,7 @@ export const interestRoutes = contracts({
         response: pageOf(contactedListing),
     },
     listFavorites: {
-        summary: 'My favorites, the latest first. `q` reads titles and my notes',
+        summary: 'My favorites, the latest first. `q` is read as in the main search, and also finds my notes',
         query: pageQuery.extend({
             q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
             category: optionalParam(z.enum(CATEGORIES)),

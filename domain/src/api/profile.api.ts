@@ -7,7 +7,7 @@ import { contracts } from './route';
 
 const VERIFICATION_STATES = ['none', 'pending', 'verified', 'rejected'] as const;
 /** The notifications whose alerts a member can turn off. */
-export const ALERT_TYPES = ['favorite', 'contact', 'match', 'saved_search', 'price_drop'] as const;
+export const ALERT_TYPES = ['favorite', 'contact', 'match', 'saved_search', 'price_drop', 'favorite_sold'] as const;
 
 export type VerificationState = (typeof VERIFICATION_STATES)[number];
 export type AlertType = (typeof ALERT_TYPES)[number];

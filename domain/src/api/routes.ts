@@ -75,6 +75,8 @@ export const ROUTES = {
     categories: { method: 'get', path: '/categories', access: 'anyone' },
     similarListings: { method: 'get', path: '/listings/:id/similar', access: 'anyone' },
     listingMatches: { method: 'get', path: '/listings/:id/matches', access: 'anyone' },
+    listingPriceRange: { method: 'get', path: '/listings/:id/price-range', access: 'anyone' },
+    priceRange: { method: 'get', path: '/price-range', access: 'anyone' },
 
     // savedSearches.api.ts
     savedSearches: { method: 'get', path: '/saved-searches', access: 'member' },

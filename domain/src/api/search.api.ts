@@ -73,7 +73,7 @@ export const searchFilters = z
     });
 export type SearchFilters = z.output<typeof searchFilters>;
 
-const searchResult = listingCard.extend({
+export const searchResult = listingCard.extend({
     businessName: z.string(),
     /** Only when there are words to search for. */
     group: z.enum(RESULT_GROUPS).optional(),
@@ -194,16 +194,6 @@ export const searchRoutes = contracts({
                 ),
             }),
         ),
-    },
-    similarListings: {
-        summary: 'Active listings like this one. It may be a favorite that is gone',
-        query: pageQuery.pick({ limit: true }),
-        response: pageOf(searchResult),
-    },
-    listingMatches: {
-        summary: 'Listings of the other kind that fit this one, same state first',
-        query: pageQuery.pick({ limit: true }),
-        response: pageOf(searchResult),
     },
 });
 

@@ -68,9 +68,12 @@ export function tierProblem({ price, unit, priceTiers = [] }: Pricing): TierProb
 const PLUS_VAT: Bilingual = { es: 'más IVA', en: 'plus VAT' };
 const FROM: Bilingual = { es: 'desde', en: 'from' };
 
+export const vatSuffix = ({ plusVat }: Pick<Pricing, 'plusVat'>, language: Language) =>
+    plusVat ? ` ${PLUS_VAT[language]}` : '';
+
 /** What follows a price: "por gruesa más IVA". */
 export const priceSuffix = (pricing: Pricing, language: Language) =>
-    perUnit(soldBy(pricing), language) + (pricing.plusVat ? ` ${PLUS_VAT[language]}` : '');
+    perUnit(soldBy(pricing), language) + vatSuffix(pricing, language);
 
 /** "$80 por gruesa más IVA", or "A convenir" */
 export function formatListingPrice(pricing: Pricing, language: Language, options?: { exact: boolean }): string {

@@ -26,6 +26,7 @@ export const refreshNotifications = () => queryClient.invalidateQueries({ queryK
 const OUTDATED_BY: Partial<Record<Notification['type'], string[]>> = {
     moderation: ['myCounts'],
     price_drop: ['favorites'],
+    favorite_sold: ['favorites'],
     saved_search: ['browse', 'searchCounts'],
     match: ['browse', 'searchCounts', 'matches'],
 };

@@ -4,7 +4,7 @@ import type { Context, Transaction } from '../../context';
 
 const SUGGESTIONS_A_DAY = 5;
 /** What nobody did to the member directly. These share the daily allowance. */
-const SUGGESTIONS: NotificationType[] = ['match', 'saved_search', 'price_drop', 'reminder'];
+const SUGGESTIONS: NotificationType[] = ['match', 'saved_search', 'price_drop', 'favorite_sold', 'reminder'];
 const AN_HOUR_AGO = sql<Date>`now() - interval '1 hour'`;
 
 interface Candidate {

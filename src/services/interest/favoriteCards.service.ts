@@ -2,13 +2,14 @@ import { type Favorite, type Page, type Received, type api, foldText } from '@me
 import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
-import { selectCards, toCard } from '../listings/presentation';
+import { selectListings, toCard, toListing } from '../listings/presentation';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
+import { searchFavorites } from './favoriteSearch';
 import { asLastSeen } from './lastSeen';
 
 const selectFavorites = ({ db }: Context, userId: string) =>
-    selectCards(db)
+    selectListings(db)
         .innerJoin('favorites', 'favorites.listingId', 'listings.id')
         .select([
             'favorites.note',
@@ -21,8 +22,16 @@ const selectFavorites = ({ db }: Context, userId: string) =>
 
 type FavoriteRow = InferResult<ReturnType<typeof selectFavorites>>[number];
 
+/** What a contact button needs beside it. */
+function contactFacts(context: Context, row: FavoriteRow): Pick<Favorite, 'canCall' | 'warnings'> {
+    if (row.status !== 'active') return { canCall: false, warnings: [] };
+    const { canCall, warnings } = toListing(context, row);
+    return { canCall, warnings };
+}
+
 const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
     ...toCard(context, row.openable ? row : asLastSeen(row, row.saved)),
+    ...contactFacts(context, row),
     note: row.note,
     savedPrice: row.saved.price,
     savedUnit: row.saved.unit,
@@ -52,9 +61,11 @@ export async function listFavorites(
     let query = selectFavorites(context, userId);
     if (category) query = query.where(shown('category'), '=', category);
     if (words.length > 0) {
-        query = query.where(sql<boolean>`not exists (
+        const found = await searchFavorites(context, userId, q);
+        // A note's words are also taken as typed, since "Puebla" or "$75" in a note is no filter.
+        query = query.where(sql<boolean>`(listings.id = any(${found}::uuid[]) or not exists (
             select from unnest(${words}::text[]) word
-            where strpos(${shown('foldedTitle')} || ' ' || favorites.folded_note, word) = 0)`);
+            where strpos(' ' || ${shown('foldedTitle')} || ' ' || favorites.folded_note, ' ' || word) = 0))`);
     }
     const rows = await newestFirst(query, ['favorites.createdAt', 'favorites.listingId'], page);
     return mapPage(rows, (row) => toFavorite(context, row));

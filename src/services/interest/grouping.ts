@@ -11,6 +11,7 @@ const LISTINGS_A_DAY: Partial<Record<NotificationType, number>> = {
     contact: 10,
     favorite: 10,
     price_drop: 10,
+    favorite_sold: 10,
     match: 3,
     saved_search: 3,
 };

@@ -6,6 +6,7 @@ import {
     type NotificationType,
     formatMoney,
     formatPrice,
+    vatSuffix,
 } from '@mercado-textil/domain';
 import { OVERFLOW } from './grouping';
 import type { NotificationDetail } from './notices';
@@ -26,15 +27,30 @@ export interface NotificationRow {
     kind: Kind | null;
 }
 
-function describeDetail(detail: NotificationDetail, title: string, who: Bilingual): Bilingual {
+function describeDetail(detail: NotificationDetail, title: string, who: Bilingual, kind: Kind | null): Bilingual {
+    if ('wasEdited' in detail) {
+        return { es: `Ahora coincide con tu búsqueda guardada: ${title}`, en: `Now fits your saved search: ${title}` };
+    }
+    if ('hasSimilar' in detail) {
+        const more = detail.hasSimilar
+            ? { es: '. Mira otros parecidos', en: '. See similar ones' }
+            : { es: '', en: '' };
+        return kind === 'request'
+            ? {
+                  es: `Ya lo consiguió quien publicó ${title}${more.es}`,
+                  en: `The request ${title} was filled${more.en}`,
+              }
+            : { es: `Se vendió ${title}${more.es}`, en: `${title} was sold${more.en}` };
+    }
     if ('quoted' in detail) {
         return { es: `${who.es} te mandó una cotización para ${title}`, en: `${who.en} sent you a quote for ${title}` };
     }
     if ('to' in detail) {
-        const { from, to, unit } = detail;
+        const { from, to, unit, plusVat } = detail;
+        const now = (language: Language) => formatPrice(to, unit, language) + vatSuffix({ plusVat }, language);
         return {
-            es: `${title} bajó de ${formatMoney(from)} a ${formatPrice(to, unit, 'es')}`,
-            en: `${title} dropped from ${formatMoney(from)} to ${formatPrice(to, unit, 'en')}`,
+            es: `${title} bajó de ${formatMoney(from)} a ${now('es')}`,
+            en: `${title} dropped from ${formatMoney(from)} to ${now('en')}`,
         };
     }
     if ('outcome' in detail) {
@@ -67,15 +83,20 @@ function describeMany({ type, count }: NotificationRow, who: Bilingual): Bilingu
                 es: `${who.es} bajó más precios de tus favoritos`,
                 en: `${who.en} lowered more prices among your favorites`,
             };
+        case 'favorite_sold':
+            return {
+                es: `${who.es} cerró ${count} anuncios que tienes en favoritos`,
+                en: `${who.en} closed ${count} listings that you saved`,
+            };
         case 'match':
             return {
-                es: `${who.es} publicó ${count} anuncios que coinciden con los tuyos`,
-                en: `${who.en} posted ${count} listings that fit yours`,
+                es: `${who.es} tiene ${count} anuncios que coinciden con los tuyos`,
+                en: `${who.en} has ${count} listings that fit yours`,
             };
         default:
             return {
-                es: `${who.es} publicó ${count} anuncios de lo que buscas`,
-                en: `${who.en} posted ${count} listings for your saved searches`,
+                es: `${who.es} tiene ${count} anuncios de lo que buscas`,
+                en: `${who.en} has ${count} listings for your saved searches`,
             };
     }
 }
@@ -85,7 +106,7 @@ function describe(row: NotificationRow): Bilingual {
     const title = `“${row.title}”`;
     const who = { es: actorName ?? 'Alguien', en: actorName ?? 'Someone' };
     if (coversManyListings(row)) return describeMany(row, who);
-    if (detail) return describeDetail(detail, title, who);
+    if (detail) return describeDetail(detail, title, who, kind);
     const times = count > 1 ? { es: ` (${count} veces)`, en: ` (${count} times)` } : { es: '', en: '' };
     switch (type) {
         case 'favorite':

@@ -13,6 +13,7 @@ interface Saver {
     from: number;
     to: number;
     unit: SellingUnit;
+    plusVat: boolean;
     isCut: boolean | null;
 }
 
@@ -30,15 +31,13 @@ export function announcePriceDrops(context: Context, { listingIds }: { listingId
                 and (favorites.known_price, favorites.known_unit, favorites.known_plus_vat)
                     is distinct from (price, ${SOLD_BY}, plus_vat)
             returning known.user_id, known.listing_id, known.known_price as "from", price as "to", ${SOLD_BY} as unit,
-                -- $116 that becomes $100 plus VAT is no cut.
-                price < known.known_price and known.known_unit = ${SOLD_BY} and (known.known_plus_vat or not plus_vat)
-                    as is_cut`.execute(trx.db);
+                plus_vat,
+                -- $116 that becomes $100 plus VAT is no cut, and a request's lower budget is no good news.
+                kind = 'offer' and price < known.known_price and known.known_unit = ${SOLD_BY}
+                    and (known.known_plus_vat or not plus_vat) as is_cut`.execute(trx.db);
         const notices = savers.flatMap(({ userId, listingId, isCut, ...detail }): Notice[] =>
             isCut ? [{ userId, type: 'price_drop', listingId, detail }] : [],
         );
         await notifyMembers(trx, notices);
     });
 }
-
-export const announcePriceDrop = (context: Context, { listingId }: { listingId: string }) =>
-    announcePriceDrops(context, { listingIds: [listingId] });

@@ -81,6 +81,7 @@ export function isNews(before: ListingRow, after: ListingRow): boolean {
         confirmedAt,
         ...rest
     }: ListingRow) => ({ ...rest, hasPhotos: photos.length > 0 });
+    if (after.status === 'sold') return before.status !== 'sold';
     return after.status === 'active' && !isDeepStrictEqual(substance(before), substance(after));
 }
 

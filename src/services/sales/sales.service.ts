@@ -48,7 +48,8 @@ function stockLeftAfter(listing: ListingRow, quantity: number, language: Languag
     throw new Failure('oversold', { field: 'quantity', values: { quantity: left } });
 }
 
-async function sell({ db }: Transaction, listing: ListingRow, input: NewSale, language: Language) {
+async function sell(trx: Transaction, listing: ListingRow, input: NewSale, language: Language) {
+    const { db } = trx;
     const { quantity } = input;
     const quantityLeft = stockLeftAfter(listing, quantity, language);
     const unitPrice = input.unitPrice ?? priceFor(listing, quantity);
@@ -72,6 +73,7 @@ async function sell({ db }: Transaction, listing: ListingRow, input: NewSale, la
         })
         .returningAll()
         .executeTakeFirstOrThrow();
+    if (status === 'sold') await enqueue(trx, 'listing_changed', { listingId: listing.id });
     return { sale: toSale(listing, sale), quantityLeft, status };
 }
 

@@ -4,16 +4,22 @@ import { type Query, anyOf, not, select } from './index/query';
 import type { SearchIndex } from './index/searchIndex';
 import { SPELLING, facetTerm, sellerTerm } from './index/terms';
 import type { ListedWords } from './reading/types';
-import type { MarketView } from './sync/market.service';
+import type { Replica } from './sync/replica';
 
 const MOST_COMPLETIONS = 20;
+
+/** The market as someone sees it, or a few listings with an index of their own. */
+interface Searchable {
+    replica: Pick<Replica, 'index' | 'browsableBefore'>;
+    blockedSellers: string[];
+}
 
 /** Answers every question about the listings that one viewer can see. */
 export class Finder implements ListedWords {
     readonly index: SearchIndex;
     readonly visible: Docs;
 
-    constructor(private readonly view: MarketView) {
+    constructor(private readonly view: Searchable) {
         this.index = view.replica.index;
         this.visible = this.#unblocked(this.index.browsable);
     }
@@ -21,11 +27,6 @@ export class Finder implements ListedWords {
     /** Cards leave out those of these that are gone by now. */
     visibleBefore(xid: number): Docs {
         return this.#unblocked(this.view.replica.browsableBefore(xid));
-    }
-
-    /** To test one listing, at a cost that does not grow with the market. */
-    only(doc: number): Docs {
-        return this.visible.only(doc);
     }
 
     select(query: Query, docs = this.visible): Docs {
@@ -72,5 +73,5 @@ export class Finder implements ListedWords {
 }
 
 /** Runs a search. Its sets are reused once it returns, so `work` must not await. */
-export const withFinder = <Result>(view: MarketView, work: (finder: Finder) => Result): Result =>
+export const withFinder = <Result>(view: Searchable, work: (finder: Finder) => Result): Result =>
     withScratch(() => work(new Finder(view)));

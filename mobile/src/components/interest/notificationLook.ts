@@ -8,6 +8,7 @@ export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: IconName; tone
     match: { icon: 'git-compare-outline', tone: 'gold' },
     saved_search: { icon: 'search-outline', tone: 'info' },
     price_drop: { icon: 'trending-down-outline', tone: 'success' },
+    favorite_sold: { icon: 'pricetag-outline', tone: 'info' },
     reminder: { icon: 'time-outline', tone: 'warning' },
     verification: { icon: 'shield-checkmark-outline', tone: 'info' },
     moderation: { icon: 'flag-outline', tone: 'danger' },

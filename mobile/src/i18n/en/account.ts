@@ -54,6 +54,7 @@ export const account: typeof source = {
         match: 'A listing matches mine',
         saved_search: 'My searches have something new',
         price_drop: 'A favorite drops in price',
+        favorite_sold: 'A favorite is sold',
     },
     language: 'Language',
     theme: 'Appearance',

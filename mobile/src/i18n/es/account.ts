@@ -57,6 +57,7 @@ export const account = {
         match: 'Un anuncio coincide con el mío',
         saved_search: 'Hay algo nuevo en mis búsquedas',
         price_drop: 'Baja de precio un favorito',
+        favorite_sold: 'Se vende un favorito',
     },
     language: 'Idioma',
     theme: 'Apariencia',

@@ -75,10 +75,17 @@ export class Docs {
         return rest;
     }
 
-    /** That listing alone, if it is one of these. */
-    only(doc: number): Docs {
-        const words = borrow(1).fill(this.has(doc) ? 1 << doc : 0);
-        return new Docs(doc >>> 5, words);
+    /** Those listings alone, as far as they are among these. The window is no wider than they need. */
+    among(docs: number[]): Docs {
+        const words = docs.map((doc) => doc >>> 5);
+        const firstWord = words.length > 0 ? Math.min(...words) : 0;
+        const found = new Docs(firstWord, borrow(Math.max(firstWord, ...words) - firstWord + 1));
+        for (const doc of docs) if (this.has(doc)) found.bits.add(doc - 32 * firstWord);
+        return found;
+    }
+
+    toArray(): number[] {
+        return this.bits.array().map((bit) => 32 * this.firstWord + bit);
     }
 
     within(measure: Measure, min: number, max: number): Docs {

@@ -15,6 +15,7 @@ import {
     tokenize,
     wordKey,
 } from '@mercado-textil/domain';
+import { goodsTerms } from '../../matching/goodsTerms';
 import { filingOf } from '../vocabulary/filing';
 import { isShortNumber, lexicon } from '../vocabulary/lexicon';
 import { identityOf } from './identity';
@@ -57,7 +58,7 @@ function attributeText(attribute: Attribute, value: AttributeValue): string {
 }
 
 /** Which of its subcategory's products a listing's title names. */
-export function productsOf({ category, subcategory, title }: EntrySource, terms = termsIn(title)): string[] {
+function productsOf({ category, subcategory, title }: EntrySource, terms = termsIn(title)): string[] {
     const { products } = filingOf(category, subcategory);
     const subject = terms.filter((term) => !term.tokens[0]?.purpose);
     return subject.map(termKey).filter((key) => products.has(key));
@@ -168,7 +169,7 @@ export function toEntry(listing: EntrySource): string[] {
         ...conditionsOf(listing).map((condition) => facetTerm('condition', condition)),
         filedTerm({ category: listing.category, slug: listing.subcategory }),
         ...(listing.photos.length > 0 ? [facetTerm('photos')] : []),
-        ...(products.length > 0 ? products : ['']).map((product) => facetTerm('product', product)),
+        ...goodsTerms(listing),
         ...attributes.flatMap(({ attribute, value }) => attributeFacets(attribute, value)),
         ...identityOf(listing),
         ...labelsOf(listing, new Set(keys.title)),

@@ -12,6 +12,7 @@ const sampleEntries = () =>
         return toEntry({
             ...{ kind: 'offer', category, subcategory: slug, unit, condition, state: 'PUE', municipality: 'Tehuacán' },
             ...{ title: termsOf(subcategory).join(' '), description: '', sku: null, photos: [], attributes: {} },
+            ...{ pack: null, plusVat: false },
         });
     });
 
