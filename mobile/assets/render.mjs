@@ -27,3 +27,6 @@ await save(await draw(600, 0.66, CLEAR), 'splash.png');
 await save(await draw(64, 0.95, WINE), 'favicon.png');
 await save(await draw(192, 1, CLEAR), 'logo.png');
 await save((await draw(96, 1, CLEAR)).linear(0, 255), 'notification-icon.png');
+await save(await draw(192, 0.8, WINE), '../public/icon-192.png');
+await save(await draw(512, 0.8, WINE), '../public/icon-512.png');
+await save(await draw(512, 0.6, WINE), '../public/icon-maskable.png');

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Screen, Segmented } from '../components/kit';
-import { HiddenQueue, ReportQueue, SuspendedQueue, VerificationQueue } from '../components/trust/Queues';
+import { FlagQueue, HiddenQueue, ReportQueue, SuspendedQueue, VerificationQueue } from '../components/trust/Queues';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';
 import { useUser } from '../stores/session';
 
 const TABS = ['reports', 'verifications', 'sanctions'] as const;
-const SANCTIONS = ['hidden', 'suspended'] as const;
+const LISTS = { reports: ['reports', 'flags'], sanctions: ['hidden', 'suspended'] } as const;
 const QUEUES = {
     reports: ReportQueue,
+    flags: FlagQueue,
     verifications: VerificationQueue,
     hidden: HiddenQueue,
     suspended: SuspendedQueue,
@@ -19,8 +20,10 @@ export default function ModerationScreen() {
     const texts = useTexts().trust.moderation;
     const isModerator = useUser()?.role === 'moderator';
     const [tab, setTab] = useState<(typeof TABS)[number]>('reports');
-    const [sanction, setSanction] = useState<(typeof SANCTIONS)[number]>('hidden');
-    const Queue = QUEUES[tab === 'sanctions' ? sanction : tab];
+    const [chosen, setChosen] = useState<keyof typeof texts.lists>();
+    const lists = tab === 'verifications' ? [] : LISTS[tab];
+    const list = lists.find((name) => name === chosen) ?? lists[0];
+    const Queue = QUEUES[list ?? 'verifications'];
 
     if (!isModerator) {
         return (
@@ -44,13 +47,13 @@ export default function ModerationScreen() {
                     value={tab}
                     onChange={setTab}
                 />
-                {tab === 'sanctions' && (
+                {list && (
                     <Segmented
                         tabs
-                        label={texts.tabs.sanctions}
-                        options={SANCTIONS.map((value) => ({ value, label: texts.sanctions[value] }))}
-                        value={sanction}
-                        onChange={setSanction}
+                        label={texts.tabs[tab]}
+                        options={lists.map((value) => ({ value, label: texts.lists[value] }))}
+                        value={list}
+                        onChange={setChosen}
                     />
                 )}
             </View>

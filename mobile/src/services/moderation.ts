@@ -18,6 +18,7 @@ const DECISIONS = {
     hide: { danger: true, send: (listingId: string) => call('hideListing', { params: { listingId } }) },
     restore: { danger: false, send: (listingId: string) => call('restoreListing', { params: { listingId } }) },
     dismiss: { danger: false, send: (id: string) => call('dismissReports', { params: { id } }) },
+    clear: { danger: false, send: (id: string) => call('clearFlags', { params: { id } }) },
     suspend: { danger: true, send: (userId: string) => call('suspendMember', { params: { userId } }) },
     reinstate: { danger: false, send: (userId: string) => call('reinstateMember', { params: { userId } }) },
 };

@@ -2,6 +2,7 @@ import { restoreStores } from '../stores/restoreAtStart';
 import { prefetchHome } from './browse/queries';
 import { watchConnectivity } from './connectivity';
 import { restoreTokens } from './credentials';
+import { watchInstallOffers } from './homeScreen';
 import { keepQueries, restoreQueries } from './offlineCache';
 import { keepReportingSignOuts } from './signOuts';
 
@@ -10,6 +11,7 @@ let started = false;
 
 async function start(): Promise<void> {
     watchConnectivity();
+    watchInstallOffers();
     await Promise.allSettled([restoreQueries(), restoreStores().then(restoreTokens)]);
     keepQueries();
     prefetchHome();

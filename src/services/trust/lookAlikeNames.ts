@@ -30,6 +30,7 @@ export function nameShape(name: string): string[] {
     const words = plainLetters(name)
         .replace(/(?<=[a-z])[@$|!](?=[a-z])/g, (sign) => ({ '@': 'a', $: 's' })[sign] ?? 'l')
         .replace(/[^\p{L}\d]+/gu, ' ')
+        .replace(/\b([a-z]) (?=[a-z]\b)/g, '$1')
         .replace(LEGAL_FORM, '')
         .split(' ')
         .filter(Boolean);

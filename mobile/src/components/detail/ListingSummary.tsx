@@ -54,7 +54,7 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
             {card.neededBy && <Fact icon="time-outline" text={formatNeededBy(card.neededBy, language)} />}
             <Fact icon="location-outline" text={`${card.municipality}, ${stateName(card.state)}`} />
             {active && confirmedAt && (
-                <Fact icon="checkmark-circle-outline" text={words.confirmed(formatAgo(confirmedAt, language))} />
+                <Fact icon="calendar-outline" text={words.updated(formatAgo(confirmedAt, language))} />
             )}
         </View>
     );

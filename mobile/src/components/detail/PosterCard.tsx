@@ -5,7 +5,8 @@ import { space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { Avatar, Card, Icon, Pressable, Text, VerifiedBadge } from '../kit';
+import { Avatar, Card, Icon, Pressable, Text } from '../kit';
+import { StandingMark } from '../trust/StandingMark';
 
 export function PosterCard({ poster }: { poster: Poster }) {
     const { common, listing } = useTexts();
@@ -23,7 +24,7 @@ export function PosterCard({ poster }: { poster: Poster }) {
                 {!largeText && <Avatar name={poster.businessName} uri={poster.logoUrl} />}
                 <View style={styles.words}>
                     <Text variant="bodyStrong">{poster.businessName}</Text>
-                    {poster.verified && <VerifiedBadge labelled />}
+                    <StandingMark poster={poster} />
                     <Text variant="small" color="muted">
                         {common.businessTypes[poster.businessType]}
                     </Text>

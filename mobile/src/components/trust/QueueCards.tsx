@@ -1,4 +1,11 @@
-import type { HiddenListing, PendingVerification, ReportCase, ReviewedListing, Standing } from '@mercado-textil/domain';
+import type {
+    FlagCase,
+    HiddenListing,
+    PendingVerification,
+    ReportCase,
+    ReviewedListing,
+    Standing,
+} from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
@@ -80,6 +87,41 @@ export function ReportCard({ reportCase: { id, member, listing, reports, reportC
     );
 }
 
+export function FlagCard({ flagCase: { id, member, flags } }: { flagCase: FlagCase }) {
+    const texts = useTexts().trust.moderation;
+    const isOwn = useUser()?.id === member.id;
+    // Each listing once, and null for the profile.
+    const places = [...new Map(flags.map(({ listing }) => [listing?.id, listing])).values()];
+    const only = places.length === 1 ? places[0] : null;
+    const actions = [
+        decisionAction('clear', id),
+        !!only && only.status !== 'removed' && only.status !== 'hidden' && decisionAction('hide', only.id),
+        !isOwn && decisionAction('suspend', member.id),
+    ];
+    return (
+        <CaseCard member={member} actions={actions}>
+            <MemberRow member={member} />
+            {places.map((listing) => (
+                <View key={listing?.id ?? member.id}>
+                    <Divider />
+                    {listing && <ListingRow listing={listing} />}
+                    <View style={styles.body}>
+                        {!listing && <Text variant="label">{texts.inProfile}</Text>}
+                        {flags
+                            .filter((flag) => flag.listing?.id === listing?.id)
+                            .map((flag) => (
+                                <View key={flag.id} style={styles.finding}>
+                                    <Pill label={texts.signals[flag.signal]} tone="warning" icon="warning" />
+                                    <Text variant="small" selectable>{`“${flag.excerpt}”`}</Text>
+                                </View>
+                            ))}
+                    </View>
+                </View>
+            ))}
+        </CaseCard>
+    );
+}
+
 export function RfcLine({ request }: { request: PendingVerification }) {
     const { verification, moderation } = useTexts().trust;
     const language = useLanguage();
@@ -130,5 +172,6 @@ export function SuspendedCard({ member }: { member: Standing }) {
 const styles = StyleSheet.create({
     thumbnail: { width: size.touch, height: size.touch },
     body: { gap: space.smd, paddingHorizontal: space.md, paddingVertical: space.smd },
+    finding: { gap: space.xs },
     rfc: { gap: space.xs },
 });

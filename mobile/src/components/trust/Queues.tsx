@@ -6,7 +6,7 @@ import { call } from '../../services/client';
 import { EmptyState, Sheet, SkeletonGroup } from '../kit';
 import { PagedList } from '../listing/PagedList';
 import { LiftBar } from './LiftBar';
-import { HiddenCard, ReportCard, SuspendedCard, VerificationCard } from './QueueCards';
+import { FlagCard, HiddenCard, ReportCard, SuspendedCard, VerificationCard } from './QueueCards';
 import { ReviewForm } from './ReviewForm';
 
 interface QueueProps<Item> {
@@ -32,6 +32,14 @@ export const ReportQueue = () => (
         name="reports"
         load={(page) => call('reportCases', page)}
         renderItem={(reportCase) => <ReportCard reportCase={reportCase} />}
+    />
+);
+
+export const FlagQueue = () => (
+    <Queue
+        name="flags"
+        load={(page) => call('flagCases', page)}
+        renderItem={(flagCase) => <FlagCard flagCase={flagCase} />}
     />
 );
 

@@ -4,6 +4,7 @@ import type { IconName, MenuAction } from '../kit';
 
 const ICONS: Record<Decision, IconName> = {
     dismiss: 'close-circle-outline',
+    clear: 'checkmark-done-outline',
     hide: 'eye-off-outline',
     restore: 'eye-outline',
     suspend: 'hand-left-outline',

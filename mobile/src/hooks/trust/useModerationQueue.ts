@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { byCursor } from '../../services/listings';
 import { MODERATION } from '../../services/moderation';
 
-export type QueueName = 'reports' | 'verifications' | 'hidden' | 'suspended';
+export type QueueName = 'reports' | 'flags' | 'verifications' | 'hidden' | 'suspended';
 export type QueueLoader<Item> = (options: { query: { cursor?: string }; signal: AbortSignal }) => Promise<Page<Item>>;
 
 /** One of the moderators' lists. It names members and their RFCs, so it is never kept on the device. */

@@ -7,7 +7,7 @@ export const listing: typeof source = {
     details: 'Details',
     category: 'Category',
     posted: 'Posted',
-    confirmed: (ago) => `Confirmed ${ago}`,
+    updated: (ago) => `Updated by its owner ${ago}`,
     memberSince: (month) => `Member since ${month}`,
     seePoster: 'See their listings',
     safety: 'Check the goods before you pay, and be wary of anyone who asks for a deposit. There is never a commission.',

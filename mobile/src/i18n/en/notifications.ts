@@ -13,4 +13,18 @@ export const notifications: typeof source = {
         denied: 'Alerts are off on your phone. Your notifications still arrive in this list.',
         settings: 'Open settings',
     },
+    digest: {
+        group: 'If you do not open the app',
+        label: { sms: 'Daily digest by SMS', email: 'Daily digest by e-mail' },
+        hint: (to) => `One message in the afternoon to ${to}, only if you have unread notifications.`,
+        confirmTitle: 'Confirm your address',
+        confirmMessage: (address) => `Enter the code that we sent to ${address}.`,
+        turnOn: 'Turn on the digest',
+    },
+    homeScreen: {
+        add: 'Put on the home screen',
+        hint: 'It opens like any other app.',
+        steps: 'On Android, tap the browser’s three dots and then “Add to Home screen”.\n\nOn an iPhone, tap Share and then “Add to Home Screen”.',
+        done: 'Got it',
+    },
 };

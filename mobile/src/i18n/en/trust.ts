@@ -31,6 +31,7 @@ export const trust: typeof source = {
         emptyTitle: 'You have had no contact with anyone yet',
         emptyMessage: 'To report another business, tap the three dots on its listing.',
     },
+    othersRead: (warning) => `Others see this warning: “${warning}”`,
     suspension: { banner: 'Account suspended. You can only look at listings.', details: 'Details' },
     blocks: {
         block: 'Block user',
@@ -74,9 +75,17 @@ export const trust: typeof source = {
         onlyModerators: 'For moderators only',
         onlyModeratorsDetail: 'If you saw something wrong, report it from the listing.',
         tabs: { reports: 'Reports', verifications: 'Verifications', sanctions: 'Sanctions' },
-        sanctions: { hidden: 'Listings', suspended: 'Accounts' },
+        lists: { reports: 'From members', flags: 'Automatic', hidden: 'Listings', suspended: 'Accounts' },
+        signals: {
+            bank_number: 'Bank account',
+            deposit: 'Asks for a deposit',
+            outside_link: 'Link to another site',
+            verified_name: 'A verified business’s name',
+        },
+        inProfile: 'In their profile',
         empty: {
             reports: 'No pending reports',
+            flags: 'No texts to review',
             verifications: 'No pending requests',
             hidden: 'No hidden listings',
             suspended: 'No suspended accounts',
@@ -125,6 +134,12 @@ export const trust: typeof source = {
             question: 'Dismiss these reports?',
             effect: 'They close with no sanction. If they hid a listing, it goes back to how it was.',
             done: 'Reports dismissed',
+        },
+        clear: {
+            label: 'Reviewed',
+            question: 'Close this case?',
+            effect: 'It comes back only if they write something different. Buyers still see the warning.',
+            done: 'Case closed',
         },
         suspend: {
             label: 'Suspend user',

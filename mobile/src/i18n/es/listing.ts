@@ -5,7 +5,7 @@ export const listing = {
     details: 'Detalles',
     category: 'Categoría',
     posted: 'Publicado',
-    confirmed: (ago: string) => `Confirmado ${ago}`,
+    updated: (ago: string) => `Actualizado por su dueño ${ago}`,
     memberSince: (month: string) => `Miembro desde ${month}`,
     seePoster: 'Ver sus anuncios',
     safety: 'Revisa la mercancía antes de pagar y desconfía de quien pida anticipos. Aquí nunca se cobra comisión.',

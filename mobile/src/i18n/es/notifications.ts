@@ -11,4 +11,18 @@ export const notifications = {
         denied: 'Las alertas están apagadas en tu teléfono. Tus avisos siguen llegando a esta lista.',
         settings: 'Abrir ajustes',
     },
+    digest: {
+        group: 'Si no abres la app',
+        label: { sms: 'Resumen diario por SMS', email: 'Resumen diario por correo' },
+        hint: (to: string) => `Un mensaje por la tarde a ${to}, solo si tienes avisos sin leer.`,
+        confirmTitle: 'Confirma tu correo',
+        confirmMessage: (address: string) => `Escribe el código que enviamos a ${address}.`,
+        turnOn: 'Activar resumen',
+    },
+    homeScreen: {
+        add: 'Poner en la pantalla de inicio',
+        hint: 'Se abre como cualquier app.',
+        steps: 'En Android, toca los tres puntos del navegador y luego “Agregar a la pantalla principal”.\n\nEn iPhone, toca Compartir y luego “Agregar a inicio”.',
+        done: 'Entendido',
+    },
 };

@@ -29,6 +29,7 @@ export const trust = {
         emptyTitle: 'Aún no has tenido contacto con nadie',
         emptyMessage: 'Para reportar a otro negocio, toca el botón de tres puntos en su anuncio.',
     },
+    othersRead: (warning: string) => `Los demás ven este aviso: “${warning}”`,
     suspension: { banner: 'Cuenta suspendida. Solo puedes ver anuncios.', details: 'Ver más' },
     blocks: {
         block: 'Bloquear usuario',
@@ -72,9 +73,17 @@ export const trust = {
         onlyModerators: 'Solo para moderadores',
         onlyModeratorsDetail: 'Si viste algo indebido, repórtalo desde el anuncio.',
         tabs: { reports: 'Reportes', verifications: 'Verificaciones', sanctions: 'Sanciones' },
-        sanctions: { hidden: 'Anuncios', suspended: 'Cuentas' },
+        lists: { reports: 'De usuarios', flags: 'Automáticos', hidden: 'Anuncios', suspended: 'Cuentas' },
+        signals: {
+            bank_number: 'Cuenta bancaria',
+            deposit: 'Pide anticipo',
+            outside_link: 'Enlace a otro sitio',
+            verified_name: 'Nombre de un negocio verificado',
+        },
+        inProfile: 'En su perfil',
         empty: {
             reports: 'No hay reportes pendientes',
+            flags: 'No hay textos por revisar',
             verifications: 'No hay solicitudes pendientes',
             hidden: 'No hay anuncios ocultos',
             suspended: 'No hay cuentas suspendidas',
@@ -123,6 +132,12 @@ export const trust = {
             question: '¿Descartar estos reportes?',
             effect: 'Se cierran sin sanción. Si ocultaron un anuncio, vuelve a estar como antes.',
             done: 'Reportes descartados',
+        },
+        clear: {
+            label: 'Revisado',
+            question: '¿Cerrar este caso?',
+            effect: 'Solo vuelve si escribe algo distinto. Los compradores siguen viendo la advertencia.',
+            done: 'Caso cerrado',
         },
         suspend: {
             label: 'Suspender cuenta',

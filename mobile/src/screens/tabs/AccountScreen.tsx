@@ -3,7 +3,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { AlertSwitches } from '../../components/account/AlertSwitches';
 import { DeviceSettings } from '../../components/account/DeviceSettings';
+import { DigestSwitch } from '../../components/account/DigestSwitch';
 import { GuestCard } from '../../components/account/GuestCard';
+import { HomeScreenRow } from '../../components/account/HomeScreenRow';
 import { LeavingRows } from '../../components/account/LeavingRows';
 import { MemberRows } from '../../components/account/MemberRows';
 import { ProfileCard } from '../../components/account/ProfileCard';
@@ -27,6 +29,8 @@ export default function AccountScreen() {
             {user ? <ProfileCard user={user} /> : <GuestCard />}
             {active && <MemberRows user={user} />}
             {active && <AlertSwitches user={user} />}
+            {active && <DigestSwitch user={user} />}
+            <HomeScreenRow />
             <DeviceSettings />
             {user && <LeavingRows user={user} />}
         </Screen>
