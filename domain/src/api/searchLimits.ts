@@ -7,6 +7,9 @@ export type Sort = (typeof SORTS)[number];
 
 export const RADIUS_KM_MAX = 5000;
 
+/** The longest `near`, as in "PUE:Tehuacán". */
+export const NEAR_MAX = 90;
+
 /**
  * The groups of a search's results, in order: the thing that the words name, parts, services, other things whose title
  * or details have the words, and listings that have them only in the description.

@@ -1,5 +1,6 @@
 import type { Attribute, SearchFilters } from '@mercado-textil/domain';
-import { RADIUS_KM_MAX, SEARCH_TEXT_MAX, SORTS } from '@mercado-textil/domain/api/searchLimits';
+import { PRICE_PLACES } from '@mercado-textil/domain/amounts';
+import { NEAR_MAX, RADIUS_KM_MAX, SEARCH_TEXT_MAX, SORTS } from '@mercado-textil/domain/api/searchLimits';
 import { findSubcategory } from '@mercado-textil/domain/catalog/catalog';
 import { ATTRIBUTES, ATTRIBUTE_TEXT_MAX } from '@mercado-textil/domain/listing/attributes';
 import { CATEGORIES, KINDS, UNITS } from '@mercado-textil/domain/listing/terms';
@@ -15,11 +16,18 @@ type Reader = (text: string) => unknown;
 const oneOf = (values: readonly string[]) => (text: string) => values.find((value) => value === text);
 const line = (max: number) => (text: string) => cutText(cleanLine(text), max);
 const flag = (text: string) => text === 'true';
-const amount = (text: string) => (/^\d{1,9}(\.\d{1,3})?$/.test(text) ? Number(text) : undefined);
+const amount = (places: number) => (text: string) =>
+    /^\d{1,9}(\.\d+)?$/.test(text) && (text.split('.')[1] ?? '').length <= places ? Number(text) : undefined;
+
+function place(text: string): string | undefined {
+    const near = line(NEAR_MAX)(text);
+    return STATE_CODES.some((code) => near.startsWith(`${code}:`) && near !== `${code}:`) ? near : undefined;
+}
 
 function attributeReader(attribute: Attribute): Reader {
     if (attribute.type === 'choice') return oneOf(attribute.options.map(({ value }) => value));
-    return { text: line(ATTRIBUTE_TEXT_MAX), number: amount, flag }[attribute.type];
+    if (attribute.type === 'number') return amount(attribute.places);
+    return attribute.type === 'text' ? line(ATTRIBUTE_TEXT_MAX) : flag;
 }
 
 // The API's schema would do this, but it would bring zod into Home's download.
@@ -29,12 +37,12 @@ const READERS: Record<string, Reader> = {
     category: oneOf(CATEGORIES),
     subcategory: line(ATTRIBUTE_TEXT_MAX),
     condition: oneOf(['new', 'used']),
-    priceMin: amount,
-    priceMax: amount,
+    priceMin: amount(PRICE_PLACES),
+    priceMax: amount(PRICE_PLACES),
     unit: oneOf(UNITS),
     states: (text) => STATE_CODES.filter((code) => text.split(',').includes(code)),
-    near: (text) => (STATE_CODES.some((code) => text.startsWith(`${code}:`)) ? text : undefined),
-    radiusKm: (text) => (Number(text) <= RADIUS_KM_MAX ? amount(text) : undefined),
+    near: place,
+    radiusKm: (text) => (Number(text) <= RADIUS_KM_MAX ? amount(0)(text) : undefined),
     verified: flag,
     withPhotos: flag,
     sort: oneOf(SORTS),
