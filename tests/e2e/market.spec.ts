@@ -42,9 +42,9 @@ test('what the words say becomes chips, and a word that matches nothing is named
     await expect(home.button('Buscar: overlock')).toBeVisible();
     await expect(home.cards).toHaveCount(3);
 
-    await home.search('overlock cara fosforescente');
+    await home.search('overlock cara neón');
     await home.expectTitles('Overlock cara');
-    await expect(page.getByText('No hay anuncios con “fosforescente”.')).toBeVisible();
+    await expect(page.getByText('No hay anuncios con “neón”.')).toBeVisible();
     await expect(page.getByText('Mostrando resultados de “overlock cara”')).toBeVisible();
     await expect(home.button('Publicarlo como solicitud')).toBeVisible();
     await expectAccessible(page);
@@ -204,8 +204,9 @@ test('the front page is a grid whose controls scroll away, with strips that it d
     open,
 }) => {
     const buyer = await server.member({ municipality: 'Tehuacán' });
-    const [near, far] = [await server.member(), await server.member()];
+    const [near, far, other] = [await server.member(), await server.member(), await server.member()];
     await near.publish({ ...IN_AJALPAN, title: 'Mezclilla vecina' });
+    for (const title of ['Lona', 'Manta', 'Popelina']) await other.publish({ ...IN_ZAPOPAN, title: `${title} lejana` });
     const photos = [await far.upload()];
     for (let lot = 1; lot <= 16; lot++) await far.publish({ ...IN_ZAPOPAN, title: `Tela lote ${lot}`, photos });
     const page = await open('/health/live', { as: buyer });

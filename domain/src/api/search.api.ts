@@ -16,7 +16,7 @@ import {
 import { attributeShape } from './listingInput';
 import { listingCard } from './listings.api';
 import { type FailureTable, contracts } from './route';
-import { RADIUS_KM_MAX, RESULT_GROUPS, SEARCH_TEXT_MAX, SORTS } from './searchLimits';
+import { NEAR_MAX, RADIUS_KM_MAX, RESULT_GROUPS, SEARCH_TEXT_MAX, SORTS } from './searchLimits';
 import { complain } from './validate';
 
 function attributeFilter(attribute: Attribute): z.ZodType<AttributeValue, AttributeValue> {
@@ -32,7 +32,7 @@ function attributeFilter(attribute: Attribute): z.ZodType<AttributeValue, Attrib
     }
 }
 
-const nearField = textField({ max: 90 }).superRefine((near, context) => {
+const nearField = textField({ max: NEAR_MAX }).superRefine((near, context) => {
     const [, state] = /^(\w+):./.exec(near) ?? [];
     if (stateField.safeParse(state).success) return;
     complain(context, {

@@ -1,4 +1,4 @@
-import type { Kind } from '@mercado-textil/domain';
+import type { ListingCard } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { Results } from '../../hooks/browse/useResults';
@@ -16,10 +16,9 @@ const LINES_BEFORE = { nearby: 3, viewed: 5 };
 /** With fewer listings than this, a strip would only repeat them. */
 const FEWEST_LISTINGS = 12;
 
-function NearbyStrip({ kind }: { kind: Kind }) {
+function NearbyStrip({ listings, needsPlace }: { listings: ListingCard[]; needsPlace: boolean }) {
     const { strips, distance } = useTexts().browse;
     const navigation = useNavigation();
-    const { listings, needsPlace } = useNearby(kind, false);
     const origin = readOrigin(useOrigin());
     const action = needsPlace
         ? { label: distance.choose, onPress: () => navigation.navigate('Distance', { nearestFirst: true }) }
@@ -44,7 +43,7 @@ function ViewedStrip() {
 export function useHomeStrips({ filters, firstPage }: Results, atTop: boolean) {
     const { kind } = filters;
     const wanted = !isNarrowed(filters) && !filters.sort && (firstPage?.items.length ?? 0) >= FEWEST_LISTINGS;
-    const { listings, needsPlace } = useNearby(kind, wanted);
+    const { listings, needsPlace } = useNearby(kind, wanted ? firstPage?.items : undefined);
     const hasNearby = wanted && (needsPlace || listings.length > 0);
     const anyViewed = useViewed(({ ids }) => ids.length > 0);
     // Appearing above a reader who comes back from their first listing, it would push that listing away.
@@ -53,9 +52,9 @@ export function useHomeStrips({ filters, firstPage }: Results, atTop: boolean) {
     const hasViewed = wanted && viewedAtTop;
     return useMemo(
         () => ({
-            [LINES_BEFORE.nearby]: hasNearby && <NearbyStrip kind={kind} />,
+            [LINES_BEFORE.nearby]: hasNearby && <NearbyStrip listings={listings} needsPlace={needsPlace} />,
             [LINES_BEFORE.viewed]: hasViewed && <ViewedStrip />,
         }),
-        [hasNearby, hasViewed, kind],
+        [hasNearby, hasViewed, listings, needsPlace],
     );
 }

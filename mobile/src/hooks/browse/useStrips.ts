@@ -1,6 +1,6 @@
-import type { Kind } from '@mercado-textil/domain';
+import type { Kind, ListingCard } from '@mercado-textil/domain';
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { failedWith } from '../../services/ApiError';
 import { nearbyQuery } from '../../services/browse/queries';
 import { listingQuery } from '../../services/listings';
@@ -9,16 +9,24 @@ import { useUser } from '../../stores/session';
 import { forgetViewed, useViewed } from '../../stores/viewed';
 
 const VIEWED_FRESH_MS = 10 * 60_000;
+/** As many as a phone shows above the strip. */
+const JUST_SEEN = 6;
 
-/** Other businesses' listings around the origin. `needsPlace` when there is none, or the server does not know it. */
-export function useNearby(kind: Kind, enabled: boolean) {
+/**
+ * Other businesses' listings around the origin, apart from the first of the `feed`. It asks only once there is a feed.
+ * `needsPlace` when there is no origin, or the server does not know it.
+ */
+export function useNearby(kind: Kind, feed: ListingCard[] | undefined) {
     const near = useOrigin();
     const userId = useUser()?.id;
-    const { data, error } = useQuery({ ...nearbyQuery(kind, near), enabled: enabled && near !== undefined });
-    return {
-        listings: data?.items.filter(({ ownerId, heldBack }) => ownerId !== userId && !heldBack) ?? [],
-        needsPlace: near === undefined || failedWith(error, 'place_needed'),
-    };
+    const { data, error } = useQuery({ ...nearbyQuery(kind, near), enabled: Boolean(feed && near) });
+    const listings = useMemo(() => {
+        const seen = feed?.slice(0, JUST_SEEN).map(({ id }) => id);
+        return (data?.items ?? []).filter(
+            ({ id, ownerId, heldBack }) => ownerId !== userId && !heldBack && !seen?.includes(id),
+        );
+    }, [data, feed, userId]);
+    return { listings, needsPlace: near === undefined || failedWith(error, 'place_needed') };
 }
 
 /** The listings last opened, as they are now. One that is sold, deleted or blocked is forgotten. */

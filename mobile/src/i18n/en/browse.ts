@@ -25,7 +25,7 @@ export const browse: typeof source = {
     strips: {
         nearby: 'Near you',
         around: (place) => `Around ${place}`,
-        invite: 'Tell us where you are to see how far away each listing is.',
+        invite: 'See what is listed around you.',
         seeMore: 'See more',
         viewed: 'Recently viewed',
     },

@@ -24,7 +24,7 @@ export const browse = {
     strips: {
         nearby: 'Cerca de ti',
         around: (place: string) => `Alrededor de ${place}`,
-        invite: 'Dinos dónde estás y verás a cuántos kilómetros queda cada anuncio.',
+        invite: 'Mira lo que hay por tu rumbo.',
         seeMore: 'Ver más',
         viewed: 'Vistos hace poco',
     },
