@@ -80,7 +80,7 @@ async function opensSheet(button, text) {
 }
 
 /** For each screen: its parameters, a text that shows once it has loaded, and what else to do there. */
-const visits = ({ priceList, member, seller, own, other }) => ({
+const visits = ({ priceList, member, seller, own, other, request, wanted }) => ({
     Home: { text: other.title, also: () => hearInterest(seller, own) },
     Favorites: { text: 'Pedir muestra' },
     MyListings: { text: own.title, also: () => recordSale(member, own) },
@@ -99,6 +99,9 @@ const visits = ({ priceList, member, seller, own, other }) => ({
     Poster: { params: { id: seller.id }, text: other.title },
     Listing: { params: { id: other.id }, text: 'Detalles', also: () => enlargePhoto().then(openReport) },
     Contacted: { text: other.title },
+    Leads: { params: { userId: seller.id }, text: 'Responder' },
+    Quote: { params: { id: request.id }, text: 'Tu precio', also: () => chooseOffer(own) },
+    Quotes: { params: { id: wanted.id }, text: '3 días' },
     Notifications: { text: /Telas de prueba/ },
     Post: { params: { editId: own.id }, text: '¿Vendes o buscas?', also: () => walkWizard() },
     Matches: { params: { id: own.id }, text: 'Busco mezclilla' },
@@ -126,6 +129,13 @@ async function recordSale(member, listing) {
     await press('Confirmar venta');
     await gone('Cantidad vendida');
     expect((await member.get(`/listings/${listing.id}`)).body.quantityLeft).toBe(25);
+}
+
+async function chooseOffer(offer) {
+    await opensSheet('Responder con una de mis ofertas', 'Mis ofertas');
+    await shows(offer.title);
+    await press('Cerrar');
+    await gone('Mis ofertas');
 }
 
 async function correctRow() {

@@ -14,10 +14,13 @@ async function fillMarket(url: string, member) {
     const older = await member.publish({ kind: 'request', title: 'Busco tela' });
     const own = await member.publish({ title: 'Mezclilla propia', photos: [await member.upload()] });
     const other = await seller.publish({ title: 'Mezclilla ajena', photos: [await seller.upload()] });
-    await seller.publish({ kind: 'request', title: 'Busco mezclilla' });
+    const request = await seller.publish({ kind: 'request', title: 'Busco mezclilla' });
+    const wanted = await member.publish({ kind: 'request', title: 'Busco lino', subcategory: 'lino' });
+    const quote = { offerId: other.id, days: 3 };
     const replies = await Promise.all([
         seller.post('/events', { listingId: own.id, type: 'view' }),
         seller.post('/events', { listingId: older.id, type: 'contact_whatsapp' }),
+        seller.post('/events', { listingId: wanted.id, type: 'contact_whatsapp', allowReply: true, quote }),
         reportListing(seller, await nuisance.publish({ title: 'Mezclilla reportada' })),
         askForBadge(seller),
         member.post('/events', { listingId: other.id, type: 'contact_whatsapp' }),
@@ -28,7 +31,7 @@ async function fillMarket(url: string, member) {
     ]);
     expect(replies.filter(({ ok }) => !ok).map(({ body }) => body)).toEqual([]);
     const priceList = await previewList(member, csv(SMALL_LIST));
-    return { member, seller, priceList, own, other };
+    return { member, seller, priceList, own, other, request, wanted };
 }
 
 /** Points the app at the real server, on which `member` trades and also moderates. */

@@ -61,7 +61,7 @@ test('acceptance 5: a contact opens WhatsApp with a text, is counted, and alerts
     await expectAccessible(a);
     await expect.poll(async () => (await seller.get('/notifications')).body.unread).toBe(0);
     await button(a, told).click();
-    await expect(a).toHaveURL(path);
+    await expect(a).toHaveURL(`/app/interesados?userId=${buyer.id}`);
 
     await button(b, '¿Das mayoreo?').click();
     await expect.poll(() => outside).toHaveLength(2);

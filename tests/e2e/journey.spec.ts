@@ -15,12 +15,16 @@ async function joinBySms(page: Page, server, phone: string, businessName: string
 
     await field('Nombre del negocio').fill(businessName);
     await page.getByRole('radio', { name: 'Taller' }).click();
+}
+
+async function choosePlace(page: Page) {
+    const { button } = wizardOn(page);
     await button(/^Estado/).click();
     await page.getByRole('dialog').getByRole('radio', { name: 'Puebla' }).click();
     await button(/^Municipio/).click();
     await page.getByRole('searchbox').fill('teguacan');
     await page.getByRole('radio', { name: 'Tehuacán', exact: true }).click();
-    await button('Continuar').click();
+    await button(/^Continuar/).click();
 }
 
 test('a seller joins and posts; after a restart a guest finds the offer and writes to them', async ({
@@ -34,6 +38,7 @@ test('a seller joins and posts; after a restart a guest finds the offer and writ
         const page = await open('/', { firstStart: true });
         const wizard = wizardOn(page);
         await joinBySms(page, server, '222 500 1234', 'Telas del Valle');
+        await choosePlace(page);
         await expect(page.getByRole('heading', { name: 'Telas del Valle' })).toBeVisible();
         await page.getByText('Publicar', { exact: true }).click();
         await wizard.describe({ title: TITLE });
@@ -76,6 +81,9 @@ test('a seller joins and posts; after a restart a guest finds the offer and writ
 
         await home.button(/WhatsApp/).click();
         await joinBySms(page, server, '222 500 5678', 'Confecciones Sol');
+        await page.getByRole('textbox', { name: 'Municipio o ciudad' }).fill('teg');
+        await home.button('No aparece en la lista').click();
+        await choosePlace(page);
         await expect.poll(() => outside).toHaveLength(1);
         const link = new URL(outside[0]);
         expect(link.origin + link.pathname).toBe('https://wa.me/522225001234');

@@ -42,6 +42,15 @@ async function busyMarket(server) {
         await member.put(`/favorites/${id}`);
         for (const type of ['view', 'contact_whatsapp']) await member.post('/events', { listingId: id, type });
     }
+    const wanted = await me.publish({ ...OFFER, kind: 'request', attributes: {} });
+    const quote = { offerId: (await other.publish(OFFER)).id, plusVat: true, days: 120, note: 'Entrega en su bodega' };
+    for (const [member, terms] of [
+        [other, quote],
+        [await server.member(), { price: 1234.5 }],
+    ]) {
+        const contact = { listingId: wanted.id, type: 'contact_whatsapp', allowReply: member === other, quote: terms };
+        await member.post('/events', contact).expect(200);
+    }
     await me.post(`/listings/${mine.id}/sales`, { quantity: 99.5 }).expect(201);
     await me.post('/saved-searches', { filters: { q: 'mezclilla', category: 'fabrics' } });
     await me.post('/ai-summary');
@@ -49,7 +58,7 @@ async function busyMarket(server) {
     await reportListing(blocked, theirs, { note: 'Pide anticipo y no entrega' });
     await me.post('/blocks', { userId: blocked.id });
     await askForBadge(other);
-    return { me, mine, theirs };
+    return { me, mine, theirs, wanted, offerId: quote.offerId };
 }
 
 for (const [size, scale] of [
@@ -61,7 +70,7 @@ for (const [size, scale] of [
     const { width } = size.viewport;
     test(`every screen fits ${width} dp with text at ${scale * 100}%`, async ({ server, open }) => {
         test.slow();
-        const { me, mine, theirs } = await busyMarket(server);
+        const { me, mine, theirs, wanted, offerId } = await busyMarket(server);
         const device = { ...size, reducedMotion: 'reduce' } as const;
         let page = await open('/health/live', device);
 
@@ -80,14 +89,15 @@ for (const [size, scale] of [
         await scaleText(page, scale);
         await visit('entrar', 'Entrar con correo', 'Entrar', 'Olvidé mi contraseña');
         await expect(page.getByText('Contraseña nueva')).toHaveCSS('font-size', `${14 * scale}px`);
-        await visit('entrar');
+        await visit(`anuncio/${offerId}`, 'WhatsApp');
         await page.getByLabel('Tu celular').fill('238 123 4567');
         await page.getByRole('button', { name: 'Enviar código' }).click();
         await expect(page.getByLabel('Código de 6 dígitos')).toBeVisible();
         await expectFits(page, 'code');
         await page.getByLabel('Código de 6 dígitos').fill(await server.lastCode());
         await page.getByRole('button', { name: 'Continuar' }).click();
-        await expectFits(page, 'profile setup');
+        await expectFits(page, 'short profile setup');
+        await visit('entrar/negocio', 'Continuar');
 
         page = await open('/health/live', { ...device, as: me });
         await scaleText(page, scale);
@@ -103,6 +113,8 @@ for (const [size, scale] of [
         );
         await visit('mis-anuncios', 'Seleccionar todos', 'Más acciones', 'Cerrar', 'Cambiar precios', '5%');
         await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
+        await visit(`cotizar/${theirs.id}`, 'Enviar por WhatsApp', 'Responder con una de mis ofertas');
+        await visit(`interesados?listingId=${wanted.id}`, 'Comparar cotizaciones');
         await visit(`anuncio/${mine.id}`, /^Ampliar foto 1/);
         const editing = `publicar?editId=${mine.id}`;
         await visit(editing, /^Paso 2/, /^Más detalles/, /^Color/, 'Listo', /^Paso 3/, /^Paso 4/, /^Estado/);
@@ -131,7 +143,7 @@ for (const [size, scale] of [
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
             ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'cuenta/reportar', 'legal/privacy'],
-            ...[`negocio/${theirs.ownerId}`, `coincidencias/${mine.id}`],
+            ...[`negocio/${theirs.ownerId}`, `coincidencias/${mine.id}`, 'interesados', `anuncio/${offerId}`],
         ]) {
             await visit(path);
         }

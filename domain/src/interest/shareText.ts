@@ -15,7 +15,7 @@ interface SharedListing extends TradeTerms {
 }
 
 const WANTED: Bilingual = { es: 'Se busca', en: 'Wanted' };
-const SAYS_WANTED = /^(se )?(busc|compr|necesit|solicit|requier)|^(wanted|looking)/;
+const SAYS_WANTED = /^(se )?(busc|compr|necesit|solicit|requier)(o|an?|en?|amos)\b|^(wanted|looking)\b/;
 const QUANTITY_LABELS: Record<Kind, Bilingual> = {
     offer: { es: 'Disponible', en: 'In stock' },
     request: { es: 'Cantidad', en: 'Quantity' },

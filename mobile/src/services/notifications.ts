@@ -24,6 +24,7 @@ export const refreshNotifications = () => queryClient.invalidateQueries({ queryK
 
 /** The lists that a notification makes out of date. Others are left alone, since reloading them costs the member's data. */
 const OUTDATED_BY: Partial<Record<Notification['type'], string[]>> = {
+    contact: ['leads'],
     moderation: ['myCounts'],
     price_drop: ['favorites'],
     favorite_sold: ['favorites'],

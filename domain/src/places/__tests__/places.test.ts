@@ -1,4 +1,4 @@
-import { distanceKm, findPlace, locate, placeText, placesIn, placesNamed, searchPlaces } from '..';
+import { distanceKm, findPlace, locate, placeText, placesIn, placesNamed, searchAllPlaces, searchPlaces } from '..';
 import { STATE_CODES } from '../../states';
 
 it.each([
@@ -75,4 +75,16 @@ it('reads back the stored text of every place in a municipality, and keeps all o
     expect(places.length).toBeGreaterThan(9000);
     expect(lost.map(placeText)).toEqual([]);
     expect(abroad).toEqual([]);
+});
+
+it.each([
+    ['tehuacan', 'PUE', 'Tehuacán'],
+    ['León, Gto.', 'GUA', 'León'],
+    ['moroleon guanajuato', 'GUA', 'Moroleón'],
+    ['iztapalapa cdmx', 'CMX', 'Iztapalapa'],
+    ['guadalaj', 'JAL', 'Guadalajara'],
+    ['Puebla', 'PUE', 'Puebla'],
+    ['teguacan', 'PUE', 'Tehuacán'],
+])('puts first, in the whole country, what “%s” means', (typed, state, name) => {
+    expect(searchAllPlaces(typed)[0]).toMatchObject({ state, name });
 });

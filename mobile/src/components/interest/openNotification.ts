@@ -7,6 +7,7 @@ export function openNotification({ id, type, listingId, actorId, manyListings, r
     if (!read) void markRead({ id });
     if (type === 'reminder') goToTab('MyListings');
     else if (type === 'verification') navigationRef.navigate('Verification');
+    else if (type === 'contact') navigationRef.navigate('Leads', actorId ? { userId: actorId } : undefined);
     else if (manyListings && (type === 'price_drop' || type === 'favorite_sold')) goToTab('Favorites');
     else if (manyListings && type === 'favorite') goToTab('MyListings');
     else if (manyListings && actorId) navigationRef.navigate('Poster', { id: actorId });

@@ -17,7 +17,7 @@ export const account: typeof source = {
         placesCredit: 'Places from GeoNames, CC BY 4.0',
         typeForMore: 'Type the name above to see the others.',
         whatsapp: 'WhatsApp',
-        whatsappHint: 'Only members who contact you get it.',
+        whatsappHint: 'Only members who contact you, or whom you let reply, get it.',
         tryWhatsapp: 'Try my WhatsApp',
         tryMessage: 'Test: this is the chat that opens when someone contacts me.',
         takesCalls: 'I also take calls on this number',

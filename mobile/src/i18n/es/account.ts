@@ -15,7 +15,7 @@ export const account = {
         placesCredit: 'Lugares de GeoNames, CC BY 4.0',
         typeForMore: 'Escribe el nombre arriba para ver los demás.',
         whatsapp: 'WhatsApp',
-        whatsappHint: 'Solo lo recibe quien tiene cuenta y te contacta.',
+        whatsappHint: 'Solo lo recibe quien tiene cuenta y te contacta, o a quien dejas responderte.',
         tryWhatsapp: 'Probar mi WhatsApp',
         tryMessage: 'Prueba: este es el chat que se abre cuando alguien me contacta.',
         takesCalls: 'También recibo llamadas en este número',

@@ -53,6 +53,22 @@ it('records one contact for a double tap, with its question, then opens WhatsApp
     await screen.findByText('Contactado');
 });
 
+it('sends the chosen color and quantity, and takes back a permission to reply', async () => {
+    await openListing({ installed: ['whatsapp:'], attributes: { color: 'Negro, Vino' } });
+    server.on(`DELETE /me/contacted/${card.id}/reply`, () => ({ status: 204 }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Vino' }));
+    fireEvent.changeText(screen.getByLabelText('Cantidad que quieres'), '3 kilos');
+    await press('WhatsApp');
+    await screen.findByText(/^Cantidad que quieres: /);
+    fireEvent.changeText(screen.getByLabelText('Cantidad que quieres'), '1,200 m');
+    await press('WhatsApp');
+    await screen.findByText('Contactado');
+    expect(contacts()).toMatchObject([{ body: { color: 'Vino', quantity: 1200, allowReply: true } }]);
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /Puede ver mi WhatsApp/ }));
+    await screen.findByText('Ya no puede obtener tu número aquí.');
+});
+
 it('says that WhatsApp is not installed, and offers to call', async () => {
     await openListing({ installed: ['tel:'] });
     await press('WhatsApp');
@@ -106,6 +122,6 @@ it('shares the public link, and the photo as a local file', async () => {
     await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///cache/anuncio.jpg', expect.anything()));
     await press('Compartir');
     await press('Compartir enlace');
-    const message = `${card.title} ($80 por metro)\nhttps://mercado.example/anuncio/${card.id}`;
+    const message = `${card.title} ($80 por metro)\nDisponible: 50 metros\nZapotlanejo, Jalisco\nhttps://mercado.example/anuncio/${card.id}`;
     await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
 });
