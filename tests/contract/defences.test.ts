@@ -93,6 +93,16 @@ describe('a text that asks for a deposit, or holds a bank number or a link', () 
         expect((await casesOf(seller))[0].flags).toMatchObject([{ signal: 'deposit', listing: null }]);
     });
 
+    it('warns the requester of a quote that says it', async () => {
+        const buyer = await server.member();
+        const { id } = await buyer.publish({ kind: 'request' });
+        const quote = { price: 70, note: `Deposítame a la ${CLABE}` };
+        await seller.post('/events', { listingId: id, type: 'contact_whatsapp', quote }).expect(200);
+        const { body } = await buyer.get(`/listings/${id}/leads`).expect(200);
+        expect(body.items[0].warnings).toEqual(['bank_number', 'deposit']);
+        expect(await signalsOf(seller)).toEqual(['bank_number', 'deposit']);
+    });
+
     it('is one short case for a whole catalogue', async () => {
         const rows = Array.from({ length: 300 }, (_, n) => [
             `Popelina lisa ${n}`,

@@ -3,7 +3,7 @@ import { QUICK_QUESTIONS } from '../interest/quickQuestions';
 import { QUOTE_DAYS_MAX, QUOTE_NOTE_MAX } from '../interest/quotes';
 import { KINDS, PACKS, STATUSES, UNITS } from '../listing';
 import { idField, instantField, optionalParam, pageOf, pageQuery, priceField, queryFlag, textField } from './fields';
-import { listingCard, poster } from './listings.api';
+import { listing, listingCard, poster } from './listings.api';
 import { type FailureTable, contracts } from './route';
 
 export const CONTACT_TYPES = ['contact_whatsapp', 'contact_call'] as const;
@@ -48,6 +48,8 @@ const lead = poster.extend({
     /** What `quantity` and the quote's price count. */
     unit: z.enum([...UNITS, ...PACKS]),
     quote: quote.optional(),
+    /** What to beware of in the quote's note or the member's profile. */
+    warnings: listing.shape.warnings,
     canReply: z.boolean(),
     /** When the owner last wrote back, if that was after the latest contact. */
     repliedAt: instantField.nullable(),

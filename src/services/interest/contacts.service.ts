@@ -29,6 +29,7 @@ import { selectCards, toCard } from '../listings/presentation';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
 import { addToCounter, writeEvent } from './events.service';
+import { flagText } from '../trust/flags.service';
 import { type CheckedQuote, readOrder, readQuote } from './inquiry';
 import { lockTarget, requireAvailable } from './interestTarget';
 import { asLastSeen, snapshotOf } from './lastSeen';
@@ -128,6 +129,7 @@ export function recordContact(
         await writeEvent(trx, contact.type, listing, viewer);
         await addToCounter(trx, listingId, 'contactCount');
         await saveLead(trx, viewer.id, listing, sender, inquiry);
+        if (quote?.terms.note) await flagText(trx, viewer.id, quote.terms.note);
         const detail = quote && ({ quoted: true } as const);
         await notifyMembers(trx, [{ userId: listing.ownerId, type: 'contact', listingId, actorId: viewer.id, detail }]);
         return url;

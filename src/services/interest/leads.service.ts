@@ -18,6 +18,7 @@ import { getOwnListing } from '../listings/ownListings.service';
 import { selectCards, selectPosters, toCard, toPoster } from '../listings/presentation';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
+import { signalsIn, textOfProfile } from '../trust/riskSignals';
 
 /** The contacts that an owner may see. A block, a suspension or deleting the listing takes them away. */
 const isLeadOf = (ownerId: string) => sql<boolean>`(
@@ -32,6 +33,8 @@ const selectLeads = ({ db }: Context, ownerId: string) =>
         .innerJoin('contacts', 'contacts.userId', 'users.id')
         .innerJoin('listings', 'listings.id', 'contacts.listingId')
         .select([
+            'users.about',
+            'users.written',
             'contacts.listingId',
             'contacts.count',
             'contacts.contactedAt',
@@ -69,6 +72,7 @@ function toLead(context: Context, row: LeadRow, offers: Map<string, ListingCard>
         quantity: row.quantity,
         unit: row.askedUnit ?? soldBy(row),
         quote: row.quote ? { ...terms, offer: offerId ? offers.get(offerId) : undefined } : undefined,
+        warnings: signalsIn(`${row.quote?.note ?? ''}\n${textOfProfile(row)}`, context.publicUrl),
         canReply: row.canReply,
         repliedAt: row.repliedAt?.toISOString() ?? null,
         otherListings: row.otherListings,

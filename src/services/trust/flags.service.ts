@@ -44,14 +44,14 @@ export function flagListings(context: Context, ownerId: string, writes: { before
     return addFlags(context, ownerId, found);
 }
 
-export function flagProfile(context: Context, profile: Parameters<typeof textOfProfile>[0] & { id: string }) {
-    const found = findRisks(textOfProfile(profile), context.publicUrl);
-    return addFlags(
-        context,
-        profile.id,
-        found.map((finding) => ({ ...finding, listingId: null })),
-    );
+/** The same for a text that is no listing's, such as a quote's note. */
+export function flagText(context: Context, userId: string, text: string): Promise<void> {
+    const found = findRisks(text, context.publicUrl).map((finding) => ({ ...finding, listingId: null }));
+    return addFlags(context, userId, found);
 }
+
+export const flagProfile = (context: Context, profile: Parameters<typeof textOfProfile>[0] & { id: string }) =>
+    flagText(context, profile.id, textOfProfile(profile));
 
 /** Closes a case up to its newest flag that the moderator saw, so that what came meanwhile stays open. */
 export function clearFlags(context: Context, moderatorId: string, newestId: string): Promise<void> {

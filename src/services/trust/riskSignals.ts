@@ -76,6 +76,7 @@ const ASKS_IN_ADVANCE = new RegExp(
         String.raw`(?:previo|previa|primero) (?:el |la )?(?:pago|transferencia)\b|(?:pago|transferencia) previ[oa]\b`,
         String.raw`deposito (?:del? ${AMOUNT}|previo|inicial|(?:en|de) garantia|(?:en|al?|por) (?:el )?oxxo|a (?:la|mi) (?:cuenta|tarjeta)|para (?:apartar|separar|reservar|enviar|el envio))`,
         String.raw`(?:pag[ao]s?|pagar) (?:primero|antes del? (?:envio|enviar))|\d{1,3} ?% (?:de deposito|para (?:apartar|iniciar|empezar|arrancar))`,
+        String.raw`apart[a-z]{1,4} con menos de|(?<=^|\n|[.,] )deposito:? \$ ?\d`,
         String.raw`deposits?\b|down payment|(?:pay|paid|payment) (?:in advance|up ?front|first)|advance payment`,
     ].join('|')})`,
     'g',

@@ -58,7 +58,7 @@ export interface NewFlag {
     /** A member has one flag for each, however many of their texts repeat it. */
     evidence: string;
     excerpt: string;
-    /** Where it was first found. Null for the profile. */
+    /** Where it was first found. Null for the profile or a quote. */
     listingId: string | null;
 }
 

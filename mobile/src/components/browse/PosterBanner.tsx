@@ -6,7 +6,9 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { Fact } from '../detail/Fact';
-import { Avatar, BrandGradient, Text, VerifiedBadge } from '../kit';
+import { Avatar, BrandGradient, Text } from '../kit';
+import { RiskWarning } from '../trust/RiskWarning';
+import { StandingMark } from '../trust/StandingMark';
 
 export function PosterBanner({ poster }: { poster: Business }) {
     const styles = useStyles();
@@ -27,7 +29,7 @@ export function PosterBanner({ poster }: { poster: Business }) {
                     <Text variant="small" color="onBrandMuted">
                         {common.businessTypes[poster.businessType]}
                     </Text>
-                    {poster.verified && <VerifiedBadge labelled />}
+                    <StandingMark poster={poster} />
                 </View>
             </View>
             {poster.about ? (
@@ -35,6 +37,7 @@ export function PosterBanner({ poster }: { poster: Business }) {
                     {poster.about}
                 </Text>
             ) : null}
+            <RiskWarning signals={poster.warnings} />
             <View style={styles.facts}>
                 <Fact onBrand icon="location-outline" text={`${poster.municipality}, ${stateName(poster.state)}`} />
                 <Fact onBrand icon="calendar-outline" text={since} />

@@ -1,4 +1,4 @@
-import type { ListingCard } from '@mercado-textil/domain';
+import type { Listing, ListingCard } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -8,10 +8,11 @@ import { useTexts } from '../../i18n';
 import { requireAccount } from '../../services/navigation/signInFlow';
 import { ReplyConsent } from '../contact/ReplyConsent';
 import { Button, IconButton } from '../kit';
+import { RiskWarning } from '../trust/RiskWarning';
 import { UnopenedDialog } from './UnopenedDialog';
 
 interface ContactBarProps {
-    listing: ListingCard;
+    listing: ListingCard & Partial<Pick<Listing, 'warnings'>>;
     contact: Contact;
     canCall: boolean;
 }
@@ -29,6 +30,7 @@ export function ContactBar({ listing, contact, canCall }: ContactBarProps) {
 
     return (
         <View style={styles.bar}>
+            <RiskWarning signals={listing.warnings} style={styles.warning} />
             <View style={styles.buttons}>
                 <Button
                     variant="whatsapp"
@@ -73,6 +75,7 @@ export function ContactBar({ listing, contact, canCall }: ContactBarProps) {
 const styles = StyleSheet.create({
     // The checkbox's touch area reaches into the footer's padding.
     bar: { marginBottom: -space.smd },
+    warning: { marginBottom: space.sm },
     // With large text the two stack.
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     main: { flexGrow: 3 },

@@ -7,6 +7,7 @@ import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import { goToTab } from '../../services/navigation/navigationRef';
 import { Button, Card, Text } from '../kit';
+import { RiskWarning } from '../trust/RiskWarning';
 
 /** What the owner has in place of the contact bar. */
 export function OwnerButton({ listing: { id, status } }: { listing: ListingCard }) {
@@ -36,26 +37,29 @@ export function InterestFigures({ listing }: { listing: Listing }) {
         [interest.favorites, listing.favoriteCount],
     ] as const;
     return (
-        <Card style={styles.figures}>
-            {figures.map(([label, count]) => (
-                <View key={label} accessible style={styles.figure}>
-                    <Text variant="title">{formatNumber(count)}</Text>
-                    <Text variant="small" color="muted">
-                        {label}
-                    </Text>
-                </View>
-            ))}
-            {listing.contactCount > 0 && (
-                <Button
-                    compact
-                    variant="secondary"
-                    icon="people-outline"
-                    label={texts.leads.see}
-                    onPress={() => navigation.navigate('Leads', { listingId: listing.id })}
-                    style={styles.leads}
-                />
-            )}
-        </Card>
+        <>
+            <RiskWarning isOwn signals={listing.warnings} />
+            <Card style={styles.figures}>
+                {figures.map(([label, count]) => (
+                    <View key={label} accessible style={styles.figure}>
+                        <Text variant="title">{formatNumber(count)}</Text>
+                        <Text variant="small" color="muted">
+                            {label}
+                        </Text>
+                    </View>
+                ))}
+                {listing.contactCount > 0 && (
+                    <Button
+                        compact
+                        variant="secondary"
+                        icon="people-outline"
+                        label={texts.leads.see}
+                        onPress={() => navigation.navigate('Leads', { listingId: listing.id })}
+                        style={styles.leads}
+                    />
+                )}
+            </Card>
+        </>
     );
 }
 

@@ -12,6 +12,7 @@ import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { Fact } from '../detail/Fact';
 import { Button, Card, Text } from '../kit';
+import { RiskWarning } from '../trust/RiskWarning';
 import { LeadIdentity } from './LeadIdentity';
 import { QuotedOffer } from './QuotedOffer';
 import { ReplyButton } from './ReplyButton';
@@ -74,6 +75,7 @@ export function LeadCard({ lead, reply, namesListing }: LeadCardProps) {
         <Card testID="lead-card" style={styles.card}>
             <LeadIdentity lead={lead} />
             <Inquiry lead={lead} namesListing={namesListing} />
+            <RiskWarning signals={lead.warnings} />
             <ReplyButton lead={lead} reply={reply} />
             {lead.quote && namesListing && (
                 <Button

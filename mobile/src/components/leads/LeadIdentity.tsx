@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
-import { Avatar, Icon, Pressable, Text, VerifiedBadge } from '../kit';
+import { Avatar, Icon, Pressable, Text } from '../kit';
+import { StandingMark } from '../trust/StandingMark';
 
 /** Who a lead is. It opens their page, where they can be reported or blocked. */
 export function LeadIdentity({ lead, narrow }: { lead: Lead; narrow?: boolean }) {
@@ -21,7 +22,7 @@ export function LeadIdentity({ lead, narrow }: { lead: Lead; narrow?: boolean })
                 <Text variant="small" color="muted">
                     {narrow ? place : `${common.businessTypes[lead.businessType]} · ${place}`}
                 </Text>
-                {lead.verified && <VerifiedBadge labelled />}
+                <StandingMark poster={lead} />
             </View>
             {roomy && <Icon name="chevron-forward" size="sm" color="muted" />}
         </Pressable>

@@ -9,6 +9,7 @@ import { useLargeText } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { Pill, Text } from '../kit';
+import { RiskWarning } from '../trust/RiskWarning';
 import { LeadIdentity } from './LeadIdentity';
 import { QuotedOffer } from './QuotedOffer';
 import { ReplyButton } from './ReplyButton';
@@ -84,7 +85,10 @@ export function QuoteTable({ quotes, reply }: { quotes: Column[]; reply: Reply }
                         </>
                     ))}
                 {row(null, ({ answer }) => (
-                    <ReplyButton lead={answer} reply={reply} />
+                    <>
+                        <ReplyButton lead={answer} reply={reply} />
+                        <RiskWarning narrow signals={answer.warnings} />
+                    </>
                 ))}
             </View>
         </ScrollView>

@@ -1,5 +1,5 @@
 import { type RiskSignal, warningText } from '@mercado-textil/domain/trust/warnings';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { FIXED_TEXT_SCALE_MAX, TONES, radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
@@ -10,19 +10,26 @@ interface RiskWarningProps {
     signals?: RiskSignal[];
     /** The owner is told what others read, so that an honest one can reword the text. */
     isOwn?: boolean;
+    /** Without its icon, for a table's column. */
+    narrow?: boolean;
+    style?: StyleProp<ViewStyle>;
 }
 
 /** Goes right above a contact button. It may be in a fixed footer, so its text grows only as a header's does. */
-export function RiskWarning({ signals = [], isOwn }: RiskWarningProps) {
+export function RiskWarning({ signals = [], isOwn, narrow, style }: RiskWarningProps) {
     const styles = useStyles();
     const { othersRead } = useTexts().trust;
     const language = useLanguage();
     const warning = warningText(signals)?.[language];
     if (!warning) return null;
     return (
-        <View role="note" style={styles.box}>
-            <Icon name="warning" size="sm" color={TONES.warning.ink} />
-            <Text variant="small" maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX} style={styles.words}>
+        <View role="note" style={[styles.box, style]}>
+            {!narrow && <Icon name="warning" size="sm" color={TONES.warning.ink} />}
+            <Text
+                variant={narrow ? 'caption' : 'small'}
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX}
+                style={styles.words}
+            >
                 {isOwn ? othersRead(warning) : warning}
             </Text>
         </View>

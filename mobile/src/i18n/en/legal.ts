@@ -27,9 +27,9 @@ export const legal: typeof source = {
         'What we use it for':
             'To let you in, publish your listings, put you in touch with other businesses, send you alerts, work out statistics and prevent fraud. We do not sell it or use it for advertising. You can turn alerts off in Account.',
         'Who sees it':
-            "Anyone sees your listings and your business's name, type, place, logo and description. Members who contact you get your phone numbers. When you save a listing, its owner sees only your business's name. When you contact it, they also see your place and what you asked for or quoted, and can get your WhatsApp number to reply, unless you untick the box beside the button. You can withdraw that permission in Contacted. Only moderators see your RFC and document, and the document is erased once reviewed.",
+            "Anyone sees your listings and your business's name, type, place, logo and description. Members who contact you get your phone numbers. When you save a listing, its owner sees only your business's name. When you contact it, they also see your place and what you asked for or quoted, and can get your WhatsApp number to reply, unless you untick the box beside the button. You can withdraw that permission in Contacted. Only moderators see your RFC and document, and the document is erased once reviewed. They also see the passage of a listing, profile or quote that asks for a deposit or holds a bank number or a link.",
         'Who it is shared with':
-            'The providers that deliver your codes by SMS or e-mail, and the authorities when the law requires it. Your business summary is written from overall figures, with no contact data. If the app crashes, a technical report may be sent, without phones or addresses.',
+            'The providers that deliver your codes and, if you turn it on, your daily digest by SMS or e-mail, and the authorities when the law requires it. Your business summary is written from overall figures, with no contact data. If the app crashes, a technical report may be sent, without phones or addresses.',
         'What is kept on your device':
             'Your sign-in (a cookie, in a browser), your preferences, your drafts, the latest listings you saw, and a random identifier so that a visit is not counted twice. We remove the location from photos.',
         'Your rights':

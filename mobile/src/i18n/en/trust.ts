@@ -82,7 +82,7 @@ export const trust: typeof source = {
             outside_link: 'Link to another site',
             verified_name: 'A verified business’s name',
         },
-        inProfile: 'In their profile',
+        inProfile: 'In their profile or a quote',
         empty: {
             reports: 'No pending reports',
             flags: 'No texts to review',

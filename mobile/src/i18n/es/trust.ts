@@ -80,7 +80,7 @@ export const trust = {
             outside_link: 'Enlace a otro sitio',
             verified_name: 'Nombre de un negocio verificado',
         },
-        inProfile: 'En su perfil',
+        inProfile: 'En su perfil o en una cotización',
         empty: {
             reports: 'No hay reportes pendientes',
             flags: 'No hay textos por revisar',

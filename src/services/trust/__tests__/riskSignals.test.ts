@@ -21,6 +21,8 @@ it.each([
     '50% para iniciar y 50% a la entrega',
     'Primero transfiere la mitad',
     'Se requiere un adelanto',
+    'No la aparto con menos de $1,000',
+    'Renta mensual.\nDepósito $1,500',
     'Pido аnticipо',
     'anti\u200dcipo de 40%',
     '50% deposit required',
