@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { homeOn } from './support/finding';
 import { weakSignalOn } from './support/signal';
 import { SIZES } from './support/sizes';
 
@@ -19,6 +20,44 @@ async function tableWith({ server, open }, size = SIZES.desktop) {
 }
 
 for (const size of ['tablet', 'desktop'] as const) {
+    test(`results are a grid, and the rail beside it filters them at once (${size})`, async ({ server, open }) => {
+        const seller = await server.member();
+        for (const [title, color, price] of [
+            ['Mezclilla azul ligera', 'Azul', 60],
+            ['Mezclilla azul pesada', 'Azul', 95],
+            ['Mezclilla negra', 'Negro', 70],
+        ] as const) {
+            await seller.publish({ title, price, attributes: { color } });
+        }
+        await seller.publish({ title: 'Recta Juki', category: 'machinery', subcategory: 'recta', unit: 'piece' });
+        const page = await open('/app/inicio', SIZES[size]);
+        const { cards } = homeOn(page);
+        const rail = page.getByRole('group', { name: 'Filtros' });
+        await expect(cards).toHaveCount(4);
+
+        await rail.getByRole('checkbox', { name: 'Telas' }).press('Space');
+        await expect(cards).toHaveCount(3);
+        const [side, first, second] = await Promise.all(
+            [rail, cards.nth(0), cards.nth(1)].map((part) => part.boundingBox()),
+        );
+        expect(side.x + side.width).toBeLessThan(first.x);
+        expect(second.y).toBe(first.y);
+
+        await rail.getByRole('checkbox', { name: 'Azul (2)' }).press('Enter');
+        await expect(cards).toHaveCount(2);
+        await expect(rail.getByRole('checkbox', { name: 'Azul', checked: true })).toBeFocused();
+        await rail.getByLabel('Precio mínimo').fill('$90');
+        await rail.getByLabel('Precio máximo').fill('1,000');
+        await rail.getByLabel('Precio máximo').blur();
+        await expect(cards).toHaveText([/Mezclilla azul pesada/]);
+        await expectAccessible(page);
+
+        await rail.getByLabel('Precio mínimo').fill('');
+        await page.keyboard.press('Enter');
+        await rail.getByRole('checkbox', { name: 'Azul' }).click();
+        await expect(cards).toHaveCount(3);
+    });
+
     test(`a listing has two columns, and the side navigation stays beside it (${size})`, async ({ server, open }) => {
         const seller = await server.member();
         const { id, title } = await seller.publish({ photos: [await seller.upload(), await seller.upload()] });

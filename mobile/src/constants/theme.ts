@@ -102,13 +102,14 @@ export const size = {
     stripCard: 148,
     tile: 190,
     row: 380,
+    rail: 252,
     dialog: 400,
     sheet: 520,
     page: 640,
     widePage: 1280,
 } as const;
 /** The narrowest window of each layout, and the width of the side navigation in it. */
-export const LAYOUTS = { tablet: { from: 768, side: 96 }, desktop: { from: 1120, side: 224 } } as const;
+export const LAYOUTS = { tablet: { from: 768, side: 104 }, desktop: { from: 1120, side: 224 } } as const;
 export const iconSize = { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 export const border = { hairline: 1, strong: 2 } as const;
 export const shadow = { card: '0 2px 8px #0000000D', raised: '0 8px 24px #00000033' } as const;

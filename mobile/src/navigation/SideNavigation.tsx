@@ -11,6 +11,9 @@ import { goToTab, navigationRef } from '../services/navigation/navigationRef';
 import { ALL_SCREENS } from './registry';
 import { TABS, openWizard, tabBarRef } from './tabs';
 
+// Publicar is a filled button, which among the others would look like the one selected.
+const ITEMS = [...TABS.filter(({ name }) => name === 'Publish'), ...TABS.filter(({ name }) => name !== 'Publish')];
+
 const onNavigation = (changed: () => void) => navigationRef.addListener('state', changed);
 const currentScreen = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined);
 
@@ -48,7 +51,7 @@ export function SideNavigation() {
                     )}
                 </View>
                 <View role="tablist" style={styles.tabs}>
-                    {TABS.map(({ name, icon, activeIcon }) => {
+                    {ITEMS.map(({ name, icon, activeIcon }) => {
                         const active = name === selected;
                         const isPublish = name === 'Publish';
                         const ink = isPublish ? 'onBrand' : active ? 'brand' : 'secondary';
@@ -104,6 +107,6 @@ const useStyles = makeStyles(({ colors }) => ({
     },
     stacked: { flexDirection: 'column', gap: space.xs, paddingHorizontal: 0, paddingVertical: space.smd },
     active: { backgroundColor: colors.brandTint },
-    publish: { backgroundColor: colors.brandFill },
+    publish: { marginBottom: space.smd, backgroundColor: colors.brandFill },
     gradient: { position: 'absolute', inset: 0, borderRadius: radius.lg },
 }));

@@ -30,6 +30,7 @@ export default function PosterScreen({ route }: ScreenProps<'Poster'>) {
     return (
         <Screen
             title={words.title}
+            wide
             scroll={!poster}
             actions={poster && <TrustMenu posterId={poster.id} posterName={poster.businessName} />}
         >

@@ -12,21 +12,28 @@ export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_TEXT
 /** With the gap under it. */
 export const GREETING_HEIGHT = size.touch + space.sm;
 
-export function Greeting() {
+/** Who the app is speaking to, or that the listings are samples. */
+export function GreetingWords() {
     const { browse } = useTexts();
     const name = useUser()?.businessName ?? APP_NAME;
     const demo = useServerInfo().data?.demo;
     return (
+        <View style={styles.words}>
+            <Text {...HEADER_LINE} variant="caption" color={demo ? 'amber' : 'onBrandMuted'}>
+                {demo ? browse.demo : browse.greeting(new Date().getHours())}
+            </Text>
+            <Text {...HEADER_LINE} role="heading" variant="heading" color="onBrand">
+                {name}
+            </Text>
+        </View>
+    );
+}
+
+export function Greeting() {
+    return (
         <View style={styles.line}>
             <Logo size={size.touch - space.sm} />
-            <View style={styles.words}>
-                <Text {...HEADER_LINE} variant="caption" color={demo ? 'amber' : 'onBrandMuted'}>
-                    {demo ? browse.demo : browse.greeting(new Date().getHours())}
-                </Text>
-                <Text {...HEADER_LINE} role="heading" variant="heading" color="onBrand">
-                    {name}
-                </Text>
-            </View>
+            <GreetingWords />
             <NotificationBell />
         </View>
     );

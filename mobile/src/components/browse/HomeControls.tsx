@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { size, space } from '../../constants/theme';
 import type { Results } from '../../hooks/browse/useResults';
+import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
@@ -21,8 +22,10 @@ export function HomeControls({ results }: { results: Results }) {
     const navigation = useNavigation();
     const { filters, counts, exactCounts } = results;
     const narrowed = isNarrowed(filters);
+    // There the filter rail has the categories and the refinements.
+    const { wide } = useLayout();
     // Until a search names a thing, the categories are the way to narrow it.
-    const showsCategories = !filters.q && !filters.subcategory;
+    const showsCategories = !wide && !filters.q && !filters.subcategory;
 
     return (
         <View style={styles.controls}>
@@ -40,7 +43,7 @@ export function HomeControls({ results }: { results: Results }) {
                 </View>
             )}
             <View style={styles.tools}>
-                <View style={styles.toggle}>
+                <View style={[styles.toggle, wide && styles.toggleAtStart]}>
                     <KindToggle
                         kind={filters.kind}
                         counts={{ total: counts?.total, otherKind: exactCounts?.otherKind }}
@@ -61,7 +64,7 @@ export function HomeControls({ results }: { results: Results }) {
             </View>
             <FilterChips results={results} hidesCategory={showsCategories} onChange={changeSearch} />
             {/* With nothing found, the ways to narrow further give their room to the ways out. */}
-            {narrowed && results.firstPage?.items.length !== 0 && <Refinements results={results} />}
+            {!wide && narrowed && results.firstPage?.items.length !== 0 && <Refinements results={results} />}
             <DroppedFiltersNotice />
             <BusinessMatches results={results} />
             <CorrectionNotice results={results} />
@@ -84,4 +87,5 @@ const styles = StyleSheet.create({
         paddingBottom: space.sm,
     },
     toggle: { flexGrow: 1, flexShrink: 1 },
+    toggleAtStart: { maxWidth: size.dialog, marginRight: 'auto' },
 });

@@ -1,15 +1,18 @@
 import type { SearchFilters } from '@mercado-textil/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { border, radius, size, space } from '../../constants/theme';
 import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
+import { Column, useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { changeSearch, endSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
+import { NotificationBell } from '../interest/NotificationBell';
 import { BrandGradient, Icon, IconButton, LightStatusBar, Pressable, Text } from '../kit';
-import { GREETING_HEIGHT, Greeting, HEADER_LINE } from './Greeting';
+import { GREETING_HEIGHT, Greeting, GreetingWords, HEADER_LINE } from './Greeting';
 
 interface HomeHeaderProps {
     filters: SearchFilters;
@@ -17,12 +20,17 @@ interface HomeHeaderProps {
     greetingHidden?: Animated.Value;
 }
 
-/** Only the search bar stays in view. The greeting belongs to the front page, and scrolls away with it. */
+/**
+ * Only the search bar stays in view. The greeting belongs to the front page, and scrolls away with it. A wide window has
+ * room for both on one line.
+ */
 export function HomeHeader({ filters, greetingHidden }: HomeHeaderProps) {
     const styles = useStyles();
     const { browse } = useTexts();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
+    const { wide } = useLayout();
+    const { gutter } = useContext(Column);
     const inUse = useActiveFilters(filters).length;
     const { q } = filters;
     const narrowed = isNarrowed(filters);
@@ -33,14 +41,25 @@ export function HomeHeader({ filters, greetingHidden }: HomeHeaderProps) {
 
     return (
         <Animated.View style={sliding}>
-            <BrandGradient style={[styles.header, { paddingTop: top + space.sm }]}>
+            <BrandGradient
+                style={[
+                    styles.header,
+                    wide && styles.square,
+                    { paddingTop: top + space.sm, paddingHorizontal: gutter + space.md },
+                ]}
+            >
                 <LightStatusBar />
-                {!narrowed && (
+                {!narrowed && !wide && (
                     <Animated.View style={{ opacity: slide(1, 0) }}>
                         <Greeting />
                     </Animated.View>
                 )}
                 <View style={styles.line}>
+                    {wide && (
+                        <View style={styles.greeting}>
+                            <GreetingWords />
+                        </View>
+                    )}
                     <View style={styles.bar}>
                         {narrowed ? (
                             <IconButton icon="arrow-back" color="brand" label={browse.search.end} onPress={endSearch} />
@@ -72,6 +91,7 @@ export function HomeHeader({ filters, greetingHidden }: HomeHeaderProps) {
                         label={browse.filters.button(inUse)}
                         onPress={() => navigation.navigate('Filters')}
                     />
+                    {wide && <NotificationBell />}
                 </View>
                 <View style={styles.underline} />
             </BrandGradient>
@@ -82,10 +102,12 @@ export function HomeHeader({ filters, greetingHidden }: HomeHeaderProps) {
 const useStyles = makeStyles(({ colors }) => ({
     covering: { zIndex: 1, marginBottom: -GREETING_HEIGHT },
     header: {
-        paddingHorizontal: space.md,
         borderBottomLeftRadius: radius.xl,
         borderBottomRightRadius: radius.xl,
     },
+    square: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+    // It ends where the filter rail does.
+    greeting: { width: size.rail - space.sm, flexDirection: 'row' },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     grow: { flex: 1 },
     bar: { flex: 1, flexDirection: 'row', borderRadius: radius.lg, backgroundColor: colors.surface },

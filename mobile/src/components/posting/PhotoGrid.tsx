@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTapGuard } from '../../hooks/posting/useTapGuard';
+import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { movePhoto, removePhoto } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
@@ -13,6 +14,7 @@ import { PhotoTile } from './PhotoTile';
 /** The draft's photos in order. A menu moves them, since dragging is hard with one hand or a screen reader. */
 export function PhotoGrid({ draft }: { draft: Draft }) {
     const words = useTexts().posting.photos;
+    const { wide } = useLayout();
     const guard = useTapGuard();
     const [menu, setMenu] = useState({ visible: false, id: '', title: '' });
     const { slot } = draft;
@@ -34,7 +36,7 @@ export function PhotoGrid({ draft }: { draft: Draft }) {
                 const { id } = photo;
                 const name = words.name(index + 1);
                 return (
-                    <View key={id} testID="photo-tile" style={styles.cell}>
+                    <View key={id} testID="photo-tile" style={[styles.cell, wide && styles.narrowCell]}>
                         <PhotoTile
                             photo={photo}
                             name={name}
@@ -65,4 +67,5 @@ export function PhotoGrid({ draft }: { draft: Draft }) {
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
     cell: { width: '50%', padding: space.xs },
+    narrowCell: { width: '25%' },
 });

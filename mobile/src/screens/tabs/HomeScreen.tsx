@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import { AwaitingConnection } from '../../components/browse/AwaitingConnection';
+import { WithFilterRail } from '../../components/browse/FilterRail';
 import { GREETING_HEIGHT } from '../../components/browse/Greeting';
 import { HomeControls } from '../../components/browse/HomeControls';
 import { HomeHeader } from '../../components/browse/HomeHeader';
@@ -13,6 +14,7 @@ import { Screen, Text } from '../../components/kit';
 import type { ListHandle } from '../../components/listing/PlainList';
 import { useBackEndsSearch } from '../../hooks/browse/useBackEndsSearch';
 import { useResults } from '../../hooks/browse/useResults';
+import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { failedWith } from '../../services/ApiError';
 import { useSearch } from '../../stores/search';
@@ -22,6 +24,7 @@ export default function HomeScreen() {
     const { browse } = useTexts();
     const filters = useSearch();
     const narrowed = isNarrowed(filters);
+    const { wide } = useLayout();
     const results = useResults(filters);
     const [atTop, setAtTop] = useState(true);
     const strips = useHomeStrips(results, atTop);
@@ -46,28 +49,36 @@ export default function HomeScreen() {
     const controls = <HomeControls results={results} />;
     if (results.awaitsConnection || failedWith(results.pages.error, 'place_needed')) {
         return (
-            <Screen header={<HomeHeader filters={filters} />} padded={false}>
-                {controls}
-                {results.awaitsConnection ? <AwaitingConnection /> : <PlaceNeeded />}
+            <Screen wide header={<HomeHeader filters={filters} />} padded={false}>
+                <WithFilterRail results={results}>
+                    {controls}
+                    {results.awaitsConnection ? <AwaitingConnection /> : <PlaceNeeded />}
+                </WithFilterRail>
             </Screen>
         );
     }
     return (
-        <Screen header={<HomeHeader filters={filters} greetingHidden={greetingHidden} />} scroll={false}>
-            <ResultList
-                ref={list}
-                results={results}
-                strips={strips}
-                coveredTop={narrowed ? 0 : GREETING_HEIGHT}
-                onScroll={followScroll}
-                header={controls}
-                empty={<NoResults results={results} />}
-                footer={
-                    <Text variant="small" color="muted" center>
-                        {browse.end}
-                    </Text>
-                }
-            />
+        <Screen
+            wide
+            header={<HomeHeader filters={filters} greetingHidden={wide ? undefined : greetingHidden} />}
+            scroll={false}
+        >
+            <WithFilterRail results={results}>
+                <ResultList
+                    ref={list}
+                    results={results}
+                    strips={strips}
+                    coveredTop={narrowed || wide ? 0 : GREETING_HEIGHT}
+                    onScroll={followScroll}
+                    header={controls}
+                    empty={<NoResults results={results} />}
+                    footer={
+                        <Text variant="small" color="muted" center>
+                            {browse.end}
+                        </Text>
+                    }
+                />
+            </WithFilterRail>
         </Screen>
     );
 }
