@@ -39,7 +39,7 @@ function bulkOn(page) {
 }
 
 for (const size of ['phone', 'desktop'] as const) {
-    test(`all of 150 prices rise 5% in at most 6 taps, and a guest finds the new ones (${size})`, async ({ server, open }) => {
+    test(`all of 150 prices rise 5% in 5 taps, and a guest finds the new ones (${size})`, async ({ server, open }) => {
         const { seller, each } = await sellerWithList(server, 150);
         const page = await open('/app/inicio', { as: seller, ...SIZES[size] });
         const { button, previewRise } = bulkOn(page);
@@ -55,7 +55,7 @@ for (const size of ['phone', 'desktop'] as const) {
         await expectAccessible(page);
         await button('Subir 150 precios').click();
         await expect(page.getByText('150 anuncios actualizados')).toBeVisible();
-        expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(6);
+        expect(await page.evaluate(() => window.taps)).toBe(5);
         expect(await each('price')).toEqual(Array.from({ length: 150 }, (_, index) => ((40 + index) * 105) / 100));
 
         const home = homeOn(await open('/app/inicio', SIZES[size]));
@@ -64,7 +64,10 @@ for (const size of ['phone', 'desktop'] as const) {
         await expect(home.cards.first()).toContainText('$54.60');
     });
 
-    test(`all that match, less one, are paused; chosen rows are resumed and deleted (${size})`, async ({ server, open }) => {
+    test(`all that match, less one, are paused; chosen rows are resumed and deleted (${size})`, async ({
+        server,
+        open,
+    }) => {
         const { seller, stored } = await sellerWithList(server, 150);
         const page = await open(MY_LISTINGS, { as: seller, ...SIZES[size] });
         const { button, checkbox, toggle, fromMenu } = bulkOn(page);
@@ -134,7 +137,10 @@ test('a cut is typed as people write it, and an impossible one is refused', asyn
     expect(await each('price')).toEqual([37, 37.93]);
 });
 
-test('a rise whose reply is lost applies once, and the seller learns what became of each try', async ({ server, open }) => {
+test('a rise whose reply is lost applies once, and the seller learns what became of each try', async ({
+    server,
+    open,
+}) => {
     const { seller, each } = await sellerWithList(server, 2);
     const page = await open(MY_LISTINGS, { as: seller });
     const { button, checkbox, previewRise } = bulkOn(page);

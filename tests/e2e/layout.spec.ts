@@ -136,7 +136,7 @@ for (const [size, scale] of [
             /^Columnas/,
             /^Mezclilla rígida 14/,
             'Cerrar',
-            /^Aplicar/,
+            /^(Aplicar cambios a|Publicar) \d/,
         );
         await visit('moderacion', 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
