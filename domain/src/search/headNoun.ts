@@ -1,6 +1,6 @@
 import { type Subcategory, findSubcategory, isCatchAll, isMachinePart, isWholeMachine } from '../catalog';
 import type { Category } from '../listing/terms';
-import { type Mention, type Strength, findMentions, hasStrength, mayMean, namesGoods } from './mentions';
+import { type Mention, type Sense, type Strength, findMentions, hasStrength, mayMean, namesGoods } from './mentions';
 import { type Word, splitWords } from './words';
 
 /** What a title or a search is about: the blades of "cuchillas para over", and not the overlock. */
@@ -33,6 +33,8 @@ const WEIGHTS: Record<Strength, number> = {
 };
 /** A broad head gives way to any other name or hint beside it, but not to a brand. */
 const BROAD_HEAD = 1.2;
+/** The garment in "estampado de playeras" does not outweigh the process. */
+const GARMENT = 1.1;
 /** The share of its weight that a mention keeps after a link or in another clause, and again for each such name. */
 const DISTANT = 0.25;
 /** A list's heading counts for more than a brand, and less than a word of the title. */
@@ -42,6 +44,8 @@ const PRINTING = ['serigrafia', 'sublimacion-dtf'];
 
 const isName = (mention: Mention) => hasStrength(mention, 'nouns', 'broad', 'general');
 const isAccessory = (subcategory: Subcategory) => subcategory.category === 'machinery' && !isWholeMachine(subcategory);
+const weightOf = ({ subcategory, strength }: Sense) =>
+    strength === 'broad' && subcategory.category === 'services' ? GARMENT : WEIGHTS[strength];
 const unlinked = (mention: Mention) => ({ ...mention, link: undefined });
 
 /** Files a head that is not a sure noun, by weighing every mention of the categories that it may belong to. */
@@ -68,7 +72,7 @@ function weigh(head: Mention, mentions: readonly Mention[], section?: Subcategor
                 categories.has(subcategory.category) && (takesAccessories || !isAccessory(subcategory)),
         );
         const share = mention.clause === head.clause && !mention.link ? 1 : distant;
-        for (const { subcategory, strength } of senses) add(subcategory, WEIGHTS[strength] * share);
+        for (const sense of senses) add(sense.subcategory, weightOf(sense) * share);
         if (share < 1 && namesGoods({ ...mention, senses })) distant *= DISTANT;
     }
     for (const subcategory of scores.keys())

@@ -17,6 +17,8 @@ test.each([
     ['Saldo de listón', 'cintas'],
     ['Algodón y poliéster en piqué', 'pique'],
     ['Tela para sudadera', 'felpa'],
+    ['Estampado de camisetas', 'serigrafia'],
+    ['Confección de camisetas', 'maquila-punto'],
     ['Cambio de cierre de chamarra', 'sastreria'],
     ['Escuela portátil en varias medidas', undefined],
 ])('files "%s" under %s', (title, slug) => expect(readTitle(title).subcategory).toBe(slug));

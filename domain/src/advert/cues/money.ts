@@ -24,7 +24,7 @@ export const cuesBefore = namedPhrases({
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
-        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
+        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, conseguí, dieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
         nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
         Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
         invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,

@@ -9,12 +9,12 @@ export const placeCues = namedPhrases({
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
     /** "Envíos desde Moroleón" */
-    origin: 'desde',
+    origin: 'desde la|el?',
     elsewhere: `envío(s), enviamos, envía, enviar, mando, mandamos, entrega(s), entrego, entregamos, entregar, llevo, llevamos, reparto, surtimos,
         flete(s), paquetería, cobertura, ruta(s), salidas, viajo, voy, vamos, punto(s) medio(s), nos vemos, traíd@, traje, trajimos, viene(n),
         hech@, fabricad@, importad@, tejid@ en, comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza,
         preferencia, preferible, igual que, como, trabajó, estuvo, estaba, no, a domicilio,
-        paso|pasamos|puedo a? recoger|pasar, puedo ir, si, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
+        paso|pasamos|puedo a? recoger|pasar, puedo ir, bajo|subo|salgo a, si, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
         lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s) estamos|estoy en?, traíd@|importad@|viene(n) desde`,
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq, col, colonia, barrio, fracc,

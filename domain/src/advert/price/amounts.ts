@@ -110,12 +110,14 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         )
             continue;
 
-        const cues = within(cueAt, lead)
+        const trailing = trailingCue(passage, next);
+        // "2 pagos de 3,500 o 6,500 de contado" starts afresh after its "o".
+        const isAlternative = passage.words[at - 1]?.text === 'o' && passage.words[at - 2]?.type === 'number';
+        const cues = (isAlternative && trailing ? [] : within(cueAt, lead))
             // "Desde 50 m $75" bounds the meters, and not the price.
             .filter((cue) => cue.value !== 'limit' || cue === adjacent)
             // Only its accent tells "costó" from "costo".
             .map((cue) => (/costó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
-        const trailing = trailingCue(passage, next);
         const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);
         const role = roleOf(passage, {
             at,

@@ -2,7 +2,7 @@ import { isWholeMachine } from '../../catalog';
 import { hasStrength } from '../../search/mentions';
 import { type Cue, cuesAfter, cuesBefore, isFiller } from '../cues/money';
 import type { Figure } from '../figures';
-import { MEASURES } from '../measures';
+import { MEASURES, measureNames } from '../measures';
 import { type Passage, leadUpTo, oneOf, wordAfter, wordBefore, wordsOf } from '../passage';
 import type { Amount, PricedBy } from './amount';
 
@@ -62,11 +62,14 @@ function isNextTier(number: Unsigned): boolean {
     return isIntroduced && !wordAfter(words, figure);
 }
 
-/** "El metro a 72" */
+/** "El metro a 72" and "millar 160", but not the length in "cono 5000". */
 function followsUnit(number: Unsigned): boolean {
-    const lead = wordsOf(number.passage, leadUpTo(number.passage.words, number.figure.at));
-    const [unit, another] = lead.filter((word) => !isFiller(word));
-    return isUnitName(unit) && !another && endsClause(number);
+    const { passage, figure } = number;
+    const lead = wordsOf(passage, leadUpTo(passage.words, figure.at)).filter((word) => !isFiller(word));
+    const named = measureNames.startingAt(lead, 0);
+    if (!named?.value.unit || named.next < lead.length || lead[0]?.text.endsWith('s') || !endsClause(number))
+        return false;
+    return !named.value.isContainer || /^(a|en|rollo)$/.test(before(number)?.text ?? '');
 }
 
 /** "Juki 8700" and "calibre 120" */

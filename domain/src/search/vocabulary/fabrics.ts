@@ -20,7 +20,7 @@ export const FABRICS: Section = {
     },
     jersey: {
         nouns: `jersey, interlock, tela de punto, tejido de punto, algodón peinado|pima, brush, waffle, viscolicra,
-            punto liso|inglés, ponti, devoré, flamé, pima, jersey licra, full licra, algodón licrado|lycra,
+            punto liso|inglés, doble punto, ponti, devoré, flamé, pima, jersey licra, full licra, algodón licrado|lycra,
             viscosa licra, poly brush, ottoman, otomán, punto smith,
             micro jersey`,
         broad: 'chifón, tubular',
@@ -113,7 +113,7 @@ export const FABRICS: Section = {
     },
     hilaza: {
         nouns: `hilaza, hilado, hilo para tejer|tejido, hilo de algodón|acrílico para tejer|tejido, estambre,
-            acrilán, filamento, borra, trapillo, ovillo, lana para tejer, lana merino|acrílica, hilo crochet,
+            acrilán, filamento, borra, trapillo, ovillo, lana para tejer, lana merino|acrílica|bebé, hilo crochet,
             hilo para crochet|amigurumi|macramé, totora`,
         broad: 'fibra',
         hints: 'tejer, madeja',

@@ -15,14 +15,6 @@ const SECTIONS: Record<Category, Section> = {
     services: SERVICES,
 };
 
-/** The words that name a whole category. */
-export const CATEGORY_WORDS: Record<Category, string> = {
-    machinery: 'máquina, equipo',
-    fabrics: 'tela',
-    trims: 'avíos',
-    services: 'maquila, servicio, confección',
-};
-
 export const entryOf = ({ category, slug }: Subcategory): Entry => SECTIONS[category][slug] ?? {};
 
 const terms = lazy(

@@ -9,7 +9,7 @@ export const TRIMS: Section = {
         brands: 'Gütermann, Coats, Madeira, Seralon, DMC',
     },
     cierres: {
-        nouns: 'cierre, zipper, cremallera, corredera, deslizador, jaladera, tirador, cursor, carro para|de cierre',
+        nouns: 'cierre, zipper, cremallera, corredera, deslizador, jaladera, tirador, cursor, slider, carro para|de cierre',
         hints: 'diente de hueso, separable',
         brands: 'YKK',
     },
@@ -29,7 +29,7 @@ export const TRIMS: Section = {
         broad: 'cadena, escalerilla',
     },
     elasticos: {
-        nouns: 'resorte, elástico, cinta|cordón|banda|bies elástica, hilo elástico, liga, goma elástica',
+        nouns: 'resorte, elástico, cinta|cordón|banda|bies elástica, hilo elástico, liga, goma|pretina elástica',
         broad: 'tirante',
     },
     cintas: {
@@ -53,7 +53,7 @@ export const TRIMS: Section = {
         hints: 'adherible, termoadherible',
     },
     rellenos: {
-        nouns: `guata, delcrón, relleno, fibra|algodón siliconada, hule|goma espuma, hombrera, esponja, espuma,
+        nouns: `guata, delcrón, relleno, fibra|algodón siliconada, fibra sintética|hueca siliconada?, hule|goma espuma, hombrera, esponja, espuma,
             vellón, napa siliconada, fibra de relleno, foami, poliespuma, guatina`,
     },
     etiquetas: {
