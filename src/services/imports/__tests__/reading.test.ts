@@ -62,6 +62,10 @@ describe('a list as people save it gives what a clean one gives', () => {
     it.each<[string, () => Buffer | string | Promise<Buffer>]>([
         ['a workbook', () => workbook({ Hoja1: SMALL_LIST })],
         ['a title, empty rows and a footer', () => csv(padded)],
+        [
+            'the same from right to left',
+            () => csv(padded.map((row) => [...row, null, null, null, null, null].slice(0, 5).reverse())),
+        ],
         ['the same in a workbook', () => workbook({ Hoja1: padded })],
         [
             'several sheets and one of notes',
@@ -172,6 +176,7 @@ describe('prices', () => {
         [['Costo', 'Precio'], [50, 80], { price: 80 }],
         [['Precio de compra', 'Precio de venta'], [50, 80], { price: 80 }],
         [['Precio anterior', 'Precio actual'], [70, 80], { price: 80 }],
+        [['Precio 2026', 'Precio 2027'], [70, 80], { price: 80 }],
         [['Mayoreo'], [75], { price: 75, priceTiers: [] }],
         [['Precio x kilo'], [120], { price: 120, unit: 'kilo' }],
         [['Precio'], ['$120/kg + IVA'], { price: 120, unit: 'kilo', plusVat: true }],
@@ -304,6 +309,23 @@ describe('filing', () => {
         ]);
     });
 
+    it('lets a heading say what a material or a word of two trades means', async () => {
+        const rows =
+            'Producto,Precio\nHILOS\nPoliéster 40/2,38\nMezclilla 14 oz,85\nCIERRES\nNylon #3,2\nREFACCIONES\nGancho rotativo,350';
+        expect((await listingsIn(rows)).map(({ subcategory }) => subcategory)).toEqual([
+            'hilos',
+            'mezclilla',
+            'cierres',
+            'refacciones',
+        ]);
+    });
+
+    it('names a machine by its kind, brand and model, and finds its condition in its notes', async () => {
+        expect(
+            await listingsIn('Modelo,Marca,Tipo,Precio,Notas\n747K,Siruba,Overlock,9000,Usada en buen estado'),
+        ).toMatchObject([{ title: 'Overlock Siruba 747K', subcategory: 'overlock', condition: 'used' }]);
+    });
+
     it('takes an unknown name among fabrics for one only if it sells by the meter', async () => {
         const result = await read('Producto,Precio,Unidad\nLino,90,m\nBahía,70,m\nLicuadora Oster,700,pza');
         expect(result.listings).toMatchObject([{ title: 'Tela Lino' }, { title: 'Bahía', subcategory: 'otras-telas' }]);
@@ -351,6 +373,13 @@ describe('pasted text', () => {
                 { title: 'Texas', price: 85, unit: 'meter', description: 'muy suave' },
             ],
             problems: [],
+        });
+    });
+
+    it('takes no range for a price', async () => {
+        expect(await read('Gabardina $60-70\nBotón de pasta $2 c/u')).toMatchObject({
+            listings: [{ price: 2, unit: 'piece' }],
+            problems: [expect.stringContaining('no un rango')],
         });
     });
 

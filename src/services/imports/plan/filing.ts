@@ -8,6 +8,7 @@ import {
     type TitleReading,
     findSubcategory,
     isCatchAll,
+    isMachinePart,
     readTitle,
     subcategoriesOf,
 } from '@mercado-textil/domain';
@@ -69,6 +70,20 @@ const isCloth = ({ details, description = '' }: Product) =>
 /** A shop's sections name uses as often as goods, and "Deportivos" would make a workshop of a fabric. */
 const namesServices = (hint: string) => /\b(?:servicios?|maquilas?|services?)\b/.test(plainWords(hint));
 
+const MATERIAL =
+    /^(?:poliester|nylon|nailon|algodon|lino|seda|rayon|viscosa|acrilico|lana|piel|sat[ei]n|organza|terciopelo|yute|l[iy]cra)\b/;
+
+/** "Nylon #3" is a fabric by itself and a zipper under "Cierres". A "Gancho" under "Refacciones" is no coat hanger. */
+function readUnder(name: string, section: string, own: TitleReading): TitleReading {
+    const isMaterial = own.category === 'fabrics' && MATERIAL.test(plainWords(name));
+    if (!isMaterial && own.category !== 'trims') return readTitle(name, section);
+    const { category, subcategory: slug = '' } = readTitle(section);
+    const sectionLeads = isMaterial ? category === 'trims' : category === 'machinery' && isMachinePart({ slug });
+    return sectionLeads
+        ? { ...readTitle(`${section} ${name}`), category, subcategory: slug }
+        : readTitle(name, section);
+}
+
 function fileByWords(product: Product): Filing {
     const { title, hints } = product;
     const name = title.slice(0, TITLE_LENGTH.max * 2);
@@ -87,12 +102,16 @@ function fileByWords(product: Product): Filing {
 
     let reading = own;
     for (const hint of sections.filter((section) => section.trim()).slice(0, MOST_HINTS)) {
-        const hinted = readTitle(name, hint.slice(0, LONGEST_HINT));
+        const hinted = readUnder(name, hint.slice(0, LONGEST_HINT), own);
         if (!fits(hinted, hint)) continue;
         reading = hinted;
         break;
     }
     if (reading.category === 'services' && product.details.composition) reading = {};
+    if (reading.category === 'machinery' && product.description) {
+        const described = `${name}, ${product.description.slice(0, LONGEST_HINT)}`;
+        reading = { ...reading, condition: reading.condition ?? readTitle(described).condition };
+    }
     const category = reading.category ?? named ?? (isCloth(product) ? 'fabrics' : undefined);
     return { ...reading, subcategory: statedSubcategory(product) ?? subcategoryIn(category, reading.subcategory) };
 }

@@ -76,8 +76,12 @@ function withoutMarkup(cell: string | number): string {
     );
 }
 
-/** Under "GABARDINA", a row may say just "Negro" or "20 cm". */
-function nameOf(written: string, heading: string): string {
+/** Under "GABARDINA", a row may say just "Negro" or "20 cm". Beside a brand and a model, it may say just "Recta". */
+function nameOf(written: string, row: SourceRow): string {
+    const { heading } = row;
+    if (/^\p{L}+$/u.test(written) && valueOf(row, 'model')) {
+        return cleanLine([written, valueOf(row, 'brand')?.cell, valueOf(row, 'model')?.cell].join(' '));
+    }
     const isBare = findColor(written) || /^(?:#|no\.? ?)?\d[\d./]* ?\p{L}{0,2}$/iu.test(written);
     return isBare && heading ? `${heading.replace(/:$/, '')} ${written}` : written;
 }
@@ -90,7 +94,7 @@ function describe(row: SourceRow, tableHint: string, correction: RowCorrection):
     // Our own export holds the seller's text exactly as it is stored.
     const textOf = ({ cell }: Value) => (listingId ? String(cell) : withoutMarkup(cell));
     const written = cleanLine(allOf(row, 'name').map(textOf).join(' '));
-    const name = correction.title ?? (listingId ? written : nameOf(written, heading));
+    const name = correction.title ?? (listingId ? written : nameOf(written, row));
     const flags = allOf(row, 'available').flatMap(({ cell }) => readYesNo(cell) ?? []);
     const kind = plainWords(valueOf(row, 'kind')?.cell);
     return {
@@ -103,7 +107,10 @@ function describe(row: SourceRow, tableHint: string, correction: RowCorrection):
         listingId,
         kind: Object.values(KIND_WORDS.request).some((word) => plainWords(word) === kind) ? 'request' : 'offer',
         description:
-            [...new Set(allOf(row, 'description').map(textOf))].join('\n\n').slice(0, DESCRIPTION_MAX * 2) || undefined,
+            [...new Set(allOf(row, 'description').map(textOf))]
+                .sort((a, b) => a.length - b.length)
+                .join('\n\n')
+                .slice(0, DESCRIPTION_MAX * 2) || undefined,
         condition: readCondition(valueOf(row, 'condition')?.cell),
         state: readState(valueOf(row, 'state')?.cell),
         municipality: lineOf('municipality'),

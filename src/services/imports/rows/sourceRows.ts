@@ -1,6 +1,7 @@
 import type { ColumnRole } from '@mercado-textil/domain';
 import { meaningOf, plainWords } from '../tables/labels';
 import type { Line, Table } from '../types';
+import { isAmount } from './amounts';
 import { isFiller } from './words';
 
 export interface Value {
@@ -92,10 +93,18 @@ function withOptions(row: SourceRow): SourceRow {
 function isRemark(row: SourceRow, texts: string[]): boolean {
     if (valueOf(row, 'listingId')) return false;
     const [first = ''] = texts;
-    const words = plainWords(first);
-    if (texts.length === 1 || [TOTAL, NOTE, CONTACT].some((pattern) => pattern.test(words))) return true;
+    const openings = [first, valueOf(row, 'name')?.cell].map(plainWords);
+    if (texts.length === 1 || openings.some((words) => [TOTAL, NOTE, CONTACT].some((pattern) => pattern.test(words))))
+        return true;
     if (/^\D{1,30}:$/.test(first) && !valueOf(row, 'code')) return true;
     return valueOf(row, 'productType')?.cell === 'variable';
+}
+
+/** The row's texts. A name with nothing beside it but words in unused columns counts as standing alone. */
+function textsOf({ columns }: Table, { cells }: Line): string[] {
+    const counted = cells.filter((cell, index) => cell !== null && (columns[index]?.role || isAmount(cell)));
+    const isAlone = counted.length === 1 && columns.some(({ role }) => role === 'price');
+    return (isAlone && !isAmount(counted[0] ?? null) ? counted : cells.filter((cell) => cell !== null)).map(String);
 }
 
 const has = (row: SourceRow, ...roles: ColumnRole[]) => roles.some((role) => valueOf(row, role));
@@ -115,7 +124,7 @@ export function sortRows(table: Table, firstId: number): { rows: SourceRow[]; re
     table.rows.forEach((line, index) => {
         const place = { id: firstId + index, sheet: table.sheet, line: line.line };
         const row = { ...place, heading, values: valuesOf(table, line) };
-        const texts = line.cells.flatMap((cell) => (cell === null ? [] : String(cell)));
+        const texts = textsOf(table, line);
         const group = valueOf(row, 'group')?.cell;
         const isVariable = valueOf(row, 'productType')?.cell === 'variable';
         // WooCommerce's variants name their parent by its code, or else as "id:" and the first column.

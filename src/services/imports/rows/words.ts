@@ -71,7 +71,7 @@ const YES_OR_NO = byWord([
 
 /** WooCommerce writes -1 for a draft. */
 export const readYesNo = (cell: Cell | undefined) =>
-    /^'?-1$/.test(`${cell}`) ? false : YES_OR_NO.get(plainWords(cell));
+    /^'?-1\b/.test(`${cell}`) ? false : YES_OR_NO.get(plainWords(`${cell ?? ''}`.replace(/[.,]0+$/, '')));
 
 const CONDITION_WORDS = byWord<Condition>([
     ['nuevo, nueva, nuevos, nuevas, new', 'new'],

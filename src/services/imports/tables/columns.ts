@@ -59,7 +59,7 @@ function roleByValues(column: Candidate): ColumnRole | null {
             return mostly(column, (value) => /^(simple|variable|variation)\b/.test(`${value}`)) ? 'productType' : role;
         case 'stock':
             // WooCommerce's "¿Existencias?" holds 1 for yes.
-            return label.endsWith('?') ? 'available' : role;
+            return label.includes('?') ? 'available' : role;
         case 'size':
             return mostly(column, (value) => !/\d/.test(`${value}`) && readUnit(value)) ? 'unit' : role;
         case 'unit':
@@ -73,10 +73,15 @@ function roleByValues(column: Candidate): ColumnRole | null {
 
 const withRole = (columns: Candidate[], role: ColumnRole | null) => columns.filter((column) => column.role === role);
 
+/** Of "Precio 2026" and "Precio 2027", the later one holds. */
+const yearOf = ({ label }: Candidate) => Number(/\b20\d\d\b/.exec(label)?.[0] ?? 0);
+
 function keepBestOfEach(columns: Candidate[]): void {
     const taken = new Set<ColumnRole>();
     const filledFirst = (column: Candidate) => (column.values.length > 0 ? 0 : 1);
-    for (const column of columns.toSorted((a, b) => filledFirst(a) - filledFirst(b) || a.rank - b.rank)) {
+    for (const column of columns.toSorted(
+        (a, b) => filledFirst(a) - filledFirst(b) || a.rank - b.rank || yearOf(b) - yearOf(a),
+    )) {
         if (!column.role || REPEATABLE.has(column.role)) continue;
         if (!taken.has(column.role)) taken.add(column.role);
         else column.role = column.role === 'name' ? 'category' : null;
@@ -95,8 +100,11 @@ function settleName(columns: Candidate[]): void {
     if (named && !(described && mostly(named, isCode))) return;
     if (named) named.role = withRole(columns, 'code').length > 0 ? null : 'code';
     const isRemark = described && !/^desc/.test(plainWords(described.label));
-    const spare: (ColumnRole | null)[] = [null, 'code', 'category', 'model', 'material', 'description'];
-    const best = described && !isRemark ? described : wordiest(columns.filter(({ role }) => spare.includes(role)));
+    const spare: (ColumnRole | null)[] = [null, 'code', 'category', 'model', 'material'];
+    const best =
+        described && !isRemark
+            ? described
+            : (wordiest(columns.filter(({ role }) => spare.includes(role))) ?? described);
     if (best) best.role = 'name';
 }
 

@@ -42,7 +42,7 @@ const LABELS: readonly [ColumnRole | null, ...patterns: string[]][] = [
     [
         'price',
         '.*\\b(menudeo|publico|menor|pvp|retail)\\b.*',
-        '(precio|p) (de )?(venta|normal|lista|regular).*',
+        '(precio|p) (de )?(venta|normal|lista|regular|actual|nuevo|vigente).*|nuevo precio',
         '(precios?|price)( .*)? (con iva|c iva|iva incluido|neto)',
         '(precios?|price|p ?u|p unit(ario)?|prec|\\$)( .*)?',
         '(variant|regular|unit|list) price',

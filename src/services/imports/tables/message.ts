@@ -79,15 +79,16 @@ function productsOnLine({ text, name, more }: Entry): Exportable[] {
         ...draft,
         priceQuestion: isLone ? undefined : priceQuestion,
     });
+    const isRange = /^ ?(?:-|a|o) ?\$?\d/.test(after);
+    // The reader gives few terms for goods that it does not know.
+    const price =
+        read.price === undefined || (perUnit && !read.unit && !priceQuestion) ? `${amount}${perUnit}` : read.price;
     return [
         {
             ...read,
             // "300 m de mezclilla" starts with its stock.
             title: draft.quantity && /^\d/.test(name) ? (draft.title ?? name) : name,
-            // The reader gives no terms for goods that it does not know.
-            price:
-                read.price ??
-                (PRICE.test(after) || /^ ?(?:-|a|o) ?\d/.test(after) ? `${amount}${after}` : `${amount}${perUnit}`),
+            price: isRange || (read.price === undefined && PRICE.test(after)) ? `${amount}${after}` : price,
             // A price in the description would outlive the next change of price.
             description: /\p{L}{4}/u.test(remark) && !/\$|\biva\b/i.test(remark) ? remark : undefined,
         },
