@@ -15,7 +15,7 @@ async function fillMarket(url: string, member) {
     const own = await member.publish({ title: 'Mezclilla propia', photos: [await member.upload()] });
     const other = await seller.publish({ title: 'Mezclilla ajena', photos: [await seller.upload()] });
     const request = await seller.publish({ kind: 'request', title: 'Busco mezclilla' });
-    const wanted = await member.publish({ kind: 'request', title: 'Busco lino', subcategory: 'lino' });
+    const wanted = await member.publish({ kind: 'request', title: 'Busco lino', subcategory: 'manta-lino' });
     const quote = { offerId: other.id, days: 3 };
     const replies = await Promise.all([
         seller.post('/events', { listingId: own.id, type: 'view' }),

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { PRICE_PLACES, quantityPlaces } from '../amounts';
-import { type InputProblem, amountProblem } from '../input';
+import { amountProblem } from '../input/amount';
+import type { InputProblem } from '../input/problems';
 import type { Kind, ListingStatus, Unit } from '../listing';
 
 export const SALE_UNDO_HOURS = 24;

@@ -42,6 +42,15 @@ function OfferList({ request, onChange }: Omit<OfferPickerProps, 'value'>) {
                     )
                 }
             </QueryView>
+            {query.hasNextPage && (
+                <Button
+                    compact
+                    variant="ghost"
+                    label={leads.quote.moreOffers}
+                    loading={query.isFetchingNextPage}
+                    onPress={() => query.fetchNextPage()}
+                />
+            )}
         </>
     );
 }

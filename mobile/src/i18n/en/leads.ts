@@ -43,6 +43,7 @@ export const leads: typeof source = {
         myOffers: 'My offers',
         findOffer: 'Search my offers',
         noOffers: 'We found no active offers of yours.',
+        moreOffers: 'See more offers',
         dropOffer: 'Remove the offer',
     },
     compare: {

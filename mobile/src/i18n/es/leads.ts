@@ -42,6 +42,7 @@ export const leads = {
         myOffers: 'Mis ofertas',
         findOffer: 'Buscar en mis ofertas',
         noOffers: 'No encontramos ofertas tuyas activas.',
+        moreOffers: 'Ver más ofertas',
         dropOffer: 'Quitar la oferta',
     },
     compare: {
