@@ -23,7 +23,7 @@ import type { ScreenProps } from '../services/navigation/types';
 import { useUser } from '../stores/session';
 
 export default function ListingScreen({ route: { params } }: ScreenProps<'Listing'>) {
-    const { notices } = useTexts().listing;
+    const { listing: words, matching } = useTexts();
     const user = useUser();
     const { wide } = useLayout();
     // The first frame has only what the tapped card knew, so that it shows at once.
@@ -65,7 +65,13 @@ export default function ListingScreen({ route: { params } }: ScreenProps<'Listin
         <>
             <StaleWarning query={query} />
             {status && status !== 'active' && status !== 'removed' && (
-                <TipBox tone="info" icon="information-circle-outline" message={notices[status]} />
+                <TipBox
+                    tone="info"
+                    icon="information-circle-outline"
+                    message={
+                        status === 'sold' && card?.kind === 'request' ? matching.filledNotice : words.notices[status]
+                    }
+                />
             )}
             {card && <ListingSummary card={card} confirmedAt={listing?.confirmedAt} />}
         </>

@@ -1,9 +1,10 @@
 import { PAGE_SIZE } from '@mercado-textil/domain/api/fields';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListingCard } from '../components/interest/ListingCard';
 import { EmptyState, Screen, Text } from '../components/kit';
 import { PagedList } from '../components/listing/PagedList';
+import { ReachNote } from '../components/myListings/ReachNote';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';
 import { listingQuery } from '../services/listings';
@@ -20,9 +21,12 @@ export default function MatchesScreen({ route }: ScreenProps<'Matches'>) {
                 query={matches}
                 header={
                     listing && (
-                        <Text variant="small" color="secondary" style={styles.about}>
-                            {words.about(listing.title)}
-                        </Text>
+                        <View style={styles.about}>
+                            <Text variant="small" color="secondary">
+                                {words.about(listing.title)}
+                            </Text>
+                            <ReachNote reach={matches.data?.pages[0]?.reach} kind={listing.kind} />
+                        </View>
                     )
                 }
                 renderItem={(match) => <ListingCard listing={match} />}
@@ -38,4 +42,4 @@ export default function MatchesScreen({ route }: ScreenProps<'Matches'>) {
     );
 }
 
-const styles = StyleSheet.create({ about: { padding: space.md } });
+const styles = StyleSheet.create({ about: { gap: space.xs, padding: space.md } });

@@ -18,9 +18,17 @@ export const myCountsQuery = queryOptions({
     meta: { persist: true },
 });
 
+const REACH_CHECK_MS = 1500;
+const MOST_REACH_CHECKS = 10;
+
 export const matchesQuery = (id: string, limit: number) =>
     infiniteQueryOptions({
         ...byCursor,
         queryKey: [LISTINGS, 'matches', id, limit],
         queryFn: ({ signal }) => call('listingMatches', { params: { id }, query: { limit }, signal }),
+        // Notices go out just after publishing, and the reply counts them.
+        refetchInterval: ({ state }) =>
+            Boolean(state.data?.pages[0]?.reach?.pending) &&
+            state.dataUpdateCount < MOST_REACH_CHECKS &&
+            REACH_CHECK_MS,
     });

@@ -5,6 +5,7 @@ import { useTexts } from '../../i18n';
 import { OrderFields } from '../contact/OrderFields';
 import { Text, TipBox } from '../kit';
 import { ListingDetails } from './ListingDetails';
+import { ListingPriceRange } from './ListingPriceRange';
 import { InterestFigures } from './OwnerParts';
 import { PosterCard } from './PosterCard';
 import { QuickQuestions } from './QuickQuestions';
@@ -18,6 +19,7 @@ const ORDER = {
         'figures',
         'instead',
         'volume',
+        'range',
         'order',
         'description',
         'details',
@@ -26,7 +28,7 @@ const ORDER = {
         'safety',
         'similar',
     ],
-    besidePhotos: ['figures', 'volume', 'order', 'questions', 'poster', 'safety'],
+    besidePhotos: ['figures', 'volume', 'range', 'order', 'questions', 'poster', 'safety'],
     underPhotos: ['instead', 'description', 'details', 'similar'],
 } as const;
 
@@ -49,6 +51,7 @@ export function ListingBody({ listing, isOwn, contact, column }: ListingBodyProp
         figures: isOwn && <InterestFigures listing={listing} />,
         instead: status === 'sold' && similar,
         volume: status !== 'sold' && <VolumePrices listing={listing} />,
+        range: status === 'active' && <ListingPriceRange listing={listing} />,
         order: canContact && <OrderFields listing={listing} order={contact.order} />,
         description: listing.description !== '' && (
             <Section title={words.description}>

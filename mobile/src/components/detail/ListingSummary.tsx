@@ -10,7 +10,7 @@ import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { ContactedMark } from '../interest/ListingCard';
 import { Pill, Text } from '../kit';
-import { STATUS_TONES } from '../listing/categoryLook';
+import { StatusPill } from '../listing/StatusPill';
 import { Fact } from './Fact';
 
 /** All but `confirmedAt` comes from the card, so it shows before the listing has loaded. */
@@ -25,8 +25,8 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
     return (
         <View style={styles.summary}>
             <View style={styles.pills}>
-                {!active && <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />}
-                {isRequest && <Pill label={words.wanted} tone="brand" icon="megaphone-outline" />}
+                {!active && <StatusPill listing={card} />}
+                {isRequest && active && <Pill label={words.wanted} tone="brand" icon="megaphone-outline" />}
                 {active && card.featured && <Pill label={common.featured} tone="featured" />}
                 {condition !== 'na' && <Pill label={CONDITION_NAMES[condition][language]} />}
                 <ContactedMark listingId={card.id} />

@@ -1,11 +1,14 @@
 import type { Favorite } from '@mercado-textil/domain';
 import { formatMoney } from '@mercado-textil/domain/amounts';
 import { formatListingPrice, soldBy } from '@mercado-textil/domain/listing/pricing';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
-import { Button, Icon, Pill, Pressable, Text } from '../kit';
+import { Button, Icon, type IconName, Pill, Pressable, Text } from '../kit';
+import { RiskWarning } from '../trust/RiskWarning';
 import { ContactedMark, ListingCard, openListing } from './ListingCard';
+import { WhatsappButton } from './WhatsappButton';
 
 function PriceChange({ favorite }: { favorite: Favorite }) {
     const { favorites } = useTexts();
@@ -25,58 +28,112 @@ function PriceChange({ favorite }: { favorite: Favorite }) {
     );
 }
 
-export function FavoriteCard({ favorite, onEditNote }: { favorite: Favorite; onEditNote: (of: Favorite) => void }) {
+function SmallAction({ icon, label, ...button }: { icon: IconName; label: string } & ComponentProps<typeof Pressable>) {
+    return (
+        <Pressable {...button} style={styles.action}>
+            <Icon name={icon} size="sm" color="brand" />
+            <Text variant="label" color="brand">
+                {label}
+            </Text>
+        </Pressable>
+    );
+}
+
+interface FavoriteCardProps {
+    favorite: Favorite;
+    isCompared: boolean;
+    onCompare: (favorite: Favorite) => void;
+    onEditNote: (favorite: Favorite) => void;
+}
+
+export function FavoriteCard({ favorite, isCompared, onCompare, onEditNote }: FavoriteCardProps) {
     const { favorites } = useTexts();
-    const { note } = favorite;
+    const { note, title } = favorite;
     const active = favorite.status === 'active';
+    const editNote = () => onEditNote(favorite);
+
+    const footer = (
+        <>
+            {note ? (
+                <Pressable aria-label={favorites.editNote(note)} onPress={editNote} style={styles.note}>
+                    <Icon name="create-outline" size="sm" color="goldText" />
+                    <Text variant="small" numberOfLines={3} style={styles.words}>
+                        {note}
+                    </Text>
+                </Pressable>
+            ) : null}
+            {favorite.warnings?.length ? (
+                <View style={styles.warning}>
+                    <RiskWarning signals={favorite.warnings} />
+                </View>
+            ) : null}
+            <View style={styles.actions}>
+                {active && (
+                    <SmallAction
+                        role="checkbox"
+                        aria-checked={isCompared}
+                        aria-label={favorites.compare.tick(title)}
+                        icon={isCompared ? 'checkbox' : 'square-outline'}
+                        label={favorites.compare.title}
+                        onPress={() => onCompare(favorite)}
+                    />
+                )}
+                {!note && (
+                    <SmallAction
+                        aria-label={favorites.addNote}
+                        icon="create-outline"
+                        label={favorites.noteShort}
+                        onPress={editNote}
+                    />
+                )}
+                {active ? (
+                    <WhatsappButton key={favorite.id} listing={favorite} style={styles.main} />
+                ) : (
+                    <Button
+                        compact
+                        variant="secondary"
+                        label={favorites.similar}
+                        onPress={() => openListing(favorite)}
+                        style={styles.main}
+                    />
+                )}
+            </View>
+        </>
+    );
     return (
         <ListingCard
             listing={favorite}
             tags={
                 <View style={styles.tags}>
-                    {active && <PriceChange favorite={favorite} />}
+                    {active && favorite.kind === 'offer' && <PriceChange favorite={favorite} />}
                     <ContactedMark listingId={favorite.id} />
                 </View>
             }
-            footer={
-                <View style={styles.footer}>
-                    <Pressable
-                        aria-label={note ? favorites.editNote(note) : favorites.addNote}
-                        onPress={() => onEditNote(favorite)}
-                        style={styles.note}
-                    >
-                        <Icon name="create-outline" size="sm" color={note ? 'goldText' : 'muted'} />
-                        <Text variant="small" color={note ? 'text' : 'muted'} numberOfLines={3} style={styles.words}>
-                            {note || favorites.addNote}
-                        </Text>
-                    </Pressable>
-                    {!active && (
-                        <Button
-                            compact
-                            variant="ghost"
-                            label={favorites.similar}
-                            onPress={() => openListing(favorite)}
-                            style={styles.similar}
-                        />
-                    )}
-                </View>
-            }
+            footer={footer}
         />
     );
 }
 
 const styles = StyleSheet.create({
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-    footer: { flexDirection: 'row', alignItems: 'center' },
     note: {
-        flex: 1,
         minHeight: size.touch,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
-        paddingHorizontal: space.md,
-        paddingVertical: space.sm,
+        paddingHorizontal: space.smd,
+        paddingTop: space.sm,
     },
     words: { flex: 1 },
-    similar: { maxWidth: '50%' },
+    warning: { padding: space.sm, paddingBottom: 0 },
+    // With large text or a narrow screen, the main button takes a line of its own.
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, padding: space.sm },
+    action: {
+        minHeight: size.touch,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.xs,
+        paddingHorizontal: space.xs,
+    },
+    main: { flexGrow: 1 },
 });

@@ -1,18 +1,24 @@
 import type { Category, Favorite } from '@mercado-textil/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { border, space } from '../../constants/theme';
+import type { Compared } from '../../hooks/interest/useCompared';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useOnline } from '../../hooks/useOnline';
+import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { favoritesQuery } from '../../services/favorites';
 import { goToTab } from '../../services/navigation/navigationRef';
+import { ReplyConsent } from '../contact/ReplyConsent';
 import { EmptyState } from '../kit';
 import { PagedList } from '../listing/PagedList';
 import { FavoriteCard } from './FavoriteCard';
 import { FavoriteFilters } from './FavoriteFilters';
 import { NoteDialog } from './NoteDialog';
 
-export function FavoriteList() {
+export function FavoriteList({ compared: { chosen, toggle } }: { compared: Compared }) {
+    const styles = useStyles();
     const { favorites } = useTexts();
     const [text, setText] = useState('');
     const [category, setCategory] = useState<Category>();
@@ -23,7 +29,18 @@ export function FavoriteList() {
     const query = useInfiniteQuery({ ...favoritesQuery({ q, category }), placeholderData });
     const filtered = Boolean(text || q || category) || query.isPlaceholderData;
     const offersFilters = filtered || Boolean(query.data?.pages[0]?.items.length);
-    const renderCard = useCallback((item: Favorite) => <FavoriteCard favorite={item} onEditNote={setNoting} />, []);
+    const canContact = query.data?.pages.some(({ items }) => items.some(({ status }) => status === 'active'));
+    const renderCard = useCallback(
+        (item: Favorite) => (
+            <FavoriteCard
+                favorite={item}
+                isCompared={chosen.some(({ id }) => id === item.id)}
+                onCompare={toggle}
+                onEditNote={setNoting}
+            />
+        ),
+        [chosen, toggle],
+    );
 
     function showAll() {
         setText('');
@@ -57,7 +74,17 @@ export function FavoriteList() {
                 renderItem={renderCard}
                 empty={empty}
             />
+            {canContact && (
+                <View style={styles.consent}>
+                    <ReplyConsent />
+                </View>
+            )}
             {noting && <NoteDialog favorite={noting} onClose={() => setNoting(undefined)} />}
         </>
     );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+    // It stays in view beside whichever row's WhatsApp button is tapped.
+    consent: { paddingHorizontal: space.md, borderTopWidth: border.hairline, borderColor: colors.hairline },
+}));

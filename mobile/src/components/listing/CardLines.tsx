@@ -2,6 +2,7 @@ import type { ListingCard, SearchResult } from '@mercado-textil/domain';
 import { PRICE_TO_AGREE, formatMoney, formatNumber, formatQuantity } from '@mercado-textil/domain/amounts';
 import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
+import { TERM_LABELS } from '@mercado-textil/domain/listing/tradeTerms';
 import { stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -10,7 +11,7 @@ import { formatAge } from '../../i18n/dates';
 import { Icon } from '../kit/Icon';
 import { Pill, VerifiedBadge } from '../kit/Pill';
 import { Text } from '../kit/Text';
-import { STATUS_TONES } from './categoryLook';
+import { StatusPill } from './StatusPill';
 
 // The lines that a card has in every shape.
 
@@ -24,10 +25,17 @@ interface LineProps {
     narrow?: boolean;
 }
 
-export function CardFlag({ listing: { status, featured } }: LineProps) {
-    const { common } = useTexts();
-    if (status !== 'active') return <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />;
-    return featured ? <Pill label={common.featured} tone="featured" /> : null;
+export function CardFlag({ listing }: LineProps) {
+    const { common, listing: words } = useTexts();
+    if (listing.status !== 'active') return <StatusPill listing={listing} />;
+    const featured = listing.featured ? <Pill label={common.featured} tone="featured" /> : null;
+    if (listing.kind === 'offer') return featured;
+    return (
+        <View style={styles.flags}>
+            <Pill label={words.wanted} tone="brand" />
+            {featured}
+        </View>
+    );
 }
 
 export function CardPrice({ listing, narrow }: LineProps) {
@@ -42,6 +50,11 @@ export function CardPrice({ listing, narrow }: LineProps) {
     // In a tile, a suffix that does not fit beside the price goes under it whole.
     return (
         <View style={styles.price}>
+            {listing.kind === 'request' && price !== null && (
+                <Text variant="caption" color="muted">
+                    {TERM_LABELS.budget[language]}
+                </Text>
+            )}
             <Text variant="heading" color={status === 'active' ? 'brand' : 'muted'} style={styles.words}>
                 {price === null ? PRICE_TO_AGREE[language] : formatMoney(price)}
                 {!narrow && suffix}
@@ -112,6 +125,7 @@ export function CardSeller({ listing: { businessName, verified, createdAt }, nar
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+    flags: { gap: space.xs },
     words: { flexShrink: 1 },
     price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
     age: { flexShrink: 0, marginLeft: 'auto' },

@@ -13,7 +13,7 @@ interface MarkSoldDialogProps {
 /** A sold listing takes no more sales, so this is the last chance for the sale to count in the statistics. */
 export function MarkSoldDialog({ listing, onRecordSale, onMarkSold, onClose }: MarkSoldDialogProps) {
     const { common, myListings } = useTexts();
-    const words = myListings.soldQuestion;
+    const words = { ...myListings.soldQuestion, ...(listing.kind === 'request' && myListings.filledQuestion) };
     const recordable = canRecordSale(listing);
     const message = words.message(listing.title) + (recordable ? `\n\n${words.recordHint}` : '');
     return (

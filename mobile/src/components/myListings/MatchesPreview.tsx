@@ -8,6 +8,7 @@ import { matchesQuery } from '../../services/myListings';
 import { ListingCard } from '../interest/ListingCard';
 import { Button, QueryView, Text } from '../kit';
 import { ListingCardSkeleton } from '../listing/ListingCardView';
+import { ReachNote } from './ReachNote';
 
 const SHOWN = 3;
 
@@ -24,6 +25,7 @@ export function MatchesPreview({ listing, onSeeAll }: { listing: Listing; onSeeA
             <Text role="heading" variant="bodyStrong" style={styles.words}>
                 {words.title[listing.kind]}
             </Text>
+            <ReachNote reach={query.data?.pages[0]?.reach} kind={listing.kind} style={styles.words} />
             <QueryView query={query} skeleton={<ListingCardSkeleton count={1} />}>
                 {() =>
                     matches.length === 0 ? (

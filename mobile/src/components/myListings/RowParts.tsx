@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import { IconButton, Pill, Text, TipBox } from '../kit';
-import { STATUS_TONES } from '../listing/categoryLook';
 import { ListingThumbnail } from '../listing/ListingThumbnail';
+import { StatusPill } from '../listing/StatusPill';
 import type { OwnRowProps } from './rowActions';
 import { StillAvailable, isStale } from './StillAvailable';
 
@@ -32,7 +32,7 @@ export function RowTags({ listing, children }: { listing: Listing; children?: Re
     return (
         <View style={styles.tags}>
             {children}
-            {status !== 'active' && <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />}
+            {status !== 'active' && <StatusPill listing={listing} />}
             {status === 'active' && featured && <Pill label={common.featured} tone="featured" />}
             {kind === 'request' && <Pill label={common.kinds.request} tone="info" />}
             {sku ? <Pill label={sku} /> : null}

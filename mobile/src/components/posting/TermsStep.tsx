@@ -9,6 +9,7 @@ import { openQuestions } from '../../services/posting/questions';
 import { MunicipalityField } from '../account/MunicipalityField';
 import { Field, Segmented, StatePicker } from '../kit';
 import { DraftPreview } from './DraftPreview';
+import { DraftPriceRange } from './DraftPriceRange';
 import { Findable } from './Findable';
 import { QuestionBox } from './QuestionBox';
 import { PriceField, QuantityField } from './TermFields';
@@ -52,6 +53,7 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                     />
                 </Field>
             </Findable>
+            <DraftPriceRange form={form} />
             <Findable field="quantity">
                 <QuantityField
                     unit={unit}

@@ -4,8 +4,8 @@ import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
-import { Pill, Text } from '../kit';
-import { STATUS_TONES } from '../listing/categoryLook';
+import { Text } from '../kit';
+import { StatusPill } from '../listing/StatusPill';
 
 export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) {
     const { common } = useTexts();
@@ -16,7 +16,7 @@ export function ListingHeading({ listing }: Pick<ListingStatistics, 'listing'>) 
         <View style={styles.heading}>
             <Text variant="heading">{listing.title}</Text>
             <View style={styles.facts}>
-                <Pill label={common.statuses[status]} tone={STATUS_TONES[status]} />
+                <StatusPill listing={listing} />
                 {quantityLeft && status !== 'sold' ? (
                     <Text variant="small" color="secondary">
                         {describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language))}

@@ -60,6 +60,7 @@ export const myListings: typeof source = {
         recordHint: 'Record the sale so that it counts in your statistics. It cannot be done later.',
         record: 'Record the sale',
     },
+    filledQuestion: { title: 'Did you find it?', confirm: 'Yes, I found it' },
     deleteQuestion: {
         title: 'Delete this listing?',
         message: (title) => `“${title}” is deleted with its photos. This cannot be undone.`,
@@ -157,7 +158,7 @@ export const myListings: typeof source = {
         noneTitle: 'No matches yet',
         none: {
             offer: 'Nobody has asked for this yet. Your offer already shows in searches.',
-            request: 'Nobody offers this yet. Suppliers will see your listing under Requests.',
+            request: 'Nobody offers this yet. We will tell you when someone posts it.',
         },
     },
     page: {

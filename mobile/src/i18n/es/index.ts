@@ -6,6 +6,7 @@ import { favorites } from './favorites';
 import { imports } from './imports';
 import { leads } from './leads';
 import { listing } from './listing';
+import { matching } from './matching';
 import { myListings } from './myListings';
 import { notifications } from './notifications';
 import { posting } from './posting';
@@ -23,6 +24,7 @@ export const es = {
     imports,
     leads,
     listing,
+    matching,
     myListings,
     notifications,
     posting,

@@ -56,6 +56,7 @@ export const myListings = {
         recordHint: 'Registra la venta para que cuente en tus estadísticas. Después ya no se puede.',
         record: 'Registrar la venta',
     },
+    filledQuestion: { title: '¿Ya lo conseguiste?', confirm: 'Sí, ya lo conseguí' },
     deleteQuestion: {
         title: '¿Eliminar este anuncio?',
         message: (title: string) => `“${title}” se elimina con sus fotos. No se puede deshacer.`,
@@ -152,7 +153,7 @@ export const myListings = {
         noneTitle: 'Aún no hay coincidencias',
         none: {
             offer: 'Nadie ha pedido esto todavía. Tu oferta ya sale en las búsquedas.',
-            request: 'Nadie ofrece esto todavía. Los proveedores verán tu anuncio en Solicitudes.',
+            request: 'Nadie ofrece esto todavía. Te avisamos cuando alguien lo publique.',
         },
     },
     page: {

@@ -6,6 +6,11 @@ import type { ScreenTable } from '../screenTable';
 
 export const interestScreens: ScreenTable<InterestParams> = {
     Listing: { screen: ListingScreen, path: 'anuncio/:id', aliases: [publicListingPath(':id')] },
+    Compare: {
+        screen: lazyScreen(() => import('../../screens/CompareScreen')),
+        path: 'comparar/:ids',
+        needsAccount: true,
+    },
     Contacted: {
         screen: lazyScreen(() => import('../../screens/ContactedScreen')),
         path: 'contactados',
