@@ -41,7 +41,8 @@ export function PlainList<Item extends { id: string }>({ data, renderItem, ref, 
         scrollToOffset: ({ offset: y, animated }) => scroller.current?.scrollTo({ y, animated }),
     }));
 
-    const isNearEnd = (total: number) => total - offset.current < height * 2;
+    // A screen behind another may measure nothing.
+    const isNearEnd = (total: number) => total > 0 && total - offset.current < height * 2;
     const reachEnd = useEffectEvent(list.onEndReached);
     useEffect(() => {
         if (nearEnd) reachEnd();

@@ -6,11 +6,12 @@ import { useBulkChange } from '../../hooks/myListings/useBulkChange';
 import { useListingActions } from '../../hooks/myListings/useListingActions';
 import { useMyListings } from '../../hooks/myListings/useMyListings';
 import { useSelection } from '../../hooks/myListings/useSelection';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { navigationRef } from '../../services/navigation/navigationRef';
 import { requireAccount } from '../../services/navigation/signInFlow';
-import { useMyListingsView } from '../../stores/myListingsView';
+import { stopSelecting, useMyListingsView } from '../../stores/myListingsView';
 import { Button, Dialog, EmptyState, Screen } from '../kit';
 import { PagedList } from '../listing/PagedList';
 import type { ListHandle } from '../listing/PlainList';
@@ -56,6 +57,7 @@ export function OwnListings({ ownerId, headerActions }: { ownerId: string; heade
     // The notice of a lost reply is at the top.
     const bulk = useBulkChange(ownerId, showTop);
     const selecting = selection !== null && (!wide || selected.count !== 0);
+    useAndroidBack(selecting, stopSelecting);
 
     const renderItem = useCallback(
         (listing: Listing) => (

@@ -12,12 +12,12 @@ import { PlaceNeeded } from '../../components/browse/PlaceNeeded';
 import { ResultList } from '../../components/browse/ResultList';
 import { Screen, Text } from '../../components/kit';
 import type { ListHandle } from '../../components/listing/PlainList';
-import { useBackEndsSearch } from '../../hooks/browse/useBackEndsSearch';
 import { useResults } from '../../hooks/browse/useResults';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { failedWith } from '../../services/ApiError';
-import { useSearch } from '../../stores/search';
+import { endSearch, useSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
 
 export default function HomeScreen() {
@@ -31,7 +31,7 @@ export default function HomeScreen() {
     const list = useRef<ListHandle>(null);
     const [greetingHidden] = useState(() => new Animated.Value(0));
     useScrollToTop(list);
-    useBackEndsSearch(narrowed);
+    useAndroidBack(narrowed, endSearch);
     // On leaving a search, rather than on showing one: the first would measure the page for nothing.
     useEffect(
         () => () => {

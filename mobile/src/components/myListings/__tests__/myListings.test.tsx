@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 import { failure, localServer } from '../../../../testing/localServer';
 import { ownListing } from '../../../../testing/ownListing';
 import { currentRoute, renderScreen, signInAs } from '../../../../testing/render';
@@ -8,6 +8,7 @@ import { queryClient } from '../../../services/queryClient';
 
 const server = localServer();
 const listing = ownListing({ viewCount: 1200, contactCount: 1 });
+const OTHER_ID = '00000000-0000-4000-8000-0000000000aa';
 const patchRoute = `PATCH /listings/${listing.id}`;
 
 const press = async (name, role = 'button') => {
@@ -68,6 +69,39 @@ test('a stock typed over a sale is refused with the real one, and saving again g
     expect(await screen.findByText('Cambios guardados')).toBeOnTheScreen();
     expect(server.received(patchRoute).at(-1).body).toEqual({ quantity: 45, expectedQuantity: 30 });
     await settled();
+});
+
+test('a long press starts a selection, and its prices rise only after the preview', async () => {
+    await show(listing, ownListing({ id: OTHER_ID, title: 'Gabardina caqui' }));
+    const examples = [{ id: OTHER_ID, title: 'Gabardina caqui', from: 80, to: 84 }];
+    server.on('PATCH /me/listings', () => ({ body: { updated: 1, unchanged: 0, skipped: 0, examples, problems: [] } }));
+    fireEvent(await screen.findByText('Gabardina caqui'), 'longPress');
+    await press('Cambiar precios');
+    await press('5%', 'checkbox');
+    await press('Subir 1 precio');
+    expect(await screen.findByText('1 anuncio actualizado')).toBeOnTheScreen();
+    expect(server.received('PATCH /me/listings').map(({ body }) => body)).toEqual([
+        { ids: [OTHER_ID], pricePercent: 5, preview: true },
+        { ids: [OTHER_ID], pricePercent: 5 },
+    ]);
+    await settled();
+});
+
+describe('on a tablet', () => {
+    const phone = Dimensions.get('window');
+    beforeAll(() => Dimensions.set({ window: { ...phone, width: 820, height: 1180, fontScale: 1 } }));
+    afterAll(() => Dimensions.set({ window: phone }));
+
+    test('a price is saved from the table, with the one that it replaces', async () => {
+        await show(listing);
+        server.on(patchRoute, () => ({ body: { ...listing, price: 95 } }));
+        const price = await screen.findByLabelText(`Precio: ${listing.title}`);
+        fireEvent.changeText(price, '95');
+        await act(async () => void fireEvent(price, 'submitEditing'));
+        expect(await screen.findByText('Cambios guardados')).toBeOnTheScreen();
+        expect(server.received(patchRoute)[0].body).toEqual({ price: 95, expectedPrice: listing.price });
+        await settled();
+    });
 });
 
 test('Delete asks first, and a failure is shown', async () => {

@@ -1,18 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { endSearch } from '../../stores/search';
 
-/** Results show on Home, where Android's back button would otherwise close the app. */
-export function useBackEndsSearch(searching: boolean): void {
+/** While a tab is in some mode, Android's back button ends that, rather than leaving the tab or closing the app. */
+export function useAndroidBack(inMode: boolean, end: () => void): void {
     useFocusEffect(
         useCallback(() => {
-            if (!searching || Platform.OS !== 'android') return;
+            if (!inMode || Platform.OS !== 'android') return;
             const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-                endSearch();
+                end();
                 return true;
             });
             return () => subscription.remove();
-        }, [searching]),
+        }, [inMode, end]),
     );
 }
