@@ -143,7 +143,13 @@ for (const [size, scale] of [
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
             ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'cuenta/reportar', 'legal/privacy'],
-            ...[`negocio/${theirs.ownerId}`, `coincidencias/${mine.id}`, 'interesados', `anuncio/${offerId}`],
+            ...[
+                `negocio/${theirs.ownerId}`,
+                `coincidencias/${mine.id}`,
+                `comparar/${theirs.id},${mine.id}`,
+                'interesados',
+                `anuncio/${offerId}`,
+            ],
         ]) {
             await visit(path);
         }

@@ -59,6 +59,9 @@ const CLOSE_PRODUCTS = [
     'lona, loneta',
     'guata, relleno, delcrón',
     'cordón, jareta',
+    'licra, polilicra',
+    'dobladilladora, puntada invisible',
+    'banda, correa',
 ].map(keysOf);
 
 const productOf = (key: string) => CLOSE_PRODUCTS.find((keys) => keys.includes(key))?.[0] ?? key;
@@ -87,10 +90,11 @@ function productsIn(subcategory: Subcategory, text: string, noun: string, isOffe
     if (isCatchAll(slug)) return tellingKeys(text);
     if (products.size === 0 || (category === 'services' && !MIXED_SERVICES.includes(slug))) return [slug];
     const named = namedProducts(subcategory, text);
-    if (named.length > 0) return named;
-
     const general = [...SETTING_KEYS, ...LEFTOVER_KEYS, ...always.map(termKey)];
     const own = keysOf(noun).find((key) => !general.includes(key));
+    // An offer also answers to its other words: "tinta plastisol" to whoever asks for plastisol.
+    const words = isOffer ? tellingKeys(text) : [];
+    if (named.length > 0) return [...named, ...[...words, own ?? []].flat().map(productOf)];
     if (!own) return [];
     const otherNames = alsoSearchedAt([own], 0).flatMap(({ way }) => (way.length === 1 ? way : []));
     // As in search, a charmeuse does for whoever wants satín, but not the other way round.
@@ -156,7 +160,10 @@ function serviceGoods(listing: Described, filed: Subcategory, title: string): Go
     const isGeneral = !isSpecific(first.head) && familiesIn(title).length === 0;
     const main = isGeneral ? { text: title, head: headNoun(title.replace(/\spara taller.*/i, '')) } : first;
     const titled = [main, ...further].flatMap(({ text, head }) => titledSubcategory(filed, text, head) ?? []);
-    const isFiledLoosely = isCatchAll(filed.slug) || filed.slug === 'confeccion';
+    // "Bordado de polos" is embroidery wherever it is filed, while "polos bordados" must be sewn too.
+    const [opening = ''] = foldText(title).split(main.head?.noun || '\n');
+    const saysSewing = familiesIn(opening).length > 0 || /confecc/.test(foldText(title));
+    const isFiledLoosely = isCatchAll(filed.slug) || (filed.slug === 'confeccion' && !saysSewing);
     // A garment's name says what is printed or washed as well as what is sewn.
     const isSewn = isSewing(filed.slug) || isCatchAll(filed.slug) || /maquil|confecc/.test(foldText(title));
     const trades = [
@@ -176,18 +183,20 @@ function productGoods({ kind }: Described, filed: Subcategory, title: string): G
     const isOffer = kind === 'offer';
     const { first, further } = itemsIn(filed, title);
     const { text, head } = first;
-    const titled = titledSubcategory(filed, title, head) ?? filed;
     const noun = isSpecific(head) ? head.noun : '';
+    // A word such as "chifón" or "plancha" is a product of several subcategories, and its poster knows which.
+    const isFiledByNoun = !noun.includes(' ') && !isVague(filed) && namedProducts(filed, noun).length > 0;
+    const titled = (!isFiledByNoun && titledSubcategory(filed, title, head)) || filed;
     const goods = [
         ...goodsIn(titled, text, noun, isOffer),
         ...further.flatMap((item) => goodsIn(item.head.subcategory, item.text, item.head.noun, isOffer)),
     ];
-    if (titled === filed) return goods;
-
-    // A word such as "chifón" or "plancha" is a product of several subcategories.
-    const alsoFiled = namedProducts(filed, isVague(filed) && isOffer ? text : noun);
-    const products = alsoFiled.length > 0 || !isOffer || head?.role !== 'thing' ? alsoFiled : [UNLISTED];
-    return [...goods, ...products.map((product) => ({ group: groupOf(filed), product }))];
+    if (titled === filed || !isOffer || head?.role !== 'thing') return goods;
+    const alsoFiled = namedProducts(filed, text);
+    return [
+        ...goods,
+        ...(alsoFiled.length > 0 ? alsoFiled : [UNLISTED]).map((product) => ({ group: groupOf(filed), product })),
+    ];
 }
 
 /** The main goods come first. */

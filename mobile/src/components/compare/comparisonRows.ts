@@ -39,7 +39,7 @@ export function comparisonRows(
         row(TERM_LABELS.priceTiers[language], (listing) =>
             listing.priceTiers.map((tier) => formatTier(tier, soldBy(listing), language)).join('\n'),
         ),
-        row(words.note, ({ id }) => notes[id]),
+        row(words.note, ({ id }) => notes[id] || (listings.some((other) => notes[other.id]) && words.noNote)),
         row(
             words.quantity,
             (listing) => listing.quantityLeft && formatQuantity(listing.quantityLeft, soldBy(listing), language),
@@ -49,7 +49,7 @@ export function comparisonRows(
         ...ATTRIBUTES.map((attribute) =>
             row(attribute.label[language], (listing) => attributeText(listing, attribute, words, language)),
         ),
-        row(words.place, ({ municipality, state }) => `${municipality}, ${stateName(state)}`),
+        row(words.place, ({ municipality, state }) => `${municipality}\n${stateName(state)}`),
     ].filter(({ values }) => values.some(Boolean));
 }
 

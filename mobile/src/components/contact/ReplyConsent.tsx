@@ -7,7 +7,7 @@ import { setPreferences, usePreferences } from '../../stores/preferences';
 import { Icon, Pressable, Text } from '../kit';
 
 /** Goes beside a contact button. The device remembers the answer, and a no also covers a contact already made here. */
-export function ReplyConsent({ listingId }: { listingId?: string }) {
+export function ReplyConsent({ listingId, label }: { listingId?: string; label?: string }) {
     const words = useTexts().leads.consent;
     const allowed = usePreferences(({ allowReply }) => allowReply);
     const contacted = useIsContacted(listingId ?? '');
@@ -21,7 +21,7 @@ export function ReplyConsent({ listingId }: { listingId?: string }) {
         <Pressable role="checkbox" aria-checked={allowed} onPress={toggle} style={styles.line}>
             <Icon name={allowed ? 'checkbox' : 'square-outline'} color={allowed ? 'brand' : 'muted'} />
             <Text variant="small" color="secondary" maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX} style={styles.words}>
-                {words.label}
+                {label ?? words.label}
             </Text>
         </Pressable>
     );

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     },
     words: { flex: 1 },
     warning: { padding: space.sm, paddingBottom: 0 },
-    // With large text or a narrow screen, the main button takes a line of its own.
+    // With large text or a narrow screen, the main button goes on a line of its own.
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, padding: space.sm },
     action: {
         minHeight: size.touch,
@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
         gap: space.xs,
         paddingHorizontal: space.xs,
     },
-    main: { flexGrow: 1 },
+    main: { marginLeft: 'auto' },
 });

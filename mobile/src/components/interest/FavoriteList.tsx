@@ -76,7 +76,7 @@ export function FavoriteList({ compared: { chosen, toggle } }: { compared: Compa
             />
             {canContact && (
                 <View style={styles.consent}>
-                    <ReplyConsent />
+                    <ReplyConsent label={favorites.consent} />
                 </View>
             )}
             {noting && <NoteDialog favorite={noting} onClose={() => setNoting(undefined)} />}

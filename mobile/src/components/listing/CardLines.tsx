@@ -32,7 +32,7 @@ export function CardFlag({ listing }: LineProps) {
     if (listing.kind === 'offer') return featured;
     return (
         <View style={styles.flags}>
-            <Pill label={words.wanted} tone="brand" />
+            <Pill label={words.wanted} />
             {featured}
         </View>
     );

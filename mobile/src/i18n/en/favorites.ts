@@ -20,6 +20,7 @@ export const favorites: typeof source = {
     note: 'Your note',
     noteHint: 'Only you see it.',
     noteExample: 'E.g. $75 if I take 100',
+    consent: 'Whoever I write to may see my WhatsApp to reply',
     noteShort: 'Note',
     whatsappAbout: (title) => `WhatsApp: ${title}`,
     compare: {
@@ -32,6 +33,7 @@ export const favorites: typeof source = {
         cheapest: 'Cheapest',
         price: 'Price',
         note: 'Your note',
+        noNote: 'No note',
         quantity: 'Quantity',
         date: 'Date',
         condition: 'Condition',

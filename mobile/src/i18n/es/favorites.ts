@@ -18,6 +18,7 @@ export const favorites = {
     note: 'Tu nota',
     noteHint: 'Solo tú la ves.',
     noteExample: 'Ej. Me lo deja en $75 si llevo 100',
+    consent: 'Si le escribo a alguien, puede ver mi WhatsApp para responderme',
     noteShort: 'Nota',
     whatsappAbout: (title: string) => `WhatsApp: ${title}`,
     compare: {
@@ -30,6 +31,7 @@ export const favorites = {
         cheapest: 'Más barato',
         price: 'Precio',
         note: 'Tu nota',
+        noNote: 'Sin nota',
         quantity: 'Cantidad',
         date: 'Fecha',
         condition: 'Condición',
