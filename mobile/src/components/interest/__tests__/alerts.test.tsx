@@ -31,6 +31,7 @@ const contact = {
     id: '00000000-0000-4000-8000-0000000000b1',
     type: 'contact',
     listingId: '00000000-0000-4000-8000-0000000000a1',
+    actorId: '00000000-0000-4000-8000-0000000000c1',
     text: 'Taller Sol te contactó por “Mezclilla”',
     read: false,
     createdAt: '2026-01-15T18:00:00.000Z',
@@ -85,7 +86,8 @@ it('gives null for a denied permission, and still shows the card and fills the l
 });
 
 it.each([
-    ['contact', { name: 'Listing', params: { id: contact.listingId } }],
+    ['contact', { name: 'Leads', params: { userId: contact.actorId } }],
+    ['favorite', { name: 'Listing', params: { id: contact.listingId } }],
     ['reminder', { name: 'Tabs', params: { screen: 'MyListings' } }],
 ] as const)('leads from the card of a %s to where it is acted on', async (type, route) => {
     const { gateway, calls, deliver } = recordingPushGateway();
