@@ -1,10 +1,11 @@
 import type { Logger } from 'pino';
-import { createClient } from 'redis';
 import { StartupError } from './startupError';
 
 const RECONNECT_MS = 500;
 
 async function connect(url: string, log: Logger) {
+    // It takes 30 MB, which a server without Redis is spared.
+    const { createClient } = await import('redis');
     let state: 'starting' | 'up' | 'down' = 'starting';
     const client = createClient({
         url,

@@ -1,6 +1,5 @@
 import { type FailureCode, IMPORT_LIMITS, cleanParagraphs } from '@mercado-textil/domain';
 import { decode } from 'iconv-lite';
-import { chardet } from 'jschardet';
 import { filetypeextension } from 'magic-bytes.js';
 import { Failure } from '../../../failure';
 import { mapPaced } from '../../pacing';
@@ -87,6 +86,8 @@ function tablesIn(sheets: Sheet[]): Table[] {
 }
 
 async function readText(bytes: Buffer): Promise<Table[]> {
+    // Its tables take 7 MB, so they wait until a process reads a list.
+    const { chardet } = await import('jschardet');
     const { encoding } = chardet.detect(bytes, {
         includeEncodings: ENCODINGS,
         noMatchEncoding: 'windows-1252',
