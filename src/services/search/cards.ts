@@ -1,14 +1,14 @@
 import type { SearchResult } from '@mercado-textil/domain';
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { type CardRow, selectCards, toCard } from '../listings/presentation';
 import { isBrowsable } from '../listings/visibility';
 import { statement } from '../statement';
+import { CardStore } from './cardStore';
 import type { SearchIndex } from './index/searchIndex';
 
-/** About 35 MB. */
-const MOST_CARDS = 50_000;
+const PRELOAD_BATCH = 250;
+const ABSENT = -1;
 
 /** A listing on a page, with the fields that the search adds to its card. */
 export interface Placed {
@@ -25,41 +25,72 @@ const readCards = statement<{ ids: string[] }, CardRow & { businessName: string 
     return sql`select card.* from unnest(${value('ids', 'uuid[]')}) wanted, lateral ${card} card`;
 });
 
-/** The cards that searches have shown, as JSON text, until their listings change. */
+/** The cards of the index's listings, which are read from the database once, until they change. */
 export class CardCache {
-    readonly #cards = new LRUCache<number, string>({ max: MOST_CARDS });
-    #revision = 0;
+    readonly #store = new CardStore();
+    /** Each listing's position in the store. While its card is being read, it has that read's mark, below ABSENT. */
+    #positions = new Float64Array(0);
+    #lastMark = ABSENT;
+    #preloadedDownTo = Infinity;
 
     constructor(private readonly index: SearchIndex) {}
 
     forget(docs: number[]): void {
-        this.#revision++;
-        for (const doc of docs) this.#cards.delete(doc);
+        for (const doc of docs) this.#setPosition(doc, ABSENT);
     }
 
     /** A JSON array of cards. A listing that was withdrawn since the search is left out. */
     async toJson(context: Context, page: Placed[]): Promise<string> {
-        const kept = page.map(({ doc }) => this.#cards.get(doc));
+        const kept = page.map(({ doc }) => this.#kept(doc));
         const missing = page.filter((_, at) => !kept[at]).map(({ doc }) => doc);
         const read = missing.length > 0 ? await this.#read(context, missing) : undefined;
         const cards: string[] = [];
         page.forEach(({ doc, added }, at) => {
-            const card = kept[at] ?? read?.get(doc);
+            const fields = kept[at] ?? (read?.has(doc) && JSON.stringify(read.get(doc)).slice(1, -1));
             const more = added ? JSON.stringify(added) : '{}';
-            if (card) cards.push(more === '{}' ? card : `${card.slice(0, -1)},${more.slice(1)}`);
+            if (fields) cards.push(more === '{}' ? `{${fields}}` : `{${fields},${more.slice(1)}`);
         });
         return `[${cards.join()}]`;
     }
 
-    async #read(context: Context, docs: number[]): Promise<Map<number, string>> {
-        const revision = this.#revision;
-        const ids = docs.map((doc) => this.index.ids.idOf(doc));
-        const cards = new Map<number, string>();
-        for (const row of await readCards(context.db, { ids })) {
-            const doc = docs[ids.indexOf(row.id)] as number;
-            cards.set(doc, JSON.stringify({ ...toCard(context, row), businessName: row.businessName }));
-            // A change that was applied meanwhile may be newer than this row.
-            if (revision === this.#revision) this.#cards.set(doc, cards.get(doc));
+    /** Reads ahead the next cards, from the latest listing back, and says whether there is room and need for more. */
+    async preloadSome(context: Context): Promise<boolean> {
+        const { browsable, ids } = this.index;
+        const docs = [];
+        let doc = Math.min(this.#preloadedDownTo, ids.size);
+        while (doc > 0 && docs.length < PRELOAD_BATCH && !this.#store.isFull) {
+            if (browsable.has(--doc) && !this.#kept(doc)) docs.push(doc);
+        }
+        this.#preloadedDownTo = doc;
+        if (docs.length > 0) await this.#read(context, docs);
+        return docs.length > 0;
+    }
+
+    #kept(doc: number): string | undefined {
+        const position = this.#positions[doc] ?? ABSENT;
+        return position > ABSENT ? this.#store.get(position) : undefined;
+    }
+
+    #setPosition(doc: number, position: number): void {
+        if (doc >= this.#positions.length) {
+            const positions = new Float64Array(Math.ceil(1.25 * (doc + 1))).fill(ABSENT);
+            positions.set(this.#positions);
+            this.#positions = positions;
+        }
+        this.#positions[doc] = position;
+    }
+
+    async #read(context: Context, docs: number[]): Promise<Map<number, SearchResult>> {
+        const mark = --this.#lastMark;
+        for (const doc of docs) this.#setPosition(doc, mark);
+        const byId = new Map(docs.map((doc) => [this.index.ids.idOf(doc), doc]));
+        const cards = new Map<number, SearchResult>();
+        for (const row of await readCards(context.db, { ids: [...byId.keys()] })) {
+            const doc = byId.get(row.id) as number;
+            const card = { ...toCard(context, row), businessName: row.businessName };
+            cards.set(doc, card);
+            // A change that was applied meanwhile took the mark away, and may be newer than this row.
+            if (this.#positions[doc] === mark) this.#setPosition(doc, this.#store.add(card));
         }
         return cards;
     }

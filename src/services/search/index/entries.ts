@@ -75,7 +75,7 @@ function startsOf(terms: Term[]): string[] {
     return terms
         .flatMap((term) => term.tokens)
         .flatMap(({ type, key }) => {
-            if (type === 'word') return [key.slice(0, 1), key.slice(0, LONGEST_START)];
+            if (type === 'word') return [key.slice(0, LONGEST_START)];
             return /^\d{3,5}$/.test(key) ? [key.slice(0, 2), key.slice(0, 3)].filter((start) => start !== key) : [];
         })
         .map(startKey);

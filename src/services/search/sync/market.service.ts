@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../../../context';
 import { type Viewer, identify, sessionIdOf } from '../../accounts/viewer.service';
 import { acrossBlocksFrom } from '../../listings/visibility';
@@ -48,17 +49,31 @@ export async function viewMarketWith(context: Context, accessToken?: string): Pr
     return [{ replica, memberId: viewer.id, blockedSellers }, viewer];
 }
 
-/** Loads the index, and keeps it fresh until it is stopped. */
+/** Loads the index. Until it is stopped, it keeps the index fresh and reads cards ahead. */
 export async function startSearch(context: Context) {
     const { current, finish } = followerOf(context);
     await current();
     await refreshAnchors(context);
-    const check = () => current().catch((err: unknown) => context.log.warn({ err }, 'search could not catch up'));
-    const timer = setInterval(check, IDLE_CHECK_MS).unref();
+    const stopping = new AbortController();
+    const { signal } = stopping;
+
+    async function keepFresh(): Promise<void> {
+        for (let isPreloading = false; !signal.aborted;) {
+            try {
+                await pause(isPreloading ? 0 : IDLE_CHECK_MS, undefined, { signal, ref: false });
+                isPreloading = await (await current()).cards.preloadSome(context);
+            } catch (err) {
+                isPreloading = false;
+                if (!signal.aborted) context.log.warn({ err }, 'search could not catch up');
+            }
+        }
+    }
+    const keepingFresh = keepFresh();
     return {
-        stop() {
-            clearInterval(timer);
-            return finish();
+        async stop() {
+            stopping.abort();
+            await keepingFresh;
+            await finish();
         },
     };
 }

@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../config/database';
 import { isBrowsable } from '../../listings/visibility';
 import { FIRST_ID } from '../../paging';
+import { statement } from '../../statement';
 import { toEntry } from '../index/entries';
 import { SEPARATOR } from '../index/postings';
 import type { IndexedListing } from '../index/searchIndex';
@@ -11,7 +12,7 @@ import { vocabularyVersion } from '../index/version';
 // Working out a listing's terms takes far longer than reading them, so search_entries keeps them for the next start. An
 // entry counts only while its stamp, a hash of the listing's texts and the vocabulary, is still the listing's.
 
-const LOAD_BATCH = 1000;
+const LOAD_BATCH = 500;
 
 type Row = Omit<IndexedListing, 'terms'> & ({ terms: string; source: null } | { terms: null; source: EntrySource });
 
@@ -22,10 +23,10 @@ export interface StoredListing extends IndexedListing {
 
 const sourceOf = (column: string) => sql.ref(`listings.${column}`);
 
-/** The browsable ones among some rows of `listings`. */
-async function readRows(db: Database, listings: RawBuilder<unknown>): Promise<Row[]> {
+/** What the index takes from some rows of `listings`. */
+function selectRows(listings: RawBuilder<unknown>) {
     const source = sql.join(SOURCE_COLUMNS.flatMap((column) => [sql.lit(column), sourceOf(column)]));
-    const { rows } = await sql<Row>`
+    return sql`
         select listings.id, owner_id, seller.*, featured, price, state, municipality, stamped.stamp, entry.terms,
             round(date_part('epoch', created_at) * 1000) as posted_at,
             case when entry.terms is null then jsonb_build_object(${source}) end as source
@@ -38,8 +39,7 @@ async function readRows(db: Database, listings: RawBuilder<unknown>): Promise<Ro
             offset 0) stamped
         left join lateral (
             select terms from search_entries where listing_id = listings.id and stamp = stamped.stamp offset 0) entry on true
-        order by created_at, listings.id`.execute(db);
-    return rows;
+        order by created_at, listings.id`;
 }
 
 function toListing(row: Row): StoredListing {
@@ -47,24 +47,27 @@ function toListing(row: Row): StoredListing {
     return Object.assign(row, { terms, isNew: row.terms === null });
 }
 
-/** The browsable listings whose ids start with any of these. */
-export async function readListings(db: Database, idPrefixes: string[]): Promise<StoredListing[]> {
-    const listings = sql`
-        select listings.* from unnest(${idPrefixes}::text[]) prefix, lateral (
+const readByPrefix = statement<{ idPrefixes: string[] }, Row>((value) =>
+    selectRows(sql`
+        select listings.* from unnest(${value('idPrefixes', 'text[]')}) prefix, lateral (
             select * from listings
-            where id between rpad(prefix, 32, '0')::uuid and rpad(prefix, 32, 'f')::uuid and ${isBrowsable(null)} offset 0
-        ) listings`;
-    return (await readRows(db, listings)).map(toListing);
-}
+            where id between rpad(prefix, 32, '0')::uuid and rpad(prefix, 32, 'f')::uuid and (${isBrowsable(null)}) is true
+            offset 0
+        ) listings`),
+);
+
+/** The browsable listings whose ids start with any of these. */
+export const readListings = async (db: Database, idPrefixes: string[]): Promise<StoredListing[]> =>
+    (await readByPrefix(db, { idPrefixes })).map(toListing);
 
 /** Every browsable listing, oldest first. The database reads the next batch while this one is used. */
 export async function* allListings(db: Database): AsyncGenerator<StoredListing[]> {
-    const readAfter = (postedAt: number, id: string) => {
+    const readAfter = async (postedAt: number, id: string) => {
         const listings = sql`
             select * from listings
             where (created_at, id) > (${new Date(postedAt)}, ${id}) and (${isBrowsable(null)}) is true
             order by created_at, id limit ${LOAD_BATCH}`;
-        return readRows(db, listings);
+        return (await selectRows(listings).execute(db)).rows as Row[];
     };
     let rows = await readAfter(0, FIRST_ID);
     for (let last = rows.at(-1); last; last = rows.at(-1)) {
