@@ -78,6 +78,8 @@ for (const [size, scale] of [
         async function visit(path: string, ...taps: (string | RegExp)[]) {
             await page.goto(`/app/${path}`);
             await expect(page.getByRole('button').first()).toBeVisible();
+            // A listing's first frame has only its back button.
+            if (path.startsWith('anuncio/')) await expect(page.getByRole('heading').first()).toBeVisible();
             await expectFits(page, path);
             for (const name of taps) {
                 const named = (role) => page.getByRole(role, { name, exact: true });

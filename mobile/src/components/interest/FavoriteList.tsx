@@ -1,10 +1,12 @@
 import type { Category, Favorite } from '@mercado-textil/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { border, space } from '../../constants/theme';
 import type { Compared } from '../../hooks/interest/useCompared';
+import { useRowColumns } from '../../hooks/browse/useCardLayout';
 import { useDebounced } from '../../hooks/useDebounced';
+import { Column } from '../../hooks/useLayout';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
@@ -20,6 +22,7 @@ import { NoteDialog } from './NoteDialog';
 export function FavoriteList({ compared: { chosen, toggle } }: { compared: Compared }) {
     const styles = useStyles();
     const { favorites } = useTexts();
+    const columns = useRowColumns(useContext(Column).width);
     const [text, setText] = useState('');
     const [category, setCategory] = useState<Category>();
     const [noting, setNoting] = useState<Favorite>();
@@ -66,6 +69,7 @@ export function FavoriteList({ compared: { chosen, toggle } }: { compared: Compa
         <>
             <PagedList
                 query={query}
+                columns={columns}
                 header={
                     offersFilters ? (
                         <FavoriteFilters text={text} onText={setText} category={category} onCategory={setCategory} />

@@ -24,7 +24,7 @@ function MemberFavorites() {
     );
     const footer = compared.chosen.length > 0 && <CompareBar compared={compared} />;
     return (
-        <Screen title={common.tabs.Favorites} actions={contacted} footer={footer} scroll={false}>
+        <Screen title={common.tabs.Favorites} actions={contacted} footer={footer} wide scroll={false}>
             <FavoriteList compared={compared} />
         </Screen>
     );
