@@ -67,6 +67,7 @@ test('a guest picks a municipality, and then sees distances, the nearest first',
     await page.getByRole('radio', { name: 'Tehuacán', exact: true }).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await expectAccessible(page);
+    await expectFits(page, 'distance');
     await home.button('Ver anuncios').click();
     await home.expectTitles('Mezclilla vecina', 'Mezclilla lejana');
     await expect(home.cards.filter({ hasText: 'vecina' })).toContainText(/a 1\d km · Puebla/);

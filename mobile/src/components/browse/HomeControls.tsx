@@ -24,8 +24,8 @@ export function HomeControls({ results }: { results: Results }) {
     const narrowed = isNarrowed(filters);
     // There the filter rail has the categories and the refinements.
     const { wide } = useLayout();
-    // Until a search names a thing, the categories are the way to narrow it.
-    const showsCategories = !wide && !filters.q && !filters.subcategory;
+    // Without words the user is browsing, and any other category stays one tap away.
+    const showsCategories = !wide && !filters.q;
 
     return (
         <View style={styles.controls}>

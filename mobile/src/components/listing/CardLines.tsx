@@ -6,6 +6,7 @@ import { TERM_LABELS } from '@mercado-textil/domain/listing/tradeTerms';
 import { stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAge } from '../../i18n/dates';
 import { Icon } from '../kit/Icon';
@@ -105,17 +106,24 @@ export function CardPlace({ listing, narrow }: LineProps) {
 
 export function CardSeller({ listing: { businessName, verified, createdAt }, narrow }: LineProps) {
     const language = useLanguage();
+    const largeText = useLargeText();
+    const oneLine = !narrow && !largeText;
     if (!businessName) return null;
     return (
-        <View style={!narrow && styles.line}>
+        <View style={oneLine && styles.line}>
             <View style={[styles.line, styles.words]}>
-                <Text variant="caption" color="secondary" numberOfLines={1} style={styles.words}>
+                <Text
+                    variant="caption"
+                    color="secondary"
+                    numberOfLines={largeText ? undefined : 1}
+                    style={styles.words}
+                >
                     {businessName}
                 </Text>
                 {verified && <VerifiedBadge />}
             </View>
             {createdAt ? (
-                <Text variant="caption" color="muted" style={!narrow && styles.age}>
+                <Text variant="caption" color="muted" style={oneLine && styles.age}>
                     {formatAge(createdAt, language)}
                 </Text>
             ) : null}
