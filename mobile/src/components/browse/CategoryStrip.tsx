@@ -4,6 +4,7 @@ import { CATEGORIES } from '@mercado-textil/domain/listing/terms';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage } from '../../i18n';
 import { Strip } from '../kit';
 import { CATEGORY_LOOKS } from '../listing/categoryLook';
@@ -18,9 +19,10 @@ interface CategoryStripProps {
 }
 
 export function CategoryStrip({ value, onChange, children }: CategoryStripProps) {
+    const largeText = useLargeText();
     const language = useLanguage();
     return (
-        <Strip style={styles.line}>
+        <Strip style={[styles.line, largeText && styles.spaced]}>
             {CATEGORIES.map((category) => (
                 <IconTile
                     key={category}
@@ -38,4 +40,5 @@ export function CategoryStrip({ value, onChange, children }: CategoryStripProps)
 
 const styles = StyleSheet.create({
     line: { flexGrow: 1, gap: space.xs },
+    spaced: { gap: space.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { Results } from '../../hooks/browse/useResults';
 import { useLayout } from '../../hooks/useLayout';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
 import { changeSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
@@ -24,6 +25,7 @@ export function HomeControls({ results }: { results: Results }) {
     const narrowed = isNarrowed(filters);
     // There the filter rail has the categories and the refinements.
     const { wide } = useLayout();
+    const plainText = useTextScale() <= 1;
     // Without words the user is browsing, and any other category stays one tap away.
     const showsCategories = !wide && !filters.q;
 
@@ -43,7 +45,7 @@ export function HomeControls({ results }: { results: Results }) {
                 </View>
             )}
             <View style={styles.tools}>
-                <View style={[styles.toggle, wide && styles.toggleAtStart]}>
+                <View style={[styles.toggle, plainText && styles.toggleInLine, wide && styles.toggleAtStart]}>
                     <KindToggle
                         kind={filters.kind}
                         counts={{ total: counts?.total, otherKind: exactCounts?.otherKind }}
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
         paddingBottom: space.sm,
     },
     toggle: { flexGrow: 1, flexShrink: 1 },
+    toggleInLine: { flexBasis: 0 },
     toggleAtStart: { maxWidth: size.dialog, marginRight: 'auto' },
 });

@@ -3,6 +3,7 @@ import { formatNumber } from '@mercado-textil/domain/amounts';
 import { KINDS } from '@mercado-textil/domain/listing/terms';
 import { View } from 'react-native';
 import { border, size, space } from '../../constants/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { Pressable, Text } from '../kit';
@@ -16,9 +17,10 @@ interface KindToggleProps {
 
 export function KindToggle({ kind, onChange, counts }: KindToggleProps) {
     const styles = useStyles();
+    const enlarged = useTextScale() > 1;
     const { browse } = useTexts();
     return (
-        <View role="tablist" aria-label={browse.kind} style={styles.tabs}>
+        <View role="tablist" aria-label={browse.kind} style={[styles.tabs, enlarged && styles.wrapping]}>
             {KINDS.map((value) => {
                 const chosen = value === kind;
                 const count = chosen ? counts?.total : counts?.otherKind;
@@ -42,9 +44,12 @@ export function KindToggle({ kind, onChange, counts }: KindToggleProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-    tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+    tabs: { flexDirection: 'row' },
+    wrapping: { flexWrap: 'wrap' },
+    // Short of room, a count goes under its name.
     tab: {
         flexGrow: 1,
+        flexShrink: 1,
         minHeight: size.touch,
         justifyContent: 'center',
         paddingHorizontal: space.xs,
