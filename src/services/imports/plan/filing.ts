@@ -12,6 +12,7 @@ import {
     readTitle,
     subcategoriesOf,
 } from '@mercado-textil/domain';
+import { LRUCache } from 'lru-cache';
 import { mapPaced } from '../../pacing';
 import { readWidth } from '../rows/amounts';
 import type { Product } from '../rows/products';
@@ -70,6 +71,9 @@ const isCloth = ({ details, description = '' }: Product) =>
 /** A shop's sections name uses as often as goods, and "Deportivos" would make a workshop of a fabric. */
 const namesServices = (hint: string) => /\b(?:servicios?|maquilas?|services?)\b/.test(plainWords(hint));
 
+/** Thousands of rows share a few sections. */
+const sectionReadings = new LRUCache<string, TitleReading>({ max: 500, memoMethod: (section) => readTitle(section) });
+
 const MATERIAL =
     /^(?:poliester|nylon|nailon|algodon|lino|seda|rayon|viscosa|acrilico|lana|piel|sat[ei]n|organza|terciopelo|yute|l[iy]cra)\b/;
 
@@ -77,7 +81,7 @@ const MATERIAL =
 function readUnder(name: string, section: string, own: TitleReading): TitleReading {
     const isMaterial = own.category === 'fabrics' && MATERIAL.test(plainWords(name));
     if (!isMaterial && own.category !== 'trims') return readTitle(name, section);
-    const { category, subcategory: slug = '' } = readTitle(section);
+    const { category, subcategory: slug = '' } = sectionReadings.memo(section);
     const sectionLeads = isMaterial ? category === 'trims' : category === 'machinery' && isMachinePart({ slug });
     return sectionLeads
         ? { ...readTitle(`${section} ${name}`), category, subcategory: slug }
@@ -101,8 +105,9 @@ function fileByWords(product: Product): Filing {
     }
 
     let reading = own;
-    for (const hint of sections.filter((section) => section.trim()).slice(0, MOST_HINTS)) {
-        const hinted = readUnder(name, hint.slice(0, LONGEST_HINT), own);
+    for (const hint of sections.slice(-MOST_HINTS * 2).map((section) => section.slice(0, LONGEST_HINT))) {
+        if (!sectionReadings.memo(hint).category) continue;
+        const hinted = readUnder(name, hint, own);
         if (!fits(hinted, hint)) continue;
         reading = hinted;
         break;
