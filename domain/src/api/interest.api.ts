@@ -127,7 +127,7 @@ export const interestFailures = {
         en: 'The install id is missing.',
     },
     own_listing: { status: 403, es: 'Este anuncio es tuyo.', en: 'This is your own listing.' },
-    listing_sold: { status: 409, es: 'Este anuncio ya se vendió.', en: 'This listing has been sold.' },
+    listing_sold: { status: 409, es: 'Este anuncio ya se cerró.', en: 'This listing is closed.' },
     no_call_number: {
         status: 409,
         es: 'Este negocio no recibe llamadas. Escríbele por WhatsApp.',

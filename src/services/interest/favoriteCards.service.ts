@@ -1,4 +1,4 @@
-import { type Favorite, type Page, type Received, type api, foldText } from '@mercado-textil/domain';
+import { type Favorite, type Page, type Received, type api, foldText, tokenize } from '@mercado-textil/domain';
 import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
@@ -61,7 +61,8 @@ export async function listFavorites(
     let query = selectFavorites(context, userId);
     if (category) query = query.where(shown('category'), '=', category);
     if (words.length > 0) {
-        const found = await searchFavorites(context, userId, q);
+        // The main search takes a text with no words, such as "%", for no search at all.
+        const found = tokenize(q).length > 0 ? await searchFavorites(context, userId, q) : [];
         // A note's words are also taken as typed, since "Puebla" or "$75" in a note is no filter.
         query = query.where(sql<boolean>`(listings.id = any(${found}::uuid[]) or not exists (
             select from unnest(${words}::text[]) word
