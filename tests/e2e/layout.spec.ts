@@ -31,6 +31,7 @@ async function busyMarket(server) {
     const theirs = await other.publish({
         ...OFFER,
         kind: 'request',
+        description: 'Datos en www.uniformes-del-centro.com.mx, CLABE 002010077777777771',
         neededBy: '2099-09-30',
         attributes: { composition: 'Algodón' },
     });
@@ -43,7 +44,12 @@ async function busyMarket(server) {
         for (const type of ['view', 'contact_whatsapp']) await member.post('/events', { listingId: id, type });
     }
     const wanted = await me.publish({ ...OFFER, kind: 'request', attributes: {} });
-    const quote = { offerId: (await other.publish(OFFER)).id, plusVat: true, days: 120, note: 'Entrega en su bodega' };
+    const quote = {
+        offerId: (await other.publish(OFFER)).id,
+        plusVat: true,
+        days: 120,
+        note: 'Entrega en su bodega, con anticipo',
+    };
     for (const [member, terms] of [
         [other, quote],
         [await server.member(), { price: 1234.5 }],
@@ -140,7 +146,7 @@ for (const [size, scale] of [
             'Cerrar',
             /^(Aplicar cambios a|Publicar) \d/,
         );
-        await visit('moderacion', 'Sanciones', 'Verificaciones', 'Revisar documento');
+        await visit('moderacion', 'Automáticos', 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],

@@ -23,12 +23,12 @@ export async function spawnServer(variables: Variables, launcher: string[] = [])
     let output = '';
     let child: ReturnType<typeof spawn>;
 
-    function start() {
+    function start(added: Variables = {}) {
         const from = output.length;
         const [program, ...input] = [...launcher, process.execPath, ...CLI, 'serve'];
         child = spawn(program, input, {
             cwd: ROOT,
-            env: { PATH: process.env.PATH, ...variables, PORT },
+            env: { PATH: process.env.PATH, ...variables, ...added, PORT },
         });
         return new Promise<void>((resolve, reject) => {
             let running = false;
