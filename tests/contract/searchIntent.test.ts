@@ -1,4 +1,5 @@
 import sampleCases from '../fixtures/search-intent.json';
+import mixedCases from '../fixtures/search-intent-mixed.json';
 import widerCases from '../fixtures/search-intent-wider.json';
 import { useServer } from '../support/server';
 
@@ -8,6 +9,7 @@ const search = async (query) => (await server.guest.get('/listings', query).expe
 describe.each([
     ['sample cases', sampleCases],
     ['wider cases', widerCases],
+    ['mixed cases', mixedCases],
 ])('%s', (name, { listings, queries }) => {
     const keys = new Map();
     let seller;

@@ -170,7 +170,7 @@ const SERVICES = `
     curso, capacitación
     asesoría, consultoría
     flete, transporte
-    renta, alquiler, rento
+    renta, alquiler, rento, rentar, rentan, rentamos, alquilar
 `;
 
 const GENERAL = `

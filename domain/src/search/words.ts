@@ -1,5 +1,6 @@
 import { foldText } from '../text';
 import { numberKey } from './measures';
+import { remembering } from './remembering';
 import { soundKey, soundOf } from './wordKeys';
 import { MISSPELLINGS, lazy, wordsIn } from './wordLists';
 
@@ -30,7 +31,6 @@ const PIECE = /\d+(?:[.,']\d+)*|\p{L}[\p{L}\p{M}]*|[$%"/+#€]|📍/gu;
 const SENTENCE_BREAK = /[^\s,:()[\]='*_~®™°º&–—-]/;
 const CLAUSE_BREAK = /[,()[\]]/;
 const LONGEST_WORD = 30;
-const MOST_REMEMBERED = 20_000;
 
 /** The period after one of these ends no sentence. */
 const LABELS = new Set(
@@ -43,7 +43,6 @@ const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pza
 const DISTINCT = new Set(wordsIn('chiffon viyela varia varias tina piquete top vicio pañal com mono'));
 
 const misspelled = lazy(() => new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), foldText(right)])));
-const remembered = new Map<string, WordKeys>();
 
 function workOutKeys(written: string): WordKeys {
     const text = foldText(written.slice(0, LONGEST_WORD));
@@ -58,13 +57,7 @@ function workOutKeys(written: string): WordKeys {
     return { type: 'word', text, sound: soundOf(text), stem: meant ? soundKey(meant) : stem };
 }
 
-/** Remembered, because working out a word's sound is most of the cost of reading a text. */
-function keysOf(written: string): WordKeys {
-    if (remembered.size > MOST_REMEMBERED) remembered.clear();
-    const keys = remembered.get(written) ?? workOutKeys(written);
-    remembered.set(written, keys);
-    return keys;
-}
+const keysOf = remembering(workOutKeys);
 
 const isAbbreviated = (previous: string, next: string) =>
     LABELS.has(previous) || (SHORT_UNITS.has(previous) && /^[a-z$]/.test(next));

@@ -5,9 +5,9 @@ import type { Docs } from './index/docs';
 import { headTerm, roleTerm, titledTerm } from './index/identity';
 import type { Run } from './index/order';
 import { type Query, allOf, anyOf } from './index/query';
-import { FEATURED, ZONES, facetTerm, filedTerm } from './index/terms';
+import { FEATURED, ZONES, facetTerm, filedTerm, useKey } from './index/terms';
 import { hasWords } from './reading/searchText';
-import type { SearchText, Side } from './reading/types';
+import type { Need, SearchText, Side } from './reading/types';
 import { SETTING_KEYS } from './vocabulary/filing';
 
 const OWN_ZONES = ['title', 'fields'] as const;
@@ -51,6 +51,14 @@ function isNamedBy({ needs, head }: Side): Query {
     return allOf([role, anyOf([...hasHead, allOf([anyOf(scope), meets(subject, OWN_ZONES)])])]);
 }
 
+/** A listing that says "para playera" goes before one whose subcategory only implies it. */
+function statedUses(sides: Side[]): Query[][] {
+    const isUse = ([key = '']: string[]) => key.startsWith(useKey(''));
+    if (!sides.some(({ needs }) => needs.some(({ ways }) => ways.some(isUse)))) return [];
+    const asStated = ({ ways }: Need) => meets({ ways: ways.filter((way) => !isUse(way)) }, ZONES);
+    return [[anyOf(sides.map(({ needs }) => allOf(needs.map(asStated))))]];
+}
+
 /** The levels that `runsOf` splits a search's matches by. Sorting by price or distance keeps only the groups. */
 export function levelsOf(text: SearchText, isByAge: boolean): Query[][] {
     const { sides, without } = text;
@@ -67,7 +75,9 @@ export function levelsOf(text: SearchText, isByAge: boolean): Query[][] {
         allOf([roleTerm('service'), undescribed]),
         undescribed,
     ];
-    return isByAge ? [groups, [FEATURED], ...stated, [within(1), within(2), undescribed]] : [groups];
+    return isByAge
+        ? [groups, [FEATURED], ...stated, ...statedUses(sides), [within(1), within(2), undescribed]]
+        : [groups];
 }
 
 export const groupOf = (run: number, levels: Query[][]) => RESULT_GROUPS[Math.floor(run / BASE ** (levels.length - 1))];

@@ -100,7 +100,7 @@ export const FABRICS: Section = {
     piel: {
         nouns: `napa, gamuza, carnaza, nobuck, nubuck, vaqueta, charol, oscaria, badana, zalea, crazy horse, floter,
             piel de res|borrego|cabra|cerdo|becerro, piel exótica, cuero curtido,
-            cuero|piel vacuno|vegetal|natural, pull up, serraje, baqueta, cabritilla, descarne, piel flor entera`,
+            cuero|piel vacuno|vegetal|natural, pull up, serraje, cabritilla, descarne, piel flor entera`,
         broad: 'piel, cuero',
         hints: 'res, vacuno, cabra, cerdo, decímetro, curtido vegetal',
     },

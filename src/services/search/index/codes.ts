@@ -1,6 +1,7 @@
 import { FILLER_WORDS, UNIT_WORDS, foldText } from '@mercado-textil/domain';
 
 const SHORTEST_CODE = 5;
+const LONGEST_CODE = 30;
 const FEWEST_DIGITS = 3;
 const MOST_CHUNKS = 5;
 const MOST_CODES = 40;
@@ -45,7 +46,8 @@ export function codesIn(text: string, extent: 'whole' | 'starts'): Code[] {
                 chunk.slice(0, 2 * MOST_CHUNKS).forEach((piece, at) => {
                     pieces.push(piece);
                     const joined = pieces.join('');
-                    const isCode = joined.length >= SHORTEST_CODE && joined.replace(/\D/g, '').length >= FEWEST_DIGITS;
+                    const fits = joined.length >= SHORTEST_CODE && joined.length <= LONGEST_CODE;
+                    const isCode = fits && joined.replace(/\D/g, '').length >= FEWEST_DIGITS;
                     if (!isCode || (extent === 'whole' && at < chunk.length - 1)) return;
                     codes.push({ key: `#${joined.replaceAll('o', '0')}`, pieces: [...pieces] });
                 });

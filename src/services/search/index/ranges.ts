@@ -15,9 +15,10 @@ const MOST_RANGES = 5;
 
 /** Both ends, and the round numbers between them. */
 function valuesBetween(low: number, high: number): number[] {
-    const step = STEPS.find((size) => (high - low) / size <= MOST_VALUES) ?? Infinity;
+    const steps = Number.isInteger(low) && Number.isInteger(high) ? STEPS : [0.1, ...STEPS];
+    const step = steps.find((size) => (high - low) / size <= MOST_VALUES) ?? Infinity;
     const values = [low, high];
-    for (let value = (Math.floor(low / step) + 1) * step; value < high; value += step) values.push(value);
+    for (let nth = Math.floor(low / step) + 1; nth * step < high; nth++) values.push(Number((nth * step).toFixed(1)));
     return values;
 }
 

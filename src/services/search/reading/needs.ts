@@ -21,8 +21,12 @@ import { completionsOf } from './spelling';
 const MOST_TERMS = 12;
 const MOST_COMPLETIONS = 50;
 
-/** They say how goods are sold, and few titles repeat them. */
-const OPTIONAL_KEYS = new Set(keysIn('rollo pieza cono semana mayoreo menudeo lote remate remato textil servicio'));
+/** They say how goods are sold or made, and few titles repeat them. */
+const OPTIONAL_KEYS = new Set(
+    keysIn(`
+        rollo pieza cono semana mayoreo menudeo lote remate remato textil servicio
+        fabricar fabricante fabrican fabrique fabriquen elaborar elabore produzca`),
+);
 
 const SECOND_LETTERS = ['', ...'abcdefghijklmnñopqrstuvwxyz'];
 

@@ -25,7 +25,9 @@ const COUNTED: [names: string, unit?: Unit][] = [
     ['kilos?|kgs?|kilogramos?', 'kilo'],
     ['rollos?', 'roll'],
     ['piezas?|pzas?|pzs?|unidades|prendas', 'piece'],
-    ['docenas?|gruesas|millar(?:es)?|cientos|conos|cajas|paquetes|pares|juegos|bultos|pacas|toneladas?|yardas?'],
+    [
+        'docenas?|gruesas|millar(?:es)?|cientos|conos|cajas|paquetes|pares|juegos|bultos|pacas|toneladas?|yardas?|litros?|galon(?:es)?|cubetas',
+    ],
 ];
 const COUNTED_NAMES = COUNTED.map(([names]) => names).join('|');
 const FEATURES =

@@ -91,6 +91,25 @@ const LINES = `
     tejer: tejido
     tapizar: tapicería
     forrar: forro
+    aditamento: folder
+    folder: aditamento
+    ploteo: impresión trazo, impresión plotter
+    cierre chamarra: cierre separable
+    cierre pantalón: cierre latón, cierre metálico
+    cierre jeans: cierre latón, cierre metálico
+    cierre vestido: cierre invisible
+    cierre falda: cierre invisible
+    botón camisa: botón camisero
+    botón pantalón: botón pantalonero, botón jeans
+    botón jeans: botón pantalonero, botón pantalón
+    hilo bordar: hilo bordadora, hilo rayón
+    hilo bordadora: hilo bordar
+    hilo overlock: hilo texturizado, hilaza texturizada
+    hilo mezclilla: hilo pespunte, hilo jeans
+    aguja recta: aguja DBx1
+    aguja overlock: aguja DCx27, aguja B27
+    aguja collareta: aguja UY128
+    aguja punto: aguja bola
     rosa: rosado
     vino: guinda, tinto
     guinda: vino

@@ -35,6 +35,7 @@ export const COMMON_WORDS = `
     impresora computadora programa software báscula carrito anaquel mostrador exhibidor banco base pata tapa cajón
     trama urdimbre hebra fibra red rejilla panal panamá piola cuerda lazo mecate soga cadena cadeneta nudo trenza sedal
     crochet ganchillo macramé tejer hilar cortar planchar lavar pegar armar forrar imprimir fabricar vestir diseñar
+    fabricante fabricación fabricamos fabrica fabrican fabrique fabriquen elaborar elabore produzca tutú
     arreglar instalar instalación operador operaria ayudante costurero modista bordador tejedor tapicero zapatero
     pelo pluma ante cabrito becerro cordero oveja ternera avestruz cocodrilo víbora pitón conejo venado toro vaca
     mono campana manto mando mano mata malta menta monta lana lino lona luna loma lina lima lila lata laca lada lama liga lija

@@ -25,7 +25,7 @@ export const FILING: Record<Category, Record<string, string>> = {
         familiar: 'máquina, coser, casera | | | casa, hogar, principiante, aprender',
         bordadora: 'máquina, bordadora | | | bordado, logo',
         corte: 'equipo | máquina, cortadora | tendedora, mesa, plotter, cortabies | corte, trazo, tela',
-        planchado: 'equipo | plancha, caldera, fusionadora | vaporeta, vaporizador, mesa | planchado, ropa',
+        planchado: 'equipo | plancha, caldera, fusionadora | vaporeta, vaporizador, mesa | planchado, ropa, vapor',
         estampado:
             'equipo | | pulpo, presecadora, horno, plancha de calor, calandra, impresora, plotter | estampado, sublimación, serigrafía, playera',
         tejido: 'máquina | tejedora | telar, urdidora, enconadora, devanadora, trenzadora, carda | tejido',
@@ -42,7 +42,7 @@ export const FILING: Record<Category, Record<string, string>> = {
         gabardina:
             'tela | gabardina, sarga | dril, bull, ripstop | uniforme, pantalón, overol, filipina, mandil, bata, trabajo, gorra, bermuda, camisola',
         camiseria:
-            'tela, camisería | popelina | oxford, dacrón, batista, cambaya, mascota, bramante | camisa, blusa, bata',
+            'tela, camisería | popelina | oxford, dacrón, batista, cambaya, mascota, bramante | camisa, blusa, bata, sábana',
         'manta-lino': 'tela | manta, lino | ramio, yute, bambula | guayabera, camisa, blusa, bolsa, bordado',
         jersey: 'tela, punto | jersey, chifón | interlock | playera, pijama, ropa interior, bebé',
         pique: 'tela, piqué | | | polo, playera',
@@ -53,14 +53,14 @@ export const FILING: Record<Category, Record<string, string>> = {
             'tela, deportiva | | dry fit, sportok, mesh, microfibra, neopreno, scuba | sublimar, playera, uniforme, fútbol, short, pants, ropa',
         vestir: 'tela, vestir | casimir | lana, paño, tergal, poliviscosa, polilana, tweed, escocés, roma | traje, saco, pantalón, falda, uniforme, escolar, abrigo, chaleco',
         rayon: 'tela | rayón, chalis | modal, crepé | blusa, vestido, falda',
-        fiesta: 'tela, fiesta | satín | seda, chifón, gasa, organza, tul, tafeta, shantung, brocado, lentejuela | vestido, novia, noche, boda, quinceañera, gala',
+        fiesta: 'tela, fiesta | satín | seda, chifón, gasa, organza, tul, tafeta, shantung, brocado, lentejuela | vestido, novia, noche, boda, quinceañera, gala, tutú, disfraz, XV, años',
         encaje: 'tela | encaje | bordada, deshilado | vestido, novia, lencería',
         'pana-terciopelo': 'tela | pana, terciopelo, peluche | velour, velboa, suede',
         forros: 'tela, forro | | | saco, bolsillo, chamarra',
         impermeables:
-            'tela | impermeable | ignífuga, antifluidos, capitonado | chamarra, rompevientos, lluvia, chaleco',
+            'tela | impermeable | ignífuga, antifluidos, capitonado | chamarra, rompevientos, lluvia, chaleco, uniforme, médico, filipina, bata, enfermera',
         lona: 'tela | lona, loneta | | mochila, toldo, carpa, bolsa, mandil',
-        hogar: 'tela | tapicería | cortina, blackout, toalla, sábana, percal, mantelería | sala, sillón, mueble, cojín',
+        hogar: 'tela | tapicería | cortina, blackout, toalla, sábana, percal, mantelería | sala, sillón, mueble, cojín, cortina',
         'no-tejidas':
             'tela, no tejida | fieltro | SMS, spunbond, polipropileno, quirúrgica | cubrebocas, bata, desechable, bolsa',
         piel: 'piel | | | calzado, zapato, bota, bolsa, chamarra, cinturón, cartera',
