@@ -7,6 +7,10 @@
             content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
         />
         <title>%WEB_TITLE%</title>
+        <meta
+            name="description"
+            content="Compra y vende máquinas, telas, avíos y maquila con talleres, fábricas y proveedores de México. Trato directo, sin comisión."
+        />
         <link rel="manifest" href="/manifest.webmanifest" />
         <link rel="apple-touch-icon" href="/icon-192.png" />
         <style>
@@ -63,7 +67,8 @@
             textarea:focus {
                 outline: none;
             }
-            #old-browser {
+            #old-browser,
+            #no-script {
                 position: fixed;
                 top: 0;
                 right: 0;
@@ -78,7 +83,15 @@
                     18px/1.5 system-ui,
                     sans-serif;
             }
-            #old-browser h1 {
+            #old-browser a,
+            #no-script a {
+                display: block;
+                padding: 12px 0;
+                color: #8d1b3d;
+                font-weight: 600;
+            }
+            #old-browser h1,
+            #no-script h1 {
                 color: #8d1b3d;
                 font-size: 24px;
             }
@@ -98,14 +111,33 @@
                 :focus-visible {
                     outline-color: #74aef7;
                 }
-                body {
+                body,
+                #no-script {
                     background: #0a0a0b;
+                }
+                #no-script p {
+                    color: #fafafa;
+                }
+                #no-script h1,
+                #no-script a {
+                    color: #e8799b;
                 }
             }
         </style>
     </head>
     <body>
-        <noscript>Activa JavaScript para usar %WEB_TITLE%.</noscript>
+        <noscript>
+            <main id="no-script">
+                <h1>%WEB_TITLE%</h1>
+                <p>Compra y vende directo con talleres, fábricas y proveedores textiles de México, sin comisión.</p>
+                <a href="/mercado/maquinas">Maquinaria y equipo</a>
+                <a href="/mercado/telas">Telas y pieles</a>
+                <a href="/mercado/avios">Avíos y mercería</a>
+                <a href="/mercado/maquila">Maquila y servicios</a>
+                <a href="/mercado">Ver los anuncios más nuevos</a>
+                <p>Para publicar o contactar, activa JavaScript.</p>
+            </main>
+        </noscript>
         <div id="old-browser">
             <h1>Actualiza tu navegador</h1>
             <p>
@@ -116,6 +148,7 @@
                 This browser is too old to open %WEB_TITLE%. On Android, update Chrome from the Play Store. On an
                 iPhone, go to Settings, General, Software Update.
             </p>
+            <a href="/mercado">Ver los anuncios más nuevos</a>
         </div>
         <div id="root"></div>
     </body>

@@ -3,7 +3,6 @@ import {
     type Bilingual,
     type Language,
     WEB_APP_PATH,
-    formatNumber,
     publicBusinessPath,
     stateName,
 } from '@mercado-textil/domain';
@@ -11,14 +10,11 @@ import type { Context } from '../context';
 import type { Storefront } from '../services/listings/storefront.service';
 import { html } from './html';
 import { layout } from './layout';
-import { listingRows } from './listingRows';
+import { listingCount, listingRows } from './listingRows';
 import { joined, previewTags } from './previewTags';
 import { riskWarning, standingMark } from './trustMarks';
 
 const TEXTS = {
-    none: { es: 'Sin anuncios por ahora', en: 'No listings for now' },
-    one: { es: 'anuncio', en: 'listing' },
-    many: { es: 'anuncios', en: 'listings' },
     open: { es: 'Ver todo y contactar', en: 'See everything and contact' },
     browse: { es: 'Ver otros anuncios', en: 'See other listings' },
 } satisfies Record<string, Bilingual>;
@@ -28,8 +24,7 @@ export function businessPage({ publicUrl }: Context, storefront: Storefront, lan
     const { business, listings, total, picture } = storefront;
     const { businessName, businessType, about } = business;
     const path = publicBusinessPath(business.id);
-    const count =
-        total === 0 ? TEXTS.none[language] : `${formatNumber(total)} ${TEXTS[total === 1 ? 'one' : 'many'][language]}`;
+    const count = listingCount(total, language);
     const facts = joined(
         businessType !== 'other' && BUSINESS_TYPE_NAMES[language][businessType],
         `${business.municipality}, ${stateName(business.state)}`,

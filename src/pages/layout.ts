@@ -1,4 +1,5 @@
 import { APP_NAME, type Language } from '@mercado-textil/domain';
+import { MARKET_PATH } from '../services/directory/sections';
 import { type Markup, html } from './html';
 
 // The app's look, in system fonts: the page must show after one round trip.
@@ -52,6 +53,9 @@ const STYLE = html`<style>
         max-width: 520px;
         margin: auto;
         padding: 16px 16px 0;
+    }
+    main.wide {
+        max-width: 1120px;
     }
     article {
         background: var(--surface);
@@ -116,6 +120,7 @@ const STYLE = html`<style>
     }
     .listings {
         display: grid;
+        grid-template-columns: repeat(auto-fill, minmax(min(100%, 20rem), 1fr));
         gap: 8px;
         padding: 0;
         list-style: none;
@@ -124,6 +129,7 @@ const STYLE = html`<style>
         display: flex;
         align-items: center;
         gap: 12px;
+        height: 100%;
         padding: 8px;
         background: var(--surface);
         border: 1px solid var(--line);
@@ -145,6 +151,48 @@ const STYLE = html`<style>
         font-style: normal;
         font-weight: 600;
     }
+    small {
+        color: var(--soft);
+        font-size: 0.875rem;
+        font-weight: 400;
+    }
+    .summary {
+        margin: 4px 0 12px;
+    }
+    .chips,
+    .breadcrumbs {
+        display: flex;
+        flex-wrap: wrap;
+        gap: 8px;
+        padding: 0;
+        list-style: none;
+    }
+    .chips a {
+        display: block;
+        padding: 11px 16px;
+        background: var(--surface);
+        border: 1px solid var(--line);
+        border-radius: 24px;
+        color: var(--brand);
+        font-weight: 600;
+        text-decoration: none;
+    }
+    .breadcrumbs {
+        row-gap: 0;
+    }
+    .breadcrumbs:first-child {
+        margin-top: -12px;
+    }
+    .breadcrumbs a {
+        display: inline-block;
+        padding: 14px 0;
+        color: var(--brand);
+        font-size: 0.875rem;
+    }
+    .breadcrumbs li + li::before {
+        content: '›';
+        margin-right: 8px;
+    }
     @media (min-height: 30em) {
         nav {
             position: sticky;
@@ -164,6 +212,10 @@ const STYLE = html`<style>
         text-align: center;
         text-decoration: none;
     }
+    .wide nav {
+        grid-template-columns: minmax(0, 488px);
+        justify-content: center;
+    }
     nav a:first-of-type {
         background: var(--fill);
         color: #fff;
@@ -177,10 +229,12 @@ interface Page {
     language: Language;
     title: string;
     head?: Markup;
+    /** Fills a computer's window with a grid. */
+    wide?: boolean;
     body: Markup;
 }
 
-export const layout = ({ language, title, head, body }: Page): string =>
+export const layout = ({ language, title, head, wide, body }: Page): string =>
     html`<!doctype html>
         <html lang="${language}">
             <head>
@@ -190,7 +244,7 @@ export const layout = ({ language, title, head, body }: Page): string =>
                 ${head} ${STYLE}
             </head>
             <body>
-                <header><a href="/">${APP_NAME}</a></header>
-                <main>${body}</main>
+                <header><a href="${MARKET_PATH}">${APP_NAME}</a></header>
+                <main ${wide && html`class="wide"`}>${body}</main>
             </body>
         </html>`.html;

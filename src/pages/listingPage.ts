@@ -5,6 +5,7 @@ import {
     type Language,
     type Listing,
     WEB_APP_PATH,
+    findSubcategory,
     formatAskedPrice,
     formatQuantity,
     headline,
@@ -19,6 +20,8 @@ import type { Context } from '../context';
 import { html } from './html';
 import { layout } from './layout';
 import { joined, previewTags } from './previewTags';
+import { productData } from './productData';
+import { breadcrumbs } from './sectionLinks';
 import { riskWarning, standingMark } from './trustMarks';
 
 const TEXTS = {
@@ -32,7 +35,7 @@ const TEXTS = {
 
 /** What a shared link opens, and what WhatsApp builds its preview from. */
 export function listingPage({ publicUrl }: Context, listing: Listing, language: Language): string {
-    const { title, condition, quantityLeft, poster } = listing;
+    const { title, category, condition, quantityLeft, poster } = listing;
     const path = publicListingPath(listing.id);
     const sold = listing.status === 'sold';
     const isRequest = listing.kind === 'request';
@@ -47,6 +50,7 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
     const summary = joined(tag, price, facts, ...terms);
     const mark = standingMark(poster, language);
     const [photo] = listing.photos;
+    const subcategory = findSubcategory(category, listing.subcategory);
 
     return layout({
         language,
@@ -72,6 +76,8 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
                     </p>
                 </div>
             </article>
+            ${breadcrumbs([{ category }, ...(subcategory ? [{ category, subcategory }] : [])], language)}
+            ${productData(listing, publicUrl + path, language)}
             <nav>
                 ${riskWarning(listing.warnings, language)}
                 <a href="${WEB_APP_PATH}${path}">${TEXTS[sold ? 'similar' : 'contact'][language]}</a>

@@ -5,6 +5,7 @@ import { layout } from './layout';
 const TITLES = {
     listing: FAILURES.listing_not_found,
     business: { es: 'Este negocio ya no está disponible.', en: 'This business is no longer available.' },
+    section: { es: 'No hay anuncios en esta página.', en: 'There are no listings on this page.' },
 } satisfies Record<string, Bilingual>;
 const HINT: Bilingual = {
     es: 'Quizá se pausó o se retiró. Hay más telas, máquinas, avíos y maquila esperándote.',
@@ -12,7 +13,9 @@ const HINT: Bilingual = {
 };
 const BROWSE: Bilingual = { es: 'Ver otros anuncios', en: 'See other listings' };
 
-export function missingPage(subject: keyof typeof TITLES, language: Language): string {
+export type PageSubject = keyof typeof TITLES;
+
+export function missingPage(subject: PageSubject, language: Language): string {
     const title = TITLES[subject][language];
     return layout({
         language,

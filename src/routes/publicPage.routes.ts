@@ -1,10 +1,19 @@
 import { publicBusinessPath, publicListingPath } from '@mercado-textil/domain';
 import type { Router } from 'express';
 import type { Context } from '../context';
-import { showBusinessPage, showListingPage } from '../controllers/publicPage.controller';
-import { limitReads } from '../middleware/rateLimit.middleware';
+import * as pages from '../controllers/publicPage.controller';
+import { limitRate, limitReads } from '../middleware/rateLimit.middleware';
+import { MARKET_PATH } from '../services/directory/sections';
+import { sitemapPath } from '../services/directory/sitemap.service';
+
+/** A sitemap costs as much as hundreds of searches. */
+const SITEMAP_RATE = { perMinute: 60 };
 
 export function mountPublicPages(router: Router, context: Context): void {
-    router.get(publicListingPath(':id'), limitReads(context), showListingPage(context));
-    router.get(publicBusinessPath(':id'), limitReads(context), showBusinessPage(context));
+    router.get(publicListingPath(':id'), limitReads(context), pages.showListingPage(context));
+    router.get(publicBusinessPath(':id'), limitReads(context), pages.showBusinessPage(context));
+    router.get(`${MARKET_PATH}{/*section}`, limitReads(context), pages.showSectionPage(context));
+    router.get('/robots.txt', pages.showRobots(context));
+    router.get(sitemapPath(), limitReads(context), pages.showSitemapIndex(context));
+    router.get(sitemapPath(':name'), limitRate(context, 'sitemap', SITEMAP_RATE), pages.showSitemap(context));
 }
