@@ -19,6 +19,7 @@ import { imports } from './018_imports';
 import { leads } from './019_leads';
 import { defences } from './020_defences';
 import { matching } from './021_matching';
+import { insights } from './022_insights';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Record<string, string> = {
     '019_leads': leads,
     '020_defences': defences,
     '021_matching': matching,
+    '022_insights': insights,
 };

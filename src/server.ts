@@ -11,6 +11,7 @@ import { startScheduler } from './jobs/scheduler';
 import { startWorker } from './jobs/worker';
 import { checkAccess } from './services/accounts/access';
 import { identify } from './services/accounts/viewer.service';
+import { startCountingMisses } from './services/insights/missedSearches.service';
 import { startSearch } from './services/search/sync/market.service';
 
 interface RunningServer {
@@ -57,6 +58,7 @@ async function listen(context: Context): Promise<RunningServer> {
     });
     const worker = startWorker(context, JOBS);
     const scheduler = startScheduler(context, JOBS);
+    const misses = startCountingMisses(context);
 
     return {
         context,
@@ -65,6 +67,7 @@ async function listen(context: Context): Promise<RunningServer> {
         async stop() {
             context.realtime.close();
             await Promise.all([drain(http), worker.stop(), scheduler.stop()]);
+            await misses.stop();
             await search.stop();
             await closeContext(context);
         },

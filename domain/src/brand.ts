@@ -6,3 +6,6 @@ export const APP_SCHEME = 'mercadotextil';
 export const WEB_APP_PATH = '/app';
 export const publicListingPath = (listingId: string) => `/anuncio/${listingId}`;
 export const publicBusinessPath = (userId: string) => `/negocio/${userId}`;
+export const MARKET_PATH = '/mercado';
+/** A sitemap may list only addresses at or below its own folder, so all of them stand at the root. */
+export const sitemapPath = (name?: string) => (name ? `/sitemap-${name}.xml` : '/sitemap.xml');

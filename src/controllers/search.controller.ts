@@ -1,4 +1,5 @@
 import type { api } from '@mercado-textil/domain';
+import { callerKey } from '../middleware/rateLimit.middleware';
 import { browse } from '../services/search/browse.service';
 import { listCategories } from '../services/search/categories.service';
 import { countResults } from '../services/search/counts.service';
@@ -6,7 +7,8 @@ import { deleteSavedSearch, listSavedSearches, saveSearch } from '../services/se
 import { suggest } from '../services/search/suggestions.service';
 import type { Controller, SearchController } from './controller';
 
-export const list: SearchController<typeof api.browse> = ({ context, query }, view) => browse(context, view, query);
+export const list: SearchController<typeof api.browse> = ({ context, query, request, response }, view) =>
+    browse(context, view, query, callerKey(request, response));
 
 export const count: SearchController<typeof api.searchCounts> = ({ context, query }, view) =>
     countResults(context, view, query);

@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import { type AugmentedRequest, type Options, ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { RedisStore } from 'rate-limit-redis';
 import type { Context } from '../context';
@@ -13,13 +13,17 @@ export interface RateLimit {
 /** For a write whose route states no limit of its own. */
 export const WRITE_RATE: RateLimit = { perMinute: 1200 };
 
+/** A member's id, or a guest's address. An IPv6 address stands for its whole subnet. */
+export const callerKey = (request: Request, response: Response) =>
+    viewerOf(response)?.id ?? ipKeyGenerator(request.ip ?? '');
+
 const limiter = (limit: number, options: Partial<Options>): RequestHandler =>
     rateLimit({
         windowMs: 60_000,
         limit,
         legacyHeaders: false,
         validate: false,
-        keyGenerator: (request, response) => viewerOf(response)?.id ?? ipKeyGenerator(request.ip ?? ''),
+        keyGenerator: callerKey,
         handler(request, _response, next) {
             const waitMs = Number((request as AugmentedRequest).rateLimit?.resetTime) - Date.now();
             next(new Failure('too_many_requests', { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) }));

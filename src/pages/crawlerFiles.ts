@@ -1,6 +1,6 @@
-import { WEB_APP_PATH, api } from '@mercado-textil/domain';
+import { WEB_APP_PATH, api, sitemapPath } from '@mercado-textil/domain';
 import type { Context } from '../context';
-import { type SitemapEntry, sitemapPath } from '../services/directory/sitemap.service';
+import type { SitemapEntry } from '../services/directory/sitemap.service';
 import { type Markup, html } from './html';
 
 /** The app's screens repeat the public pages, and a search has endless addresses. */

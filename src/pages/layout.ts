@@ -1,5 +1,4 @@
-import { APP_NAME, type Language } from '@mercado-textil/domain';
-import { MARKET_PATH } from '../services/directory/sections';
+import { APP_NAME, type Language, MARKET_PATH } from '@mercado-textil/domain';
 import { type Markup, html } from './html';
 
 // The app's look, in system fonts: the page must show after one round trip.

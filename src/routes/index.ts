@@ -3,6 +3,7 @@ import { digestEndpoints } from './digest.routes';
 import type { Endpoint } from './endpoint';
 import { idempotencyEndpoints } from './idempotency.routes';
 import { importEndpoints } from './imports.routes';
+import { insightEndpoints } from './insights.routes';
 import { interestEndpoints } from './interest.routes';
 import { listingEndpoints } from './listings.routes';
 import { matchingEndpoints } from './matching.routes';
@@ -27,5 +28,6 @@ export const ENDPOINTS: Endpoint[] = [
     ...statisticsEndpoints,
     ...digestEndpoints,
     ...trustEndpoints,
+    ...insightEndpoints,
     ...systemEndpoints,
 ];

@@ -1,10 +1,8 @@
-import { publicBusinessPath, publicListingPath } from '@mercado-textil/domain';
+import { MARKET_PATH, publicBusinessPath, publicListingPath, sitemapPath } from '@mercado-textil/domain';
 import type { Router } from 'express';
 import type { Context } from '../context';
 import * as pages from '../controllers/publicPage.controller';
 import { limitRate, limitReads } from '../middleware/rateLimit.middleware';
-import { MARKET_PATH } from '../services/directory/sections';
-import { sitemapPath } from '../services/directory/sitemap.service';
 
 /** A sitemap costs as much as hundreds of searches. */
 const SITEMAP_RATE = { perMinute: 60 };

@@ -117,6 +117,11 @@ const EXPECTED = {
     suspendMember:         [401, 403, 403, 403, 401, 403, 204],
     liftBar:               [401, 403, 403, 403, 401, 403, 204],
     reinstateMember:       [401, 403, 403, 403, 401, 403, 204],
+    marketWeeks:           [401, 403, 403, 403, 401, 403, 200],
+    missedSearches:        [401, 403, 403, 403, 401, 403, 200],
+    synonyms:              [401, 403, 403, 403, 401, 403, 200],
+    addSynonym:            [401, 403, 403, 403, 401, 403, 201],
+    removeSynonym:         [401, 403, 403, 403, 401, 403, 204],
 };
 
 let world: Pick<Scene, 'server' | 'sms' | 'mail' | 'moderator'>;

@@ -118,6 +118,7 @@ export const SCENES: Partial<Record<keyof typeof api, (scene: Scene) => Input | 
     },
     suspendMember: theOwner,
     reinstateMember: theOwner,
+    addSynonym: () => ({ body: { words: 'trapo azul', alsoFinds: 'mezclilla' } }),
     async liftBar({ server, moderator }) {
         const { id, user } = await server.member();
         await moderator.put(`/moderation/suspended/${id}`).expect(204);

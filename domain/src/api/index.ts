@@ -3,6 +3,7 @@ import { commonFailures, commonRoutes } from './common.api';
 import { digestFailures, digestRoutes } from './digest.api';
 import { idempotencyFailures, idempotencyRoutes } from './idempotency.api';
 import { importFailures, importRoutes } from './imports.api';
+import { insightFailures, insightRoutes } from './insights.api';
 import { interestFailures, interestRoutes } from './interest.api';
 import { leadFailures, leadRoutes } from './leads.api';
 import { listingFailures, listingRoutes } from './listings.api';
@@ -22,6 +23,7 @@ export * from './digest.api';
 export * from './fields';
 export * from './idempotency.api';
 export * from './imports.api';
+export * from './insights.api';
 export * from './interest.api';
 export * from './leads.api';
 export * from './listingInput';
@@ -55,6 +57,7 @@ export const api = {
     ...statisticsRoutes,
     ...digestRoutes,
     ...trustRoutes,
+    ...insightRoutes,
 } satisfies Record<RouteName, Route>;
 export type Api = typeof api;
 
@@ -73,5 +76,6 @@ export const FAILURES = {
     ...statisticsFailures,
     ...digestFailures,
     ...trustFailures,
+    ...insightFailures,
 };
 export type FailureCode = keyof typeof FAILURES;

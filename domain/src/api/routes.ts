@@ -141,6 +141,12 @@ export const ROUTES = {
     liftBar: { method: 'post', path: '/moderation/bars/lift', access: 'moderator' },
     suspendMember: { method: 'put', path: '/moderation/suspended/:userId', access: 'moderator' },
     reinstateMember: { method: 'delete', path: '/moderation/suspended/:userId', access: 'moderator' },
+
+    marketWeeks: { method: 'get', path: '/moderation/weeks', access: 'moderator' },
+    missedSearches: { method: 'get', path: '/moderation/missed-searches', access: 'moderator' },
+    synonyms: { method: 'get', path: '/moderation/synonyms', access: 'moderator' },
+    addSynonym: { method: 'post', path: '/moderation/synonyms', access: 'moderator' },
+    removeSynonym: { method: 'delete', path: '/moderation/synonyms/:id', access: 'moderator' },
 } as const satisfies Record<string, RouteAddress>;
 
 export type RouteName = keyof typeof ROUTES;

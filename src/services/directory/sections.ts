@@ -2,6 +2,7 @@ import {
     CATEGORIES,
     CATEGORY_NAMES,
     type Category,
+    MARKET_PATH,
     STATE_CODES,
     type StateCode,
     type Subcategory,
@@ -10,8 +11,6 @@ import {
     stateName,
     subcategoriesOf,
 } from '@mercado-textil/domain';
-
-export const MARKET_PATH = '/mercado';
 
 /** A part of the market that has a public page. With no field set, it is the whole market. */
 export interface Section {

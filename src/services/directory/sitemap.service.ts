@@ -1,4 +1,4 @@
-import { publicBusinessPath, publicListingPath } from '@mercado-textil/domain';
+import { publicBusinessPath, publicListingPath, sitemapPath } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
@@ -22,9 +22,6 @@ export interface SitemapEntry {
     path: string;
     updatedAt?: Date;
 }
-
-/** A crawler reads a sitemap's addresses only at or below its own folder, so the files stand at the root. */
-export const sitemapPath = (name?: string) => (name ? `/sitemap-${name}.xml` : '/sitemap.xml');
 
 /** The id prefixes that split so many addresses into files. */
 export function idPrefixes(count: number): string[] {

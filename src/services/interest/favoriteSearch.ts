@@ -8,6 +8,7 @@ import { toEntry } from '../search/index/entries';
 import { SEPARATOR } from '../search/index/postings';
 import { SearchIndex } from '../search/index/searchIndex';
 import { readSearchText } from '../search/reading/searchText';
+import { viewMarket } from '../search/sync/market.service';
 
 /** Bounds the work of one search. Older favorites are found only by the words of their titles and notes. */
 const MOST_READ = 1000;
@@ -41,7 +42,8 @@ export async function searchFavorites(context: Context, userId: string, q: strin
         const terms = toEntry({ ...listing, description }).join(SEPARATOR);
         index.put({ ...listing, terms, verified: false, postedAt: 0, stamp: 0 });
     });
-    const view = { replica: { index, browsableBefore: () => index.browsable }, blockedSellers: [] };
+    const { synonyms } = (await viewMarket(context, null)).replica;
+    const view = { replica: { index, synonyms, browsableBefore: () => index.browsable }, blockedSellers: [] };
     return withFinder(view, (finder) => {
         const found = finder.select(searchQuery(index, {}, readSearchText(q, finder)));
         return found.toArray().map((doc) => index.ids.idOf(doc));

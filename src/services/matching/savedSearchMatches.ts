@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { ListingRow } from '../listings/listings.tables';
 import { chunksOf, mapPaced } from '../pacing';
-import { anchorsIn } from '../search/anchors';
+import { anchorsIn, withSynonymAnchors } from '../search/anchors';
 import { searchQuery } from '../search/criteria';
 import { withFinder } from '../search/finder';
 import { toEntry } from '../search/index/entries';
@@ -25,14 +25,15 @@ interface Candidate {
 }
 
 /** Saved searches that may find one of the listings, each distinct one with all who saved it. */
-async function candidatesFor({ db }: Context, listings: ListingRow[]): Promise<Candidate[]> {
+async function candidatesFor({ db }: Context, view: MarketView, listings: ListingRow[]): Promise<Candidate[]> {
     const entries = await mapPaced(listings, (listing) => [...toEntry(listing), sellerTerm(listing.ownerId)]);
     const terms = [...new Set(entries.flat())];
+    const anchors = await withSynonymAnchors(anchorsIn(terms), view.replica.synonyms);
     const { rows } = await sql<Candidate>`
         select filters, jsonb_agg(
             jsonb_build_object('userId', user_id, 'savedAt', round(extract(epoch from created_at) * 1000))) as savers
         from search_anchors, lateral (select * from saved_searches where id = saved_search_id offset 0) saved
-        where anchors && ${anchorsIn(terms)}::text[] and (facets <@ ${terms}::text[]) is true
+        where anchors && ${anchors}::text[] and (facets <@ ${terms}::text[]) is true
         group by filters`.execute(db);
     return rows;
 }
@@ -48,7 +49,7 @@ export async function searchersOf(context: Context, view: MarketView, listings: 
     const found = new Map(listings.map((listing) => [listing, new Set<string>()]));
     const readings = new Map<string | undefined, SearchText>();
 
-    for (const candidates of chunksOf(await candidatesFor(context, listings), BATCH)) {
+    for (const candidates of chunksOf(await candidatesFor(context, view, listings), BATCH)) {
         withFinder(view, (finder) => {
             const byDoc = new Map(listings.map((listing) => [finder.index.ids.find(listing.id), listing]));
             const docs = finder.visible.among([...byDoc.keys()].filter((doc) => doc !== undefined));

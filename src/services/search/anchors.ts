@@ -2,11 +2,13 @@ import { type SearchFilters, foldText, soundKey } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import type { Context } from '../../context';
+import { mapPaced } from '../pacing';
 import { FIRST_ID } from '../paging';
 import { requiredTerms } from './criteria';
 import { SPELLING, facetTerm } from './index/terms';
 import { vocabularyVersion } from './index/version';
 import { readSearchText } from './reading/searchText';
+import type { Synonyms } from './reading/synonyms';
 import { NOTHING_LISTED, type Need } from './reading/types';
 
 // A saved search is filed under anchors, of which any listing that it could find has at least one. They only pick the
@@ -21,13 +23,14 @@ const endsOf = (word: string) => [`<${soundKey(word).slice(0, 2)}`, `>${soundKey
 /** General words and numbers are in too many listings to be good anchors. */
 const isCommon = ({ ways }: Need) => ways.flat().some((key) => /^[\d~^]/.test(key));
 
-function anchorsOf(filters: SearchFilters): string[] {
-    // How a word that the vocabulary lacks is read depends on the listings of the day, so both readings are anchored.
-    const sides = [NOTHING_LISTED, ALL_LISTED].flatMap((listed) => readSearchText(filters.q, listed).sides);
-    const needs = sides.map((side) => side.needs.find((need) => !isCommon(need)) ?? side.needs[0]);
-    const anchors = needs.flatMap((need) =>
-        need ? [...need.ways.flat(), ...endsOf(need.text)] : requiredTerms(filters).slice(0, 1),
-    );
+/** How a word that the vocabulary lacks is read depends on the listings of the day, so both readings are anchored. */
+const readingsOf = (q?: string) => [NOTHING_LISTED, ALL_LISTED].flatMap((listed) => readSearchText(q, listed).sides);
+
+const anchorsOfNeed = (need: Need) => [...need.ways.flat(), ...endsOf(need.text)];
+
+function anchorsOf(filters: Partial<SearchFilters>): string[] {
+    const needs = readingsOf(filters.q).map((side) => side.needs.find((need) => !isCommon(need)) ?? side.needs[0]);
+    const anchors = needs.flatMap((need) => (need ? anchorsOfNeed(need) : requiredTerms(filters).slice(0, 1)));
     return [...new Set(anchors)];
 }
 
@@ -37,6 +40,24 @@ export const anchorsIn = (terms: string[]) =>
         if (term.startsWith(facetTerm(SPELLING))) return endsOf(foldText(term.slice(facetTerm(SPELLING).length)));
         return term.replace(/^\d/, '');
     });
+
+const synonymAnchors = new WeakMap<Synonyms, { found: string[]; searched: string[] }[]>();
+
+/**
+ * Adds to a listing's anchors those of the words that find it through a synonym. Saved searches therefore need not be
+ * filed again when a synonym is added or removed.
+ */
+export async function withSynonymAnchors(anchors: string[], synonyms: Synonyms): Promise<string[]> {
+    const pairs =
+        synonymAnchors.get(synonyms) ??
+        (await mapPaced(synonyms.all, ({ words, alsoFinds }) => ({
+            found: anchorsOf({ q: alsoFinds }),
+            searched: readingsOf(words).flatMap(({ needs }) => needs.flatMap(anchorsOfNeed)),
+        })));
+    synonymAnchors.set(synonyms, pairs);
+    const own = new Set(anchors);
+    return [...own, ...pairs.flatMap(({ found, searched }) => (found.some((key) => own.has(key)) ? searched : []))];
+}
 
 export async function writeAnchors(db: Database, searches: { id: string; filters: SearchFilters }[]): Promise<void> {
     const rows = searches.map(({ id, filters }) => ({

@@ -2,6 +2,7 @@ import { type Received, type ReplyOf, type Sort, type api, idField } from '@merc
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
+import { noteSearch } from '../insights/missedSearches.service';
 import { type JsonText, listWith } from '../jsonText';
 import { decodeCursor, toPage } from '../paging';
 import type { Placed } from './cards';
@@ -96,8 +97,16 @@ function findPage(finder: Finder, search: Search, nextXid: number) {
     };
 }
 
-export async function browse(context: Context, view: MarketView, search: Search): Promise<JsonText<Results>> {
+/** `searcher` tells one member or guest from another, so that each counts once among the searches that find nothing. */
+export async function browse(
+    context: Context,
+    view: MarketView,
+    search: Search,
+    searcher: string,
+): Promise<JsonText<Results>> {
     const located = await withOrigin(context, view.memberId, search);
     const { items, ...rest } = withFinder(view, (finder) => findPage(finder, located, view.replica.nextXid));
+    const { kind, q, cursor, ownerId } = search;
+    if (q && !cursor && !ownerId) noteSearch(context, { searcher, kind, q }, items.length > 0);
     return listWith<Results>(await view.replica.cards.toJson(context, items), rest);
 }

@@ -3,6 +3,7 @@ import { type Docs, withScratch } from './index/docs';
 import { type Query, anyOf, not, select } from './index/query';
 import type { SearchIndex } from './index/searchIndex';
 import { SPELLING, facetTerm, sellerTerm } from './index/terms';
+import type { Synonyms } from './reading/synonyms';
 import type { ListedWords } from './reading/types';
 import type { Replica } from './sync/replica';
 
@@ -10,17 +11,19 @@ const MOST_COMPLETIONS = 20;
 
 /** The market as someone sees it, or a few listings with an index of their own. */
 interface Searchable {
-    replica: Pick<Replica, 'index' | 'browsableBefore'>;
+    replica: Pick<Replica, 'index' | 'synonyms' | 'browsableBefore'>;
     blockedSellers: string[];
 }
 
 /** Answers every question about the listings that one viewer can see. */
 export class Finder implements ListedWords {
     readonly index: SearchIndex;
+    readonly synonyms: Synonyms;
     readonly visible: Docs;
 
     constructor(private readonly view: Searchable) {
         this.index = view.replica.index;
+        this.synonyms = view.replica.synonyms;
         this.visible = this.#unblocked(this.index.browsable);
     }
 

@@ -3,6 +3,7 @@ import { sidesOf } from './alternatives';
 import { correctionsFor } from './corrections';
 import { needsOf } from './needs';
 import { takeFilters } from './statedFilters';
+import { NO_SYNONYMS, type Synonyms } from './synonyms';
 import type { Exclusion, ListedWords, SearchText } from './types';
 
 const NO_TEXT: SearchText = { sides: [{ needs: [], head: undefined }], without: [], understood: {}, parts: [] };
@@ -24,10 +25,13 @@ function exclusionOf(typed: string, listed: ListedWords): Exclusion {
     return { needs, statedKey: tokenize(`sin ${words}`)[0]?.key ?? '' };
 }
 
-export function readSearchText(typed: string | undefined, listed: ListedWords): SearchText {
+export function readSearchText(typed: string | undefined, listed: ListedWords & { synonyms?: Synonyms }): SearchText {
     if (!typed) return NO_TEXT;
     const { rest, parts, understood } = takeFilters(typed);
+    const { synonyms = NO_SYNONYMS } = listed;
     const corrections = correctionsFor(rest, listed);
+    // A word that was given a synonym is a real word, however much it looks like another.
+    for (const word of synonyms.wordsIn(rest)) corrections.delete(word);
     const texts = sidesOf(corrected(rest, corrections));
     if (texts.length > 1) {
         const filters = { either: texts };
@@ -36,10 +40,12 @@ export function readSearchText(typed: string | undefined, listed: ListedWords): 
         Object.assign(understood, filters);
     }
     return {
-        sides: texts.map((text) => {
-            const head = headNoun(text);
-            return { head, needs: needsOf(text, listed, head?.noun) };
-        }),
+        sides: texts
+            .flatMap((text) => synonyms.wordingsOf(text))
+            .map((text) => {
+                const head = headNoun(text);
+                return { head, needs: needsOf(text, listed, head?.noun) };
+            }),
         without: (understood.without ?? [])
             .map((words) => exclusionOf(words, listed))
             .filter(({ needs }) => needs.length > 0),

@@ -22,7 +22,7 @@ export interface Exclusion {
 }
 
 export interface SearchText {
-    /** A listing must meet all the needs of one side. There are several sides when the text has an "o". */
+    /** A listing must meet all the needs of one side. There are several sides when the text has an "o" or a synonym. */
     sides: Side[];
     without: Exclusion[];
     understood: Understood;

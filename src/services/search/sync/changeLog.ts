@@ -15,7 +15,7 @@ export interface Checkpoint {
 
 export interface Change {
     /** `trimmed` means that some changes are no longer in the log. */
-    subject: 'listing' | 'member' | 'trimmed';
+    subject: 'listing' | 'member' | 'synonym' | 'trimmed';
     /** The first eight digits of its id. */
     idPrefix: string;
     /** The transaction that made it. */

@@ -1,5 +1,6 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { Context } from '../../../context';
+import { Synonyms } from '../reading/synonyms';
 import { type Change, type Checkpoint, nextXidOf, readChanges } from './changeLog';
 import { Replica } from './replica';
 import { type StoredListing, allListings, readListings, storeEntries } from './storedEntries';
@@ -19,8 +20,15 @@ export function followMarket({ db, log }: Context) {
         return (storing = storing.then(write));
     }
 
+    async function loadSynonyms(replica: Replica): Promise<void> {
+        replica.synonyms = new Synonyms(
+            await db.selectFrom('synonyms').select(['words', 'alsoFinds']).orderBy('key').execute(),
+        );
+    }
+
     async function load(): Promise<Replica> {
         const replica = new Replica();
+        await loadSynonyms(replica);
         for await (const listings of allListings(db)) {
             for (const listing of listings) replica.index.put(listing);
             await store(listings);
@@ -30,6 +38,7 @@ export function followMarket({ db, log }: Context) {
 
     async function apply(replica: Replica, changes: Change[], checkpoint: Checkpoint): Promise<Replica> {
         replica.forgetMembers(changes.filter(({ subject }) => subject === 'member'));
+        if (changes.some(({ subject }) => subject === 'synonym')) await loadSynonyms(replica);
         const edits = changes.filter(({ subject }) => subject === 'listing');
         for (let at = 0; at < edits.length; at += CHANGES_BATCH) {
             // The embedded database never yields by itself.

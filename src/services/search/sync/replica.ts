@@ -3,6 +3,7 @@ import type { Viewer } from '../../accounts/viewer.service';
 import { CardCache } from '../cards';
 import type { Docs } from '../index/docs';
 import { type IndexedListing, SearchIndex } from '../index/searchIndex';
+import { NO_SYNONYMS } from '../reading/synonyms';
 import type { Change } from './changeLog';
 
 const LONGEST_HISTORY = 20_000;
@@ -20,6 +21,7 @@ export interface Searcher {
 export class Replica {
     readonly index = new SearchIndex();
     readonly cards = new CardCache(this.index);
+    synonyms = NO_SYNONYMS;
     /** By session. */
     readonly searchers = new LRUCache<string, Searcher>({ max: MOST_SEARCHERS });
     /** Rises when a member changes, so that one who was being read just then is not kept. */
