@@ -96,6 +96,15 @@ describe('a restored format 1 backup', () => {
         ]);
     });
 
+    it('shows an earlier contact as a lead that cannot be reached', async () => {
+        const [lead] = (await seller.get('/me/leads')).body.items;
+        expect(lead).toMatchObject({ count: 1, canReply: false, listing: { title: 'Mezclilla rígida 14 oz' } });
+        await seller.post(`/listings/${lead.listing.id}/leads/${lead.userId}/reply`).expect(403);
+
+        await seller.patch(`/listings/${lead.listing.id}`, { status: 'paused' }).expect(200);
+        expect((await buyer.get('/me/contacted')).body.items).toMatchObject([{ status: 'paused', price: 80.5 }]);
+    });
+
     it('takes new writes, and backs up again', async () => {
         const { id } = await seller.publish();
         await buyer.post('/events', { listingId: id, type: 'contact_whatsapp' });

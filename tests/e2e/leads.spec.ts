@@ -165,3 +165,18 @@ test('a request gets two quotes, which its poster compares and answers', async (
     await c.reload();
     await expect(c.getByText('Aún no hay cotizaciones')).toBeVisible();
 });
+
+test('a tab that reloads while the SMS is read goes back to the listing, once', async ({ server, open }) => {
+    const { id } = await (await server.member()).publish();
+    const page = await open(`/app/anuncio/${id}`, { firstStart: true });
+    await button(page, 'WhatsApp').click();
+    await field(page, 'Tu celular').fill('222 500 5678');
+    await button(page, 'Enviar código').click();
+    await expect(field(page, 'Código de 6 dígitos')).toBeVisible();
+
+    await page.reload();
+    await expect(page).toHaveURL(`/app/anuncio/${id}`);
+    await expect(button(page, 'WhatsApp')).toBeVisible();
+    await page.goto('/app/favoritos');
+    await expect(page.getByRole('heading', { name: 'Favoritos', exact: true })).toBeVisible();
+});

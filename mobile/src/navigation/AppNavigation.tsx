@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTheme } from '../hooks/useTheme';
 import { keepAppOnDevice } from '../services/appCode';
 import { navigationRef } from '../services/navigation/navigationRef';
-import { forgetAbandonedSignIn } from '../services/navigation/signInFlow';
+import { forgetAbandonedSignIn, returnToSignInOrigin } from '../services/navigation/signInFlow';
 import { shieldFromTaps } from '../stores/tapShield';
 import { linking } from './linking';
 import { ALL_SCREENS } from './registry';
@@ -34,6 +34,7 @@ function handleStateChange() {
 }
 
 function handleReady() {
+    returnToSignInOrigin();
     depth = stackDepth();
     hideSplash();
     setTimeout(preloadScreens, PRELOAD_AFTER_MS);

@@ -3,6 +3,7 @@ import { StackActions } from '@react-navigation/native';
 import { currentTexts } from '../../i18n';
 import { setPreferences } from '../../stores/preferences';
 import { currentUser } from '../../stores/session';
+import { useSignInOrigin } from '../../stores/signInOrigin';
 import { toast } from '../toast';
 import { goToTab, navigationRef } from './navigationRef';
 import type { RootParams } from './types';
@@ -26,6 +27,13 @@ let interrupted: { action?: () => void; reason?: SignInReason } | undefined;
 
 export const currentSignInReason = () => interrupted?.reason;
 
+function setInterrupted(next: typeof interrupted): void {
+    interrupted = next;
+    const listingId = next?.reason?.listing.id ?? null;
+    if (listingId !== useSignInOrigin.getState().listingId)
+        useSignInOrigin.setState({ listingId, startedAt: Date.now() });
+}
+
 // A suspended member cannot set up a profile.
 const needsProfile = () => currentUser()?.businessName === null && currentUser()?.status === 'active';
 
@@ -34,7 +42,7 @@ const firstStepIndex = () =>
 
 /** Closes the sign-in screens, leaving those under them as they were. */
 function closeSteps(): void {
-    interrupted = undefined;
+    setInterrupted(undefined);
     const depth = navigationRef.getRootState()?.routes.length ?? 0;
     const first = firstStepIndex();
     // On a first start there is nothing under Welcome.
@@ -55,7 +63,7 @@ function explainSuspension(): void {
 export function requireAccount(action?: () => void, reason?: SignInReason): void {
     if (currentUser()?.status === 'suspended') return explainSuspension();
     if (currentUser() && !needsProfile()) return action?.();
-    interrupted = { action, reason };
+    setInterrupted({ action, reason });
     navigationRef.navigate(currentUser() ? 'ProfileSetup' : 'Welcome');
 }
 
@@ -73,5 +81,16 @@ export const cancelSignIn = () => closeSteps();
 
 /** Leaving by the system's back button also gives up the interrupted action. */
 export function forgetAbandonedSignIn(): void {
-    if (firstStepIndex() < 0) interrupted = undefined;
+    if (firstStepIndex() < 0) setInterrupted(undefined);
+}
+
+const RETURN_WITHIN_MS = 15 * 60_000;
+
+/** At the start: an app that was closed during a sign-in goes back to its listing, unless a link opened another screen. */
+export function returnToSignInOrigin(): void {
+    const { listingId, startedAt } = useSignInOrigin.getState();
+    const routes = navigationRef.getRootState()?.routes ?? [];
+    const isElsewhere = routes.some(({ name }) => name !== 'Tabs' && !SIGN_IN_STEPS.includes(name));
+    if (!listingId || isElsewhere || Date.now() - startedAt > RETURN_WITHIN_MS) return;
+    navigationRef.resetRoot({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Listing', params: { id: listingId } }] });
 }
