@@ -4,7 +4,7 @@ import { useTexts } from '../../i18n';
 import { type IconName, Row, RowGroup } from '../kit';
 
 export function MemberRows({ user }: { user: User }) {
-    const { account, trust, leads } = useTexts();
+    const { account, insights, trust, leads } = useTexts();
     const navigation = useNavigation();
     const link = (screen: Exclude<keyof typeof account.rows, 'Poster'>, icon: IconName, hint?: string) => (
         <Row icon={icon} label={account.rows[screen]} hint={hint} onPress={() => navigation.navigate(screen)} />
@@ -12,7 +12,16 @@ export function MemberRows({ user }: { user: User }) {
 
     return (
         <>
-            {user.role === 'moderator' && <RowGroup>{link('Moderation', 'flag-outline')}</RowGroup>}
+            {user.role === 'moderator' && (
+                <RowGroup>
+                    {link('Moderation', 'flag-outline')}
+                    <Row
+                        icon="stats-chart-outline"
+                        label={insights.title}
+                        onPress={() => navigation.navigate('Insights')}
+                    />
+                </RowGroup>
+            )}
             {user.businessName && (
                 <>
                     <RowGroup title={account.groups.business}>

@@ -2,6 +2,7 @@ import type { auth as source } from '../es/auth';
 
 export const auth: typeof source = {
     tagline: 'Buy and sell directly, with no commission',
+    seeListings: (category) => `See listings of ${category}`,
     skip: 'Skip',
     welcome: 'Sign in or create an account',
     phone: 'Your mobile number',

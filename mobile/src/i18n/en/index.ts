@@ -4,6 +4,7 @@ import { browse } from './browse';
 import { common } from './common';
 import { favorites } from './favorites';
 import { imports } from './imports';
+import { insights } from './insights';
 import { leads } from './leads';
 import { listing } from './listing';
 import { matching } from './matching';
@@ -22,6 +23,7 @@ export const en = {
     common,
     favorites,
     imports,
+    insights,
     leads,
     listing,
     matching,

@@ -1,5 +1,6 @@
 export const auth = {
     tagline: 'Compra y vende directo, sin comisión',
+    seeListings: (category: string) => `Ver anuncios de ${category}`,
     skip: 'Omitir',
     welcome: 'Entra o crea tu cuenta',
     phone: 'Tu celular',

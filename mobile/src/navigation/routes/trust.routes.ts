@@ -23,4 +23,9 @@ export const trustScreens: ScreenTable<TrustParams> = {
         path: 'moderacion',
         needsAccount: true,
     },
+    Insights: {
+        screen: lazyScreen(() => import('../../screens/InsightsScreen')),
+        path: 'moderacion/mercado',
+        needsAccount: true,
+    },
 };

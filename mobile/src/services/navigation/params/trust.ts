@@ -3,4 +3,5 @@ export type TrustParams = {
     Blocked: undefined;
     Counterparts: undefined;
     Moderation: undefined;
+    Insights: undefined;
 };
