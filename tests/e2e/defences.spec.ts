@@ -8,17 +8,8 @@ const SCAM = { description: 'Aparta con $500 a la CLABE 002010077777777771' };
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
-const shot = async (page, name) => {
-    for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(400);
-        await page.screenshot({ path: `/tmp/defences/${name}-${colorScheme}.png` });
-    }
 
-test('an impostor cannot take a verified name', async ({
-    server,
-    open,
-}) => {
+test('an impostor cannot take a verified name', async ({ server, open }) => {
     const moderator = await server.moderator();
     const request = await askForBadge(await server.member({ businessName: 'Textiles López' }));
     await moderator.patch(`/moderation/verifications/${request.body.id}`, { status: 'approved' }).expect(200);
@@ -28,7 +19,6 @@ test('an impostor cannot take a verified name', async ({
     await profile.getByLabel(/Nombre de.* negocio/).fill('Textiles L0pez S.A.');
     await button(profile, /^Guardar/).click();
     await expect(shown(profile, /muy parecido al de un negocio verificado/)).toBeVisible();
-
 });
 
 test('a bank number warns the buyer beside the contact button, and its owner is told', async ({ server, open }) => {
@@ -43,9 +33,6 @@ test('a bank number warns the buyer beside the contact button, and its owner is 
     await expect(shown(buyer, /^Actualizado por su dueño/)).toBeVisible();
     await expect(shown(buyer, 'Cuenta nueva')).toBeVisible();
     await expectAccessible(buyer);
-    await shown(buyer, 'Cuenta nueva').scrollIntoViewIfNeeded();
-    await buyer.goto(`/anuncio/${id}`);
-
 });
 
 test('a moderator hides a flagged listing and closes its case', async ({ server, open }) => {
