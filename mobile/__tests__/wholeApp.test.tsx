@@ -98,6 +98,8 @@ const visits = ({ priceList, member, seller, own, other, request, wanted }) => (
     SavedSearches: { text: /popelina/ },
     Poster: { params: { id: seller.id }, text: other.title },
     Listing: { params: { id: other.id }, text: 'Detalles', also: () => enlargePhoto().then(openReport) },
+    Distance: { text: 'Distancia' },
+    Compare: { params: { ids: `${own.id},${other.id}` }, text: 'Comparar' },
     Contacted: { text: other.title },
     Leads: { params: { userId: seller.id }, text: 'Responder' },
     Quote: { params: { id: request.id }, text: 'Tu precio', also: () => chooseOffer(own) },
@@ -113,6 +115,7 @@ const visits = ({ priceList, member, seller, own, other, request, wanted }) => (
     Verification: { text: /RFC/ },
     Blocked: { text: 'Negocio bloqueado' },
     Counterparts: { text: 'Reportar un negocio' },
+    Insights: { text: 'Cómo va el mercado' },
     Moderation: { text: /Mezclilla reportada/ },
 });
 

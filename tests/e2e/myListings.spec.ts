@@ -87,6 +87,8 @@ test('a seller with many listings searches them, finishes a server draft, sees m
     await button('Compartir mi página').click();
     await expect(page.getByText('Enlace copiado')).toBeVisible();
     const visitor = await open(await page.evaluate(() => navigator.clipboard.readText()));
+    await expect(visitor.getByRole('link', { name: /^Mezclilla lote 24/ })).toBeVisible();
+    await visitor.getByRole('link', { name: 'Ver todo y contactar' }).click();
     await expect(visitor.getByRole('button', { name: /^Mezclilla lote 24/ })).toBeVisible();
 });
 
