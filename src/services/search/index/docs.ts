@@ -33,6 +33,9 @@ export type Measure = (doc: number) => number;
  * the whole index for a search, or one word to test one listing.
  */
 export class Docs {
+    /** Every operation on it is free, whereas finding out that a wide set is empty takes a pass over it. */
+    static readonly NONE = new Docs(0, new Uint32Array(0));
+
     readonly bits: Bitset;
 
     constructor(
@@ -69,7 +72,15 @@ export class Docs {
         return copy;
     }
 
+    with(other: Docs): Docs {
+        if (this === Docs.NONE || other === Docs.NONE) return this === Docs.NONE ? other : this;
+        const both = this.copy();
+        both.bits.union(other.bits);
+        return both;
+    }
+
     without(other: Docs): Docs {
+        if (other === Docs.NONE || other === this) return other === this ? Docs.NONE : this;
         const rest = this.copy();
         rest.bits.difference(other.bits);
         return rest;

@@ -28,22 +28,26 @@ export class Posting {
         else bits.remove(doc);
     }
 
-    get isDense(): boolean {
-        return this.#bits !== undefined;
+    /** Nothing while it is a list. */
+    get bits(): Bitset | undefined {
+        return this.#bits;
     }
 
-    /** Adds to `found` those of `docs` that have the term. A dense posting adds its others too. */
-    addTo(found: Docs, docs: Docs): void {
-        if (this.#bits) return void found.bits.union(found.windowOf(this.#bits));
+    /** Adds to `found` those of `docs` that are on its list, and says whether there were any. */
+    addListed(found: Docs, docs: Docs): boolean {
         const list = this.#list;
         const from = docs.bits.words;
         const to = found.bits.words;
+        let added = 0;
         for (let at = this.#indexFrom(32 * docs.firstWord); at < this.#length; at++) {
             const doc = list[at] as number;
             const word = (doc >>> 5) - docs.firstWord;
             if (word >= to.length) break;
-            to[word] = (to[word] as number) | ((from[word] as number) & (1 << doc));
+            const bit = (from[word] as number) & (1 << doc);
+            to[word] = (to[word] as number) | bit;
+            added |= bit;
         }
+        return added !== 0;
     }
 
     countIn(docs: Docs): number {

@@ -1,4 +1,5 @@
-import type { Docs } from './docs';
+import type { TypedFastBitSet as Bitset } from 'typedfastbitset';
+import { Docs } from './docs';
 import { Posting } from './posting';
 
 /** Parts the terms of a listing, which come as one text. */
@@ -49,15 +50,24 @@ export class Postings {
 
     /** Those of `docs` that have any of the terms. */
     withAny(terms: readonly string[], docs: Docs): Docs {
-        const found = docs.blank();
-        let hasOthers = false;
+        const bitsets: Bitset[] = [];
+        const lists: Posting[] = [];
         for (const term of terms) {
             const posting = this.#byTerm.get(term);
-            posting?.addTo(found, docs);
-            hasOthers ||= posting?.isDense ?? false;
+            if (posting?.bits) bitsets.push(docs.windowOf(posting.bits));
+            else if (posting) lists.push(posting);
         }
-        if (hasOthers) found.bits.intersection(docs.bits);
-        return found;
+        if (bitsets.length + lists.length === 0) return Docs.NONE;
+
+        const found = docs.blank();
+        const [first, ...others] = bitsets;
+        if (first) {
+            found.bits.words.set(first.words);
+            for (const other of others) found.bits.union(other);
+            found.bits.intersection(docs.bits);
+        }
+        const listed = lists.filter((posting) => posting.addListed(found, docs));
+        return first || listed.length > 0 ? found : Docs.NONE;
     }
 }
 

@@ -41,10 +41,10 @@ export function select(index: SearchIndex, query: Query, docs: Docs): Docs {
         return select(index, anyOf(values.map((value) => facetTerm(field, value))), docs);
     }
     if (query.any.length === 1) return select(index, query.any[0] as Query, docs);
-    const found = index.postings.withAny(
+    let found = index.postings.withAny(
         query.any.filter((part) => typeof part === 'string'),
         docs,
     );
-    for (const part of query.any) if (typeof part !== 'string') found.bits.union(select(index, part, docs).bits);
+    for (const part of query.any) if (typeof part !== 'string') found = found.with(select(index, part, docs));
     return found;
 }
