@@ -14,17 +14,28 @@ type Priced = Described & Pick<Pricing, 'unit' | 'pack' | 'plusVat'> & Pick<List
 const WITH_VAT = 1.16;
 /** The closest likeness with enough listings is used: "Recta Juki DDL", then "Recta Juki", then any recta. */
 const SHARED_WORDS = [3, 2, 0];
+/** The latest prices say enough, and keep the work small in a large market. */
+const MOST_PRICES = 200;
+const MOST_OF_A_SELLER = 20;
 
-/** The prices of those listings, with or without VAT as `plusVat` says. */
+/** The latest prices of those listings, with or without VAT as `plusVat` says. */
 function pricesOf(finder: Finder, like: Query, plusVat: boolean): Asked[] {
     const { price, ownerOf } = finder.index;
-    const at = (query: Query, factor: number) =>
-        finder
-            .select(allOf([like, query]))
-            .toArray()
-            .map((doc) => ({ seller: ownerOf(doc), price: price(doc) * factor }));
-    const asked = [...at(PLUS_VAT, plusVat ? 1 : WITH_VAT), ...at(not(PLUS_VAT), plusVat ? 1 / WITH_VAT : 1)];
-    return asked.filter((one) => one.price > 0);
+    const docs = finder.select(like);
+    const beforeVat = finder.select(PLUS_VAT, docs);
+    const counts = new Map<string, number>();
+    const asked: Asked[] = [];
+    for (const chunk of docs.chunks(MOST_PRICES)) {
+        for (const doc of chunk) {
+            const seller = ownerOf(doc);
+            const count = counts.get(seller) ?? 0;
+            if (!(price(doc) > 0) || count === MOST_OF_A_SELLER) continue;
+            counts.set(seller, count + 1);
+            const final = price(doc) * (beforeVat.has(doc) ? WITH_VAT : 1);
+            if (asked.push({ seller, price: plusVat ? final / WITH_VAT : final }) === MOST_PRICES) return asked;
+        }
+    }
+    return asked;
 }
 
 /** What other sellers ask for the same goods, in the same condition, unit and pack. Null when too few do. */
