@@ -150,6 +150,7 @@ for (const [size, scale] of [
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
+            'distancia',
             ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'cuenta/reportar', 'legal/privacy'],
             ...[
                 `negocio/${theirs.ownerId}`,
