@@ -90,8 +90,15 @@
                 color: #8d1b3d;
                 font-weight: 600;
             }
-            #old-browser h1,
             #no-script h1 {
+                margin: -24px -24px 24px;
+                padding: 16px 24px;
+                border-bottom: 2px solid #c9a227;
+                background: linear-gradient(135deg, #8d1b3d, #6b1530);
+                color: #fff;
+                font-size: 24px;
+            }
+            #old-browser h1 {
                 color: #8d1b3d;
                 font-size: 24px;
             }
@@ -118,7 +125,6 @@
                 #no-script p {
                     color: #fafafa;
                 }
-                #no-script h1,
                 #no-script a {
                     color: #e8799b;
                 }

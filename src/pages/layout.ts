@@ -136,8 +136,10 @@ const STYLE = html`<style>
         line-height: 1.3;
         text-decoration: none;
     }
-    .listings img,
-    .listings i {
+    .listings span:first-child {
+        padding: 8px;
+    }
+    .listings img {
         flex: none;
         width: 72px;
         aspect-ratio: 1;

@@ -20,7 +20,7 @@ export const listingCount = (total: number, language: Language) =>
     total === 0 ? COUNTS.none[language] : `${formatNumber(total)} ${COUNTS[total === 1 ? 'one' : 'many'][language]}`;
 
 function row(card: ListingCard, language: Language): Markup {
-    const picture = card.thumbnail ? html`<img src="${card.thumbnail}" alt="" loading="lazy" />` : html`<i></i>`;
+    const picture = card.thumbnail && html`<img src="${card.thumbnail}" alt="" loading="lazy" />`;
     return html`<li>
         <a href="${publicListingPath(card.id)}">
             ${picture}

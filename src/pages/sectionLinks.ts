@@ -9,6 +9,11 @@ const WHOLE_MARKET: Bilingual = { es: 'Todo el mercado', en: 'The whole market' 
 export const goodsName = ({ category, subcategory }: Section, language: Language) =>
     (subcategory?.name ?? (category ? CATEGORY_NAMES[category].full : WHOLE_MARKET))[language];
 
+export const shortName = (section: Section, language: Language) =>
+    section.category && !section.subcategory
+        ? CATEGORY_NAMES[section.category].short[language]
+        : goodsName(section, language);
+
 export const placeName = ({ state }: Section) => (state ? stateName(state) : '');
 
 export const breadcrumbs = (sections: Section[], language: Language) =>
@@ -22,7 +27,9 @@ export const sectionChips = (links: SectionLink[], nameOf: (section: Section) =>
         ${links.map(
             ({ section, total }) =>
                 html`<li>
-                    <a href="${sectionPath(section)}">${nameOf(section)} <small>${formatNumber(total)}</small></a>
+                    <a href="${sectionPath(section)}"
+                        >${nameOf(section)} <small>${total > 0 && formatNumber(total)}</small></a
+                    >
                 </li>`,
         )}
     </ul>`;

@@ -6,7 +6,7 @@ import { type Markup, html } from './html';
 import { layout } from './layout';
 import { listingCount, listingRows } from './listingRows';
 import { previewTags } from './previewTags';
-import { breadcrumbs, goodsName, placeName, sectionChips } from './sectionLinks';
+import { breadcrumbs, goodsName, placeName, sectionChips, shortName } from './sectionLinks';
 
 const TEXTS = {
     market: {
@@ -58,7 +58,7 @@ export function sectionPage({ publicUrl }: Context, contents: SectionContents, l
         items.length > 0 &&
         html`<h2>${heading[language]}</h2>
             ${content}`;
-    const types = sectionChips(children, (child) => goodsName(child, language));
+    const types = sectionChips(children, (child) => shortName(child, language));
 
     return layout({
         language,

@@ -146,6 +146,7 @@ for (const [size, scale] of [
             'Cerrar',
             /^(Aplicar cambios a|Publicar) \d/,
         );
+        await visit('moderacion/mercado', 'Búsquedas', 'Agregar sinónimo');
         await visit('moderacion', 'Automáticos', 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
         for (const path of [

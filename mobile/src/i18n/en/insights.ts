@@ -5,12 +5,12 @@ export const insights: typeof source = {
     tabs: { weeks: 'Weeks', searches: 'Searches' },
     weeks: {
         title: 'New each week',
-        columns: { start: 'Monday', members: 'Members', listings: 'Listings', contacts: 'Contacts' },
+        columns: { start: 'Week', members: 'Members', listings: 'Listings', contacts: 'Contacts' },
     },
     misses: {
         title: 'Searched for and not found',
         none: 'There are no searches without results for now.',
-        hint: 'Tap one to say what listings call it.',
+        hint: 'Tap a search to say what listings call it.',
         people: (count) => (count === 1 ? '1 person' : `${count} people`),
     },
     synonyms: {

@@ -3,12 +3,12 @@ export const insights = {
     tabs: { weeks: 'Semanas', searches: 'Búsquedas' },
     weeks: {
         title: 'Lo nuevo de cada semana',
-        columns: { start: 'Lunes', members: 'Negocios', listings: 'Anuncios', contacts: 'Contactos' },
+        columns: { start: 'Semana', members: 'Negocios', listings: 'Anuncios', contacts: 'Contactos' },
     },
     misses: {
         title: 'Buscaron y no encontraron',
         none: 'Por ahora no hay búsquedas sin resultados.',
-        hint: 'Toca una para decir con qué otro nombre se anuncia.',
+        hint: 'Toca una búsqueda para decir con qué otro nombre se anuncia.',
         people: (count: number) => (count === 1 ? '1 persona' : `${count} personas`),
     },
     synonyms: {
