@@ -80,7 +80,7 @@ test('a seller with many listings searches them, finishes a server draft, sees m
     await page.getByRole('searchbox').pressSequentially('elastica');
     await expect(row('Mezclilla lote')).toHaveCount(0);
     await choose('Mezclilla elástica índigo', 'Quién busca esto');
-    await expect(button(/^Busco mezclilla elástica/)).toBeVisible();
+    await expect(button(/^Se busca Busco mezclilla elástica/)).toBeVisible();
     await expectAccessible(page);
     await page.goBack();
 
