@@ -28,6 +28,7 @@ test('acceptance 1: a partial sale leaves 30 meters and 1,600 sold', async ({ se
     await expect(sheet).toBeHidden();
     await expect(page.getByRole('button', { name: /Hay 30 metros/ })).toBeVisible();
 
+    await page.getByRole('button', { name: /^Más opciones/ }).click();
     await page.getByRole('button', { name: 'Ver estadísticas' }).click();
     await expect(page.getByRole('group', { name: 'Valor vendido: $1,600' })).toBeVisible();
 });
@@ -45,7 +46,7 @@ test('acceptance 2: selling the rest makes the listing sold', async ({ server, o
     await confirm.click();
     await expect(sheet).toBeHidden();
     await page.getByRole('tab', { name: /^Vendidos/ }).click();
-    await expect(page.getByRole('button', { name: `Vendido ${title}` })).toBeVisible();
+    await expect(page.getByRole('button', { name: new RegExp(`^${title}.*Vendido`) })).toBeVisible();
     await expect(page.getByRole('button', { name: /^Registrar venta/ })).toBeDisabled();
 
     await page.getByRole('tab', { name: 'Inicio' }).click();
@@ -113,7 +114,7 @@ test('deleting a sale restores the stock and reopens the listing', async ({ serv
     await page.getByRole('button', { name: 'Borrar venta' }).click();
     await expect(page.getByRole('group', { name: 'Valor vendido: $1,600' })).toBeVisible();
     await expect(page.getByText('Activo', { exact: true })).toBeVisible();
-    await expect(page.getByText('Hay 30 metros', { exact: true })).toBeVisible();
+    await expect(page.getByText('Hay 30 metros', { exact: true }).filter({ visible: true })).toBeVisible();
     await expect(page.getByText('30 metros a $80')).toBeHidden();
 });
 

@@ -6,7 +6,19 @@ import type { BulkChanger } from '../../hooks/myListings/useBulkChange';
 import { DIRECTIONS, useRepriceForm } from '../../hooks/myListings/useRepriceForm';
 import { useTexts } from '../../i18n';
 import type { BulkTarget } from '../../services/bulkChanges';
-import { Button, Chip, ChipRow, ErrorBox, Icon, QueryView, Segmented, Skeleton, Text, TextField } from '../kit';
+import {
+    Button,
+    Chip,
+    ChipRow,
+    ErrorBox,
+    Icon,
+    QueryView,
+    Segmented,
+    Skeleton,
+    SkeletonGroup,
+    Text,
+    TextField,
+} from '../kit';
 import { AttemptNotices } from './AttemptNotices';
 import { SkippedListings } from './SkippedListings';
 
@@ -99,7 +111,14 @@ export function RepriceForm({ target, bulk, onSaved }: RepriceFormProps) {
                 </ChipRow>
             </View>
             {percent !== undefined && (
-                <QueryView query={preview} skeleton={<Skeleton height={size.thumbnail} />}>
+                <QueryView
+                    query={preview}
+                    skeleton={
+                        <SkeletonGroup>
+                            <Skeleton height={size.thumbnail} />
+                        </SkeletonGroup>
+                    }
+                >
                     {(result) => <Preview result={result} />}
                 </QueryView>
             )}
