@@ -109,7 +109,8 @@ describe('a synonym', () => {
     test('applies at once, one way and among other words, until it is removed', async () => {
         await offer('Mezclilla negra 14 oz');
         await offer('Mezclilla azul 12 oz');
-        await offer('Trapo de obrero gris');
+        await seller.publish({ title: 'Trapo de obrero gris', description: '', subcategory: 'gabardina' });
+        expect(await titles('mezclilla')).toHaveLength(2);
         expect(await titles('trapos de obrero negro')).toEqual([]);
 
         const synonym = await add('Trapo obrero', 'mezclilla');
