@@ -48,13 +48,13 @@ function businessesNamed(finder: Finder, typed: string) {
     const whole = starts.join('');
     if (whole.trim().length < SHORTEST_LOOKUP) return [];
     const named = [];
-    for (const seller of finder.index.sellers.values()) {
+    for (const seller of finder.index.sellersLike(starts)) {
         const fits = starts.every((start) => seller.words.includes(start));
         const isWanted = fits && (named.length < BUSINESSES_COMPARED || seller.words === whole);
         if (isWanted && finder.isListed(sellerTerm(seller.id))) named.push(seller);
     }
     const rank = ({ words }: { words: string }) => words.length + (words.startsWith(whole) ? 0 : 1000);
-    return named
+    return [...new Set(named)]
         .sort((one, other) => rank(one) - rank(other))
         .slice(0, MOST_BUSINESSES)
         .map(({ id, businessName }) => ({ id, businessName }));

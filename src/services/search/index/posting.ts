@@ -52,8 +52,15 @@ export class Posting {
 
     countIn(docs: Docs): number {
         if (this.#bits) return docs.bits.intersection_size(docs.windowOf(this.#bits));
+        const list = this.#list;
+        const { words } = docs.bits;
         let count = 0;
-        for (let at = 0; at < this.#length; at++) count += +docs.has(this.#list[at] as number);
+        for (let at = this.#indexFrom(32 * docs.firstWord); at < this.#length; at++) {
+            const doc = list[at] as number;
+            const word = (doc >>> 5) - docs.firstWord;
+            if (word >= words.length) break;
+            count += ((words[word] as number) >>> doc) & 1;
+        }
         return count;
     }
 

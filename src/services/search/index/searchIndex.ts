@@ -4,7 +4,7 @@ import { Docs, type Measure } from './docs';
 import { IdTable } from './idTable';
 import type { Posting } from './posting';
 import { Postings } from './postings';
-import { Spellings } from './spellings';
+import { SHORTEST_LOOKUP, Spellings } from './spellings';
 import { FEATURED, LABEL_FIELDS, SPELLING, VERIFIED, sellerTerm } from './terms';
 
 /** What the index takes from a listing that guests can browse. */
@@ -41,6 +41,14 @@ const LISTED_FIELDS = [
 
 export const nameWords = (name: string) => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).map((word) => ` ${word}`);
 
+const startOfName = (word: string) => word.trim().slice(0, SHORTEST_LOOKUP);
+
+function doubled(column: Float64Array) {
+    const longer = new Float64Array(Math.max(64, 2 * column.length));
+    longer.set(column);
+    return longer;
+}
+
 /**
  * The listings, each under a number called its doc, which indexes the arrays here. Numbers follow the order of arrival.
  * A listing whose terms change takes a new number, and its old one is no longer browsable.
@@ -49,17 +57,19 @@ export class SearchIndex {
     readonly ids = new IdTable();
     readonly postings = new Postings((term) => this.#noteTerm(term));
     readonly spellings = new Spellings();
-    readonly sellers = new Map<string, Seller>();
 
-    readonly postedAt: number[] = [];
+    postedAt = new Float64Array(0);
     /** The latest `postedAt` up to each number, which tells a search by age when it can stop. */
-    readonly latestUpTo: number[] = [];
+    latestUpTo = new Float64Array(0);
     readonly #browsable = new Bitset();
     readonly #sellerOf: Seller[] = [];
-    readonly #prices: number[] = [];
-    readonly #stamps: number[] = [];
+    #prices = new Float64Array(0);
+    #stamps = new Float64Array(0);
     readonly #placeOf: number[] = [];
 
+    readonly #sellers = new Map<string, Seller>();
+    /** By the start of each word that their names have had. */
+    readonly #sellersByStart = new Map<string, Seller[]>();
     readonly #values = new Map<string, string[]>(LISTED_FIELDS.map((field) => [field, []]));
     readonly #placeNumbers = new Map<string, number>();
     readonly #points: (Point | undefined)[] = [];
@@ -90,6 +100,16 @@ export class SearchIndex {
 
     ownerOf = (doc: number) => (this.#sellerOf[doc] as Seller).id;
 
+    /** Every seller whose name has words that start like all of these, among others. One may come twice. */
+    sellersLike(words: string[]): Seller[] {
+        const lists = words
+            .filter(
+                (word) => word.trim().length >= SHORTEST_LOOKUP || words.every((other) => other.length <= word.length),
+            )
+            .map((word) => this.#sellersByStart.get(startOfName(word)) ?? []);
+        return lists.sort((one, other) => one.length - other.length)[0] ?? [];
+    }
+
     valuesOf = (field: string) => this.#values.get(field) ?? [];
 
     readonly price: Measure = (doc) => this.#prices[doc] as number;
@@ -110,9 +130,13 @@ export class SearchIndex {
 
     #append({ id, postedAt, stamp, terms, state, municipality }: IndexedListing, seller: Seller): number {
         const doc = this.ids.add(id);
-        this.postedAt.push(postedAt);
-        this.latestUpTo.push(Math.max(postedAt, this.latestUpTo.at(-1) ?? postedAt));
-        this.#stamps.push(stamp);
+        if (doc === this.postedAt.length) {
+            [this.postedAt, this.latestUpTo] = [doubled(this.postedAt), doubled(this.latestUpTo)];
+            [this.#prices, this.#stamps] = [doubled(this.#prices), doubled(this.#stamps)];
+        }
+        this.postedAt[doc] = postedAt;
+        this.latestUpTo[doc] = Math.max(postedAt, this.latestUpTo[doc - 1] ?? postedAt);
+        this.#stamps[doc] = stamp;
         this.#placeOf.push(this.#placeNumber(state, municipality));
         this.#sellerOf.push(seller);
         seller.listings.append(doc);
@@ -121,13 +145,19 @@ export class SearchIndex {
     }
 
     #noteSeller({ ownerId: id, businessName }: IndexedListing): Seller {
-        let seller = this.sellers.get(id);
+        let seller = this.#sellers.get(id);
         if (!seller) {
             seller = { id, businessName: '', words: '', listings: this.postings.of(sellerTerm(id)) };
-            this.sellers.set(id, seller);
+            this.#sellers.set(id, seller);
         }
         if (seller.businessName === businessName) return seller;
-        return Object.assign(seller, { businessName, words: nameWords(businessName).join('') });
+        const words = nameWords(businessName);
+        for (const start of new Set(words.map(startOfName))) {
+            const sellers = this.#sellersByStart.get(start) ?? [];
+            this.#sellersByStart.set(start, sellers);
+            sellers.push(seller);
+        }
+        return Object.assign(seller, { businessName, words: words.join('') });
     }
 
     #placeNumber(state: StateCode, municipality: string): number {
