@@ -67,7 +67,7 @@ export class SearchIndex {
     #stamps = new Float64Array(0);
     readonly #placeOf: number[] = [];
 
-    readonly #sellers = new Map<string, Seller>();
+    readonly sellers = new Map<string, Seller>();
     /** By the start of each word that their names have had. */
     readonly #sellersByStart = new Map<string, Seller[]>();
     readonly #values = new Map<string, string[]>(LISTED_FIELDS.map((field) => [field, []]));
@@ -145,10 +145,10 @@ export class SearchIndex {
     }
 
     #noteSeller({ ownerId: id, businessName }: IndexedListing): Seller {
-        let seller = this.#sellers.get(id);
+        let seller = this.sellers.get(id);
         if (!seller) {
             seller = { id, businessName: '', words: '', listings: this.postings.of(sellerTerm(id)) };
-            this.#sellers.set(id, seller);
+            this.sellers.set(id, seller);
         }
         if (seller.businessName === businessName) return seller;
         const words = nameWords(businessName);
