@@ -1,12 +1,4 @@
-import { sql } from 'kysely';
-import pino from 'pino';
-import { migrate, openDatabase } from '../../src/config/database';
-import { readSettings } from '../../src/config/settings';
-import { startServer } from '../../src/server';
-import { startSession } from '../../src/services/accounts/sessions.service';
-import { clientFor } from '../support/client';
-import { emptyStore } from '../support/database';
-import { SAMPLE_OFFER, SAMPLE_PROFILE, samplePhone } from '../support/samples';
+import { SAMPLE_OFFER } from '../support/samples';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -68,38 +60,4 @@ it('leaves the key of a refused write unused, and keeps members and listings apa
     await sell(other, other.id, 7).expect(201);
     expect(await one.settle(`/listings/${one.id}/sales`)).toEqual({ applied: true, result: receipt });
     expect(await other.settle(`/listings/${one.id}/sales`)).toEqual({ applied: false, result: null });
-});
-
-it('honours the keys, and reopens the sold-out listings, that release 1.1.0 stored', async () => {
-    const store = await emptyStore();
-    const settings = readSettings({ ...store.variables, PORT: '0', LOG_LEVEL: 'error' });
-    const db = await openDatabase(settings, pino({ level: 'silent' }), '010_search_steps');
-    const insert = async (table, row) =>
-        (await db.insertInto(table).values(row).returningAll().executeTakeFirstOrThrow()) as { id: string };
-    const phone = samplePhone();
-    const owner = await insert('users', { ...SAMPLE_PROFILE, authId: phone, whatsapp: phone });
-    const { quantity, ...fields } = SAMPLE_OFFER;
-    const listing = await insert('listings', {
-        ...fields,
-        ...{ ownerId: owner.id, foldedTitle: '', description: '', photos: [], attributes: '{}' },
-        ...{ status: 'sold', quantityInitial: 2, quantityLeft: 0, idempotencyKey: 'one' },
-    });
-    const sold = { quantity: 2, unitPrice: 5, total: 10, day: sql`current_date` };
-    const sale = await insert('sales', { ...sold, listingId: listing.id, ownerId: owner.id });
-    const receipt = { sale: { id: sale.id }, quantityLeft: 0, status: 'sold' };
-    await insert('saleReceipts', { listingId: listing.id, idempotencyKey: 'one', receipt: JSON.stringify(receipt) });
-    await migrate(db);
-    await db.destroy();
-
-    const upgraded = await startServer(settings);
-    try {
-        const { accessToken } = await startSession(upgraded.context, owner.id);
-        const member = clientFor(upgraded.context.publicUrl, accessToken);
-        expect((await keyed(member.post('/listings', SAMPLE_OFFER)).expect(201)).body.id).toBe(listing.id);
-        await keyed(member.post(`/listings/${listing.id}/sales`, { quantity: 2 })).expect(201, receipt);
-        await member.delete(`/sales/${sale.id}`).expect(200, { quantityLeft: 2, status: 'active' });
-    } finally {
-        await upgraded.stop();
-        await store.remove();
-    }
 });

@@ -19,7 +19,8 @@ import {
     tablesInOrder,
 } from './layout';
 
-const BATCH = 1000;
+/** Few, since one row can hold a whole price list. */
+const BATCH = 100;
 
 async function* inBatches<Row>(snapshot: Database, query: RawBuilder<Row>): AsyncGenerator<Row[]> {
     await sql`declare backup no scroll cursor for ${query}`.execute(snapshot);

@@ -23,12 +23,13 @@ import {
     tablesInOrder,
 } from './layout';
 
-const BATCH = 1000;
+/** By size, since one row can hold a whole price list. */
+const BATCH_CHARACTERS = 1_000_000;
 
 /** A server fills these by itself, so their rows do not make a store "not empty". */
 const isSelfFilled = (table: string) => table === 'job_runs' || table.startsWith('search_');
 
-async function readManifest(file: string): Promise<Manifest> {
+export async function readManifest(file: string): Promise<Manifest> {
     const manifest = await readFile(file, 'utf8')
         .then((text) => manifestSchema.parse(JSON.parse(text)))
         .catch(() => Promise.reject(new StartupError(`${file} is missing or damaged, so this is not a whole backup.`)));
@@ -57,10 +58,15 @@ async function loadRows(db: Database, { name, columns, counters }: TableLayout, 
             from jsonb_populate_recordset(null::${table}, ${`[${lines.join()}]`}::text::jsonb)`.execute(db);
 
     let count = 0;
+    let characters = 0;
     const batch: string[] = [];
     for await (const line of createInterface(createReadStream(file))) {
         count += 1;
-        if (batch.push(line) === BATCH) await insert(batch.splice(0));
+        batch.push(line);
+        characters += line.length;
+        if (characters < BATCH_CHARACTERS) continue;
+        await insert(batch.splice(0));
+        characters = 0;
     }
     await insert(batch);
     for (const column of counters) {
@@ -83,11 +89,12 @@ async function refuseMissingPhotos(db: Database, saved: Set<string>, manifest: M
     );
 }
 
-async function load(
+/** Fills an empty store that has the backup's own layout. */
+export async function loadBackup(
     context: Context,
     folder: string,
     manifest: Manifest,
-    { allowMissingPhotos }: BackupOptions,
+    { allowMissingPhotos }: BackupOptions = {},
 ): Promise<void> {
     const paths = backupPaths(folder);
     const damaged = (part: string) => new StartupError(`The backup is incomplete: ${part}. Nothing was restored.`);
@@ -127,7 +134,7 @@ export async function restore(settings: Settings, folder: string, options: Backu
     const manifest = await readManifest(backupPaths(folder).manifest);
     const context = await openContext(settings, manifest.migration);
     try {
-        await load(context, folder, manifest, options);
+        await loadBackup(context, folder, manifest, options);
         await migrate(context.db);
         await resetChanges(context);
         await sql`analyze`.execute(context.db);

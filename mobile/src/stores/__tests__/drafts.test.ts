@@ -4,7 +4,7 @@ import { UPGRADES, readDraft } from '../draftFormats';
 import { draftsRestored, findDraft, restoreDrafts, storeDraft, useDraftStorage, useDrafts } from '../drafts';
 import { DRAFT_VERSION } from '../draftSchema';
 
-// In the shape that releases 1.0.0 and 1.1.0 stored. Every later release must open it, so it is never regenerated.
+// Release 1.1.0's own schema reads these unchanged. Every later release must open it, so it is never regenerated.
 const saved = format1.state.drafts;
 const leaveFormat1 = (drafts: unknown[] = saved) =>
     AsyncStorage.setItem('drafts', JSON.stringify({ state: { drafts }, version: 0 }));
