@@ -8,6 +8,7 @@ import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Context } from '../context';
 import { Failure } from '../failure';
+import { memberQueue } from '../services/memberQueue';
 import { viewerOf } from './guard.middleware';
 
 const FILES = {
@@ -20,19 +21,11 @@ const ABANDONED_AFTER_MS = 10 * 60_000;
 
 // Uploads wait on disk and enter memory a few at a time, however many arrive together.
 const inMemory = new Semaphore(4);
-const SLOTS_PER_MEMBER = 2;
-const memberQueues = new Map<string | undefined, Semaphore>();
+const memberShare = memberQueue(2);
 
 /** One member never has every slot, nor more than their share of the line for them. */
-async function inSlot(memberId: string | undefined, work: () => Promise<void>): Promise<void> {
-    const queue = memberQueues.get(memberId) ?? new Semaphore(SLOTS_PER_MEMBER);
-    memberQueues.set(memberId, queue);
-    try {
-        await queue.runExclusive(() => inMemory.runExclusive(work));
-    } finally {
-        if (queue.getValue() === SLOTS_PER_MEMBER) memberQueues.delete(memberId);
-    }
-}
+const inSlot = (memberId: string | undefined, work: () => Promise<void>) =>
+    memberShare(memberId, () => inMemory.runExclusive(work));
 
 /** Also clears what a crash left there. Recent files may belong to another process. */
 function waitingRoom(dataDir: string): string {

@@ -1,4 +1,8 @@
-import { allItems } from '../support/priceLists';
+import { BULK_MATCHING_MAX } from '@mercado-textil/domain';
+import { sql } from 'kysely';
+import { transact } from '../../src/context';
+import { LARGE_CHANGES, limitLargeChange } from '../../src/services/listings/largeChanges';
+import { allItems, csv, fabricList, previewList } from '../support/priceLists';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -96,4 +100,45 @@ it('tells a saver of a cut', async () => {
     await seller.patch('/me/listings', { ids, pricePercent: -10 }).expect(200);
     await server.settle();
     expect((await buyer.get('/notifications')).body.items).toMatchObject([{ type: 'price_drop', listingId: ids[0] }]);
+});
+
+describe('a very large catalogue', () => {
+    async function sellerWithDrafts(count: number) {
+        const { seller, ids } = await sellerWith({ status: 'draft' });
+        await sql`
+            insert into listings
+            select copy.* from listings, generate_series(2, ${count}::int) nth,
+                jsonb_populate_record(listings, jsonb_build_object('id', md5(id::text || nth))) copy
+            where listings.id = ${ids[0]}`.execute(server.db);
+        return { seller, ids };
+    }
+
+    it('takes only so many changes an hour that reach all of it, and any number of small ones', async () => {
+        const { seller, ids } = await sellerWithDrafts(LARGE_CHANGES.over + 1);
+        const list = await previewList(seller, csv(fabricList(LARGE_CHANGES.over + 1)));
+        await transact(server.context, async (trx) => {
+            for (let used = 1; used < LARGE_CHANGES.anHour; used++) await limitLargeChange(trx, seller.id, Infinity);
+        });
+        const all = { matching: {}, pricePercent: 5 };
+        await seller.patch('/me/listings', all).expect(200);
+
+        const refused = await seller.patch('/me/listings', all).expect(429);
+        expect(refused.body.error.code).toBe('too_many_large_changes');
+        expect(refused.headers['retry-after']).toBeDefined();
+        await seller.patch('/me', { businessName: 'Otro nombre' }).expect(429);
+        await seller.patch('/me', { callPhone: '2229876543' }).expect(429);
+        await seller.post(`/imports/${list.id}/publish`).expect(429);
+        expect((await seller.get(`/imports/${list.id}`)).body.status).toBe('preview');
+
+        await seller.patch('/me/listings', { ids, pricePercent: 5 }).expect(200);
+        await seller.patch('/me', { about: 'Telas por mayoreo' }).expect(200);
+        const preview = await seller.patch('/me/listings', { ...all, preview: true }).expect(200);
+        expect(preview.body.updated).toBe(LARGE_CHANGES.over + 1);
+    });
+
+    it('cannot be changed whole in one call', async () => {
+        const { seller } = await sellerWithDrafts(BULK_MATCHING_MAX + 1);
+        const { body } = await seller.patch('/me/listings', { matching: {}, featured: true }).expect(413);
+        expect(body.error.code).toBe('too_many_chosen');
+    });
 });

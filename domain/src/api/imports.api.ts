@@ -275,4 +275,14 @@ export const importFailures = {
         es: `Una lista lleva hasta ${IMPORT_LIMITS.photos} fotos.`,
         en: `A list takes up to ${IMPORT_LIMITS.photos} photos.`,
     },
+    too_many_chosen: {
+        status: 413,
+        es: 'Puedes cambiar hasta 10,000 anuncios a la vez. Usa la búsqueda para elegir menos.',
+        en: 'You can change up to 10,000 listings at once. Use the search to choose fewer.',
+    },
+    too_many_large_changes: {
+        status: 429,
+        es: 'Ya hiciste muchos cambios que afectan a más de 1,000 anuncios. Inténtalo en {minutes} min.',
+        en: 'You have made many changes that affect over 1,000 listings. Try again in {minutes} min.',
+    },
 } satisfies FailureTable;

@@ -11,4 +11,6 @@ export const IMPORT_LIMITS = {
 
 /** As many ids as fit well within a JSON body. */
 export const BULK_IDS_MAX = 1500;
+/** A bulk change is one transaction, so it cannot be of any size. */
+export const BULK_MATCHING_MAX = 10_000;
 export const PRICE_PERCENT = { min: -90, max: 500 } as const;

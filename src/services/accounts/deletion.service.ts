@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { removeOwnerlessPhotos } from '../media/removal.service';
+import { lockName } from '../namedLock';
 import { anonymizeReports } from '../trust/reportHistory';
 import { barAccount } from './barred';
 import { subjectOf } from './subjects';
@@ -9,7 +9,7 @@ import { subjectOf } from './subjects';
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
     await transact(context, async (trx) => {
         // One at a time: two members who saved each other's listings would each wait for the other's rows.
-        await sql`select pg_advisory_xact_lock(hashtextextended('account deletion', 0))`.execute(trx.db);
+        await lockName(trx, 'account deletion');
         const user = await trx.db
             .selectFrom('users')
             .selectAll()

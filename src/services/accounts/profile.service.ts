@@ -2,6 +2,8 @@ import { ALERT_TYPES, type Language, type Received, type User, type api, profile
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { validOrFail } from '../../validation';
+import { limitLargeChange } from '../listings/largeChanges';
+import { countListingsWhere, isOwnAndMatches } from '../listings/ownListings.service';
 import { remaskListings } from '../listings/remasking.service';
 import { photoUrl } from '../media/photoFiles';
 import { claimPhotos } from '../media/photos.service';
@@ -85,6 +87,10 @@ export async function updateUser(
             .returningAll()
             .executeTakeFirstOrThrow();
         const hasNewPhone = phonesOf(updated).some((phone) => !phonesOf(user).includes(phone));
+        // A new name has all of the member's listings indexed again, and a new number has them all masked again.
+        if (hasNewPhone || businessName !== user.businessName) {
+            await limitLargeChange(trx, userId, await countListingsWhere(trx, isOwnAndMatches(userId, {})));
+        }
         if (hasNewPhone) await remaskListings(trx, { ownerId: userId });
         if (updated.whatsapp !== user.whatsapp) await inheritReports(trx, updated);
         await flagProfile(trx, updated);

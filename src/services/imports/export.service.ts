@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Context } from '../../context';
 import { asWritten } from '../accounts/ownPhones';
 import { allOwnListings } from '../listings/ownListings.service';
+import { memberQueue } from '../memberQueue';
 import { mapPaced } from '../pacing';
 import { writeWorkbook } from './files/workbook';
 import { exportLayout } from './tables/exportLayout';
@@ -13,17 +14,19 @@ const USUAL_WIDTH = 16;
 
 // Each export takes a thread and holds a whole catalogue.
 const exporting = new Mutex();
+const memberShare = memberQueue(1);
 
 /** The seller's active and paused listings, oldest first, as a workbook that can be loaded again. */
 export function exportListings(context: Context, ownerId: string, language: Language): Promise<Buffer> {
     const { columns, cellsOf } = exportLayout(language);
     const sized = columns.map(({ label, role }) => ({ label, width: (role && WIDTHS[role]) ?? USUAL_WIDTH }));
-    return exporting.runExclusive(async () => {
+    async function write() {
         const listings = await allOwnListings(context, ownerId);
         const rows = await mapPaced(
             listings.filter(({ status }) => status === 'active' || status === 'paused'),
             (listing) => cellsOf({ ...asWritten(listing), quantity: listing.quantityLeft }),
         );
         return writeWorkbook(SHEET[language], sized, rows);
-    });
+    }
+    return memberShare(ownerId, () => exporting.runExclusive(write));
 }

@@ -13,6 +13,7 @@ import { Failure } from '../../failure';
 import { holdMember } from '../accounts/holdMember';
 import { keyInUrl } from '../media/photoFiles';
 import { claimPhotos } from '../media/photos.service';
+import { memberQueue } from '../memberQueue';
 import { readPriceList } from './files/readPriceList';
 import { makePlan, storeRows } from './plans';
 import { getImport, notFound, ownImport } from './reading.service';
@@ -24,6 +25,7 @@ const LONGEST_FILE_NAME = 100;
 
 // A long list takes tens of megabytes while it is planned.
 const planning = new Semaphore(2);
+const correcting = memberQueue(1);
 
 export async function createImport(
     context: Context,
@@ -162,9 +164,12 @@ export async function correctImport(
     changes: ImportChanges,
     language: Language,
 ): Promise<ImportDetail> {
-    let isStored = false;
-    while (!isStored)
-        isStored = await planning.runExclusive(() => tryCorrecting(context, ownerId, id, changes, language));
+    await correcting(ownerId, async () => {
+        let isStored = false;
+        while (!isStored) {
+            isStored = await planning.runExclusive(() => tryCorrecting(context, ownerId, id, changes, language));
+        }
+    });
     return getImport(context, ownerId, id);
 }
 

@@ -6,13 +6,15 @@ import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { holdMember } from '../accounts/holdMember';
 import type { MemberPhones } from '../accounts/ownPhones';
+import { limitLargeChange } from '../listings/largeChanges';
 import { type Changes, editedRow, isNews, newRow } from '../listings/listingRules';
 import { insertListings, saveEdits } from '../listings/listingWrites';
 import { keepOwnPhotos } from '../media/photos.service';
+import { lockName } from '../namedLock';
 import type { Write } from './plan/plan';
 import { describeFailure } from './plan/problems';
 import { makePlan, storeRows } from './plans';
-import { getImport, notFound, ownImport } from './reading.service';
+import { getImport, ownImport } from './reading.service';
 
 /** The embedded database answers nobody else during a transaction, so each is kept to tens of milliseconds. */
 export const PUBLISH_BATCH = 100;
@@ -29,18 +31,20 @@ interface Waiting {
 }
 
 export async function publishImport(context: Context, ownerId: string, id: string): Promise<ImportDetail> {
-    await ownImport(context, ownerId, id).select('id').executeTakeFirstOrThrow(notFound);
+    const { progress } = await getImport(context, ownerId, id);
     await transact(context, async (trx) => {
         await holdMember(trx, ownerId);
         // Starts take turns, so that their times are in the order of their commits.
-        await sql`select pg_advisory_xact_lock(hashtextextended(${`imports ${ownerId}`}, 0))`.execute(trx.db);
+        await lockName(trx, `imports ${ownerId}`);
         const started = await trx.db
             .updateTable('imports')
             .set({ status: 'publishing', startedAt: sql`clock_timestamp()` })
             .where((eb) => eb.and({ id, status: 'preview' }))
             .returning('id')
             .executeTakeFirst();
-        if (started) await enqueue(trx, 'import_step', { ownerId });
+        if (!started) return;
+        await limitLargeChange(trx, ownerId, progress.total);
+        await enqueue(trx, 'import_step', { ownerId });
     });
     return getImport(context, ownerId, id);
 }

@@ -27,6 +27,7 @@ import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { selectCards, toCard } from '../listings/presentation';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
+import { lockName } from '../namedLock';
 import { mapPage, newestFirst } from '../paging';
 import { addToCounter, writeEvent } from './events.service';
 import { flagText } from '../trust/flags.service';
@@ -118,7 +119,7 @@ export function recordContact(
     return transact(context, async (trx) => {
         const person = await personOfMember(trx, viewer.id);
         // One contact at a time for each person, so that the allowance holds.
-        await sql`select pg_advisory_xact_lock(hashtextextended(${`contacts:${person}`}, 0))`.execute(trx.db);
+        await lockName(trx, `contacts:${person}`);
         const listing = requireAvailable(await lockTarget(trx, viewer, listingId), viewer);
         const quote = contact.quote && (await readQuote(trx, listing, viewer.id, contact.quote));
         const inquiry = { ...contact, ...readOrder(listing, contact, language), quote };

@@ -1,6 +1,7 @@
 import { type NotificationType, marketDay } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context';
+import { groupBy } from '../groupBy';
 import type { Notice } from './notices';
 
 /**
@@ -25,16 +26,6 @@ export type Grouped = Addressed & { groupKey: string | null; count: number };
 const channelOf = ({ userId, senderId, type }: Pick<Addressed, 'userId' | 'senderId' | 'type'>) =>
     `${userId} ${senderId} ${type}`;
 
-function byChannel<Item extends Parameters<typeof channelOf>[0]>(items: Item[]): Map<string, Item[]> {
-    const channels = new Map<string, Item[]>();
-    for (const item of items) {
-        const channel = channels.get(channelOf(item)) ?? [];
-        channels.set(channelOf(item), channel);
-        channel.push(item);
-    }
-    return channels;
-}
-
 async function readGroupsOf({ db }: Transaction, day: string, notices: Addressed[]) {
     if (notices.length === 0) return [];
     const { rows } = await sql<{ userId: string; senderId: string; type: NotificationType; groupKey: string }>`
@@ -52,10 +43,10 @@ export async function groupNotices(trx: Transaction, notices: Addressed[]): Prom
     const keyOf = ({ type, listingId }: Addressed, overflows = false) =>
         `${day}:${type}:${overflows ? OVERFLOW : listingId}`;
     const limited = notices.filter(({ type }) => type in LISTINGS_A_DAY);
-    const earlier = byChannel(await readGroupsOf(trx, day, limited));
+    const earlier = groupBy(await readGroupsOf(trx, day, limited), channelOf);
 
     const groups = new Map<string, Grouped>();
-    for (const [channel, batch] of byChannel(limited)) {
+    for (const [channel, batch] of groupBy(limited, channelOf)) {
         const known = new Set(earlier.get(channel)?.map(({ groupKey }) => groupKey));
         const rowsNeeded = new Set([...known, ...batch.map((notice) => keyOf(notice))]).size;
         for (const notice of batch) {

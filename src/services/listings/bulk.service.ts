@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+    BULK_MATCHING_MAX,
     type BulkChange,
     type BulkResult,
     type Language,
@@ -8,41 +9,39 @@ import {
     withPercent,
 } from '@mercado-textil/domain';
 import { sql } from 'kysely';
-import { type Context, transact } from '../../context';
+import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
 import { enqueue } from '../../jobs/tasks';
 import { validOrFail } from '../../validation';
 import { holdMember } from '../accounts/holdMember';
 import { type MemberPhones, asWritten } from '../accounts/ownPhones';
 import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
+import { memberQueue } from '../memberQueue';
 import { chunksOf, mapPaced } from '../pacing';
+import { limitLargeChange } from './largeChanges';
 import { type Changes, editedRow, isNews } from './listingRules';
 import { type Edit, saveEdits } from './listingWrites';
 import type { ListingRow } from './listings.tables';
-import { isOwnAndMatches } from './ownListings.service';
+import { countListingsWhere, isOwnAndMatches, readListingsWhere } from './ownListings.service';
 
 const EXAMPLES_SHOWN = 5;
 const PROBLEMS_SHOWN = 20;
 const EDITS_PER_STATEMENT = 1000;
 
-/** An id that is not one of the member's listings refuses the whole call, as a sign that the caller is confused. */
-async function selectChosen(
-    { db }: Context,
-    ownerId: string,
-    { ids, matching = {}, preview }: BulkChange,
-): Promise<ListingRow[]> {
-    const chosen = ids
+// A member's changes would wait for each other's locks anyway, and each would keep a database connection meanwhile.
+const changing = memberQueue(1);
+
+const isChosen = (ownerId: string, { ids, matching = {} }: BulkChange) =>
+    ids
         ? sql<boolean>`owner_id = ${ownerId} and id = any(${ids}::uuid[])`
         : sql<boolean>`${isOwnAndMatches(ownerId, matching)} and id <> all(${matching.except ?? []}::uuid[])`;
-    const listings = await db
-        .selectFrom('listings')
-        .selectAll()
-        .where(chosen)
-        .orderBy('id')
-        .$if(!preview, (query) => query.forNoKeyUpdate())
-        .execute();
-    if (ids && listings.length < new Set(ids).size) throw new Failure('listing_not_found');
-    return listings.sort((a, b) => +b.createdAt - +a.createdAt || (a.id < b.id ? 1 : -1));
+
+/** An id that is not one of the member's listings refuses the whole call, as a sign that the caller is confused. */
+async function countChosen(context: Context, ownerId: string, change: BulkChange): Promise<number> {
+    const count = await countListingsWhere(context, isChosen(ownerId, change));
+    if (change.ids && count < new Set(change.ids).size) throw new Failure('listing_not_found');
+    if (count > BULK_MATCHING_MAX) throw new Failure('too_many_chosen');
+    return count;
 }
 
 /** Volume prices move too. One that rounding leaves level with the price above it is dropped, as it saves nothing. */
@@ -61,7 +60,8 @@ async function planEdits(poster: MemberPhones, listings: ListingRow[], change: B
     const { pricePercent, status, featured, confirm } = change;
     const edits: Edit[] = [];
     const problems: BulkResult['problems'] = [];
-    await mapPaced(listings, (before) => {
+    const newestFirst = listings.toSorted((a, b) => +b.createdAt - +a.createdAt || (a.id < b.id ? 1 : -1));
+    await mapPaced(newestFirst, (before) => {
         try {
             const changes = validOrFail(
                 listingChanges,
@@ -96,6 +96,36 @@ async function planEdits(poster: MemberPhones, listings: ListingRow[], change: B
     return { edits, result };
 }
 
+/** It plans outside a transaction, which on the embedded database would hold up everyone else. */
+async function previewChange(context: Context, ownerId: string, change: BulkChange, language: Language) {
+    const poster = await transact(context, (trx) => holdMember(trx, ownerId));
+    await countChosen(context, ownerId, change);
+    const listings = await readListingsWhere(context, isChosen(ownerId, change));
+    return (await planEdits(poster, listings, change, language)).result;
+}
+
+async function applyChange(
+    trx: Transaction,
+    poster: MemberPhones,
+    ownerId: string,
+    change: BulkChange,
+    language: Language,
+) {
+    await limitLargeChange(trx, ownerId, await countChosen(trx, ownerId, change));
+    const listings = await trx.db
+        .selectFrom('listings')
+        .selectAll()
+        .where(isChosen(ownerId, change))
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+    const { edits, result } = await planEdits(poster, listings, change, language);
+    for (const chunk of chunksOf(edits, EDITS_PER_STATEMENT)) await saveEdits(trx, ownerId, chunk);
+    const listingIds = edits.filter(({ before, after }) => isNews(before, after)).map(({ after }) => after.id);
+    if (listingIds.length > 0) await enqueue(trx, 'listings_changed', { listingIds });
+    return result;
+}
+
 /**
  * Changes many of a member's listings in one transaction, so that no crash leaves half of the prices raised. A listing
  * that cannot take the change, such as a sold one, is skipped.
@@ -107,20 +137,11 @@ export function changeListings(
     language: Language,
     idempotency: Idempotency | null,
 ): Promise<BulkResult> {
-    return transact(context, async (trx) => {
-        const poster = await holdMember(trx, ownerId);
-        return writeOnce(trx, change.preview ? null : idempotency, async () => {
-            const { edits, result } = await planEdits(
-                poster,
-                await selectChosen(trx, ownerId, change),
-                change,
-                language,
-            );
-            if (change.preview) return result;
-            for (const chunk of chunksOf(edits, EDITS_PER_STATEMENT)) await saveEdits(trx, ownerId, chunk);
-            const listingIds = edits.filter(({ before, after }) => isNews(before, after)).map(({ after }) => after.id);
-            if (listingIds.length > 0) await enqueue(trx, 'listings_changed', { listingIds });
-            return result;
+    return changing(ownerId, () => {
+        if (change.preview) return previewChange(context, ownerId, change, language);
+        return transact(context, async (trx) => {
+            const poster = await holdMember(trx, ownerId);
+            return writeOnce(trx, idempotency, () => applyChange(trx, poster, ownerId, change, language));
         });
     });
 }

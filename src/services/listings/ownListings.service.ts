@@ -8,7 +8,7 @@ import {
     type api,
     foldText,
 } from '@mercado-textil/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context, Transaction } from '../../context';
 import { Failure } from '../../failure';
 import { asWritten } from '../accounts/ownPhones';
@@ -68,18 +68,31 @@ export async function listOwnListings(
 
 const READ_AT_ONCE = 500;
 
-/** All but the removed, oldest first. They are read in parts, with a turn for other requests after each. */
-export async function allOwnListings({ db }: Context, ownerId: string): Promise<ListingRow[]> {
-    const own = db.selectFrom('listings').selectAll().where(isOwnAndMatches(ownerId, {}));
+/** Oldest first. They are read in parts, with a turn for other requests after each. */
+export async function readListingsWhere({ db }: Context, condition: RawBuilder<boolean>): Promise<ListingRow[]> {
+    const matching = db.selectFrom('listings').selectAll().where(condition);
     const listings: ListingRow[] = [];
     let cursor: string | undefined;
     do {
-        const page = await oldestFirst(own, ['createdAt', 'id'], { cursor, limit: READ_AT_ONCE });
+        const page = await oldestFirst(matching, ['createdAt', 'id'], { cursor, limit: READ_AT_ONCE });
         listings.push(...page.items);
         cursor = page.nextCursor ?? undefined;
         await nextTurn();
     } while (cursor);
     return listings;
+}
+
+/** All but the removed. */
+export const allOwnListings = (context: Context, ownerId: string) =>
+    readListingsWhere(context, isOwnAndMatches(ownerId, {}));
+
+export async function countListingsWhere({ db }: Context, condition: RawBuilder<boolean>): Promise<number> {
+    const { count } = await db
+        .selectFrom('listings')
+        .select((eb) => eb.fn.countAll<number>().as('count'))
+        .where(condition)
+        .executeTakeFirstOrThrow();
+    return count;
 }
 
 export async function countOwnListings({ db }: Context, ownerId: string): Promise<ReplyOf<typeof api.myListingCounts>> {

@@ -1,12 +1,13 @@
-import type {
-    FlagCase,
-    HiddenListing,
-    Page,
-    PageQuery,
-    PendingVerification,
-    ReportCase,
-    ReviewedListing,
-    Standing,
+import {
+    type FlagCase,
+    type HiddenListing,
+    type Page,
+    type PageQuery,
+    type PendingVerification,
+    type ReportCase,
+    type ReviewedListing,
+    type Standing,
+    hidePhones,
 } from '@mercado-textil/domain';
 import { type NotNull, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -170,7 +171,11 @@ export async function listFlagCases(context: Context, moderatorId: string, page:
     return withStandings(context, moderatorId, rows, ({ id, createdAt, flags }, member) => ({
         id: flags[0]?.id ?? id,
         member,
-        flags: flags.map((flag) => ({ ...flag, listing: listings.get(flag.listing) ?? null })),
+        flags: flags.map((flag) => ({
+            ...flag,
+            excerpt: hidePhones(flag.excerpt),
+            listing: listings.get(flag.listing) ?? null,
+        })),
         createdAt: createdAt.toISOString(),
     }));
 }

@@ -5,7 +5,7 @@ export interface Finding {
     signal: RiskSignal;
     /** What makes two findings the same: the account's digits, the link's host, or the words that ask. */
     evidence: string;
-    /** The words around it, without case or accents. */
+    /** The words around it, without case or accents. Phone numbers are not masked in it yet. */
     excerpt: string;
 }
 
@@ -121,20 +121,32 @@ function findOutsideLinks(text: string, ownHost: string): Match[] {
 
 const FINDERS = { bank_number: findBankNumbers, deposit: findDeposits, outside_link: findOutsideLinks };
 
+/** A number that the cut runs through is left out, since part of a phone number would not be masked. */
+function excerptOf(text: string, { start, end }: Match): string {
+    const shownEnd = Math.min(end, start + CONTEXT_LENGTH);
+    const [lead, trail] = [before(text, start), after(text, shownEnd)];
+    const parts = [
+        start > CONTEXT_LENGTH ? lead.replace(/^[\d ().+-]+/, '') : lead,
+        text.slice(start, shownEnd),
+        shownEnd + CONTEXT_LENGTH < text.length ? trail.replace(/[\d ().+-]+$/, '') : trail,
+    ];
+    // The cut may also have fallen inside an emoji.
+    return parts
+        .join('')
+        .replace(/\p{Cs}/gu, '')
+        .replace(/\s+/g, ' ')
+        .trim();
+}
+
 /** The requests for a deposit, bank numbers and links to sites other than `publicUrl` that a text holds. */
 export function findRisks(written: string, publicUrl: string): Finding[] {
     const text = plainLetters(written).replace(/[^\S\n]+/g, ' ');
     const { host } = new URL(publicUrl);
     return RISK_SIGNALS.flatMap((signal) =>
-        FINDERS[signal](text, host).map(({ evidence, start, end }) => ({
+        FINDERS[signal](text, host).map((match) => ({
             signal,
-            evidence,
-            excerpt: text
-                .slice(Math.max(0, start - CONTEXT_LENGTH), Math.min(end, start + CONTEXT_LENGTH) + CONTEXT_LENGTH)
-                // The cut may have fallen inside an emoji.
-                .replace(/\p{Cs}/gu, '')
-                .replace(/\s+/g, ' ')
-                .trim(),
+            evidence: match.evidence,
+            excerpt: excerptOf(text, match),
         })),
     );
 }

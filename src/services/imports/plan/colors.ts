@@ -1,9 +1,10 @@
 import { ATTRIBUTES, attributeTextMax, joinColors, splitColors } from '@mercado-textil/domain';
 import Big from 'big.js';
+import { groupBy } from '../../groupBy';
 import { type Product, isForSale } from '../rows/products';
 import type { Catalogue } from './matching';
 import { type Doubts, QUESTIONS } from './questions';
-import { groupBy, titleKey } from './titles';
+import { titleKey } from './titles';
 
 const COLOR_TEXT_MAX = Math.min(
     ...ATTRIBUTES.flatMap((one) => (one.key === 'color' && one.type === 'text' ? attributeTextMax(one) : [])),

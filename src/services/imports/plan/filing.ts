@@ -13,12 +13,12 @@ import {
     subcategoriesOf,
 } from '@mercado-textil/domain';
 import { LRUCache } from 'lru-cache';
+import { groupBy } from '../../groupBy';
 import { mapPaced } from '../../pacing';
 import { readWidth } from '../rows/amounts';
 import type { Product } from '../rows/products';
 import { plainWords } from '../tables/labels';
 import { type Doubts, QUESTIONS } from './questions';
-import { groupBy } from './titles';
 
 const LONGEST_HINT = 120;
 const MOST_HINTS = 8;

@@ -1,8 +1,9 @@
 import { CATEGORIES, TITLE_LENGTH, isEditable, splitColors } from '@mercado-textil/domain';
+import { groupBy } from '../../groupBy';
 import type { ListingRow } from '../../listings/listings.tables';
 import { readWidth } from '../rows/amounts';
 import type { Product } from '../rows/products';
-import { fitTitle, groupBy, titleForms, titleKey } from './titles';
+import { fitTitle, titleForms, titleKey } from './titles';
 
 /** As the database compares codes. */
 const skuKey = (sku: string) => sku.replace(/[a-z]+/g, (letters) => letters.toUpperCase());

@@ -1,9 +1,9 @@
 import { MAX_PHOTOS } from '@mercado-textil/domain';
+import { groupBy } from '../../groupBy';
 import { mapPaced } from '../../pacing';
 import type { Product } from '../rows/products';
 import { plainWords } from '../tables/labels';
 import type { ImportPhoto } from '../types';
-import { groupBy } from './titles';
 
 /** File names spell a code with any separator, or none. */
 const squeezed = (text = '') => plainWords(text).replaceAll(' ', '');

@@ -8,6 +8,7 @@ import {
     foldText,
     perUnit,
 } from '@mercado-textil/domain';
+import { groupBy } from '../../groupBy';
 import type { Product } from '../rows/products';
 
 /** Two titles with the same key name the same thing. Signs stay, since "1/2" is not "1-2". */
@@ -15,17 +16,6 @@ export const titleKey = (title: string) =>
     foldText(title)
         .replace(/[\s.,;]+(?!\d)|\s+/g, ' ')
         .trim();
-
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-    const groups = new Map<string, Item[]>();
-    for (const item of items) {
-        const key = keyOf(item);
-        const group = groups.get(key) ?? [];
-        group.push(item);
-        groups.set(key, group);
-    }
-    return groups;
-}
 
 /** Cuts at a word. */
 export function fitText(text: string, max: number): string {
