@@ -11,7 +11,7 @@ const linkHost = server?.startsWith('https://') ? new URL(server).hostname : und
 const config: ExpoConfig = {
     name: APP_NAME,
     slug: 'mercado-textil',
-    version: '1.1.0',
+    version: '1.2.0',
     scheme: APP_SCHEME,
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
