@@ -1,7 +1,7 @@
 import { MAX_SYNONYMS, marketDay } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { startServer } from '../../src/server';
-import { MOST_A_DAY_EACH, MOST_KEPT } from '../../src/services/insights/missedSearches.service';
+import { MOST_A_DAY_EACH, MOST_KEPT, listMissedSearches } from '../../src/services/insights/missedSearches.service';
 import { clientFor } from '../support/client';
 import { useServer } from '../support/server';
 
@@ -13,6 +13,8 @@ let buyer;
 
 beforeEach(async () => {
     await server.settle();
+    // Counts the last test's failed searches, which would otherwise wait in memory.
+    await listMissedSearches(server.context);
     await sql`delete from users`.execute(server.db);
     await sql`truncate search_misses, events`.execute(server.db);
     await sql`delete from synonyms`.execute(server.db);

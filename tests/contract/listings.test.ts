@@ -126,17 +126,18 @@ describe('editing', () => {
         expect((await edit({ quantity: 0 })).body).toMatchObject({ status: 'sold', quantityInitial: 1.1 });
     });
 
-    it('alerts nobody to a listing that was only featured, confirmed or restocked', async () => {
+    it('alerts nobody to an edited listing, until a price cut brings it into their search', async () => {
         const [seller, buyer] = [await server.member(), await server.member()];
         const { id, title } = await seller.publish();
         await server.settle();
         await buyer.post('/saved-searches', { filters: { ownerId: seller.id } }).expect(201);
+        await buyer.post('/saved-searches', { filters: { ownerId: seller.id, priceMax: 70 } }).expect(201);
         const alertsAfter = async (changes: object) => {
             await seller.patch(`/listings/${id}`, changes).expect(200);
             await server.settle();
             return (await buyer.get('/notifications')).body.items;
         };
-        for (const changes of [{}, { featured: true }, { quantity: 70 }, { title, status: 'active' }]) {
+        for (const changes of [{}, { featured: true }, { quantity: 70 }, { title, status: 'active' }, { price: 75 }]) {
             expect(await alertsAfter(changes)).toEqual([]);
         }
         expect(await alertsAfter({ price: 60 })).toMatchObject([{ type: 'saved_search', listingId: id }]);
