@@ -40,7 +40,7 @@ export type Block = z.output<typeof block>;
 const counterpart = poster.extend({ contactedAt: instantField });
 export type Counterpart = z.output<typeof counterpart>;
 
-export const barInput = z.object({
+const barInput = z.object({
     identity: typedField((text) => (text.includes('@') ? parseEmail(text) : parsePhone(text))),
 });
 

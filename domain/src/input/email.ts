@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Parsed } from './problems';
-import { plainLine } from './typed';
+import { LONGEST_PASTE, plainLine } from './typed';
 
-const LONGEST_PASTE = 400;
 const address = z.email().max(254);
 
 /** Reads one address, also from a mailto: link, "Name <address>" or the end of a sentence. */

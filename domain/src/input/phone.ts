@@ -1,7 +1,6 @@
 import type { Parsed } from './problems';
-import { plainLine } from './typed';
+import { LONGEST_PASTE, plainLine } from './typed';
 
-const LONGEST_PASTE = 400;
 const CHAT_LINK = /(?:wa\.me\/|whatsapp[^ ]{0,20}[?&]phone=)(?:\+|%2b)?(\d+)/i;
 const LABEL = /^[^\d+(]*(?:\((?=\+))?/;
 // 044, 045, 01 and the 1 after +52 were dialled until 2019, and are still in many address books.

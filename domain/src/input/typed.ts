@@ -1,5 +1,8 @@
 import { cleanLine } from '../text';
 
+/** The longest text in which a phone number or an e-mail address is looked for. */
+export const LONGEST_PASTE = 400;
+
 /** One line in plain characters: full-width forms, keycaps, and every kind of space, dash and apostrophe. */
 export function plainLine(text: string): string {
     return cleanLine(

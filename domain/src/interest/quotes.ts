@@ -1,12 +1,11 @@
 import Big from 'big.js';
 import { PRICE_PLACES } from '../amounts';
 import type { Bilingual, Language } from '../language';
-import { type Pricing, formatListingPrice, priceFor, soldBy } from '../listing/pricing';
+import { type Pricing, VAT_FACTOR, formatListingPrice, priceFor, soldBy } from '../listing/pricing';
 import { PACKS, type SellingUnit } from '../listing/terms';
 
 export const QUOTE_NOTE_MAX = 300;
 export const QUOTE_DAYS_MAX = 365;
-const VAT_FACTOR = 1.16;
 
 /** A supplier's answer to a request. */
 export interface QuoteTerms {

@@ -5,6 +5,8 @@ import type { Bilingual, Language } from '../language';
 import type { Pack, SellingUnit, Unit } from './terms';
 
 export const MAX_PRICE_TIERS = 4;
+/** A price that is "más IVA" times this is what the buyer pays. */
+export const VAT_FACTOR = 1.16;
 
 /** A volume price: what each unit costs to whoever takes `from` or more. */
 export interface PriceTier {

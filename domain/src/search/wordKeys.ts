@@ -1,4 +1,4 @@
-import { remembering } from './remembering';
+import { memoize } from './memoize';
 import { wordsIn } from './wordLists';
 
 // Gender is dropped only from adjectives, since lona, lana, manta and bolsa each have a different masculine.
@@ -22,7 +22,7 @@ function singular(word: string): string {
 }
 
 /** What a folded word has in common with its plural and, for an adjective, its other gender. Not for display. */
-export const wordKey = remembering((word) => {
+export const wordKey = memoize((word) => {
     const key = singular(word);
     if (NATIONALITIES.has(key)) return singular(key.slice(0, -1));
     const feminine = (ADJECTIVE_ENDING.test(key) || ADJECTIVES.has(key)) && !NOT_ADJECTIVES.has(key);
@@ -49,7 +49,7 @@ const SOUNDS: readonly [RegExp, string][] = [
 export const soundOf = (word: string) => SOUNDS.reduce((sound, [from, to]) => sound.replace(from, to), word);
 
 /** The same for all forms and sound-alike spellings of a word. */
-export const soundKey = remembering((word) => {
+export const soundKey = memoize((word) => {
     const key = wordKey(word);
     // The final e must still be there to sound the letter before it: encage, piqué.
     const sound = soundOf(key.endsWith('o') ? key : word);

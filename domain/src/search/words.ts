@@ -1,6 +1,6 @@
 import { foldText } from '../text';
 import { numberKey } from './measures';
-import { remembering } from './remembering';
+import { memoize } from './memoize';
 import { soundKey, soundOf } from './wordKeys';
 import { MISSPELLINGS, lazy, wordsIn } from './wordLists';
 
@@ -57,7 +57,7 @@ function workOutKeys(written: string): WordKeys {
     return { type: 'word', text, sound: soundOf(text), stem: meant ? soundKey(meant) : stem };
 }
 
-const keysOf = remembering(workOutKeys);
+const keysOf = memoize(workOutKeys);
 
 const isAbbreviated = (previous: string, next: string) =>
     LABELS.has(previous) || (SHORT_UNITS.has(previous) && /^[a-z$]/.test(next));

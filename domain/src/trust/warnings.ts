@@ -1,6 +1,6 @@
 import type { Bilingual } from '../language';
 
-/** What a text may hold that frauds rely on. Honest sellers use them too, so they warn and never refuse. */
+/** Signs of fraud in a text. Honest sellers write them too, so they cause a warning and never a refusal. */
 export const RISK_SIGNALS = ['bank_number', 'deposit', 'outside_link'] as const;
 export type RiskSignal = (typeof RISK_SIGNALS)[number];
 
@@ -26,7 +26,7 @@ export function warningText(signals: RiskSignal[]): Bilingual | null {
     return { es: `Este negocio ${finding.es}. ${advice.es}`, en: `This business ${finding.en}. ${advice.en}` };
 }
 
-export const NEW_ACCOUNT_DAYS = 14;
+const NEW_ACCOUNT_DAYS = 14;
 export const NEW_ACCOUNT: Bilingual = { es: 'Cuenta nueva', en: 'New account' };
 
 /** A verified business is not labelled, since a moderator has seen its documents. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { SearchGaps } from '../components/insights/SearchGaps';
+import { MissedSearches } from '../components/insights/MissedSearches';
 import { SynonymForm } from '../components/insights/SynonymForm';
 import { WeeksCard } from '../components/insights/WeeksCard';
 import { Button, EmptyState, Screen, Segmented, Sheet } from '../components/kit';
@@ -37,7 +37,7 @@ export default function InsightsScreen() {
                 value={tab}
                 onChange={setTab}
             />
-            {tab === 'weeks' ? <WeeksCard /> : <SearchGaps onChoose={open} />}
+            {tab === 'weeks' ? <WeeksCard /> : <MissedSearches onChoose={open} />}
             <Sheet visible={form.isOpen} title={insights.synonyms.add} onClose={close}>
                 <SynonymForm key={form.words} words={form.words} onSaved={close} />
             </Sheet>

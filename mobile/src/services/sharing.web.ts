@@ -1,3 +1,5 @@
+import { download } from './browserDownload';
+
 export const canShareText = () => 'share' in navigator;
 
 /** Closing the system's sheet is no failure. */
@@ -14,7 +16,5 @@ export async function sharePhoto(url: string): Promise<void> {
     if (!reply.ok) throw new Error(`The photo answered ${reply.status}`);
     const file = new File([await reply.blob()], 'anuncio.jpg', { type: 'image/jpeg' });
     if (navigator.canShare?.({ files: [file] })) return share({ files: [file] });
-    const href = URL.createObjectURL(file);
-    Object.assign(document.createElement('a'), { href, download: file.name }).click();
-    setTimeout(() => URL.revokeObjectURL(href));
+    download(file);
 }

@@ -39,7 +39,7 @@ async function replace(key: string, attempt: Attempt | null): Promise<void> {
 export const storeAttempt = (attempt: Attempt) => replace(attempt.key, attempt);
 export const forgetAttempt = (key: string) => replace(key, null);
 
-export async function restoreAttempts(): Promise<void> {
+async function restoreAttempts(): Promise<void> {
     const attempts = (await onDevice.readAll())
         .flatMap((stored) => storedAttempt.safeParse(stored).data ?? [])
         // The app closed while it waited for the reply.

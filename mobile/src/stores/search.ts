@@ -2,6 +2,7 @@ import type { SearchFilters, Subcategory } from '@mercado-textil/domain';
 import { SEARCH_TEXT_MAX } from '@mercado-textil/domain/api/searchLimits';
 import { cleanLine, cutText, foldText } from '@mercado-textil/domain/text';
 import { create } from 'zustand';
+import { pick } from '../utils/pick';
 import { NO_FILTERS, sharesWord, tidy, withChanges } from '../utils/searchFilters';
 import { keepSearch, keptSearch } from './keptSearch';
 import { currentOrigin } from './origin';
@@ -35,9 +36,6 @@ export function showSearch(filters: SearchFilters): void {
 
 /** A search by distance carries its place, so that it means the same when it is saved or shared. */
 export const setSearch = (filters: SearchFilters) => showSearch({ ...filters, near: filters.near ?? currentOrigin() });
-
-const pick = (filters: SearchFilters, fields: DroppedFilters['fields']): Partial<SearchFilters> =>
-    Object.fromEntries(fields.map((field) => [field, filters[field]]));
 
 /** Moves to `next`, and records the filters that it lacks although `asked` does not mention them. */
 function replaceSearch(next: SearchFilters, asked: Partial<SearchFilters>): void {

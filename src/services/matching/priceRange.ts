@@ -1,4 +1,4 @@
-import { type PriceRange, type Pricing, isCatchAll } from '@mercado-textil/domain';
+import { type PriceRange, type Pricing, VAT_FACTOR, isCatchAll } from '@mercado-textil/domain';
 import type { ListingRow } from '../listings/listings.tables';
 import { type Finder, withFinder } from '../search/finder';
 import { type Query, allOf, not } from '../search/index/query';
@@ -11,7 +11,6 @@ import { type Asked, usualRange } from './usualRange';
 
 type Priced = Described & Pick<Pricing, 'unit' | 'pack' | 'plusVat'> & Pick<ListingRow, 'condition'>;
 
-const WITH_VAT = 1.16;
 /** The closest likeness with enough listings is used: "Recta Juki DDL", then "Recta Juki", then any recta. */
 const SHARED_WORDS = [3, 2, 0];
 /** The latest prices say enough, and keep the work small in a large market. */
@@ -31,8 +30,8 @@ function pricesOf(finder: Finder, like: Query, plusVat: boolean): Asked[] {
             const count = counts.get(seller) ?? 0;
             if (!(price(doc) > 0) || count === MOST_OF_A_SELLER) continue;
             counts.set(seller, count + 1);
-            const final = price(doc) * (beforeVat.has(doc) ? WITH_VAT : 1);
-            if (asked.push({ seller, price: plusVat ? final / WITH_VAT : final }) === MOST_PRICES) return asked;
+            const final = price(doc) * (beforeVat.has(doc) ? VAT_FACTOR : 1);
+            if (asked.push({ seller, price: plusVat ? final / VAT_FACTOR : final }) === MOST_PRICES) return asked;
         }
     }
     return asked;

@@ -1,5 +1,4 @@
 import type { User } from '@mercado-textil/domain';
-import { BUSINESS_TYPES } from '@mercado-textil/domain/business';
 import { cleanLine } from '@mercado-textil/domain/text';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
@@ -7,7 +6,8 @@ import { useLogoUpload } from '../../hooks/account/useLogoUpload';
 import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
-import { Button, ChoiceTiles, ErrorBox, Field, Screen, TextField, TipBox } from '../kit';
+import { Button, ErrorBox, Screen, TextField, TipBox } from '../kit';
+import { BusinessTypeField } from './BusinessTypeField';
 import { ContactFields } from './ContactFields';
 import { LogoField } from './LogoField';
 import { PlaceFields } from './PlaceFields';
@@ -58,14 +58,11 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
                 {...form.field('businessName')}
             />
             {losesBadge && <TipBox tone="warning" icon="shield-outline" message={words.renameWarning} />}
-            <Field label={words.type} error={errors.businessType}>
-                <ChoiceTiles
-                    label={words.type}
-                    options={BUSINESS_TYPES.map((value) => ({ value, label: common.businessTypes[value] }))}
-                    value={values.businessType}
-                    onChange={(type) => form.set('businessType', type)}
-                />
-            </Field>
+            <BusinessTypeField
+                value={values.businessType}
+                error={errors.businessType}
+                onChange={(type) => form.set('businessType', type)}
+            />
             <PlaceFields form={form} />
             <ContactFields form={form} />
             {!isFirst && (

@@ -1,5 +1,4 @@
 import type { BusinessType, User } from '@mercado-textil/domain';
-import { BUSINESS_TYPES } from '@mercado-textil/domain/business';
 import { useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -8,7 +7,8 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import type { SignInReason } from '../../services/navigation/signInFlow';
 import { SignInReasonCard } from '../auth/SignInReasonCard';
-import { Button, ChoiceTiles, ErrorBox, Field, Screen, TextField } from '../kit';
+import { Button, ErrorBox, Screen, TextField } from '../kit';
+import { BusinessTypeField } from './BusinessTypeField';
 import { ContactFields } from './ContactFields';
 import { PlaceFields } from './PlaceFields';
 import { type ChosenPlace, PlaceSearchField } from './PlaceSearchField';
@@ -21,7 +21,7 @@ interface ShortProfileFormProps {
 
 /** The first profile of someone on their way to a contact. Each answer moves to the next, so it takes three taps. */
 export function ShortProfileForm({ user, reason, onSaved }: ShortProfileFormProps) {
-    const { common, account, leads } = useTexts();
+    const { account, leads } = useTexts();
     const words = account.profile;
     const offline = useOfflineReason();
     const form = useProfileForm(user, onSaved);
@@ -69,14 +69,7 @@ export function ShortProfileForm({ user, reason, onSaved }: ShortProfileFormProp
                 autoCapitalize="words"
                 {...form.field('businessName')}
             />
-            <Field label={words.type} error={errors.businessType}>
-                <ChoiceTiles
-                    label={words.type}
-                    options={BUSINESS_TYPES.map((value) => ({ value, label: common.businessTypes[value] }))}
-                    value={values.businessType}
-                    onChange={chooseType}
-                />
-            </Field>
+            <BusinessTypeField value={values.businessType} error={errors.businessType} onChange={chooseType} />
             <View style={styles.place} onLayout={({ nativeEvent }) => (placeTop.current = nativeEvent.layout.y)}>
                 {usesPickers ? (
                     <PlaceFields form={form} />

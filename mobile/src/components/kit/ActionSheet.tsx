@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { IconName } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './sheet/Sheet';
-import type { SheetProps } from './sheet/SheetHeader';
+import type { SheetProps } from './sheet/types';
 
 export interface MenuAction {
     label: string;

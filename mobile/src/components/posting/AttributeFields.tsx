@@ -12,7 +12,7 @@ import { chosenSubcategory, readForm, sellingUnitOf } from '../../services/posti
 import { Card, Chip, ChipRow, Divider, Field, FoldRow, SwitchRow, TextField } from '../kit';
 import { AmountField } from './AmountField';
 import { ColorField } from './ColorField';
-import { Findable } from './Findable';
+import { WizardField } from './WizardField';
 
 const EXAMPLES_SHOWN = 3;
 const PART_DETAILS = ['partNumber', 'fits'];
@@ -84,7 +84,7 @@ function AttributeField({ attribute, value, unit, error, onChange }: AttributeFi
 }
 
 /** The category's optional details, folded away behind a line that sums them up. */
-export function AttributeFields({ draft: { form }, errors, change }: Omit<StepProps, 'seek'>) {
+export function AttributeFields({ draft: { form }, errors, change }: Omit<StepProps, 'showField'>) {
     const { attributes: words, review } = useTexts().posting;
     const language = useLanguage();
     const [open, setOpen] = useState(false);
@@ -117,7 +117,7 @@ export function AttributeFields({ draft: { form }, errors, change }: Omit<StepPr
             {open && (
                 <View style={styles.fields}>
                     {attributes.map((attribute) => (
-                        <Findable field={`attributes.${attribute.key}`} key={attribute.key}>
+                        <WizardField field={`attributes.${attribute.key}`} key={attribute.key}>
                             <AttributeField
                                 attribute={attribute}
                                 value={form.attributes[attribute.key]}
@@ -127,7 +127,7 @@ export function AttributeFields({ draft: { form }, errors, change }: Omit<StepPr
                                     change({ attributes: { ...form.attributes, [attribute.key]: value } })
                                 }
                             />
-                        </Findable>
+                        </WizardField>
                     ))}
                 </View>
             )}

@@ -6,24 +6,24 @@ import { useLanguage, useTexts } from '../../i18n';
 import { SubcategoryPicker } from '../browse/SubcategoryPicker';
 import { ChoiceTiles, Field, Segmented } from '../kit';
 import { CATEGORY_LOOKS } from '../listing/categoryLook';
-import { Findable } from './Findable';
+import { WizardField } from './WizardField';
 import { PasteAdvert } from './PasteAdvert';
 import { PriceListInvite } from './PriceListInvite';
 
-export function KindStep({ draft, errors, change, seek }: StepProps) {
+export function KindStep({ draft, errors, change, showField }: StepProps) {
     const words = useTexts().posting.kind;
     const language = useLanguage();
     const { form } = draft;
 
     function chooseCategory(category: Category) {
         if (category !== form.category) change({ category, subcategory: null });
-        seek('subcategory');
+        showField('subcategory');
     }
 
     return (
         <>
             {!draft.editing && <PasteAdvert draft={draft} change={change} />}
-            <Findable field="kind">
+            <WizardField field="kind">
                 <Field label={words.label}>
                     <Segmented
                         label={words.label}
@@ -32,8 +32,8 @@ export function KindStep({ draft, errors, change, seek }: StepProps) {
                         onChange={(kind) => change({ kind })}
                     />
                 </Field>
-            </Findable>
-            <Findable field="category">
+            </WizardField>
+            <WizardField field="category">
                 <Field label={words.category} error={errors.category}>
                     <ChoiceTiles
                         label={words.category}
@@ -46,16 +46,16 @@ export function KindStep({ draft, errors, change, seek }: StepProps) {
                         onChange={chooseCategory}
                     />
                 </Field>
-            </Findable>
+            </WizardField>
             {form.category && (
-                <Findable field="subcategory">
+                <WizardField field="subcategory">
                     <SubcategoryPicker
                         category={form.category}
                         value={form.subcategory}
                         error={errors.subcategory}
                         onChange={({ category, slug }) => change({ category, subcategory: slug })}
                     />
-                </Findable>
+                </WizardField>
             )}
             {!draft.editing && !form.category && <PriceListInvite />}
         </>

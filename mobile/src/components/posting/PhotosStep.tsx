@@ -11,7 +11,7 @@ import type { PhotoSource } from '../../services/photoPicker';
 import { choosePhotos, roomForPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
 import { Button, ErrorBox, Icon, Pressable, Text, TipBox } from '../kit';
-import { Findable } from './Findable';
+import { WizardField } from './WizardField';
 import { PhotoGrid } from './PhotoGrid';
 import { PHOTO_SOURCES } from './photoSources';
 
@@ -46,7 +46,7 @@ export function PhotosStep({ draft, errors }: StepProps) {
                     )}
                 </ErrorBox>
             )}
-            <Findable field="photos">
+            <WizardField field="photos">
                 <View pointerEvents={guard.pointerEvents} style={styles.sources}>
                     {PHOTO_SOURCES.map(({ source, icon }) => (
                         <Pressable
@@ -62,7 +62,7 @@ export function PhotosStep({ draft, errors }: StepProps) {
                         </Pressable>
                     ))}
                 </View>
-            </Findable>
+            </WizardField>
             <Text variant="small" color="muted">
                 {words.count(count, MAX_PHOTOS[kind]) + (count > 1 ? `. ${words.arrangeHint}` : '')}
             </Text>

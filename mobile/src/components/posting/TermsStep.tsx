@@ -10,7 +10,7 @@ import { MunicipalityField } from '../account/MunicipalityField';
 import { Field, Segmented, StatePicker } from '../kit';
 import { DraftPreview } from './DraftPreview';
 import { DraftPriceRange } from './DraftPriceRange';
-import { Findable } from './Findable';
+import { WizardField } from './WizardField';
 import { QuestionBox } from './QuestionBox';
 import { PriceField, QuantityField } from './TermFields';
 import { TradeTermFields } from './TradeTermFields';
@@ -31,7 +31,7 @@ export function TermsStep({ draft, errors, change }: StepProps) {
     return (
         <>
             {question ? <QuestionBox name={question} draft={draft} change={change} /> : <DraftPreview draft={draft} />}
-            <Findable field="price">
+            <WizardField field="price">
                 <PriceField
                     unit={unit}
                     value={form.price}
@@ -39,8 +39,8 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                     hint={words.help[form.kind]}
                     error={errors.price}
                 />
-            </Findable>
-            <Findable field="unit">
+            </WizardField>
+            <WizardField field="unit">
                 <Field label={words.unit} error={errors.unit}>
                     <Segmented
                         label={words.unit}
@@ -52,9 +52,9 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                         onChange={(chosen) => change({ unit: chosen, ...(chosen !== 'piece' && { pack: null }) })}
                     />
                 </Field>
-            </Findable>
+            </WizardField>
             <DraftPriceRange form={form} />
-            <Findable field="quantity">
+            <WizardField field="quantity">
                 <QuantityField
                     unit={unit}
                     value={form.quantity}
@@ -62,9 +62,9 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                     hint={words.quantityHint[form.kind]}
                     error={errors.quantity}
                 />
-            </Findable>
+            </WizardField>
             {form.category !== 'services' && (
-                <Findable field="condition">
+                <WizardField field="condition">
                     <Field label={words.condition} error={errors.condition}>
                         <Segmented
                             label={words.condition}
@@ -73,24 +73,24 @@ export function TermsStep({ draft, errors, change }: StepProps) {
                             onChange={(condition) => change({ condition })}
                         />
                     </Field>
-                </Findable>
+                </WizardField>
             )}
             <TradeTermFields draft={draft} errors={errors} change={change} />
-            <Findable field="state">
+            <WizardField field="state">
                 <StatePicker
                     value={form.state}
                     onChange={(state) => state !== form.state && change({ state, municipality: '' })}
                     error={errors.state}
                 />
-            </Findable>
-            <Findable field="municipality">
+            </WizardField>
+            <WizardField field="municipality">
                 <MunicipalityField
                     state={form.state}
                     value={form.municipality}
                     onChange={(municipality) => change({ municipality })}
                     error={errors.municipality}
                 />
-            </Findable>
+            </WizardField>
         </>
     );
 }

@@ -7,7 +7,7 @@ import { useTexts } from '../../i18n';
 import { changesForTitle } from '../../services/posting/fillingIn';
 import { TextField, TipBox } from '../kit';
 import { AttributeFields } from './AttributeFields';
-import { Findable } from './Findable';
+import { WizardField } from './WizardField';
 import { SubcategoryHint } from './SubcategoryHint';
 
 const COUNT_FROM_SHARE = 0.75;
@@ -26,7 +26,7 @@ export function TextStep({ draft, errors, change }: StepProps) {
     return (
         <>
             <TipBox message={words.help[form.kind]} />
-            <Findable field="title">
+            <WizardField field="title">
                 <TextField
                     wraps
                     label={words.title}
@@ -38,9 +38,9 @@ export function TextStep({ draft, errors, change }: StepProps) {
                     autoCapitalize="sentences"
                     returnKeyType="done"
                 />
-            </Findable>
+            </WizardField>
             <SubcategoryHint draft={draft} change={change} />
-            <Findable field="description">
+            <WizardField field="description">
                 <TextField
                     multiline
                     optional
@@ -51,7 +51,7 @@ export function TextStep({ draft, errors, change }: StepProps) {
                     error={errors.description}
                     autoCapitalize="sentences"
                 />
-            </Findable>
+            </WizardField>
             {hasPhone && <TipBox tone="info" icon="lock-closed-outline" message={words.phonesHidden} />}
             <AttributeFields draft={draft} errors={errors} change={change} />
         </>

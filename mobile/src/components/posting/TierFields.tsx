@@ -12,7 +12,7 @@ import { Button, Field, IconButton, Text } from '../kit';
 import { AmountField } from './AmountField';
 
 /** Up to four rows of "from this many, this price". */
-export function TierFields({ draft: { form }, errors, change }: Omit<StepProps, 'seek'>) {
+export function TierFields({ draft: { form }, errors, change }: Omit<StepProps, 'showField'>) {
     const words = useTexts().tradeTerms.tiers;
     const language = useLanguage();
     const half = { flexGrow: 1, flexShrink: 1, flexBasis: size.thumbnail * useTextScale() };

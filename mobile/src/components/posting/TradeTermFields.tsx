@@ -11,7 +11,7 @@ import { useLanguage, useTexts } from '../../i18n';
 import { readForm } from '../../services/posting/draftForm';
 import { fieldOf } from '../../services/posting/steps';
 import { Card, Chip, ChipRow, Divider, Field, FoldRow, SwitchRow, TextField } from '../kit';
-import { Findable } from './Findable';
+import { WizardField } from './WizardField';
 import { NeededByField } from './NeededByField';
 import { TierFields } from './TierFields';
 
@@ -19,7 +19,7 @@ const FIELDS = ['priceTiers', 'pack', 'plusVat', 'sku', 'neededBy'];
 const isTradeTerm = (path: string) => FIELDS.includes(fieldOf(path));
 
 /** The optional terms of the trade, folded away behind a line that sums them up. */
-export function TradeTermFields({ draft, errors, change }: Omit<StepProps, 'seek'>) {
+export function TradeTermFields({ draft, errors, change }: Omit<StepProps, 'showField'>) {
     const { tradeTerms: words, posting } = useTexts();
     const language = useLanguage();
     const { form } = draft;
@@ -46,19 +46,19 @@ export function TradeTermFields({ draft, errors, change }: Omit<StepProps, 'seek
                     <Divider />
                     <View style={styles.fields}>
                         {form.kind === 'offer' ? (
-                            <Findable field="priceTiers">
+                            <WizardField field="priceTiers">
                                 <TierFields draft={draft} errors={errors} change={change} />
-                            </Findable>
+                            </WizardField>
                         ) : (
-                            <Findable field="neededBy">
+                            <WizardField field="neededBy">
                                 <NeededByField
                                     value={form.neededBy}
                                     onChange={(neededBy) => change({ neededBy })}
                                     error={errors.neededBy}
                                 />
-                            </Findable>
+                            </WizardField>
                         )}
-                        <Findable field="pack">
+                        <WizardField field="pack">
                             <Field label={words.pack} error={errors.pack}>
                                 <ChipRow>
                                     {PACKS.map((pack) => (
@@ -73,9 +73,9 @@ export function TradeTermFields({ draft, errors, change }: Omit<StepProps, 'seek
                                     ))}
                                 </ChipRow>
                             </Field>
-                        </Findable>
+                        </WizardField>
                         {form.kind === 'offer' && (
-                            <Findable field="sku">
+                            <WizardField field="sku">
                                 <TextField
                                     label={words.sku.label}
                                     hint={words.sku.hint}
@@ -85,7 +85,7 @@ export function TradeTermFields({ draft, errors, change }: Omit<StepProps, 'seek
                                     onChangeText={(sku) => change({ sku })}
                                     error={errors.sku}
                                 />
-                            </Findable>
+                            </WizardField>
                         )}
                     </View>
                     <Divider />

@@ -14,7 +14,7 @@ import { showPublished } from '../../stores/myListingsView';
 import { IconButton, Screen, toast } from '../kit';
 import { AlreadyListed } from './AlreadyListed';
 import { DraftNotice, WizardTitle } from './DraftStatus';
-import { FinderContext } from './Findable';
+import { WizardFieldContext } from './WizardField';
 import { KindStep } from './KindStep';
 import { PhotosStep } from './PhotosStep';
 import { StepIndicator } from './StepIndicator';
@@ -84,9 +84,11 @@ export function Wizard({ user, draft, resumed }: { user: User; draft: Draft; res
                 style={styles.step}
             >
                 {Step === TermsStep && alreadyListed}
-                <FinderContext value={{ sought: wizard.sought, scrollTo, filledIn: draft.form.filledIn }}>
-                    <Step draft={draft} errors={wizard.errors} change={wizard.change} seek={wizard.seek} />
-                </FinderContext>
+                <WizardFieldContext
+                    value={{ fieldToShow: wizard.fieldToShow, scrollTo, filledIn: draft.form.filledIn }}
+                >
+                    <Step draft={draft} errors={wizard.errors} change={wizard.change} showField={wizard.showField} />
+                </WizardFieldContext>
                 {Step === TextStep && alreadyListed}
             </View>
         </Screen>

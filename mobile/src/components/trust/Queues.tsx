@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n';
 import { call } from '../../services/client';
 import { EmptyState, Sheet, SkeletonGroup } from '../kit';
 import { PagedList } from '../listing/PagedList';
-import { LiftBar } from './LiftBar';
+import { LiftBarButton } from './LiftBarButton';
 import { FlagCard, HiddenCard, ReportCard, SuspendedCard, VerificationCard } from './QueueCards';
 import { ReviewForm } from './ReviewForm';
 
@@ -53,7 +53,7 @@ export const HiddenQueue = () => (
 
 export const SuspendedQueue = () => (
     <>
-        <LiftBar />
+        <LiftBarButton />
         <Queue
             name="suspended"
             load={(page) => call('suspendedMembers', page)}

@@ -19,7 +19,7 @@ export interface StepProps {
     errors: FieldErrors;
     change: (changes: Partial<DraftForm>) => void;
     /** Scrolls a field into view. */
-    seek: (field: string) => void;
+    showField: (field: string) => void;
 }
 
 /** The wizard's answers, steps and errors. Every change is saved to the draft as it is made. */
@@ -27,12 +27,12 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
     const words = useTexts().posting;
     const [errors, setErrors] = useState<FieldErrors>({});
     const [problem, setProblem] = useState<string>();
-    const [sought, setSought] = useState<{ field: string }>();
+    const [fieldToShow, setFieldToShow] = useState<{ field: string }>();
     const [busy, setBusy] = useState(false);
     // State is too slow to stop a double tap.
     const sending = useRef(false);
     const { slot } = draft;
-    const seek = (field: string) => setSought({ field });
+    const showField = (field: string) => setFieldToShow({ field });
     const showStep = (step: number) => void updateDraft(slot, () => ({ step }));
 
     function change(changes: Partial<DraftForm>) {
@@ -49,7 +49,7 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
         if (trouble) showStep(trouble.step);
         setErrors(trouble?.errors ?? {});
         setProblem(trouble ? undefined : message);
-        if (trouble) seek(trouble.field);
+        if (trouble) showField(trouble.field);
         haptics.error();
     }
 
@@ -60,7 +60,7 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
         if (step > draft.step && (firstTrouble(found)?.step ?? step) < step) return refuse(found);
         setErrors({});
         setProblem(undefined);
-        setSought(undefined);
+        setFieldToShow(undefined);
         showStep(step);
     }
 
@@ -95,5 +95,5 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
     });
     useEffect(() => finishArrived(), [arrived]);
 
-    return { errors, problem, sought, busy, seek, change, goTo, submit };
+    return { errors, problem, fieldToShow, busy, showField, change, goTo, submit };
 }

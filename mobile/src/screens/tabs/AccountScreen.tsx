@@ -6,7 +6,7 @@ import { DeviceSettings } from '../../components/account/DeviceSettings';
 import { DigestSwitch } from '../../components/account/DigestSwitch';
 import { GuestCard } from '../../components/account/GuestCard';
 import { HomeScreenRow } from '../../components/account/HomeScreenRow';
-import { LeavingRows } from '../../components/account/LeavingRows';
+import { SignOutAndDeleteRows } from '../../components/account/SignOutAndDeleteRows';
 import { MemberRows } from '../../components/account/MemberRows';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SuspensionNotice } from '../../components/account/SuspensionNotice';
@@ -32,7 +32,7 @@ export default function AccountScreen() {
             {active && <DigestSwitch user={user} />}
             <HomeScreenRow />
             <DeviceSettings />
-            {user && <LeavingRows user={user} />}
+            {user && <SignOutAndDeleteRows user={user} />}
         </Screen>
     );
 }

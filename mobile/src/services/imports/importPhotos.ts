@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS } from '@mercado-textil/domain/priceLists/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { create } from 'zustand';
+import { RETRY_DELAYS_MS } from '../../constants/uploads';
 import { currentTexts } from '../../i18n';
 import { ApiError, errorMessage } from '../ApiError';
 import { call } from '../client';
@@ -9,7 +10,6 @@ import { photoDevice } from '../photos/photoDevice';
 import type { Original } from '../photos/types';
 import { correctImport } from './imports';
 
-const RETRY_DELAYS_MS = [1000, 2000, 4000];
 const LONGEST_WAIT_SECONDS = 60;
 /** Each attachment has the list planned again, and closing the app loses those not yet attached. */
 const ATTACHED_TOGETHER = 10;

@@ -129,6 +129,3 @@ export const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === 
 
 export const changedKeys = <Fields extends object>(before: Fields, after: Fields) =>
     (Object.keys(after) as (keyof Fields)[]).filter((key) => !isSame(before[key], after[key]));
-
-export const pick = <Fields, Key extends keyof Fields>(fields: Fields, keys: Key[]) =>
-    Object.fromEntries(keys.map((key) => [key, fields[key]])) as Partial<Pick<Fields, Key>>;

@@ -9,7 +9,8 @@ import {
     type EditedListing,
 } from '../../stores/draftSchema';
 import { newId } from '../../utils/newId';
-import { changedKeys, formFrom, isSame, pick } from './draftForm';
+import { pick } from '../../utils/pick';
+import { changedKeys, formFrom, isSame } from './draftForm';
 import { forgetPhoto } from './uploads';
 
 const publishedPhoto = (url: string): DraftPhoto => ({ id: url, url, local: false });

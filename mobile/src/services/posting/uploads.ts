@@ -1,14 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { PhotoProblem } from '../../constants/photoProblems';
+import { RETRY_DELAYS_MS } from '../../constants/uploads';
 import { draftsRestored, findDraft, updateDraft, useDrafts } from '../../stores/drafts';
 import type { DraftPhoto } from '../../stores/draftSchema';
 import { currentUser } from '../../stores/session';
 import { ApiError } from '../ApiError';
 import { call } from '../client';
 import { photoStore } from '../photos/photoStore';
-
-const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 const REFUSALS: Record<string, PhotoProblem> = {
     photo_damaged: 'damaged',

@@ -9,7 +9,7 @@ import {
     foldText,
     formatAttribute,
     readTerms,
-    remembering,
+    memoize,
     stateName,
     termKey,
     tokenize,
@@ -43,7 +43,7 @@ const UNIT_WORDS: Partial<Record<Unit, string>> = { kilo: 'kilo', meter: 'metro'
 export const termsIn = (text: string) => readTerms(lexicon.respell(text));
 
 /** Towns, conditions and attributes have few values. */
-const termsInField = remembering(termsIn);
+const termsInField = memoize(termsIn);
 
 const attributesOf = ({ attributes }: EntrySource) =>
     ATTRIBUTES.flatMap((attribute) => {

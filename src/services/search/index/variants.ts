@@ -1,4 +1,4 @@
-import { type Term, readTerms, remembering } from '@mercado-textil/domain';
+import { type Term, readTerms, memoize } from '@mercado-textil/domain';
 import { joinedWords, splitWord } from '../reading/compounds';
 import { isUnknown } from '../reading/corrections';
 import { NOTHING_LISTED } from '../reading/types';
@@ -17,7 +17,7 @@ export const numberVariants = (text: string) => [
     ...rangeKeysIn(text),
 ];
 
-const keysMeant = remembering((word) => {
+const keysMeant = memoize((word) => {
     const meant = nearestWord(word);
     return meant ? readTerms(meant.spelling).flatMap(keysOfTerm) : splitWord(word, NOTHING_LISTED).flat();
 });

@@ -6,7 +6,9 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { Appear } from '../Appear';
 import { TapShield } from '../TapShield';
-import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
+import { SheetHeader } from './SheetHeader';
+import { useSheetStyles } from './sheetStyles';
+import type { SheetProps } from './types';
 
 /** A browser's sheet: a plain modal, which keeps the gesture and animation libraries out of the web bundle. */
 export function ModalSheet({ visible, title, closeLabel, onClose, onClosed, tall, flush, children }: SheetProps) {

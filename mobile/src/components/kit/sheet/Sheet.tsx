@@ -15,7 +15,9 @@ import { useOverlay } from '../../../hooks/useOverlay';
 import { type InputComponent, InputContext } from '../Field';
 import { WindowInsets } from '../windowInsets';
 import { useOpenSheets } from './openSheets';
-import { SheetHeader, type SheetProps, useSheetStyles } from './SheetHeader';
+import { SheetHeader } from './SheetHeader';
+import { useSheetStyles } from './sheetStyles';
+import type { SheetProps } from './types';
 
 const TALL = ['90%'];
 

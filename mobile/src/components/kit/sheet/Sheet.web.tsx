@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ModalSheet } from './ModalSheet';
-import type { SheetProps } from './SheetHeader';
+import type { SheetProps } from './types';
 
 /** Most sheets are never opened, so none costs anything until it is. */
 export function Sheet(props: SheetProps) {

@@ -4,23 +4,23 @@ import { useTexts } from '../../i18n';
 import { Pill } from '../kit';
 import { FieldTag } from '../kit/Field';
 
-interface Finder {
+interface WizardFieldState {
     /** A new object each time that a field should be brought into view. */
-    sought?: { field: string };
+    fieldToShow?: { field: string };
     scrollTo: (view: View) => void;
     filledIn: string[];
 }
 
-export const FinderContext = createContext<Finder | null>(null);
+export const WizardFieldContext = createContext<WizardFieldState | null>(null);
 
 /** Lets the wizard scroll to a field, so that an error is never left below the fold, and mark it for review. */
-export function Findable({ field, children }: { field: string; children: ReactNode }) {
+export function WizardField({ field, children }: { field: string; children: ReactNode }) {
     const { tag } = useTexts().posting.review;
-    const { sought, scrollTo, filledIn } = useContext(FinderContext) ?? {};
+    const { fieldToShow, scrollTo, filledIn } = useContext(WizardFieldContext) ?? {};
     const view = useRef<View>(null);
     useEffect(() => {
-        if (sought?.field === field && view.current) scrollTo?.(view.current);
-    }, [sought, field, scrollTo]);
+        if (fieldToShow?.field === field && view.current) scrollTo?.(view.current);
+    }, [fieldToShow, field, scrollTo]);
     return (
         <View ref={view} collapsable={false}>
             <FieldTag value={filledIn?.includes(field) && <Pill label={tag} tone="gold" icon="sparkles-outline" />}>

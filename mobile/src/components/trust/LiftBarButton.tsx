@@ -36,7 +36,7 @@ function LiftBarForm({ onLifted }: { onLifted: () => void }) {
 }
 
 /** Bars are stored as hashes and cannot be listed, so the moderator types the one to lift. */
-export function LiftBar() {
+export function LiftBarButton() {
     const { title } = useTexts().trust.moderation.bar;
     const [visible, setVisible] = useState(false);
     return (

@@ -5,7 +5,7 @@ import { RemovableRow } from '../browse/RemovableRow';
 import { Icon, QueryView, Row, RowGroup, Text } from '../kit';
 
 /** The searches that find nothing, and the synonyms that mended others. */
-export function SearchGaps({ onChoose }: { onChoose: (words: string) => void }) {
+export function MissedSearches({ onChoose }: { onChoose: (words: string) => void }) {
     const { insights, browse } = useTexts();
     const query = useQuery(searchGapsQuery);
     return (

@@ -6,7 +6,7 @@ import { Row, RowGroup, confirm } from '../kit';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { formatAuthId } from './formatAuthId';
 
-export function LeavingRows({ user }: { user: User }) {
+export function SignOutAndDeleteRows({ user }: { user: User }) {
     const { account } = useTexts();
     const [deleting, setDeleting] = useState(false);
 
