@@ -32,7 +32,7 @@ const OUTDATED_BY: Partial<Record<Notification['type'], string[]>> = {
     match: ['browse', 'searchCounts', 'matches'],
 };
 
-const BURST_MS = 300;
+export const BURST_MS = 300;
 let burst: Notification[] = [];
 
 function refreshAfterBurst(): void {
@@ -51,7 +51,7 @@ function refreshAfterBurst(): void {
     });
 }
 
-/** Reloads what a new notification tells of, once for many that arrive together, as the daily reminders do. */
+/** Reloads the lists that a new notification affects, once for many that arrive together, as the daily reminders do. */
 export function refreshAfter(received: Notification): void {
     if (burst.push(received) === 1) setTimeout(refreshAfterBurst, BURST_MS);
 }

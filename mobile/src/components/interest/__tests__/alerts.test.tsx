@@ -5,7 +5,7 @@ import { localServer } from '../../../../testing/localServer';
 import { recordingPushGateway } from '../../../../testing/recordingPushGateway';
 import { currentRoute, renderScreen, renderWithProviders, signInAs } from '../../../../testing/render';
 import NotificationsScreen from '../../../screens/NotificationsScreen';
-import { latestNotificationQuery } from '../../../services/notifications';
+import { BURST_MS, latestNotificationQuery } from '../../../services/notifications';
 import { localPushGateway } from '../../../services/push/localPushGateway';
 import { openNotificationSocket } from '../../../services/push/notificationSocket';
 import { queryClient } from '../../../services/queryClient';
@@ -53,6 +53,9 @@ beforeEach(async () => {
     jest.clearAllMocks();
     await signInAs();
 });
+
+// Timers of one length fire in order, so the reload that the last alert scheduled runs before the file ends.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, BURST_MS)));
 
 it('raises a local notification for an alert, and for nothing else', async () => {
     answerPromptWith('granted');

@@ -29,6 +29,7 @@ const press = async (name, role = 'button') => {
 };
 const step = (number) => new RegExp(`^Paso ${number}`);
 const expectStep = (number) => screen.findByRole('tab', { name: step(number), selected: true });
+const expectClosed = () => waitFor(() => expect(currentRoute().name).toBe('Tabs'));
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const leaveDraft = (changes = {}, owner = user) =>
     useDrafts.setState({ drafts: [{ ...newDraft(owner, fieldsOf(listing)), ...changes }] });
@@ -84,7 +85,7 @@ test('a price that reads two ways is not published until the poster answers', as
 
     await press('$15,000.00 por pieza');
     await press('Publicar');
-    await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
+    await expectClosed();
     expect(server.received('POST /listings')).toMatchObject([{ body: { subcategory: 'overlock', price: 15000 } }]);
     expect(findDraft(slot)).toBeUndefined();
 });
@@ -95,7 +96,8 @@ test('a machine that is neither new nor used is asked about, in one tap', async 
     expect(screen.getByRole('radio', { name: 'Usado' })).not.toBeChecked();
     await press('Nuevo');
     await press('Publicar');
-    await waitFor(() => expect(server.received('POST /listings')).toMatchObject([{ body: { condition: 'new' } }]));
+    await expectClosed();
+    expect(server.received('POST /listings')).toMatchObject([{ body: { condition: 'new' } }]);
 });
 
 test('a message’s volume prices, VAT and town are published as it states them', async () => {
@@ -104,7 +106,8 @@ test('a message’s volume prices, VAT and town are published as it states them'
     expect(screen.getByText(/^Revisa lo que llenamos: .*Mayoreo: \$75 desde 50 metros/)).toBeOnTheScreen();
     await press('Publicar');
     const body = { price: 89, priceTiers: [{ from: 50, price: 75 }], plusVat: true, municipality: 'Moroleón' };
-    await waitFor(() => expect(server.received('POST /listings')).toMatchObject([{ body }]));
+    await expectClosed();
+    expect(server.received('POST /listings')).toMatchObject([{ body }]);
 });
 
 test('a price list asks which product to post', async () => {
@@ -165,7 +168,7 @@ test('a denied camera is explained with a way to Settings, and the listing is pu
 
     await press(step(4), 'tab');
     await press('Publicar');
-    await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
+    await expectClosed();
     expect(server.received('POST /listings')).toMatchObject([{ body: { photos: [] } }]);
 });
 
