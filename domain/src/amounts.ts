@@ -25,7 +25,7 @@ const UNIT_NAMES: Record<SellingUnit, { one: Bilingual; many: Bilingual }> = {
     lot: { one: { es: 'lote', en: 'lot' }, many: { es: 'lotes', en: 'lots' } },
 };
 
-/** What the trade prices by, but a listing cannot. */
+/** Units that the trade prices by, but that a listing cannot have. */
 export const PRICE_BASIS_NAMES = {
     gross: { es: 'por gruesa', en: 'per gross' },
     thousand: { es: 'por millar', en: 'per thousand' },

@@ -52,7 +52,7 @@ const importRow = z.object({
 });
 export type ImportRow = z.output<typeof importRow>;
 
-/** A doubt that one answer settles for all the rows that raise it. */
+/** An ambiguity in the list. One answer settles it for all the rows that have it. */
 const importQuestion = z.object({
     id: z.string(),
     text: z.string(),
@@ -71,7 +71,7 @@ const importTable = z.object({
     sheet: z.string(),
     rows: z.number(),
     included: z.boolean(),
-    /** Those that have values. */
+    /** Only the columns that have values. */
     columns: z.array(z.object({ index: z.number(), label: z.string(), role: columnRole, example: z.string() })),
 });
 export type ImportTable = z.output<typeof importTable>;
@@ -87,7 +87,7 @@ const importSummary = z.object({
 export type ImportSummary = z.output<typeof importSummary>;
 
 const importDetail = importSummary.extend({
-    /** How many of the listings to be written have been. */
+    /** How many listings have been written, and how many will be. */
     progress: z.object({ done: z.number(), total: z.number() }),
     tables: z.array(importTable),
     questions: z.array(importQuestion),

@@ -7,7 +7,7 @@ export const MAX_SYNONYMS = 500;
 export const SYNONYM_TEXT_MAX = 60;
 
 const week = z.object({
-    /** Its Monday. */
+    /** The Monday on which the week starts. */
     start: z.iso.date(),
     members: z.int(),
     listings: z.int(),

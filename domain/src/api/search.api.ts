@@ -77,7 +77,7 @@ export const searchResult = listingCard.extend({
     businessName: z.string(),
     /** Only when there are words to search for. */
     group: z.enum(RESULT_GROUPS).optional(),
-    /** Its group is `mentions`. */
+    /** The words appear only in its description, so its group is `mentions`. */
     mentionOnly: z.boolean().optional(),
     /** Whole kilometers in a straight line from `near`, when the listing's place is known. */
     distanceKm: z.number().optional(),
@@ -101,7 +101,7 @@ const understood = z
         quantityUnit: z.enum(UNITS),
         /** The words after "sin". */
         without: z.array(z.string()),
-        /** The sides of an "o". */
+        /** The alternatives that "o" separates, as in "mezclilla o gabardina". */
         either: z.array(z.string()),
     })
     .partial();
@@ -134,7 +134,7 @@ export const searchRoutes = contracts({
         summary: 'Browse, filter and search active listings',
         query: searchFilters.safeExtend({
             ...pageQuery.shape,
-            /** Each seller's first so many matches lead, and all their others follow. */
+            /** This many matches of each seller come first. Their other matches follow at the end. */
             perSeller: optionalParam(z.coerce.number<number | string>().int().min(1).max(PAGE_SIZE.max)),
         }),
         response: pageOf(searchResult).extend({

@@ -1,4 +1,4 @@
-// Apart from the contracts, so that the app's first screen can read them without building any schema.
+// Kept apart from the contracts, so that the app's first screen can read them without building any schema.
 
 export const SEARCH_TEXT_MAX = 200;
 

@@ -84,12 +84,12 @@ export type AiSummary = z.output<typeof aiSummary>;
 
 const summaryStatus = z.object({
     last: aiSummary.nullable(),
-    /** What would write the next one. */
+    /** What will write the next summary: the model or the rules. */
     writer: summaryWriter,
     enoughData: z.boolean(),
-    /** Until another may be asked for; 0 when it may. */
+    /** The wait until another summary may be asked for, or 0 if there is none. */
     waitSeconds: z.number(),
-    /** One is being written. It is saved even if its caller has stopped waiting. */
+    /** A summary is being written. It is saved even if its caller has stopped waiting. */
     writing: z.boolean(),
 });
 export type SummaryStatus = z.output<typeof summaryStatus>;

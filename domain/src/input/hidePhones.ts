@@ -1,6 +1,6 @@
 export const HIDDEN_PHONE = '•••';
 
-// The passes work on a shadow of the text, of the same length, and mark on it what they have settled.
+// Each pass marks characters as hidden or kept on a same-length copy of the text, called its shadow.
 const HIDDEN = '\ue000';
 const KEPT = '\ue001';
 const mark = (text: string, as: string) => as.repeat(text.length);
@@ -13,7 +13,7 @@ const CHAT_LINK =
     /(?:https?:\/\/)?(?:(?:www\.)?wa\.me\/(?:c\/)?|(?:\w{3}\.)?whatsapp(?:\.com|:\/)\/send\/?\?phone=)\S+/gi;
 const CODE_WORD =
     '(?:c[oó]d(?:igo)?|clave|folio|sku|ean|upc|gu[ií]a|pedimento|serial|[sp]/n|n/p|part (?:number|no)|(?:no|n[uú]m(?:ero)?|n[°º])\\.? (?:de )?(?:parte|serie|pieza|modelo))';
-// These also end ordinary phrases, such as "último modelo", so they only vouch for a number without spaces.
+// These also end ordinary phrases, such as "último modelo", so they mark only a number without spaces as a code.
 const LOOSE_CODE_WORD = '(?:serie|parte|mod(?:elo?)?|ref(?:erencia)?|art(?:[ií]culo)?)';
 const CODE = pattern(
     `\\b(?:${CODE_WORD}[ .:#]{0,4}(?:\\d ?){9}\\d(?! ?\\d)|(?:${CODE_WORD}|${LOOSE_CODE_WORD})[ .:#]{0,4}(?:[a-z]{1,4}-?)?\\d[\\d./-]{7,24})`,

@@ -1,6 +1,6 @@
 import type { Bilingual } from '../language';
 
-/** Why something typed could not be read, in words that say how to mend it. */
+/** Why something typed could not be read, in words that say how to correct it. */
 export const INPUT_PROBLEMS = {
     amountMissing: { es: 'Escribe la cantidad.', en: 'Enter the amount.' },
     amountUnreadable: { es: 'Escribe solo el número, como 1,250.50.', en: 'Enter just the number, like 1,250.50.' },

@@ -1,6 +1,6 @@
 import type { ListingStatus } from './terms';
 
-/** Where an owner may take a listing by hand. Sales and moderators have moves of their own. */
+/** The status changes that an owner may make. Sales and moderation have their own rules. */
 const OWNER_MOVES: Record<ListingStatus, readonly ListingStatus[]> = {
     draft: ['active', 'removed'],
     active: ['paused', 'sold', 'removed'],

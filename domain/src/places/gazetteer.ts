@@ -10,7 +10,7 @@ export interface Place {
     /** Its own name, or that of the municipality that it is in. The source leaves a few towns without one. */
     municipality: string | null;
     isTown: boolean;
-    /** A municipality's is its seat's. The source has none for the smallest. */
+    /** A municipality has the coordinates of its seat. The source has none for the smallest ones. */
     point: Point | null;
     /** Its name as `placeKey` gives it. */
     key: string;
@@ -67,7 +67,7 @@ function indexNames(state: StateCode, all: Place[]): StatePlaces['named'] {
         [towns, shortKeys],
     ];
     const named: StatePlaces['named'] = new Map();
-    // A name keeps the first of these readings that has it.
+    // If a name has several meanings, the earliest in this order wins.
     for (const [places, keysOf] of readings) {
         const found: StatePlaces['named'] = new Map();
         for (const place of places) {

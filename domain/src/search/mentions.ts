@@ -12,13 +12,13 @@ export interface Sense {
     strength: Strength;
 }
 
-/** A phrase of the trade vocabulary, found among some words. */
+/** A phrase of the trade vocabulary that was found in a text. */
 export interface Mention {
     at: number;
     next: number;
     clause: number;
     senses: readonly Sense[];
-    /** How it hangs on what came before: "para over" is a purpose, "con mesa" an extra, "y over" another item. */
+    /** How it relates to the words before it: "para over" is a purpose, "con mesa" an extra, "y over" another item. */
     link?: Link;
 }
 
@@ -52,7 +52,7 @@ const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     'stem',
 );
 
-/** The trade's phrases among some words, in order. A link holds to the end of its clause. */
+/** The trade's phrases in a text, in order. A link such as "para" applies to the end of its clause. */
 export function findMentions(words: readonly Word[]): Mention[] {
     const mentions: Mention[] = [];
     let link: Link | undefined;

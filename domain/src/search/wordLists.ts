@@ -29,7 +29,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set(
 /** Filler only before a number: "número 18", "calibre 120". */
 export const NUMBER_LABELS: ReadonlySet<string> = new Set(wordsIn('n no num numero nro cal calibre mod'));
 
-/** Slips of the trade that do not sound quite like the right word, as wrong:right. Sound-alikes need no entry. */
+/** Common misspellings that do not sound quite like the right word, as wrong:right. Sound-alikes need no entry. */
 export const MISSPELLINGS: ReadonlyMap<string, string> = new Map(
     wordsIn(`
         abuja:aguja ahuja:aguja abujeta:agujeta broder:brother bruther:brother cloch:clutch clush:clutch

@@ -1,7 +1,7 @@
 function addFont(family: string, file: string, display: FontDisplay) {
     const face = new FontFace(family, `url(${file})`, { display });
     document.fonts.add(face);
-    // At once, so that it travels while the first screen is built. After a failure, text shows in the system's font.
+    // Requested at once, to download while the first screen is built. After a failure, text shows in the system's font.
     face.load().catch(() => undefined);
 }
 

@@ -35,7 +35,7 @@ export function useCheckedForm<Values extends object, Valid>(
     const [errors, setErrors] = useState<FieldErrors>({});
     const [problem, setProblem] = useState<string>();
     const [busy, setBusy] = useState(false);
-    // State is too slow to stop a double tap.
+    // A ref, since state updates too late to stop a double tap.
     const sending = useRef(false);
 
     function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
@@ -51,7 +51,7 @@ export function useCheckedForm<Values extends object, Valid>(
         haptics.error();
     }
 
-    /** Validates, then runs `save` with the schema's output. Answers whether it all went well. */
+    /** Validates, then runs `save` with the schema's output. Returns whether it all went well. */
     async function submit(save: (valid: Valid) => unknown): Promise<boolean> {
         if (sending.current) return false;
         const checked = check(values, language);

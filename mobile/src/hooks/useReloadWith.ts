@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-/** Reloads a list's totals whenever the list loads, so that the two never tell of different moments. */
+/** Reloads a list's totals whenever the list loads, so that the totals and the rows agree. */
 export function useReloadWith(
     { isFetching }: Pick<UseQueryResult, 'isFetching'>,
     { refetch }: Pick<UseQueryResult, 'refetch'>,

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { hasStarted, startUp } from '../services/startup';
 import { useFontsReady } from './useFontsReady';
 
-/** Answers whether the first screen can show. */
+/** Returns whether the first screen can show. */
 export function useStartup(): boolean {
     const fontsReady = useFontsReady();
     const [started, setStarted] = useState(hasStarted);

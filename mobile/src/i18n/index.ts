@@ -7,7 +7,7 @@ import { es } from './es';
 
 export type Texts = typeof es;
 
-// Functions, so that the other language's is never built.
+// Functions, so that only the current language's dictionary is built.
 const DICTIONARIES: Record<Language, () => Texts> = { es: () => es, en: () => en };
 const deviceLanguage: Language = deviceLanguageTag()?.split('-')[0] === 'en' ? 'en' : DEFAULT_LANGUAGE;
 

@@ -3,7 +3,7 @@ import type { IconName } from '../components/kit';
 import { navigationRef } from '../services/navigation/navigationRef';
 import { requireAccount } from '../services/navigation/signInFlow';
 
-// In the tab bar, the shares make room for the longest label and keep Publicar in the middle.
+// `share` is a tab's relative width. It makes room for the longest label and keeps Publicar in the middle.
 export const TABS = [
     { name: 'Home', icon: 'home-outline', activeIcon: 'home', share: 0.77 },
     { name: 'Favorites', icon: 'heart-outline', activeIcon: 'heart', share: 1.27 },
@@ -15,5 +15,5 @@ export const TABS = [
 /** Lets the side navigation press a tab as the tab bar does, which only the tab navigator can. */
 export const tabBarRef = createRef<{ open: (name: string) => void }>();
 
-/** Publicar is not a place: it opens the wizard over the current screen. */
+/** Publicar is not a real tab: it opens the wizard over the current screen. */
 export const openWizard = () => requireAccount(() => navigationRef.navigate('Post'));

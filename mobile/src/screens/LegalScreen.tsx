@@ -8,7 +8,7 @@ import { legal as es } from '../i18n/es/legal';
 import type { ScreenProps } from '../services/navigation/types';
 
 export default function LegalScreen({ route }: ScreenProps<'Legal'>) {
-    // An address can name any page.
+    // A link may name a page that does not exist.
     const page = route.params.page === 'privacy' ? 'privacy' : 'terms';
     const legal = { es, en }[useLanguage()];
     const { account } = useTexts();

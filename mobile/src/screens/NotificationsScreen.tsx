@@ -19,7 +19,7 @@ export default function NotificationsScreen() {
     const first = query.data?.pages[0];
     const upTo = focused && first?.unread ? first.items[0]?.createdAt : undefined;
 
-    // Seeing them is reading them. They keep their "new" mark until the list loads again.
+    // Opening the screen marks them as read. They keep their "new" mark until the list loads again.
     useEffect(() => {
         if (upTo) void markRead({ upTo });
     }, [upTo]);

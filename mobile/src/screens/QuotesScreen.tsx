@@ -23,7 +23,7 @@ export default function QuotesScreen({ route: { params } }: ScreenProps<'Quotes'
     const reply = useReply();
     const [order, setOrder] = useState<QuoteOrder>('price');
 
-    // The best quote may be on any page.
+    // Every page is loaded, since the best quote may be on any of them.
     const { hasNextPage, isFetching, isError, fetchNextPage } = answers;
     useEffect(() => {
         if (hasNextPage && !isFetching && !isError) void fetchNextPage();

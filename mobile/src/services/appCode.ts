@@ -1,4 +1,4 @@
-// An installed app carries all of its code. The web twin has to fetch it, keep it and replace it.
+// An installed app carries all of its code. On the web, appCode.web.ts fetches, caches and updates it.
 
 export const prepareLazyCode = (): void => undefined;
 export const keepAppOnDevice = async (): Promise<void> => undefined;

@@ -34,7 +34,7 @@ async function servedBuild(): Promise<string | undefined> {
 export async function reloadIfUpgraded(): Promise<void> {
     const served = await servedBuild().catch(() => undefined);
     if (!served || served === stamped('build')) return;
-    // Or it might answer with the old page again.
+    // Otherwise the service worker might answer with the old page again.
     await (await navigator.serviceWorker?.getRegistration())?.unregister();
     location.reload();
     // The page is leaving, so the caller has no failure to show.

@@ -91,7 +91,7 @@ const overlap = (one: Attempt, other: Attempt) =>
     (one.kind === 'bulk' || other.kind === 'bulk' || one.listingId === other.listingId);
 
 /**
- * Makes a write whose reply may be lost, and answers the id of what it wrote. Any failure but `Unconfirmed` means that
+ * Makes a write whose reply may be lost, and returns the id of what it wrote. Any failure but `Unconfirmed` means that
  * nothing was written. The attempt is on the device before it is sent, so it is settled after a restart too.
  */
 export async function attemptWrite(

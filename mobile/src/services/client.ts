@@ -50,7 +50,7 @@ async function sendSignedIn<Reply>(name: RouteName, parts: RequestParts): Promis
     }
 }
 
-/** Some failures say something about more than their own call. */
+/** Some failures affect the whole app, and not only the call that met them. */
 function learnFrom(error: unknown): void {
     if (!(error instanceof ApiError)) return;
     if (error.kind === 'offline' || error.kind === 'timeout') void checkConnection();

@@ -5,7 +5,7 @@ import { PHOTO_PROBLEMS } from '../constants/photoProblems';
 import { newId } from '../utils/newId';
 import { draftQuestions } from './draftQuestions';
 
-/** The wizard's answers, with amounts as they were typed. A stored field that no longer reads costs only itself. */
+/** The wizard's answers, with amounts as they were typed. An unreadable field falls back to its default. */
 export const draftForm = z.object({
     kind: z.enum(KINDS).catch('offer'),
     category: z.enum(CATEGORIES).nullable().catch(null),

@@ -12,7 +12,7 @@ interface MessageArea {
 
 export const useMessageArea = create<MessageArea>(() => ({ slots: 0, overlays: 0, alert: null }));
 
-/** Counts one more, until the returned function is called. */
+/** Adds one to a counter, until the returned function is called. */
 export function countOne(field: 'slots' | 'overlays'): () => void {
     const add = (change: number) => useMessageArea.setState((area) => ({ [field]: area[field] + change }));
     add(1);

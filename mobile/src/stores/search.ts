@@ -16,7 +16,7 @@ export const useSearch = create<SearchFilters>(() => tidy(keptSearch() ?? NO_FIL
 useSearch.subscribe(keepSearch);
 
 interface DroppedFilters {
-    /** The search that had them. */
+    /** The search before the filters were dropped. */
     before?: SearchFilters;
     fields: (keyof SearchFilters)[];
     /** False when they cannot apply to the new search, as a brand to fabrics. */

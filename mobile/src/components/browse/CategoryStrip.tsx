@@ -14,7 +14,7 @@ interface CategoryStripProps {
     value: Category | undefined;
     /** Tapping the chosen category gives undefined. */
     onChange: (category: Category | undefined) => void;
-    /** One more `IconTile`. */
+    /** An extra `IconTile` after the categories. */
     children?: ReactNode;
 }
 

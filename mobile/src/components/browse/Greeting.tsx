@@ -9,10 +9,10 @@ import { Logo, Text } from '../kit';
 
 export const HEADER_LINE = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_TEXT_SCALE_MAX };
 
-/** With the gap under it. */
+/** Includes the gap under the greeting. */
 export const GREETING_HEIGHT = size.touch + space.sm;
 
-/** Who the app is speaking to, or that the listings are samples. */
+/** Greets the member by name, or says that the listings are samples. */
 export function GreetingWords() {
     const { browse } = useTexts();
     const name = useUser()?.businessName ?? APP_NAME;

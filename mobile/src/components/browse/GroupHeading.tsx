@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n';
 import { Text } from '../kit';
 
 interface GroupHeadingProps {
-    /** The listings that were held back start here. */
+    /** From here on come the matches that `perSeller` moved to the end. */
     heldBack: boolean;
     group: ResultGroup;
 }

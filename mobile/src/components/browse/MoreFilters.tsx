@@ -18,7 +18,7 @@ export function MoreFilters({ form }: { form: FilterForm }) {
     const [unfolded, setUnfolded] = useState(() =>
         Boolean(values.unit || values.verified || values.withPhotos || attributes.some(({ key }) => values[key])),
     );
-    // A mistake is never hidden.
+    // It unfolds when one of its fields has an error.
     const open = unfolded || attributes.some(({ key }) => errors[key]);
     const fields = (flags: boolean) =>
         attributes

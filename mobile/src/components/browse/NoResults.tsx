@@ -13,7 +13,7 @@ import { changeSearch, endSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
 import { Button, Card, EmptyState, IconDisc, Text } from '../kit';
 
-/** The ways on from a search that found nothing, the likeliest first. */
+/** What to try after a search that found nothing, the most promising first. */
 export function NoResults({ results: { filters, exactCounts: counts, firstPage } }: { results: Results }) {
     const { browse } = useTexts();
     const largeText = useLargeText();

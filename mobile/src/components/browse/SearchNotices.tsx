@@ -37,7 +37,7 @@ export function CorrectionNotice({ results: { firstPage, fallback } }: { results
     ) : null;
 }
 
-/** Names the words that were left out. With `plain`, it offers no way on. */
+/** Names the words that were left out. With `plain`, it shows no action. */
 export function FallbackNotice({ results, plain }: { results: Results; plain?: boolean }) {
     const { browse } = useTexts();
     const navigation = useNavigation();

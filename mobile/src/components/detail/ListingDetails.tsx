@@ -13,7 +13,7 @@ import { Icon, RowGroup, Text } from '../kit';
 import { ColorList } from './ColorList';
 import { Section } from './Section';
 
-/** Without a value it is a yes. */
+/** A flag has only a label, and no value. */
 function Detail({ label, value }: { label: string; value?: string }) {
     return (
         <View accessible style={styles.row}>

@@ -42,7 +42,7 @@ export function PhotoCarousel({ card, photos, index, onIndex }: PhotoCarouselPro
         <ListingThumbnail thumbnail={thumbnail} category={card.category} style={[styles.backdrop, slide]} />
     );
 
-    // In one place with the photos and without, or it would blink when they arrive.
+    // It keeps its place in the tree, so that it does not remount and blink when the photos arrive.
     const underPhotos = <View style={StyleSheet.absoluteFill}>{index === 0 && backdrop(card.thumbnail)}</View>;
 
     if (photos.length === 0) {

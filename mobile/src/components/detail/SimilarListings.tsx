@@ -8,7 +8,7 @@ import { Section } from './Section';
 
 const SHOWN = 4;
 
-/** An extra: with none, or on a failure, it shows nothing. */
+/** Optional: with none, or on a failure, it shows nothing. */
 export function SimilarListings({ listingId: id }: { listingId: string }) {
     const { listing } = useTexts();
     const { data, isLoading } = useQuery({

@@ -22,7 +22,7 @@ export function UnopenedDialog({ contact: { type, url, number }, onCall, onClose
         void copyNumber(number);
     }
 
-    // The probe for WhatsApp can be wrong.
+    // The check for whether WhatsApp is installed can be wrong.
     async function openAnyway() {
         onClose();
         if (!(await openLink(url))) toast.error(common.errors.unexpected);

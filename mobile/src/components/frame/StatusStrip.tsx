@@ -5,7 +5,7 @@ import { makeStyles } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
 
-/** What holds for the whole app, above every screen. */
+/** App-wide notices, such as being offline, above every screen. */
 export function StatusStrip({ icon, message }: { icon: IconName; message: string }) {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();

@@ -31,7 +31,7 @@ function QuantityAnswer({ answer, onAnswer }: { answer: string | null; onAnswer:
     );
 }
 
-/** One doubt, answered once for all the rows that raise it. */
+/** One question about the list, answered once for all the rows that raise it. */
 export function QuestionCard({ importId, question }: { importId: string; question: ImportQuestion }) {
     const words = useTexts().imports.question;
     const { correct, pending } = useCorrection(importId);

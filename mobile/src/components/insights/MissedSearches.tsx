@@ -4,7 +4,7 @@ import { removeSynonym, searchGapsQuery } from '../../services/insights';
 import { RemovableRow } from '../browse/RemovableRow';
 import { Icon, QueryView, Row, RowGroup, Text } from '../kit';
 
-/** The searches that find nothing, and the synonyms that mended others. */
+/** The searches that find nothing, and the synonyms that moderators have added. */
 export function MissedSearches({ onChoose }: { onChoose: (words: string) => void }) {
     const { insights, browse } = useTexts();
     const query = useQuery(searchGapsQuery);

@@ -27,7 +27,7 @@ export function FavoriteList({ compared: { chosen, toggle } }: { compared: Compa
     const [category, setCategory] = useState<Category>();
     const [noting, setNoting] = useState<Favorite>();
     const q = useDebounced(text.trim()) || undefined;
-    // Offline, the last list would pass for the answer to the new words.
+    // Offline, the previous results would look like those of the new search.
     const placeholderData = useOnline() ? keepPreviousData : undefined;
     const query = useInfiniteQuery({ ...favoritesQuery({ q, category }), placeholderData });
     const filtered = Boolean(text || q || category) || query.isPlaceholderData;

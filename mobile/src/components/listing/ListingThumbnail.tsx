@@ -8,7 +8,7 @@ import { CATEGORY_LOOKS } from './categoryLook';
 
 interface ListingThumbnailProps extends Pick<ListingCard, 'thumbnail' | 'category'> {
     faded?: boolean;
-    /** Gives it its size. */
+    /** Must set the thumbnail's width and height. */
     style: StyleProp<ViewStyle>;
 }
 

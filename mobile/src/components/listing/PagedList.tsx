@@ -127,7 +127,7 @@ export function PagedList<Item extends { id: string }>({
         if (query.isFetchNextPageError && !query.isFetching)
             return failure(errorMessage(query.error), query.fetchNextPage);
         if (!query.hasNextPage) return <View style={styles.row}>{footer}</View>;
-        // Until then it would be far out of sight.
+        // Before the user scrolls, the skeleton would be far off screen, so it is not drawn.
         const inReach = scrolled || query.isFetchingNextPage;
         return online && inReach ? <View style={styles.row}>{skeleton}</View> : null;
     }

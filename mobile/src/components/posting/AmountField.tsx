@@ -8,7 +8,7 @@ import { useLanguage, useTexts } from '../../i18n';
 import { Chip, ChipRow } from '../kit/Chip';
 import { TextField, type TextFieldProps } from '../kit/TextField';
 
-// "12." and "1," are on their way to an amount, and are not scolded yet.
+// "12." and "1," are unfinished amounts, and show no error yet.
 const UNFINISHED = /\d[.,]$/;
 
 interface AmountFieldProps extends TextFieldProps {

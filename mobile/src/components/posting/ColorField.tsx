@@ -22,7 +22,7 @@ function ColorCard({ label, value, onChangeText }: ColorFieldProps) {
     const words = useTexts().tradeTerms.colors;
     const language = useLanguage();
     const flexBasis = TILE_WIDTH * useTextScale();
-    // Kept apart, or "Azul" would leave the text box on its way to "Azul petróleo".
+    // Separate state, or typing "Azul petróleo" would turn into the swatch "Azul" halfway.
     const [choice, setChoice] = useState(() => ({
         picked: splitColors(value).flatMap((name) => findColor(name)?.name.es ?? []),
         others: joinColors(splitColors(value).filter((name) => !findColor(name))),

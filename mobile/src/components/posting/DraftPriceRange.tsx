@@ -4,7 +4,7 @@ import { draftRangeQuery } from '../../services/priceRanges';
 import type { DraftForm } from '../../stores/draftSchema';
 import { PriceRangeNote } from '../listing/PriceRangeNote';
 
-/** An extra under the price and its unit: with too few like listings, or on a failure, it shows nothing. */
+/** Shown under the price and its unit. With too few like listings, or on a failure, it shows nothing. */
 export function DraftPriceRange({ form }: { form: DraftForm }) {
     const { fields } = readForm(form, []);
     const { category, subcategory, title, unit, pack, condition, plusVat } = fields;

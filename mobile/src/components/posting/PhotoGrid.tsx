@@ -25,7 +25,7 @@ export function PhotoGrid({ draft }: { draft: Draft }) {
         target && target.id !== menu.id && { label, icon, onPress: () => movePhoto(slot, menu.id, target.id) };
 
     function remove(photo: DraftPhoto) {
-        // The next photo's cross slides under the finger.
+        // After a removal the next photo's cross moves under the finger, and a double tap would remove it too.
         guard.hold();
         void removePhoto(slot, photo);
     }

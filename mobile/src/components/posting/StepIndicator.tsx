@@ -4,7 +4,7 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { Icon, Pressable, Text } from '../kit';
 
-// Four names share one line.
+// Limited, since the four steps' names share one line.
 const TEXT_SCALE_MAX = 1.5;
 
 /** Numbered discs, each a way to its step. */

@@ -17,7 +17,7 @@ export function TextStep({ draft, errors, change }: StepProps) {
     const { form } = draft;
     const hasPhone = [form.title, form.description].some((text) => hidePhones(text).includes(HIDDEN_PHONE));
 
-    // A limit on the input itself would cut pasted text without a word.
+    // `maxLength` on the input would silently cut pasted text.
     function counter(text: string, max: number) {
         const used = countCharacters(text);
         return used >= max * COUNT_FROM_SHARE ? words.count(formatNumber(used), formatNumber(max)) : undefined;

@@ -9,7 +9,7 @@ import { DailyLines } from './DailyLines';
 import { FigureTable } from './FigureTable';
 import { Legend } from './Legend';
 
-// Three columns share one line.
+// Limited, since three columns share one line.
 const TEXT_SCALE_MAX = 1.5;
 
 /** The chart's figures as text, today first. */

@@ -32,7 +32,7 @@ export function TrustSheets({ posterId, posterName, listingId, visible, onClose 
     const [reporting, setReporting] = useState(false);
     const reportLabel = listingId ? trust.report.listing : trust.report.user;
 
-    // A guest may turn out to be the poster.
+    // A guest may sign in and turn out to be the poster.
     const asMember = (action: () => void) => () => requireAccount(() => currentUser()?.id !== posterId && action());
 
     const sanction = (decision: Decision, targetId: string) => ({

@@ -25,11 +25,11 @@ export const copyNumber = (number: string) =>
 export function useContactLink() {
     const [busy, setBusy] = useState<{ type: ContactType; button: string }>();
     const [unopened, setUnopened] = useState<Unopened>();
-    // State is too slow to stop a double tap.
+    // A ref, since state updates too late to stop a double tap.
     const sending = useRef(false);
     const last = useRef({ button: '', at: 0 });
 
-    /** Answers whether the outside app opened. It throws what `fetchLink` throws. */
+    /** Returns whether the outside app opened. It throws what `fetchLink` throws. */
     async function open(type: ContactType, button: string, fetchLink: () => Promise<string>): Promise<boolean> {
         if (sending.current || (last.current.button === button && Date.now() - last.current.at < REPEAT_MS)) {
             return false;

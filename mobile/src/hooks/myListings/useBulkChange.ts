@@ -18,7 +18,7 @@ export function useBulkChange(ownerId: string, onUnconfirmed: () => void) {
         attempts.some((one) => one.ownerId === ownerId && one.kind === 'bulk' && one.outcome === 'unknown'),
     );
     const [busy, setBusy] = useState(false);
-    // State is too slow to stop a double tap.
+    // A ref, since state updates too late to stop a double tap.
     const sending = useRef(false);
     const [partial, setPartial] = useState<BulkResult>();
 

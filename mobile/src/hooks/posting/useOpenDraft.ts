@@ -35,7 +35,7 @@ export function refusalOf(user: User, listing: Listing, editing: boolean) {
 }
 
 /**
- * Readies the draft that the screen was opened for, and answers its slot once it is. `listing` is the one to edit or
+ * Readies the draft that the screen was opened for, and returns its slot once it is. `listing` is the one to edit or
  * copy. An edit has a slot of its own; a copy or a prefill takes that of the new listing only if the poster agrees.
  */
 export function useOpenDraft(user: User, { editId, copyId, prefill }: PostParams, listing?: Listing) {

@@ -29,7 +29,7 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
     const [problem, setProblem] = useState<string>();
     const [fieldToShow, setFieldToShow] = useState<{ field: string }>();
     const [busy, setBusy] = useState(false);
-    // State is too slow to stop a double tap.
+    // A ref, since state updates too late to stop a double tap.
     const sending = useRef(false);
     const { slot } = draft;
     const showField = (field: string) => setFieldToShow({ field });
@@ -77,7 +77,7 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
         } catch (error) {
             const failure = error instanceof ApiError ? error : undefined;
             const reassurance = failure?.transient ? ` ${words.safeToRetry}` : '';
-            // The attempt's own notice speaks for an unconfirmed write.
+            // An unconfirmed write has its own notice, so it shows no error here.
             refuse(failure?.fields ?? {}, error instanceof Unconfirmed ? undefined : errorMessage(error) + reassurance);
         }
         sending.current = false;

@@ -58,7 +58,7 @@ export function useSaleForm(listing: Listing, startsWithAll: boolean, onRecorded
     if ((quantity?.sold ?? 0) !== pricedFor) setPricedFor(quantity?.sold ?? 0);
     const unitPrice = schema.shape.unitPrice.safeParse(form.values.unitPrice).data;
     const checked = validate(schema, form.values, language);
-    // An oversell shows while typing, but a zero may be on its way to "0.5".
+    // Too large a quantity is flagged while typing. A zero is not, since it may become "0.5".
     const typed = parseAmount(form.values.quantity, quantityPlaces(soldBy(listing)));
     const typedProblem =
         !form.busy && 'value' in typed && typed.value > 0 && 'fields' in checked ? checked.fields.quantity : undefined;

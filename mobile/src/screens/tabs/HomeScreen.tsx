@@ -32,7 +32,7 @@ export default function HomeScreen() {
     const [greetingHidden] = useState(() => new Animated.Value(0));
     useScrollToTop(list);
     useAndroidBack(narrowed, endSearch);
-    // On leaving a search, rather than on showing one: the first would measure the page for nothing.
+    // Runs on leaving a search and not on showing one, which would force a needless layout at the start.
     useEffect(
         () => () => {
             list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -34,7 +34,7 @@ export const resultsQuery = (filters: SearchFilters) =>
         meta: { persist: true },
     });
 
-/** With no listings kept to show, Home's travel while the first screen is drawn. */
+/** If no listings are cached, Home's request starts while the first screen is being drawn. */
 export function prefetchHome(): void {
     const home = resultsQuery(useSearch.getState());
     if (queryClient.getQueryData(home.queryKey)) return;

@@ -66,7 +66,7 @@ async function withRetries<Result>(send: () => Promise<Result>): Promise<Result>
     }
 }
 
-/** Answers why the file is no use, if it is not. */
+/** Returns why the file is no use, if it is not. */
 async function upload(photo: ChosenPhoto): Promise<string | undefined> {
     const prepared = photo.shrunk ? { uri: photo.shrunk } : await preparePhoto(photo.original);
     if ('problem' in prepared) return currentTexts().posting.picker.problems[prepared.problem];
@@ -75,7 +75,7 @@ async function upload(photo: ChosenPhoto): Promise<string | undefined> {
     return undefined;
 }
 
-/** Uploads the photos one at a time and adds them to the import. It goes on after the screen closes. */
+/** Uploads the photos one at a time and adds them to the import. It continues after the screen closes. */
 export async function addPhotos(importId: string, photos: ChosenPhoto[]): Promise<void> {
     const fail = (some: ChosenPhoto[], cause: string) =>
         report(importId, ({ failed }) => ({ failed: [...failed, ...some.map((photo) => ({ photo, cause }))] }));

@@ -37,7 +37,7 @@ export function candidatesQuery(title: string) {
 export const isSameProduct = (form: DraftForm, listing: Listing) =>
     listing.kind === form.kind && listing.category === form.category && namesSameProduct(form.title, listing.title);
 
-/** What a new draft says that its listing should take. The listing keeps its title, its place and all that is unsaid. */
+/** What a new draft says that its listing should take. It keeps its title, its place and any field left empty. */
 function updatesFrom(form: DraftForm, listed: DraftForm): Partial<DraftForm> {
     const { description, price, priceTiers, plusVat, pack, quantity, condition, sku, neededBy } = form;
     const stated = (fields: object) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value));

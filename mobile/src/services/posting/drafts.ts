@@ -18,7 +18,7 @@ const publishedPhoto = (url: string): DraftPhoto => ({ id: url, url, local: fals
 /** The photos that go into the listing, uploaded or not. */
 export const acceptedPhotos = ({ photos }: Draft) => photos.filter((photo) => !photo.problem);
 
-/** Their addresses. One that is not uploaded yet is stood in for by its id. */
+/** Their addresses. A photo that is not uploaded yet has its id in place of one. */
 export const photoUrls = (draft: Draft) => acceptedPhotos(draft).map(({ id, url }) => url ?? id);
 
 export function newDraft(owner: User, fields: Partial<NewListing> = {}): Draft {

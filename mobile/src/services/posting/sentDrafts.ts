@@ -17,7 +17,7 @@ export const attemptOf = (draft: Draft, listingId: string | null): Omit<Attempt,
     slot: draft.slot,
 });
 
-/** A key is good for one answer, so the next try gets another. */
+/** A settled idempotency key cannot be used again, so the next try gets a new one. */
 export const notSent = () => ({ sent: null, idempotencyKey: newId() });
 
 /** The listing as the draft's write left it. A draft of format 1 did not keep what it sent, so the server is asked. */
@@ -39,7 +39,7 @@ async function baselineOf({ sent }: Draft, id: string): Promise<EditedListing | 
 
 /**
  * Brings a draft in line with what became of its write. One that arrived is dropped, unless it has been changed since.
- * Answers the title that the listing was saved with.
+ * Returns the title that the listing was saved with.
  */
 export async function reconcileDraft(
     { slot = '', key }: Attempt,

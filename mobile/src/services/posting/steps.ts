@@ -13,7 +13,7 @@ export const LAST_STEP = STEP_FIELDS.length - 1;
 /** `attributes.width` belongs to `attributes`. */
 export const fieldOf = (path: string) => path.replace(/\..*/, '');
 
-/** The first step with something to mend, and its errors alone: later steps are not scolded before they are seen. */
+/** The first step that has errors, with only its own. Later steps show none before they have been seen. */
 export function firstTrouble(errors: FieldErrors) {
     for (const [step, fields] of STEP_FIELDS.entries()) {
         const own = fields.flatMap((field) => Object.entries(errors).filter(([path]) => fieldOf(path) === field));

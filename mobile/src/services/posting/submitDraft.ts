@@ -84,7 +84,7 @@ async function uploadAgain(draft: Draft): Promise<void> {
     }
 }
 
-/** Publishes a draft or saves its changes. Answers the listing's id if it has just been published. */
+/** Publishes a draft or saves its changes. Returns the listing's id if it has just been published. */
 export async function submitDraft(
     draft: Draft,
     valid: ListingFields,
@@ -103,7 +103,7 @@ export async function submitDraft(
 }
 
 /**
- * Learns what became of the draft's last write, if that is unknown, and answers the draft to send now. There is none if
+ * Learns what became of the draft's last write, if that is unknown, and returns the draft to send now. There is none if
  * it turns out to be published already: it is then done, or its poster must say what the changes since are for.
  */
 export async function readyToSend(draft: Draft): Promise<Draft | undefined> {

@@ -47,7 +47,7 @@ const inFlight = new Map<string, AbortController>();
 export async function forgetPhoto({ id, local }: Pick<DraftPhoto, 'id' | 'local'>): Promise<void> {
     inFlight.get(id)?.abort();
     useTransfers.setState(({ [id]: _gone, ...others }) => others, true);
-    // A file left behind harms nothing that the poster could mend.
+    // A failed removal is ignored, since the poster could do nothing about it.
     if (local) await photoStore.remove(id).catch(() => undefined);
 }
 
@@ -105,7 +105,7 @@ export function retryUploads(slot: string, only?: string): Promise<void> {
     return uploadPhotos(slot);
 }
 
-/** Takes up what a lost signal or a closed app left unsent, whatever screen is open. */
+/** Resumes the uploads that a lost signal or a closed app left unsent, whatever screen is open. */
 function resumeUploads(): void {
     for (const { slot } of useDrafts.getState().drafts) void retryUploads(slot);
 }
