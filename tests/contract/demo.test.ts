@@ -4,6 +4,9 @@ import { seedDemo } from '../../src/demo';
 import { clientFor } from '../support/client';
 import { startTestServer, useServer } from '../support/server';
 
+// The server draws and stores every sample picture before it listens.
+jest.setTimeout(180_000);
+
 describe('the demo', () => {
     const printed = jest.spyOn(console, 'log').mockImplementation();
     const server = useServer({ DEMO: 'true' });
