@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
+import { lockingListings } from '../listings/lockOrder';
 import { removeOwnerlessPhotos } from '../media/removal.service';
 import { lockName } from '../namedLock';
 import { anonymizeReports } from '../trust/reportHistory';
@@ -17,6 +19,11 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
             .forUpdate()
             .executeTakeFirst();
         if (!user) return;
+        // The cascades write to the member's own listings and to the counts of those they saved.
+        const affected = sql<boolean>`id in (
+            select id from listings where owner_id = ${userId}
+            union all select listing_id from favorites where user_id = ${userId})`;
+        await lockingListings(trx, affected).select('id').execute();
         if (user.status === 'suspended') await barAccount(trx, user);
         await anonymizeReports(trx, user);
         await trx.db.deleteFrom('users').where('id', '=', userId).execute();

@@ -9,6 +9,7 @@ import type { MemberPhones } from '../accounts/ownPhones';
 import { limitLargeChange } from '../listings/largeChanges';
 import { type Changes, editedRow, isNews, newRow } from '../listings/listingRules';
 import { insertListings, saveEdits } from '../listings/listingWrites';
+import { lockingListings } from '../listings/lockOrder';
 import { keepOwnPhotos } from '../media/photos.service';
 import { lockName } from '../namedLock';
 import type { Write } from './plan/plan';
@@ -87,16 +88,10 @@ async function planAgain(context: Context, job: Job): Promise<void> {
 }
 
 /** Locks the listings that the rows name, and returns them by id. */
-async function lockListings({ db }: Transaction, ownerId: string, rows: Waiting[]) {
+async function lockListings(trx: Transaction, ownerId: string, rows: Waiting[]) {
     const ids = rows.flatMap(({ write }) => ('create' in write ? (write.takesCodeOf ?? []) : write.listingId));
-    const listings = await db
-        .selectFrom('listings')
-        .selectAll()
-        .where(sql<boolean>`id = any(${ids}::uuid[])`)
-        .where('ownerId', '=', ownerId)
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
+    const named = sql<boolean>`owner_id = ${ownerId} and id = any(${ids}::uuid[])`;
+    const listings = await lockingListings(trx, named).selectAll().execute();
     return new Map(listings.map((listing) => [listing.id, listing]));
 }
 

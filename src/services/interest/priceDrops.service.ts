@@ -1,6 +1,7 @@
 import type { SellingUnit } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
+import { lockingListings } from '../listings/lockOrder';
 import { isBrowsable } from '../listings/visibility';
 import type { Notice } from './notices';
 import { notifyMembers } from './notifications.service';
@@ -23,6 +24,8 @@ interface Saver {
  */
 export function announcePriceDrops(context: Context, { listingIds }: { listingIds: string[] }): Promise<void> {
     return transact(context, async (trx) => {
+        const saved = sql<boolean>`id = any(${listingIds}::uuid[]) and favorite_count > 0`;
+        await lockingListings(trx, saved).select('id').execute();
         const { rows: savers } = await sql<Saver>`
             update favorites set known_price = price, known_unit = ${SOLD_BY}, known_plus_vat = plus_vat
             from favorites known join listings on listings.id = known.listing_id

@@ -22,6 +22,7 @@ import { limitLargeChange } from './largeChanges';
 import { type Changes, editedRow, isNews } from './listingRules';
 import { type Edit, saveEdits } from './listingWrites';
 import type { ListingRow } from './listings.tables';
+import { lockingListings } from './lockOrder';
 import { countListingsWhere, isOwnAndMatches, readListingsWhere } from './ownListings.service';
 
 const EXAMPLES_SHOWN = 5;
@@ -112,13 +113,7 @@ async function applyChange(
     language: Language,
 ) {
     await limitLargeChange(trx, ownerId, await countChosen(trx, ownerId, change));
-    const listings = await trx.db
-        .selectFrom('listings')
-        .selectAll()
-        .where(isChosen(ownerId, change))
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
+    const listings = await lockingListings(trx, isChosen(ownerId, change)).selectAll().execute();
     const { edits, result } = await planEdits(poster, listings, change, language);
     for (const chunk of chunksOf(edits, EDITS_PER_STATEMENT)) await saveEdits(trx, ownerId, chunk);
     const listingIds = edits.filter(({ before, after }) => isNews(before, after)).map(({ after }) => after.id);

@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { barAccount, unbarAccount } from '../accounts/barred';
 import { notifyMembers } from '../interest/notifications.service';
+import { lockingListings } from '../listings/lockOrder';
 import { lockMember } from './locks';
 
 export function suspendMember(context: Context, moderatorId: string, userId: string): Promise<void> {
@@ -16,12 +18,8 @@ export function suspendMember(context: Context, moderatorId: string, userId: str
             .where('status', '=', 'open')
             .execute();
         // Their reports were just upheld, so these no longer wait for a review.
-        await db
-            .updateTable('listings')
-            .set({ hiddenReason: 'moderator' })
-            .where('ownerId', '=', userId)
-            .where('hiddenReason', '=', 'reports')
-            .execute();
+        const reported = lockingListings(trx, sql`owner_id = ${userId} and hidden_reason = 'reports'`).select('id');
+        await db.updateTable('listings').set({ hiddenReason: 'moderator' }).where('id', 'in', reported).execute();
         await db.updateTable('takedowns').set({ reason: 'moderator' }).where('ownerId', '=', userId).execute();
         if (member.status === 'suspended') return;
 
