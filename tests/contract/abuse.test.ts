@@ -112,6 +112,7 @@ describe('a hidden listing', () => {
         await moderator.put(`/moderation/hidden/${listing.id}`).expect(204);
         const copy = await seller.post('/listings', { ...SAMPLE_OFFER, title: listing.title.toUpperCase() });
         expect([copy.status, copy.body.error.code]).toEqual([409, 'copy_of_hidden']);
+        await seller.post('/listings', { ...SAMPLE_OFFER, title: `🔥 ¡${listing.title}!` }).expect(409);
         const [draft, other] = [await seller.publish({ status: 'draft' }), await seller.publish({ title: 'Lonas' })];
         await seller.patch(`/listings/${draft.id}`, { status: 'active' }).expect(409);
         await seller.patch(`/listings/${other.id}`, { title: listing.title }).expect(409);

@@ -31,12 +31,16 @@ function reusesPhotos([cover, ...rest]: string[], fingerprints: string[]): boole
     return isReused(cover) || rest.filter(isReused).length * 2 > rest.length + 1;
 }
 
+/** A full stop or an emoji does not make another title. */
+const wordsOf = (title: string) => title.match(/[\p{L}\p{N}]+/gu)?.join(' ') ?? title;
+
 /** Another subcategory is allowed, since a wrong one is a reason for hiding that the owner can put right. */
 async function copiedBy(trx: Transaction, listing: Posted, originals: TakenDown[]): Promise<TakenDown[]> {
     const alike = originals.filter(({ subcategory }) => subcategory === listing.subcategory);
     const photos = alike.length > 0 ? await readFingerprints(trx, listing.photos) : [];
+    const words = wordsOf(listing.foldedTitle);
     return alike.filter(
-        ({ foldedTitle, fingerprints }) => foldedTitle === listing.foldedTitle || reusesPhotos(fingerprints, photos),
+        ({ foldedTitle, fingerprints }) => wordsOf(foldedTitle) === words || reusesPhotos(fingerprints, photos),
     );
 }
 
