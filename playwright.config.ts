@@ -5,6 +5,7 @@ import { chromiumLaunchOptions } from './tests/support/chromium';
 export default defineConfig({
     testDir: 'tests/e2e',
     testMatch: '*.spec.ts',
+    globalSetup: './tests/e2e/support/buildServer.ts',
     fullyParallel: true,
     workers: Math.min(Math.max(2, availableParallelism() - 1), 6),
     forbidOnly: true,

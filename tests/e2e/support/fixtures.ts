@@ -1,14 +1,14 @@
 import { type BrowserContextOptions, type Page, test as base, expect } from '@playwright/test';
 import { clientFor } from '../../support/client';
-import { emptyStore } from '../../support/database';
-import { runCommand, spawnServer } from '../../support/serverProcess';
+import { migratedStore } from '../../support/database';
+import { bundled } from '../../support/serverProcess';
 import { SAMPLE_PASSWORD, signUp } from '../../support/signUp';
 
 export type Member = Awaited<ReturnType<typeof signUp>>;
 type Variables = Record<string, string | undefined>;
 
 async function startMarket(variables: Variables) {
-    const server = await spawnServer(variables);
+    const server = await bundled.spawnServer(variables);
     return {
         ...server,
         guest: clientFor(server.url),
@@ -18,7 +18,7 @@ async function startMarket(variables: Variables) {
         async moderator() {
             const member = await signUp(server.url, { businessName: 'Moderación de prueba' });
             await server.stop();
-            await runCommand(variables, 'moderator', member.email);
+            await bundled.runCommand(variables, 'moderator', member.email);
             await server.start();
             return { ...member, user: (await member.get('/me')).body };
         },
@@ -56,7 +56,7 @@ export const test = base.extend<Fixtures>({
     outside: async ({ browserName: _ }, use) => use([]),
 
     async server({ settings }, use) {
-        const store = await emptyStore();
+        const store = await migratedStore();
         const server = await startMarket({ ...store.variables, TRUST_PROXY: '1', ...settings });
         await use(server);
         await server.stop('SIGKILL');
