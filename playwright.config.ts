@@ -2,6 +2,14 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './tests/support/chromium';
 
+const DISABLED_FEATURES = [
+    // The address bar's popups, which nobody sees, cost a second of CPU for each browser context.
+    ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'PreloadTopChromeWebUI'],
+    // This list replaces Playwright's own, so it repeats the entries that affect these tests.
+    ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'PaintHolding'],
+    ...['AvoidCorsURLLoaderRestartOnRedirect', 'MediaRouter', 'OptimizationHints', 'Translate'],
+];
+
 export default defineConfig({
     testDir: 'tests/e2e',
     testMatch: '*.spec.ts',
@@ -20,6 +28,10 @@ export default defineConfig({
         timezoneId: 'America/Mexico_City',
         actionTimeout: 15_000,
         screenshot: 'only-on-failure',
-        launchOptions: chromiumLaunchOptions,
+        launchOptions: {
+            ...chromiumLaunchOptions,
+            // Drawing in plain software is cheaper than on an emulated GPU.
+            args: [...chromiumLaunchOptions.args, '--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
+        },
     },
 });

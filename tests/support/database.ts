@@ -16,7 +16,9 @@ async function template(name: string, script: string) {
     if (existsSync(folder)) return folder;
     await mkdir(path.dirname(folder), { recursive: true });
     const made = await mkdtemp(folder);
-    await promisify(execFile)(process.execPath, ['--liftoff-only', '--import', 'tsx', '-e', script, made], { cwd: ROOT });
+    await promisify(execFile)(process.execPath, ['--liftoff-only', '--import', 'tsx', '-e', script, made], {
+        cwd: ROOT,
+    });
     // Another test file may have got there first.
     await rename(made, folder).catch(() => rm(made, { recursive: true }));
     return folder;

@@ -2,12 +2,12 @@ import { readSettings } from '../../src/config/settings';
 import { startServer } from '../../src/server';
 import { startSession } from '../../src/services/accounts/sessions.service';
 import { clientFor } from './client';
-import { emptyStore } from './database';
+import { migratedStore } from './database';
 import { SAMPLE_PROFILE, samplePhone } from './samples';
 
 /** The real server, in this process, on a database of its own. */
 export async function startTestServer(variables: Record<string, string | undefined> = {}) {
-    const store = await emptyStore();
+    const store = await migratedStore();
     const settings = readSettings({ PORT: '0', LOG_LEVEL: 'error', ...store.variables, ...variables });
     const server = await startServer(settings);
     const url = `http://127.0.0.1:${server.port}`;
