@@ -13,7 +13,8 @@ async function doubleTap(page, target, between) {
     const tap = () => page.mouse.click(x + width / 2, y + height / 2);
     // Time stands still, so that a busy machine cannot stretch the gesture.
     await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 1000);
+    // A moment that has already passed in the page is refused.
+    await expect(() => page.clock.pauseAt(Date.now() + 1000)).toPass();
     await tap();
     await expect(async () => {
         await page.clock.runFor(5);

@@ -67,6 +67,27 @@ async function busyMarket(server) {
     return { me, mine, theirs, wanted, offerId: quote.offerId };
 }
 
+async function startTour(open, device, scale: number) {
+    const page = await open('/health/live', { ...device, reducedMotion: 'reduce' });
+    await scaleText(page, scale);
+
+    /** Opens an address, then taps the named controls in turn, and looks at the page after each. */
+    async function visit(path: string, ...taps: (string | RegExp)[]) {
+        await page.goto(`/app/${path}`);
+        await expect(page.getByRole('button').first()).toBeVisible();
+        // A listing's first frame has only its back button.
+        if (path.startsWith('anuncio/')) await expect(page.getByRole('heading').first()).toBeVisible();
+        await expectFits(page, path);
+        for (const name of taps) {
+            const named = (role) => page.getByRole(role, { name, exact: true });
+            await named('button').or(named('tab')).or(named('radio')).or(named('checkbox')).first().click();
+            await expectFits(page, `${path} > ${name}`);
+        }
+    }
+
+    return { page, visit };
+}
+
 for (const [size, scale] of [
     [{ viewport: { width: 320, height: 740 } }, 1],
     [{ viewport: { width: 360, height: 740 } }, 2],
@@ -74,27 +95,11 @@ for (const [size, scale] of [
     [SIZES.desktop, 1],
 ] as const) {
     const { width } = size.viewport;
-    test(`every screen fits ${width} dp with text at ${scale * 100}%`, async ({ server, open }) => {
-        test.slow();
-        const { me, mine, theirs, wanted, offerId } = await busyMarket(server);
-        const device = { ...size, reducedMotion: 'reduce' } as const;
-        let page = await open('/health/live', device);
+    const fit = `fit ${width} dp with text at ${scale * 100}%`;
 
-        /** Opens an address, then taps the named controls in turn, and looks at the page after each. */
-        async function visit(path: string, ...taps: (string | RegExp)[]) {
-            await page.goto(`/app/${path}`);
-            await expect(page.getByRole('button').first()).toBeVisible();
-            // A listing's first frame has only its back button.
-            if (path.startsWith('anuncio/')) await expect(page.getByRole('heading').first()).toBeVisible();
-            await expectFits(page, path);
-            for (const name of taps) {
-                const named = (role) => page.getByRole(role, { name, exact: true });
-                await named('button').or(named('tab')).or(named('radio')).or(named('checkbox')).first().click();
-                await expectFits(page, `${path} > ${name}`);
-            }
-        }
-
-        await scaleText(page, scale);
+    test(`a newcomer's screens ${fit}`, async ({ server, open }) => {
+        const { id: offerId } = await (await server.member({ ...BUSINESS, ...PLACE })).publish(OFFER);
+        const { page, visit } = await startTour(open, size, scale);
         await visit('entrar', 'Entrar con correo', 'Entrar', 'Olvidé mi contraseña');
         await expect(page.getByText('Contraseña nueva')).toHaveCSS('font-size', `${14 * scale}px`);
         await visit(`anuncio/${offerId}`, 'WhatsApp');
@@ -106,10 +111,11 @@ for (const [size, scale] of [
         await page.getByRole('button', { name: 'Continuar' }).click();
         await expectFits(page, 'short profile setup');
         await visit('entrar/negocio', 'Continuar');
+    });
 
-        page = await open('/health/live', { ...device, as: me });
-        await scaleText(page, scale);
-        await visit('inicio', 'Favoritos', 'Cuenta', 'Eliminar cuenta');
+    test(`a seller's screens ${fit}`, async ({ server, open }) => {
+        const { me, mine } = await busyMarket(server);
+        const { page, visit } = await startTour(open, { ...size, as: me }, scale);
         await visit(
             'mis-anuncios',
             /^Registrar venta/,
@@ -120,9 +126,6 @@ for (const [size, scale] of [
             'Eliminar',
         );
         await visit('mis-anuncios', 'Seleccionar todos', 'Más acciones', 'Cerrar', 'Cambiar precios', '5%');
-        await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
-        await visit(`cotizar/${theirs.id}`, 'Enviar por WhatsApp', 'Responder con una de mis ofertas');
-        await visit(`interesados?listingId=${wanted.id}`, 'Comparar cotizaciones');
         await visit(`anuncio/${mine.id}`, /^Ampliar foto 1/);
         const editing = `publicar?editId=${mine.id}`;
         await visit(editing, /^Paso 2/, /^Más detalles/, /^Color/, 'Listo', /^Paso 3/, /^Paso 4/, /^Estado/);
@@ -146,12 +149,21 @@ for (const [size, scale] of [
             'Cerrar',
             /^(Aplicar cambios a|Publicar) \d/,
         );
+    });
+
+    test(`the other screens ${fit}`, async ({ server, open }) => {
+        const { me, mine, theirs, wanted, offerId } = await busyMarket(server);
+        const { visit } = await startTour(open, { ...size, as: me }, scale);
+        await visit('inicio', 'Favoritos', 'Cuenta', 'Eliminar cuenta');
+        await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
+        await visit(`cotizar/${theirs.id}`, 'Enviar por WhatsApp', 'Responder con una de mis ofertas');
+        await visit(`interesados?listingId=${wanted.id}`, 'Comparar cotizaciones');
         await visit('moderacion/mercado', 'Búsquedas', 'Agregar sinónimo');
         await visit('moderacion', 'Automáticos', 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
-            'distancia',
+            ...['distancia', 'inicio?q=mezclilla'],
             ...['cuenta/perfil', 'cuenta/verificacion', 'cuenta/bloqueados', 'cuenta/reportar', 'legal/privacy'],
             ...[
                 `negocio/${theirs.ownerId}`,

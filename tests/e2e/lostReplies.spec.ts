@@ -209,11 +209,11 @@ const FATES = [
 const SAID_SAVED = /ya está publicado|Cambios guardados|Venta registrada|sí se (publicó|guardó|registró)/;
 const SAID_NOT_SAVED = /no se (publicó|guardó|registró)|No hay conexión/;
 
-test('through dropped replies and restarts, the server ends with exactly what the screens said', async ({
-    server,
-    startPoster,
-}) => {
-    test.slow();
+const EVERY_CASE = ACTIONS.flatMap((action) => FATES.map((fate) => ({ action, ...fate })));
+const [SHUFFLED] = fc.sample(fc.shuffledSubarray(EVERY_CASE, { minLength: EVERY_CASE.length }), 1);
+const ROUNDS = 4;
+
+async function checkWrites({ server, startPoster }, steps: typeof EVERY_CASE) {
     const member = await server.member();
     await member.publish({ quantity: 500 });
     const { page, wizard, mine } = await startPoster(MY_LISTINGS, { member });
@@ -266,8 +266,6 @@ test('through dropped replies and restarts, the server ends with exactly what th
         }
     }
 
-    const everyCase = ACTIONS.flatMap((action) => FATES.map((fate) => ({ action, ...fate })));
-    const [steps] = fc.sample(fc.shuffledSubarray(everyCase, { minLength: everyCase.length }), 1);
     const picks = fc.sample(fc.nat(), steps.length);
     for (const [index, { action, loss, then }] of steps.entries()) {
         await test.step(`${action}, ${loss ? `losing its ${loss}, then ${then}` : 'answered'}`, async () => {
@@ -278,9 +276,11 @@ test('through dropped replies and restarts, the server ends with exactly what th
             signal.restore();
             if (then === 'restart') await page.goto(MY_LISTINGS);
 
-            const saved = page.getByText(SAID_SAVED).filter({ visible: true });
-            await expect(saved.or(page.getByText(SAID_NOT_SAVED).filter({ visible: true })).first()).toBeVisible();
-            if (await saved.count()) onSaved();
+            // Read once, since a toast may be gone by a second look.
+            const verdicts = page.getByText(SAID_SAVED).or(page.getByText(SAID_NOT_SAVED)).filter({ visible: true });
+            let shown: string[];
+            await expect.poll(async () => (shown = await verdicts.allTextContents())).not.toEqual([]);
+            if (shown.some((text) => SAID_SAVED.test(text))) onSaved();
             await tidyUp();
         });
     }
@@ -289,5 +289,13 @@ test('through dropped replies and restarts, the server ends with exactly what th
     for (const listing of stored) listing.sales = (await member.get(`/listings/${listing.id}/sales`)).body.items;
     expect(stored).toMatchObject(said);
     // The writes that arrived are those that were answered, and those that lost only their reply.
-    expect([said.length - 1, said.flatMap(({ sales }) => sales).length]).toEqual([4, 4]);
+    const arrived = (name: string) => steps.filter(({ action, loss }) => action === name && loss !== 'request').length;
+    expect([said.length - 1, said.flatMap(({ sales }) => sales).length]).toEqual([arrived('post'), arrived('sell')]);
+}
+
+test.describe('through dropped replies and restarts, the server ends with exactly what the screens said', () => {
+    for (let round = 0; round < ROUNDS; round++) {
+        const steps = SHUFFLED.filter((_, index) => index % ROUNDS === round);
+        test(`round ${round + 1}`, ({ server, startPoster }) => checkWrites({ server, startPoster }, steps));
+    }
 });

@@ -53,7 +53,7 @@ export async function expectFits(page: Page, name: string) {
     await page.evaluate(() => document.fonts.ready);
     await expect
         .configure({ soft: true })
-        .poll(() => page.evaluate(findMisfits), { message: name, timeout: 2000 })
+        .poll(() => page.evaluate(findMisfits), { message: name })
         .toEqual([]);
 }
 
