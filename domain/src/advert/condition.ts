@@ -3,6 +3,7 @@ import { isWholeMachine } from '../catalog';
 import { mayMean, namesGoods } from '../search/mentions';
 import { colorNames } from './cues/colors';
 import { conditionCues } from './cues/condition';
+import { measureNames } from './measures';
 import {
     type Passage,
     type Span,
@@ -23,7 +24,7 @@ import type { AdvertProduct } from './types';
 const isNeutral =
     oneOf(`es son esta estan totalmente completamente 100 % todo toda todos todas estado condicion condiciones producto equipo
     maquina maquinas tela material mercancia articulo pieza piezas rollo rollos la el las los y pero se vende vendo entrega ambas dos muy ya
-    de preferencia que sea este puede ser solo aunque original originales industrial electronica automatica computarizada vertical
+    de preferencia que sea este puede ser solo aunque original originales generico genericos industrial electronica automatica computarizada vertical
     pulgadas estaciones colores completa completo tengo una uno`);
 const mayFollow = oneOf(
     'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
@@ -71,7 +72,11 @@ function standsAlone(passage: Passage, cue: Span): boolean {
     if (continuesSentence && !holdsHead(passage, earlier) && namesAnother(passage, earlier)) return false;
 
     const isLeadNeutral = wordsOf(passage, lead).every(
-        (word, index) => isNeutral(word) || word.type === 'number' || restatesGoods(passage, lead.at + index),
+        (word, index) =>
+            isNeutral(word) ||
+            word.type === 'number' ||
+            measureNames.startingAt(words, lead.at + index)?.value.size === 1 ||
+            restatesGoods(passage, lead.at + index),
     );
     const after = wordAfter(words, cue);
     const precedesMachine = isWholeMachine(goods) && restatesGoods(passage, cue.next);

@@ -1,6 +1,6 @@
 import type { Kind } from '../listing/terms';
 import { kindCues } from './cues/kind';
-import type { Passage, Span } from './passage';
+import { type Passage, type Span, wordAfter } from './passage';
 
 /** "¿Felpa en Moroleón?" */
 const BARE_QUESTION = /^[^$.!?]{1,80}\?[^\p{L}\d]*$/u;
@@ -13,7 +13,8 @@ export interface StatedKind {
 
 /** Whether a message offers or asks, if it says. Where it has words of both, the first decides. */
 export function statedKind({ text, words }: Passage): StatedKind | undefined {
-    const cues = kindCues.findAll(words);
+    // A bare "me urge" says only that the writer is in a hurry.
+    const cues = kindCues.findAll(words).filter((cue) => words[cue.next - 1]?.text !== 'urge' || wordAfter(words, cue));
     const first = (...names: string[]) => cues.find(({ value }) => names.includes(value));
     const verb = first('request', 'offer', 'seeksWork', 'seeksSewing', 'offersWork');
     const introduction = first('introduction');

@@ -17,8 +17,8 @@ export interface Measure {
 const container = { unit: 'piece', isContainer: true } as const;
 
 const DECLARED = {
-    meter: { unit: 'meter', size: 1, names: 'metro(s), metro(s) lineal(es), m, mt(s), mtr(s), mto(s), ml' },
-    kilo: { unit: 'kilo', size: 1, names: 'kilo(s), kilogramo(s), kg(s), kgr(s), kl(s), k' },
+    meter: { unit: 'meter', size: 1, names: 'metro(s), metrito(s), metro(s) lineal(es), m, mt(s), mtr(s), mto(s), ml' },
+    kilo: { unit: 'kilo', size: 1, names: 'kilo(s), kilito(s), kilogramo(s), kg(s), kgr(s), kl(s), k' },
     piece: {
         unit: 'piece',
         size: 1,
@@ -31,7 +31,11 @@ const DECLARED = {
     thousand: { unit: 'piece', pack: 'thousand', size: 1000, names: 'millar(es)' },
     cone: { ...container, pack: 'cone', size: 1, names: 'cono(s)' },
     box: { ...container, pack: 'box', names: 'caja(s), cajita(s)' },
-    package: { ...container, pack: 'package', names: 'paquete(s), paq, pqt(e), bolsa(s), bolsita(s), sobre de|con' },
+    package: {
+        ...container,
+        pack: 'package',
+        names: 'paquete(s), paquetito(s), paq, pqt(e), bolsa(s), bolsita(s), sobre de|con',
+    },
     lot: { unit: 'piece', pack: 'lot', names: 'lote, todo el lote, lote completo' },
     hundred: { basis: 'hundred', unit: 'piece', size: 100, names: 'ciento(s)' },
     ton: { basis: 'ton', unit: 'kilo', size: 1000, names: 'tonelada(s), ton(s)' },

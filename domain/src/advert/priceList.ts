@@ -19,7 +19,7 @@ const isService = (goods?: { category: string }) => goods?.category === 'service
 
 /** Where the product that an amount prices is named, if it is not that of the amount before. */
 function startOfProduct(passage: Passage, amount: Amount, previous?: Amount): number | undefined {
-    const { words, mentionAt, goods } = passage;
+    const { words, mentionAt, head, goods } = passage;
     if (previous && amount.role === 'wholesale') return undefined;
     const clauseStart = (at: number) => Math.max(leadUpTo(words, at).at, previous?.next ?? 0);
     const linesAbove = (at: number) => Number(words[amount.at]?.line) - Number(words[at]?.line);
@@ -30,7 +30,8 @@ function startOfProduct(passage: Passage, amount: Amount, previous?: Amount): nu
         const startsEntry = at - clauseStart(at) <= 2 && linesAbove(at) <= 1 && (!link || link === 'another');
         return isProduct && !measureNames.startingAt(words, at)?.value.isContainer && (!previous || startsEntry);
     });
-    const name = names.find(({ at }) => linesAbove(at) === 0) ?? names[names.length - 1];
+    const above = !previous && head && !head.isGeneral && names.includes(head.mention) ? head.mention : undefined;
+    const name = names.find(({ at }) => linesAbove(at) === 0) ?? above ?? names[names.length - 1];
     return name && clauseStart(name.at);
 }
 

@@ -25,7 +25,8 @@ function readHead({ words, mentions }: Passage, { kind, verb }: Partial<StatedKi
     const isWriter =
         first.subcategory.category === 'services'
             ? isOtherCategory || kind === 'request'
-            : isOtherCategory && first.isGeneral;
+            : isOtherCategory &&
+              (first.isGeneral || (kind === 'request' && second.subcategory.category === 'services'));
     const linesApart = Number(words[second.mention.at]?.line) - Number(words[verb.at]?.line);
     const isObject = sameClause(words, verb.at, second.mention.at) || (first.isGeneral && linesApart <= 1);
     return isWriter && isObject ? second : first;

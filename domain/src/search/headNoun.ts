@@ -95,7 +95,12 @@ function leadingBrand(words: readonly Word[], free: Mention[], name: Mention): M
 }
 
 function headNamed(name: Mention, mentions: readonly Mention[], section?: Subcategory): Head | undefined {
-    const sure = name.senses.find(({ strength }) => strength === 'nouns');
+    // A "gancho" is a hanger, unless it is for a machine.
+    const fitsMachine = mentions.some(
+        (mention) => mention.clause === name.clause && mention.link === 'purpose' && mayMean(mention, isWholeMachine),
+    );
+    const asPart = fitsMachine && name.senses.find(({ subcategory }) => subcategory.slug === 'refacciones');
+    const sure = asPart || name.senses.find(({ strength }) => strength === 'nouns');
     if (sure) return { mention: name, subcategory: sure.subcategory, isGeneral: false };
 
     const head = weigh(name, mentions, section);

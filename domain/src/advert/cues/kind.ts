@@ -7,7 +7,7 @@ export const kindCues = namedPhrases({
     request: `${SEEK}, en busca de, compro, compramos, se compra(n), quiero|quisiera|queremos comprar|cotizar|conseguir|adquirir|mandar,
         me|nos interesa(n), estoy|estamos interesad@, me|nos urge(n), urge(n) taller|mecánico|maquila|maquilero|costurera(s)|proveedor,
         alguien, quién(es) me|nos? vende|venda|tiene|tenga|maneja|hace|haga|surte|fabrica|maquila|puede|repara|arregla|borda|sabe|distribuye|sublima|estampa|renta,
-        dónde puedo|se? consigo|conseguir|consigue|compro|comprar|venden|encuentro|encontrar, recomiendan, recomienden,
+        quién me la|lo, dónde puedo|se? consigo|conseguir|consigue|compro|comprar|venden|encuentro|encontrar, recomiendan, recomienden,
         algún proveedor|taller|mecánico|contacto, tendrá(n), de casualidad, conocen|saben de? algún|alguna|un|una,
         me hace(n) falta, me cotizan, me pueden cotizar`,
     offer: `vendo, vendiendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
@@ -16,7 +16,8 @@ export const kindCues = namedPhrases({
     /** An offer, unless a request follows: "fabricamos uniformes y buscamos gabardina". */
     introduction: 'hacemos, realizamos, manejamos, fabricamos, maquilamos, tenemos, tengo, contamos con, disponible(s)',
     /** A workshop that seeks work offers a service. */
-    seeksWork: `${SEEK} más|nuevos? trabajo|chamba|cliente(s)|clientela|comprador(es)|distribuidores|marcas|pedidos|cortes`,
+    seeksWork: `${SEEK} más|nuevos? trabajo|chamba|cliente(s)|clientela|comprador(es)|distribuidores|marcas|pedidos|cortes,
+        taller busca|solicita maquila`,
     seeksSewing: `${SEEK} maquila|producción`,
     ownWorkshop: `mi|nuestro taller, tengo|tenemos|somos|con un? taller, somos maquiladora|maquileros, soy costurera|maquilero,
         tengo|tenemos|con 0 máquinas, taller con`,
@@ -25,5 +26,5 @@ export const kindCues = namedPhrases({
         ofrezco|ofrecemos|tengo|tenemos|hay trabajo|corte(s)|maquila para|a taller(es)|maquileros|costureras`,
     neither: `${SEEK} el|la|más? espacio|dinero|lana|efectivo, no la|lo|las|los|se? ${SEEK}, la|lo|las|los|que|usted|si|quien ${SEEK},
         si|a alguien, si|a alguien le? ${SEEK}|interesa, alguien le? interesa|quiere|interesad@, alguien que le|quiera|ocupe|necesite|busque,
-        se ocupa para, se ocupó, no vendo`,
+        se ocupa para, se ocupó, no vendo, la|lo compró`,
 });

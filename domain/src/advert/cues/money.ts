@@ -10,9 +10,9 @@ export const cuesBefore = namedPhrases({
         precio de? contado|venta`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, bajó, bajé, liquidación, remate, nuevo|último precio,
-        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, dejo, dejamos, doy, damos, dando, dejando, remato, rematando, rematamos`,
+        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos`,
     /** The price, given a "$" or an "a" or "en". */
-    selling: `vendo, vendemos, vende, liquido, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga,
+    selling: `vendo, vendemos, vende, liquido, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a',
@@ -24,7 +24,7 @@ export const cuesBefore = namedPhrases({
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
-        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, conseguí, dieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
+        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, conseguí, dieron, vendieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
         nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
         Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
         invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
@@ -33,7 +33,7 @@ export const cuesBefore = namedPhrases({
         pago inicial, con tan? solo, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
         compra(s)|pedido(s)|monto mínim@, mínimo de compra, en|por compra(s)|pedidos, compras|pedidos mayores|arriba|de|superiores,
         gratis a partir de, gratis desde|arriba|en|comprando, ${SHIPPING} gratis a partir de, ${SHIPPING} gratis desde|arriba|en|comprando,
-        muestrario, muestra(s), catálogo, diferencia, a cuenta, te doy, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo`,
+        muestrario, muestra(s), catálogo, diferencia, a cuenta, doy, damos, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra,
         precio|costo de|del ${SHIPPING}`,
@@ -52,9 +52,9 @@ export const isFiller = oneOf('a en de es son serian solo tan unicamente al el l
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
-        o mejor oferta, +|más|aparte el|los? ${SHIPPING}|gastos|comisión, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
+        o mejor oferta, +|más|aparte el|los? ${SHIPPING}|gastos|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
     retail: 'de|al|a|en|por? menudeo, al? público',
-    wholesale: 'de|al|a|en|por? mayoreo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
+    wholesale: 'de|al|a|en|por? mayoreo, por|x rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,

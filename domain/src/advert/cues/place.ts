@@ -90,4 +90,8 @@ export const USUAL_STATES: Record<string, StateCode> = {
 export const DOUBTFUL_NAMES = `hidalgo guerrero morelos juarez allende zaragoza madero guadalupe carmen centro progreso reforma libres rayon
     china oriental union esperanza mina marin colon isla pinos tequila lerdo garcia santiago bravo ocampo aldama abasolo mendoza
     victoria trinidad naranjo rosario salinas alvarado arteaga acuna cardenas coronado delicias frontera rosales nava perote lagos
-    romita armeria arenal cedral altar mexico`;
+    romita armeria arenal cedral altar mexico madera nombre asientos pabellon gracia molinos noria playas honduras marques salto
+    independencia vega paraiso candela castanos nadadores canelas rodeo palmillas jesus ayala iguala anaya tala corona jala paras
+    trevino constancia natividad rojas lagunas colorado pinas ingenio sitio sola honey villanueva corregidora solidaridad catorce
+    ebano venado armadillo valles acosta arista ramos reyes alamos granados casas padilla castillo ignacio baca mama mani peto suma
+    candelaria quiroga cepeda altamirano`;

@@ -3,8 +3,8 @@ import { namedPhrases } from '../../search/phrases';
 /** Words before a count that say what it counts. */
 export const cuesBefore = namedPhrases({
     /** It overrules any other count. */
-    remaining: 'queda(n), sobran, sobraron, restan, total, en total, últim@',
-    stock: `tengo, tenemos, hay, son, cantidad, existencia(s), disponible(s), disponibilidad, stock, inventario, cuento|contamos con,
+    remaining: 'queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@',
+    stock: `tengo, tenemos, hay, son, cantidad, existencia(s), disponible(s), disponibilidad, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
         llegaron, en|la venta, lote de, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
         busco, buscamos, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
     /** Where a volume price or a minimum order starts. */

@@ -1,7 +1,18 @@
 import type { Place } from '../../places/gazetteer';
 import type { Found } from '../../search/phrases';
 import { DOUBTFUL_NAMES, STATE_SUFFIXES, USUAL_STATES, placeCues } from '../cues/place';
-import { type Passage, type Span, byWord, oneOf, restAfter, within, wordAfter, wordBefore } from '../passage';
+import {
+    type Passage,
+    type Span,
+    byWord,
+    leadUpTo,
+    oneOf,
+    restAfter,
+    within,
+    wordAfter,
+    wordBefore,
+    wordsOf,
+} from '../passage';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PlaceChoice } from '../types';
 import { type Name, choiceOf, findNames, meaningsOf } from './names';
@@ -25,10 +36,13 @@ const isArticle = oneOf('la el');
 const isPreposition = oneOf('en de a');
 const isSaint = oneOf('san santa santo santiago ciudad cd');
 const leadsToPlace = oneOf(
-    'es esta estan todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
+    'es esta estan taller todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
 );
 const continuesStreet = oneOf('# no num esquina esq');
-const mayFollow = oneOf('centro capital y o a cerca por para con');
+const mayFollow = oneOf('capital a cerca por para con');
+const isConjunction = oneOf('y o');
+const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
+const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion');
 
 /** The names that may be the seller's place: not a delivery point, a street, a person or a trade word. */
 function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt): Address[] {
@@ -60,19 +74,30 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt): Address[] {
 }
 
 /** Whether an address stands where a location does: after its cue, alone in its clause, or in "recta en Puebla". */
-function isPlaced({ words, head }: Passage, address: Address, cueAt: CueAt): boolean {
+function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
+    const { words, head } = passage;
     const { at, name, paired, isCued } = address;
     const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
     // "En Puebla entrego gratis"
     if (!isCued && within(cueAt, restAfter(words, address)).some(({ value }) => value === 'elsewhere')) return false;
     if (paired && (!paired.isTown || name.next - name.at > 1)) return true;
-    if (isCued) return !before || isPreposition(before) || cueAt[at - 1] !== undefined;
-    if (!before) return !after || mayFollow(after);
+    const standsAlone = wordsOf(passage, leadUpTo(words, at)).every(
+        (word, index) => isDistrict(word) || (index > 0 && word.text === 'de'),
+    );
+    // "Puebla y alrededores" goes on about places, and "Nombre y número" does not.
+    const sequel = words[address.next + 1];
+    const goesOn = isConjunction(after)
+        ? isNearby(sequel) || findNames(words.slice(address.next + 1, address.next + 5))[0]?.at === 0
+        : mayFollow(after);
+    if (standsAlone) return isCued || !after || goesOn || isDistrict(after);
+    // The capital's name means nothing else, so it may follow that of a neighborhood: "Lagunilla CDMX".
+    if (name.state === 'CMX' && !after && !isPreposition(before)) return true;
+    if (isCued) return isPreposition(before) || cueAt[at - 1] !== undefined;
     // "En Puebla" must be said of the goods, and not of a guarantee or a customer.
     const subject = wordBefore(words, { at: at - 1 });
     const isAboutGoods =
-        !subject || leadsToPlace(subject) || subject.type === 'number' || before.clause === head?.mention.clause;
-    return before.text === 'en' && isAboutGoods;
+        !subject || leadsToPlace(subject) || subject.type === 'number' || before?.clause === head?.mention.clause;
+    return before?.text === 'en' && isAboutGoods;
 }
 
 /** Villages are often named with everyday words, so one counts only with its state. */

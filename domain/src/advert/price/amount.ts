@@ -11,13 +11,13 @@ export type Role =
     | 'wholesale'
     /** Follows the goods, or stands alone. */
     | 'plain'
-    /** Follows other words: "mesa $800". */
+    /** Follows the name of something else, or an unknown word: "mesa $800". */
     | 'labelled'
     /** The price only if there is no other: "con factura $9,280". */
     | 'secondary'
     /** One end of a range: "desde $12". */
     | 'limit'
-    /** May well be something else: "le falta un ajuste de $500". */
+    /** Stands among words that are not understood: "doy $2,000 encima". */
     | 'unsure'
     /** Is something else: a former price, shipping, a deposit. */
     | 'other';

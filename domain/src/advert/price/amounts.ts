@@ -113,23 +113,14 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         const trailing = trailingCue(passage, next);
         // "2 pagos de 3,500 o 6,500 de contado" starts afresh after its "o".
         const isAlternative = passage.words[at - 1]?.text === 'o' && passage.words[at - 2]?.type === 'number';
-        const cues = (isAlternative && trailing ? [] : within(cueAt, lead))
+        if (isAlternative && trailing) lead.at = at;
+        const cues = within(cueAt, lead)
             // "Desde 50 m $75" bounds the meters, and not the price.
             .filter((cue) => cue.value !== 'limit' || cue === adjacent)
-            // Only its accent tells "costó" from "costo".
-            .map((cue) => (/costó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
+            // Only its accent tells "costó" from "costo", and "pagó" from "pago".
+            .map((cue) => (/costó|pagó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
         const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);
-        const role = roleOf(passage, {
-            at,
-            next,
-            lead,
-            per,
-            perAfter,
-            cues,
-            cueAfter: trailing?.value,
-            isCueAdjacent: Boolean(adjacent),
-            isFirst: !previous,
-        });
+        const role = roleOf(passage, { at, next, lead, per, cues, cueAfter: trailing?.value, isFirst: !previous });
         const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
         if (previous) settlePair(passage, previous, amount);
         if (previous) settleComparison(passage, previous, amount);

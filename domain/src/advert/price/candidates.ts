@@ -1,6 +1,6 @@
 import { isWholeMachine } from '../../catalog';
-import { MEASURES } from '../measures';
-import { type Passage, wordsOf } from '../passage';
+import { MEASURES, measureNames } from '../measures';
+import { type Passage, leadUpTo, wordsOf } from '../passage';
 import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
 
 /** No advert of one product has more prices. */
@@ -10,10 +10,17 @@ const MOST_AMOUNTS = 12;
 const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
     items.some(test) ? items.filter(test) : items;
 
-/** In "precio $120, oferta $99" the second amount replaces the first. One that depends on an "if" replaces none. */
+/** Whether an amount depends on an "if" or on a count: "a partir de 50 m te lo dejo en $58". */
+function isConditional(passage: Passage, { at }: Amount): boolean {
+    const lead = wordsOf(passage, leadUpTo(passage.words, at, 'sentence'));
+    const isCount = (index: number) =>
+        lead[index - 1]?.text !== '$' && measureNames.startingAt(lead, index + 1)?.value.unit;
+    return lead.some((word, index) => word.text === 'si' || (word.type === 'number' && isCount(index)));
+}
+
+/** In "precio $120, oferta $99" the second amount replaces the first. */
 function withoutReplaced(passage: Passage, amounts: Amount[]): Amount[] {
-    const isConditional = ({ lead }: Amount) => wordsOf(passage, lead).some(({ text }) => text === 'si');
-    const reduced = amounts.filter((amount) => amount.role === 'reduced' && !isConditional(amount)).pop();
+    const reduced = amounts.filter((amount) => amount.role === 'reduced' && !isConditional(passage, amount)).pop();
     if (!reduced) return amounts;
     const replaced = amounts.filter((amount) => {
         const isSameUnit = !amount.per || !reduced.per || amount.per.measure === reduced.per.measure;
@@ -26,16 +33,22 @@ function withoutReplaced(passage: Passage, amounts: Amount[]): Amount[] {
 }
 
 /** Whether an amount may be the price, although a surer one stands in the same advert. */
-function survives({ words, goods }: Passage, amount: Amount, surest: Amount): boolean {
-    if (hasRole(amount, 'secondary', 'unsure')) return false;
-    if (amount === surest || !hasRole(amount, 'plain', 'labelled', 'limit')) return true;
+function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
+    const { goods } = passage;
+    if (amount.role === 'secondary') return false;
+    if (amount === surest || !hasRole(amount, 'plain', 'labelled', 'unsure', 'limit')) return true;
     const isSurestWeak = surest.role === 'plain' && !surest.per;
-    // A larger amount may be the real price, where the surest is only an extra's.
-    if (amount.value > surest.value && (isWholeMachine(goods) || (isSurestWeak && !isNear(amount, surest))))
+    // A larger amount may be the real price, where the surest is only an extra's or a volume price.
+    const isSurestCalled = isCalledPrice(surest) && !isConditional(passage, surest);
+    const mayOutrank = amount.at < surest.at || isWholeMachine(goods) || (isSurestWeak && !isNear(amount, surest));
+    if (amount.value > surest.value && mayOutrank && !(isSurestCalled && hasRole(amount, 'labelled', 'unsure')))
         return true;
-    if (amount.role !== 'labelled') return amount.per !== undefined || isNear(amount, surest);
+    if (hasRole(amount, 'plain', 'limit')) return amount.per !== undefined || isNear(amount, surest);
     // "Ojal $0.60, botón $0.50" are equals.
-    return isSurestWeak && words[surest.lead.at]?.type === 'word' && !isWholeMachine(goods) && isNear(amount, surest);
+    const isSurestNamed = passage.words[surest.lead.at]?.type === 'word';
+    return (
+        amount.role === 'labelled' && isSurestWeak && isSurestNamed && !isWholeMachine(goods) && isNear(amount, surest)
+    );
 }
 
 /** The amounts that may be a price of the goods, by any measure. */
@@ -49,16 +62,17 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
     return possible.filter((amount) => amount.role !== 'unsure' || likelier.every((other) => isNear(amount, other)));
 }
 
-/** The candidate whose measure the listing takes. A meter, a kilo or a piece comes before a roll, a box or the lot. */
+/** The candidate whose measure the listing takes. A meter, a kilo or a piece comes before a roll, a box or the lot, but a workshop's first rate is its main one. */
 export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | undefined {
-    const exact = preferring(candidates, ({ role }) => role !== 'limit');
+    const exact = preferring(candidates, (amount) => !hasRole(amount, 'limit', 'labelled', 'unsure'));
+    if (goods?.category === 'services') return exact[0];
     const sellable = preferring(exact, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);
     const [first] = sellable;
-    // A machine has no measure to choose.
-    if (!first || isWholeMachine(goods)) return first;
+    // A machine has no measure to choose, and "c/u" is already the smallest.
+    if (!first || isWholeMachine(goods) || (first.per && !first.per.measure)) return first;
     return (
         sellable.find(({ per }) => per?.measure?.size === 1) ??
-        (first.per && sellable.find(({ per }) => per?.measure?.size)) ??
+        (first.per?.measure && sellable.find(({ per }) => per?.measure?.size)) ??
         sellable.find((amount) => amount.per && amount.role !== 'wholesale' && isNear(amount, first)) ??
         first
     );
@@ -69,5 +83,5 @@ export function isRival({ goods }: Passage, amount: Amount, anchor: Amount): boo
     const [measure, anchored] = [amount.per?.measure, anchor.per?.measure];
     if (goods?.category === 'services' && measure !== MEASURES.other) return true;
     if (!measure) return !anchored || isNear(amount, anchor);
-    return measure === (anchored ?? MEASURES.piece);
+    return anchored ? measure === anchored : measure === MEASURES.piece || (!measure.basis && isNear(amount, anchor));
 }

@@ -1,5 +1,5 @@
 import { isWholeMachine } from '../../catalog';
-import { mayMean } from '../../search/mentions';
+import { hasStrength, mayMean } from '../../search/mentions';
 import { type Found, namedPhrases } from '../../search/phrases';
 import type { Figure } from '../figures';
 import { MEASURES, type Measure, measureNames } from '../measures';
@@ -18,6 +18,7 @@ const connectors = namedPhrases({
 const isPieceName = oneOf(
     'maquina piel cuero hoja logo juego kit madeja carrete tubo impresion estampado bordado operacion',
 );
+const isJobName = oneOf('modelo estilo trabajo proyecto ficha clase sesion');
 const isReason = oneOf(
     'mayoreo menudeo inbox whats cambio cierre urgencia liquidacion falta no que motivo viaje mudanza tiempo esta este hoy solo ser fin favor ella el volumen',
 );
@@ -45,9 +46,14 @@ function perNumber({ words }: Passage, at: number): Following {
 /** "$9 por playera" is by the piece, "$9 por tramo" by something else, and "$9 por cierre de taller" by nothing. */
 function perNoun({ words, mentionAt, goods }: Passage, figure: Figure, link: Span): Following | undefined {
     const noun = words[link.next];
+    // A workshop's garments are pieces, but its processes are not: "$900 por tendido".
+    const isProcess = goods?.category === 'services' && hasStrength(mentionAt[link.next], 'nouns');
     const isGoods =
-        goods?.category !== 'fabrics' && mayMean(mentionAt[link.next], ({ category }) => category === goods?.category);
+        !isProcess &&
+        goods?.category !== 'fabrics' &&
+        mayMean(mentionAt[link.next], ({ category }) => category === goods?.category);
     if (isGoods || isPieceName(noun)) return linked(MEASURES.piece, link.next + 1);
+    if (goods?.category === 'services' && isJobName(noun)) return linked(MEASURES.service, link.next + 1);
     const isUnknown = figure.hasCurrency && isBy(words[link.at]) && noun?.type === 'word' && !isReason(noun);
     return isUnknown ? { per: { measure: MEASURES.other, isLinked: false }, next: link.next + 1 } : undefined;
 }

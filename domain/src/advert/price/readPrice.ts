@@ -24,7 +24,6 @@ const MOST_CHOICES = 6;
 const MOST_THRESHOLDS = 24;
 const CHEAPEST_MACHINE = 800;
 const CHEAPEST_HOME_MACHINE = 100;
-const DEAREST_ACCESSORY = 4000;
 
 /** Whether the words, and for a machine the size of the amount, are enough to call it the price. */
 function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: boolean): boolean {
@@ -33,13 +32,11 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
     const isService = goods?.category === 'services';
     // A buyer's figure is a budget, unless it is the rate offered for work.
     if (kind === 'request') return isService && role === 'stated' && per?.isLinked === true;
-    if (hasRole(amount, 'unsure', 'limit') || (role === 'secondary' && isService)) return false;
+    if (hasRole(amount, 'labelled', 'unsure', 'limit') || (role === 'secondary' && isService)) return false;
 
     const isHomeMachine = goods?.slug === 'familiar' || goods?.slug === 'planchado';
     if (isWholeMachine(goods) && value < (isHomeMachine ? CHEAPEST_HOME_MACHINE : CHEAPEST_MACHINE)) return false;
     if (isCalledPrice(amount)) return true;
-    if (role === 'labelled')
-        return !isUndisclosed && (isWholeMachine(goods) ? value >= DEAREST_ACCESSORY : per?.isLinked === true);
     return !isUndisclosed || per !== undefined || isEmpty(lead) || holdsHead(passage, lead);
 }
 
@@ -47,7 +44,7 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
 function isVolumePrice(passage: Passage, amount: Amount, thresholds: Map<Amount, Count>): boolean {
     const named = measureNames.findAll(wordsOf(passage, leadUpTo(passage.words, amount.at, 'sentence')));
     const isBulk = (measure: Measure) =>
-        measure.isContainer ?? [MEASURES.lot, MEASURES.several, MEASURES.piece].includes(measure);
+        measure.isContainer ?? (measure.unit === 'piece' || measure === MEASURES.several);
     const isByBulk = named.some(({ value }) => isBulk(value) && value !== (amount.per?.measure ?? MEASURES.piece));
     return hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByBulk;
 }
@@ -98,9 +95,9 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
         ).slice(0, MOST_CHOICES);
 
     const terms = new Set(priceTerms.findAll(passage.words).map(({ value }) => value));
-    const isSole = cheaper.every((amount) => base.role !== 'labelled' && isVolumePrice(passage, amount, starts));
+    const isSole = cheaper.every((amount) => isVolumePrice(passage, amount, starts));
     if (!isSole || !isEvident(passage, base, kind, terms.has('undisclosed'))) {
-        const isOneMeasure = rivals.length === 1 || passage.goods?.category !== 'services';
+        const isOneMeasure = passage.goods?.category !== 'services' || (rivals.length === 1 && base.role !== 'unsure');
         return {
             measure: isOneMeasure ? measure : undefined,
             thresholds,
@@ -109,6 +106,9 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
     }
     const choices = choicesOf([base]);
     if (base.readings.length > 1) return { measure, thresholds, priceQuestion: { reason: 'ambiguous', choices } };
+    const plusVat = terms.has('plusVat') || (terms.has('withVat') ? false : undefined);
+    // No listing is sold by the pair, so the poster says whether a pair is a piece or a package.
+    if (measure === MEASURES.pair) return { thresholds, price: base.value, plusVat };
     if (measure?.basis)
         return {
             measure,
@@ -116,7 +116,6 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
             priceQuestion: { reason: 'basis', amount: base.value, basis: measure.basis, choices },
         };
 
-    const plusVat = terms.has('plusVat') || (terms.has('withVat') ? false : undefined);
     return {
         measure,
         thresholds,

@@ -20,7 +20,7 @@ interface Unsigned {
 const CHEAPEST_MACHINE = 500;
 
 export const isUnitName = oneOf('metro kilo pieza rollo');
-export const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
+const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
 const isSpecification = oneOf(
@@ -88,7 +88,12 @@ function isMachinePrice(number: Unsigned): boolean {
     if (!isMachineSized(number) || isYear(value)) return false;
     const isScaled = /mil|k/.test(figure.amount);
     const isWrittenAsMoney = isScaled || figure.amount.includes(',');
-    if (isPreposition(before(number))) return endsClause(number) || isWrittenAsMoney;
+    if (isPreposition(before(number)))
+        return (
+            endsClause(number) ||
+            isWrittenAsMoney ||
+            (value % 100 === 0 && isPreposition(passage.words[figure.next]) && before(number)?.text === 'en')
+        );
     const saysPrice = wordsOf(passage, leadUpTo(passage.words, figure.at)).some(({ text }) => text === 'precio');
     if (before(number)) return endsClause(number) && (isScaled || saysPrice || isConditionWord(before(number)));
     return endsClause(number)

@@ -5,7 +5,18 @@ import type { Found } from '../../search/phrases';
 import { cuesAfter, cuesBefore } from '../cues/stock';
 import { type Figure, readingsOf } from '../figures';
 import { MEASURES, type Measure, measureNames } from '../measures';
-import { type Passage, type Span, byWord, leadUpTo, oneOf, sameClause, wordAfter, wordsOf } from '../passage';
+import {
+    type Passage,
+    type Span,
+    byWord,
+    leadUpTo,
+    oneOf,
+    sameClause,
+    wordAfter,
+    wordBefore,
+    wordsOf,
+} from '../passage';
+import { isLeadUnderstood, isRestUnderstood } from '../understood';
 
 /** A number of goods. Its span takes in its measure. */
 export interface Count extends Span {
@@ -30,6 +41,7 @@ const isFiller = oneOf(
 );
 const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
 const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
+const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos');
@@ -77,6 +89,13 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
     if (isGoods && goods?.category !== 'fabrics' && (!figure.measure || goods?.slug === 'empaque')) {
         return { measure: MEASURES.piece, isByName: true, next: figure.next, end: named.next };
     }
+    // Whatever a workshop is sought for comes in pieces: "maquila para 5,000 cubrebocas".
+    const isOrder =
+        goods?.category === 'services' &&
+        figure.at === (head?.mention.next ?? 0) + 1 &&
+        words[figure.at - 1]?.text === 'para';
+    if (isOrder && !figure.measure && wordAfter(words, figure))
+        return { measure: MEASURES.piece, isByName: true, next: figure.next, end: figure.next + 1 };
     const measure = figure.measure ?? (isPieceName(words[figure.next]) ? MEASURES.piece : undefined);
     return { measure, isByName: false, next: figure.afterMeasure, end: figure.afterMeasure };
 }
@@ -131,15 +150,35 @@ function readCount(
     const following = wordAfter(words, { next });
     // "Tengo 30 colores" counts something else.
     const countsOther = !measure && following && !after && !followsBareCount(following) && !following.gap.includes('-');
-    if (countsOther || isSpecification(passage, count, cued !== undefined)) return undefined;
+    // A bare number that no word calls a count may be anything: "Av. Veracruz 118".
+    const isBare =
+        !measure &&
+        !cued &&
+        !following &&
+        !opensClause &&
+        words[figure.at]?.sentence !== words[earlier?.at ?? -1]?.sentence;
+    if (countsOther || isBare || isSpecification(passage, count, cued !== undefined)) return undefined;
 
     const isAnnounced = before === 'stock' || before === 'remaining';
     const holder = holderAfter(passage, figure, earlier) ?? (isAnnounced ? undefined : holderBefore(passage, figure));
     if (holder || (goods?.slug === 'hilos' && measure?.unit === 'meter')) return { ...count, holder, role: 'content' };
-    const isPlain =
-        measure && (value > 1 || isByName) && (opensClause || words[figure.at]?.clause === head?.mention.clause);
-    if (!cued && !isPlain && isWholeMachine(goods)) return undefined;
-    return { ...count, role: cued ?? (isPlain ? 'plain' : 'loose') };
+    if (cued === 'threshold') return { ...count, role: cued };
+
+    // The count of what is named next, or of the garments that a workshop is to sew: "3 rectas", "taller para 800 blusas".
+    const isInName = words[figure.at]?.clause === head?.mention.clause;
+    const isWork = goods?.category === 'services' && (isByName || !joinsFeature(words[figure.at - 1]));
+    const countsHead = isInName && (figure.at < (head?.mention.at ?? 0) || isWork);
+    // "Mezclilla 300 m" is stock, where "caldera de 2 planchas" tells what one caldera is like.
+    const standsFree = (opensClause || isInName) && !isByName && !joinsFeature(wordBefore(words, figure));
+    const isPlain = measure && (value > 1 || isByName) && (countsHead || standsFree);
+    const role = cued ?? (isPlain ? 'plain' : undefined);
+    if (!role && isWholeMachine(goods)) return undefined;
+
+    const isUnderstood =
+        countsHead ||
+        (isLeadUnderstood(passage, leadUpTo(words, figure.at)) &&
+            (role === 'remaining' || after !== undefined || isRestUnderstood(passage, { next: end })));
+    return { ...count, role: role && isUnderstood ? role : 'loose' };
 }
 
 /** Whether a figure goes on from the count before it: "de 50 a 99 metros", "rollos de 80 y 95 m". */

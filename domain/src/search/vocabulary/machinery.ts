@@ -116,7 +116,7 @@ export const MACHINERY: Section = {
     },
     tejido: {
         nouns: `tejedora, máquina circular, máquina de|para tejer|tejido, rectilínea, telar, calcetinera, urdidora,
-            enconadora, devanadora, trenzadora, carda, retorcedora, trócil, conera, crochetera`,
+            enconadora, devanadora, bobinadora, rebobinadora, trenzadora, carda, retorcedora, trócil, conera, crochetera`,
         hints: 'galga, alimentadores, circular',
         brands: 'Stoll, Shima Seiki, Mayer, Lonati, Picanol, Terrot, Sulzer, Santoni, Comez',
     },
@@ -148,6 +148,7 @@ export const MACHINERY: Section = {
             soporte de|para cono|hilo|prensatelas, abrazadera de aguja, levantapié, contracuchilla, embobinador,
             grasa, ribeteador, zapata, mesa de extensión, cabezal de impresión`,
         broad: 'placa, banda, correa, resistencia',
+        leanings: 'gancho',
 
         brands: 'Hirose, Towa, Suisei, Cutex, Koban',
     },

@@ -101,12 +101,12 @@ export const SERVICES: Section = {
     },
     mecanico: {
         nouns: `mecánico, reparación, reparamos, reparo, repara, repare, reparar, mantenimiento, afilado, afinación,
-            servicio técnico, técnico en|de ${MACHINE}, servicio a|para|de ${MACHINE},
+            quién me? lo? arregle|componga, servicio técnico, técnico en|de ${MACHINE}, servicio a|para|de ${MACHINE},
             compostura|ajuste|arreglo|arregle|arregla|arreglamos|componga de una|mi? ${MACHINE}`,
         broad: 'técnico',
     },
     'calidad-capacitacion': {
-        nouns: `control|auditoría de calidad, inspección, laboratorio textil, consultoría, asesoría, tiempos y movimientos,
+        nouns: `control|auditoría|revisión de calidad, inspección, laboratorio textil, consultoría, asesoría, tiempos y movimientos,
             curso, clases, capacitación`,
     },
     'fletes-renta': { nouns: 'flete, fletero, maniobras, renta, rento, rentamos, alquiler', broad: 'transporte' },

@@ -15,11 +15,11 @@ export const TRIMS: Section = {
     },
     botones: { nouns: 'botón, botoncito', hints: '2|4 hoyos|orificios|agujeros, nácar' },
     broches: {
-        nouns: `broche, broche|botón de presión, snap, corchete, gafete, gancho para|de pantalón|falda,
+        nouns: `broche, broche|botón de presión, snap, corchete, gafete, gancho para|de pantalón|falda, gancho y presilla|barra|ojo|hembra, macho y hembra,
             botón magnético|imán, imán para bolsa`,
     },
     'remaches-ojillos': {
-        nouns: 'remache, ojillo, ojalillo, ojal metálico, ojete, ojetillo, estoperol, tachuela, tacha, ollao',
+        nouns: 'remache, rivet, rivets, eyelet, ojillo, ojalillo, ojal metálico, ojete, ojetillo, estoperol, tachuela, tacha, ollao',
     },
     herrajes: {
         nouns: `hebilla, herraje, argolla, media luna, bandola, mosquetón, regulador, pasador, placa metálica,
@@ -101,7 +101,7 @@ export const TRIMS: Section = {
             film, película, poliamida, polvo DTF, emulsión, malla de|para serigrafía, marco de|para serigrafía,
             marco de madera|aluminio, foil, colorante, anilina, pigmento, rasero, racleta, bicromato,
             sensibilizador, desemulsionante, recuperador, solvente, retardador, pintura textil,
-            pintura para tela, cinta térmica, adhesivo para paletas|mesa, tinte para ropa|tela,
+            pintura para tela, cinta térmica, adhesivo para paletas|mesa, tinte,
             aerosol, quitamanchas, desmanchador, desengrasante, removedor, limpiador, limpia mallas, catalizador,
             aditivo, reductor, base transparente|inflable|discharge, laca, ligante, espesante, diazo, bloqueador,
             cuadro de|para serigrafía, malla monofilamento|serigráfica, flock, papel DTF|fotográfico|siliconado,

@@ -1,0 +1,114 @@
+import { hasStrength, mayMean, namesGoods } from '../search/mentions';
+import type { Word } from '../search/words';
+import { colorNames } from './cues/colors';
+import { conditionCues } from './cues/condition';
+import { kindCues } from './cues/kind';
+import * as money from './cues/money';
+import { placeCues } from './cues/place';
+import { plainWords, statementOpeners, subjectChanges } from './cues/plain';
+import * as stock from './cues/stock';
+import { measureNames } from './measures';
+import { type Passage, type Span, holdsHead, oneOf, restAfter, restatesGoods, within } from './passage';
+
+interface Table {
+    startingAt(words: readonly Word[], at: number): Span | undefined;
+}
+
+const DESCRIPTIONS = [plainWords, measureNames, colorNames, conditionCues];
+const TERMS = [statementOpeners, money.priceTerms, stock.cuesAfter];
+const STATEMENTS = [
+    subjectChanges,
+    conditionCues,
+    placeCues,
+    kindCues,
+    stock.cuesBefore,
+    money.cuesBefore,
+    money.cuesAfter,
+    ...TERMS,
+];
+/** The cues of other money and other counts. */
+const FOREIGN_CUES = ['other', 'extra', 'upkeep'];
+/** In words: "por la mesa". */
+const SUBJECT_REACH = 2;
+
+const opensSubject = oneOf('por el la los las');
+
+const afterLongest = (tables: Table[], words: Word[], at: number) =>
+    Math.max(...tables.map((table) => table.startingAt(words, at)?.next ?? at));
+
+const isOfCategory = ({ mentionAt, goods }: Passage, index: number) =>
+    mayMean(mentionAt[index], ({ category }) => category === goods?.category);
+
+/** Whether the word at an index names the advert's goods. The garments that a workshop sews are its own. */
+export function namesOwnGoods(passage: Passage, index: number): boolean {
+    const mention = passage.mentionAt[index];
+    const isGarment =
+        passage.goods?.category === 'services' && hasStrength(mention, 'broad') && isOfCategory(passage, index);
+    return isGarment || (namesGoods(mention) && restatesGoods(passage, index));
+}
+
+const namesOtherGoods = (passage: Passage, index: number) =>
+    namesGoods(passage.mentionAt[index]) && !namesOwnGoods(passage, index);
+
+/** The index after the phrase at `at`, if it only describes the goods: a color, a size, a brand or a small word. */
+function afterDescription(passage: Passage, at: number): number {
+    const { words, mentionAt } = passage;
+    const mention = isOfCategory(passage, at) && !namesOtherGoods(passage, at) ? mentionAt[at] : undefined;
+    // Numbers, signs and the letters of a model or a size tell nothing by themselves.
+    const isCode = words[at]?.type !== 'word' || words[at]?.text.length === 1;
+    return Math.max(mention?.next ?? at, at + Number(isCode), afterLongest(DESCRIPTIONS, words, at));
+}
+
+/** The index after the phrase at `at`, if it speaks of the goods' own price or stock. */
+function afterTerm({ words }: Passage, at: number): number {
+    const cues = [money.cuesBefore.startingAt(words, at), stock.cuesBefore.startingAt(words, at)];
+    const ends = cues.map((cue) => (cue && !FOREIGN_CUES.includes(cue.value) ? cue.next : at));
+    return Math.max(afterLongest(TERMS, words, at), ...ends);
+}
+
+/** Where a lead's last statement begins: at "la dejo" in "ya no cabe la dejo en", but not in "la mesa la dejo en". */
+function statementStart(passage: Passage, lead: Span): number {
+    const { words } = passage;
+    let start = lead.at;
+    for (let at = lead.at; at < lead.next; at++) {
+        const isSubject = at === lead.at || (at - lead.at <= SUBJECT_REACH && opensSubject(words[lead.at]));
+        if (isSubject && (namesOtherGoods(passage, at) || money.cuesBefore.startingAt(words, at)?.value === 'extra'))
+            return lead.at;
+        if (statementOpeners.startingAt(words, at)) start = at;
+    }
+    return start;
+}
+
+/** Whether every word that leads up to a number is known to leave it the goods' own. Their name may hold any word. */
+export function isLeadUnderstood(passage: Passage, lead: Span): boolean {
+    const { words, head, mentionAt } = passage;
+    const last = lead.next > lead.at ? words[lead.next - 1]?.text : undefined;
+    // Goods are sold "a", "en" or "por" a price, and never "con" it. "Cuento con" leads to a stock.
+    if (last === 'con' && !stock.cuesBefore.startingAt(words, lead.next - 2)) return false;
+    if (holdsHead(passage, lead)) {
+        // The name has ended where a second thing gets its own "de": "recta con motor de $2,500".
+        return (
+            last !== 'de' ||
+            within(mentionAt, { at: head?.mention.next ?? 0, next: lead.next }).every(({ link }) => !link)
+        );
+    }
+    for (let at = statementStart(passage, lead); at < lead.next;) {
+        const next = Math.max(afterDescription(passage, at), afterTerm(passage, at));
+        if (next === at) return false;
+        at = next;
+    }
+    return true;
+}
+
+/** Whether every word after a number is known, up to the end of its clause or the start of another statement. */
+export function isRestUnderstood(passage: Passage, number: Pick<Span, 'next'>): boolean {
+    const { words } = passage;
+    const rest = restAfter(words, number);
+    for (let at = rest.at; at < rest.next;) {
+        if (words[at]?.type !== 'word' || afterLongest(STATEMENTS, words, at) > at) return true;
+        const next = afterDescription(passage, at);
+        if (next === at) return false;
+        at = next;
+    }
+    return true;
+}
