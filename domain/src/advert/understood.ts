@@ -18,19 +18,21 @@ const DESCRIPTIONS = [plainWords, measureNames, colorNames, conditionCues];
 const TERMS = [statementOpeners, money.priceTerms, stock.cuesAfter];
 const STATEMENTS = [
     subjectChanges,
+    statementOpeners,
     conditionCues,
     placeCues,
     kindCues,
-    stock.cuesBefore,
     money.cuesBefore,
     money.cuesAfter,
-    ...TERMS,
+    money.priceTerms,
 ];
 /** The cues of other money and other counts. */
 const FOREIGN_CUES = ['other', 'extra', 'upkeep'];
 /** In words: "por la mesa". */
 const SUBJECT_REACH = 2;
 
+const endsName = oneOf('y que q pero porque si le me te se');
+const takesObject = oneOf('de del por');
 const opensSubject = oneOf('por el la los las');
 
 const afterLongest = (tables: Table[], words: Word[], at: number) =>
@@ -79,21 +81,28 @@ function statementStart(passage: Passage, lead: Span): number {
     return start;
 }
 
+/** The goods' name runs on until a word that may bring in a verb: "recta Jack y pongo $1,500". */
+function nameEnd(words: Word[], { at, next }: Span): number {
+    const length = words.slice(at, next).findIndex(endsName);
+    return length < 0 ? next : at + length;
+}
+
 /** Whether every word that leads up to a number is known to leave it the goods' own. Their name may hold any word. */
 export function isLeadUnderstood(passage: Passage, lead: Span): boolean {
     const { words, head, mentionAt } = passage;
     const last = lead.next > lead.at ? words[lead.next - 1]?.text : undefined;
     // Goods are sold "a", "en" or "por" a price, and never "con" it. "Cuento con" leads to a stock.
     if (last === 'con' && !stock.cuesBefore.startingAt(words, lead.next - 2)) return false;
-    if (holdsHead(passage, lead)) {
-        // The name has ended where a second thing gets its own "de": "recta con motor de $2,500".
-        return (
-            last !== 'de' ||
-            within(mentionAt, { at: head?.mention.next ?? 0, next: lead.next }).every(({ link }) => !link)
-        );
-    }
-    for (let at = statementStart(passage, lead); at < lead.next;) {
-        const next = Math.max(afterDescription(passage, at), afterTerm(passage, at));
+    const named = { at: head?.mention.next ?? 0, next: lead.next };
+    const holdsName = holdsHead(passage, lead);
+    // A second thing has its own "de": "recta con motor de $2,500".
+    if (holdsName && last === 'de' && within(mentionAt, named).some(({ link }) => link)) return false;
+
+    const unnamed = holdsName ? { at: nameEnd(words, named), next: lead.next } : lead;
+    for (let at = statementStart(passage, unnamed); at < lead.next;) {
+        // What comes with the goods is part of their name: "con mesa y motor".
+        const extra = holdsName && mentionAt[at]?.link === 'extra' ? mentionAt[at] : undefined;
+        const next = Math.max(extra?.next ?? at, afterDescription(passage, at), afterTerm(passage, at));
         if (next === at) return false;
         at = next;
     }
@@ -105,7 +114,10 @@ export function isRestUnderstood(passage: Passage, number: Pick<Span, 'next'>): 
     const { words } = passage;
     const rest = restAfter(words, number);
     for (let at = rest.at; at < rest.next;) {
-        if (words[at]?.type !== 'word' || afterLongest(STATEMENTS, words, at) > at) return true;
+        const counting = stock.cuesBefore.startingAt(words, at);
+        const isStatement = afterLongest(STATEMENTS, words, at) > at || (counting && counting.value !== 'other');
+        // The repair in "$500 de arreglo" starts no statement.
+        if (words[at]?.type !== 'word' || (isStatement && !takesObject(words[at - 1]))) return true;
         const next = afterDescription(passage, at);
         if (next === at) return false;
         at = next;

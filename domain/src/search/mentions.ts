@@ -37,7 +37,7 @@ const EVERYDAY: PhraseList = `por|x cierre, por|x? cierre|cambio de taller|negoc
     mi|nuestro taller|maquila, servicio recién|reciente|hecho, mantenimiento recién|reciente, 0 puntadas por minuto,
     ocupo|necesito lana, a pie, cuello redondo|v, doble hilo, ojal automático, enhebrador automático, color piel|perla|cristal,
     a la orden, en taller, saldo a favor, tarjeta de crédito|débito, acepto|aceptamos tarjeta, guía de envío|rastreo,
-    central|terminal de autobuses`;
+    central|terminal de autobuses, atención talleres`;
 
 const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     () => [

@@ -10,7 +10,7 @@ export const conditionCues = namedPhrases({
         'sigue(n) en su? caja, no la|lo llegué a usar|ocupar, nunca se|la|lo|las|los|fue? usó|usé|usaron|usad@|ocupó|ocupé|utilizó|utilizad@, no es|son|está? usad@|reacondicionad@',
     worn: `seminuev@, semi nuev@|usad@, como|casi|prácticamente|parece(n)|quedó ${NEW}, como si fuera ${NEW}, igual que|a ${NEW}, se ve(n) ${NEW}, no es|son|está ${NEW},
         poco|poquito|medio uso, con uso, de segunda, año(s)|mes(es)|semanas|horas de uso|trabajo, y medio de uso, tiempo de uso, detalles|marcas|señales de uso,
-        usé|usó|uso|ocupé|ocupó|ocupo muy? poco, usó|usé solo? una|un|dos|2|3|pocas vez|veces|mes(es)|año(s), ya no la|lo|las|los uso|ocupo|usamos|ocupamos,
+        usé|usó|uso|ocupé|ocupó|ocupo muy? poco, usó|usé solo? una|un|dos|2|3|pocas vez|veces|mes(es)|año(s), ya no la|lo|las|los? uso|ocupo|usamos|ocupamos,
         casi no la|lo|se? usé|usó|ocupé|ocupó, único|un dueño, única dueña`,
     /** "De uso" alone means used, but not in "de uso rudo". */
     ofUse: 'de uso',

@@ -22,7 +22,7 @@ export const kindCues = namedPhrases({
     ownWorkshop: `mi|nuestro taller, tengo|tenemos|somos|con un? taller, somos maquiladora|maquileros, soy costurera|maquilero,
         tengo|tenemos|con 0 máquinas, taller con`,
     /** A brand that offers work seeks a service. */
-    offersWork: `doy|damos trabajo|maquila, se da trabajo|maquila, pago|pagamos|paga a? $, atención maquileros|talleres|costureras,
+    offersWork: `doy|damos trabajo|maquila, se da trabajo|maquila, pago|pagamos|paga a? $, atención maquileros|costureras,
         ofrezco|ofrecemos|tengo|tenemos|hay trabajo|corte(s)|maquila para|a taller(es)|maquileros|costureras`,
     neither: `${SEEK} el|la|más? espacio|dinero|lana|efectivo, no la|lo|las|los|se? ${SEEK}, la|lo|las|los|que|usted|si|quien ${SEEK},
         si|a alguien, si|a alguien le? ${SEEK}|interesa, alguien le? interesa|quiere|interesad@, alguien que le|quiera|ocupe|necesite|busque,

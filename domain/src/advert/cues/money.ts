@@ -12,7 +12,7 @@ export const cuesBefore = namedPhrases({
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos`,
     /** The price, given a "$" or an "a" or "en". */
-    selling: `vendo, vendemos, vende, liquido, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
+    selling: `vendo, vendemos, vende(n), se remata(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a',
@@ -52,7 +52,7 @@ export const isFiller = oneOf('a en de es son serian solo tan unicamente al el l
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
-        o mejor oferta, +|más|aparte el|los? ${SHIPPING}|gastos|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
+        o mejor oferta, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
     retail: 'de|al|a|en|por? menudeo, al? público',
     wholesale: 'de|al|a|en|por? mayoreo, por|x rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',

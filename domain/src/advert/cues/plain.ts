@@ -7,8 +7,9 @@ export const plainWords = namedPhrases({
         nuestr@, tu, actualmente, ahorita, por el momento, apenas, exactamente, más o menos, todas las, entre`,
     goods: `máquina(s), equipo, tela, material, producto, mercancía, complet@, armad@, cabezal, suelt@, cortad@, enter@, cerrad@, lis@, estampad@,
         color(es), tono(s), surtid@, cualquier, vari@, diferentes, mism@, igual(es), chic@, median@, grande(s), ancho, talla(s), medida(s),
-        general, básic@, base, sencill@, clásic@, terminad@, instalad@, incluid@, parej@, mano de obra, hechura, proceso, trabajo, de primera, calidad, original(es), marca, modelo, list@, con todo, así como está, tal cual, como está, con mesa|mueble y motor, con mesa|mueble|motor`,
-    sale: `tarifa, cuota, importe, monto, con descuento, en piso|bodega|tienda|almacén|existencia|stock, preventa, único, especial, súper, gran, increíble, buen, mejor, barat@, real, unitario, actual, directo, de fábrica|introducción|lanzamiento|locura,
+        general, básic@, base, sencill@, clásic@, terminad@, instalad@, incluid@, parej@, mano de obra, hechura, proceso, trabajo, garantía, de primera, calidad, original(es), marca, modelo, list@, con todo, así como está, tal cual, como está, con mesa|mueble y motor, con mesa|mueble|motor`,
+    sale: `accesible, económic@, excelente, atractivo, para ti|usted|ustedes, puede ser tuy@, es tuy@, hoy mismo, llével@, lléval@, llévenl@,
+        cobrando, manejando, ofreciendo, vendiendo, necesitando, buscando, que sobraron, que me|nos sobraron|quedaron, tarifa, cuota, importe, monto, con descuento, en piso|bodega|tienda|almacén|existencia|stock, preventa, único, especial, súper, gran, increíble, buen, mejor, barat@, real, unitario, actual, directo, de fábrica|introducción|lanzamiento|locura,
         aprovecha, aprovechen, oportunidad, ganga, urge, me urge, estoy, estamos, manejo, manejamos, tenemos, tengo, hay, vendo, vendemos, llévate, llévelo, semana, mes,
         enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre, navidad, buen fin,
         por cierre|cambio|mudanza|viaje|urgencia, de taller|negocio|domicilio|giro|temporada, compra, para llevar, a domicilio, aquí, por eso, sigue(n), quiero sacar|vender, le, les, me, nos, nosotros, a tratar|negociar, negociable, fijo, final, ojo, hola, buen@ día(s)|tardes|noches`,
@@ -22,7 +23,7 @@ export const statementOpeners = namedPhrases({
 
 /** These turn from a number to another subject, so that what follows says nothing of it. */
 export const subjectChanges = namedPhrases({
-    terms: `después, de un|una|mi, y, o, pero, porque, ya que, que, con, sin, incluye(n), trae(n), tiene(n), es, son, está(n), se, no, solo, ya, todo, en, ideal, sirve, para,
+    terms: `parad@, guardad@, para uso|llevar, después, de un|una|mi, y, o, pero, porque, ya que, que, con, sin, incluye(n), trae(n), tiene(n), es, son, está(n), se, no, solo, ya, todo, en, ideal, sirve,
         informes, inf, info, interesad@, inbox, whats, whatsapp, wsp, tel, cel, llama, llamar, manda(r), mándame, mensaje, pregunta, gracias, saludos,
         acepto, aceptamos, facturo, facturamos, hago, hacemos, manejo, manejamos, trato, garantía, según, dependiendo, hasta agotar, urge, me urge, le urge`,
 });

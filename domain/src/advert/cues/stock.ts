@@ -6,7 +6,7 @@ export const cuesBefore = namedPhrases({
     remaining: 'queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@',
     stock: `tengo, tenemos, hay, son, cantidad, existencia(s), disponible(s), disponibilidad, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
         llegaron, en|la venta, lote de, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
-        busco, buscamos, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
+        busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, menos de, hasta, por, x, +`,

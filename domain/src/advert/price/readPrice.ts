@@ -4,7 +4,7 @@ import { isWholeMachine } from '../../catalog';
 import type { Kind } from '../../listing/terms';
 import { priceTerms } from '../cues/money';
 import { MEASURES, type Measure, measureNames, unitFields } from '../measures';
-import { type Passage, holdsHead, isEmpty, leadUpTo, wordsOf } from '../passage';
+import { type Passage, holdsHead, isEmpty, leadUpTo, oneOf, wordsOf } from '../passage';
 import { type Count, isStock } from '../stock/counts';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PriceChoice } from '../types';
@@ -25,6 +25,15 @@ const MOST_THRESHOLDS = 24;
 const CHEAPEST_MACHINE = 800;
 const CHEAPEST_HOME_MACHINE = 100;
 
+const isBarter = oneOf('cambio cambia permuto intercambio');
+const isSale = oneOf('vendo vende venta por x de');
+
+/** "Cambio mi recta por una over", but not "vendo o cambio" or "por cambio de giro". */
+function isSwap(passage: Passage): boolean {
+    const lead = wordsOf(passage, leadUpTo(passage.words, passage.head?.mention.at ?? 0));
+    return lead.some(isBarter) && !lead.some(isSale);
+}
+
 /** Whether the words, and for a machine the size of the amount, are enough to call it the price. */
 function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: boolean): boolean {
     const { goods } = passage;
@@ -32,6 +41,8 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
     const isService = goods?.category === 'services';
     // A buyer's figure is a budget, unless it is the rate offered for work.
     if (kind === 'request') return isService && role === 'stated' && per?.isLinked === true;
+    // The money in a swap only evens it out.
+    if (isSwap(passage)) return false;
     if (hasRole(amount, 'labelled', 'unsure', 'limit') || (role === 'secondary' && isService)) return false;
 
     const isHomeMachine = goods?.slug === 'familiar' || goods?.slug === 'planchado';

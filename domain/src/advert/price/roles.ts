@@ -1,5 +1,5 @@
 import type { Cue } from '../cues/money';
-import { type Passage, leadUpTo, oneOf, sameClause, wordBefore } from '../passage';
+import { type Passage, holdsHead, leadUpTo, oneOf, sameClause, wordBefore } from '../passage';
 import { isLeadUnderstood, isRestUnderstood, namesOwnGoods } from '../understood';
 import { type Amount, type Role, hasRole } from './amount';
 
@@ -55,8 +55,11 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     const isClosed = cueAfter ?? (per?.isLinked && next > at + 2 && words[next]?.text !== 'de');
     if (!isClosed && !isRestUnderstood(passage, evidence)) return 'unsure';
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(') && !per?.measure;
-    // The first rate may name the goods again, in any words: "Camisa manga larga $38 por pieza".
-    const isRenamed = isFirst && per?.isLinked && namesOwnGoods(passage, lead.at);
+    // The first rate with a unit of its own may name the goods in any words: "Camisa manga larga $38 por pieza".
+    const isRenamed =
+        isFirst &&
+        (per?.isLinked || per?.measure?.size === 1) &&
+        (holdsHead(passage, lead) || namesOwnGoods(passage, lead.at));
     // The subject of "cuesta" may stand a clause earlier: "le falta el pedal, cuesta $300".
     const leads = cues.includes('costs') ? [lead, leadUpTo(words, at, 'sentence')] : [lead];
     if (!isRenamed && !leads.every((span) => isLeadUnderstood(passage, span))) {

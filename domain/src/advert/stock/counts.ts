@@ -177,7 +177,10 @@ function readCount(
     const isUnderstood =
         countsHead ||
         (isLeadUnderstood(passage, leadUpTo(words, figure.at)) &&
-            (role === 'remaining' || after !== undefined || isRestUnderstood(passage, { next: end })));
+            (role === 'remaining' ||
+                after !== undefined ||
+                (cued && words[end]?.text === 'para') ||
+                isRestUnderstood(passage, { next: end })));
     return { ...count, role: role && isUnderstood ? role : 'loose' };
 }
 
