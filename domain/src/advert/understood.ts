@@ -87,14 +87,20 @@ function nameEnd(words: Word[], { at, next }: Span): number {
     return length < 0 ? next : at + length;
 }
 
+/** The commonest lead, which needs no table. */
+const holdsOnlyName = (passage: Passage, { at, next }: Span) =>
+    next <= at || (passage.mentionAt[at]?.next === next && namesOwnGoods(passage, at));
+
 /** Whether every word that leads up to a number is known to leave it the goods' own. Their name may hold any word. */
 export function isLeadUnderstood(passage: Passage, lead: Span): boolean {
     const { words, head, mentionAt } = passage;
     const last = lead.next > lead.at ? words[lead.next - 1]?.text : undefined;
     // Goods are sold "a", "en" or "por" a price, and never "con" it. "Cuento con" leads to a stock.
     if (last === 'con' && !stock.cuesBefore.startingAt(words, lead.next - 2)) return false;
+    if (holdsOnlyName(passage, lead)) return true;
     const named = { at: head?.mention.next ?? 0, next: lead.next };
-    const holdsName = holdsHead(passage, lead);
+    // Goods that the vocabulary lacks are named first: "Texas a $85 el metro".
+    const holdsName = head ? holdsHead(passage, lead) : lead.at === 0;
     // A second thing has its own "de": "recta con motor de $2,500".
     if (holdsName && last === 'de' && within(mentionAt, named).some(({ link }) => link)) return false;
 

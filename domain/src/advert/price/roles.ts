@@ -56,10 +56,8 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     if (!isClosed && !isRestUnderstood(passage, evidence)) return 'unsure';
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(') && !per?.measure;
     // The first rate with a unit of its own may name the goods in any words: "Camisa manga larga $38 por pieza".
-    const isRenamed =
-        isFirst &&
-        (per?.isLinked || per?.measure?.size === 1) &&
-        (holdsHead(passage, lead) || namesOwnGoods(passage, lead.at));
+    const namesGoods = lead.at === 0 || holdsHead(passage, lead) || namesOwnGoods(passage, lead.at);
+    const isRenamed = isFirst && namesGoods && (per?.isLinked || per?.measure?.size === 1);
     // The subject of "cuesta" may stand a clause earlier: "le falta el pedal, cuesta $300".
     const leads = cues.includes('costs') ? [lead, leadUpTo(words, at, 'sentence')] : [lead];
     if (!isRenamed && !leads.every((span) => isLeadUnderstood(passage, span))) {
