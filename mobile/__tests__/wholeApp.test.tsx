@@ -41,7 +41,8 @@ afterAll(() => market?.stop());
 
 const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const gone = (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+// Compares the count: each failed try would otherwise print the elements' fibers, which blocks the app for seconds.
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Waits for a text, and then for everything that is still loading. */
 async function shows(text) {

@@ -15,7 +15,7 @@ export type ErrorEnvelope = z.output<typeof errorEnvelope>;
 
 const health = z.object({ status: z.literal('ok') });
 
-export const serverInfo = z.object({
+const serverInfo = z.object({
     /** Where shared links point. */
     publicUrl: z.string(),
     signIn: z.object({ sms: z.boolean(), email: z.boolean() }),

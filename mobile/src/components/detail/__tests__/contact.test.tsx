@@ -8,6 +8,7 @@ import { localServer } from '../../../../testing/localServer';
 import { renderScreen, signInAs } from '../../../../testing/render';
 import { sampleCard } from '../../../../testing/samples';
 import ListingScreen from '../../../screens/ListingScreen';
+import { queryClient } from '../../../services/queryClient';
 
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn(async () => true) }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -42,6 +43,7 @@ async function openListing({ installed = [], ...changes }) {
     renderScreen(ListingScreen, { id: card.id, card });
     expect(screen.getByText(card.title)).toBeTruthy();
     await screen.findByText('Detalles');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 it('records one contact for a double tap, with its question, then opens WhatsApp', async () => {
