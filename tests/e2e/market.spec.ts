@@ -77,6 +77,33 @@ test('a guest picks a municipality, and then sees distances, the nearest first',
     await expect(home.cards.filter({ hasText: 'lejana' })).toContainText(/a \d{3} km · Jalisco/);
 });
 
+test('words that name a place sort by distance, and Back closes the sheet that changes it', async ({
+    server,
+    open,
+}) => {
+    const seller = await server.member();
+    await seller.publish({ title: 'Mezclilla de aquí' });
+    await seller.publish({ ...IN_AJALPAN, title: 'Mezclilla vecina' });
+    const page = await open('/app/inicio');
+    const home = homeOn(page);
+    await home.search('mezclilla cerca de Tehuacán');
+    await home.expectTitles('Mezclilla de aquí', 'Mezclilla vecina');
+
+    await home.button('Ordenar: Más cerca').click();
+    await expect(page.getByRole('radio', { name: 'Más cerca' })).toBeChecked();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page).toHaveURL(/q=mezclilla/);
+
+    await home.button('Ordenar: Más cerca').click();
+    await page.getByRole('radio', { name: 'Más recientes' }).click();
+    await home.expectTitles('Mezclilla vecina', 'Mezclilla de aquí');
+    await page.goBack();
+    await home.expectTitles('Mezclilla de aquí', 'Mezclilla vecina');
+    await page.goBack();
+    await expect(page).toHaveURL('/app/inicio');
+});
+
 test('a member’s radius starts from their municipality, and is saved with the search', async ({ server, open }) => {
     const [seller, buyer] = [await server.member(), await server.member({ municipality: 'Tehuacán' })];
     await seller.publish({ ...IN_AJALPAN, title: 'Mezclilla vecina' });

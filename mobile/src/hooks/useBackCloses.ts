@@ -7,10 +7,13 @@ const currentScreen = () => (navigationRef.isReady() ? navigationRef.getCurrentR
 /** Android's button, the swipe on iOS, and a browser's button. */
 export const isBack = ({ type }: NavigationAction) => ['GO_BACK', 'POP', 'RESET'].includes(type);
 
-let overlays = 0;
+/** How to close each open sheet or dialog, the topmost last. */
+const overlays = new Set<() => void>();
 
 /** While it is, going back is for the sheet or dialog, and the screen under it should let it be. */
-export const isCovered = () => overlays > 0;
+export const isCovered = () => overlays.size > 0;
+
+export const closeTopOverlay = () => [...overlays].pop()?.();
 
 /** Makes a browser's Back button close a sheet or a dialog, which would otherwise stay over another screen. */
 export function useBackCloses(visible: boolean, onClose: () => void): void {
@@ -19,14 +22,15 @@ export function useBackCloses(visible: boolean, onClose: () => void): void {
 
     useEffect(() => {
         if (!visible || !navigation) return;
-        overlays++;
+        const closeThis = () => close();
+        overlays.add(closeThis);
         const stop = navigation.addListener('beforeRemove', (leaving) => {
             if (!isBack(leaving.data.action)) return;
             leaving.preventDefault();
             close();
         });
         return () => {
-            overlays--;
+            overlays.delete(closeThis);
             stop();
         };
     }, [visible, navigation]);

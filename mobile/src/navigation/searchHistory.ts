@@ -1,5 +1,6 @@
 import type { NavigationAction, ParamListBase, Router, TabNavigationState } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import { closeTopOverlay, isCovered } from '../hooks/useBackCloses';
 import { navigationRef } from '../services/navigation/navigationRef';
 import { showSearch, useSearch } from '../stores/search';
 import { fromParams, toParams } from '../utils/searchAddress';
@@ -64,7 +65,9 @@ function mirrorSearch(): void {
     const routeChanged = textOf(inRoute) !== lastInRoute;
     lastInRoute = textOf(inRoute);
     if (isMirrored) return;
-    if (routeChanged) return showSearch(inRoute);
+    if (routeChanged && !isCovered()) return showSearch(inRoute);
+    // A browser's Back cannot be prevented here, so it closes the sheet and the search goes back into the history.
+    if (routeChanged) closeTopOverlay();
     lastInRoute = textOf(fromParams(storedParams));
     navigationRef.dispatch({ type: SHOW_SEARCH, payload: storedParams });
 }

@@ -37,7 +37,8 @@ export function tidy({ states, condition, sort, near, ...others }: SearchFilters
         states: states?.length ? [...states].sort() : undefined,
         condition: condition === 'any' ? undefined : condition,
         near: usesDistance({ ...others, sort }) ? near : undefined,
-        sort: sort === 'newest' ? undefined : sort,
+        // Words such as "cerca de Puebla" sort by distance, unless the newest are asked for.
+        sort: sort === 'newest' && !others.q ? undefined : sort,
     };
     const stated = Object.entries(fields).filter(([, value]) => value !== undefined && value !== '' && value !== false);
     return Object.fromEntries(stated) as SearchFilters;

@@ -62,7 +62,7 @@ export function HomeControls({ results }: { results: Results }) {
                         onPress={() => navigation.navigate('Distance', { nearestFirst: true })}
                     />
                 )}
-                <SortButton sort={filters.sort} />
+                <SortButton results={results} />
             </View>
             <FilterChips results={results} hidesCategory={showsCategories} onChange={changeSearch} />
             {/* With nothing found, the ways to narrow further give their room to the ways out. */}

@@ -2,17 +2,20 @@ import type { Sort } from '@mercado-textil/domain';
 import { SORTS } from '@mercado-textil/domain/api/searchLimits';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import type { Results } from '../../hooks/browse/useResults';
 import { useTexts } from '../../i18n';
 import { currentOrigin } from '../../stores/origin';
 import { changeSearch } from '../../stores/search';
 import { OptionList, Sheet } from '../kit';
 import { IconTile } from './IconTile';
 
-export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
+export function SortButton({ results: { filters, firstPage } }: { results: Results }) {
     const { browse } = useTexts();
     const navigation = useNavigation();
     const needsPlace = useRef(false);
     const [open, setOpen] = useState(false);
+    const defaultSort = firstPage?.understood?.near ? 'nearest' : 'newest';
+    const sort = filters.sort ?? defaultSort;
     const options = SORTS.map((value) => ({
         value,
         label: browse.sorts[value],
@@ -20,8 +23,9 @@ export function SortButton({ sort = 'newest' }: { sort?: Sort }) {
     }));
     function pick(picked: Sort) {
         setOpen(false);
-        needsPlace.current = picked === 'nearest' && !currentOrigin();
-        if (!needsPlace.current) changeSearch({ sort: picked });
+        const chosen = picked === defaultSort ? undefined : picked;
+        needsPlace.current = chosen === 'nearest' && !currentOrigin();
+        if (!needsPlace.current) changeSearch({ sort: chosen });
     }
 
     function askForPlace() {
