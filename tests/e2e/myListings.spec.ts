@@ -48,7 +48,7 @@ test('a seller features, reprices, pauses, resumes, marks sold and deletes from 
     await page.context().setOffline(false);
 
     await choose(title, 'Marcar como vendido');
-    await button('Sí, pasar a Vendidos').click();
+    await button('Sí, ya se vendió').click();
     await tab('Vendidos 1').click();
     await expect(button(/^Registrar venta/)).toBeDisabled();
     expect((await member.get(`/listings/${id}`)).body).toMatchObject({ status: 'sold', price: 1250.5, featured: true });
@@ -58,6 +58,21 @@ test('a seller features, reprices, pauses, resumes, marks sold and deletes from 
     await tab('Activos 0').click();
     await expect(page.getByText('Publica tu primer anuncio')).toBeVisible();
     await expectAccessible(page);
+});
+
+test('rows are compact, and the tab of a filled request is not called "Vendidos"', async ({ server, open }) => {
+    const member = await server.member();
+    const offer = await member.publish();
+    const request = await member.publish({ kind: 'request', title: 'Busco popelina' });
+    const page = await open('/app/mis-anuncios', { as: member });
+    const { button, row, tab, choose } = myListingsOn(page);
+    await expect(tab('Vendidos 0')).toBeVisible();
+    expect((await row(offer.title).boundingBox()).height).toBeLessThan(125);
+
+    await choose(request.title, 'Ya lo conseguí');
+    await button('Sí, ya lo conseguí').click();
+    await tab('Cerrados 1').click();
+    await expect(row(request.title)).toContainText('Ya lo consiguió');
 });
 
 test('a seller with many listings searches them, finishes a server draft, sees matches and shares their page', async ({

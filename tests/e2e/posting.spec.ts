@@ -1,6 +1,7 @@
 import { samplePhoto } from '../support/samples';
 import { expect, expectAccessible } from './support';
 import { test } from './support/posting';
+import { sellingOn } from './support/selling';
 
 const ADVERT = `Vendo overlock Siruba 747 de 5 hilos, usada, trabajando al 100.
 Precio $8,500. Tengo 2 piezas. Informes al 238 123 4567`;
@@ -224,13 +225,13 @@ test('opening a listing to edit and saving changes no value, and a real edit sen
     const patches = [];
     page.on('request', (request) => request.method() === 'PATCH' && patches.push(request.postDataJSON()));
 
-    await wizard.button('Editar').click();
+    await sellingOn(page).act(listing.title, 'Editar');
     for (let step = 1; step < 4; step++) await wizard.next();
     await wizard.button('Guardar cambios').click();
     await expect(page).toHaveURL('/app/mis-anuncios');
     expect(await mine()).toEqual([listing]);
 
-    await wizard.button('Editar').click();
+    await sellingOn(page).act(listing.title, 'Editar');
     await wizard.step(4).click();
     await wizard.field('Cantidad').fill('20');
     await member.post(`/listings/${listing.id}/sales`, { quantity: 5 }).expect(201);

@@ -135,7 +135,7 @@ test('marking a listing sold offers to record the sale, and no stock is shown if
     }
 
     await markSold(recorded, 'Registrar la venta', 'Confirmar venta');
-    await markSold(unrecorded, 'Sí, pasar a Vendidos');
+    await markSold(unrecorded, 'Sí, ya se vendió');
     expect((await seller.get('/stats')).body.totals.soldValue).toBe(8500);
     await page.goto(`/app/estadisticas/${unrecorded.id}`);
     await expect(page.getByText('Vendido', { exact: true })).toBeVisible();

@@ -104,6 +104,7 @@ export const listingRoutes = contracts({
         summary: 'My listings, newest first, with their counts',
         query: pageQuery.extend({
             status: listParam(z.enum(STATUSES).exclude(['removed'])),
+            kind: optionalParam(z.enum(KINDS)),
             q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
         }),
         response: pageOf(listing),

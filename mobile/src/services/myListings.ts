@@ -18,6 +18,13 @@ export const myCountsQuery = queryOptions({
     meta: { persist: true },
 });
 
+export const hasFilledRequestQuery = queryOptions({
+    queryKey: [LISTINGS, 'hasFilledRequest'],
+    queryFn: async ({ signal }) =>
+        (await call('myListings', { query: { status: ['sold'], kind: 'request', limit: 1 }, signal })).items.length > 0,
+    meta: { persist: true },
+});
+
 const REACH_CHECK_MS = 1500;
 const MOST_REACH_CHECKS = 10;
 

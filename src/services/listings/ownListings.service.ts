@@ -59,9 +59,10 @@ export function isOwnAndMatches(ownerId: string, { status, q = '' }: { status?: 
 export async function listOwnListings(
     context: Context,
     ownerId: string,
-    { status, q, ...page }: Received<typeof api.myListings, 'query'>,
+    { status, q, kind, ...page }: Received<typeof api.myListings, 'query'>,
 ): Promise<Page<Listing>> {
-    const query = selectListings(context.db).where(isOwnAndMatches(ownerId, { status, q }));
+    let query = selectListings(context.db).where(isOwnAndMatches(ownerId, { status, q }));
+    if (kind) query = query.where('listings.kind', '=', kind);
     const rows = await newestFirst(query, ['listings.createdAt', 'listings.id'], page);
     return mapPage(rows, (row) => toListing(context, asWritten(row)));
 }

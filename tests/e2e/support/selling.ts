@@ -7,7 +7,15 @@ export function sellingOn(page: Page) {
     return {
         row,
         dialog,
-        act: (title: string, action: string) => row(title).getByRole('button', { name: action }).click(),
+        /** Presses an action on the row or, when the row has no room for it, in its menu. */
+        async act(title: string, action: string) {
+            const menu = row(title).getByRole('button', { name: 'Más opciones' });
+            const onRow = row(title).getByRole('button', { name: action });
+            await menu.waitFor();
+            if (await onRow.isVisible()) return onRow.click();
+            await menu.click();
+            await dialog.getByRole('button', { name: action }).click();
+        },
         press: (name: string) => dialog.getByRole('button', { name, exact: true }).click(),
         field: (name: string) => dialog.getByRole('textbox', { name }),
     };

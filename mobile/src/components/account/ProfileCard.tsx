@@ -4,6 +4,7 @@ import { stateName } from '@mercado-textil/domain/states';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
+import { useTabNames } from '../../hooks/myListings/useTabNames';
 import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
@@ -15,8 +16,8 @@ import { formatAuthId } from './formatAuthId';
 
 function Figures() {
     const styles = useStyles();
-    const { tabs } = useTexts().myListings;
     const counts = useQuery(myCountsQuery);
+    const tabs = useTabNames(counts.data?.sold);
     useReloadOnFocus(counts.refetch);
     return (
         <View style={styles.figures}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { MyListings } from '../../hooks/myListings/useMyListings';
+import { useTabNames } from '../../hooks/myListings/useTabNames';
 import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { STATUS_TABS, filterMyListings, startSelecting, useMyListingsView } from '../../stores/myListingsView';
@@ -16,6 +17,7 @@ export function ListControls({ listings, total = 0, countOf }: MyListings) {
     const words = useTexts().myListings;
     const { tab, search, selection } = useMyListingsView();
     const { wide } = useLayout();
+    const tabNames = useTabNames(countOf('sold'));
     const rows = listings.data?.pages[0]?.items.length ?? 0;
 
     return (
@@ -35,7 +37,7 @@ export function ListControls({ listings, total = 0, countOf }: MyListings) {
                         label={words.title}
                         options={STATUS_TABS.map((value) => ({
                             value,
-                            label: words.tabs[value],
+                            label: tabNames[value],
                             count: countOf(value) ?? '…',
                         }))}
                         value={tab}

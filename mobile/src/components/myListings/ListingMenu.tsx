@@ -1,10 +1,9 @@
 import { ownerMayMove } from '@mercado-textil/domain/listing/status';
 import { useNavigation } from '@react-navigation/native';
-import { useLayout } from '../../hooks/useLayout';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { ActionSheet } from '../kit';
-import { type OwnRowProps, TABLE_ACTIONS, useRowActions } from './rowActions';
+import { type OwnRowProps, SHOWN_ACTIONS, useRowActions } from './rowActions';
 
 interface ListingMenuProps extends OwnRowProps {
     visible: boolean;
@@ -15,7 +14,6 @@ export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
     const { listing, actions, onOpenSheet } = row;
     const navigation = useNavigation();
     const rowActions = useRowActions(row);
-    const { wide } = useLayout();
     const { common, leads, myListings } = useTexts();
     const words = myListings.actions;
     const disabledReason = useOfflineReason();
@@ -28,7 +26,7 @@ export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
             title={listing.title}
             onClose={onClose}
             actions={[
-                ...(wide ? rowActions.slice(TABLE_ACTIONS) : []),
+                ...rowActions.slice(SHOWN_ACTIONS),
                 {
                     label: leads.title,
                     icon: 'chatbubbles-outline',

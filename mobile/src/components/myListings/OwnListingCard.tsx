@@ -3,7 +3,7 @@ import { formatListingPrice, soldBy } from '@mercado-textil/domain/listing/prici
 import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { radius, size, space } from '../../constants/theme';
+import { border, radius, size, space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
@@ -11,7 +11,7 @@ import { toggleSelected, useIsSelected, useMyListingsView } from '../../stores/m
 import { Card, IconButton, Pressable, Text } from '../kit';
 import { CardActions } from '../kit/CardActions';
 import { CheckMark } from '../kit/Checkbox';
-import { type OwnRowProps, useRowActions } from './rowActions';
+import { type OwnRowProps, SHOWN_ACTIONS, useRowActions } from './rowActions';
 import { RowMenuButton, RowNotice, RowPhoto, RowTags, RowTitle } from './RowParts';
 
 /** A listing's compact row on a phone. While rows are being chosen, the whole of it is a checkbox. */
@@ -30,41 +30,44 @@ export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
 
     return (
         <Card flush testID="listing-card" style={[styles.card, selected && styles.selected]}>
-            <View style={styles.top}>
-                <Pressable
-                    {...(selecting && { role: 'checkbox', 'aria-checked': selected })}
-                    onPress={selecting ? toggle : () => actions.open(listing)}
-                    onLongPress={toggle}
-                    style={styles.body}
-                >
-                    {!largeText && <RowPhoto listing={listing} />}
-                    <View style={styles.facts}>
-                        <RowTitle listing={listing} />
-                        <View style={styles.terms}>
-                            <Text variant="label" color={status === 'active' ? 'brand' : 'muted'} style={styles.term}>
-                                {formatListingPrice(listing, language)}
+            <Pressable
+                {...(selecting && { role: 'checkbox', 'aria-checked': selected })}
+                onPress={selecting ? toggle : () => actions.open(listing)}
+                onLongPress={toggle}
+                style={styles.body}
+            >
+                {!largeText && <RowPhoto listing={listing} />}
+                <View style={styles.facts}>
+                    <RowTitle listing={listing} />
+                    <View style={styles.terms}>
+                        <Text variant="label" color={status === 'active' ? 'brand' : 'muted'} style={styles.term}>
+                            {formatListingPrice(listing, language)}
+                        </Text>
+                        {quantityLeft && status !== 'sold' ? (
+                            <Text variant="caption" color="secondary" style={styles.term}>
+                                {describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language))}
                             </Text>
-                            {quantityLeft && status !== 'sold' ? (
-                                <Text variant="caption" color="secondary" style={styles.term}>
-                                    {describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language))}
-                                </Text>
-                            ) : null}
-                        </View>
-                        <RowTags listing={listing}>
-                            <Text variant="caption" color="muted" style={styles.term}>
-                                {formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, language)}
-                            </Text>
-                        </RowTags>
+                        ) : null}
                     </View>
-                    {selecting && (
-                        <View style={styles.mark}>
-                            <CheckMark checked={selected} />
-                        </View>
-                    )}
-                </Pressable>
-                {!selecting && (
-                    <View>
-                        <RowMenuButton {...props} />
+                    <RowTags listing={listing}>
+                        <Text variant="caption" color="muted" style={styles.term}>
+                            {formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, language)}
+                        </Text>
+                    </RowTags>
+                </View>
+                {selecting && (
+                    <View style={styles.mark}>
+                        <CheckMark checked={selected} />
+                    </View>
+                )}
+            </Pressable>
+            {!selecting && <RowNotice {...props} />}
+            {!selecting && (
+                <View style={styles.footer}>
+                    <View style={styles.actions}>
+                        <CardActions compact actions={rowActions.slice(0, SHOWN_ACTIONS)} />
+                    </View>
+                    <View style={styles.icons}>
                         {status === 'active' && (
                             <IconButton
                                 icon="share-social-outline"
@@ -73,11 +76,10 @@ export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
                                 onPress={() => onOpenSheet('share', listing)}
                             />
                         )}
+                        <RowMenuButton {...props} />
                     </View>
-                )}
-            </View>
-            {!selecting && <RowNotice {...props} />}
-            {!selecting && <CardActions compact actions={rowActions} />}
+                </View>
+            )}
         </Card>
     );
 });
@@ -85,10 +87,18 @@ export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
 const useStyles = makeStyles(({ colors }) => ({
     card: { borderRadius: radius.lg },
     selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
-    top: { flexDirection: 'row' },
-    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm, paddingRight: 0 },
+    body: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
     facts: { flex: 1 },
     terms: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
     term: { flexShrink: 1 },
+    footer: { flexDirection: 'row' },
+    actions: { flex: 1 },
+    icons: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderTopWidth: border.hairline,
+        borderLeftWidth: border.hairline,
+        borderColor: colors.hairline,
+    },
     mark: { width: size.touch - space.sm, alignItems: 'center' },
 }));

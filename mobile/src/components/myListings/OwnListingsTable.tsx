@@ -11,7 +11,7 @@ import { toggleSelected, useIsSelected } from '../../stores/myListingsView';
 import { IconButton, Pressable, Text } from '../kit';
 import type { CardAction } from '../kit/CardActions';
 import { Checkbox } from '../kit/Checkbox';
-import { type OwnRowProps, TABLE_ACTIONS, useRowActions } from './rowActions';
+import { type OwnRowProps, SHOWN_ACTIONS, useRowActions } from './rowActions';
 import { RowMenuButton, RowNotice, RowPhoto, RowTags, RowTitle } from './RowParts';
 import { SelectAll } from './SelectAll';
 import { TermCell, TermCellProblem } from './TermCell';
@@ -25,7 +25,7 @@ function useColumns() {
         price: { width: 132 * scale },
         quantity: { width: (desktop ? 112 : 92) * scale },
         figures: { width: 156 * scale },
-        actions: { width: desktop ? 220 * scale : size.touch * TABLE_ACTIONS },
+        actions: { width: desktop ? 220 * scale : size.touch * SHOWN_ACTIONS },
     };
 }
 
@@ -76,7 +76,7 @@ export const TableRow = memo(function TableRow(props: OwnRowProps) {
     const words = useTexts().myListings;
     const columns = useColumns();
     const selected = useIsSelected(listing.id);
-    const rowActions = useRowActions(props).slice(0, TABLE_ACTIONS);
+    const rowActions = useRowActions(props).slice(0, SHOWN_ACTIONS);
     const cells = [useTermCell(listing, 'price'), useTermCell(listing, 'quantity')];
     const figures = formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, useLanguage());
     const figuresText = (

@@ -27,14 +27,14 @@ export function RowTitle({ listing }: { listing: Listing }) {
 
 /** Its status, kind and code, after `children`. */
 export function RowTags({ listing, children }: { listing: Listing; children?: ReactNode }) {
-    const { common } = useTexts();
+    const { common, listing: words } = useTexts();
     const { status, featured, kind, sku } = listing;
     return (
         <View style={styles.tags}>
             {children}
             {status !== 'active' && <StatusPill listing={listing} />}
             {status === 'active' && featured && <Pill label={common.featured} tone="featured" />}
-            {kind === 'request' && <Pill label={common.kinds.request} tone="info" />}
+            {kind === 'request' && status !== 'sold' && <Pill label={words.wanted} tone="brand" />}
             {sku ? <Pill label={sku} /> : null}
         </View>
     );

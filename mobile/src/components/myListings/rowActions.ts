@@ -15,8 +15,8 @@ export interface OwnRowProps {
     onOpenSheet: (sheet: RowSheet, listing: Listing) => void;
 }
 
-/** How many of a row's actions the table has room for. The others head its menu. */
-export const TABLE_ACTIONS = 2;
+/** How many of its actions a row has room for. The others head its menu. */
+export const SHOWN_ACTIONS = 2;
 
 /** The two or three things that a seller most needs in this status. The rest is in the menu. */
 export function useRowActions({ listing, actions, onOpenSheet }: OwnRowProps): CardAction[] {

@@ -7,7 +7,7 @@ export const sales: typeof source = {
     unitPrice: (perUnit) => `Price ${perUnit}`,
     total: 'Total',
     remaining: 'Stock remaining',
-    sellsOut: 'With this sale, your listing moves to Sold.',
+    sellsOut: 'With this sale, your listing is marked as sold.',
     confirm: 'Confirm sale',
     recorded: (quantity, total) => `Sale recorded: ${quantity} for ${total}.`,
     arrived: { correct: 'Delete it and correct it', another: 'Record another sale' },

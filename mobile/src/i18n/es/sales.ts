@@ -5,7 +5,7 @@ export const sales = {
     unitPrice: (perUnit: string) => `Precio ${perUnit}`,
     total: 'Total',
     remaining: 'Te quedan',
-    sellsOut: 'Con esta venta, tu anuncio pasa a Vendidos.',
+    sellsOut: 'Con esta venta, tu anuncio queda como vendido.',
     confirm: 'Confirmar venta',
     recorded: (quantity: string, total: string) => `Venta registrada: ${quantity} por ${total}.`,
     arrived: { correct: 'Borrarla y corregirla', another: 'Registrar otra venta' },
