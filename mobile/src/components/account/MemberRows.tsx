@@ -30,6 +30,7 @@ export function MemberRows({ user }: { user: User }) {
                             label={account.profile.editTitle}
                             onPress={() => navigation.navigate('EditProfile')}
                         />
+                        <Row icon="people-outline" label={leads.title} onPress={() => navigation.navigate('Leads')} />
                         {link('Statistics', 'stats-chart-outline')}
                         {link('Summary', 'bulb-outline')}
                         {link('Verification', 'shield-checkmark-outline', account.verification[user.verified])}
@@ -43,7 +44,6 @@ export function MemberRows({ user }: { user: User }) {
                         {link('Notifications', 'notifications-outline')}
                         {link('SavedSearches', 'bookmark-outline')}
                         {link('Contacted', 'chatbubbles-outline')}
-                        <Row icon="people-outline" label={leads.title} onPress={() => navigation.navigate('Leads')} />
                         {link('Blocked', 'ban-outline')}
                         <Row
                             icon="flag-outline"
