@@ -58,6 +58,7 @@ test('three favorites stand side by side, and one that is withdrawn drops out', 
     await page.reload();
     await expect(page.getByText('Falta un anuncio que ya no está disponible.')).toBeVisible();
     await expect(row('Precio')).toContainText(/\$80por metroMás barato\$95/);
+    await expect(row('Tu nota')).toContainText('Me la deja en $75');
 });
 
 test('the range of like listings shows on a listing and in the price step', async ({ server, open }) => {

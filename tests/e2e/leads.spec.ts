@@ -132,6 +132,10 @@ test('a request gets two quotes, which its poster compares and answers', async (
         'Mi cotización: $85.50 por pieza\nEntrega: 20 días\nIncluye bordado',
     );
     await expect(a).toHaveURL(`/app/anuncio/${request.id}`);
+    await button(a, 'Cotizar').click();
+    await expect(field(a, 'Tu precio')).toHaveValue(/^85\.50?$/);
+    await expect(field(a, 'Días para entregar')).toHaveValue('20');
+    await expect(field(a, 'Nota')).toHaveValue('Incluye bordado');
 
     const b = await open(`/app/cotizar/${request.id}`, { as: factory });
     await button(b, 'Responder con una de mis ofertas').click();
@@ -140,6 +144,9 @@ test('a request gets two quotes, which its poster compares and answers', async (
     await field(b, 'Días para entregar').fill('12');
     await button(b, 'Enviar por WhatsApp').click();
     expect((await chat(outside, 2)).text).toContain(`/anuncio/${offer.id}\nMi cotización: $80 por pieza más IVA`);
+    await b.goto(`/app/cotizar/${request.id}`);
+    await expect(button(b, 'Quitar la oferta')).toBeVisible();
+    await expect(field(b, 'Tu precio')).toHaveValue('80');
 
     const c = await open(`/app/anuncio/${request.id}`, { as: buyer });
     await button(c, 'Ver interesados').click();

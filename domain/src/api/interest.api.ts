@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { QUICK_QUESTIONS } from '../interest';
 import { CATEGORIES, PACKS, UNITS } from '../listing';
-import { idField, instantField, optionalParam, pageOf, pageQuery, textField } from './fields';
-import { CONTACT_TYPES, quoteInput } from './leads.api';
+import { idField, instantField, listParam, optionalParam, pageOf, pageQuery, textField } from './fields';
+import { CONTACT_TYPES, quoteInput, quoteTerms } from './leads.api';
 import { listing, listingCard } from './listings.api';
 import { ALERT_TYPES } from './profile.api';
 import { type FailureTable, contracts } from './route';
@@ -37,6 +37,8 @@ const contactedListing = listingCard.extend({
     contactedAt: instantField,
     /** The poster may write back. */
     allowReply: z.boolean(),
+    /** My latest quote, on a request. Its price is for one `unit`. */
+    quote: quoteTerms.extend({ unit: z.enum([...UNITS, ...PACKS]), offerId: idField.optional() }).optional(),
 });
 export type ContactedListing = z.output<typeof contactedListing>;
 
@@ -88,8 +90,8 @@ export const interestRoutes = contracts({
         response: marks,
     },
     myContacted: {
-        summary: 'Listings that I contacted, the latest first',
-        query: pageQuery,
+        summary: 'Listings that I contacted, the latest first. `listingId` keeps only that one',
+        query: pageQuery.extend({ listingId: optionalParam(idField) }),
         response: pageOf(contactedListing),
     },
     listFavorites: {
@@ -97,6 +99,8 @@ export const interestRoutes = contracts({
         query: pageQuery.extend({
             q: optionalParam(textField({ max: SEARCH_TEXT_MAX })),
             category: optionalParam(z.enum(CATEGORIES)),
+            /** Keeps only these listings. */
+            ids: listParam(idField),
         }),
         response: pageOf(favorite),
     },

@@ -23,11 +23,14 @@ export const quoteInput = z
     });
 export type QuoteInput = z.output<typeof quoteInput>;
 
-const quote = z.object({
+export const quoteTerms = z.object({
     price: z.number().nullable(),
     plusVat: z.boolean().optional(),
     days: z.number().optional(),
     note: z.string().optional(),
+});
+
+const quote = quoteTerms.extend({
     /** The supplier's offer, while the requester may open it. */
     offer: listingCard.optional(),
 });

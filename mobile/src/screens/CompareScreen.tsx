@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { Comparison } from '../components/compare/Comparison';
 import { ReplyConsent } from '../components/contact/ReplyConsent';
@@ -8,6 +8,7 @@ import { space } from '../constants/theme';
 import { MOST_COMPARED } from '../hooks/interest/useCompared';
 import { useTexts } from '../i18n';
 import { ApiError } from '../services/ApiError';
+import { notesQuery } from '../services/favorites';
 import { listingQuery } from '../services/listings';
 import { goToTab } from '../services/navigation/navigationRef';
 import type { ScreenProps } from '../services/navigation/types';
@@ -19,6 +20,7 @@ export default function CompareScreen({ route: { params } }: ScreenProps<'Compar
     const words = favorites.compare;
     const ids = [...new Set(params.ids.split(','))].slice(0, MOST_COMPARED);
     const queries = useQueries({ queries: ids.map(listingQuery) });
+    const notes = useQuery(notesQuery(ids)).data ?? {};
     const open = queries.filter((query) => !isGone(query));
     const waiting = open.find(({ data }) => !data);
     const listings = open.flatMap(({ data }) => data ?? []);
@@ -36,7 +38,7 @@ export default function CompareScreen({ route: { params } }: ScreenProps<'Compar
                 </View>
             ) : listings.length > 0 ? (
                 <>
-                    <Comparison listings={listings} notes={params.notes ?? {}} />
+                    <Comparison listings={listings} notes={notes} />
                     <View style={styles.padded}>
                         {listings
                             .filter(({ warnings }) => warnings?.length)

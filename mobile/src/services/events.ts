@@ -1,9 +1,9 @@
 import type { Api, ContactType, Sent } from '@mercado-textil/domain';
-import { infiniteQueryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { currentTexts } from '../i18n';
 import { installId, usePreferences } from '../stores/preferences';
 import { call } from './client';
-import { LISTINGS, byCursor } from './listings';
+import { LISTINGS, byCursor, listingQuery } from './listings';
 import { setMark } from './marks';
 import { queryClient } from './queryClient';
 import { toast } from './toast';
@@ -29,6 +29,22 @@ export const contactedQuery = infiniteQueryOptions({
     queryFn: ({ pageParam, signal }) => call('myContacted', { query: { cursor: pageParam }, signal }),
     meta: { persist: true },
 });
+
+/** The member's latest quote for a request, with its offer while that is on sale. */
+export const ownQuoteQuery = (listingId: string) =>
+    queryOptions({
+        queryKey: ['ownQuote', listingId],
+        async queryFn({ signal }) {
+            const quote = (await call('myContacted', { query: { listingId }, signal })).items[0]?.quote;
+            if (!quote) return null;
+            const offer =
+                quote.offerId && (await queryClient.fetchQuery(listingQuery(quote.offerId)).catch(() => null));
+            return { ...quote, offer: offer && offer.status === 'active' ? offer : null };
+        },
+        // It is read once for each opening of the form.
+        gcTime: 0,
+        staleTime: Infinity,
+    });
 
 export async function withdrawReplyConsent(listingId: string): Promise<void> {
     try {

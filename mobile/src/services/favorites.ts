@@ -1,5 +1,5 @@
 import type { Category } from '@mercado-textil/domain';
-import { infiniteQueryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { currentUser } from '../stores/session';
 import { call } from './client';
@@ -20,6 +20,16 @@ export const favoritesQuery = (filters: { q?: string; category?: Category }) =>
             return page;
         },
         meta: { persist: !filters.q && !filters.category },
+    });
+
+/** The member's notes on these listings, by id. */
+export const notesQuery = (ids: string[]) =>
+    queryOptions({
+        queryKey: [...FAVORITES, 'notes', ids],
+        async queryFn({ signal }): Promise<Record<string, string>> {
+            const { items } = await call('listFavorites', { query: { ids }, signal });
+            return Object.fromEntries(items.map(({ id, note }) => [id, note]));
+        },
     });
 
 const refreshFavorites = () => queryClient.invalidateQueries({ queryKey: FAVORITES });

@@ -6,7 +6,6 @@ import {
     MARKET_TIME_ZONE,
     POSTERS_A_DAY,
     type Page,
-    type PageQuery,
     type Received,
     type api,
     contactMessage,
@@ -140,19 +139,22 @@ export function recordContact(
 export async function listContacted(
     context: Context,
     userId: string,
-    page: PageQuery,
+    { listingId, ...page }: Received<typeof api.myContacted, 'query'>,
 ): Promise<Page<ContactedListing>> {
     const openable = isOpenableAsMember(userId);
-    const query = selectCards(context.db)
+    let query = selectCards(context.db)
         .innerJoin('contacts', 'contacts.listingId', 'listings.id')
         .select(['contacts.contactedAt', 'contacts.canReply', 'contacts.seen', openable.as('openable')])
+        .select(['contacts.quote', 'contacts.unit as quotedUnit'])
         .where('contacts.userId', '=', userId)
         .where(posterIsOpenTo(userId))
         .where((eb) => eb.or([openable, eb('contacts.seen', 'is not', null)]));
+    if (listingId) query = query.where('contacts.listingId', '=', listingId);
     const rows = await newestFirst(query, ['contacts.contactedAt', 'contacts.listingId'], page);
     return mapPage(rows, (row) => ({
         ...toCard(context, row.openable || !row.seen ? row : asLastSeen(row, row.seen)),
         contactedAt: row.contactedAt.toISOString(),
         allowReply: row.canReply,
+        quote: row.quote && row.quotedUnit ? { ...row.quote, unit: row.quotedUnit } : undefined,
     }));
 }

@@ -51,7 +51,7 @@ export async function presentFavorite(context: Context, userId: string, listingI
 export async function listFavorites(
     context: Context,
     userId: string,
-    { q = '', category, ...page }: Received<typeof api.listFavorites, 'query'>,
+    { q = '', category, ids, ...page }: Received<typeof api.listFavorites, 'query'>,
 ): Promise<Page<Favorite>> {
     // Filters read what the card shows.
     const shown = (field: 'foldedTitle' | 'category') => sql<string>`
@@ -59,6 +59,7 @@ export async function listFavorites(
     const words = foldText(q).split(' ').filter(Boolean);
 
     let query = selectFavorites(context, userId);
+    if (ids?.length) query = query.where('listings.id', 'in', ids);
     if (category) query = query.where(shown('category'), '=', category);
     if (words.length > 0) {
         // The main search takes a text with no words, such as "%", for no search at all.

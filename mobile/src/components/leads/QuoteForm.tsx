@@ -8,7 +8,7 @@ import { useLanguage, useTexts } from '../../i18n';
 import { ListingLine } from '../contact/ListingLine';
 import { ReplyConsent } from '../contact/ReplyConsent';
 import { UnopenedDialog } from '../detail/UnopenedDialog';
-import { Button, Card, ErrorBox, RowGroup, Screen, SwitchRow, TextField } from '../kit';
+import { Button, Card, ErrorBox, RowGroup, Screen, SwitchRow, TextField, TipBox } from '../kit';
 import { AmountField } from '../posting/AmountField';
 import { OfferPicker } from './OfferPicker';
 
@@ -39,6 +39,7 @@ export function QuoteForm({ request }: { request: Listing }) {
             <Card>
                 <ListingLine listing={request} />
             </Card>
+            {form.replacesEarlier && <TipBox tone="info" icon="information-circle-outline" message={words.replaces} />}
             <OfferPicker request={request} value={offer} onChange={form.chooseOffer} />
             <AmountField
                 label={words.price}

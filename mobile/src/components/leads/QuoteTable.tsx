@@ -19,6 +19,9 @@ const COLUMN_WIDTH = { usual: size.thumbnail * 1.5, largeText: size.thumbnail * 
 
 type Column = ComparedQuote<Lead>;
 
+/** A badge would read as the app's recommendation. */
+const isRisky = ({ warnings }: Lead) => Boolean(warnings?.length);
+
 /** The quotes side by side: a column for each supplier, and a row for each term. */
 export function QuoteTable({ quotes, reply }: { quotes: Column[]; reply: Reply }) {
     const styles = useStyles();
@@ -65,16 +68,16 @@ export function QuoteTable({ quotes, reply }: { quotes: Column[]; reply: Reply }
                         <Text variant="bodyStrong" color="brand">
                             {formatQuotePrice(quote, answer.unit, language)}
                         </Text>
-                        {isCheapest && <Pill label={words.cheapest} tone="success" />}
+                        {isCheapest && !isRisky(answer) && <Pill label={words.cheapest} tone="success" />}
                         {!sameUnit && remark(words.otherUnit)}
                     </>
                 ))}
                 {quotes.some(({ total }) => total !== null) &&
                     row(words.total, ({ total }) => (total === null ? remark('—') : <Text>{formatMoney(total)}</Text>))}
-                {row(words.sorts.days, ({ quote: { days }, isFastest }) => (
+                {row(words.sorts.days, ({ answer, quote: { days }, isFastest }) => (
                     <>
                         {days === undefined ? remark(words.unstated) : <Text>{formatDays(days, language)}</Text>}
-                        {isFastest && <Pill label={words.fastest} tone="info" />}
+                        {isFastest && !isRisky(answer) && <Pill label={words.fastest} tone="info" />}
                     </>
                 ))}
                 {quotes.some(({ quote }) => quote.note || quote.offer) &&

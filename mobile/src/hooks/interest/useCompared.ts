@@ -2,8 +2,10 @@ import type { Favorite } from '@mercado-textil/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { currentTexts } from '../../i18n';
+import { notesQuery } from '../../services/favorites';
 import { marksQuery } from '../../services/marks';
 import { navigationRef } from '../../services/navigation/navigationRef';
+import { queryClient } from '../../services/queryClient';
 import { toast } from '../../services/toast';
 
 export const MOST_COMPARED = 3;
@@ -28,8 +30,12 @@ export function useCompared() {
     );
 
     function open() {
-        const notes = Object.fromEntries(chosen.map(({ id, note }) => [id, note]));
-        navigationRef.navigate('Compare', { ids: chosen.map(({ id }) => id).join(), notes });
+        const ids = chosen.map(({ id }) => id);
+        queryClient.setQueryData(
+            notesQuery(ids).queryKey,
+            Object.fromEntries(chosen.map(({ id, note }) => [id, note])),
+        );
+        navigationRef.navigate('Compare', { ids: ids.join() });
     }
 
     return { chosen, toggle, open, clear: () => setChosen([]) };

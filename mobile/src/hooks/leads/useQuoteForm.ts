@@ -4,8 +4,9 @@ import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
 import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
 import { QUOTE_DAYS_MAX, offerPriceFor } from '@mercado-textil/domain/interest/quotes';
 import { soldBy } from '@mercado-textil/domain/listing/pricing';
+import { useQuery } from '@tanstack/react-query';
 import { currentTexts } from '../../i18n';
-import { recordContact } from '../../services/events';
+import { ownQuoteQuery, recordContact } from '../../services/events';
 import { toast } from '../../services/toast';
 import { useContactLink } from '../detail/useContactLink';
 import { type Checked, useCheckedForm } from '../useForm';
@@ -31,10 +32,24 @@ function checkQuote(request: Listing, values: typeof EMPTY, language: Language):
 }
 
 export function useQuoteForm(request: Listing) {
-    const form = useCheckedForm((values, language) => checkQuote(request, values, language), EMPTY);
+    const earlier = useQuery(ownQuoteQuery(request.id)).data;
+    const initial = earlier
+        ? {
+              offer: earlier.offer,
+              // A price for another unit would be wrong for this one.
+              price:
+                  earlier.price !== null && earlier.unit === soldBy(earlier.offer ?? request)
+                      ? amountToText(earlier.price)
+                      : '',
+              plusVat: earlier.plusVat ?? false,
+              days: earlier.days?.toString() ?? '',
+              note: earlier.note ?? '',
+          }
+        : EMPTY;
+    const form = useCheckedForm((values, language) => checkQuote(request, values, language), initial, { live: true });
     const link = useContactLink();
     const goBack = useGoBack();
-    const { offer, price, days, note } = form.values;
+    const { offer, price, days, note } = form.touched;
     const markSaved = useLeaveQuestion(Boolean(offer || price || days || note));
 
     function chooseOffer(chosen: Listing | null) {
@@ -63,5 +78,5 @@ export function useQuoteForm(request: Listing) {
         toast.success(currentTexts().leads.quote.sent);
     }
 
-    return { ...form, chooseOffer, send, unopened: link.unopened, dismissUnopened };
+    return { ...form, replacesEarlier: Boolean(earlier), chooseOffer, send, unopened: link.unopened, dismissUnopened };
 }

@@ -30,6 +30,7 @@ export const leads: typeof source = {
     quote: {
         open: 'Quote',
         title: 'Your quote',
+        replaces: 'You quoted before. If you send this one, it replaces that quote.',
         price: 'Your price',
         priceMissing: 'Enter your price.',
         plusVat: 'Plus VAT',

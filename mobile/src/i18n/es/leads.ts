@@ -29,6 +29,7 @@ export const leads = {
     quote: {
         open: 'Cotizar',
         title: 'Tu cotización',
+        replaces: 'Ya habías cotizado. Si la envías, esta reemplaza a la anterior.',
         price: 'Tu precio',
         priceMissing: 'Escribe tu precio.',
         plusVat: 'Más IVA',

@@ -3,8 +3,8 @@ import type { ListingCard } from '@mercado-textil/domain';
 export type InterestParams = {
     /** `card` shows while the rest loads. */
     Listing: { id: string; card?: ListingCard };
-    /** `ids` are separated by commas, and `notes` are the member's, by listing. */
-    Compare: { ids: string; notes?: Record<string, string> };
+    /** `ids` are separated by commas. */
+    Compare: { ids: string };
     Contacted: undefined;
     /** The leads of one listing, of one member, or of everything. */
     Leads: { listingId?: string; userId?: string } | undefined;
