@@ -12,7 +12,7 @@ export function homeOn(page: Page) {
         cards.evaluateAll((all: HTMLElement[]) =>
             all
                 .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
-                .map((card) => /^(?:[^\p{L}\p{N}]|Destacado)*(.*)/u.exec(card.innerText)[1]),
+                .map((card) => /^(?:[^\p{L}\p{N}]|Destacado|Se busca)*(.*)/u.exec(card.innerText)[1]),
         );
 
     return {
