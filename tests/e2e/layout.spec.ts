@@ -109,7 +109,11 @@ for (const [size, scale] of [
         await expectFits(page, 'code');
         await page.getByLabel('Código de 6 dígitos').fill(await server.lastCode());
         await page.getByRole('button', { name: 'Continuar' }).click();
+        await expect(page.getByLabel('Nombre del negocio')).toBeVisible();
         await expectFits(page, 'short profile setup');
+        // The first start after an unfinished sign-in goes back to its listing.
+        await page.reload();
+        await expect(page.getByRole('button', { name: 'WhatsApp', exact: true })).toBeVisible();
         await visit('entrar/negocio', 'Continuar');
     });
 
