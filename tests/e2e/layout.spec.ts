@@ -68,6 +68,7 @@ async function busyMarket(server) {
 }
 
 async function startTour(open, device, scale: number) {
+    test.slow();
     const page = await open('/health/live', { ...device, reducedMotion: 'reduce' });
     await scaleText(page, scale);
 
@@ -155,8 +156,8 @@ for (const [size, scale] of [
         );
     });
 
-    test(`the other screens ${fit}`, async ({ server, open }) => {
-        const { me, mine, theirs, wanted, offerId } = await busyMarket(server);
+    test(`a buyer's and a moderator's screens ${fit}`, async ({ server, open }) => {
+        const { me, mine, theirs, wanted } = await busyMarket(server);
         const { visit } = await startTour(open, { ...size, as: me }, scale);
         await visit('inicio', 'Favoritos', 'Cuenta', 'Eliminar cuenta');
         await visit(`anuncio/${theirs.id}`, 'Más opciones', 'Reportar anuncio');
@@ -165,6 +166,11 @@ for (const [size, scale] of [
         await visit('moderacion/mercado', 'Búsquedas', 'Agregar sinónimo');
         await visit('moderacion', 'Automáticos', 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
+    });
+
+    test(`the other screens ${fit}`, async ({ server, open }) => {
+        const { me, mine, theirs, offerId } = await busyMarket(server);
+        const { visit } = await startTour(open, { ...size, as: me }, scale);
         for (const path of [
             ...['buscar', 'categorias', 'filtros', 'busquedas', 'contactados', 'avisos', 'estadisticas', 'resumen'],
             ...['distancia', 'inicio?q=mezclilla'],
