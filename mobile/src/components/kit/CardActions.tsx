@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { border, size, space } from '../../constants/theme';
+import { useLargeText } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import type { MenuAction } from './ActionSheet';
 import { Icon } from './Icon';
@@ -21,8 +22,10 @@ interface CardActionsProps {
 /** A card's divided footer. With large text the actions go one under another. */
 export function CardActions({ actions, compact }: CardActionsProps) {
     const styles = useStyles();
+    // On a narrow phone, a label on two lines keeps the row lower than a second line of actions.
+    const oneLine = !useLargeText() && compact;
     return (
-        <View style={styles.actions}>
+        <View style={[styles.actions, oneLine && styles.oneLine]}>
             {actions
                 .filter((action) => !!action)
                 .map(({ label, icon, disabledReason, ...button }) => {
@@ -53,8 +56,10 @@ export function CardActions({ actions, compact }: CardActionsProps) {
 const useStyles = makeStyles(({ colors }) => ({
     // The card clips the side rule of each line's first action.
     actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -border.hairline },
+    oneLine: { flexWrap: 'nowrap' },
     action: {
         flexGrow: 1,
+        flexShrink: 1,
         minWidth: size.touch,
         minHeight: size.control,
         maxWidth: '100%',

@@ -148,7 +148,7 @@ const useStyles = makeStyles(({ colors }) => ({
     wrapping: { flexWrap: 'wrap' },
     wholeTitle: { flexGrow: 1, flexShrink: 1 },
     title: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.xs, paddingRight: space.smd },
-    titleAlone: { paddingLeft: space.smd },
+    titleAlone: { paddingLeft: space.smd, paddingRight: 0 },
     content: { flexGrow: 1 },
     padded: { gap: space.md, padding: space.md, paddingBottom: space.lg },
     footer: {
