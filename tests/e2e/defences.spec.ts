@@ -39,7 +39,7 @@ test('a moderator hides a flagged listing and closes its case', async ({ server,
     const moderator = await server.moderator();
     const { id } = await (await server.member()).publish(SCAM);
     const queue = await open('/app/moderacion', { as: moderator });
-    await queue.getByRole('tab', { name: 'Automáticos' }).click();
+    await queue.getByRole('tab', { name: 'Automáticos (1)' }).click();
     await expect(shown(queue, 'Cuenta bancaria')).toBeVisible();
     await expect(shown(queue, 'Pide anticipo')).toBeVisible();
     await expectAccessible(queue);

@@ -164,7 +164,7 @@ for (const [size, scale] of [
         await visit(`cotizar/${theirs.id}`, 'Enviar por WhatsApp', 'Responder con una de mis ofertas');
         await visit(`interesados?listingId=${wanted.id}`, 'Comparar cotizaciones');
         await visit('moderacion/mercado', 'Búsquedas', 'Agregar sinónimo');
-        await visit('moderacion', 'Automáticos', 'Sanciones', 'Verificaciones', 'Revisar documento');
+        await visit('moderacion', /^Automáticos/, 'Sanciones', 'Verificaciones', 'Revisar documento');
         await visit(`estadisticas/${mine.id}`, 'Ver las cifras de cada día');
     });
 

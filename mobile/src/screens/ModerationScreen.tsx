@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Screen, Segmented } from '../components/kit';
-import { FlagQueue, HiddenQueue, ReportQueue, SuspendedQueue, VerificationQueue } from '../components/trust/Queues';
+import {
+    FlagQueue,
+    HiddenQueue,
+    ReportQueue,
+    SuspendedQueue,
+    VerificationQueue,
+    useFlagCount,
+} from '../components/trust/Queues';
 import { space } from '../constants/theme';
 import { useTexts } from '../i18n';
 import { useUser } from '../stores/session';
@@ -16,26 +23,15 @@ const QUEUES = {
     suspended: SuspendedQueue,
 };
 
-export default function ModerationScreen() {
+function Desk() {
     const texts = useTexts().trust.moderation;
-    const isModerator = useUser()?.role === 'moderator';
+    // With no reports, the first list is empty and would suggest that nothing waits.
+    const flagCount = useFlagCount();
     const [tab, setTab] = useState<(typeof TABS)[number]>('reports');
     const [chosen, setChosen] = useState<keyof typeof texts.lists>();
     const lists = tab === 'verifications' ? [] : LISTS[tab];
     const list = lists.find((name) => name === chosen) ?? lists[0];
     const Queue = QUEUES[list ?? 'verifications'];
-
-    if (!isModerator) {
-        return (
-            <Screen title={texts.title}>
-                <EmptyState
-                    icon="lock-closed-outline"
-                    title={texts.onlyModerators}
-                    message={texts.onlyModeratorsDetail}
-                />
-            </Screen>
-        );
-    }
 
     return (
         <Screen title={texts.title} scroll={false}>
@@ -51,13 +47,27 @@ export default function ModerationScreen() {
                     <Segmented
                         tabs
                         label={texts.tabs[tab]}
-                        options={lists.map((value) => ({ value, label: texts.lists[value] }))}
+                        options={lists.map((value) => ({
+                            value,
+                            label: texts.lists[value],
+                            count: value === 'flags' ? flagCount : undefined,
+                        }))}
                         value={list}
                         onChange={setChosen}
                     />
                 )}
             </View>
             <Queue />
+        </Screen>
+    );
+}
+
+export default function ModerationScreen() {
+    const texts = useTexts().trust.moderation;
+    if (useUser()?.role === 'moderator') return <Desk />;
+    return (
+        <Screen title={texts.title}>
+            <EmptyState icon="lock-closed-outline" title={texts.onlyModerators} message={texts.onlyModeratorsDetail} />
         </Screen>
     );
 }

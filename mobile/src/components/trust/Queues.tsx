@@ -1,4 +1,4 @@
-import type { PendingVerification } from '@mercado-textil/domain';
+import type { FlagCase, PendingVerification } from '@mercado-textil/domain';
 import { type ReactElement, useState } from 'react';
 import { type QueueLoader, type QueueName, useModerationQueue } from '../../hooks/trust/useModerationQueue';
 import { useTexts } from '../../i18n';
@@ -35,12 +35,17 @@ export const ReportQueue = () => (
     />
 );
 
+const loadFlags: QueueLoader<FlagCase> = (page) => call('flagCases', page);
+
+/** How many flagged texts wait, as "3" or "20+". Undefined when there are none. */
+export function useFlagCount(): string | undefined {
+    const { data, hasNextPage } = useModerationQueue('flags', loadFlags);
+    const loaded = data?.pages.flatMap(({ items }) => items).length;
+    return loaded ? `${loaded}${hasNextPage ? '+' : ''}` : undefined;
+}
+
 export const FlagQueue = () => (
-    <Queue
-        name="flags"
-        load={(page) => call('flagCases', page)}
-        renderItem={(flagCase) => <FlagCard flagCase={flagCase} />}
-    />
+    <Queue name="flags" load={loadFlags} renderItem={(flagCase) => <FlagCard flagCase={flagCase} />} />
 );
 
 export const HiddenQueue = () => (
