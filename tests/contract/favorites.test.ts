@@ -27,6 +27,13 @@ async function noticesOf(member = buyer) {
 }
 const texts = async (member = buyer) => (await noticesOf(member)).map(({ text }) => text);
 
+it('gives the chosen favorites with their notes, and no listing that was not saved', async () => {
+    const [chosen, unsaved] = [await saved({}, 'Pedir muestra'), await seller.publish()];
+    await saved();
+    const { body } = await buyer.get('/favorites', { ids: `${chosen.id},${unsaved.id}` }).expect(200);
+    expect(body.items).toMatchObject([{ id: chosen.id, note: 'Pedir muestra' }]);
+});
+
 describe('search', () => {
     const found = async (q: string) =>
         (await buyer.get('/favorites', { q }).expect(200)).body.items.map(({ title }) => title).sort();

@@ -163,6 +163,19 @@ describe('leads', () => {
 });
 
 describe('quotes', () => {
+    it('come back to the member who made them, and to no other', async () => {
+        const { owner, buyer, listing, contact } = await deal(REQUEST);
+        const [rival, offer] = [await server.member(), await owner.publish()];
+        await contact({ quote: { price: 85, days: 12 } }).expect(200);
+        await contact({ listingId: offer.id }).expect(200);
+        await contact({}, rival).expect(200);
+
+        const contacted = (member) => items(member, '/me/contacted', { listingId: listing.id });
+        expect(await contacted(buyer)).toMatchObject([{ id: listing.id, quote: { price: 85, days: 12 } }]);
+        expect((await contacted(rival)).map(({ quote }) => quote)).toEqual([undefined]);
+        expect(await items(owner, '/me/listings', { kind: 'request' })).toMatchObject([{ id: listing.id }]);
+    });
+
     it('go into the text and the notice, outlast a plain contact, and are replaced by a new one', async () => {
         const { owner, link, contact, leads } = await deal(REQUEST);
         const quote = { price: 85.5, days: 12, note: 'Incluye bordado. Tel. 222 500 1234' };
