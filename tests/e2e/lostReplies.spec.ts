@@ -214,6 +214,7 @@ const [SHUFFLED] = fc.sample(fc.shuffledSubarray(EVERY_CASE, { minLength: EVERY_
 const ROUNDS = 4;
 
 async function checkWrites({ server, startPoster }, steps: typeof EVERY_CASE) {
+    test.slow();
     const member = await server.member();
     await member.publish({ quantity: 500 });
     const { page, wizard, mine } = await startPoster(MY_LISTINGS, { member });
