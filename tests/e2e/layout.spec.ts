@@ -31,10 +31,11 @@ async function busyMarket(server) {
     const theirs = await other.publish({
         ...OFFER,
         kind: 'request',
-        description: 'Datos en www.uniformes-del-centro.com.mx, CLABE 002010077777777771',
+        description: 'Datos en www.uniformes-del-centro.com.mx, CLABE 002 010 07777777777 1',
         neededBy: '2099-09-30',
         attributes: { composition: 'Algodón' },
     });
+    expect(theirs.warnings).toContain('bank_number');
     await me.patch(`/listings/${mine.id}`, { featured: true }).expect(200);
     for (const [member, { id }] of [
         [me, theirs],
