@@ -52,7 +52,8 @@ function orderFor({ index }: Finder, sort: Sort, distance: Measure | undefined):
 
 function findHits(finder: Finder, order: Order, runs: Iterable<Run>, { limit, perSeller }: Search, after?: Cursor) {
     const wanted = limit + 1;
-    if (!perSeller) return take(order.hits(runs, wanted, after?.position), wanted).map((hit) => ({ ...hit, nth: 0 }));
+    if (!perSeller)
+        return take(order.hits(runs, wanted, after?.position), wanted).map(({ run, doc }) => ({ run, doc, nth: 0 }));
     return fairPage(finder.index, order, order.hits(runs, FAIR_BATCH * wanted), { perSeller, limit: wanted, after });
 }
 
@@ -70,7 +71,7 @@ function findPage(finder: Finder, search: Search, nextXid: number) {
     // A listing that came or went between pages would change which of its seller's lead, and so repeat or skip one.
     const scope = after && search.perSeller ? finder.visibleBefore(asOf) : finder.visible;
     const matches = finder.select(searchQuery(index, search, text), scope);
-    const levels = levelsOf(text, sort === 'newest');
+    const levels = matches.isEmpty ? [] : levelsOf(text, sort === 'newest');
     const order = orderFor(finder, sort, distance);
     const hits = findHits(finder, order, runsOf(finder, matches, levels), search, after);
     const page = toPage(hits, search.limit, (hit) => [sort, order.positionOf(hit), hit.nth > perSeller, asOf]);

@@ -28,7 +28,7 @@ export function fairPage(index: SearchIndex, order: Order, hits: Iterable<Hit>, 
         counts.set(seller, nth);
         const list = nth > perSeller ? heldBack : leaders;
         const isAhead = list === current ? !after || order.isAfter(hit, after.position) : list === heldBack;
-        if (isAhead && list.length < limit) list.push({ ...hit, nth });
+        if (isAhead && list.length < limit) list.push({ run: hit.run, doc: hit.doc, nth });
         if (current.length === limit) break;
     }
     return [...leaders, ...heldBack].slice(0, limit);

@@ -12,7 +12,7 @@ import { SETTING_KEYS } from './vocabulary/filing';
 
 const OWN_ZONES = ['title', 'fields'] as const;
 
-/** Each level has fewer parts than this, so that a run's number spells out its part at each. */
+/** No level has more parts than this, so that a run's number spells out its part at each. */
 const BASE = 10;
 
 /**
@@ -37,7 +37,7 @@ function isNamedBy({ needs, head }: Side): Query {
     const subject = needs.find(({ isSubject }) => isSubject);
     const role = roleTerm(head?.role ?? 'thing');
     // A brand, a model or a color names no thing, so all the words must be about the listing itself.
-    if (!head?.noun || !subject) return allOf([role, meetsAll(needs, OWN_ZONES)]);
+    if (!head?.noun || !subject) return allOf([meetsAll(needs, OWN_ZONES), role]);
     if (head.role === 'service') return allOf([role, meets(subject, OWN_ZONES)]);
 
     const keys = subject.ways.flat();
@@ -59,6 +59,9 @@ function statedUses(sides: Side[]): Query[][] {
     return [[anyOf(sides.map(({ needs }) => allOf(needs.map(asStated))))]];
 }
 
+/** Halves each part of a level. Featured listings are few, so a page that they fill never works out the whole part. */
+const featuredFirst = (level: Query[]) => [...level.flatMap((query) => [allOf([FEATURED, query]), query]), FEATURED];
+
 /** The levels that `runsOf` splits a search's matches by. Sorting by price or distance keeps only the groups. */
 export function levelsOf(text: SearchText, isByAge: boolean): Query[][] {
     const { sides, without } = text;
@@ -76,8 +79,11 @@ export function levelsOf(text: SearchText, isByAge: boolean): Query[][] {
         undescribed,
     ];
     return isByAge
-        ? [groups, [FEATURED], ...stated, ...statedUses(sides), [within(1), within(2), undescribed]]
+        ? [featuredFirst(groups), ...stated, ...statedUses(sides), [within(1), within(2), undescribed]]
         : [groups];
 }
 
-export const groupOf = (run: number, levels: Query[][]) => RESULT_GROUPS[Math.floor(run / BASE ** (levels.length - 1))];
+export function groupOf(run: number, [first = [], ...inner]: Query[][]) {
+    const partsInGroup = (first.length + 1) / RESULT_GROUPS.length;
+    return RESULT_GROUPS[Math.floor(run / BASE ** inner.length / partsInGroup)];
+}

@@ -33,21 +33,21 @@ export class Posting {
         return this.#bits;
     }
 
-    /** Adds to `found` those of `docs` that are on its list, and says whether there were any. */
-    addListed(found: Docs, docs: Docs): boolean {
+    /** Marks those of `docs` that are on its list, and says whether there were any. */
+    markListed(to: Uint32Array, docs: Docs): boolean {
         const list = this.#list;
         const from = docs.bits.words;
-        const to = found.bits.words;
-        let added = 0;
+        let isAny = false;
         for (let at = this.#indexFrom(32 * docs.firstWord); at < this.#length; at++) {
             const doc = list[at] as number;
             const word = (doc >>> 5) - docs.firstWord;
             if (word >= to.length) break;
             const bit = (from[word] as number) & (1 << doc);
+            if (bit === 0) continue;
             to[word] = (to[word] as number) | bit;
-            added |= bit;
+            isAny = true;
         }
-        return added !== 0;
+        return isAny;
     }
 
     countIn(docs: Docs): number {

@@ -54,20 +54,14 @@ export class Postings {
         const lists: Posting[] = [];
         for (const term of terms) {
             const posting = this.#byTerm.get(term);
-            if (posting?.bits) bitsets.push(docs.windowOf(posting.bits));
+            if (posting?.bits) bitsets.push(posting.bits);
             else if (posting) lists.push(posting);
         }
         if (bitsets.length + lists.length === 0) return Docs.NONE;
 
-        const found = docs.blank();
-        const [first, ...others] = bitsets;
-        if (first) {
-            found.bits.words.set(first.words);
-            for (const other of others) found.bits.union(other);
-            found.bits.intersection(docs.bits);
-        }
-        const listed = lists.filter((posting) => posting.addListed(found, docs));
-        return first || listed.length > 0 ? found : Docs.NONE;
+        const marked = docs.blank();
+        const listed = lists.filter((posting) => posting.markListed(marked, docs));
+        return bitsets.length + listed.length > 0 ? docs.inAny(marked, bitsets) : Docs.NONE;
     }
 }
 

@@ -41,10 +41,7 @@ export function select(index: SearchIndex, query: Query, docs: Docs): Docs {
         return select(index, anyOf(values.map((value) => facetTerm(field, value))), docs);
     }
     if (query.any.length === 1) return select(index, query.any[0] as Query, docs);
-    let found = index.postings.withAny(
-        query.any.filter((part) => typeof part === 'string'),
-        docs,
-    );
-    for (const part of query.any) if (typeof part !== 'string') found = found.with(select(index, part, docs));
-    return found;
+    const terms = query.any.filter((part) => typeof part === 'string');
+    const others = query.any.filter((part) => typeof part !== 'string');
+    return docs.unite([index.postings.withAny(terms, docs), ...others.map((part) => select(index, part, docs))]);
 }

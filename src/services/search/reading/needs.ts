@@ -1,12 +1,4 @@
-import {
-    type KnownWord,
-    STATE_CODES,
-    type Term,
-    type Token,
-    readTerms,
-    stateName,
-    termKey,
-} from '@mercado-textil/domain';
+import { STATE_CODES, type Term, type Token, memoize, readTerms, stateName, termKey } from '@mercado-textil/domain';
 import { codesIn, piecesOf } from '../index/codes';
 import { keysOf, settingKey, startKey, useKey } from '../index/terms';
 import { SETTING_KEYS, USE_KEYS } from '../vocabulary/filing';
@@ -30,7 +22,7 @@ const OPTIONAL_KEYS = new Set(
 
 const SECOND_LETTERS = ['', ...'abcdefghijklmnñopqrstuvwxyz'];
 
-const keysOfWord = (word: KnownWord) => readTerms(word.spelling).flatMap(keysOf);
+const keysOfWord = memoize((word) => readTerms(word).flatMap(keysOf));
 
 /** The last number, when it may be the start of a model's. */
 function unfinishedNumber(tokens: Token[]): string | undefined {
@@ -48,7 +40,9 @@ function endingKeys(tokens: Token[], listed: ListedWords): string[] {
     if (start.length === 1) return SECOND_LETTERS.map((letter) => startKey(start + letter));
     return isShort(start)
         ? [startKey(start)]
-        : completionsOf(start, listed.wordsStartingWith(start)).slice(0, MOST_COMPLETIONS).flatMap(keysOfWord);
+        : completionsOf(start, listed.wordsStartingWith(start))
+              .slice(0, MOST_COMPLETIONS)
+              .flatMap(({ spelling }) => keysOfWord(spelling));
 }
 
 /** Phrases whose words mean something else apart: Nuevo León, or "máquina de corte" beside "recta con corte". */
@@ -65,9 +59,7 @@ const needFor = (tokens: Token[], keys: string[]): Need => ({
 const needsOfPhrase = (phrase: Term): Need[] =>
     isInseparable(phrase)
         ? [needFor(phrase.tokens, keysOf(phrase))]
-        : phrase.tokens.map((token) =>
-              needFor([token], [termKey(phrase), token.key, ...readTerms(token.text).flatMap(keysOf)]),
-          );
+        : phrase.tokens.map((token) => needFor([token], [termKey(phrase), token.key, ...keysOfWord(token.text)]));
 
 /** Gives several needs one more way to be met, all at once. */
 function addWay(needs: Need[], keys: string[]): void {

@@ -105,6 +105,8 @@ function placeAtStart(text: string, radiusKm: number | undefined): { length: num
 
 /** A place after "en" or "cerca de", in folded text. A name by itself stays a word, which a title may also have. */
 export function findStatedPlace(text: string): Stated | undefined {
+    // Most texts have no cue, and matchAll would copy the expression to find that out.
+    if (text.search(CUE) < 0) return undefined;
     for (const { 0: cue, 1: km, 2: near, index: start } of [...text.matchAll(CUE)].slice(0, MOST_TRIES)) {
         const place = placeAtStart(text.slice(start + cue.length), km ? Number(km) : near ? RADIUS_KM.near : undefined);
         if (!place) continue;
