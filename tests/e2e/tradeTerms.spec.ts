@@ -45,7 +45,9 @@ test('a seller posts by the gross with volume prices and colors, a buyer sees th
     }
     await card.click();
     await expect(buyer.getByText('Menos de 20 gruesas')).toBeVisible();
-    await expect(buyer.getByText('Azul petróleo')).toBeVisible();
+    // Once among the details, and once as a choice for the order.
+    await expect(buyer.getByText('Azul petróleo').filter({ visible: true })).toHaveCount(2);
+    await expect(buyer.getByRole('checkbox', { name: 'Azul petróleo' })).toBeVisible();
     await expectAccessible(buyer);
 
     await wizard.button('Registrar venta').click();
