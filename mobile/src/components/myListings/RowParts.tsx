@@ -1,8 +1,9 @@
 import type { Listing } from '@mercado-textil/domain';
+import { formatNeededBy } from '@mercado-textil/domain/listing/tradeTerms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
-import { useTexts } from '../../i18n';
+import { useLanguage, useTexts } from '../../i18n';
 import { IconButton, Pill, Text, TipBox } from '../kit';
 import { ListingThumbnail } from '../listing/ListingThumbnail';
 import { StatusPill } from '../listing/StatusPill';
@@ -25,10 +26,11 @@ export function RowTitle({ listing }: { listing: Listing }) {
     );
 }
 
-/** Its status, kind and code, after `children`. */
+/** Its status, kind, code and deadline, after `children`. */
 export function RowTags({ listing, children }: { listing: Listing; children?: ReactNode }) {
     const { common, listing: words } = useTexts();
-    const { status, featured, kind, sku } = listing;
+    const language = useLanguage();
+    const { status, featured, kind, sku, neededBy } = listing;
     return (
         <View style={styles.tags}>
             {children}
@@ -36,6 +38,11 @@ export function RowTags({ listing, children }: { listing: Listing; children?: Re
             {status === 'active' && featured && <Pill label={common.featured} tone="featured" />}
             {kind === 'request' && status !== 'sold' && <Pill label={words.wanted} tone="brand" />}
             {sku ? <Pill label={sku} /> : null}
+            {status === 'active' && neededBy && (
+                <Text variant="captionStrong" color="warning">
+                    {formatNeededBy(neededBy, language)}
+                </Text>
+            )}
         </View>
     );
 }
