@@ -3,7 +3,7 @@ import { PRICE_TO_AGREE, unitName } from '@mercado-textil/domain/amounts';
 import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { isEditable } from '@mercado-textil/domain/listing/status';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { font } from '../../constants/typography';
 import type { TermCellForm } from '../../hooks/myListings/useTermCell';
@@ -43,12 +43,16 @@ export function TermCell({ listing, cell }: { listing: Listing; cell: TermCellFo
                 inputMode="decimal"
                 autoComplete="off"
                 readOnly={!editable || cell.busy}
-                selectTextOnFocus
+                // The web's own version selects on a timer, and so can swallow the first digit typed.
+                selectTextOnFocus={Platform.OS !== 'web'}
                 blurOnSubmit={false}
                 onChangeText={cell.type}
                 onSubmitEditing={cell.save}
                 onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && cell.reset()}
-                onFocus={() => setFocused(true)}
+                onFocus={({ target }) => {
+                    setFocused(true);
+                    if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
+                }}
                 onBlur={() => {
                     setFocused(false);
                     // After a refusal, saving again must be the seller's own choice.
