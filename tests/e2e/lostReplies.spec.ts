@@ -259,7 +259,7 @@ async function checkWrites({ server, startPoster }, steps: typeof EVERY_CASE) {
     /** Restarts with no notice or draft left, so that the next verdict can only be about the next write. */
     async function tidyUp() {
         await page.goto(MY_LISTINGS);
-        await expect(selling.row(DENIM)).toBeVisible();
+        for (const { title } of said) await expect(selling.row(title)).toBeVisible();
         if (await wizard.button('Entendido').count()) await wizard.button('Entendido').click();
         if (await wizard.button(/^Borrar borrador/).count()) {
             await wizard.button(/^Borrar borrador/).click();

@@ -134,3 +134,23 @@ test('after 30 days the owner is asked whether it is still available, and yes co
     expect(body.status).toBe('active');
     expect(body.confirmedAt > confirmedAt).toBe(true);
 });
+
+test('a button being pressed never passes to the listing that a reload puts in its place', async ({ server, open }) => {
+    const member = await server.member();
+    await member.publish();
+    const page = await open('/app/mis-anuncios', { as: member });
+    const { button, row, tab } = myListingsOn(page);
+    await expect(button('Registrar venta')).toBeVisible();
+
+    let answer;
+    const answered = new Promise((resolve) => (answer = resolve));
+    await page.route('**/me/listings?*', (route) => answered.then(() => route.fallback()));
+    await member.publish({ title: 'Gabardina caqui' });
+    await tab('Inicio').click();
+    await tab('Mis anuncios').click();
+
+    const pressed = await button('Registrar venta').elementHandle();
+    answer();
+    await expect(row('Gabardina caqui')).toBeVisible();
+    expect(await row('Gabardina caqui').evaluate((card, target) => card.contains(target), pressed)).toBe(false);
+});

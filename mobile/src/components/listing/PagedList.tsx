@@ -99,8 +99,9 @@ export function PagedList<Item extends { id: string }>({
     }
 
     const renderLine = useCallback(
-        ({ item: { first, cells, heading } }: { item: GridLine<Item, ReactNode> }) => (
-            <View style={[styles.row, gapless && styles.gapless]}>
+        ({ item: { id, first, cells, heading } }: { item: GridLine<Item, ReactNode> }) => (
+            // A new top row gets new views. Otherwise a press under way would reach the listing that a reload put there.
+            <View key={first === 0 ? id : undefined} style={[styles.row, gapless && styles.gapless]}>
                 {heading}
                 <View style={styles.cells}>
                     {Array.from({ length: columns }, (_, column) => (
