@@ -115,6 +115,6 @@ test('posting something that the seller already has offers to update that one', 
 
     await expect.poll(mine).toMatchObject([{ id, title: 'Mezclilla rígida 14 oz', price: 85, quantityLeft: 50 }]);
     await page.getByRole('tab', { name: 'Mis anuncios' }).click();
-    await expect(page.getByTestId('listing-card')).toContainText('$85');
+    await expect(page.getByTestId('listing-card').filter({ hasText: '0 vistas' })).toContainText('$85');
     await expect(wizard.button(/Borrador/)).toBeHidden();
 });
