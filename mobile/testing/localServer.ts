@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import axios from 'axios';
 import { http } from '../src/services/transport';
 
 export const failure = (status: number, code: string, more = {}) => ({
@@ -15,6 +17,12 @@ export const failure = (status: number, code: string, more = {}) => ({
 export function localServer() {
     const handlers = new Map();
     const requests = [];
+    const underWay = new Set();
+    function adapter(config) {
+        const exchange = axios.getAdapter('http')(config);
+        underWay.add(exchange);
+        return exchange.finally(() => underWay.delete(exchange));
+    }
     const server = createServer(async (incoming, response) => {
         const url = new URL(incoming.url, 'http://127.0.0.1');
         const sent = await text(incoming);
@@ -35,7 +43,7 @@ export function localServer() {
         await once(server.listen(0, '127.0.0.1'), 'listening');
         Object.assign(http.defaults, {
             baseURL: `http://127.0.0.1:${server.address().port}`,
-            adapter: 'http',
+            adapter,
             proxy: false,
         });
     });
@@ -43,9 +51,14 @@ export function localServer() {
         handlers.clear();
         requests.length = 0;
     });
-    afterAll(() => {
+    afterAll(async () => {
         server.closeAllConnections();
         server.close();
+        // A call that fails after Jest's teardown can no longer import what it needs, and fails the run.
+        while (underWay.size > 0) {
+            await Promise.allSettled(underWay);
+            await setImmediate();
+        }
     });
 
     return {

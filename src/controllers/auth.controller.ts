@@ -22,6 +22,7 @@ const cookieOptions = ({ publicUrl }: Context): CookieOptions => ({
 export const visitorOf = ({ request, language }: { request: Request; language: Language }): Visitor => ({
     ip: ipKeyGenerator(request.ip ?? ''),
     language,
+    idempotencyKey: request.get('Idempotency-Key'),
 });
 
 function handOver(call: { context: Context; response: Response; body: { useCookie?: boolean } }, tokens: Tokens) {

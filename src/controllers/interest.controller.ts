@@ -8,9 +8,10 @@ import { readMarks } from '../services/interest/marks.service';
 import { recordView } from '../services/interest/views.service';
 import type { Controller } from './controller';
 
-export const record: Controller<typeof api.recordEvent> = async ({ context, viewer, body, language, request }) => {
+export const record: Controller<typeof api.recordEvent> = async (call) => {
+    const { context, viewer, body, language, request, idempotency } = call;
     const { type, listingId, installId } = body;
-    if (type !== 'view') return { url: await recordContact(context, viewer, { ...body, type }, language) };
+    if (type !== 'view') return { url: await recordContact(context, viewer, { ...body, type }, language, idempotency) };
     await recordView(context, viewer, { listingId, installId, ip: ipKeyGenerator(request.ip ?? '') });
     return {};
 };

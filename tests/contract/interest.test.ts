@@ -130,6 +130,21 @@ describe('contacts', () => {
         expect(await items(buyer, '/me/contacted')).toMatchObject([{ id: listing.id }]);
     });
 
+    it('counts a contact once when it is repeated with its idempotency key', async () => {
+        const { seller, buyer, send, read } = await deal();
+        const contact = (key: string, more = {}) =>
+            send(buyer, 'contact_whatsapp', more).set('Idempotency-Key', key).expect(200);
+        const [first, repeat] = await Promise.all([contact('one'), contact('one')]);
+        expect(repeat.body).toEqual(first.body);
+        expect(await read()).toMatchObject({ contactCount: 1 });
+        expect(await items(seller, '/notifications')).toMatchObject([{ count: 1 }]);
+        expect(await items(seller, '/me/leads')).toMatchObject([{ count: 1 }]);
+
+        await contact('two');
+        await contact('one', { question: 'shipping' });
+        expect(await read()).toMatchObject({ contactCount: 3 });
+    });
+
     it('stops at 100 different posters a day, also at once, but not for one already contacted', async () => {
         const buyer = await server.member();
         const contact = ({ id }) => buyer.post('/events', { listingId: id, type: 'contact_whatsapp' });

@@ -58,6 +58,16 @@ describe('by SMS', () => {
         expect([count(replies, 200), count(replies, 400)]).toEqual([1, 7]);
     });
 
+    it('takes a code again only with the idempotency key that first used it', async () => {
+        const phone = await phoneWithCode();
+        const withKey = (key: string, code?: string) => verify(phone, code).set('Idempotency-Key', key);
+        const first = await me((await withKey('mine').expect(200)).body);
+        await me((await withKey('mine').expect(200)).body).expect(200, first.body);
+        await withKey('theirs').expect(400);
+        await verify(phone).expect(400);
+        await withKey('mine', otherThan(sms.codeFor(phone))).expect(400);
+    });
+
     it('gives five tries, even to guesses that arrive together', async () => {
         const phone = await phoneWithCode();
         const replies = await atOnce(12, () => verify(phone, otherThan(sms.codeFor(phone))));

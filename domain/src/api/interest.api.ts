@@ -69,6 +69,7 @@ const unread = z.number();
 export const interestRoutes = contracts({
     recordEvent: {
         summary: 'Record a view or a contact. A contact needs a profile, and its reply carries the link to open',
+        idempotent: true,
         body: z.object({
             listingId: idField,
             type: z.enum(['view', ...CONTACT_TYPES]),

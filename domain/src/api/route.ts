@@ -10,7 +10,7 @@ interface Contract {
     /** The body is multipart form data, with a picture in `file`, or what `accepts` names. */
     upload?: true;
     accepts?: 'priceList';
-    /** A repeated `Idempotency-Key` header returns the first result. Its service calls `writeOnce`. */
+    /** A repeated `Idempotency-Key` header does not make the write again. See `writeOnce`. */
     idempotent?: true;
     /** Left out for a 204. */
     response?: z.ZodType;

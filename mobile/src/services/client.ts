@@ -6,6 +6,7 @@ import { ApiError } from './ApiError';
 import { checkConnection } from './connectivity';
 import { accessToken, dropTokens } from './credentials';
 import type { UploadFile } from './filePart';
+import { repeatIfLost } from './repeatableWrites';
 import { type RequestParts, send } from './transport';
 
 /** A part that can be left out when it has no required field. */
@@ -64,7 +65,7 @@ export async function call<Name extends RouteName>(
     ...[options]: CallArguments<Api[Name]>
 ): Promise<ReplyOf<Api[Name]>> {
     try {
-        return await sendSignedIn(name, (options ?? {}) as RequestParts);
+        return await repeatIfLost(name, (options ?? {}) as RequestParts, (parts) => sendSignedIn(name, parts));
     } catch (error) {
         learnFrom(error);
         throw error;

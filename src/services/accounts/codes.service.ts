@@ -12,6 +12,8 @@ import { keyedHash, subjectOf } from './subjects';
 export interface Visitor {
     ip: string;
     language: Language;
+    /** Lets this caller, and no other, use a code again after a lost reply. */
+    idempotencyKey?: string;
 }
 
 const hashOf = (context: Context, authId: string, code: string) => keyedHash(context, 'code', authId, code);
@@ -51,29 +53,30 @@ export async function issueCode(
 export async function redeemCode<Result>(
     context: Context,
     authId: string,
-    code: string,
+    { code, idempotencyKey }: { code: string; idempotencyKey?: string },
     work: (trx: Transaction) => Promise<Result>,
 ): Promise<Result> {
     const subject = subjectOf(context, authId);
-    const hash = hashOf(context, authId, code);
+    const usedHash = idempotencyKey && hashOf(context, authId, `${code} ${idempotencyKey}`);
+    const accepted = [hashOf(context, authId, code), ...(usedHash ? [usedHash] : [])];
     // One statement counts and compares, so that guesses sent at once get no extra tries.
     const stored = await context.db
         .updateTable('signInCodes')
-        .set({ wrongTries: sql`wrong_tries + (hash <> ${hash})::int` })
+        .set({ wrongTries: sql`wrong_tries + (hash not in (${sql.join(accepted)}))::int` })
         .where('subject', '=', subject)
         .where('wrongTries', '<', SIGN_IN_CODE.tries)
         .where('expiresAt', '>', sql<Date>`now()`)
         .returning('hash')
         .executeTakeFirst();
-    if (stored?.hash !== hash) throw new Failure(stored ? 'code_wrong' : 'code_expired', { field: 'code' });
+    if (!stored) throw new Failure('code_expired', { field: 'code' });
+    if (!accepted.includes(stored.hash)) throw new Failure('code_wrong', { field: 'code' });
 
     return transact(context, async (trx) => {
-        const { numDeletedRows } = await trx.db
-            .deleteFrom('signInCodes')
-            .where('subject', '=', subject)
-            .where('hash', '=', hash)
-            .executeTakeFirst();
-        if (!numDeletedRows) throw new Failure('code_expired', { field: 'code' });
+        const isThisCode = sql<boolean>`subject = ${subject} and hash in (${sql.join(accepted)})`;
+        const useUp = usedHash
+            ? trx.db.updateTable('signInCodes').set({ hash: usedHash }).where(isThisCode).returning('subject')
+            : trx.db.deleteFrom('signInCodes').where(isThisCode).returning('subject');
+        if (!(await useUp.executeTakeFirst())) throw new Failure('code_expired', { field: 'code' });
         return work(trx);
     });
 }

@@ -55,7 +55,7 @@ export async function requestSmsCode(context: Context, phone: string, visitor: V
 
 export function signInBySms(context: Context, phone: string, code: string, visitor: Visitor): Promise<Tokens> {
     requireChannel(context, 'sms');
-    return redeemCode(context, phone, code, async (trx) => {
+    return redeemCode(context, phone, { ...visitor, code }, async (trx) => {
         const account = await openAccount(trx, phone, 'phone', visitor);
         return startSession(trx, account.id);
     });
@@ -64,7 +64,7 @@ export function signInBySms(context: Context, phone: string, code: string, visit
 /** Whoever holds the mailed code owns the address, so an account that it already has gets the new password. */
 async function setPasswordByCode(context: Context, { email, password, code }: Reset, visitor: Visitor) {
     const hash = await hashPassword(password);
-    return redeemCode(context, email, code, async (trx) => {
+    return redeemCode(context, email, { ...visitor, code }, async (trx) => {
         const account = await openAccount(trx, email, 'email', visitor);
         await renew(trx, wrongPasswordAllowance(trx, email, visitor.ip));
         await storePassword(trx, account.id, hash);

@@ -39,7 +39,7 @@ async function turnOn(context: Context, userId: string, code: string | undefined
     if (!digest.channel) throw new Failure('digest_unavailable');
     if (digest.needsCode) {
         if (!code) throw new Failure('address_unproved', { field: 'code' });
-        await redeemCode(context, authId, code, (trx) => markAddressProved(trx, userId));
+        await redeemCode(context, authId, { code }, (trx) => markAddressProved(trx, userId));
     }
     await context.db
         .insertInto('digests')

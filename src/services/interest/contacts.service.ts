@@ -23,6 +23,7 @@ import { claimDailyQuota } from '../accounts/dailyQuota';
 import { PHONE_COLUMNS, withoutPhones } from '../accounts/ownPhones';
 import { personOfMember } from '../accounts/subjects';
 import type { Viewer } from '../accounts/viewer.service';
+import type { Idempotency } from '../idempotency/idempotency.service';
 import type { ListingRow } from '../listings/listings.tables';
 import { selectCards, toCard } from '../listings/presentation';
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
@@ -40,6 +41,8 @@ type Contact = Omit<Received<typeof api.recordEvent, 'body'>, 'type'> & { type: 
 /** A contact, once it has been checked against its listing. */
 interface Inquiry extends Omit<Contact, 'quote'> {
     quote?: CheckedQuote;
+    /** Sent again after a lost reply, and so already counted. */
+    isRepeat?: boolean;
 }
 
 /** Keeps one person from harvesting everyone's numbers, whichever account they use. */
@@ -79,7 +82,7 @@ async function linkTo(trx: Transaction, listing: ListingRow, sender: Profile, in
 }
 
 async function saveLead({ db }: Transaction, userId: string, listing: ListingRow, sender: Profile, inquiry: Inquiry) {
-    const { type, question, color, quantity, quote, allowReply } = inquiry;
+    const { type, question, color, quantity, quote, allowReply, isRepeat } = inquiry;
     // What is undefined is left out of the statement, so the earlier value stays.
     const latest = {
         day: marketDay(new Date()),
@@ -99,7 +102,7 @@ async function saveLead({ db }: Transaction, userId: string, listing: ListingRow
         .onConflict((conflict) =>
             conflict
                 .columns(['userId', 'listingId'])
-                .doUpdateSet({ ...latest, contactedAt: sql`now()`, count: sql`contacts.count + 1` }),
+                .doUpdateSet({ ...latest, contactedAt: sql`now()`, count: sql`contacts.count + ${isRepeat ? 0 : 1}` }),
         )
         .execute();
 }
@@ -110,6 +113,7 @@ export function recordContact(
     viewer: Viewer | null,
     contact: Contact,
     language: Language,
+    idempotency: Idempotency | null = null,
 ): Promise<string> {
     if (!viewer) throw new Failure('sign_in_required');
     checkAccess('trader', viewer);
@@ -126,9 +130,12 @@ export function recordContact(
         const sender = await readProfile(trx, viewer.id);
         const url = await linkTo(trx, listing, sender, inquiry);
 
-        await writeEvent(trx, contact.type, listing, viewer);
+        // Not `writeOnce`, which would store the link, and with it the poster's number.
+        const oncePer = idempotency ? JSON.stringify(idempotency) : undefined;
+        const isRepeat = !(await writeEvent(trx, contact.type, listing, viewer, oncePer));
+        await saveLead(trx, viewer.id, listing, sender, { ...inquiry, isRepeat });
+        if (isRepeat) return url;
         await addToCounter(trx, listingId, 'contactCount');
-        await saveLead(trx, viewer.id, listing, sender, inquiry);
         if (quote?.terms.note) await flagText(trx, viewer.id, quote.terms.note);
         const detail = quote && ({ quoted: true } as const);
         await notifyMembers(trx, [{ userId: listing.ownerId, type: 'contact', listingId, actorId: viewer.id, detail }]);

@@ -114,7 +114,8 @@ test('Delete asks first, and a failure is shown', async () => {
         await press(answer);
     }
     expect(await screen.findByText(/No hay conexión/)).toBeOnTheScreen();
-    expect(server.received(route)).toHaveLength(1);
+    // The confirmed deletion, and its repeat.
+    expect(server.received(route)).toHaveLength(2);
     await settled();
 });
 
