@@ -11,7 +11,13 @@ export function foldText(text: string): string {
 export const countCharacters = (text: string) => Array.from(text).length;
 
 /** Cuts by code point, so that no emoji is left in halves. */
-export const cutText = (text: string, max: number) => Array.from(text).slice(0, max).join('');
+export function cutText(text: string, max: number): string {
+    if (text.length <= max) return text;
+    let end = 0;
+    for (let count = 0; count < max && end < text.length; count++)
+        end += Number(text.codePointAt(end)) > 0xffff ? 2 : 1;
+    return text.slice(0, end);
+}
 
 // Controls, lone surrogates, and the invisible marks that chat apps add to copied text.
 const UNPRINTABLE = /(?![\t\n])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;

@@ -50,22 +50,24 @@ export function modelOf(passage: Passage, brand?: Span): string | undefined {
         .findAll(passage.words)
         .filter(({ value }) => value === 'model')
         .slice(0, 2);
+    if (!brand && labelled.length === 0) return undefined;
     const line = brand && passage.mentionAt[brand.next];
     const starts = [...labelled.map(({ next }) => next), ...(brand ? [brand.next] : []), ...(line ? [line.next] : [])];
     return starts.map((at) => modelAt(passage, at)).find(Boolean);
 }
 
+const codeFrom = (passage: Passage, at: number) =>
+    textOf(passage, codeAt(passage, passage.words[at]?.text === '#' ? at + 1 : at)).toUpperCase();
+
 /** A labelled code, or on a spare part a long code that is not the model of the machine that it fits. */
 export function partNumberOf(passage: Passage, isPart: boolean): string | undefined {
     const { words, mentionAt } = passage;
-    const codeFrom = (at: number) =>
-        textOf(passage, codeAt(passage, words[at]?.text === '#' ? at + 1 : at)).toUpperCase();
     const label = labels
         .findAll(words)
-        .find(({ value, next }) => value === 'partNumber' && /^[A-Z\d-]*\d[A-Z\d-]*$/.test(codeFrom(next)));
-    if (label || !isPart) return label && codeFrom(label.next);
+        .find(({ value, next }) => value === 'partNumber' && /^[A-Z\d-]*\d[A-Z\d-]*$/.test(codeFrom(passage, next)));
+    if (label || !isPart) return label && codeFrom(passage, label.next);
     for (let at = 0; at < words.length && !mentionAt[at]?.link; at = codeAt(passage, at).next) {
-        const code = codeFrom(at);
+        const code = codeFrom(passage, at);
         const isMachineModel = mentionAt[at] ?? hasStrength(mentionAt[at - 1], 'brands');
         const isCode = /^[A-Z\d-]+$/.test(code) && code.replace(/\D/g, '').length >= SHORTEST_PART_NUMBER - 1;
         if (isCode && !isMachineModel && words[at - 1]?.text !== '$') return code;

@@ -101,18 +101,17 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
 
 /** New or used, where the words are about the goods and agree. */
 export function statedCondition(passage: Passage, amounts: Amount[] = []): 'new' | 'used' | undefined {
+    const found = conditionCues.findAll(passage.words);
+    if (found.length === 0) return undefined;
     // "Nueva $15,000, esta en $9,000" speaks of another machine.
     const comparisons = new Set(
         amounts
             .filter((amount) => amount.role === 'other' && isPricedAsNew(passage, amount))
             .map(({ lead }) => passage.words[lead.at]?.clause),
     );
-    const cues = conditionCues
-        .findAll(passage.words)
-        .filter(
-            (cue) =>
-                isAboutGoods(passage, cue) && !(cue.value === 'new' && comparisons.has(passage.words[cue.at]?.clause)),
-        );
+    const cues = found.filter(
+        (cue) => isAboutGoods(passage, cue) && !(cue.value === 'new' && comparisons.has(passage.words[cue.at]?.clause)),
+    );
     const said = new Set(cues.map(({ value }) => value));
     // Cloth "de segunda" has flaws, and cloth "en buen estado" was stored well. Neither is used.
     const isMachinery = passage.goods?.category === 'machinery';

@@ -10,11 +10,11 @@ import {
 } from '../listing/attributes';
 import { joinColors } from '../listing/colors';
 import type { Kind } from '../listing/terms';
-import { type Found, namedPhrases, phraseTable } from '../search/phrases';
+import { namedPhrases, phraseTable } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { modelOf, partNumberOf, fitsOf } from './codes';
 import { colorNames } from './cues/colors';
-import { type Passage, textOf } from './passage';
+import { type Passage, type Span, textOf } from './passage';
 
 const FIBER = 'algodón|poliéster|poly|elastano|spandex|licra|nylon|lino|lana|rayón|viscosa|acrílico|seda';
 const METERS = 'm|mt(s)|metro(s)|cm(s)';
@@ -38,9 +38,9 @@ const facts = namedPhrases({
 const brands = phraseTable(() => brandNames().map((name) => [name, name] as const), 'stem');
 
 /** The one value that all the finds agree on. */
-const only = <Value>(values: Value[]) => (new Set(values).size === 1 ? values[0] : undefined);
+const only = <Value>(values: Value[]) => (values.every((value) => value === values[0]) ? values[0] : undefined);
 
-function numberIn({ words }: Passage, { at, next }: Found<string>): number | undefined {
+function numberIn({ words }: Passage, { at, next }: Span): number | undefined {
     const digits = words.slice(at, next).filter(({ type, text }) => type === 'number' || text === 'mil');
     const parsed = parseAmount(digits.map(({ text }) => text).join(' '));
     return 'value' in parsed ? parsed.value : undefined;
@@ -58,43 +58,48 @@ function readColors({ words, mentionAt }: Passage): string {
                 !/^(sra|srita|señora|con|doña|santa)$/.test(words[at - 1]?.text ?? '') &&
                 mentionAt[at]?.senses[0]?.strength !== 'nouns',
         );
-    return joinColors([...new Set(named.map(({ value }) => value))]);
+    return named.length > 0 ? joinColors([...new Set(named.map(({ value }) => value))]) : '';
 }
+
+const ownBrands = (passage: Passage) =>
+    brands.findAll(passage.words).filter(({ at }) => passage.mentionAt[at]?.link !== 'purpose');
+const written = (passage: Passage, spans: Span[]) => spans.map((span) => textOf(passage, span).toLowerCase());
+const number = (passage: Passage, spans: Span[]) => only(spans.map((span) => numberIn(passage, span)));
+const isPart = ({ goods }: Passage) => goods !== undefined && isMachinePart(goods);
+
+/** Each reader is given the `facts` that bear its attribute's name. */
+const READERS: Partial<Record<AttributeKey, (passage: Passage, spans: Span[]) => AttributeValue | undefined>> = {
+    brand: (passage) => only(ownBrands(passage).map(({ value }) => value)),
+    model: (passage) => (isPart(passage) ? undefined : modelOf(passage, ownBrands(passage)[0])),
+    partNumber: (passage) => partNumberOf(passage, isPart(passage)),
+    fits: (passage) => (isPart(passage) ? fitsOf(passage) : undefined),
+    voltage: (passage, spans) => number(passage, spans)?.toString(),
+    composition: (passage, spans) => [...new Set(written(passage, spans))].slice(0, 3).join(' '),
+    width: (passage, spans) => inMeters(number(passage, spans)),
+    weight: (passage, spans) => only(written(passage, spans)),
+    color: readColors,
+    size: (passage, spans) => only(written(passage, spans)),
+    weeklyCapacity: number,
+    minimumOrder: number,
+    shipsNationwide: (_passage, spans) => spans.length > 0,
+    givesInvoice: (_passage, spans) => spans.length > 0,
+};
 
 /** The attributes of the goods' category that a passage states plainly. */
 export function readAttributes(passage: Passage, kind: Kind): Attributes | undefined {
     const { goods } = passage;
     if (!goods) return undefined;
     const found = facts.findAll(passage.words);
-    const all = (name: string) => found.filter(({ value }) => value === name);
-    const written = (name: string) => all(name).map((span) => textOf(passage, span).toLowerCase());
-    const number = (name: string) => only(all(name).map((span) => numberIn(passage, span)));
-    const ownBrands = brands.findAll(passage.words).filter(({ at }) => passage.mentionAt[at]?.link !== 'purpose');
-    const isPart = isMachinePart(goods);
-
-    const readers: Partial<Record<AttributeKey, () => AttributeValue | undefined>> = {
-        brand: () => only(ownBrands.map(({ value }) => value)),
-        model: () => (isPart ? undefined : modelOf(passage, ownBrands[0])),
-        partNumber: () => partNumberOf(passage, isPart),
-        fits: () => (isPart ? fitsOf(passage) : undefined),
-        voltage: () => number('voltage')?.toString(),
-        composition: () => [...new Set(written('composition'))].slice(0, 3).join(' '),
-        width: () => inMeters(number('width')),
-        weight: () => only(written('weight')),
-        color: () => readColors(passage),
-        size: () => only(written('size')),
-        weeklyCapacity: () => number('weeklyCapacity'),
-        minimumOrder: () => number('minimumOrder'),
-        shipsNationwide: () => all('shipsNationwide').length > 0,
-        givesInvoice: () => all('givesInvoice').length > 0,
-    };
-    const stated = attributesFor(goods.category, kind).flatMap((attribute) => {
-        const value = readers[attribute.key]?.();
+    let stated: Attributes | undefined;
+    for (const attribute of attributesFor(goods.category, kind)) {
+        const spans = found.filter((fact) => fact.value === attribute.key);
+        const value = READERS[attribute.key]?.(passage, spans);
+        if (!value) continue;
         const fits =
             attribute.type === 'number'
                 ? Number(value) <= attribute.max && fitsPlaces(Number(value), attribute.places)
                 : attribute.type !== 'text' || String(value).length <= attributeTextMax(attribute);
-        return value && fits ? [[attribute.key, value] as const] : [];
-    });
-    return stated.length > 0 ? Object.fromEntries(stated) : undefined;
+        if (fits) stated = { ...stated, [attribute.key]: value };
+    }
+    return stated;
 }

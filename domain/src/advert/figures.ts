@@ -36,8 +36,11 @@ function digitsOf(word: Word | undefined): string | undefined {
     return /^\d/.test(word.text) ? word.text : word.sound;
 }
 
+const mayStartNumber = (word?: Word) =>
+    word?.type === 'number' || word?.text === 'mil' || SPELLED.has(word?.text ?? '');
+
 /** Whether the word at an index is glued to the one before, as in "F4", "DDL-8700" and "40/2". */
-const isGlued = (words: Word[], index: number) => index > 0 && /^-?$/.test(words[index]?.gap ?? ' ');
+const isGlued = (words: Word[], index: number) => index > 0 && (words[index]?.gap === '' || words[index]?.gap === '-');
 
 function isPartOfCode(words: Word[], at: number): boolean {
     const [earlier, before] = [words[at - 2], words[at - 1]];
@@ -50,17 +53,17 @@ function isPartOfCode(words: Word[], at: number): boolean {
 /** The three digits at an index, if they finish the number before them and count nothing of their own. Those of "2 mil 500 metros" may. */
 function hundredsAt(words: Word[], next: number, mayCount: boolean): string | undefined {
     const word = wordAfter(words, { next });
+    const digits = word?.gap === ' ' ? digitsOf(word) : undefined;
+    if (!digits || !/^\d{3}(\.\d\d)?$/.test(digits)) return undefined;
     const following = wordAfter(words, { next: next + 1 });
     const countsSomething =
         following && (isQuantified(following) || (!mayCount && measureNames.startingAt(words, next + 1)));
-    const digits = word?.gap === ' ' && !countsSomething ? digitsOf(word) : undefined;
-    return /^\d{3}(\.\d\d)?$/.test(digits ?? '') ? digits : undefined;
+    return countsSomething ? undefined : digits;
 }
 
 /** The digits and scale words from an index on: "12 500", "15 mil 500", "ocho mil quinientos", "15k". */
 function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, 'amount' | 'next'> | undefined {
-    const before = wordBefore(words, { at });
-    const isBareThousand = words[at]?.text === 'mil' && (!before || leadsToThousand(before));
+    const isBareThousand = words[at]?.text === 'mil' && (!wordBefore(words, { at }) || leadsToThousand(words[at - 1]));
     const digits = isBareThousand ? '1' : digitsOf(words[at]);
     if (digits === undefined) return undefined;
 
@@ -69,23 +72,24 @@ function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, '
     const scale = isBareThousand ? words[at] : wordAfter(words, { next: scaleAt });
     if (scale && (isScale(scale) || (isMoney && scale.text === 'k' && scale.gap === ''))) parts.push(scale.text);
     const hundreds = hundredsAt(words, scaleAt + parts.length - 1, parts.length > 1 && !isMoney);
-    const isSpacedThousands = /^\d{1,3}$/.test(digits) && (hundreds === '000' || (isMoney && digits.length < 3));
-    if (hundreds && (parts.length > 1 || isSpacedThousands)) parts.push(hundreds);
+    const mayBeSpaced = hundreds === '000' || (isMoney && digits.length < 3);
+    if (hundreds && (parts.length > 1 || (mayBeSpaced && /^\d{1,3}$/.test(digits)))) parts.push(hundreds);
 
     // "Dos mil y pico" and "treinta y cinco" are left unread, and not read short.
     const next = scaleAt + parts.length - 1;
     const sequel = wordAfter(words, { next })?.text === 'y' ? words[next + 1] : undefined;
-    const goesOn = goesOnInWords(sequel) || (!/^\d/.test(words[next - 1]?.text ?? '') && digitsOf(sequel));
+    const goesOn = sequel && (goesOnInWords(sequel) || (!/^\d/.test(words[next - 1]?.text ?? '') && digitsOf(sequel)));
     return goesOn ? { amount: '', next: next + 2 } : { amount: parts.join(' '), next };
 }
 
 export function findFigures({ words, goods }: Passage): Figure[] {
     const figures: Figure[] = [];
+    const isMachine = isWholeMachine(goods);
     for (let at = 0; at < words.length; at++) {
+        if (!mayStartNumber(words[at])) continue;
         const hasSign = words[at - 1]?.text === '$' && figures[figures.length - 1]?.next !== at;
         // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.
-        const isMoney =
-            hasSign || (isWholeMachine(goods) && (leadsToPrice(words[at - 1]) || words[at + 1]?.text === 'k'));
+        const isMoney = hasSign || (isMachine && (leadsToPrice(words[at - 1]) || words[at + 1]?.text === 'k'));
         const number = readNumber(words, at, isMoney);
         if (!number || (!hasSign && isPartOfCode(words, at))) continue;
 
@@ -117,7 +121,7 @@ export function findFigures({ words, goods }: Passage): Figure[] {
 /** What a figure can mean: nothing, one amount, or two as in "15.000". */
 export function readingsOf({ amount }: Pick<Figure, 'amount'>, places: number): number[] {
     // Most figures are plain, and a message may hold two thousand.
-    if (/^[1-9]\d{0,8}$/.test(amount)) return [Number(amount)];
+    if (/^[1-9](?:\d{0,8}|\d{0,5}\.\d\d|\d{0,2},\d\d0)$/.test(amount)) return [Number(amount.replace(',', ''))];
     const parsed = parseAmount(amount, places);
     return ('value' in parsed ? [parsed.value] : (parsed.readings ?? [])).filter((value) => value > 0);
 }

@@ -1,6 +1,7 @@
 import type { PriceBasis } from '../amounts';
 import type { Pack, Unit } from '../listing/terms';
 import { type PhraseList, phraseTable } from '../search/phrases';
+import type { UnitChoice } from './types';
 
 /** What goods are counted or priced by. A listing can be sold by it unless it has a `basis`. */
 export interface Measure {
@@ -60,5 +61,7 @@ export const measureNames = phraseTable<Measure>(() =>
 );
 
 /** The listing fields for selling by a measure. */
-export const unitFields = ({ unit, pack, basis }: Measure) =>
-    basis || !unit ? undefined : { unit, ...(pack && { pack }) };
+export function unitFields({ unit, pack, basis }: Measure): UnitChoice | undefined {
+    if (basis || !unit) return undefined;
+    return pack ? { unit, pack } : { unit };
+}

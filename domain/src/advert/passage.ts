@@ -45,7 +45,7 @@ const undecorated = (message: string) =>
 
 function passageFrom(text: string, words: Word[]): Passage {
     const mentions = findMentions(words);
-    return { text, words, mentions, mentionAt: byWord(words, mentions) };
+    return { text, words, mentions, mentionAt: byWord(words, mentions), head: undefined, goods: undefined };
 }
 
 export function passageOf(message: string): Passage {
@@ -60,20 +60,28 @@ export const withHead = (passage: Passage, head?: Head): Passage => ({ ...passag
 /** For each word, the span that covers it. */
 export function byWord<Item extends Span>(words: readonly Word[], spans: readonly Item[]): (Item | undefined)[] {
     const covering = words.map((): Item | undefined => undefined);
-    for (const span of spans) covering.fill(span, span.at, span.next);
+    for (const span of spans) for (let at = span.at; at < span.next; at++) covering[at] = span;
     return covering;
 }
 
 /** The spans that cover any word of a stretch, in order. */
-export const within = <Item>(covering: readonly (Item | undefined)[], { at, next }: Span): Item[] => [
-    ...new Set(covering.slice(at, next).filter((item): item is Item => item !== undefined)),
-];
+export function within<Item>(covering: readonly (Item | undefined)[], { at, next }: Span): Item[] {
+    const items: Item[] = [];
+    for (let index = at; index < next; index++) {
+        const item = covering[index];
+        if (item && item !== items[items.length - 1]) items.push(item);
+    }
+    return items;
+}
 
 export const textOf = ({ text, words }: Passage, { at, next }: Span) =>
     next > at ? text.slice(words[at]?.start, words[next - 1]?.end) : '';
 
 export const sameClause = (words: readonly Word[], one: number, other: number) =>
     words[one] !== undefined && words[one]?.clause === words[other]?.clause;
+
+export const sameSentence = (words: readonly Word[], one: number, other: number) =>
+    words[one] !== undefined && words[one]?.sentence === words[other]?.sentence;
 
 /** The word before a span, if it is of the same clause. */
 export const wordBefore = (words: readonly Word[], { at }: Pick<Span, 'at'>) =>
@@ -94,14 +102,16 @@ export const restatesGoods = ({ mentionAt, goods }: Passage, index: number) =>
 
 /** The words of the same clause or sentence that lead up to an index. */
 export function leadUpTo(words: readonly Word[], index: number, level: 'clause' | 'sentence' = 'clause'): Span {
-    let at = index;
-    while (index - at < REACH && at > 0 && words[at - 1]?.[level] === words[index]?.[level]) at--;
+    const isTogether = level === 'clause' ? sameClause : sameSentence;
+    const farthest = Math.max(0, index - REACH);
+    let at = isTogether(words, farthest, index) ? farthest : index;
+    while (at > farthest && isTogether(words, at - 1, index)) at--;
     return { at, next: index };
 }
 
 /** The rest of the clause after a span. */
 export function restAfter(words: readonly Word[], { next: at }: Pick<Span, 'next'>): Span {
-    let next = at;
+    let next = sameClause(words, at + REACH - 1, at - 1) ? at + REACH : at;
     while (next - at < REACH && sameClause(words, next, at - 1)) next++;
     return { at, next };
 }

@@ -24,17 +24,34 @@ function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pri
     return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));
 }
 
+const unpricedMeasure = (passage: Passage, stock: Count[]) =>
+    stockMeasure(stock) ?? soldBy(passage) ?? (isWholeMachine(passage.goods) ? MEASURES.piece : undefined);
+
+/** No listing is sold by the pair, so the poster says whether a pair is a piece or a package. */
+function unitQuestion({ goods }: Passage, pricedBy?: Measure): AdvertProduct['unitQuestion'] {
+    const measures = pricedBy ? [MEASURES.piece, MEASURES.package] : usualMeasures(goods);
+    const choices = measures.flatMap((measure) => unitFields(measure) ?? []);
+    return pricedBy ? { basis: pricedBy.basis, choices } : { choices };
+}
+
 /** The figures of a passage, and the sums of money among them. */
 export function scan(passage: Passage) {
     const figures = findFigures(passage);
     return { figures, amounts: findAmounts(passage, figures) };
 }
 
-/** The terms on which one product is offered or sought. */
+/** The terms on which one product is offered or sought. What it does not state is undefined. */
 export function readProduct(passage: Passage, kind: Kind, { figures, amounts } = scan(passage)): AdvertProduct {
     const { goods, head } = passage;
     const counts = findCounts(passage, figures, amounts);
-    const { measure: pricedBy, thresholds = [], ...price } = readPrice(passage, amounts, counts, kind);
+    const {
+        measure: pricedBy,
+        thresholds = [],
+        price,
+        priceTiers,
+        plusVat,
+        priceQuestion,
+    } = readPrice(passage, amounts, counts, kind);
     const stock = stockCounts(
         passage,
         counts.filter((count) => !thresholds.includes(count)),
@@ -42,24 +59,34 @@ export function readProduct(passage: Passage, kind: Kind, { figures, amounts } =
         pricedBy,
     );
 
-    const isUnitOpen = price.price !== undefined && !pricedBy;
-    const unpriced = stockMeasure(stock) ?? soldBy(passage) ?? (isWholeMachine(goods) ? MEASURES.piece : undefined);
-    const measure = isUnitOpen || (pricedBy && !pricedBy.basis) ? pricedBy : unpriced;
-    const unitChoices = usualMeasures(goods).flatMap((usual) => unitFields(usual) ?? []);
+    const isSellable = pricedBy !== undefined && !pricedBy.basis;
+    const isUnitOpen = price !== undefined && !isSellable;
+    const measure = isSellable || isUnitOpen ? pricedBy : unpricedMeasure(passage, stock);
+    const sold = measure && unitFields(measure);
+    const { quantity, stockQuestion } = readStock(stock, measure);
+    const { condition, conditionQuestion } = readCondition(passage, kind === 'offer', amounts);
     // The 800 of "taller para 800 blusas" is part of the name.
     const untitled = counts.filter(
         (count) => isStock(count) && !(count.isByName && count.at > (head?.mention.at ?? 0)),
     );
 
+    // A list may have hundreds of products, and naming each field is several times quicker than spreading them.
     return {
+        kind,
         category: goods?.category,
         subcategory: goods?.slug,
         title: titleOf(passage, [...amounts, ...untitled]),
-        ...price,
-        ...(measure && unitFields(measure)),
-        unitQuestion: isUnitOpen ? { choices: unitChoices } : undefined,
-        ...readStock(stock, measure),
-        ...readCondition(passage, kind === 'offer', amounts),
+        price,
+        priceTiers,
+        plusVat,
+        unit: sold?.unit,
+        pack: sold?.pack,
+        quantity,
+        condition,
         attributes: readAttributes(passage, kind),
+        priceQuestion,
+        unitQuestion: isUnitOpen ? unitQuestion(passage, pricedBy) : undefined,
+        stockQuestion,
+        conditionQuestion,
     };
 }

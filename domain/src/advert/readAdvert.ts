@@ -10,11 +10,11 @@ import { readSubject } from './subject';
 import type { Advert, AdvertDraft, AdvertProduct } from './types';
 import { withoutGaps } from './tidy';
 
-const asDescription = (text = '') => (text.length > DESCRIPTION_MAX ? cutText(text, DESCRIPTION_MAX) : text).trim();
+const asDescription = (text = '') => cutText(text, DESCRIPTION_MAX).trim();
 
 /** The value that all the products of a list agree on. */
 function common<Key extends keyof AdvertDraft>(products: AdvertProduct[], key: Key): AdvertProduct[Key] | undefined {
-    return new Set(products.map((product) => product[key])).size === 1 ? products[0]?.[key] : undefined;
+    return products.every((product) => product[key] === products[0]?.[key]) ? products[0]?.[key] : undefined;
 }
 
 function asAdvert(product: AdvertProduct, products?: AdvertProduct[]): Advert {
@@ -43,10 +43,10 @@ export function readAdvert(pasted: string): Advert {
 
     const scanned = scan(passage);
     const listed = readPriceList(passage, kind ?? 'offer', scanned.amounts);
-    if (!listed) return asAdvert({ ...general, ...readProduct(passage, kind ?? 'offer', scanned), description });
+    if (!listed) return asAdvert({ ...readProduct(passage, kind ?? 'offer', scanned), ...general, description });
 
     const products = listed.map((product) =>
-        withoutGaps({ ...general, ...product, description: asDescription(product.description) }),
+        withoutGaps(Object.assign(product, general, { description: asDescription(product.description) })),
     );
     const category = common(products, 'category');
     const isOneUnit = new Set(products.map(({ unit, pack }) => pack ?? unit)).size === 1;

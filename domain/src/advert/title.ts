@@ -1,9 +1,10 @@
 import { TITLE_LENGTH } from '../listing/terms';
-
+import { memoize } from '../search/memoize';
 import { hasStrength } from '../search/mentions';
 import { namedPhrases } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { FILLER_WORDS, lazy } from '../search/wordLists';
+import type { Word } from '../search/words';
 import { capitalized, cleanLine, countCharacters, cutText } from '../text';
 import { kindCues } from './cues/kind';
 import { stateNames } from './cues/place';
@@ -43,36 +44,46 @@ const properNames = lazy(() => {
     return new Map(names.map((name) => [name.toLowerCase(), name]));
 });
 
+/** A word as a title spells it. Codes go in capitals, brands as their makers write them, and shouting is calmed. */
+const spelled = memoize((word) => {
+    const isCode = (/^[a-z]{1,4}-?\d/i.test(word) && !/^D[A-Z]x/.test(word)) || /^\d+[A-Z]$/.test(word);
+    const proper = isCode ? word.toUpperCase() : properNames().get(word.toLowerCase());
+    const calm = proper ?? word.toLowerCase();
+    return { calm, usual: proper ?? (/^\p{Lu}{5,}$/u.test(word) ? calm : word) };
+});
+
 function inSentenceCase(text: string): string {
-    const isShouted = text.replace(/\P{Lu}/gu, '').length > text.replace(/\P{Ll}/gu, '').length;
-    const spelled = text.replace(/[\p{L}\d-]+/gu, (word) => {
-        const isCode = (/^[a-z]{1,4}-?\d/i.test(word) && !/^D[A-Z]x/.test(word)) || /^\d+[A-Z]$/.test(word);
-        const calm = isShouted || /^\p{Lu}{5,}$/u.test(word) ? word.toLowerCase() : word;
-        return isCode ? word.toUpperCase() : (properNames().get(word.toLowerCase()) ?? calm);
-    });
-    return capitalized(spelled);
+    const capitals = text.match(/\p{Lu}/gu)?.length ?? 0;
+    const isShouted = capitals > 0 && capitals > (text.match(/\p{Ll}/gu)?.length ?? 0);
+    return capitalized(text.replace(/[\p{L}\d-]+/gu, (word) => spelled(word)[isShouted ? 'calm' : 'usual']));
 }
+
+/** "En Toluca": a capital after "en" starts a place, unless it is a brand or the whole advert is in capitals. */
+const startsPlace = (passage: Passage, at: number) =>
+    passage.words[at]?.text === 'en' &&
+    !passage.mentionAt[at + 1] &&
+    (stateNames.startingAt(passage.words, at + 1) ??
+        /^\p{Lu}\p{Ll}/u.test(textOf(passage, { at: at + 1, next: at + 2 })));
+
+const isBeforeName = (word?: Word) => FILLER_WORDS.has(word?.text ?? '') || isOpener(word);
 
 /** The words around the head noun, without greeting, verb, stock, price and terms. `figures` are left out. */
 function namingWords(passage: Passage, head: Span, figures: Span[]): string {
-    const { words, mentionAt } = passage;
+    const { words } = passage;
     const figureAt = byWord(words, figures);
     const verbAt = byWord(words, kindCues.findAll(words));
-    const opens = (index: number) =>
-        figureAt[index] ?? verbAt[index] ?? (FILLER_WORDS.has(words[index]?.text ?? '') || isOpener(words[index]));
     const earliest = Math.max(leadUpTo(words, head.at).at, head.at - LONGEST_LEAD);
     let at = head.at;
-    while (at > earliest && !opens(at - 1)) at--;
+    while (at > earliest && !figureAt[at - 1] && !verbAt[at - 1] && !isBeforeName(words[at - 1])) at--;
 
-    // "En Toluca": a capital after "en" starts a place, unless it is a brand or the whole advert is in capitals.
-    const isPlace = (index: number) =>
-        words[index]?.text === 'en' &&
-        !mentionAt[index + 1] &&
-        (stateNames.startingAt(words, index + 1) ??
-            /^\p{Lu}\p{Ll}/u.test(textOf(passage, { at: index + 1, next: index + 2 })));
     let next = head.next;
     let pause = next;
-    while (sameClause(words, next, head.at) && !figureAt[next] && !endings.startingAt(words, next) && !isPlace(next)) {
+    while (
+        sameClause(words, next, head.at) &&
+        !figureAt[next] &&
+        !endings.startingAt(words, next) &&
+        !startsPlace(passage, next)
+    ) {
         if (isPause(words[next])) pause = next;
         if (textOf(passage, { at, next: next + 1 }).length > COMFORTABLE_LENGTH) {
             if (pause - at > 2) next = pause;
@@ -98,5 +109,5 @@ export function titleOf(passage: Passage, figures: Span[]): string | undefined {
         .replace(/ de$/, '')
         .replace(TOO_VAGUE, '');
     const title = cutText(named, TITLE_LENGTH.max).trim();
-    return [title, passage.goods?.name.es].find((text = '') => countCharacters(text) >= TITLE_LENGTH.min);
+    return countCharacters(title) >= TITLE_LENGTH.min ? title : passage.goods?.name.es;
 }

@@ -40,8 +40,8 @@ export type PriceQuestion =
 /** What the poster must be asked. A field that is asked about is absent from the draft. */
 export interface AdvertQuestions {
     priceQuestion?: PriceQuestion;
-    /** "Felpa $120": by the kilo or by the meter? */
-    unitQuestion?: { choices: UnitChoice[] };
+    /** "Felpa $120": by the kilo or by the meter? `basis` is a unit that was named, but that no listing has: "el par". */
+    unitQuestion?: { basis?: PriceBasis; choices: UnitChoice[] };
     /** "300 m azul, 200 m negro": are there 500 meters? */
     stockQuestion?: { choices: StockChoice[] };
     /** A machine is offered, and the message says neither new nor used, or says both. */

@@ -35,8 +35,11 @@ const endsName = oneOf('y que q pero porque si le me te se');
 const takesObject = oneOf('de del por');
 const opensSubject = oneOf('por el la los las');
 
-const afterLongest = (tables: Table[], words: Word[], at: number) =>
-    Math.max(...tables.map((table) => table.startingAt(words, at)?.next ?? at));
+function afterLongest(tables: Table[], words: Word[], at: number): number {
+    let next = at;
+    for (const table of tables) next = Math.max(next, table.startingAt(words, at)?.next ?? at);
+    return next;
+}
 
 const isOfCategory = ({ mentionAt, goods }: Passage, index: number) =>
     mayMean(mentionAt[index], ({ category }) => category === goods?.category);
@@ -63,9 +66,12 @@ function afterDescription(passage: Passage, at: number): number {
 
 /** The index after the phrase at `at`, if it speaks of the goods' own price or stock. */
 function afterTerm({ words }: Passage, at: number): number {
-    const cues = [money.cuesBefore.startingAt(words, at), stock.cuesBefore.startingAt(words, at)];
-    const ends = cues.map((cue) => (cue && !FOREIGN_CUES.includes(cue.value) ? cue.next : at));
-    return Math.max(afterLongest(TERMS, words, at), ...ends);
+    let next = afterLongest(TERMS, words, at);
+    for (const table of [money.cuesBefore, stock.cuesBefore]) {
+        const cue = table.startingAt(words, at);
+        if (cue && !FOREIGN_CUES.includes(cue.value)) next = Math.max(next, cue.next);
+    }
+    return next;
 }
 
 /** Where a lead's last statement begins: at "la dejo" in "ya no cabe la dejo en", but not in "la mesa la dejo en". */
@@ -120,10 +126,11 @@ export function isRestUnderstood(passage: Passage, number: Pick<Span, 'next'>): 
     const { words } = passage;
     const rest = restAfter(words, number);
     for (let at = rest.at; at < rest.next;) {
+        if (words[at]?.type !== 'word') return true;
         const counting = stock.cuesBefore.startingAt(words, at);
         const isStatement = afterLongest(STATEMENTS, words, at) > at || (counting && counting.value !== 'other');
         // The repair in "$500 de arreglo" starts no statement.
-        if (words[at]?.type !== 'word' || (isStatement && !takesObject(words[at - 1]))) return true;
+        if (isStatement && !takesObject(words[at - 1])) return true;
         const next = afterDescription(passage, at);
         if (next === at) return false;
         at = next;

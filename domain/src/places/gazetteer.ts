@@ -59,9 +59,10 @@ function indexNames(state: StateCode, all: Place[]): StatePlaces['named'] {
     const municipalities = all.filter(({ isTown }) => !isTown);
     const towns = all.filter(({ isTown }) => isTown);
     const nicknames = Object.entries(NICKNAMES[state] ?? {}).map(([nickname, name]) => [nickname, placeKey(name)]);
+    const nicknamed = all.filter(({ key }) => nicknames.some((pair) => pair[1] === key));
     const readings: [Place[], (key: string) => string[]][] = [
         [municipalities, (key) => [key]],
-        [all, (key) => nicknames.flatMap(([nickname = '', meant]) => (meant === key ? [nickname] : []))],
+        [nicknamed, (key) => nicknames.flatMap(([nickname = '', meant]) => (meant === key ? [nickname] : []))],
         [municipalities, shortKeys],
         [towns, (key) => [key]],
         [towns, shortKeys],

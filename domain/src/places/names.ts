@@ -34,10 +34,10 @@ const GENERIC = new Set(
 
 /** What a place is called for short: Ecatepec for Ecatepec de Morelos, Texmelucan for San Martín Texmelucan. */
 export function shortKeys(key: string): string[] {
+    if (!key.includes(' ')) return [];
     const untitled = key.replace(TITLE, '');
-    const forms = [untitled, untitled.replace(SAINT, '')].flatMap((form) => [
-        form,
-        ...HONORIFICS.map((ending) => form.replace(ending, '')),
-    ]);
+    const forms = [untitled, untitled.replace(SAINT, '')].flatMap((form) =>
+        form.includes(' de') ? [form, ...HONORIFICS.map((ending) => form.replace(ending, ''))] : form,
+    );
     return [...new Set(forms)].filter((form) => form !== key && form.length > 3 && !GENERIC.has(form));
 }

@@ -1,4 +1,5 @@
-import { lazy } from './wordLists';
+import { memoize } from './memoize';
+import { lazy, wordsIn } from './wordLists';
 import { type Word, splitWords } from './words';
 
 /**
@@ -36,18 +37,22 @@ function formsOf(word: string): string[] {
     return ending ? [stem, stem + ending] : [stem];
 }
 
+/** Each phrase of a list, as the words that may fill each of its places. An optional place may be left empty. */
+const slotsOf = (list: PhraseList = '') =>
+    list
+        .split(',')
+        .map((phrase) => wordsIn(phrase).map((slot) => slot.replace(/\?$/, '|').split('|').flatMap(formsOf)));
+
 /** Every phrase that a list stands for. */
-export function expandPhrases(list: PhraseList = ''): string[] {
-    return list.split(',').flatMap((phrase) => {
+export function expandPhrases(list?: PhraseList): string[] {
+    return slotsOf(list).flatMap((slots) => {
         let spelled = [''];
-        for (const slot of phrase.trim().split(/\s+/)) {
-            const forms = slot.replace(/\?$/, '').split('|').flatMap(formsOf);
-            if (slot.endsWith('?')) forms.push('');
-            spelled = spelled.flatMap((start) => forms.map((form) => `${start} ${form}`.trim()));
-        }
+        for (const forms of slots) spelled = spelled.flatMap((start) => forms.map((form) => `${start} ${form}`.trim()));
         return spelled.filter(Boolean);
     });
 }
+
+const splitForm = memoize(splitWords);
 
 /**
  * Finds listed phrases in words, however they are spelled, and never across clauses. The longest phrase wins, so a
@@ -58,19 +63,26 @@ export function phraseTable<Value>(
     key: 'sound' | 'stem' = 'sound',
 ) {
     const isSkipped = (word: Word) => key === 'stem' && JOINERS.has(word.text);
+    const keyOf = (word: Word) => (key === 'stem' ? word.stem : word.sound);
     const newNode = (): Node<Value> => ({ children: new Map(), values: [] });
+
+    function descend(node: Node<Value>, form: string): Node<Value> {
+        for (const word of splitForm(form)) {
+            if (isSkipped(word)) continue;
+            const child = node.children.get(keyOf(word)) ?? newNode();
+            node.children.set(keyOf(word), child);
+            node = child;
+        }
+        return node;
+    }
 
     const root = lazy(() => {
         const top = newNode();
         for (const [list, value] of entries()) {
-            for (const phrase of expandPhrases(list)) {
-                let node = top;
-                for (const word of splitWords(phrase).filter((part) => !isSkipped(part))) {
-                    const child = node.children.get(word[key]) ?? newNode();
-                    node.children.set(word[key], child);
-                    node = child;
-                }
-                if (!node.values.includes(value)) node.values.push(value);
+            for (const slots of slotsOf(list)) {
+                let ends = [top];
+                for (const forms of slots) ends = ends.flatMap((node) => forms.map((form) => descend(node, form)));
+                for (const { values } of ends) if (!values.includes(value)) values.push(value);
             }
         }
         return top;
@@ -88,7 +100,7 @@ export function phraseTable<Value>(
             const followsWord = index > at && words[index - 1]?.type === 'word';
             return followsWord ? longestFrom(node, words, at, index + 1) : undefined;
         }
-        const exact = endingAtOrAfter(node.children.get(word[key]), words, at, index + 1);
+        const exact = endingAtOrAfter(node.children.get(keyOf(word)), words, at, index + 1);
         if (word.type !== 'number') return exact;
         const any = endingAtOrAfter(node.children.get(ANY_NUMBER), words, at, index + 1);
         return any && any.next > (exact?.next ?? 0) ? any : exact;
@@ -108,14 +120,23 @@ export function phraseTable<Value>(
         );
     }
 
+    /** Most words start no phrase. */
+    const mayStart = (top: Node<Value>, word?: Word) =>
+        word !== undefined &&
+        (top.children.has(keyOf(word)) || (word.type === 'number' && top.children.has(ANY_NUMBER)));
+
     /** The phrase that starts at an index. */
-    const startingAt = (words: readonly Word[], at: number) => longestFrom(root(), words, at, at);
+    function startingAt(words: readonly Word[], at: number): Found<Value> | undefined {
+        const top = root();
+        return mayStart(top, words[at]) ? longestFrom(top, words, at, at) : undefined;
+    }
 
     /** The phrases from left to right, without overlaps. */
     function findAll(words: readonly Word[]): Found<Value>[] {
         const all: Found<Value>[] = [];
+        const top = root();
         for (let at = 0; at < words.length;) {
-            const found = startingAt(words, at);
+            const found = mayStart(top, words[at]) ? longestFrom(top, words, at, at) : undefined;
             if (found) all.push(found);
             at = found?.next ?? at + 1;
         }

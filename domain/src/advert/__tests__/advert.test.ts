@@ -119,6 +119,24 @@ test('a price list gives one draft a product, each with the heading and the clos
     ]);
 });
 
+test('a list of 200 products gives 200 drafts, each with the tax that the list states', () => {
+    const prices = Array.from({ length: 200 }, (_, index) => 100 + index);
+    const { products } = readAdvert(`${prices.map((price) => `Lona $${price} m`).join('\n')}\nPrecios más IVA`);
+    expect(products).toMatchObject(prices.map((price) => ({ price, unit: 'meter', plusVat: true })));
+});
+
+test.each(['Hombreras $9 el par', 'Hombreras, el par a $9', 'Cuchillas para over $9 par'])(
+    'asks what a pair is in "%s"',
+    (text) => {
+        const { draft, unitQuestion } = readAdvert(text);
+        expect([draft.price, draft.unit]).toEqual([9, undefined]);
+        expect(unitQuestion).toEqual({
+            basis: 'pair',
+            choices: [{ unit: 'piece' }, { unit: 'piece', pack: 'package' }],
+        });
+    },
+);
+
 describe('any message', () => {
     const fragments = fc.constantFrom(
         ...[...cases.messages, ...hardAdverts].flatMap(({ text }) => text.match(/\S+\s*/g)),

@@ -1,6 +1,7 @@
 import { type Place, placesIn } from '../../places/gazetteer';
 import { placeText } from '../../places/lookup';
 import { keyOfFolded } from '../../places/names';
+import { memoize } from '../../search/memoize';
 import { lazy } from '../../search/wordLists';
 import type { Word } from '../../search/words';
 import { STATE_CODES, type StateCode } from '../../states';
@@ -18,47 +19,58 @@ export interface Name extends Span {
 /** In words. */
 const LONGEST_NAME = 7;
 
+const keyOf = memoize(keyOfFolded);
+
 const gazetteer = lazy(() => {
     const places = new Map<string, Place[]>();
     for (const state of STATE_CODES) {
         for (const [key, named] of placesIn(state).named) places.set(key, [...(places.get(key) ?? []), ...named]);
     }
-    return { places, firstWords: new Set([...places.keys()].map((key) => key.split(' ')[0])) };
+    // "San", "san juan" and "san juan del" may each go on to a longer name.
+    const beginnings = new Set<string>();
+    for (const key of places.keys()) {
+        for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) beginnings.add(key.slice(0, end));
+    }
+    return { places, beginnings };
 });
 
-function longestNameAt(words: Word[], keys: string[], at: number): Name | undefined {
-    const { places, firstWords } = gazetteer();
+function longestNameAt(words: Word[], at: number): Name | undefined {
+    const { places, beginnings } = gazetteer();
     const state = stateNames.startingAt(words, at);
-    if (!state && !firstWords.has(keys[at])) return undefined;
-    for (let next = at + LONGEST_NAME; next > at; next--) {
-        if (!sameClause(words, next - 1, at)) continue;
-        const key = keys.slice(at, next).join(' ');
-        const name = {
-            at,
-            next,
-            key,
-            state: next === state?.next ? state.value : undefined,
-            places: places.get(key) ?? [],
-        };
-        if (name.state || name.places.length > 0) return name;
+    let name: Name | undefined;
+    let key = '';
+    for (let next = at + 1; next <= at + LONGEST_NAME && sameClause(words, next - 1, at); next++) {
+        const word = words[next - 1];
+        key += (next > at + 1 ? ' ' : '') + (word?.type === 'word' ? keyOf(word.text) : '#');
+        const named = places.get(key);
+        const code = next === state?.next ? state.value : undefined;
+        if (named || code) name = { at, next, key, state: code, places: named ?? [] };
+        if (!beginnings.has(key) && next >= (state?.next ?? 0)) break;
     }
-    return undefined;
+    return name;
 }
 
 /** The names of states and places, from left to right. */
 export function findNames(words: Word[]): Name[] {
-    const keys = words.map(({ text, type }) => (type === 'word' ? keyOfFolded(text) : '#'));
     const names: Name[] = [];
     for (let at = 0; at < words.length;) {
-        const name = longestNameAt(words, keys, at);
+        const name = longestNameAt(words, at);
         if (name) names.push(name);
         at = name?.next ?? at + 1;
     }
     return names;
 }
 
-export const choiceOf = (place: Place): PlaceChoice =>
-    place.name === 'Ciudad de México' ? { state: place.state } : { state: place.state, municipality: placeText(place) };
+const choices = new Map<Place, PlaceChoice>();
+
+/** Kept for each place, since `placeText` searches the gazetteer. */
+export function choiceOf(place: Place): PlaceChoice {
+    const { state, name } = place;
+    const choice =
+        choices.get(place) ?? (name === 'Ciudad de México' ? { state } : { state, municipality: placeText(place) });
+    choices.set(place, choice);
+    return choice;
+}
 
 /** What a name means by itself. A town that is no municipality counts only if it has no namesake. */
 export function meaningsOf({ key, state, places }: Name): PlaceChoice[] {

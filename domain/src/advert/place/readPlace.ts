@@ -134,6 +134,6 @@ export function readPlace(passage: Passage): Pick<AdvertProduct, 'state' | 'muni
     const [municipality, otherTown] = new Set(sure.flatMap((choice) => choice.municipality ?? []));
     if (state && !otherState && !otherTown) return { state, municipality };
     if (state && !otherState && sure === found.cued) return { state };
-    const choices = withoutRepeats([...sure, ...found.unsure]).slice(0, MOST_CHOICES);
+    const choices = withoutRepeats([...new Set([...sure, ...found.unsure])]).slice(0, MOST_CHOICES);
     return choices.length > 0 ? { placeQuestion: { choices } } : {};
 }

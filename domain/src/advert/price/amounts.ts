@@ -28,8 +28,9 @@ const SHORT_LABEL = 3;
 /** The words from `from` on that lead up to a figure: its clause's, or else a label just before, as in "Precio:⏎$85". */
 function leadOf({ words }: Passage, { at }: Figure, from: number, cueAt: CueAt): Span {
     const own = { at: Math.max(leadUpTo(words, at).at, from), next: at };
+    if (!isEmpty(own)) return own;
     const label = { at: leadUpTo(words, at - 1).at, next: at };
-    if (!isEmpty(own) || label.at < from) return own;
+    if (label.at < from) return own;
 
     const cued = cueAt.slice(label.at, at).map(Boolean);
     const endsInCue = words[at - 1]?.sentence === words[at]?.sentence && cued.slice(-SHORT_LABEL).includes(true);
@@ -64,11 +65,9 @@ export function isPricedAsNew(passage: Passage, { lead }: Amount): boolean {
 function settlePair(passage: Passage, first: Amount, second: Amount): void {
     const { words } = passage;
     if (!sameClause(words, first.at, second.at)) return;
-    const between = wordsOf(passage, { at: first.next, next: second.at })
-        .map(({ text }) => text)
-        .join(' ');
+    const between = textOf(passage, { at: first.next, next: second.at }).toLowerCase();
     const isOther = first.role === 'other';
-    if (['a', 'a solo'].includes(between) && second.value < first.value) {
+    if (['a', 'a solo', 'a sólo'].includes(between) && second.value < first.value) {
         second.role = isOther && words[first.at - 1]?.text !== 'de' ? 'other' : 'stated';
         second.per ??= first.per;
         first.role = 'other';

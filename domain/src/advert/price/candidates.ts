@@ -54,6 +54,7 @@ function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
 /** The amounts that may be a price of the goods, by any measure. */
 export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
     const possible = withoutReplaced(passage, amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS));
+    if (possible.length < 2) return possible;
     const plain = possible.filter(({ role }) => role === 'plain');
     const surest = possible.find(isCalledPrice) ?? plain.find(({ per }) => per?.isLinked) ?? plain[0];
     if (surest) return possible.filter((amount) => survives(passage, amount, surest));
@@ -64,6 +65,7 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
 
 /** The candidate whose measure the listing takes. A meter, a kilo or a piece comes before a roll, a box or the lot, but a workshop's first rate is its main one. */
 export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | undefined {
+    if (candidates.length < 2) return candidates[0];
     const exact = preferring(candidates, (amount) => !hasRole(amount, 'limit', 'labelled', 'unsure'));
     if (goods?.category === 'services') return exact[0];
     const sellable = preferring(exact, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);

@@ -73,6 +73,14 @@ function choicesFor(price: number, measure: Measure | undefined, counts: Count[]
     return isLot ? [...choices, { price, ...unitFields(MEASURES.lot) }] : choices;
 }
 
+function choicesOf(amounts: Amount[], measure: Measure | undefined, counts: Count[]): PriceChoice[] {
+    const choices: PriceChoice[] = [];
+    for (const { readings, per } of amounts) {
+        for (const value of readings) choices.push(...choicesFor(value, per?.measure ?? measure, counts));
+    }
+    return withoutRepeats(choices).slice(0, MOST_CHOICES);
+}
+
 /** What the base price buys: its own unit, that of its volume prices' counts, or what the rest of the advert implies. */
 function measureOf(passage: Passage, base: Amount, counts: Count[], counted?: Measure): Measure | undefined {
     const said = base.per?.measure;
@@ -83,6 +91,10 @@ function measureOf(passage: Passage, base: Amount, counts: Count[], counted?: Me
     const isLot = passage.words.some(({ text }) => text === 'lote') && (said !== undefined || !counts.some(isStock));
     return measure === MEASURES.several && isLot ? MEASURES.lot : measure;
 }
+
+/** Whether VAT is added to the price, if any of a passage's `priceTerms` says. */
+export const plusVatOf = (terms: string[]) =>
+    terms.includes('plusVat') || (terms.includes('withVat') ? false : undefined);
 
 /** The one price of a passage with its volume prices, or the question that its amounts raise. */
 export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], kind: Kind): PriceReading {
@@ -97,30 +109,22 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
     const starts = findThresholds(passage, cheaper.length > 0 ? candidates : [], counts.slice(0, MOST_THRESHOLDS));
     const thresholds = [...starts].filter(([amount]) => amount !== candidates[0]).map(([, count]) => count);
     const counted = [base, ...cheaper].map((amount) => starts.get(amount)?.measure).find(Boolean);
-    const measure = measureOf(passage, { ...base, per: anchor.per }, counts, counted);
-    const choicesOf = (list: Amount[]) =>
-        withoutRepeats(
-            list.flatMap(({ readings, per }) =>
-                readings.flatMap((value) => choicesFor(value, per?.measure ?? measure, counts)),
-            ),
-        ).slice(0, MOST_CHOICES);
+    const measure = measureOf(passage, base === anchor ? base : { ...base, per: anchor.per }, counts, counted);
 
-    const terms = new Set(priceTerms.findAll(passage.words).map(({ value }) => value));
+    const terms = priceTerms.findAll(passage.words).map(({ value }) => value);
     const isSole = cheaper.every((amount) => isVolumePrice(passage, amount, starts));
-    if (!isSole || !isEvident(passage, base, kind, terms.has('undisclosed'))) {
+    if (!isSole || !isEvident(passage, base, kind, terms.includes('undisclosed'))) {
         const isOneMeasure = passage.goods?.category !== 'services' || (rivals.length === 1 && base.role !== 'unsure');
         return {
             measure: isOneMeasure ? measure : undefined,
             thresholds,
-            priceQuestion: { reason: 'several', choices: choicesOf(rivals) },
+            priceQuestion: { reason: 'several', choices: choicesOf(rivals, measure, counts) },
         };
     }
-    const choices = choicesOf([base]);
+    const choices = choicesOf([base], measure, counts);
     if (base.readings.length > 1) return { measure, thresholds, priceQuestion: { reason: 'ambiguous', choices } };
-    const plusVat = terms.has('plusVat') || (terms.has('withVat') ? false : undefined);
-    // No listing is sold by the pair, so the poster says whether a pair is a piece or a package.
-    if (measure === MEASURES.pair) return { thresholds, price: base.value, plusVat };
-    if (measure?.basis)
+    const plusVat = plusVatOf(terms);
+    if (measure?.basis && measure !== MEASURES.pair)
         return {
             measure,
             thresholds,

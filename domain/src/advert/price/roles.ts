@@ -19,10 +19,10 @@ const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue ===
 
 /** The role that the cues give. The nearest one before the amount decides. */
 function cuedRole({ goods }: Passage, { cues, cueAfter, per }: Evidence): Role | undefined {
+    if (cues.length === 0 && !cueAfter) return undefined;
     // Repairs are not charged by the meter or the piece.
     const hasOwnUnit = per?.isLinked && per.measure?.unit !== undefined && per.measure.unit !== 'service';
     const ignored: Cue[] = ['none', 'costs'];
-
     if (hasOwnUnit || goods?.category === 'services') ignored.push('upkeep');
     // "A domicilio $400 el servicio"
     if (goods?.category === 'services' && per?.measure?.unit === 'service') ignored.push('extra');

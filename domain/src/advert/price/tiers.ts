@@ -14,6 +14,7 @@ const NEAR = 3;
  */
 export function findThresholds({ words }: Passage, amounts: Amount[], counts: Count[]): Map<Amount, Count> {
     const thresholds = new Map<Amount, Count>();
+    if (amounts.length === 0) return thresholds;
     const shares = (level: 'clause' | 'sentence' | 'line', count: Count, amount?: Amount) =>
         amount !== undefined && !thresholds.has(amount) && words[amount.at]?.[level] === words[count.at]?.[level];
 

@@ -74,7 +74,6 @@ function buysSeveral({ words, goods }: Passage, amount: Amount, counts: Count[])
 /** What an amount buys when its own words do not say. `several` means that it may be the price of all the stock. */
 export function impliedMeasure(passage: Passage, amount: Amount, counts: Count[]): Measure | undefined {
     const { goods } = passage;
-    const fits = (measure?: Measure) => (measure && isPlausible(amount.value, measure, goods) ? measure : undefined);
     const counted = stockMeasure(counts);
     // A box that is mentioned only after the price is one more way to buy: "$28 c/u, 12 conos por caja".
     const holder = counts.find(
@@ -89,6 +88,7 @@ export function impliedMeasure(passage: Passage, amount: Amount, counts: Count[]
     if (buysSeveral(passage, amount, counts)) return several;
     if (isEquipment(goods)) return piece;
 
+    const fits = (measure?: Measure) => (measure && isPlausible(amount.value, measure, goods) ? measure : undefined);
     const general = soldBy(passage);
     if (fits(general)) return general;
     if (goods?.slug === 'piel' && amount.value < CHEAPEST_HIDE) return decimeter;

@@ -65,10 +65,10 @@ function isNextTier(number: Unsigned): boolean {
 /** "El metro a 72" and "millar 160", but not the length in "cono 5000". */
 function followsUnit(number: Unsigned): boolean {
     const { passage, figure } = number;
+    if (!endsClause(number)) return false;
     const lead = wordsOf(passage, leadUpTo(passage.words, figure.at)).filter((word) => !isFiller(word));
     const named = measureNames.startingAt(lead, 0);
-    if (!named?.value.unit || named.next < lead.length || lead[0]?.text.endsWith('s') || !endsClause(number))
-        return false;
+    if (!named?.value.unit || named.next < lead.length || lead[0]?.text.endsWith('s')) return false;
     return !named.value.isContainer || /^(a|en|rollo)$/.test(before(number)?.text ?? '');
 }
 

@@ -66,14 +66,16 @@ function holderAfter({ words }: Passage, figure: Figure, earlier?: Count): Measu
     return holder?.unit && holder !== figure.measure ? holder : undefined;
 }
 
-/** The roll of "rollo de 50 m" and "rollo (50 m)". A bolt of cloth is also called a piece. */
+/** A bolt of cloth is also called a piece. */
+const canHold = (holder: Measure, content?: Measure) =>
+    holder !== content && (holder.isContainer ?? (holder === MEASURES.piece && content === MEASURES.meter));
+
+/** The roll of "rollo de 50 m" and "rollo (50 m)". */
 function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
     const { words } = passage;
     const isInBrackets = words[leadUpTo(words, figure.at).at]?.gap.includes('(');
     const lead = wordsOf(passage, leadUpTo(words, figure.at, isInBrackets ? 'sentence' : 'clause'));
-    const canHold = (measure: Measure) =>
-        measure.isContainer ?? (measure === MEASURES.piece && figure.measure === MEASURES.meter);
-    const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value) && value !== figure.measure);
+    const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value, figure.measure));
     return holders
         .reverse()
         .find(({ next }) => lead.slice(next).every(isRoughly) || lead.slice(next - 1).some(joinsContent))?.value;

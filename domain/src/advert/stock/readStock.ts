@@ -73,7 +73,8 @@ export function readStock(
     target: Measure | undefined,
 ): Pick<AdvertProduct, 'quantity' | 'stockQuestion'> {
     const fields = target && unitFields(target);
-    const candidates = fields && target !== MEASURES.lot ? candidatesOf(counts, target) : [];
+    if (!fields || target === MEASURES.lot || counts.length === 0) return {};
+    const candidates = candidatesOf(counts, target);
     const [first, ...others] = candidates;
     if (!first) return {};
 

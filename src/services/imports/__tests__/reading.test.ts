@@ -398,6 +398,36 @@ describe('pasted text', () => {
         });
     });
 
+    it.each([
+        ['in one paragraph', (name, price) => `${name} $${price} el metro, `],
+        ['of several lines each', (name, price) => `${name}\nAncho 1.50\n$${price} el metro\n`],
+        ['with notes under their prices', (name, price) => `${name}\n$${price} el metro\nSolo en negro\n`],
+        [
+            'of one fabric by two units',
+            (_name, price) => `Felpa tipo A${price}\n$${price} el ${price % 2 ? 'kilo' : 'metro'}\n`,
+        ],
+    ])('gives a row for each of 200 products %s', async (_layout, write) => {
+        const prices = Array.from({ length: 200 }, (_, index) => 100 + index);
+        const names = ['Gabardina', 'Popelina', 'Mezclilla'];
+        const message = prices.map((price) => write(`${names[price % 3]} tipo A${price}`, price)).join('');
+        expect((await listingsIn(message)).map(({ price }) => price)).toEqual(prices);
+    });
+
+    it.each([
+        'Hombreras $9 el par\nBotón de pasta $2 c/u',
+        'Hombreras\nEl par a $9\n\nBotón de pasta\n$2 c/u',
+        'Producto,Precio\nHombreras,$9 el par\nBotón de pasta,$2/pza',
+        'Producto,Precio,Unidad\nHombreras,9,par\nBotón de pasta,2,pza',
+    ])('asks how a pair is sold in %j', async (list) => {
+        expect(await read(list)).toMatchObject({ listings: [{ price: 2 }], questions: ['unit:par'] });
+        const [answered] = (await read(list, { 'unit:par': 'package' })).listings;
+        expect(answered).toMatchObject({
+            price: 9,
+            pack: 'package',
+            description: expect.stringContaining('Unidad: par'),
+        });
+    });
+
     it('may be a message of any length', async () => {
         const lines = fabricList(300)
             .slice(1)

@@ -1,7 +1,7 @@
 import { PRICE_PLACES, type Parsed, amountProblem, foldText, parseAmount } from '@mercado-textil/domain';
 import Big from 'big.js';
 import type { Cell } from '../types';
-import { type SoldBy, readUnit } from './words';
+import { type SoldBy, namesPair, readUnit } from './words';
 
 const LONGEST_AMOUNT = 60;
 const METERS_PER_INCH = 0.0254;
@@ -19,7 +19,7 @@ export function splitAmount(cell: string | number): { amount: string | number; s
     const text = foldText(cell).replace(VAT_NOTE, '').replace(/\s+/g, ' ').trim();
     const [, amount, measure] = MEASURE_AFTER.exec(text) ?? [];
     const soldBy = /^m\.?n/.test(measure ?? '') ? undefined : readUnit(measure);
-    return amount && soldBy ? { amount, soldBy } : { amount: text };
+    return amount && (soldBy ?? namesPair(measure)) ? { amount, soldBy } : { amount: text };
 }
 
 /** The mark that these cells agree on, where any of them shows it: "85,50" or "1.250,50" against "85.50". */

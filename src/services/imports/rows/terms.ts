@@ -15,7 +15,16 @@ import { type Doubts, QUESTIONS } from '../plan/questions';
 import { plainWords } from '../tables/labels';
 import { type DecimalMark, readAmount, splitAmount } from './amounts';
 import { type SourceRow, type Value, allOf, valueOf } from './sourceRows';
-import { type SoldBy, isDetailedUnit, namesForeignMoney, plusVatIn, readUnit, readYesNo, unitIn } from './words';
+import {
+    type SoldBy,
+    isDetailedUnit,
+    namesForeignMoney,
+    namesPair,
+    plusVatIn,
+    readUnit,
+    readYesNo,
+    unitIn,
+} from './words';
 
 /** What holds for a whole table. */
 export interface TableTerms {
@@ -126,14 +135,18 @@ function wholesaleIn(basePrice: number, reading: Reading): Wholesale[] | undefin
     });
 }
 
+const isPricedByPair = (row: SourceRow) =>
+    namesPair(valueOf(row, 'price')?.cell) || namesPair(valueOf(row, 'price')?.label);
+
 /** The unit that goes with the price comes first: "Precio por pieza" outranks a unit of "caja". */
 function soldByIn({ row, table, doubts }: Reading): SoldBy | undefined {
-    const [price, unit] = [valueOf(row, 'price'), valueOf(row, 'unit')];
+    const price = valueOf(row, 'price');
     const withPrice = price && (splitAmount(price.cell).soldBy ?? unitIn(price.label));
-    if (withPrice || !unit) return withPrice ?? table.soldBy;
-    const words = cutText(plainWords(unit.cell), 40).trim();
-    const soldBy = readUnit(unit.cell) ?? soldByOf(doubts.ask(QUESTIONS.unknownUnit(words), String(unit.cell)));
-    if (!soldBy) throw cellProblem('unit', unit.cell, PROBLEMS.unknownUnit);
+    const unit = isPricedByPair(row) ? 'par' : valueOf(row, 'unit')?.cell;
+    if (withPrice || unit === undefined) return withPrice ?? table.soldBy;
+    const words = cutText(plainWords(unit), 40).trim();
+    const soldBy = readUnit(unit) ?? soldByOf(doubts.ask(QUESTIONS.unknownUnit(words), String(unit)));
+    if (!soldBy) throw cellProblem('unit', unit, PROBLEMS.unknownUnit);
     return soldBy;
 }
 
@@ -186,6 +199,7 @@ export function readTerms(reading: Reading, correction: RowCorrection): { terms:
     const unitNotes = allOf(reading.row, 'unit')
         .filter(({ cell }) => !correction.unit && (isDetailedUnit(cell) || !readUnit(cell)))
         .map(({ label, cell }): Note => [cleanLine(label), `${cell}`]);
+    if (isPricedByPair(reading.row) && !correction.unit) unitNotes.push(['Unidad', 'par']);
     const terms = {
         price,
         wholesale: price === null ? [] : wholesale,

@@ -27,7 +27,7 @@ const UNIT_WORDS = byWord([
     ['k, kg, kgs, kgm, kilo, kilos, kilogramo, kilogramos', loose('kilo')],
     ['pz, pzs, pza, pzas, pieza, piezas, piece, pieces, pc, pcs, h87', loose('piece')],
     ['u, un, ud, uds, und, unid, unidad, unidades, unit, cu, uno, una, prenda, prendas', loose('piece')],
-    ['juego, juegos, jgo, set, kit, par, pares, carrete, carretes, madeja, madejas, tubo, tubos', loose('piece')],
+    ['juego, juegos, jgo, set, kit, carrete, carretes, madeja, madejas, tubo, tubos', loose('piece')],
     ['rollo, rollos, rll, rllo, roll, rolls', loose('roll')],
     ['servicio, servicios, serv, service, e48', loose('service')],
     ['docena, docenas, doc, dna, dz, dozen', packed('dozen')],
@@ -47,9 +47,12 @@ export const readUnit = (cell: Cell | undefined): SoldBy | undefined =>
             .split(' ')[0] ?? '',
     );
 
-/** A unit whose words say more than the listing's unit will: "par", "ciento", "caja con 100". */
+/** A unit whose words say more than the listing's unit will: "juego", "ciento", "caja con 100". */
 export const isDetailedUnit = (cell: Cell) =>
-    /\D \d|\b(?:juego|jgo|set|kit|par|pares|carrete|madeja|tubo|bolsa|ciento)/.test(plainWords(cell));
+    /\D \d|\b(?:juego|jgo|set|kit|carrete|madeja|tubo|bolsa|ciento)/.test(plainWords(cell));
+
+/** No listing is sold by the pair, so the seller says whether a pair is a piece or a package. */
+export const namesPair = (cell: Cell | undefined) => /\bpar(?:es)?\b/.test(plainWords(cell));
 
 /** The unit that a label or a note names: "PRECIO X METRO", "Existencia (kg)", "Precios por kilo". */
 export function unitIn(text: string): SoldBy | undefined {

@@ -5,6 +5,7 @@ import {
     PRICE_BASIS_NAMES,
     cleanLine,
     readAdvert,
+    readTitle,
 } from '@mercado-textil/domain';
 import { Failure } from '../../../failure';
 import { mapPaced } from '../../pacing';
@@ -15,9 +16,12 @@ import { plainWords } from './labels';
 /** The advert reader takes this much at once. */
 const LONGEST_ADVERT = DESCRIPTION_MAX * 2;
 const LONGEST_LINE = 500;
+const MOST_PAUSES = 8;
 const MOST_LINES = IMPORT_LIMITS.rows * 3;
+const LONGEST_MESSAGE = IMPORT_LIMITS.rows * 200;
 
 const PRICE = /\$ ?\d(?:[\d,.]*\d)?|\d[\d,.]{0,15} ?(?:pesos|mxn)\b/i;
+const PAUSE = /\n|[,;.] /g;
 const PER_UNIT = /^ ?(?:(?:\/|el |la |por |x )\p{L}+|c\/u)/iu;
 /** A line that starts so gives another price of the product above it. */
 const MORE_TERMS =
@@ -28,6 +32,8 @@ const LEAD_OUT = /(?:[^\p{L}\d%")]| (?:a|en|de|por|solo|precio|menudeo)(?!\p{L})
 
 /** A price that the reader would have asked about is kept as text, so that its row names the doubt. */
 function withPriceDoubt({ priceQuestion: doubt, ...product }: AdvertProduct): Exportable {
+    const basis = product.unitQuestion?.basis;
+    if (basis) return { ...product, price: `$${product.price} ${PRICE_BASIS_NAMES[basis].es}` };
     if (!doubt) return product;
     if (doubt.reason === 'basis') return { ...product, price: `$${doubt.amount} ${PRICE_BASIS_NAMES[doubt.basis].es}` };
     const prices = doubt.choices.map(({ price }) => price).sort((a, b) => a - b);
@@ -64,7 +70,7 @@ function entriesOf(lines: string[]): { entries: Entry[]; strays: number } {
 /** The seller's own name for it is kept, and it is filed later, when its heading is known. */
 function productsOnLine({ text, name, more }: Entry): Exportable[] {
     if (!name) return [{ title: text }];
-    const { draft, products, priceQuestion } = readAdvert([text, ...more].join('\n'));
+    const { draft, products, priceQuestion, unitQuestion } = readAdvert([text, ...more].join('\n'));
     if (products && more.length === 0)
         return products.map((one) => ({ ...withPriceDoubt(one), description: undefined }));
 
@@ -77,6 +83,7 @@ function productsOnLine({ text, name, more }: Entry): Exportable[] {
         priceQuestion?.reason === 'several' && priceQuestion.choices.length === 1 && !/(?:desde|hasta)$/i.test(name);
     const { category, subcategory, ...read } = withPriceDoubt({
         ...draft,
+        unitQuestion,
         priceQuestion: isLone ? undefined : priceQuestion,
     });
     const isRange = /^ ?(?:-|a|o) ?\$?\d/.test(after);
@@ -110,15 +117,34 @@ function tableOfBareNumbers(lines: string[]): Table[] {
     return numbered >= 2 && numbered >= rows.length / 2 ? [{ sheet: '', columns, preamble: [], rows }] : [];
 }
 
+/** Where to cut a text that is too long for one reading: past its middle, between a price and the next product's name. */
+function cutIn(text: string): number {
+    const half = LONGEST_ADVERT / 2;
+    const from = half + Math.max(0, text.slice(half).search(PRICE));
+    const pauses = [...text.slice(from).matchAll(PAUSE)].map(({ 0: pause, index }) => from + index + pause.length);
+    const beforeName = pauses.slice(0, MOST_PAUSES).find((at) => {
+        const [name = ''] = text.slice(at).split(/[$\n]|[,;.] /, 1);
+        return !MORE_TERMS.test(plainWords(name)) && readTitle(name).category;
+    });
+    return beforeName ?? pauses[0] ?? Math.max(half, text.lastIndexOf(' '));
+}
+
+function readableParts(text: string): string[] {
+    const parts: string[] = [];
+    let at = 0;
+    while (text.length - at > LONGEST_ADVERT)
+        parts.push(text.slice(at, (at += cutIn(text.slice(at, at + LONGEST_ADVERT)))));
+    return [...parts, text.slice(at)];
+}
+
 /** Products that take several lines or share one. Where several paragraphs have a price, each is read by itself. */
 async function productsInProse(text: string): Promise<Exportable[]> {
     const paragraphs = text.split(/\n{2,}/);
     const isOneEach = paragraphs.filter((paragraph) => PRICE.test(paragraph)).length > 1;
-    const parts = isOneEach || text.length > LONGEST_ADVERT ? paragraphs : [text];
-    if (parts.some((part) => part.length > LONGEST_ADVERT)) return [];
+    const parts = (isOneEach ? paragraphs : [text]).flatMap(readableParts).filter((part) => /\d/.test(part));
     const read = await mapPaced(parts, (part) => {
-        const { draft, products, priceQuestion } = readAdvert(part);
-        return products ?? (draft.price !== undefined || priceQuestion ? [{ ...draft, priceQuestion }] : []);
+        const { draft, products, ...questions } = readAdvert(part);
+        return products ?? (draft.price !== undefined || questions.priceQuestion ? [{ ...draft, ...questions }] : []);
     });
     return read.flat().map(withPriceDoubt);
 }
@@ -126,8 +152,8 @@ async function productsInProse(text: string): Promise<Exportable[]> {
 /** A message that names products and prices in words, as a table in our own layout. */
 export async function tableFromMessage(text: string): Promise<Table[]> {
     const written = text.split(/\r\n?|\n/, MOST_LINES + 1);
-    if (written.length > MOST_LINES) throw new Failure('list_too_long');
-    const lines = written.map((line) => cleanLine(line.slice(0, LONGEST_ADVERT + 1).replace(/[*_]/g, '')));
+    if (written.length > MOST_LINES || text.length > LONGEST_MESSAGE) throw new Failure('list_too_long');
+    const lines = written.map((line) => cleanLine(line.replace(/[*_]/g, '')));
     const hasShortLines = lines.every((line) => line.length <= LONGEST_LINE);
     if (hasShortLines && !lines.some((line) => PRICE.test(line))) return tableOfBareNumbers(lines);
 
