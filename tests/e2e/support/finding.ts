@@ -7,12 +7,17 @@ export function homeOn(page: Page) {
     const box = page.getByRole('searchbox', { name: 'Buscar', exact: true });
     const openSearch = () => button(/^Buscar(:| tela)/).click();
 
-    /** The titles on screen from top to bottom, which in a recycling list is not the order of the elements. */
+    /**
+     * The titles on screen in reading order, which in a recycling list is not the order of the elements. The cards are
+     * found and read in one step: `evaluateAll` takes two, and the list may recycle a row between them.
+     */
     const titles = () =>
-        cards.evaluateAll((all: HTMLElement[]) =>
-            all
-                .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
-                .map((card) => /^(?:[^\p{L}\p{N}]|Destacado|Se busca)*(.*)/u.exec(card.innerText)[1]),
+        page.evaluate(() =>
+            [...document.querySelectorAll<HTMLElement>('[data-testid="listing-card"]')]
+                .filter((card) => card.checkVisibility({ visibilityProperty: true }))
+                .map((card) => ({ text: card.innerText, box: card.getBoundingClientRect() }))
+                .sort((one, other) => one.box.top - other.box.top || one.box.left - other.box.left)
+                .map(({ text }) => /^(?:[^\p{L}\p{N}]|Destacado|Se busca)*(.*)/u.exec(text)[1]),
         );
 
     return {
