@@ -43,7 +43,7 @@ export function localServer() {
         await once(server.listen(0, '127.0.0.1'), 'listening');
         Object.assign(http.defaults, {
             baseURL: `http://127.0.0.1:${server.address().port}`,
-            adapter,
+            adapter: [adapter],
             proxy: false,
         });
     });
