@@ -49,7 +49,7 @@ export async function startMailServer() {
     });
     await once(smtp.listen(0, '127.0.0.1'), 'listening');
     return Object.assign(mail, {
-        url: `smtp://127.0.0.1:${smtp.server.address().port}`,
-        stop: () => new Promise((closed) => smtp.close(closed)),
+        url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+        stop: () => new Promise<void>((closed) => smtp.close(closed)),
     });
 }
