@@ -6,8 +6,21 @@ import { firstDayOf } from '../services/statistics/period';
 const KEPT_DAYS = 180;
 const longAgo = sql<Date>`now() - make_interval(days => ${KEPT_DAYS})`;
 
+/**
+ * A device may ask about a write however long it was away. So the keys of posts, sales and bulk changes stay, since any
+ * of those would do harm if it were made again. An edit states its values, and a cancelled key wrote nothing.
+ */
+const dropOldIdempotencyKeys = ({ db }: Context) =>
+    db
+        .deleteFrom('idempotencyKeys')
+        .where('createdAt', '<', sql<Date>`now() - interval '1 year'`)
+        .where(sql<boolean>`(result is null or path ~ '^/listings/[^/]+$')`)
+        .execute();
+
 /** Drops what nothing will read again. Events, sales and their daily figures are the record, and stay. */
-export async function dropSpentRows({ db }: Context): Promise<void> {
+export async function dropSpentRows(context: Context): Promise<void> {
+    const { db } = context;
+    await dropOldIdempotencyKeys(context);
     await db.deleteFrom('notifications').where('createdAt', '<', longAgo).execute();
     // A removed listing is never announced again.
     await sql`delete from sent_notices using listings where listings.id = listing_id and status = 'removed'`.execute(

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { JOBS } from '../../src/jobs';
 import { dropSpentRows } from '../../src/jobs/retention';
 import { startScheduler } from '../../src/jobs/scheduler';
+import { SAMPLE_OFFER } from '../support/samples';
 import { useServer } from '../support/server';
 import { notificationsOf, reportListing } from '../support/trust';
 
@@ -43,6 +44,25 @@ it('drops old rows that nothing reads, and keeps those that something still does
     expect((await column('reports', 'note')).sort()).toEqual(['', 'Sigue abierto']);
     expect(await column('stateStats', 'contacts')).toEqual([1]);
     expect(await column('aiSummaries', 'id')).toEqual([summary.id]);
+});
+
+it('forgets the year-old keys of edits and of cancelled writes, and no others', async () => {
+    const seller = await server.member();
+    const { id } = (await seller.post('/listings', SAMPLE_OFFER).set('Idempotency-Key', 'post').expect(201)).body;
+    const edit = (key) => seller.patch(`/listings/${id}`, { price: 70 }).set('Idempotency-Key', key).expect(200);
+    await edit('old edit');
+    await seller.post(`/listings/${id}/sales`, { quantity: 1 }).set('Idempotency-Key', 'sale').expect(201);
+    await seller
+        .patch('/me/listings', { ids: [id], pricePercent: 5 })
+        .set('Idempotency-Key', 'bulk')
+        .expect(200);
+    await seller.post('/idempotency-keys/settle', { path: '/listings', key: 'cancelled' }).expect(200);
+    await sql`update idempotency_keys set created_at = now() - interval '367 days'`.execute(server.db);
+    await edit('new edit');
+    await dropSpentRows(server.context);
+
+    const kept = await server.db.selectFrom('idempotencyKeys').select('key').where('ownerId', '=', seller.id).execute();
+    expect(kept.map(({ key }) => key).sort()).toEqual(['bulk', 'new edit', 'post', 'sale']);
 });
 
 it('warns once when a server starts with another signing key', async () => {
