@@ -20,6 +20,7 @@ import { leads } from './019_leads';
 import { defences } from './020_defences';
 import { matching } from './021_matching';
 import { insights } from './022_insights';
+import { moderationIndexes } from './023_moderation_indexes';
 
 /** Applied in order, once each. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, string> = {
     '020_defences': defences,
     '021_matching': matching,
     '022_insights': insights,
+    '023_moderation_indexes': moderationIndexes,
 };

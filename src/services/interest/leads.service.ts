@@ -3,6 +3,7 @@ import {
     type ListingCard,
     PUBLIC_STATUSES,
     type Page,
+    type PageQuery,
     type Received,
     type api,
     publicListingPath,
@@ -19,6 +20,7 @@ import { selectCards, selectPosters, toCard, toPoster } from '../listings/presen
 import { isOpenableAsMember, posterIsOpenTo } from '../listings/visibility';
 import { mapPage, newestFirst } from '../paging';
 import { signalsIn, textOfProfile } from '../trust/riskSignals';
+import { contactsReceivedBy } from './contactsReceived';
 
 /** The contacts that an owner may see. A block, a suspension or deleting the listing takes them away. */
 const isLeadOf = (ownerId: string) => sql<boolean>`(
@@ -104,6 +106,20 @@ export async function listListingLeads(
     return presentLeads(context, owner.id, await newestFirst(query, ['contacts.contactedAt', 'contacts.userId'], page));
 }
 
+/** Only the keys, since it goes through all of the owner's leads. */
+function latestOfEachMember({ db }: Context, ownerId: string, page: PageQuery) {
+    const latest = sql<{ userId: string; listingId: string; otherListings: number }>`(
+        select distinct on (user_id) user_id, listing_id, contacted_at,
+            (count(*) over (partition by user_id))::int - 1 as other_listings
+        from ${contactsReceivedBy(ownerId)} received where status <> 'removed'
+        order by user_id, contacted_at desc, listing_id)`;
+    const open = db
+        .selectFrom(latest.as('latest'))
+        .selectAll()
+        .where(posterIsOpenTo(ownerId, sql.ref('latest.userId')));
+    return newestFirst(open, ['latest.contactedAt', 'latest.userId'], page);
+}
+
 /** One row for each member, so that whoever asks about many listings does not bury the others. */
 export async function listLeads(
     context: Context,
@@ -116,15 +132,17 @@ export async function listLeads(
         const rows = await newestFirst(theirs, ['contacts.contactedAt', 'contacts.listingId'], page);
         return presentLeads(context, ownerId, rows);
     }
-    const latest = leads
-        .select(sql<number>`(count(*) over (partition by contacts.user_id))::int - 1`.as('otherListings'))
-        .distinctOn('contacts.userId')
-        .orderBy('contacts.userId')
-        .orderBy('contacts.contactedAt', 'desc')
-        .orderBy('contacts.listingId');
-    const everyone = context.db.selectFrom(latest.as('latest')).selectAll();
-    // `selectPosters` names the member's id `ownerId`.
-    return presentLeads(context, ownerId, await newestFirst(everyone, ['latest.contactedAt', 'latest.ownerId'], page));
+    const { items, nextCursor } = await latestOfEachMember(context, ownerId, page);
+    const rows = await leads
+        .where(sql<boolean>`contacts.user_id = any(${items.map((item) => item.userId)}::uuid[])`)
+        .where(sql<boolean>`contacts.listing_id = any(${items.map((item) => item.listingId)}::uuid[])`)
+        .execute();
+    const shown = items.flatMap(({ userId, listingId, otherListings }) => {
+        // `selectPosters` names the member's id `ownerId`.
+        const row = rows.find((lead) => lead.ownerId === userId && lead.listingId === listingId);
+        return row ? [{ ...row, otherListings }] : [];
+    });
+    return presentLeads(context, ownerId, { items: shown, nextCursor });
 }
 
 /** The only way in which the number of a member who made contact leaves the server. */

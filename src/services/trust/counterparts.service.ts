@@ -1,6 +1,7 @@
 import type { Counterpart, Page, PageQuery } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { contactsReceivedBy } from '../interest/contactsReceived';
 import { selectPosters, toPoster } from '../listings/presentation';
 import { mapPage, newestFirst } from '../paging';
 
@@ -11,8 +12,7 @@ export async function listCounterparts(context: Context, userId: string, page: P
             select owner_id as member_id, contacted_at from contacts join listings on listings.id = listing_id
             where user_id = ${userId}
             union all
-            select user_id, contacted_at from contacts join listings on listings.id = listing_id
-            where owner_id = ${userId}
+            select user_id, contacted_at from ${contactsReceivedBy(userId)} received
         ) both_ways group by member_id)`;
     const query = selectPosters(context.db)
         .innerJoin(dealings.as('dealings'), 'dealings.memberId', 'users.id')

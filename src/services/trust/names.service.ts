@@ -1,10 +1,14 @@
 import { APP_NAME } from '@mercado-textil/domain';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import type { UserRow } from '../accounts/accounts.tables';
 import { mapPaced } from '../pacing';
 import { addFlags } from './flags.service';
 import { imitatesBadge, looksAlike, nameShape } from './lookAlikeNames';
+
+/** Every new name is compared with all the verified ones, and working out their shapes is most of that. */
+const verifiedShapes = new LRUCache<string, string[]>({ max: 50_000, memoMethod: (name) => nameShape(name) });
 
 /** The other members, among the verified or among the rest, whose names pass for this one. */
 async function namesakes({ db }: Context, userId: string, name: string, among: 'verified' | 'others') {
@@ -15,7 +19,8 @@ async function namesakes({ db }: Context, userId: string, name: string, among: '
         .where('id', '<>', userId)
         .execute();
     const shape = nameShape(name);
-    const alike = await mapPaced(members, ({ businessName }) => looksAlike(shape, nameShape(businessName ?? '')));
+    const shapeOf = (other: string) => (among === 'verified' ? verifiedShapes.memo(other) : nameShape(other));
+    const alike = await mapPaced(members, ({ businessName }) => looksAlike(shape, shapeOf(businessName ?? '')));
     return members.filter((_, at) => alike[at]);
 }
 
