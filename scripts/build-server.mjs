@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
@@ -14,3 +14,4 @@ await build({
     external: [...Object.keys(dependencies), 'mercado-textil'],
     banner: { js: '#!/usr/bin/env node' },
 });
+cpSync('src/services/imports/files/threads', 'dist/threads', { recursive: true });

@@ -398,6 +398,15 @@ describe('the export', () => {
             condition: 'na',
             attributes: { leadTime: 3 },
         },
+        {
+            title: 'Manta _x000D_ cruda',
+            sku: '_x0041_x0042_',
+            description: 'a_x005F_b',
+            priceTiers: [{ from: 9, price: 0 }],
+        },
+        { title: 'Mayoreo', description: 'Telas', price: null, quantity: null },
+        { title: 'Lona gruesa', sku: 'S/N', description: '-', attributes: { color: 'N/A' } },
+        { title: 'Pana gruesa', sku: 'feb-40' },
     ];
     async function sellerOfVaried() {
         const seller = await server.member();
@@ -411,7 +420,7 @@ describe('the export', () => {
         const before = await listingsOf(seller);
         const { body } = await seller.get('/me/listings/export').set('Accept-Language', language).responseType('blob');
         expect(await load(seller, body)).toMatchObject({
-            counts: { created: 0, updated: 0, unchanged: 6, skipped: 0 },
+            counts: { created: 0, updated: 0, unchanged: varied.length, skipped: 0 },
             questions: [],
         });
         expect(await listingsOf(seller)).toEqual(before);

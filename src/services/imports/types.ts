@@ -7,6 +7,8 @@ export interface Line {
     /** Its number in the sheet, from 1. */
     line: number;
     cells: Cell[];
+    /** By column, the values of merged cells that start in a line above and reach into this one. */
+    merged?: Cell[];
 }
 
 export interface Sheet {

@@ -1,44 +1,13 @@
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { type Rows, SMALL_LIST, csv, csvText, fabricList, workbook } from '../../../../tests/support/priceLists';
 import { Failure } from '../../../failure';
-import { readPriceList } from '../files/readPriceList';
-import { planImport } from '../plan/plan';
-import { NO_CORRECTIONS } from '../types';
+import { editedWorkbook, read } from './support';
 
-const seller = { authId: 'a@example.com', whatsapp: null, callPhone: null, state: 'PUE', municipality: 'Tehuacán' };
-
-/** The listings that a file would create, and the causes of the rows that it would skip. */
-async function read(file: Buffer | string, answers = {}) {
-    const tables = await readPriceList(Buffer.from(file));
-    const corrections = { ...NO_CORRECTIONS, answers };
-    const { rows, overview } = await planImport({
-        tables,
-        corrections,
-        seller,
-        listings: [],
-        loadedAt: new Date(),
-        language: 'es',
-    });
-    return {
-        listings: rows.flatMap(({ write }) => write?.create ?? []),
-        problems: rows.flatMap(({ summary }) => summary.problem ?? []),
-        questions: overview.questions.map(({ id }) => id),
-    };
-}
 const listingsIn = async (file: Rows | string) => (await read(Array.isArray(file) ? csv(file) : file)).listings;
 const refusalOf = (file: Buffer | Uint8Array | string) =>
     read(Buffer.from(file)).then(JSON.stringify, (error) => error.code ?? error);
-
-async function editedWorkbook(
-    rows: Rows,
-    edit: (xml: string) => string,
-    { path = 'xl/worksheets/sheet1.xml', before = {} } = {},
-) {
-    const parts = unzipSync(await workbook({ ...before, Hoja1: rows }));
-    return Buffer.from(zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }, { level: 1 }));
-}
 
 describe('a list as people save it gives what a clean one gives', () => {
     const [header, ...products] = SMALL_LIST;
@@ -628,7 +597,7 @@ describe('what cannot be read is refused with its cause', () => {
             'list_unpacks_too_large',
             () =>
                 editedWorkbook(SMALL_LIST, (sheet) =>
-                    sheet.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'),
+                    sheet.replace('</sheetData>', '<row r="1048576"><c r="GR1048576"><v>1</v></c></row></sheetData>'),
                 ),
         ],
     ])('%s', async (code, make) => {

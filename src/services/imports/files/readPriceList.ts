@@ -14,7 +14,8 @@ const MAX_LINES = IMPORT_LIMITS.rows * 2;
 const MAX_COLUMNS = 200;
 const LONGEST_CELL = 10_000;
 
-const ENCODINGS = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
+/** Those of Excel's "Save as" menu in Mexico. */
+const ENCODINGS = ['UTF-8', 'windows-1252', 'macintosh', 'cp850', 'UTF-16LE', 'UTF-16BE'];
 const SEPARATORS = ['\t', ';', '|', ','];
 
 const REFUSED_FORMATS: Record<string, FailureCode> = {
@@ -34,7 +35,6 @@ const REFUSED_FORMATS: Record<string, FailureCode> = {
 
 function toCell(value: unknown): Cell {
     if (typeof value === 'number') return Number.isFinite(value) ? value : String(value);
-    if (value instanceof Date) return value.toJSON();
     return cleanParagraphs(String(value ?? '').slice(0, LONGEST_CELL)) || null;
 }
 
@@ -72,8 +72,14 @@ async function csvSheet(text: string, separator: string): Promise<Sheet> {
 
 async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
     const sheets: Sheet[] = [];
-    for (const { name, rows } of await readWorkbook(bytes, { maxRows: MAX_LINES + 1, maxColumns: MAX_COLUMNS })) {
-        const lines = await mapPaced(rows, ([line, values]) => toLine(line, values));
+    for (const { name, lines: shown } of await readWorkbook(bytes, {
+        maxLines: MAX_LINES + 1,
+        maxColumns: MAX_COLUMNS,
+    })) {
+        const lines = await mapPaced(shown, ({ line, values, merged }) => ({
+            ...toLine(line, values),
+            merged: merged?.map(toCell),
+        }));
         sheets.push({ name: String(toCell(name) ?? ''), lines: lines.filter(isFilled) });
     }
     return sheets;

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
 interface ThreadLimits {
@@ -7,22 +8,17 @@ interface ThreadLimits {
 }
 
 /**
- * Calls a library on a thread of its own, so that its work holds up no request. `call` is the source of a function of
- * the library and the input. It is text because a bundled server has no file that a thread could load.
+ * Runs a script of threads/ on a thread of its own, so that its work holds up no request. The scripts are JavaScript
+ * because a thread loads them without a compiler. The build copies them beside the server's bundle.
  */
 export async function inThread<Result>(
-    library: string,
-    call: string,
+    script: 'readSheets' | 'writeSheet',
     input: unknown,
     limits: ThreadLimits,
 ): Promise<Result> {
-    const script = `
-        const { parentPort, workerData: { library, input } } = require('node:worker_threads');
-        (${call})(require(library), input).then((result) => parentPort.postMessage(result));`;
-    const worker = new Worker(script, {
-        eval: true,
+    const worker = new Worker(path.join(__dirname, 'threads', `${script}.mjs`), {
         execArgv: [],
-        workerData: { library: require.resolve(library), input },
+        workerData: input,
         resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },
     });
     try {

@@ -24,7 +24,7 @@ const LONGEST_HINT = 120;
 const MOST_HINTS = 8;
 const NARROWEST_CLOTH = 0.7;
 /** In a list of other goods, the few rows that sound like the trade's do so by chance. */
-const OFF_TRADE = { fewestRows: 8, share: 0.25 };
+const OFF_TRADE = { fewestRows: 8, share: 0.4 };
 const MAIN_CATEGORY_SHARE = 0.7;
 
 export type Filing = Omit<TitleReading, 'category' | 'subcategory'> & { subcategory?: Subcategory };

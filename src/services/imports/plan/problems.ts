@@ -24,6 +24,14 @@ export const PROBLEMS = {
     leftOut: { es: 'Elegiste no publicarlo.', en: 'You chose to leave it out.' },
     unknownUnit: { es: 'No conocemos esta unidad.', en: 'We do not know this unit.' },
     unknownValue: { es: 'No entendimos este dato.', en: 'We could not understand this.' },
+    turnedIntoDate: {
+        es: 'Excel lo convirtió en fecha. Dale formato de texto a la columna y escríbelo de nuevo.',
+        en: 'Excel turned it into a date. Format the column as text and type it again.',
+    },
+    shortenedCode: {
+        es: 'Excel le quitó dígitos al guardarlo. Sube el archivo .xlsx, o dale formato de número a la columna.',
+        en: 'Excel dropped digits when saving it. Load the .xlsx file, or format the column as a number.',
+    },
     repeated: (line: number) => ({
         es: `Repite el código o el nombre del renglón ${line}.`,
         en: `It repeats the code or the name of row ${line}.`,

@@ -16,6 +16,7 @@ import { type Doubts, QUESTIONS } from '../plan/questions';
 import { KIND_WORDS } from '../tables/exportLayout';
 import { plainWords } from '../tables/labels';
 import type { Corrections, Table } from '../types';
+import { alteredCellIn } from './alteredCells';
 import { decimalMarkIn, isAmount } from './amounts';
 import { type Place, type Remark, type SourceRow, type Value, allOf, sortRows, valueOf } from './sourceRows';
 import { type TableTerms, type Terms, readTerms } from './terms';
@@ -194,6 +195,8 @@ export async function readProducts(
             ...readTerms({ row, table: terms, doubts }, correction),
         };
         if (correction.leftOut) return { ...product, problem: new RowProblem(PROBLEMS.leftOut) };
+        const altered = alteredCellIn(row, correction);
+        if (altered) return { ...product, problem: altered };
         const lacksPrice = !priced && correction.price === undefined;
         return lacksPrice ? { ...product, problem: new RowProblem(PROBLEMS.noPriceColumn) } : product;
     });

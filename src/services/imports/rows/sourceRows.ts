@@ -1,6 +1,6 @@
-import type { ColumnRole } from '@mercado-textil/domain';
+import { ATTRIBUTES, type ColumnRole } from '@mercado-textil/domain';
 import { meaningOf, plainWords } from '../tables/labels';
-import type { Line, Table } from '../types';
+import type { Column, Line, Table } from '../types';
 import { isAmount } from './amounts';
 import { isFiller } from './words';
 
@@ -50,11 +50,30 @@ const NOT_INHERITED: ReadonlySet<string> = new Set<ColumnRole>([
     'productType',
 ]);
 
+/** A cell merged over several rows holds for each of them, but for what only one product can have. */
+const NOT_SHARED: readonly Column['role'][] = ['code', 'listingId', 'stock'];
+
+const FREE_TEXT: readonly ColumnRole[] = [
+    'code',
+    'name',
+    'description',
+    ...ATTRIBUTES.flatMap(({ key, type }) => (type === 'text' ? key : [])),
+];
+
+function withMerged({ columns }: Table, { line, cells, merged }: Line): Line {
+    if (!merged) return { line, cells };
+    const shared = (index: number) => (NOT_SHARED.includes(columns[index]?.role ?? null) ? null : merged[index]);
+    return { line, cells: cells.map((cell, index) => cell ?? shared(index) ?? null) };
+}
+
 function valuesOf({ columns }: Table, { cells }: Line): SourceRow['values'] {
     const values: SourceRow['values'] = {};
+    // In our own export, a text such as "S/N" is what the seller wrote.
+    const isExported = Boolean(cells[columns.findIndex(({ role }) => role === 'listingId')]);
     columns.forEach(({ role, label }, index) => {
         const cell = cells[index] ?? null;
-        if (role) (values[role] ??= []).push(cell === null || isFiller(cell) ? null : { cell, label });
+        const isEmpty = cell === null || (isFiller(cell) && !(isExported && role && FREE_TEXT.includes(role)));
+        if (role) (values[role] ??= []).push(isEmpty ? null : { cell, label });
     });
     return values;
 }
@@ -121,7 +140,8 @@ export function sortRows(table: Table, firstId: number): { rows: SourceRow[]; re
             .find((text) => /^(?!lista|precios|cat[aá]logo)\D+$/i.test(text) && text.split(' ').length <= 3) ?? '';
     let above: SourceRow | undefined;
 
-    table.rows.forEach((line, index) => {
+    table.rows.forEach((written, index) => {
+        const line = withMerged(table, written);
         const place = { id: firstId + index, sheet: table.sheet, line: line.line };
         const row = { ...place, heading, values: valuesOf(table, line) };
         const texts = textsOf(table, line);

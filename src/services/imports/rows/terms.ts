@@ -98,6 +98,9 @@ function isOnSale(row: SourceRow): boolean {
     return !lastDay || lastDay >= marketDay(new Date());
 }
 
+/** Outside our own export, a price of 0 is a formula over an empty cell, or a product that was never priced. */
+const isUnpriced = (price: number | undefined, row: SourceRow) => price === 0 && !valueOf(row, 'listingId');
+
 function priceIn(reading: Reading): number | null | undefined {
     const { row, table } = reading;
     const [regular, sale] = [valueOf(row, 'price'), valueOf(row, 'salePrice')];
@@ -106,8 +109,7 @@ function priceIn(reading: Reading): number | null | undefined {
     const currency = foreign ?? (valueOf(row, 'currency') ? undefined : table.foreignMoney);
     if (regular && currency) throw cellProblem('currency', currency, INPUT_PROBLEMS.amountForeign);
     const written = regular && amountIn(regular, 'price', reading);
-    // Outside our own export, a price of 0 is a formula over an empty cell, or a product that was never priced.
-    const price = written === 0 && !valueOf(row, 'listingId') ? undefined : written;
+    const price = isUnpriced(written, row) ? undefined : written;
     const isReduced = sale && isOnSale(row) && readYesNo(sale.cell) === undefined;
     const reduced = (isReduced && amountIn(sale, 'price', reading)) || undefined;
     return price && reduced ? Math.min(price, reduced) : (price ?? reduced);
@@ -126,7 +128,8 @@ function wholesaleIn(basePrice: number, reading: Reading): Wholesale[] | undefin
     const { wholesalePrice: prices, wholesaleFrom: quantities = [] } = row.values;
     return prices?.flatMap((value, index) => {
         const price = value && !TO_AGREE.test(plainWords(value.cell)) && amountIn(value, 'wholesalePrice', reading);
-        if (!value || !price || price === basePrice || (price > basePrice && valueOf(row, 'salePrice'))) return [];
+        if (!value || typeof price !== 'number' || isUnpriced(price, row)) return [];
+        if (price === basePrice || (price > basePrice && valueOf(row, 'salePrice'))) return [];
         // One column of quantities beside several of prices belongs to the last.
         const stated =
             quantities.length === prices.length ? quantities[index] : index === prices.length - 1 && quantities[0];

@@ -7,6 +7,7 @@ import { meaningOf, plainWords } from './labels';
 const NAMING: readonly ColumnRole[] = ['name', 'description', 'code'];
 const PRICING: readonly ColumnRole[] = ['price', 'wholesalePrice'];
 const PREAMBLE_LINES = 12;
+const LISTING_ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 const filled = ({ cells }: Line) => cells.filter((cell) => cell !== null);
 const textOf = (line: Line) => filled(line).join(' ');
@@ -18,6 +19,8 @@ export function isHeader(line: Line): boolean {
     const roles = new Set(meanings.map(({ role }) => role));
     const [isNaming, isPricing] = [NAMING, PRICING].map((wanted) => wanted.some((role) => roles.has(role)));
     if (roles.size < 2 || !(isNaming || isPricing)) return false;
+    // A listing in our export may be titled "Mayoreo" and described as "Telas".
+    if (line.cells.some((cell) => LISTING_ID.test(`${cell}`))) return false;
     return (roles.size > 2 && Boolean(isNaming && isPricing)) || !hasAmounts(line);
 }
 
@@ -76,7 +79,12 @@ function blocksIn(lines: Line[]): Block[] {
 export function findTables({ name, lines }: Sheet): Table[] {
     return blocksIn(lines).flatMap(({ header, preamble, rows }) =>
         copiesIn(header.cells).flatMap((start, index, starts) => {
-            const part = ({ line, cells }: Line) => ({ line, cells: cells.slice(start, starts[index + 1]) });
+            const end = starts[index + 1];
+            const part = ({ line, cells, merged }: Line) => ({
+                line,
+                cells: cells.slice(start, end),
+                merged: merged?.slice(start, end),
+            });
             const own = rows.map(part).filter((row) => filled(row).length > 0);
             if (!own.some((row) => filled(row).length > 1)) return [];
             const columns = columnsByLabel(part(header).cells, own);
