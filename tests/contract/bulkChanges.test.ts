@@ -85,6 +85,19 @@ it('skips a listing that cannot take the change, and says why', async () => {
     expect(await field('price')).toEqual([11, 10, 999_999_999]);
 });
 
+it('publishes drafts but for a copy of a hidden listing, as its preview says', async () => {
+    const title = 'Mezclilla de remate';
+    const drafts = [{ title, status: 'draft' }, { status: 'draft' }];
+    const { seller, ids, field } = await sellerWith({ title }, ...drafts);
+    await (await server.member({ role: 'moderator' })).put(`/moderation/hidden/${ids[0]}`).expect(204);
+    for (const preview of [true, false]) {
+        const change = { ids: ids.slice(1), status: 'active', preview };
+        const { body } = await seller.patch('/me/listings', change).expect(200);
+        expect(body).toMatchObject({ updated: 1, skipped: 1, problems: [{ id: ids[1] }] });
+    }
+    expect(await field('status')).toEqual(['hidden', 'draft', 'active']);
+});
+
 it('changes nothing when an id is another member’s, or the call says too little', async () => {
     const [{ seller, ids, field }, other] = [await sellerWith({ price: 10 }), await sellerWith({ price: 10 })];
     await seller.patch('/me/listings', { ids: [...ids, ...other.ids], pricePercent: 50 }).expect(404);

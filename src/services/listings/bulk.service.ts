@@ -18,6 +18,7 @@ import { type MemberPhones, asWritten } from '../accounts/ownPhones';
 import { type Idempotency, writeOnce } from '../idempotency/idempotency.service';
 import { memberQueue } from '../memberQueue';
 import { chunksOf, mapPaced } from '../pacing';
+import { evasionGuard } from '../trust/evasion';
 import { limitLargeChange } from './largeChanges';
 import { type Changes, editedRow, isNews } from './listingRules';
 import { type Edit, saveEdits } from './listingWrites';
@@ -57,10 +58,27 @@ function repriced({ price, priceTiers }: ListingRow, percent: number | undefined
     return { price: base, priceTiers: tiers };
 }
 
-async function planEdits(poster: MemberPhones, listings: ListingRow[], change: BulkChange, language: Language) {
+async function planEdits(
+    context: Context,
+    ownerId: string,
+    poster: MemberPhones,
+    listings: ListingRow[],
+    change: BulkChange,
+    language: Language,
+) {
     const { pricePercent, status, featured, confirm } = change;
-    const edits: Edit[] = [];
+    const planned: Edit[] = [];
     const problems: BulkResult['problems'] = [];
+    function skip(listing: ListingRow, error: unknown): void {
+        if (!(error instanceof Failure)) throw error;
+        const { message, fields = {} } = error.describe(language);
+        problems.push({
+            id: listing.id,
+            title: asWritten(listing).title,
+            message: Object.values(fields)[0] ?? message,
+        });
+    }
+
     const newestFirst = listings.toSorted((a, b) => +b.createdAt - +a.createdAt || (a.id < b.id ? 1 : -1));
     await mapPaced(newestFirst, (before) => {
         try {
@@ -71,17 +89,23 @@ async function planEdits(poster: MemberPhones, listings: ListingRow[], change: B
             );
             const after = editedRow(poster, before, changes, language);
             if (confirm || !isDeepStrictEqual({ ...before, written: null }, { ...after, written: null }))
-                edits.push({ before, after });
+                planned.push({ before, after });
         } catch (error) {
-            if (!(error instanceof Failure)) throw error;
-            const { message, fields = {} } = error.describe(language);
-            problems.push({
-                id: before.id,
-                title: asWritten(before).title,
-                message: Object.values(fields)[0] ?? message,
-            });
+            skip(before, error);
         }
     });
+
+    // Only publishing a draft can bring back a hidden listing here, since no title or photo changes.
+    const edits: Edit[] = [];
+    const refuseEvasion = evasionGuard(context, ownerId);
+    for (const edit of planned) {
+        try {
+            if (edit.before.status === 'draft') await refuseEvasion(edit.after, edit.before);
+            edits.push(edit);
+        } catch (error) {
+            skip(edit.before, error);
+        }
+    }
     const examples = edits.flatMap(({ before, after }) =>
         before.price === null || after.price === null || before.price === after.price
             ? []
@@ -102,7 +126,7 @@ async function previewChange(context: Context, ownerId: string, change: BulkChan
     const poster = await transact(context, (trx) => holdMember(trx, ownerId));
     await countChosen(context, ownerId, change);
     const listings = await readListingsWhere(context, isChosen(ownerId, change));
-    return (await planEdits(poster, listings, change, language)).result;
+    return (await planEdits(context, ownerId, poster, listings, change, language)).result;
 }
 
 async function applyChange(
@@ -114,7 +138,7 @@ async function applyChange(
 ) {
     await limitLargeChange(trx, ownerId, await countChosen(trx, ownerId, change));
     const listings = await lockingListings(trx, isChosen(ownerId, change)).selectAll().execute();
-    const { edits, result } = await planEdits(poster, listings, change, language);
+    const { edits, result } = await planEdits(trx, ownerId, poster, listings, change, language);
     for (const chunk of chunksOf(edits, EDITS_PER_STATEMENT)) await saveEdits(trx, ownerId, chunk);
     const listingIds = edits.filter(({ before, after }) => isNews(before, after)).map(({ after }) => after.id);
     if (listingIds.length > 0) await enqueue(trx, 'listings_changed', { listingIds });

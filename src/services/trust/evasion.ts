@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lazy } from '@mercado-textil/domain';
-import type { Transaction } from '../../context';
+import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import { refuseSpareAccount } from '../accounts/barred';
 import type { ListingRow } from '../listings/listings.tables';
@@ -9,8 +9,8 @@ import { isSamePhoto, readFingerprints } from '../media/fingerprints';
 type Posted = Pick<ListingRow, 'status' | 'subcategory' | 'foldedTitle' | 'photos'>;
 const looksOf = ({ subcategory, foldedTitle, photos }: Posted) => ({ subcategory, foldedTitle, photos });
 
-async function readTakenDown(trx: Transaction, ownerId: string) {
-    const rows = await trx.db
+async function readTakenDown(context: Context, ownerId: string) {
+    const rows = await context.db
         .selectFrom('takedowns')
         .innerJoin('listings', 'listings.id', 'takedowns.listingId')
         .select(['listings.subcategory', 'listings.foldedTitle', 'listings.photos', 'takedowns.fingerprints'])
@@ -18,7 +18,7 @@ async function readTakenDown(trx: Transaction, ownerId: string) {
         .execute();
     const originals = [];
     for (const row of rows) {
-        originals.push({ ...row, fingerprints: row.fingerprints ?? (await readFingerprints(trx, row.photos)) });
+        originals.push({ ...row, fingerprints: row.fingerprints ?? (await readFingerprints(context, row.photos)) });
     }
     return originals;
 }
@@ -35,9 +35,9 @@ function reusesPhotos([cover, ...rest]: string[], fingerprints: string[]): boole
 const wordsOf = (title: string) => title.match(/[\p{L}\p{N}]+/gu)?.join(' ') ?? title;
 
 /** Another subcategory is allowed, since a wrong one is a reason for hiding that the owner can put right. */
-async function copiedBy(trx: Transaction, listing: Posted, originals: TakenDown[]): Promise<TakenDown[]> {
+async function copiedBy(context: Context, listing: Posted, originals: TakenDown[]): Promise<TakenDown[]> {
     const alike = originals.filter(({ subcategory }) => subcategory === listing.subcategory);
-    const photos = alike.length > 0 ? await readFingerprints(trx, listing.photos) : [];
+    const photos = alike.length > 0 ? await readFingerprints(context, listing.photos) : [];
     const words = wordsOf(listing.foldedTitle);
     return alike.filter(
         ({ foldedTitle, fingerprints }) => wordsOf(foldedTitle) === words || reusesPhotos(fingerprints, photos),
@@ -48,18 +48,18 @@ async function copiedBy(trx: Transaction, listing: Posted, originals: TakenDown[
  * A check that refuses to publish what a hiding or a suspension took down. It reads the member's takedowns once,
  * however many of their listings it is given. `before` is the listing as it was, if it is an edit.
  */
-export function evasionGuard(trx: Transaction, ownerId: string) {
-    const checkAccount = lazy(() => refuseSpareAccount(trx, ownerId));
-    const takenDown = lazy(() => readTakenDown(trx, ownerId));
+export function evasionGuard(context: Context, ownerId: string) {
+    const checkAccount = lazy(() => refuseSpareAccount(context, ownerId));
+    const takenDown = lazy(() => readTakenDown(context, ownerId));
 
     return async (listing: Posted, before?: Posted): Promise<void> => {
         if (listing.status === 'draft' || listing.status === 'removed') return;
         const isNew = !before || before.status === 'draft';
         if (isNew) await checkAccount();
         if (!isNew && isDeepStrictEqual(looksOf(before), looksOf(listing))) return;
-        const copied = await copiedBy(trx, listing, await takenDown());
+        const copied = await copiedBy(context, listing, await takenDown());
         // A listing that already resembled the hidden one stays editable.
-        const resembled = isNew ? [] : await copiedBy(trx, before, copied);
+        const resembled = isNew ? [] : await copiedBy(context, before, copied);
         if (copied.length > resembled.length) throw new Failure('copy_of_hidden');
     };
 }
