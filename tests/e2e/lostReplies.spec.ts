@@ -129,9 +129,7 @@ test('two tabs that start from one draft publish one listing each', async ({ sta
     expect(await mine()).toMatchObject([{ title: 'Mezclilla elástica 10 oz' }, { title: DENIM }]);
 });
 
-test('photos that were being prepared when the app closed hold Publish until the poster decides', async ({
-    startPoster,
-}) => {
+test('photos that were being prepared when the app closed are published too', async ({ startPoster }) => {
     const { page, wizard, expectPublished, mine } = await startPoster();
     await wizard.describe();
     // Only the first photo is ever shrunk.
@@ -142,22 +140,15 @@ test('photos that were being prepared when the app closed hold Publish until the
             toBlob.apply(this, options);
         };
     });
-    await wizard.addPhotos(...Array(6).fill(await samplePhoto()));
+    await wizard.addPhotos(...(await Promise.all(['navy', 'gold', 'teal'].map((color) => samplePhoto(color)))));
     await expect(wizard.tiles.first()).toContainText('Lista');
-    await expect(wizard.tiles.getByText('Preparando')).toHaveCount(5);
+    await expect(wizard.tiles.getByText('Preparando')).toHaveCount(2);
     await wizard.next();
 
     await page.reload();
-    await expect(page.getByText('5 fotos no se agregaron')).toBeVisible();
-    await expect(wizard.publish).toBeDisabled();
-    await expectAccessible(page);
-    await wizard.button('Ver las fotos').click();
-    await expect(wizard.tiles.getByText('La app se cerró')).toHaveCount(5);
-    await wizard.next();
-    await wizard.button('Seguir sin ellas').click();
     await wizard.publish.click();
     await expectPublished();
-    expect((await mine())[0].photos).toHaveLength(1);
+    expect((await mine())[0].photos).toHaveLength(3);
 });
 
 test.describe('a sale of 20 loses its reply', () => {

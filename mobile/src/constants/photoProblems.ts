@@ -1,3 +1,3 @@
-/** `interrupted` is a photo that was still being prepared when the app closed. */
+/** `interrupted` is a photo that could not be recovered after the app closed. */
 export const PHOTO_PROBLEMS = ['notPicture', 'damaged', 'tooLarge', 'interrupted'] as const;
 export type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];

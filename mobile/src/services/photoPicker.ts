@@ -14,9 +14,11 @@ const ORIGINAL_LIMITS = { bytes: 100 * 1024 * 1024, pixels: 210_000_000 };
 const exceeds = (original: Original, limits: typeof ORIGINAL_LIMITS) =>
     original.bytes > limits.bytes || original.pixels > limits.pixels;
 
+export const isTooLarge = (original: Original) => exceeds(original, ORIGINAL_LIMITS);
+
 /** Checks a chosen file and shrinks it to an upright JPEG. */
 export async function preparePhoto(original: Original): Promise<{ uri: string } | { problem: PhotoProblem }> {
-    if (exceeds(original, ORIGINAL_LIMITS)) return { problem: 'tooLarge' };
+    if (isTooLarge(original)) return { problem: 'tooLarge' };
     const bytes = await photoDevice.read(original.uri).catch(() => undefined);
     if (!bytes) return { problem: 'damaged' };
     const [verdict, serverConverts] = [inspectPicture(bytes), isHeic(bytes)];

@@ -40,6 +40,8 @@ const draftPhoto = z.object({
     url: z.string().nullable().catch(null),
     /** It came from this device, where a copy is kept, and not from a published listing. */
     local: z.boolean().catch(true),
+    /** Preparing it has been tried again after a restart. */
+    resumed: z.boolean().optional().catch(true),
     /** A refused file keeps its tile, to say why, and is never published. */
     problem: z.enum(PHOTO_PROBLEMS).optional().catch('damaged'),
 });

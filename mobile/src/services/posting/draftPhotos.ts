@@ -3,26 +3,13 @@ import { currentTexts } from '../../i18n';
 import { findDraft, updateDraft } from '../../stores/drafts';
 import type { Draft, DraftPhoto } from '../../stores/draftSchema';
 import { newId } from '../../utils/newId';
-import { preparePhoto } from '../photoPicker';
 import { photoDevice } from '../photos/photoDevice';
-import { photoStore } from '../photos/photoStore';
 import type { Choice, Original, PhotoSource } from '../photos/types';
 import { toast } from '../toast';
 import { acceptedPhotos } from './drafts';
-import { changePhoto, forgetPhoto, setTransfer, uploadPhotos } from './uploads';
+import { forgetPhoto, keepOriginal, prepareAndKeep, setTransfer, uploadPhotos } from './uploads';
 
 export const roomForPhotos = (draft: Draft) => Math.max(0, MAX_PHOTOS[draft.form.kind] - acceptedPhotos(draft).length);
-
-async function takeIn(slot: string, id: string, original: Original): Promise<void> {
-    const prepared = await preparePhoto(original);
-    if ('problem' in prepared) await changePhoto(slot, id, prepared);
-    // Without a kept copy it can still be uploaded, as long as the app stays open.
-    else await photoStore.keep(id, prepared.uri).catch(() => toast.error(currentTexts().posting.photos.notKept));
-
-    setTransfer(id, { phase: undefined, uri: 'uri' in prepared ? prepared.uri : undefined });
-    if (!findDraft(slot)?.photos.some((photo) => photo.id === id)) await forgetPhoto({ id, local: true });
-    void uploadPhotos(slot);
-}
 
 async function addPhotos(slot: string, originals: Original[]): Promise<void> {
     const draft = findDraft(slot);
@@ -38,8 +25,12 @@ async function addPhotos(slot: string, originals: Original[]): Promise<void> {
             ...added.map(({ id }) => ({ id, url: null, local: true })),
         ],
     }));
+    for (const { id, original } of added) await keepOriginal(id, original);
     // One at a time, since a cheap phone has no memory for two decoded photos.
-    for (const { id, original } of added) await takeIn(slot, id, original);
+    for (const { id, original } of added) {
+        await prepareAndKeep(slot, id, original);
+        void uploadPhotos(slot);
+    }
 }
 
 /** Opens the camera or the gallery and adds what was chosen. */

@@ -47,6 +47,16 @@ beforeEach(async () => {
     server.on('POST /listings', () => ({ body: listing }));
 });
 
+test('a photo that could not be recovered holds Publish until the poster goes on without it', async () => {
+    leaveDraft({ step: 3, photos: [{ id: 'lost', url: null, local: true }] });
+    renderScreen(PostScreen);
+    await screen.findByText('Una foto no se agregó y no saldrá en tu anuncio.');
+    expect(screen.getByRole('button', { name: /^Publicar/ })).toBeDisabled();
+    await press('Seguir sin ella');
+    await press('Publicar');
+    await expectClosed();
+});
+
 test('going forward stops at the first step that lacks something, and says what', async () => {
     renderScreen(PostScreen, { prefill: { category: 'fabrics' } });
     await press(step(4), 'tab');

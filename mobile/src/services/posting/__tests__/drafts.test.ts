@@ -25,7 +25,7 @@ import { checkForm } from '../draftForm';
 import { choosePhotos, removePhoto } from '../draftPhotos';
 import { discardDraftsOf, editDraft, fieldsOf, holdsWork, newDraft, photoUrls } from '../drafts';
 import { readyToSend, submitDraft } from '../submitDraft';
-import { retryUploads, useTransfers } from '../uploads';
+import { keepOriginal, retryUploads, useTransfers } from '../uploads';
 
 const server = localServer();
 const user = sampleUser();
@@ -159,7 +159,7 @@ describe('uploads', () => {
         sent = [];
         answer = (url) => ({ url });
         jest.spyOn(client, 'call').mockImplementation(async (_, { file }) => {
-            const name = /(\w)\?/.exec(file.uri)[1];
+            const name = /(\w)(-original\.jpg)?\?/.exec(file.uri)[1];
             sent.push(name);
             return answer(name);
         });
@@ -186,12 +186,15 @@ describe('uploads', () => {
         expect([sent, states(), photoUrls(findDraft(slot))]).toEqual([['a'], ['damaged'], []]);
     });
 
-    test('that a closed app left unprepared are marked, and give way to those added next', async () => {
-        await updateDraft(slot, () => ({ photos: [{ id: 'lost', url: null, local: true }] }));
+    test('that a closed app left unprepared resume once from their originals, or else give way to the next', async () => {
+        for (const id of 'xy') await keepOriginal(id, { uri: picture(id).uri, bytes: 1000, pixels: 1000 });
+        const photos = [{ id: 'x' }, { id: 'y', resumed: true }, { id: 'z' }];
+        await updateDraft(slot, () => ({ photos: photos.map((photo) => ({ ...photo, url: null, local: true })) }));
         await retryUploads(slot);
-        expect(states()).toEqual(['interrupted']);
+        expect(states()).toEqual(['x', 'interrupted', 'interrupted']);
         await add('a');
-        expect(states()).toEqual(['a']);
+        expect(states()).toEqual(['x', 'a']);
+        expect([...disk.keys()].filter((uri) => uri.endsWith('-original.jpg'))).toEqual([]);
     });
 
     test('wait for a connection, and for their owner to be the one signed in', async () => {
