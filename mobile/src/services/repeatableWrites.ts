@@ -21,6 +21,14 @@ const REPEATABLE: Partial<Record<RouteName, { done?: FailureCode }>> = {
 
     deleteListing: {},
     deleteSale: { done: 'sale_not_found' },
+    replyToLead: {},
+    requestVerification: {},
+
+    // A repeat leaves a twin preview, which publishes nothing and which the app does not list.
+    createImport: {},
+    correctImport: {},
+    publishImport: {},
+    deleteImport: { done: 'import_not_found' },
 
     recordEvent: {},
     forbidReply: {},

@@ -3,7 +3,7 @@ import { formatQuantity } from '@mercado-textil/domain/amounts';
 import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import { currentLanguage } from '../i18n';
-import { type Attempt, useAttempts } from '../stores/attempts';
+import { type Attempt, forgetAttempt, useAttempts } from '../stores/attempts';
 import { newId } from '../utils/newId';
 import { attemptWrite, settleAttempts } from './attempts';
 import { call } from './client';
@@ -32,7 +32,12 @@ export async function hasUnseenSale(id: string): Promise<boolean> {
 
 export const isSaleOf = (id: string, { kind, listingId }: Attempt) => kind === 'sale' && listingId === id;
 
-export const deleteSale = (id: string) => call('deleteSale', { params: { id } }).finally(reload);
+export async function deleteSale(id: string): Promise<void> {
+    await call('deleteSale', { params: { id } }).finally(reload);
+    // A notice that this sale was recorded would now be false.
+    const notice = useAttempts.getState().attempts.find(({ resultId }) => resultId === id);
+    if (notice) await forgetAttempt(notice.key);
+}
 
 export const salesQuery = (id: string, days: Period) =>
     infiniteQueryOptions({

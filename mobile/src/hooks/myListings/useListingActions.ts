@@ -10,6 +10,7 @@ import { queryClient } from '../../services/queryClient';
 import { confirm } from '../../stores/dialog';
 import { slotOf } from '../../stores/drafts';
 import { toast } from '../../services/toast';
+import { shieldFromTaps } from '../../stores/tapShield';
 import type { ToastAction } from '../../stores/toast';
 
 export type ListingActions = ReturnType<typeof useListingActions>;
@@ -32,8 +33,11 @@ export function useListingActions(askAboutSold: (listing: Listing) => void) {
                 return false;
             }
         }
-        const change = (listing: Listing, changes: ListingChanges, done: string, undo?: ToastAction) =>
-            attempt(changeListing(listing, changes), done, undo);
+        function change(listing: Listing, changes: ListingChanges, done: string, undo?: ToastAction) {
+            // The row may leave the tab, and the next one would take the second tap of a double tap.
+            shieldFromTaps('screen');
+            return attempt(changeListing(listing, changes), done, undo);
+        }
         const resume = (listing: Listing) => change(listing, { status: 'active' }, words.done.resumed);
         const dropEdit = ({ ownerId, id }: Listing) => discardDraft(slotOf(ownerId, id));
 

@@ -85,3 +85,13 @@ test('when the reply to Publish is lost, the screen learns that it went through'
     await press('Publicar 2 anuncios');
     await screen.findByText('¡Listo! Tu lista está publicada');
 });
+
+test('a list that was loaded again is not offered as unfinished, while another of the same name is', async () => {
+    const shorter = preview({ id: 'shorter', counts: { ...preview().counts, created: 1 } });
+    const items = [preview({ status: 'done' }), preview({ id: 'twin' }), shorter];
+    server.on('GET /imports', () => ({ body: { items } }));
+    await signInAs();
+    renderScreen(PriceListScreen);
+    await screen.findByText('1 producto');
+    expect(screen.queryByText('2 productos')).toBeNull();
+});
