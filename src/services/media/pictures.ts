@@ -10,8 +10,9 @@ const QUALITIES = [70, 50, 30, 10, 1];
 
 sharp.cache(false);
 
-// Counted in pixels, since decoding the largest picture can take 400 MB.
-const decoding = new Semaphore(PHOTO_LIMITS.pixels);
+// Decoding the largest picture can take 400 MB. The unit is not the pixel, since each release loops over every free unit.
+const megapixels = (pixels: number) => Math.ceil(pixels / 1_000_000);
+const decoding = new Semaphore(megapixels(PHOTO_LIMITS.pixels));
 /** How many times more memory a pixel of HEIC takes to decode. */
 const HEIC_WEIGHT = 3;
 
@@ -40,7 +41,7 @@ export async function cleanPicture(bytes: Buffer): Promise<Buffer> {
             .jpeg({ quality: PHOTO_LIMITS.quality * 100, progressive: true })
             .toBuffer();
     }
-    const weight = Math.min(PHOTO_LIMITS.pixels, isHeic ? pixels * HEIC_WEIGHT : pixels);
+    const weight = megapixels(Math.min(PHOTO_LIMITS.pixels, isHeic ? pixels * HEIC_WEIGHT : pixels));
     return decoding.runExclusive(convert, weight).catch(() => Promise.reject(new Failure('photo_damaged')));
 }
 
