@@ -77,7 +77,7 @@ describe('a text that asks for a deposit, or holds a bank number or a link', () 
         const description = `Tel 222 987 6543 ${'x'.repeat(49)} anticipo al 55 1234 5678 ${'x'.repeat(32)} 3398765432`;
         await seller.publish({ description });
         const [{ excerpt }] = (await casesOf(seller))[0].flags;
-        expect(excerpt).toMatch(/^x+ anticipo al ••• x+$/);
+        expect(excerpt).toMatch(/^…x+ anticipo al ••• x+…$/);
     });
 
     it('is caught in an edit and when a draft is published, and the case outlives the text', async () => {

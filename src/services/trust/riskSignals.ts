@@ -1,11 +1,11 @@
 import { RISK_SIGNALS, type RiskSignal } from '@mercado-textil/domain';
-import { plainLetters } from './plainLetters';
+import { excerptsOf, searchable } from './excerpts';
 
 export interface Finding {
     signal: RiskSignal;
     /** What makes two findings the same: the account's digits, the link's host, or the words that ask. */
     evidence: string;
-    /** The words around it, without case or accents. Phone numbers are not masked in it yet. */
+    /** The words around it, as they were written. Phone numbers are not masked in it yet. */
     excerpt: string;
 }
 
@@ -121,38 +121,22 @@ function findOutsideLinks(text: string, ownHost: string): Match[] {
 
 const FINDERS = { bank_number: findBankNumbers, deposit: findDeposits, outside_link: findOutsideLinks };
 
-/** A number that the cut runs through is left out, since part of a phone number would not be masked. */
-function excerptOf(text: string, { start, end }: Match): string {
-    const shownEnd = Math.min(end, start + CONTEXT_LENGTH);
-    const [lead, trail] = [before(text, start), after(text, shownEnd)];
-    const parts = [
-        start > CONTEXT_LENGTH ? lead.replace(/^[\d ().+-]+/, '') : lead,
-        text.slice(start, shownEnd),
-        shownEnd + CONTEXT_LENGTH < text.length ? trail.replace(/[\d ().+-]+$/, '') : trail,
-    ];
-    // The cut may also have fallen inside an emoji.
-    return parts
-        .join('')
-        .replace(/\p{Cs}/gu, '')
-        .replace(/\s+/g, ' ')
-        .trim();
+function findMatches(written: string, publicUrl: string) {
+    const text = searchable(written);
+    const { host } = new URL(publicUrl);
+    return RISK_SIGNALS.flatMap((signal) => FINDERS[signal](text, host).map((match) => ({ ...match, signal })));
 }
 
 /** The requests for a deposit, bank numbers and links to sites other than `publicUrl` that a text holds. */
 export function findRisks(written: string, publicUrl: string): Finding[] {
-    const text = plainLetters(written).replace(/[^\S\n]+/g, ' ');
-    const { host } = new URL(publicUrl);
-    return RISK_SIGNALS.flatMap((signal) =>
-        FINDERS[signal](text, host).map((match) => ({
-            signal,
-            evidence: match.evidence,
-            excerpt: excerptOf(text, match),
-        })),
-    );
+    const matches = findMatches(written, publicUrl);
+    if (matches.length === 0) return [];
+    const excerptAt = excerptsOf(written);
+    return matches.map(({ signal, evidence, ...range }) => ({ signal, evidence, excerpt: excerptAt(range) }));
 }
 
 export const signalsIn = (text: string, publicUrl: string): RiskSignal[] => [
-    ...new Set(findRisks(text, publicUrl).map(({ signal }) => signal)),
+    ...new Set(findMatches(text, publicUrl).map(({ signal }) => signal)),
 ];
 
 interface ListingTexts {
