@@ -13,9 +13,15 @@ describe('the demo', () => {
     const search = async (query) => (await server.guest.get('/listings', query).expect(200)).body.items;
     const stored = () => server.db.selectFrom('listings').selectAll().orderBy('id').execute();
 
+    async function signInAsPrinted(line: number) {
+        const [, email, password] = /with (\S+) and the password (\S+)/.exec(printed.mock.calls[line][0]);
+        const { body } = await server.guest.post('/auth/login', { email, password }).expect(200);
+        return clientFor(server.url, body.accessToken);
+    }
+
     it('opens on offers and requests in every category, posted over some weeks', async () => {
         const listings = await stored();
-        expect(listings).toHaveLength(85);
+        expect(listings).toHaveLength(86);
         expect(listings.every((listing) => listing.status === 'active')).toBe(true);
         for (const kind of ['offer', 'request']) {
             const categories = listings.filter((listing) => listing.kind === kind).map((listing) => listing.category);
@@ -37,21 +43,24 @@ describe('the demo', () => {
 
     it('marks every business as a sample, with numbers that reach nobody', async () => {
         const businesses = await server.db.selectFrom('users').selectAll().execute();
-        expect(businesses).toHaveLength(14);
+        expect(businesses).toHaveLength(16);
         for (const { businessName, whatsapp, callPhone } of businesses) {
             expect(businessName).toMatch(/ \(muestra\)$/);
             expect(whatsapp).toMatch(/^\+52000\d{7}$/);
             expect([whatsapp, null]).toContain(callPhone);
         }
-        expect(new Set(businesses.map((business) => business.verified))).toEqual(new Set(['verified', 'none']));
+        expect(new Set(businesses.map((business) => business.verified))).toEqual(
+            new Set(['verified', 'pending', 'none']),
+        );
     });
 
-    it('gives a buyer no warning, and a moderator no case', async () => {
+    it('warns a buyer about one listing, from the only new account', async () => {
+        const warned = [];
         for (const { id } of await stored()) {
             const { warnings, poster } = (await server.guest.get(`/listings/${id}`)).body;
-            expect([warnings, isNewAccount(poster)]).toEqual([[], false]);
+            if (warnings.length > 0 || isNewAccount(poster)) warned.push([warnings, isNewAccount(poster)]);
         }
-        expect(await server.db.selectFrom('flags').selectAll().execute()).toEqual([]);
+        expect(warned).toEqual([[expect.arrayContaining(['bank_number', 'deposit']), true]]);
     });
 
     it('has parts and services for a machine, sellers near and far, and a price range', async () => {
@@ -69,11 +78,21 @@ describe('the demo', () => {
     });
 
     it('prints a sign-in for a business that has leads and quotes', async () => {
-        const [, email, password] = /with (\S+) and the password (\S+)/.exec(printed.mock.calls[0][0]);
-        const { body } = await server.guest.post('/auth/login', { email, password }).expect(200);
-        const { items } = (await clientFor(server.url, body.accessToken).get('/me/leads')).body;
+        const host = await signInAsPrinted(0);
+        await host.get('/moderation/reports').expect(403);
+        const { items } = (await host.get('/me/leads')).body;
         expect(items).toHaveLength(6);
         expect(items.filter(({ quote }) => quote)).toHaveLength(3);
+    });
+
+    it('prints a sign-in for a moderator who has cases, failed searches and weeks of figures', async () => {
+        const moderator = await signInAsPrinted(1);
+        const read = async (list: string) => (await moderator.get(`/moderation/${list}`).expect(200)).body.items;
+        for (const queue of ['reports', 'flags', 'verifications']) expect(await read(queue)).toHaveLength(1);
+        expect(await read('missed-searches')).toHaveLength(4);
+        const weeks = await read('weeks');
+        expect(weeks.filter(({ contacts }) => contacts > 0)).toHaveLength(12);
+        expect(weeks.filter(({ members }) => members > 0).length).toBeGreaterThan(6);
     });
 
     it('changes nothing on a second start', async () => {

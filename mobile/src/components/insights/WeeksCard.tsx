@@ -1,6 +1,7 @@
 import type { MarketWeek } from '@mercado-textil/domain';
 import { formatNumber } from '@mercado-textil/domain/amounts';
 import { useQuery } from '@tanstack/react-query';
+import { useServerInfo } from '../../hooks/useServerInfo';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { weeksQuery } from '../../services/insights';
@@ -8,8 +9,9 @@ import { Card, QueryView, Text } from '../kit';
 import { FigureTable } from '../statistics/FigureTable';
 
 export function WeeksCard() {
-    const { title, columns } = useTexts().insights.weeks;
+    const { title, samples, columns } = useTexts().insights.weeks;
     const language = useLanguage();
+    const isDemo = useServerInfo().data?.demo;
     const query = useQuery(weeksQuery);
     const headings = [columns.start, columns.members, columns.listings, columns.contacts];
 
@@ -26,6 +28,11 @@ export function WeeksCard() {
                     <Text role="heading" variant="heading">
                         {title}
                     </Text>
+                    {isDemo && (
+                        <Text variant="small" color="muted">
+                            {samples}
+                        </Text>
+                    )}
                     <FigureTable headings={headings} rows={items.map(rowOf)} textScaleMax={1.1} />
                 </Card>
             )}

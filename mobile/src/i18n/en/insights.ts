@@ -5,6 +5,7 @@ export const insights: typeof source = {
     tabs: { weeks: 'Weeks', searches: 'Searches' },
     weeks: {
         title: 'New each week',
+        samples: 'These are sample figures.',
         columns: { start: 'Week', members: 'Members', listings: 'Listings', contacts: 'Contacts' },
     },
     misses: {

@@ -3,6 +3,7 @@ export const insights = {
     tabs: { weeks: 'Semanas', searches: 'Búsquedas' },
     weeks: {
         title: 'Lo nuevo de cada semana',
+        samples: 'Son cifras de muestra.',
         columns: { start: 'Semana', members: 'Negocios', listings: 'Anuncios', contacts: 'Contactos' },
     },
     misses: {
