@@ -71,9 +71,8 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
                     <p>${facts}</p>
                     ${terms.map((term) => html`<p>${term}</p>`)}
                     ${listing.description && html`<p>${listing.description}</p>`}
-                    <p class="poster">
-                        <a href="${publicBusinessPath(poster.id)}">${poster.businessName}</a>${mark && ` · ${mark}`}
-                    </p>
+                    <p class="poster"><a href="${publicBusinessPath(poster.id)}">${poster.businessName}</a></p>
+                    ${mark && html`<p>${mark}</p>`}
                 </div>
             </article>
             ${breadcrumbs([{ category }, ...(subcategory ? [{ category, subcategory }] : [])], language)}

@@ -8,7 +8,7 @@ import {
 } from '@mercado-textil/domain';
 import { html } from './html';
 
-const VERIFIED = { es: '✓ Negocio verificado', en: '✓ Verified business' };
+const VERIFIED = { es: '✓\u00a0Negocio\u00a0verificado', en: '✓\u00a0Verified\u00a0business' };
 
 /** What stands beside a business's name, if it is verified or new. */
 export const standingMark = (poster: Poster, language: Language) =>

@@ -44,7 +44,7 @@ test('what the words say becomes chips, and a word that matches nothing is named
 
     await home.search('overlock cara neón');
     await home.expectTitles('Overlock cara');
-    await expect(page.getByText('No hay anuncios con “neón”.')).toBeVisible();
+    await expect(page.getByText('No lo encontramos con “neón”.')).toBeVisible();
     await expect(page.getByText('Mostrando resultados de “overlock cara”')).toBeVisible();
     await expect(home.button('Publicarlo como solicitud')).toBeVisible();
     await expectAccessible(page);

@@ -22,6 +22,7 @@ const favoriteNote = textField({ max: FAVORITE_NOTE_MAX, multiline: true });
 /** A listing that can no longer be opened shows as it was when it was saved. */
 export const favorite = listingCard.extend({
     ...listing.pick({ canCall: true, warnings: true }).shape,
+    businessName: z.string(),
     /** Only the member who saved it reads this. */
     note: z.string(),
     savedPrice: z.number().nullable(),
@@ -34,6 +35,7 @@ export type Favorite = z.output<typeof favorite>;
 
 /** A listing that can no longer be opened shows as it was at the latest contact. */
 const contactedListing = listingCard.extend({
+    businessName: z.string(),
     contactedAt: instantField,
     /** The poster may write back. */
     allowReply: z.boolean(),

@@ -152,7 +152,8 @@ export async function listContacted(
     let query = selectCards(context.db)
         .innerJoin('contacts', 'contacts.listingId', 'listings.id')
         .select(['contacts.contactedAt', 'contacts.canReply', 'contacts.seen', openable.as('openable')])
-        .select(['contacts.quote', 'contacts.unit as quotedUnit'])
+        .select(['contacts.quote', 'contacts.unit as quotedUnit', 'users.businessName'])
+        .$narrowType<{ businessName: string }>()
         .where('contacts.userId', '=', userId)
         .where(posterIsOpenTo(userId))
         .where((eb) => eb.or([openable, eb('contacts.seen', 'is not', null)]));
@@ -160,6 +161,7 @@ export async function listContacted(
     const rows = await newestFirst(query, ['contacts.contactedAt', 'contacts.listingId'], page);
     return mapPage(rows, (row) => ({
         ...toCard(context, row.openable || !row.seen ? row : asLastSeen(row, row.seen)),
+        businessName: row.businessName,
         contactedAt: row.contactedAt.toISOString(),
         allowReply: row.canReply,
         quote: row.quote && row.quotedUnit ? { ...row.quote, unit: row.quotedUnit } : undefined,

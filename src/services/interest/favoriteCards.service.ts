@@ -32,6 +32,7 @@ function contactFacts(context: Context, row: FavoriteRow): Pick<Favorite, 'canCa
 const toFavorite = (context: Context, row: FavoriteRow): Favorite => ({
     ...toCard(context, row.openable ? row : asLastSeen(row, row.saved)),
     ...contactFacts(context, row),
+    businessName: row.businessName,
     note: row.note,
     savedPrice: row.saved.price,
     savedUnit: row.saved.unit,

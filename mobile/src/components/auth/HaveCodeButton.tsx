@@ -6,5 +6,6 @@ import { Button } from '../kit';
 export function HaveCodeButton({ channel, onPress }: { channel: CodeChannel; onPress: () => void }) {
     const { auth } = useTexts();
     const waiting = useSentCodes((codes) => codes[channel]);
-    return waiting ? <Button variant="secondary" icon="mail-outline" label={auth.haveCode} onPress={onPress} /> : null;
+    const icon = channel === 'sms' ? 'chatbubble-ellipses-outline' : 'mail-outline';
+    return waiting ? <Button variant="secondary" icon={icon} label={auth.haveCode} onPress={onPress} /> : null;
 }

@@ -2,6 +2,7 @@ import { type Ref, useContext, useState } from 'react';
 import { type StyleProp, type TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
+import { SELECTS_NATIVELY, selectOnWeb } from '../../utils/selectOnFocus';
 import { InputContext, useFieldStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -15,7 +16,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'o
     ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, style, ...input }: SearchFieldProps) {
+export function SearchField({ label, style, selectTextOnFocus, ...input }: SearchFieldProps) {
     const styles = useFieldStyles();
     const { colors, scheme } = useTheme();
     const { common } = useTexts();
@@ -35,7 +36,11 @@ export function SearchField({ label, style, ...input }: SearchFieldProps) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 {...input}
-                onFocus={() => setFocused(true)}
+                selectTextOnFocus={selectTextOnFocus && SELECTS_NATIVELY}
+                onFocus={(event) => {
+                    setFocused(true);
+                    if (selectTextOnFocus) selectOnWeb(event);
+                }}
                 onBlur={() => setFocused(false)}
                 style={styles.input}
             />

@@ -17,7 +17,7 @@ export const browse: typeof source = {
         mentions: 'Mentioned in the description',
         heldBack: 'More from the same businesses',
     },
-    notFoundWith: (words) => `No listings with ${words}.`,
+    notFoundWith: (words) => `We did not find it with ${words}.`,
     dropped: (filters) => `Removed from the search: ${filters}.`,
     restoreDropped: 'Put back',
     moreFromSeller: (count) => `See ${count} more from this business`,

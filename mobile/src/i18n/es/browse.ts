@@ -16,7 +16,7 @@ export const browse = {
         mentions: 'Lo mencionan en la descripción',
         heldBack: 'Más de los mismos negocios',
     },
-    notFoundWith: (words: string) => `No hay anuncios con ${words}.`,
+    notFoundWith: (words: string) => `No lo encontramos con ${words}.`,
     dropped: (filters: string) => `Quitamos de la búsqueda: ${filters}.`,
     restoreDropped: 'Volver a poner',
     moreFromSeller: (count: string) => `Ver ${count} más de este negocio`,

@@ -75,7 +75,7 @@ export const leads = {
             contact_call: 'Entra para llamarle',
             quote: 'Entra para mandarle tu cotización',
         },
-        why: 'Así sabe quién lo busca, y su número no queda a la vista de cualquiera.',
+        why: 'Así el negocio sabe quién lo busca, y su número no lo ve cualquiera.',
         lastStep: 'Último paso: dile quién lo busca',
         finish: {
             contact_whatsapp: 'Continuar a WhatsApp',
