@@ -32,3 +32,6 @@ export function cleanParagraphs(text: string): string {
 export const cleanLine = (text: string) => cleanParagraphs(text).replace(/\s+/g, ' ');
 
 export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The words of a list's filter, each of which a row must contain. */
+export const foldedWords = (text: string) => foldText(text).split(' ').filter(Boolean);

@@ -197,6 +197,14 @@ describe('my listings', () => {
         expect((await seller.get('/me/listings/counts')).body).toMatchObject({ active: 1, draft: 1, sold: 0 });
     });
 
+    it('finds a code with accents, typed with or without them', async () => {
+        const seller = await server.member();
+        const { id } = await seller.publish({ sku: 'PAÑO-CAFÉ' });
+        for (const q of ['PAÑO-CAFÉ', 'paño-cafe']) {
+            expect((await seller.get('/me/listings', { q }).expect(200)).body.items).toMatchObject([{ id }]);
+        }
+    });
+
     it('takes an empty parameter as none', async () => {
         const seller = await server.member();
         await seller.publish();

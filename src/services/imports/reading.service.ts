@@ -6,7 +6,7 @@ import {
     type Received,
     type RowOutcome,
     type api,
-    foldText,
+    foldedWords,
 } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -71,8 +71,7 @@ async function rowsOf(
         .where('importId', '=', id)
         .where('position', '>', cursor ? decodeCursor(z.int32(), cursor) : -1);
     if (outcome?.length) query = query.where('outcome', 'in', outcome);
-    for (const word of foldText(q).split(' ').filter(Boolean))
-        query = query.where(sql<boolean>`strpos(folded_text, ${word}) > 0`);
+    for (const word of foldedWords(q)) query = query.where(sql<boolean>`strpos(folded_text, ${word}) > 0`);
     const rows = await query
         .orderBy('position')
         .limit(limit + 1)

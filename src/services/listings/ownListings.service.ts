@@ -6,7 +6,7 @@ import {
     type Received,
     type ReplyOf,
     type api,
-    foldText,
+    foldedWords,
 } from '@mercado-textil/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context, Transaction } from '../../context';
@@ -43,15 +43,13 @@ export const lockOwnListing = (trx: Transaction, viewer: Viewer, id: string) =>
 
 /** What My listings shows for a filter. Each word must be in the title or the code. */
 export function isOwnAndMatches(ownerId: string, { status, q = '' }: { status?: ListingStatus[]; q?: string }) {
-    const searched = sql`concat_ws(' ', listings.folded_title, lower(listings.written->>'title'),
-        lower(coalesce(listings.written->>'sku', listings.sku)))`;
+    // Only the public title is stored folded. Whether `lower` changes an accented letter depends on the database's locale.
+    const unfolded = sql`concat_ws(' ', listings.written->>'title', coalesce(listings.written->>'sku', listings.sku))`;
+    const searched = sql`listings.folded_title || ' ' || translate(lower(${unfolded}), 'áéíóúüÁÉÍÓÚÜÑ', 'aeiouuaeiouuñ')`;
     const conditions = [
         sql`listings.owner_id = ${ownerId}`,
         status?.length ? sql`listings.status in (${sql.join(status)})` : sql`listings.status <> 'removed'`,
-        ...foldText(q)
-            .split(' ')
-            .filter(Boolean)
-            .map((word) => sql`strpos(${searched}, ${word}) > 0`),
+        ...foldedWords(q).map((word) => sql`strpos(${searched}, ${word}) > 0`),
     ];
     return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }
