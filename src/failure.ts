@@ -4,7 +4,7 @@ interface Details {
     /** The field that the message belongs beside. */
     field?: string;
     fields?: FieldErrors;
-    /** Fills the message's `{name}` gaps. */
+    /** Fills the message's `{name}` placeholders. */
     values?: Record<string, string | number>;
     /** Seconds, for a 429. */
     retryAfter?: number;

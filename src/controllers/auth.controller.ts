@@ -1,8 +1,9 @@
 import { type Language, SIGN_IN_CODE, type Tokens, type api } from '@mercado-textil/domain';
 import { parse as parseCookies } from 'cookie';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { CookieOptions, Request, Response } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
 import type { Context } from '../context';
+import { addressOf } from '../middleware/rateLimit.middleware';
 import type { Visitor } from '../services/accounts/codes.service';
 import { IDLE_DAYS, endSession, renewSession } from '../services/accounts/sessions.service';
 import * as signIn from '../services/accounts/signIn.service';
@@ -18,18 +19,17 @@ const cookieOptions = ({ publicUrl }: Context): CookieOptions => ({
     path: '/auth',
 });
 
-/** An IPv6 customer has a whole network, which counts as one address. */
 export const visitorOf = ({ request, language }: { request: Request; language: Language }): Visitor => ({
-    ip: ipKeyGenerator(request.ip ?? ''),
+    ip: addressOf(request),
     language,
     idempotencyKey: request.get('Idempotency-Key'),
 });
 
-function handOver(call: { context: Context; response: Response; body: { useCookie?: boolean } }, tokens: Tokens) {
+function tokenReply(call: { context: Context; response: Response; body: { useCookie?: boolean } }, tokens: Tokens) {
     if (!call.body.useCookie) return tokens;
     call.response.cookie(COOKIE, tokens.refreshToken, {
         ...cookieOptions(call.context),
-        maxAge: IDLE_DAYS * 86_400_000,
+        maxAge: IDLE_DAYS * millisecondsInDay,
     });
     return { accessToken: tokens.accessToken };
 }
@@ -43,10 +43,10 @@ export const requestSmsCode: Controller<typeof api.requestSmsCode> = async (call
 };
 
 export const verifySmsCode: Controller<typeof api.verifySmsCode> = async (call) =>
-    handOver(call, await signIn.signInBySms(call.context, call.body.phone, call.body.code, visitorOf(call)));
+    tokenReply(call, await signIn.signInBySms(call.context, call.body.phone, call.body.code, visitorOf(call)));
 
 export const login: Controller<typeof api.login> = async (call) =>
-    handOver(call, await signIn.signInByEmail(call.context, call.body, visitorOf(call)));
+    tokenReply(call, await signIn.signInByEmail(call.context, call.body, visitorOf(call)));
 
 export const requestPasswordReset: Controller<typeof api.requestPasswordReset> = async (call) => {
     await signIn.requestPasswordReset(call.context, call.body.email, visitorOf(call));
@@ -54,10 +54,10 @@ export const requestPasswordReset: Controller<typeof api.requestPasswordReset> =
 };
 
 export const resetPassword: Controller<typeof api.resetPassword> = async (call) =>
-    handOver(call, await signIn.resetPassword(call.context, call.body, visitorOf(call)));
+    tokenReply(call, await signIn.resetPassword(call.context, call.body, visitorOf(call)));
 
 export const refresh: Controller<typeof api.refresh> = async (call) =>
-    handOver(call, await renewSession(call.context, heldToken(call)));
+    tokenReply(call, await renewSession(call.context, heldToken(call)));
 
 export const logout: Controller<typeof api.logout> = async (call) => {
     await endSession(call.context, heldToken(call));

@@ -1,5 +1,5 @@
 import type { api } from '@mercado-textil/domain';
-import { ipKeyGenerator } from 'express-rate-limit';
+import { addressOf } from '../middleware/rateLimit.middleware';
 import { listContacted, recordContact } from '../services/interest/contacts.service';
 import { listFavorites } from '../services/interest/favoriteCards.service';
 import { removeFavorite, saveFavorite } from '../services/interest/favorites.service';
@@ -12,7 +12,7 @@ export const record: Controller<typeof api.recordEvent> = async (call) => {
     const { context, viewer, body, language, request, idempotency } = call;
     const { type, listingId, installId } = body;
     if (type !== 'view') return { url: await recordContact(context, viewer, { ...body, type }, language, idempotency) };
-    await recordView(context, viewer, { listingId, installId, ip: ipKeyGenerator(request.ip ?? '') });
+    await recordView(context, viewer, { listingId, installId, ip: addressOf(request) });
     return {};
 };
 

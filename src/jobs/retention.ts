@@ -1,10 +1,11 @@
 import { PERIODS } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { daysAgo } from '../services/daysAgo';
 import { firstDayOf } from '../services/statistics/period';
 
 const KEPT_DAYS = 180;
-const longAgo = sql<Date>`now() - make_interval(days => ${KEPT_DAYS})`;
+const longAgo = daysAgo(KEPT_DAYS);
 
 /**
  * A device may ask about a write however long it was away. So the keys of posts, sales and bulk changes stay, since any

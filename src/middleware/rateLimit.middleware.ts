@@ -13,9 +13,11 @@ export interface RateLimit {
 /** For a write whose route states no limit of its own. */
 export const WRITE_RATE: RateLimit = { perMinute: 1200 };
 
-/** A member's id, or a guest's address. An IPv6 address stands for its whole subnet. */
-export const callerKey = (request: Request, response: Response) =>
-    viewerOf(response)?.id ?? ipKeyGenerator(request.ip ?? '');
+/** An IPv6 customer has a whole subnet, which counts as one address. */
+export const addressOf = (request: Request) => ipKeyGenerator(request.ip ?? '');
+
+/** A member's id, or a guest's address. */
+export const callerKey = (request: Request, response: Response) => viewerOf(response)?.id ?? addressOf(request);
 
 const limiter = (limit: number, options: Partial<Options>): RequestHandler =>
     rateLimit({

@@ -27,8 +27,8 @@ const memberShare = memberQueue(2);
 const inSlot = (memberId: string | undefined, work: () => Promise<void>) =>
     memberShare(memberId, () => inMemory.runExclusive(work));
 
-/** Also clears what a crash left there. Recent files may belong to another process. */
-function waitingRoom(dataDir: string): string {
+/** Creates the folder, and clears what a crash left there. Recent files may belong to another process. */
+function prepareUploadFolder(dataDir: string): string {
     const folder = path.join(dataDir, 'uploads');
     mkdirSync(folder, { recursive: true, mode: 0o700 });
     for (const file of readdirSync(folder).map((name) => path.join(folder, name))) {
@@ -43,7 +43,7 @@ export function withUpload({ settings }: Context, { accepts }: Route, handler: R
     const { bytes, missing, tooLarge } = FILES[accepts ?? 'photo'];
     const limits = { fileSize: bytes, files: 1, fields: 10, fieldSize: 1024 };
     const receive = promisify(
-        multer({ dest: waitingRoom(settings.DATA_DIR), limits, defParamCharset: 'utf8' }).single('file'),
+        multer({ dest: prepareUploadFolder(settings.DATA_DIR), limits, defParamCharset: 'utf8' }).single('file'),
     );
 
     function refuse(error: NodeJS.ErrnoException): never {

@@ -1,6 +1,5 @@
 import {
     BUSINESS_TYPE_NAMES,
-    type Bilingual,
     type Language,
     WEB_APP_PATH,
     publicBusinessPath,
@@ -10,14 +9,10 @@ import type { Context } from '../context';
 import type { Storefront } from '../services/listings/storefront.service';
 import { html } from './html';
 import { layout } from './layout';
+import { LINK_TEXTS } from './linkTexts';
 import { listingCount, listingRows } from './listingRows';
 import { joined, previewTags } from './previewTags';
 import { riskWarning, standingMark } from './trustMarks';
-
-const TEXTS = {
-    open: { es: 'Ver todo y contactar', en: 'See everything and contact' },
-    browse: { es: 'Ver otros anuncios', en: 'See other listings' },
-} satisfies Record<string, Bilingual>;
 
 /** A business's shared link: who it is, and its leading listings. */
 export function businessPage({ publicUrl }: Context, storefront: Storefront, language: Language): string {
@@ -49,8 +44,8 @@ export function businessPage({ publicUrl }: Context, storefront: Storefront, lan
                 ${riskWarning(business.warnings, language)}
                 ${
                     total > 0
-                        ? html`<a href="${WEB_APP_PATH}${path}">${TEXTS.open[language]}</a>`
-                        : html`<a href="/">${TEXTS.browse[language]}</a>`
+                        ? html`<a href="${WEB_APP_PATH}${path}">${LINK_TEXTS.open[language]}</a>`
+                        : html`<a href="/">${LINK_TEXTS.browse[language]}</a>`
                 }
             </nav>`,
     });

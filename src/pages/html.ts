@@ -5,15 +5,15 @@ export interface Markup {
     readonly html: string;
 }
 
-type Gap = Markup | string | false | null | undefined | Gap[];
+type Value = Markup | string | false | null | undefined | Value[];
 
-function render(gap: Gap): string {
-    if (!gap) return '';
-    if (Array.isArray(gap)) return gap.map(render).join('');
-    return typeof gap === 'string' ? escapeHtml(gap) : gap.html;
+function render(value: Value): string {
+    if (!value) return '';
+    if (Array.isArray(value)) return value.map(render).join('');
+    return typeof value === 'string' ? escapeHtml(value) : value.html;
 }
 
-/** A template whose gaps are escaped, unless they are markup themselves. */
-export const html = (parts: TemplateStringsArray, ...gaps: Gap[]): Markup => ({
-    html: parts.map((part, index) => part.replace(/\s*\n\s*/g, ' ') + render(gaps[index])).join(''),
+/** A template whose values are escaped, unless they are markup themselves. */
+export const html = (parts: TemplateStringsArray, ...values: Value[]): Markup => ({
+    html: parts.map((part, index) => part.replace(/\s*\n\s*/g, ' ') + render(values[index])).join(''),
 });

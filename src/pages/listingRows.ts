@@ -3,21 +3,17 @@ import {
     type Language,
     type ListingCard,
     formatAskedPrice,
-    formatNumber,
+    formatTally,
     headline,
     publicListingPath,
     stateName,
 } from '@mercado-textil/domain';
 import { type Markup, html } from './html';
 
-const COUNTS = {
-    none: { es: 'Sin anuncios por ahora', en: 'No listings for now' },
-    one: { es: 'anuncio', en: 'listing' },
-    many: { es: 'anuncios', en: 'listings' },
-} satisfies Record<string, Bilingual>;
+const NO_LISTINGS: Bilingual = { es: 'Sin anuncios por ahora', en: 'No listings for now' };
 
 export const listingCount = (total: number, language: Language) =>
-    total === 0 ? COUNTS.none[language] : `${formatNumber(total)} ${COUNTS[total === 1 ? 'one' : 'many'][language]}`;
+    total === 0 ? NO_LISTINGS[language] : formatTally(total, 'listings', language);
 
 function row(card: ListingCard, language: Language): Markup {
     const picture = card.thumbnail && html`<img src="${card.thumbnail}" alt="" loading="lazy" />`;

@@ -1,6 +1,7 @@
 import { type Bilingual, FAILURES, type Language } from '@mercado-textil/domain';
 import { html } from './html';
 import { layout } from './layout';
+import { LINK_TEXTS } from './linkTexts';
 
 const TITLES = {
     listing: FAILURES.listing_not_found,
@@ -11,7 +12,6 @@ const HINT: Bilingual = {
     es: 'Quizá se pausó o se retiró. Hay más telas, máquinas, avíos y maquila esperándote.',
     en: 'It may have been paused or removed. There are more fabrics, machines, trims and services to see.',
 };
-const BROWSE: Bilingual = { es: 'Ver otros anuncios', en: 'See other listings' };
 
 export type PageSubject = keyof typeof TITLES;
 
@@ -26,6 +26,6 @@ export function missingPage(subject: PageSubject, language: Language): string {
                     <p>${HINT[language]}</p>
                 </div>
             </article>
-            <nav><a href="/">${BROWSE[language]}</a></nav>`,
+            <nav><a href="/">${LINK_TEXTS.browse[language]}</a></nav>`,
     });
 }

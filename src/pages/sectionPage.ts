@@ -4,6 +4,7 @@ import type { SectionContents } from '../services/directory/directory.service';
 import { type Section, ancestorsOf, sectionPath } from '../services/directory/sections';
 import { type Markup, html } from './html';
 import { layout } from './layout';
+import { LINK_TEXTS } from './linkTexts';
 import { listingCount, listingRows } from './listingRows';
 import { previewTags } from './previewTags';
 import { breadcrumbs, goodsName, placeName, sectionChips, shortName } from './sectionLinks';
@@ -27,7 +28,6 @@ const TEXTS = {
     requests: { es: 'Lo que se busca', en: 'What people are looking for' },
     byType: { es: 'Por tipo', en: 'By type' },
     byState: { es: 'Por estado', en: 'By state' },
-    open: { es: 'Ver todo y contactar', en: 'See everything and contact' },
     post: { es: 'Publicar un anuncio gratis', en: 'Post a listing for free' },
 } satisfies Record<string, Bilingual>;
 
@@ -76,7 +76,7 @@ export function sectionPage({ publicUrl }: Context, contents: SectionContents, l
             <nav>
                 ${
                     total > 0
-                        ? html`<a href="${appPath(contents)}">${TEXTS.open[language]}</a>`
+                        ? html`<a href="${appPath(contents)}">${LINK_TEXTS.open[language]}</a>`
                         : html`<a href="${WEB_APP_PATH}/publicar">${TEXTS.post[language]}</a>`
                 }
             </nav>`,

@@ -2,7 +2,7 @@ import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
 import type { Database } from '../config/database';
 import { PREPARED } from '../config/postgresPool';
 
-class Gap {
+class Placeholder {
     constructor(readonly name: string) {}
 }
 
@@ -16,13 +16,13 @@ export type ValueOf<Values> = <Type = unknown>(name: keyof Values & string, type
 export function statement<Values extends object, Row>(
     build: (value: ValueOf<Values>, db: Database) => RawBuilder<unknown>,
 ) {
-    const value: ValueOf<Values> = (name, type) => sql`(select ${new Gap(name)}::${sql.raw(type)})`;
+    const value: ValueOf<Values> = (name, type) => sql`(select ${new Placeholder(name)}::${sql.raw(type)})`;
     let compiled: CompiledQuery | undefined;
 
     return async (db: Database, values: Values): Promise<Row[]> => {
         compiled ??= sql`${build(value, db)} ${PREPARED}`.compile(db);
-        const parameters = compiled.parameters.map((gap) =>
-            gap instanceof Gap ? values[gap.name as keyof Values] : gap,
+        const parameters = compiled.parameters.map((parameter) =>
+            parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
         );
         return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
     };

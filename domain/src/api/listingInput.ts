@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { QUANTITY_PLACES, quantityPlaces } from '../amounts';
+import { QUANTITY_PLACES } from '../amounts';
 import { findSubcategory } from '../catalog';
 import { marketDay } from '../days';
-import { INPUT_PROBLEMS, amountProblem } from '../input';
+import { INPUT_PROBLEMS, quantityProblem } from '../input';
 import {
     ATTRIBUTES,
     type Attribute,
@@ -129,7 +129,7 @@ export function checkRelatedFields(listing: Related, context: z.RefinementCtx): 
         ]);
     }
     if (quantity !== null) {
-        const problem = quantity === 0 ? 'amountZero' : amountProblem(quantity, quantityPlaces(listing.unit));
+        const problem = quantityProblem(quantity, listing.unit);
         if (problem) complain(context, INPUT_PROBLEMS[problem], ['quantity']);
     }
     if (category === 'services' && listing.condition !== 'na') {

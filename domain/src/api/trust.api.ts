@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseEmail, parsePhone, parseRfc } from '../input';
+import { parseIdentity, parseRfc } from '../input';
 import { RISK_SIGNALS } from '../trust/warnings';
 import { idField, instantField, pageOf, pageQuery, textField, typedField } from './fields';
 import { listing, listingCard, poster } from './listings.api';
@@ -40,9 +40,7 @@ export type Block = z.output<typeof block>;
 const counterpart = poster.extend({ contactedAt: instantField });
 export type Counterpart = z.output<typeof counterpart>;
 
-const barInput = z.object({
-    identity: typedField((text) => (text.includes('@') ? parseEmail(text) : parsePhone(text))),
-});
+const barInput = z.object({ identity: typedField(parseIdentity) });
 
 export const verificationInput = z.object({ rfc: typedField(parseRfc) });
 

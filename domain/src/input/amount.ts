@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { AMOUNT_CEILING, PRICE_PLACES, fitsPlaces } from '../amounts';
+import { AMOUNT_CEILING, PRICE_PLACES, fitsPlaces, quantityPlaces } from '../amounts';
 import { type SellingUnit, UNITS } from '../listing/terms';
 import { foldText } from '../text';
 import type { InputProblem, Parsed } from './problems';
@@ -37,6 +37,10 @@ export function amountProblem(amount: number, places: number): InputProblem | un
     if (!fitsPlaces(amount, places)) return places === 0 ? 'amountNotWhole' : 'amountTooPrecise';
     return undefined;
 }
+
+/** What is wrong with a quantity that is stocked, sold or ordered in this unit. */
+export const quantityProblem = (quantity: number, unit: SellingUnit): InputProblem | undefined =>
+    quantity === 0 ? 'amountZero' : amountProblem(quantity, quantityPlaces(unit));
 
 /** Every number that the digits can mean: none, one, or two for "15.000". */
 function readDigits(digits: string, places: number): Big[] {

@@ -1,5 +1,5 @@
-import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit, quantityPlaces } from '../amounts';
-import { amountProblem } from '../input/amount';
+import { PRICE_TO_AGREE, formatMoney, formatQuantity, perUnit } from '../amounts';
+import { quantityProblem } from '../input/amount';
 import { INPUT_PROBLEMS } from '../input/problems';
 import type { Bilingual, Language } from '../language';
 import type { Pack, SellingUnit, Unit } from './terms';
@@ -59,7 +59,7 @@ export function tierProblem({ price, unit, priceTiers = [] }: Pricing): TierProb
     for (const [index, tier] of priceTiers.entries()) {
         if (price === null) return { index, field: 'price', text: TIER_PROBLEMS.noBasePrice };
         const before = priceTiers[index - 1] ?? { from: 0, price };
-        const problem = tier.from === 0 ? 'amountZero' : amountProblem(tier.from, quantityPlaces(unit));
+        const problem = quantityProblem(tier.from, unit);
         if (problem) return { index, field: 'from', text: INPUT_PROBLEMS[problem] };
         if (tier.from <= before.from) return { index, field: 'from', text: TIER_PROBLEMS.notRising };
         if (tier.price >= before.price) return { index, field: 'price', text: TIER_PROBLEMS.notFalling(before.price) };

@@ -15,5 +15,8 @@ export const ownerMayMove = (from: ListingStatus, to: ListingStatus) => OWNER_MO
 /** A sold listing is a record, and a hidden one is evidence for its review. */
 export const isEditable = (status: ListingStatus) => status === 'draft' || status === 'active' || status === 'paused';
 
+/** It was published and its owner has not deleted it, so it can be reported and reviewed. */
+export const isPublished = (status: ListingStatus) => status !== 'draft' && status !== 'removed';
+
 /** What anyone but the owner may open. */
 export const PUBLIC_STATUSES = ['active', 'sold'] as const satisfies readonly ListingStatus[];

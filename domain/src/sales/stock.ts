@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { PRICE_PLACES, quantityPlaces } from '../amounts';
-import { amountProblem } from '../input/amount';
+import { PRICE_PLACES } from '../amounts';
+import { quantityProblem } from '../input/amount';
 import type { InputProblem } from '../input/problems';
 import type { Kind, ListingStatus, Unit } from '../listing';
 
@@ -24,7 +24,7 @@ export function stockAfterSale(
     { unit, quantityLeft }: { unit: Unit; quantityLeft: number | null },
     quantity: number,
 ): { left: number } | { problem: InputProblem | 'oversold' } {
-    const problem = quantity === 0 ? 'amountZero' : amountProblem(quantity, quantityPlaces(unit));
+    const problem = quantityProblem(quantity, unit);
     if (problem) return { problem };
     const left = Big(quantityLeft ?? 0).minus(quantity);
     return left.lt(0) ? { problem: 'oversold' } : { left: left.toNumber() };

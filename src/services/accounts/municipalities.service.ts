@@ -9,7 +9,8 @@ const NEWEST_LISTINGS = 2000;
 
 const fold = (name: string) => foldText(name).replaceAll('ñ', 'n');
 /** Of two spellings, the one with capitals and accents is the likelier to be right. */
-const care = (name: string) => Number(/^\p{Lu}\p{Ll}/u.test(name)) * 2 + Number(fold(name) !== name.toLowerCase());
+const spellingScore = (name: string) =>
+    Number(/^\p{Lu}\p{Ll}/u.test(name)) * 2 + Number(fold(name) !== name.toLowerCase());
 
 /** The most used first, each place once, matched from the start of any word. */
 export async function suggestMunicipalities({ db }: Context, state: StateCode, typed: string): Promise<string[]> {
@@ -31,7 +32,10 @@ export async function suggestMunicipalities({ db }: Context, state: StateCode, t
         const key = fold(name);
         if (!` ${key}`.includes(wanted)) continue;
         const known = places.get(key) ?? { name, uses: 0 };
-        places.set(key, { name: care(name) > care(known.name) ? name : known.name, uses: known.uses + uses });
+        places.set(key, {
+            name: spellingScore(name) > spellingScore(known.name) ? name : known.name,
+            uses: known.uses + uses,
+        });
     }
     return [...places.values()]
         .sort((one, other) => other.uses - one.uses || one.name.localeCompare(other.name, 'es'))

@@ -1,15 +1,15 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { Tokens } from '@mercado-textil/domain';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context';
 import { Failure } from '../../failure';
-import { keyedHash } from './subjects';
+import { daysAgo } from '../daysAgo';
+import { isSameSecret, keyedHash } from './subjects';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 /** A sign-in that goes unused this long ends. */
 export const IDLE_DAYS = 180;
-const idleSince = sql<Date>`now() - make_interval(days => ${IDLE_DAYS})`;
+const idleSince = daysAgo(IDLE_DAYS);
 
 /** A refresh token is its sign-in, its number in the chain and a signature, so the database holds no secret. */
 const refreshTokenFor = (context: Context, sessionId: string, generation: number) =>
@@ -18,8 +18,7 @@ const refreshTokenFor = (context: Context, sessionId: string, generation: number
 function readRefreshToken(context: Context, token = '') {
     const [sessionId = '', number] = token.split('.');
     const generation = Number(number);
-    const [given, expected] = [Buffer.from(token), Buffer.from(refreshTokenFor(context, sessionId, generation))];
-    return given.length === expected.length && timingSafeEqual(given, expected) ? { sessionId, generation } : null;
+    return isSameSecret(token, refreshTokenFor(context, sessionId, generation)) ? { sessionId, generation } : null;
 }
 
 const tokensFor = (context: Context, session: { id: string; userId: string; generation: number }) => ({

@@ -1,10 +1,16 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
 
 /** Keyed, since a plain hash of a phone number or of six digits is reversed in seconds. */
 export const keyedHash = ({ signingKey }: Context, ...parts: (string | number)[]) =>
     createHmac('sha256', signingKey).update(JSON.stringify(parts)).digest('base64url');
+
+/** Compares a signature or a token in constant time. */
+export function isSameSecret(given: string, expected: string): boolean {
+    const [one, other] = [Buffer.from(given), Buffer.from(expected)];
+    return one.length === other.length && timingSafeEqual(one, other);
+}
 
 /** Stands for a phone number, e-mail address or IP in the tables that must not hold one. */
 export const subjectOf = (context: Context, identity: string) => keyedHash(context, 'subject', identity);

@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
 import { holdMember } from '../accounts/holdMember';
+import { daysAgo } from '../daysAgo';
 import { keyInUrl } from '../media/photoFiles';
 import { claimPhotos } from '../media/photos.service';
 import { memberQueue } from '../memberQueue';
@@ -188,6 +189,6 @@ export async function dropOldImports({ db }: Context): Promise<void> {
     await db
         .deleteFrom('imports')
         .where('status', '<>', 'publishing')
-        .where('createdAt', '<', sql<Date>`now() - make_interval(days => ${IMPORT_LIMITS.days})`)
+        .where('createdAt', '<', daysAgo(IMPORT_LIMITS.days))
         .execute();
 }

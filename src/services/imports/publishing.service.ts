@@ -51,7 +51,7 @@ export async function publishImport(context: Context, ownerId: string, id: strin
 }
 
 /** Runs `work` holding the member and the import, unless the import is over or the member is gone. */
-async function holding(
+async function withLockedImport(
     context: Context,
     { id, ownerId }: Job,
     work: (trx: Transaction, poster: MemberPhones) => Promise<void>,
@@ -76,7 +76,7 @@ async function planAgain(context: Context, job: Job): Promise<void> {
         .selectAll()
         .executeTakeFirstOrThrow();
     const plan = tables && (await makePlan(context, ownerId, { tables, corrections, loadedAt: createdAt, language }));
-    await holding(context, job, async (trx) => {
+    await withLockedImport(context, job, async (trx) => {
         const { numUpdatedRows } = await trx.db
             .updateTable('imports')
             .set({ tables: null, overview: plan ? JSON.stringify(plan.overview) : undefined })
@@ -186,7 +186,7 @@ async function finish(trx: Transaction, { id }: Job): Promise<void> {
 }
 
 const writeBatch = (context: Context, job: Job) =>
-    holding(context, job, async (trx, poster) => {
+    withLockedImport(context, job, async (trx, poster) => {
         const rows = await trx.db
             .selectFrom('importRows')
             .select(['position', 'write'])

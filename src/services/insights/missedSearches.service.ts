@@ -7,6 +7,7 @@ import {
     hidePhones,
     marketDay,
 } from '@mercado-textil/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
@@ -25,7 +26,6 @@ import { type Miss, MissQueue } from './missQueue';
 
 const COUNT_EVERY_MS = 30_000;
 const KEPT_DAYS = 30;
-const DAY_MS = 86_400_000;
 export const MOST_KEPT = 5000;
 export const MOST_A_DAY_EACH = 20;
 const MOST_REMEMBERED = 50_000;
@@ -35,8 +35,8 @@ const SHOWN = 50;
 const tallies = perDatabase(() => ({
     queue: new MissQueue(),
     /** Each searcher and text that this process has counted. */
-    counted: new LRUCache<string, true>({ max: MOST_REMEMBERED, ttl: KEPT_DAYS * DAY_MS }),
-    countedToday: new LRUCache<string, number>({ max: MOST_REMEMBERED, ttl: DAY_MS, noUpdateTTL: true }),
+    counted: new LRUCache<string, true>({ max: MOST_REMEMBERED, ttl: KEPT_DAYS * millisecondsInDay }),
+    countedToday: new LRUCache<string, number>({ max: MOST_REMEMBERED, ttl: millisecondsInDay, noUpdateTTL: true }),
 }));
 
 export const noteSearch = ({ db }: Context, search: Omit<Miss, 'at'>, hasResults: boolean) =>

@@ -1,12 +1,12 @@
-import { type ContactType, marketDay } from '@mercado-textil/domain';
+import { marketDay } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context';
 import { keyedHash } from '../accounts/subjects';
 import type { Viewer } from '../accounts/viewer.service';
 import type { ListingRow } from '../listings/listings.tables';
+import type { EventType } from './interest.tables';
 
 type Target = Pick<ListingRow, 'id' | 'ownerId'>;
-type EventType = 'view' | 'favorite' | ContactType;
 
 /** It differs by day and listing, so stored keys cannot be joined into anyone's history. */
 export const onceKeyOf = (context: Context, type: EventType, day: string, listingId: string, who: string) =>

@@ -23,7 +23,7 @@ export type Addressed = Notice & { senderId: string | null; listingId?: string |
 /** One row to write, or to add `count` to. */
 export type Grouped = Addressed & { groupKey: string | null; count: number };
 
-const channelOf = ({ userId, senderId, type }: Pick<Addressed, 'userId' | 'senderId' | 'type'>) =>
+const senderKeyOf = ({ userId, senderId, type }: Pick<Addressed, 'userId' | 'senderId' | 'type'>) =>
     `${userId} ${senderId} ${type}`;
 
 async function readGroupsOf({ db }: Transaction, day: string, notices: Addressed[]) {
@@ -43,17 +43,17 @@ export async function groupNotices(trx: Transaction, notices: Addressed[]): Prom
     const keyOf = ({ type, listingId }: Addressed, overflows = false) =>
         `${day}:${type}:${overflows ? OVERFLOW : listingId}`;
     const limited = notices.filter(({ type }) => type in LISTINGS_A_DAY);
-    const earlier = groupBy(await readGroupsOf(trx, day, limited), channelOf);
+    const earlier = groupBy(await readGroupsOf(trx, day, limited), senderKeyOf);
 
     const groups = new Map<string, Grouped>();
-    for (const [channel, batch] of groupBy(limited, channelOf)) {
-        const known = new Set(earlier.get(channel)?.map(({ groupKey }) => groupKey));
+    for (const [senderKey, batch] of groupBy(limited, senderKeyOf)) {
+        const known = new Set(earlier.get(senderKey)?.map(({ groupKey }) => groupKey));
         const rowsNeeded = new Set([...known, ...batch.map((notice) => keyOf(notice))]).size;
         for (const notice of batch) {
             const overflows = !known.has(keyOf(notice)) && rowsNeeded > (LISTINGS_A_DAY[notice.type] ?? 0);
             const groupKey = keyOf(notice, overflows);
-            const count = (groups.get(channel + groupKey)?.count ?? 0) + 1;
-            groups.set(channel + groupKey, { ...notice, groupKey, count });
+            const count = (groups.get(senderKey + groupKey)?.count ?? 0) + 1;
+            groups.set(senderKey + groupKey, { ...notice, groupKey, count });
         }
     }
     const single = notices.filter(({ type }) => !(type in LISTINGS_A_DAY));

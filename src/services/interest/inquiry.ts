@@ -3,11 +3,10 @@ import {
     type Language,
     type QuoteInput,
     type SellingUnit,
-    amountProblem,
     findColor,
     foldText,
     offerPriceFor,
-    quantityPlaces,
+    quantityProblem,
     soldBy,
     splitColors,
 } from '@mercado-textil/domain';
@@ -32,7 +31,7 @@ export function readOrder(
 ) {
     if (listing.kind !== 'offer' && (color || quantity !== undefined)) throw new Failure('order_needs_offer');
     if (quantity !== undefined) {
-        const problem = quantity === 0 ? 'amountZero' : amountProblem(quantity, quantityPlaces(listing.unit));
+        const problem = quantityProblem(quantity, listing.unit);
         if (problem) throw new Failure('invalid_input', { fields: { quantity: INPUT_PROBLEMS[problem][language] } });
     }
     return { color: color ? offeredColor(listing, color) : undefined, quantity };

@@ -10,13 +10,15 @@ import type { Generated, JSONColumnType } from 'kysely';
 import type { ListingRow } from '../listings/listings.tables';
 import type { NotificationDetail } from './notices';
 
+export type EventType = 'view' | 'favorite' | ContactType;
+
 interface EventTable {
     id: Generated<number>;
     /** These three become null when an account is deleted. A guest has no `actorId`. */
     listingId: string | null;
     ownerId: string | null;
     actorId: string | null;
-    type: 'view' | 'favorite' | ContactType;
+    type: EventType;
     /** Null is "unknown". */
     actorState: StateCode | null;
     day: string;

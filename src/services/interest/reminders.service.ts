@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { STALE_AFTER_DAYS } from '@mercado-textil/domain';
-import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
+import { daysAgo } from '../daysAgo';
 import { isBrowsable } from '../listings/visibility';
 import { FIRST_ID } from '../paging';
 import { notifyMembers } from './notifications.service';
@@ -16,7 +16,7 @@ export async function remindOfStaleListings(context: Context): Promise<void> {
             .selectFrom('listings')
             .select(['id as listingId', 'ownerId as userId', 'confirmedAt'])
             .where('id', '>', after)
-            .where('confirmedAt', '<=', sql<Date>`now() - make_interval(days => ${STALE_AFTER_DAYS})`)
+            .where('confirmedAt', '<=', daysAgo(STALE_AFTER_DAYS))
             .where(isBrowsable(null))
             .orderBy('id')
             .limit(BATCH)

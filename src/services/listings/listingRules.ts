@@ -72,7 +72,7 @@ function statusAfter(current: ListingStatus, wanted: ListingStatus | undefined):
 
 /** Featuring, confirming, restocking and reordering photos change nothing that anyone is waiting for. */
 export function isNews(before: ListingRow, after: ListingRow): boolean {
-    const substance = ({
+    const announcedFields = ({
         featured,
         quantityInitial,
         quantityLeft,
@@ -82,15 +82,15 @@ export function isNews(before: ListingRow, after: ListingRow): boolean {
         ...rest
     }: ListingRow) => ({ ...rest, hasPhotos: photos.length > 0 });
     if (after.status === 'sold') return before.status !== 'sold';
-    return after.status === 'active' && !isDeepStrictEqual(substance(before), substance(after));
+    return after.status === 'active' && !isDeepStrictEqual(announcedFields(before), announcedFields(after));
 }
 
-const withoutGaps = <Fields extends object>(fields: Fields) =>
+const withoutUndefined = <Fields extends object>(fields: Fields) =>
     Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
 
 /** The row as the changes would leave it, but for its timestamps. */
 export function editedRow(poster: MemberPhones, current: ListingRow, given: Changes, language: Language): ListingRow {
-    const changes = withoutGaps(given);
+    const changes = withoutUndefined(given);
     const { status: wanted, expectedQuantity, expectedPrice, ...edits } = withPublicTexts(poster, changes);
     // What the edit leaves without meaning goes with it. Volume prices that no longer fit are refused instead.
     if (edits.category === 'services') edits.condition ??= 'na';

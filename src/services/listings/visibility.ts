@@ -5,7 +5,7 @@ import type { UserRow } from '../accounts/accounts.tables';
 // Who may see whom and what. Every query takes its answer from this file.
 
 type Member = string | Expression<string>;
-type Looker = Pick<UserRow, 'id' | 'role'> | null;
+type MemberOrGuest = Pick<UserRow, 'id' | 'role'> | null;
 
 export const notBlocked = (one: Member, other: Member) => sql<boolean>`(
     not exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
@@ -30,7 +30,7 @@ export const isBrowsable = (viewer: Member | null) =>
 const publicStatuses = sql.join(PUBLIC_STATUSES.map((status) => sql.lit(status)));
 
 /** Listings that the viewer may open. */
-export function isOpenable(viewer: Looker): RawBuilder<boolean> {
+export function isOpenable(viewer: MemberOrGuest): RawBuilder<boolean> {
     const isPublic = sql<boolean>`(listings.status in (${publicStatuses}) and ${posterIsOpenTo(viewer?.id ?? null)})`;
     if (!viewer) return isPublic;
     const isOwn = sql`(listings.owner_id = ${viewer.id} and listings.status <> 'removed')`;

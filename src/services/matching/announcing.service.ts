@@ -1,4 +1,4 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Kind, Reach } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
@@ -81,7 +81,7 @@ export async function announceListings(context: Context, { listingIds }: { listi
             notices.push(notice);
         }
         // The embedded database never yields by itself.
-        await endOfTurn();
+        await nextTurn();
     }
     // One transaction for many members, but never part of a member's notices.
     let batch: Notice[] = [];
@@ -90,7 +90,7 @@ export async function announceListings(context: Context, { listingIds }: { listi
         if (batch.length < NOTICES_AT_ONCE && index < byMember.size - 1) continue;
         await transact(context, (trx) => notifyMembers(trx, batch));
         batch = [];
-        await endOfTurn();
+        await nextTurn();
     }
 }
 

@@ -1,4 +1,4 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { SearchFilters } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
@@ -66,7 +66,7 @@ export async function searchersOf(context: Context, view: MarketView, listings: 
                 }
             }
         });
-        await endOfTurn();
+        await nextTurn();
     }
     return found;
 }

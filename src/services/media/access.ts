@@ -1,22 +1,17 @@
-import { timingSafeEqual } from 'node:crypto';
 import { marketDay } from '@mercado-textil/domain';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import { PREPARED } from '../../config/postgresPool';
 import type { Context } from '../../context';
-import { keyedHash } from '../accounts/subjects';
+import { isSameSecret, keyedHash } from '../accounts/subjects';
 
 /** Goes in the address of a photo that is not public, since an image is fetched without the viewer's token. */
 export const photoSignature = (context: Context, key: string, at = new Date()) =>
     keyedHash(context, 'photo', key, marketDay(at));
 
 /** A signature lasts until the end of the day after it was made. */
-function isSigned(context: Context, key: string, signature: string): boolean {
-    const given = Buffer.from(signature);
-    return [new Date(), subDays(new Date(), 1)]
-        .map((at) => Buffer.from(photoSignature(context, key, at)))
-        .some((valid) => valid.length === given.length && timingSafeEqual(valid, given));
-}
+const isSigned = (context: Context, key: string, signature: string) =>
+    [new Date(), subDays(new Date(), 1)].some((at) => isSameSecret(signature, photoSignature(context, key, at)));
 
 /**
  * A deleted photo is refused even while its files await removal. A signature is needed for a suspended member's photo,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { daysAgo } from '../daysAgo';
 import { filesOf } from './photoFiles';
 
 const UNUSED_DAYS = 30;
@@ -43,7 +44,7 @@ export async function discardPhoto(context: Context, key: string): Promise<void>
 export async function sweepUnusedPhotos(context: Context): Promise<void> {
     await sql`
         update photos set owner_id = null
-        where used_at < now() - make_interval(days => ${UNUSED_DAYS})
+        where used_at < ${daysAgo(UNUSED_DAYS)}
           and not private
           and not exists (select from users where logo_key = photos.key)
           and not exists (select from (select unnest(photos) as key from listings) shown where shown.key = photos.key)

@@ -1,9 +1,8 @@
 import { marketDay } from '@mercado-textil/domain';
-
-const DAY_MS = 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
 
 const daysBefore = (day: string, count: number) =>
-    new Date(Date.parse(day) - count * DAY_MS).toISOString().slice(0, 10);
+    new Date(Date.parse(day) - count * millisecondsInDay).toISOString().slice(0, 10);
 
 /** A period includes today. */
 export const firstDayOf = (days: number) => daysBefore(marketDay(new Date()), days - 1);

@@ -9,6 +9,7 @@ import {
 } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
+import { daysAgo } from '../daysAgo';
 import { type RankedListing, sellerFigures } from './figures';
 import { firstDayOf } from './period';
 
@@ -36,7 +37,7 @@ export function withoutContactData(title: string): string {
     );
 }
 
-const nameless = ({ title, publicTitle, views, contacts, soldValue }: RankedListing) => ({
+const listingFacts = ({ title, publicTitle, views, contacts, soldValue }: RankedListing) => ({
     title,
     publicTitle,
     views,
@@ -52,7 +53,7 @@ async function newListingIds(db: Database, ownerId: string): Promise<Set<string>
         .selectFrom('listings')
         .select('id')
         .where('ownerId', '=', ownerId)
-        .where('createdAt', '>', sql<Date>`now() - make_interval(days => ${FAIR_TRIAL_DAYS})`)
+        .where('createdAt', '>', daysAgo(FAIR_TRIAL_DAYS))
         .execute();
     return new Set(rows.map(({ id }) => id));
 }
@@ -102,8 +103,8 @@ export async function gatherFacts(db: Database, ownerId: string, language: Langu
             .flatMap(({ state, ...figures }) => (state === 'unknown' ? [] : { state: stateName(state), ...figures }))
             .slice(0, TOP),
         topCategories: byCategory.map((row) => ({ ...row, category: CATEGORY_NAMES[row.category].full[language] })),
-        bestListings: best.map(nameless),
-        worstListings: worst.reverse().map(nameless),
+        bestListings: best.map(listingFacts),
+        worstListings: worst.reverse().map(listingFacts),
     };
 }
 export type SummaryFacts = Awaited<ReturnType<typeof gatherFacts>>;

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { lazy } from '@mercado-textil/domain';
+import { isPublished, lazy } from '@mercado-textil/domain';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
 import { refuseSpareAccount } from '../accounts/barred';
@@ -7,7 +7,7 @@ import type { ListingRow } from '../listings/listings.tables';
 import { isSamePhoto, readFingerprints } from '../media/fingerprints';
 
 type Posted = Pick<ListingRow, 'status' | 'subcategory' | 'foldedTitle' | 'photos'>;
-const looksOf = ({ subcategory, foldedTitle, photos }: Posted) => ({ subcategory, foldedTitle, photos });
+const comparedFields = ({ subcategory, foldedTitle, photos }: Posted) => ({ subcategory, foldedTitle, photos });
 
 async function readTakenDown(context: Context, ownerId: string) {
     const rows = await context.db
@@ -53,10 +53,10 @@ export function evasionGuard(context: Context, ownerId: string) {
     const takenDown = lazy(() => readTakenDown(context, ownerId));
 
     return async (listing: Posted, before?: Posted): Promise<void> => {
-        if (listing.status === 'draft' || listing.status === 'removed') return;
+        if (!isPublished(listing.status)) return;
         const isNew = !before || before.status === 'draft';
         if (isNew) await checkAccount();
-        if (!isNew && isDeepStrictEqual(looksOf(before), looksOf(listing))) return;
+        if (!isNew && isDeepStrictEqual(comparedFields(before), comparedFields(listing))) return;
         const copied = await copiedBy(context, listing, await takenDown());
         // A listing that already resembled the hidden one stays editable.
         const resembled = isNew ? [] : await copiedBy(context, before, copied);

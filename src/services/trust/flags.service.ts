@@ -1,3 +1,4 @@
+import { isPublished } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, transact } from '../../context';
 import { Failure } from '../../failure';
@@ -32,13 +33,13 @@ export async function addFlags({ db }: Context, userId: string, found: NewFlag[]
 }
 
 type Written = Parameters<typeof textOfListing>[0] & Pick<ListingRow, 'id' | 'status'>;
-const isPublished = ({ status }: Written) => status !== 'draft' && status !== 'removed';
 
 /** Queues what these listings say, for those that were just published or whose text changed. */
 export function flagListings(context: Context, ownerId: string, writes: { before?: Written; after: Written }[]) {
     const found = writes.flatMap(({ before, after }) => {
         const text = textOfListing(after);
-        if (!isPublished(after) || (before && isPublished(before) && textOfListing(before) === text)) return [];
+        if (!isPublished(after.status) || (before && isPublished(before.status) && textOfListing(before) === text))
+            return [];
         return findRisks(text, context.publicUrl).map((finding) => ({ ...finding, listingId: after.id }));
     });
     return addFlags(context, ownerId, found);

@@ -21,14 +21,14 @@ import { toVerificationRequest } from './verification.service';
 
 const REPORTS_SHOWN = 10;
 
-const anyOf = (ids: (string | null)[]) => sql<string>`any(${ids}::uuid[])`;
+const anyId = (ids: (string | null)[]) => sql<string>`any(${ids}::uuid[])`;
 
 async function readStandings(context: Context, moderatorId: string, ids: string[]): Promise<Map<string, Standing>> {
     const reports = (status: keyof Standing['reports']) =>
         sql<number>`(select count(*) from reports where target_user_id = users.id and reports.status = ${status})`;
     const rows = await selectPosters(context.db)
         .select([reports('open').as('open'), reports('actioned').as('actioned'), reports('dismissed').as('dismissed')])
-        .where('users.id', '=', anyOf(ids))
+        .where('users.id', '=', anyId(ids))
         .execute();
     const decidesOwnCase = await mayDecide(context, moderatorId, moderatorId);
     return new Map(
@@ -92,7 +92,7 @@ export async function listPendingVerifications(
 async function readReviewedListings(context: Context, ids: (string | null)[]) {
     const rows = await selectCards(context.db)
         .select('listings.hiddenReason')
-        .where('listings.id', '=', anyOf(ids))
+        .where('listings.id', '=', anyId(ids))
         .execute();
     return new Map<string | null, ReviewedListing>(
         rows.map((row) => [row.id, { ...toCard(context, row), hiddenReason: row.hiddenReason }]),

@@ -1,4 +1,4 @@
-import { type Received, type Report, type api, marketDay } from '@mercado-textil/domain';
+import { type Received, type Report, type api, isPublished, marketDay } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { type Context, type Transaction, transact } from '../../context';
 import { Failure } from '../../failure';
@@ -16,8 +16,7 @@ export const targetOf = (table: string) =>
 /** Blocks and pauses are ignored on purpose: neither may be a way to escape a report. */
 async function lockReportable(trx: Transaction, listingId: string, ownerId: string) {
     const listing = await lockListing(trx, listingId);
-    const status = listing.statusBeforeHiding ?? listing.status;
-    if (status === 'draft' || status === 'removed') throw new Failure('listing_not_found');
+    if (!isPublished(listing.statusBeforeHiding ?? listing.status)) throw new Failure('listing_not_found');
     if (listing.ownerId !== ownerId) throw new Failure('report_target_mismatch', { field: 'listingId' });
     return listing;
 }

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { groupBy } from '../../groupBy';
 import { type Product, isForSale } from '../rows/products';
 import type { Catalogue } from './matching';
-import { type Doubts, QUESTIONS } from './questions';
+import { QUESTIONS, type RaisedQuestions } from './questions';
 import { titleKey } from './titles';
 
 const COLOR_TEXT_MAX = Math.min(
@@ -11,7 +11,7 @@ const COLOR_TEXT_MAX = Math.min(
 );
 
 /** Everything but the color, and the code and stock that go with it. */
-function likenessOf({ name, kind, description, condition, terms, details, variants }: Product): string {
+function keyIgnoringColor({ name, kind, description, condition, terms, details, variants }: Product): string {
     const { quantity, ...pricing } = terms;
     const { color, ...others } = details;
     return JSON.stringify([titleKey(name), kind, description, condition, pricing, others, variants]);
@@ -38,12 +38,12 @@ function combine(first: Product, rows: Product[]): Product | undefined {
  * Makes one product of rows that differ only in color, if the seller wants that. What is already published keeps the
  * form that it has, or it would be published twice. Colors that share a code are one product to the seller too.
  */
-export function combineColors(products: Product[], catalogue: Catalogue, doubts: Doubts): Product[] {
+export function combineColors(products: Product[], catalogue: Catalogue, questions: RaisedQuestions): Product[] {
     const colored = products.filter(({ details, problem, listingId }) => details.color && !problem && !listingId);
     const replaced = new Map<Product, Product[]>();
     const namesTaken = new Set<string>();
 
-    for (const rows of groupBy(colored, likenessOf).values()) {
+    for (const rows of groupBy(colored, keyIgnoringColor).values()) {
         const [first] = rows;
         if (!first || new Set(rows.map(({ details }) => titleKey(`${details.color?.cell}`))).size < rows.length)
             continue;
@@ -54,7 +54,7 @@ export function combineColors(products: Product[], catalogue: Catalogue, doubts:
         const isWanted = () =>
             rows.length > 1 &&
             (combined.sku ||
-                (!isPublishedApart && doubts.ask(QUESTIONS.mergeColors, first.name, rows.length) === 'merge'));
+                (!isPublishedApart && questions.ask(QUESTIONS.mergeColors, first.name, rows.length) === 'merge'));
         if (!(catalogue.hasCombined(first) && !isPublishedApart) && !isWanted()) continue;
         namesTaken.add(titleKey(first.name));
         for (const row of rows) replaced.set(row, row === first ? [combined] : []);

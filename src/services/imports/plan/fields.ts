@@ -29,7 +29,7 @@ import { type SoldBy, readYesNo } from '../rows/words';
 import { type Filing, statedSubcategory } from './filing';
 import { isSameCode } from './matching';
 import { PROBLEMS, RowProblem } from './problems';
-import { type Doubts, QUESTIONS } from './questions';
+import { QUESTIONS, type RaisedQuestions } from './questions';
 import { fitText, fitTitle, titleForms, titleKey } from './titles';
 
 function attributeValue(attribute: Attribute, { cell, label }: Value): AttributeValue | undefined {
@@ -93,13 +93,13 @@ function stockOf({ terms: { quantity, stockUnit } }: Product, unit: SoldBy): { q
 }
 
 /** A volume price with no quantity keeps the one that its listing has. Failing that, the seller is asked. */
-function tiersOf({ title, terms: { wholesale } }: Product, current: PriceTier[], doubts: Doubts) {
+function tiersOf({ title, terms: { wholesale } }: Product, current: PriceTier[], questions: RaisedQuestions) {
     const tiers: PriceTier[] = [];
     const notes: Note[] = [];
     const descending = wholesale?.toSorted((a, b) => b.price - a.price) ?? [];
     descending.forEach(({ label, price, from: stated }, index) => {
         const kept = current.length === descending.length ? current[index]?.from : undefined;
-        const from = stated ?? kept ?? Number(doubts.ask(QUESTIONS.wholesaleFrom(label), title));
+        const from = stated ?? kept ?? Number(questions.ask(QUESTIONS.wholesaleFrom(label), title));
         if (from > 0) tiers.push({ from, price });
         else notes.push([label, formatMoney(price)]);
     });
@@ -110,11 +110,11 @@ function statedFields(
     product: Product,
     { category, description, priceTiers: current }: Pick<ListingRow, 'category' | 'description' | 'priceTiers'>,
     unit: SoldBy,
-    doubts: Doubts,
+    questions: RaisedQuestions,
 ) {
     const { attributes, notes } = detailsOf(product, category, product.kind);
     const stock = stockOf(product, unit);
-    const { priceTiers, notes: tierNotes } = tiersOf(product, current, doubts);
+    const { priceTiers, notes: tierNotes } = tiersOf(product, current, questions);
     const { price, plusVat } = product.terms;
     const fullName: Note[] = countCharacters(product.name) > TITLE_LENGTH.max ? [['', product.name]] : [];
     return {
@@ -138,14 +138,14 @@ function statedFields(
     } as const;
 }
 
-function unitOf(product: Product, subcategory: Subcategory, doubts: Doubts): SoldBy {
+function unitOf(product: Product, subcategory: Subcategory, questions: RaisedQuestions): SoldBy {
     const { unit, pack = null, stockUnit } = product.terms;
     if (unit) return { unit, pack };
     // Fabric is often counted in rolls and priced by the meter.
     if (stockUnit && stockUnit.unit !== 'roll' && !stockUnit.pack) return stockUnit;
     const usual = { unit: subcategory.unit, pack: null };
     if (subcategory.category === 'machinery' || subcategory.category === 'services') return usual;
-    return soldByOf(doubts.ask(QUESTIONS.missingUnit, product.title)) ?? usual;
+    return soldByOf(questions.ask(QUESTIONS.missingUnit, product.title)) ?? usual;
 }
 
 /** What `POST /listings` would be sent for a row. */
@@ -153,18 +153,18 @@ export function newFields(
     product: Product,
     { subcategory, ...read }: Filing,
     home: { state: StateCode; municipality: string },
-    doubts: Doubts,
+    questions: RaisedQuestions,
 ): Omit<NewListing, 'condition'> & { condition: string | null } {
     if (!subcategory) throw new RowProblem(PROBLEMS.noCategory);
     const { category } = subcategory;
-    if (product.terms.price === undefined && doubts.ask(QUESTIONS.noPrice, product.title) !== 'agree') {
+    if (product.terms.price === undefined && questions.ask(QUESTIONS.noPrice, product.title) !== 'agree') {
         throw new RowProblem(PROBLEMS.noPrice);
     }
     const stated = statedFields(
         product,
         { category, description: '', priceTiers: [] },
-        unitOf(product, subcategory, doubts),
-        doubts,
+        unitOf(product, subcategory, questions),
+        questions,
     );
     const allowed: string[] = attributesFor(category, product.kind).map(({ key }) => key);
     const inTitle = Object.entries(product.listingId ? {} : (read.attributes ?? {})).filter(([key]) =>
@@ -172,7 +172,7 @@ export function newFields(
     );
     // Most machines on the market are used, but a dealer's list is as likely to be of new ones.
     const usualCondition = () =>
-        subcategory.condition === 'used' ? doubts.ask(QUESTIONS.condition, product.title) : subcategory.condition;
+        subcategory.condition === 'used' ? questions.ask(QUESTIONS.condition, product.title) : subcategory.condition;
     return {
         ...stated,
         kind: product.kind,
@@ -189,11 +189,16 @@ const isSameTitle = ({ title, category }: ListingRow, product: Product) =>
     titleForms(product).some((form) => titleKey(fitTitle(form, category)) === titleKey(title));
 
 /** What a row says of a listing that the seller has. An empty cell, or a column that the list lacks, changes nothing. */
-export function statedChanges(product: Product, listing: ListingRow, doubts: Doubts): ListingChanges {
+export function statedChanges(product: Product, listing: ListingRow, questions: RaisedQuestions): ListingChanges {
     const filed = statedSubcategory(product);
     const category = filed?.category ?? listing.category;
     const { unit = listing.unit, pack = product.terms.unit ? null : listing.pack } = product.terms;
-    const stated = statedFields({ ...product, kind: listing.kind }, { ...listing, category }, { unit, pack }, doubts);
+    const stated = statedFields(
+        { ...product, kind: listing.kind },
+        { ...listing, category },
+        { unit, pack },
+        questions,
+    );
     const allowed: string[] = attributesFor(category, listing.kind).map(({ key }) => key);
     const kept = Object.entries(listing.attributes).filter(([key]) => allowed.includes(key));
     const isRenamed = product.name && (product.listingId || product.correction.title || !isSameTitle(listing, product));

@@ -18,7 +18,7 @@ import { mapPaced } from '../../pacing';
 import { readWidth } from '../rows/amounts';
 import type { Product } from '../rows/products';
 import { plainWords } from '../tables/labels';
-import { type Doubts, QUESTIONS } from './questions';
+import { QUESTIONS, type RaisedQuestions } from './questions';
 
 const LONGEST_HINT = 120;
 const MOST_HINTS = 8;
@@ -125,7 +125,7 @@ function fileByWords(product: Product): Filing {
 export async function fileProducts(
     products: Product[],
     matched: number,
-    doubts: Doubts,
+    questions: RaisedQuestions,
 ): Promise<Map<Product, Filing>> {
     const filings = new Map(await mapPaced(products, (product) => [product, fileByWords(product)] as const));
     const filed = [...filings.values()].flatMap(({ subcategory }) => subcategory ?? []);
@@ -141,7 +141,7 @@ export async function fileProducts(
         if (statedSubcategory(product) || (filing.subcategory && (!isOffTrade || isFabric))) continue;
         const [category, slug] = isFabric
             ? ['fabrics']
-            : (doubts.ask(QUESTIONS.category, product.title) ?? '').split('/');
+            : (questions.ask(QUESTIONS.category, product.title) ?? '').split('/');
         if (filing.subcategory?.category === category && !slug) continue;
         filings.set(product, {
             subcategory: subcategoryIn(

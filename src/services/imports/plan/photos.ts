@@ -6,7 +6,7 @@ import { plainWords } from '../tables/labels';
 import type { ImportPhoto } from '../types';
 
 /** File names spell a code with any separator, or none. */
-const squeezed = (text = '') => plainWords(text).replaceAll(' ', '');
+const withoutSeparators = (text = '') => plainWords(text).replaceAll(' ', '');
 const stemOf = (fileName: string) => fileName.replace(/\.[a-z]{3,4}$/i, '');
 const COPY_NUMBER = /(?: ?\(\d+\)|[-_ ](?:\d\d?|[a-d]))$/i;
 
@@ -14,8 +14,8 @@ function photoFinder(products: Product[]) {
     const entries = products.flatMap((product) =>
         [product, ...(product.combines ?? [])].map((row) => ({ row, product })),
     );
-    const byCode = groupBy(entries, ({ row }) => squeezed(row.sku));
-    const byTitle = groupBy(entries, ({ row }) => squeezed(row.title));
+    const byCode = groupBy(entries, ({ row }) => withoutSeparators(row.sku));
+    const byTitle = groupBy(entries, ({ row }) => withoutSeparators(row.title));
     const wordSets = entries.map(({ row, product }) => ({
         product,
         words: new Set(plainWords(`${row.title} ${row.details.color?.cell ?? ''} ${row.sku ?? ''}`).split(' ')),
@@ -23,11 +23,13 @@ function photoFinder(products: Product[]) {
     const only = (found: { product: Product }[] = []) =>
         found.every(({ product }) => product === found[0]?.product) ? found[0]?.product : undefined;
     const exactly = (text: string) =>
-        squeezed(text) ? (only(byCode.get(squeezed(text))) ?? only(byTitle.get(squeezed(text)))) : undefined;
+        withoutSeparators(text)
+            ? (only(byCode.get(withoutSeparators(text))) ?? only(byTitle.get(withoutSeparators(text))))
+            : undefined;
 
     function byLeadingCode(stem: string): Product | undefined {
         const [, code = ''] = /^(\S*\d[^\s_]*)[\s_]+\p{L}/u.exec(stem) ?? [];
-        return code.length >= 3 ? only(byCode.get(squeezed(code))) : undefined;
+        return code.length >= 3 ? only(byCode.get(withoutSeparators(code))) : undefined;
     }
 
     function byWords(stem: string): Product | undefined {
@@ -41,7 +43,8 @@ function photoFinder(products: Product[]) {
         const bare = stem.replace(COPY_NUMBER, '');
         // "12-1" is the first photo of code 12 before it is code 121.
         const asCopy =
-            /^\d+[-_ ]\d$/.test(stem) && !byCode.get(squeezed(stem))?.some(({ row }) => /\D/.test(row.sku ?? ''));
+            /^\d+[-_ ]\d$/.test(stem) &&
+            !byCode.get(withoutSeparators(stem))?.some(({ row }) => /\D/.test(row.sku ?? ''));
         return (
             (asCopy ? undefined : exactly(stem)) ??
             exactly(bare) ??

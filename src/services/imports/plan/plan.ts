@@ -28,7 +28,7 @@ import { type Filing, fileProducts } from './filing';
 import { type Match, indexCatalogue, matchProducts } from './matching';
 import { placePhotos } from './photos';
 import { PROBLEMS, RowProblem, describeFailure } from './problems';
-import { Doubts, QUESTIONS } from './questions';
+import { QUESTIONS, RaisedQuestions } from './questions';
 import { tellNamesakesApart } from './titles';
 
 const LONGEST_SHOWN = 160;
@@ -66,7 +66,7 @@ export interface PlanInput {
     language: Language;
 }
 
-type Planning = PlanInput & { doubts: Doubts };
+type Planning = PlanInput & { questions: RaisedQuestions };
 type Shown = Pick<ListingRow, 'title' | 'sku' | 'price' | 'unit' | 'pack' | 'category' | 'subcategory' | 'photos'>;
 
 function summaryOf(
@@ -102,9 +102,9 @@ function planCreation(
     sold: ListingRow | undefined,
     planning: Planning,
 ): PlannedRow {
-    const { seller, doubts, language } = planning;
+    const { seller, questions, language } = planning;
     const { state, municipality } = seller;
-    const fields = newFields(product, filing, { state, municipality }, doubts);
+    const fields = newFields(product, filing, { state, municipality }, questions);
     const create = {
         ...validOrFail(newListing, fields, language),
         photos: photos.length > 0 ? photos : (sold?.photos ?? []),
@@ -115,13 +115,13 @@ function planCreation(
     return { outcome: 'created', summary: summaryOf(product, shownOf(create, create.quantity)), write };
 }
 
-function statusFor(product: Product, listing: ListingRow, doubts: Doubts): Changes['status'] {
+function statusFor(product: Product, listing: ListingRow, questions: RaisedQuestions): Changes['status'] {
     if (listing.status === 'draft') return isForSale(product) ? 'active' : undefined;
     // Running out pauses it, which the next list can undo. Marking it sold could not be undone.
     if (!isForSale(product)) return 'paused';
     if (listing.status !== 'paused') return undefined;
     const isResumed =
-        (product.listingId && product.available) || doubts.ask(QUESTIONS.paused, listing.title) === 'resume';
+        (product.listingId && product.available) || questions.ask(QUESTIONS.paused, listing.title) === 'resume';
     return isResumed ? 'active' : undefined;
 }
 
@@ -147,8 +147,8 @@ function planChanges(
 
 function planUpdate(product: Product, listing: ListingRow, photos: string[], planning: Planning): PlannedRow {
     const stated = {
-        ...statedChanges(product, listing, planning.doubts),
-        status: statusFor(product, listing, planning.doubts),
+        ...statedChanges(product, listing, planning.questions),
+        status: statusFor(product, listing, planning.questions),
     };
     const valid = validOrFail(listingChanges, differences(stated, listing), planning.language);
     const changes = differences({ ...valid, photos: photos.length > 0 ? photos : undefined }, listing);
@@ -156,14 +156,14 @@ function planUpdate(product: Product, listing: ListingRow, photos: string[], pla
 }
 
 /** Throws for a row that will not be written, whether or not it can be filed. */
-function checkWanted(product: Product, { listing, repeats }: Match, doubts: Doubts): void {
+function checkWanted(product: Product, { listing, repeats }: Match, questions: RaisedQuestions): void {
     if (product.problem) throw product.problem;
     if (repeats) throw new RowProblem(PROBLEMS.repeated(repeats.line));
     if (listing && isEditable(listing.status)) return;
     if (listing?.status === 'hidden') throw new RowProblem(PROBLEMS.hidden);
     if (!product.name) throw new RowProblem(PROBLEMS.noName);
     if (!isForSale(product)) throw new RowProblem(PROBLEMS.notForSale);
-    if (listing && doubts.ask(QUESTIONS.sold, listing.title) !== 'repost') throw new RowProblem(PROBLEMS.sold);
+    if (listing && questions.ask(QUESTIONS.sold, listing.title) !== 'repost') throw new RowProblem(PROBLEMS.sold);
 }
 
 /** What `attempt` gives, or else the row as skipped, with the cause. */
@@ -182,7 +182,7 @@ function orSkipped<Result>(product: Product, language: Language, attempt: () => 
 
 /** A list that names none of the seller's listings is another list, not a new edition, and pauses nothing. */
 function planMissing(named: Set<ListingRow | undefined>, firstId: number, planning: Planning): PlannedRow[] {
-    const { listings, loadedAt, doubts } = planning;
+    const { listings, loadedAt, questions } = planning;
     if (!listings.some((listing) => named.has(listing))) return [];
     const missing = listings.filter(
         (listing) =>
@@ -191,7 +191,7 @@ function planMissing(named: Set<ListingRow | undefined>, firstId: number, planni
             listing.createdAt <= loadedAt &&
             !named.has(listing),
     );
-    if (!missing[0] || doubts.ask(QUESTIONS.missing, missing[0].title, missing.length) !== 'pause') return [];
+    if (!missing[0] || questions.ask(QUESTIONS.missing, missing[0].title, missing.length) !== 'pause') return [];
     return missing.map((listing, index) => ({
         ...planChanges({ id: firstId + index, sheet: '', line: null }, listing, { status: 'paused' }, planning),
         outcome: 'paused',
@@ -209,7 +209,7 @@ function overviewOf({ sheet, columns, rows }: Table, products: number, included:
     return { sheet, rows: products, included, columns: shown };
 }
 
-async function readTables({ tables, corrections, doubts }: Planning) {
+async function readTables({ tables, corrections, questions }: Planning) {
     const read = { products: [] as Product[], remarks: [] as Remark[], overviews: [] as ImportTable[], nextId: 0 };
     for (const [index, source] of tables.entries()) {
         const columns = source.columns.map((column, at) => {
@@ -223,7 +223,7 @@ async function readTables({ tables, corrections, doubts }: Planning) {
                   table,
                   { index, firstId: read.nextId, room: IMPORT_LIMITS.rows - read.products.length },
                   corrections,
-                  doubts,
+                  questions,
               )
             : { products: [], remarks: [] };
         read.products.push(...products);
@@ -237,19 +237,19 @@ async function readTables({ tables, corrections, doubts }: Planning) {
 /** Works out what publishing a list would do to the seller's listings. It writes nothing. */
 export async function planImport(input: PlanInput): Promise<{ rows: PlannedRow[]; overview: Overview }> {
     const { language, corrections } = input;
-    const doubts = new Doubts(corrections.answers, language);
-    const planning = { ...input, doubts };
+    const questions = new RaisedQuestions(corrections.answers, language);
+    const planning = { ...input, questions };
     const read = await readTables(planning);
 
     const catalogue = indexCatalogue(input.listings);
     tellNamesakesApart(read.products);
-    const products = combineColors(read.products, catalogue, doubts);
+    const products = combineColors(read.products, catalogue, questions);
     const matches = matchProducts(products, catalogue);
     const matchOf = (product: Product) => matches.get(product) ?? {};
     const skipped = new Map(
         products.map((product) => [
             product,
-            orSkipped(product, language, () => checkWanted(product, matchOf(product), doubts)),
+            orSkipped(product, language, () => checkWanted(product, matchOf(product), questions)),
         ]),
     );
 
@@ -258,7 +258,7 @@ export async function planImport(input: PlanInput): Promise<{ rows: PlannedRow[]
     const filings = await fileProducts(
         wanted.filter(isNew),
         wanted.filter((product) => !isNew(product)).length,
-        doubts,
+        questions,
     );
     const { placed, unplaced } = await placePhotos(corrections.photos, products);
 
@@ -281,7 +281,7 @@ export async function planImport(input: PlanInput): Promise<{ rows: PlannedRow[]
         rows: [...planned, ...ignored, ...missing],
         overview: {
             tables: read.overviews,
-            questions: doubts.list(),
+            questions: questions.list(),
             placedPhotos: corrections.photos.length - unplaced.length,
             unplacedPhotos: unplaced,
         },

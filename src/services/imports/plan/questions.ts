@@ -124,7 +124,7 @@ export const QUESTIONS = {
 const MOST_QUESTIONS = 20;
 
 /** Collects the questions that rows raise, and gives each the seller's answer. */
-export class Doubts {
+export class RaisedQuestions {
     private readonly raised = new Map<string, { question: Question; example: string; rows: number }>();
 
     constructor(

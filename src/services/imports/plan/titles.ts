@@ -31,7 +31,7 @@ export function fitTitle(title: string, category: Category): string {
     return category === 'fabrics' ? `Tela ${title}` : `${title} (${CATEGORY_NAMES[category].short.es})`;
 }
 
-const TELLING = [
+const DISTINGUISHING = [
     'brand',
     'model',
     'color',
@@ -45,7 +45,9 @@ const TELLING = [
 
 /** What could tell a row from another of its name. Those under `lastResort` are used only if nothing else does. */
 function traitsOf({ details, variants, terms, hints }: Product) {
-    const stated = TELLING.map((key) => details[key] && `${key === 'width' ? 'ancho ' : ''}${details[key].cell}`);
+    const stated = DISTINGUISHING.map(
+        (key) => details[key] && `${key === 'width' ? 'ancho ' : ''}${details[key].cell}`,
+    );
     const lines = (texts: (string | undefined)[]) => texts.map((text = '') => cleanLine(text));
     return {
         usual: lines([...stated, variants.map(({ cell }) => cell).join(' ')]),

@@ -12,7 +12,7 @@ import { compile } from 'html-to-text';
 import { Failure } from '../../../failure';
 import { mapPaced } from '../../pacing';
 import { PROBLEMS, RowProblem } from '../plan/problems';
-import { type Doubts, QUESTIONS } from '../plan/questions';
+import { QUESTIONS, type RaisedQuestions } from '../plan/questions';
 import { KIND_WORDS } from '../tables/exportLayout';
 import { plainWords } from '../tables/labels';
 import type { Corrections, Table } from '../types';
@@ -150,7 +150,7 @@ function tableTermsOf(table: Table, rows: SourceRow[], remarks: Remark[]): Table
 }
 
 /** Where several columns of amounts could be the price, the seller says which. Returns undefined until then. */
-function withPriceColumn(table: Table, index: number, doubts: Doubts): Table | undefined {
+function withPriceColumn(table: Table, index: number, questions: RaisedQuestions): Table | undefined {
     if (table.columns.some(({ role }) => role === 'price' || role === 'salePrice')) return table;
     const choices = table.columns.flatMap(({ role, label }, column) => {
         const examples = role
@@ -163,7 +163,7 @@ function withPriceColumn(table: Table, index: number, doubts: Doubts): Table | u
         return examples.length > 0 ? [[column, { es: text, en: text }] as const] : [];
     });
     if (choices.length === 0) return table;
-    const answer = doubts.ask(
+    const answer = questions.ask(
         QUESTIONS.priceColumn(index, Object.fromEntries(choices)),
         table.sheet,
         table.rows.length,
@@ -179,9 +179,9 @@ export async function readProducts(
     given: Table,
     { index, firstId, room }: { index: number; firstId: number; room: number },
     corrections: Corrections,
-    doubts: Doubts,
+    questions: RaisedQuestions,
 ): Promise<{ products: Product[]; remarks: Remark[] }> {
-    const priced = withPriceColumn(given, index, doubts);
+    const priced = withPriceColumn(given, index, questions);
     const table = priced ?? given;
     const { rows, remarks } = sortRows(table, firstId);
     if (rows.length > room) throw new Failure('list_too_long');
@@ -192,7 +192,7 @@ export async function readProducts(
         const correction = corrections.rows[row.id] ?? {};
         const product = {
             ...describe(row, tableHint, correction),
-            ...readTerms({ row, table: terms, doubts }, correction),
+            ...readTerms({ row, table: terms, questions }, correction),
         };
         if (correction.leftOut) return { ...product, problem: new RowProblem(PROBLEMS.leftOut) };
         const altered = alteredCellIn(row, correction);

@@ -11,7 +11,7 @@ import {
     parseAmount,
 } from '@mercado-textil/domain';
 import { PROBLEMS, RowProblem, cellProblem } from '../plan/problems';
-import { type Doubts, QUESTIONS } from '../plan/questions';
+import { QUESTIONS, type RaisedQuestions } from '../plan/questions';
 import { plainWords } from '../tables/labels';
 import { type DecimalMark, readAmount, splitAmount } from './amounts';
 import { type SourceRow, type Value, allOf, valueOf } from './sourceRows';
@@ -62,7 +62,7 @@ export interface Terms extends Partial<SoldBy> {
 interface Reading {
     row: SourceRow;
     table: TableTerms;
-    doubts: Doubts;
+    questions: RaisedQuestions;
 }
 
 const TO_AGREE =
@@ -78,12 +78,12 @@ function amountIn(
     role: 'price' | 'wholesalePrice' | 'wholesaleFrom' | 'stock',
     reading: Reading,
 ): number {
-    const { doubts, table } = reading;
+    const { questions, table } = reading;
     const places = role === 'price' || role === 'wholesalePrice' ? PRICE_PLACES : QUANTITY_PLACES;
     const { amount } = splitAmount(cell);
     let parsed = readAmount(amount, places, table.decimalMark, role === 'stock' && table.padsStock);
     if ('error' in parsed && parsed.error === 'amountAmbiguous' && /\d[.,]\d{3}/.test(`${amount}`)) {
-        const mark = doubts.ask(QUESTIONS.decimalMark, String(cell)) as DecimalMark | null;
+        const mark = questions.ask(QUESTIONS.decimalMark, String(cell)) as DecimalMark | null;
         if (mark) parsed = readAmount(amount, places, mark, true);
     }
     if ('error' in parsed) throw cellProblem(role, cell, INPUT_PROBLEMS[parsed.error]);
@@ -142,13 +142,13 @@ const isPricedByPair = (row: SourceRow) =>
     namesPair(valueOf(row, 'price')?.cell) || namesPair(valueOf(row, 'price')?.label);
 
 /** The unit that goes with the price comes first: "Precio por pieza" outranks a unit of "caja". */
-function soldByIn({ row, table, doubts }: Reading): SoldBy | undefined {
+function soldByIn({ row, table, questions }: Reading): SoldBy | undefined {
     const price = valueOf(row, 'price');
     const withPrice = price && (splitAmount(price.cell).soldBy ?? unitIn(price.label));
     const unit = isPricedByPair(row) ? 'par' : valueOf(row, 'unit')?.cell;
     if (withPrice || unit === undefined) return withPrice ?? table.soldBy;
     const words = cutText(plainWords(unit), 40).trim();
-    const soldBy = readUnit(unit) ?? soldByOf(doubts.ask(QUESTIONS.unknownUnit(words), String(unit)));
+    const soldBy = readUnit(unit) ?? soldByOf(questions.ask(QUESTIONS.unknownUnit(words), String(unit)));
     if (!soldBy) throw cellProblem('unit', unit, PROBLEMS.unknownUnit);
     return soldBy;
 }
