@@ -1,14 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { onlineManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { setItemAsync } from 'expo-secure-store';
 import { useContext } from 'react';
-import { AppState, DeviceEventEmitter, Platform, Text } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppFrame } from '../src/components/frame/AppFrame';
+import { Screen } from '../src/components/kit';
 import { WindowInsets } from '../src/components/kit/windowInsets';
 import { watchConnectivity } from '../src/services/connectivity';
 import { accessToken, holdTokens } from '../src/services/credentials';
+import { renderWithProviders } from '../testing/render';
 
 function Insets() {
     const [left, whole] = [useContext(SafeAreaInsetsContext), useContext(WindowInsets)];
@@ -28,6 +31,22 @@ it('takes from screens, but not from what covers the window, the insets that the
     keyboard('Hide');
     act(() => onlineManager.setOnline(false));
     expect(screen.getByText('screen 0/34, window 47/34')).toBeOnTheScreen();
+});
+
+it.each([
+    ['the tab bar of a phone', 360, 0],
+    ['the screen of a tablet, which has no tab bar', 800, 34],
+])('leaves the home bar to %s', (_, width, paddingBottom) => {
+    const usual = Dimensions.get('window');
+    jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 47, bottom: 34, left: 0, right: 0 });
+    Dimensions.set({ window: { ...usual, width, fontScale: 1 } });
+    renderWithProviders(
+        <BottomTabBarHeightContext value={0}>
+            <Screen />
+        </BottomTabBarHeightContext>,
+    );
+    expect(screen.UNSAFE_getByType(Screen).findByType('View')).toHaveStyle({ paddingBottom });
+    act(() => Dimensions.set({ window: usual }));
 });
 
 it('is online once the server answers, whatever the system thinks, and asks again on coming back', async () => {

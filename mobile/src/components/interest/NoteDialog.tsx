@@ -1,11 +1,12 @@
 import type { Favorite } from '@mercado-textil/domain';
 import { api } from '@mercado-textil/domain/api';
 import { cutText } from '@mercado-textil/domain/text';
+import { useState } from 'react';
 import { useForm } from '../../hooks/useForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { saveNote } from '../../services/favorites';
-import { Button, Dialog, ErrorBox, TextField, confirm } from '../kit';
+import { Button, Dialog, ErrorBox, TextField } from '../kit';
 
 // A whole title would push Save under the keyboard.
 const TITLE_SHOWN = 22;
@@ -19,13 +20,24 @@ export function NoteDialog({ favorite, onClose }: { favorite: Favorite; onClose:
     const { common, favorites } = useTexts();
     const offlineReason = useOfflineReason();
     const form = useForm(api.saveFavorite.body, { note: favorite.note });
+    const [leaving, setLeaving] = useState(false);
 
     async function save() {
         if (await form.submit(({ note = '' }) => saveNote(favorite.id, note))) onClose();
     }
 
-    async function leave() {
-        if (form.values.note === favorite.note || (await confirm(common.leaveUnsaved))) onClose();
+    const leave = () => (form.values.note === favorite.note ? onClose() : setLeaving(true));
+    const stay = () => setLeaving(false);
+
+    // Asked in this same dialog, since iOS shows no second modal beside an open one.
+    if (leaving) {
+        const { title, confirmLabel, cancelLabel } = common.leaveUnsaved;
+        return (
+            <Dialog visible title={title} onClose={stay}>
+                <Button label={confirmLabel} onPress={onClose} />
+                <Button label={cancelLabel} variant="ghost" onPress={stay} />
+            </Dialog>
+        );
     }
 
     return (

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_TEXT_SCALE_MAX, border, size, space } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
-import { Column, useCenteredColumn } from '../../hooks/useLayout';
+import { Column, useCenteredColumn, useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { IconButton } from './IconButton';
@@ -96,7 +96,9 @@ export function Screen({
 }: ScreenProps) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const bottom = useInsideTab() ? 0 : insets.bottom;
+    // A wide window has no tab bar to keep the screen clear of the system's own.
+    const hasTabBar = !useLayout().wide;
+    const bottom = useInsideTab() && hasTabBar ? 0 : insets.bottom;
     const column = useCenteredColumn(wide);
     const { gutter } = column;
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Modal } from 'react-native';
 import { failure, localServer } from '../../../../testing/localServer';
 import { currentRoute, renderWithProviders, signInAs } from '../../../../testing/render';
 import { sampleCard } from '../../../../testing/samples';
@@ -7,6 +8,7 @@ import { usePendingHearts } from '../../../services/favorites';
 import { marksQuery } from '../../../services/marks';
 import { queryClient } from '../../../services/queryClient';
 import { ListingCard } from '../ListingCard';
+import { NoteDialog } from '../NoteDialog';
 
 const server = localServer();
 const card = sampleCard();
@@ -66,4 +68,20 @@ it('asks a guest to sign in', () => {
     renderWithProviders(<ListingCard listing={card} />);
     fireEvent.press(heart());
     expect(currentRoute()?.name).toBe('Welcome');
+});
+
+it('asks before dropping a note, in the one modal that iOS can show, and keeps the text on staying', () => {
+    const onClose = jest.fn();
+    const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+    // A dialog closes when the screen changes, so it opens once there is one.
+    renderWithProviders(<></>).rerender(<NoteDialog favorite={{ ...card, note: '' }} onClose={onClose} />);
+    fireEvent.changeText(screen.getByDisplayValue(''), 'Pedir muestra');
+    press('Cancelar');
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    press('Seguir aquí');
+    expect(screen.getByDisplayValue('Pedir muestra')).toBeOnTheScreen();
+    press('Cancelar');
+    expect(onClose).not.toHaveBeenCalled();
+    press('Salir sin guardar');
+    expect(onClose).toHaveBeenCalled();
 });
