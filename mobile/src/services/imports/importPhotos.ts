@@ -38,7 +38,8 @@ const report = (importId: string, change: (before: Progress) => Partial<Progress
 
 /** The file picker keeps the files' names, which a phone's gallery replaces with numbers. */
 export async function choosePhotoFiles(): Promise<ChosenPhoto[]> {
-    const { assets } = await getDocumentAsync({ type: 'image/*', multiple: true });
+    // By default a browser would read every chosen file into memory at once.
+    const { assets } = await getDocumentAsync({ type: 'image/*', multiple: true, base64: false });
     return (assets ?? []).map(({ uri, name, size = 0 }) => ({ name, original: { uri, bytes: size, pixels: 0 } }));
 }
 

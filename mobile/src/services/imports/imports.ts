@@ -47,7 +47,7 @@ async function show(detail: ImportDetail): Promise<ImportDetail> {
 
 /** Any type may be chosen, since Android knows a CSV by several. The server says what is wrong with a PDF. */
 export async function choosePriceList(): Promise<UploadFile | undefined> {
-    const [asset] = (await getDocumentAsync()).assets ?? [];
+    const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
     return asset && { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'application/octet-stream' };
 }
 
