@@ -1,11 +1,11 @@
 import type { FieldErrors, Language, SearchFilters } from '@mercado-textil/domain';
-import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
-import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
+import { amountToText } from '@mercado-textil/domain/input/amount';
 import { useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { type Checked, useCheckedForm } from '../../hooks/useForm';
 import { useTexts } from '../../i18n';
+import { readAmount } from '../../utils/readAmount';
 import { Text, TextField } from '../kit';
 
 const ENDS = ['priceMin', 'priceMax'] as const;
@@ -14,9 +14,9 @@ type Range = Pick<SearchFilters, (typeof ENDS)[number]>;
 function readRange(typed: Record<keyof Range, string>, language: Language): Checked<Range> {
     const fields: FieldErrors = {};
     const [min, max] = ENDS.map((end) => {
-        const parsed = typed[end].trim() ? parseAmount(typed[end]) : { value: undefined };
-        if ('value' in parsed) return parsed.value;
-        fields[end] = INPUT_PROBLEMS[parsed.error][language];
+        const { amount, problem } = readAmount(typed[end], language);
+        if (problem) fields[end] = problem;
+        return amount ?? undefined;
     });
     if (Object.keys(fields).length > 0) return { fields };
     const reversed = min !== undefined && max !== undefined && min > max;

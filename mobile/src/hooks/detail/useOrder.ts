@@ -1,11 +1,10 @@
 import type { ListingCard } from '@mercado-textil/domain';
 import { quantityPlaces } from '@mercado-textil/domain/amounts';
-import { parseAmount } from '@mercado-textil/domain/input/amount';
-import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
 import { splitColors } from '@mercado-textil/domain/listing/colors';
 import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { useState } from 'react';
 import { useLanguage, useTexts } from '../../i18n';
+import { readAmount } from '../../utils/readAmount';
 
 /** The color and quantity that a buyer may choose before making contact. */
 export function useOrder(card?: ListingCard) {
@@ -14,8 +13,7 @@ export function useOrder(card?: ListingCard) {
     const [color, setColor] = useState<string>();
     const [quantityText, setQuantityText] = useState('');
     const colors = splitColors(String(card?.attributes.color ?? ''));
-    const parsed =
-        card && quantityText.trim() ? parseAmount(quantityText, quantityPlaces(card.unit), soldBy(card)) : undefined;
+    const typed = card && readAmount(quantityText, language, quantityPlaces(card.unit), soldBy(card));
 
     return {
         colors,
@@ -25,8 +23,8 @@ export function useOrder(card?: ListingCard) {
         chosen: {
             // The seller may have dropped the color since it was chosen.
             color: colors.find((name) => name === color),
-            quantity: (parsed && 'value' in parsed && parsed.value) || undefined,
+            quantity: typed?.amount || undefined,
         },
-        problem: parsed && 'error' in parsed && `${words.quantity}: ${INPUT_PROBLEMS[parsed.error][language]}`,
+        problem: typed?.problem && `${words.quantity}: ${typed.problem}`,
     };
 }

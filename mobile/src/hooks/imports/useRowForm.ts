@@ -9,11 +9,11 @@ import type {
     Unit,
 } from '@mercado-textil/domain';
 import { PRICE_PLACES, QUANTITY_PLACES, quantityPlaces } from '@mercado-textil/domain/amounts';
-import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
-import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
+import { amountToText } from '@mercado-textil/domain/input/amount';
 import { PACKS, TITLE_LENGTH } from '@mercado-textil/domain/listing/terms';
 import { countCharacters } from '@mercado-textil/domain/text';
 import { currentTexts } from '../../i18n';
+import { readAmount } from '../../utils/readAmount';
 import { useCheckedForm } from '../useForm';
 import { useCorrection } from './useCorrection';
 
@@ -50,9 +50,9 @@ function correctionOf(values: RowValues, before: RowValues, isSkipped: boolean, 
     };
     for (const name of ['price', 'quantity'] as const) {
         if (values[name] === before[name] && !isSkipped) continue;
-        const parsed = values[name].trim() ? parseAmount(values[name], places[name]) : { value: null };
-        if ('error' in parsed) fields[name] = INPUT_PROBLEMS[parsed.error][language];
-        else correction[name] = parsed.value;
+        const { amount, problem } = readAmount(values[name], language, places[name], values.soldBy ?? undefined);
+        if (problem) fields[name] = problem;
+        else correction[name] = amount;
     }
     if (values.title !== before.title || !values.title) {
         correction.title = values.title.trim();

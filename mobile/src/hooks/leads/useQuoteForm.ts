@@ -1,13 +1,13 @@
 import type { FieldErrors, Language, Listing, QuoteInput } from '@mercado-textil/domain';
 import { PRICE_PLACES } from '@mercado-textil/domain/amounts';
-import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
-import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
+import { amountToText } from '@mercado-textil/domain/input/amount';
 import { QUOTE_DAYS_MAX, offerPriceFor } from '@mercado-textil/domain/interest/quotes';
 import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { useQuery } from '@tanstack/react-query';
 import { currentTexts } from '../../i18n';
 import { ownQuoteQuery, recordContact } from '../../services/events';
 import { toast } from '../../services/toast';
+import { readAmount } from '../../utils/readAmount';
 import { useContactLink } from '../detail/useContactLink';
 import { type Checked, useCheckedForm } from '../useForm';
 import { useGoBack } from '../useGoBack';
@@ -20,10 +20,10 @@ function checkQuote(request: Listing, values: typeof EMPTY, language: Language):
     const { offer, plusVat, note } = values;
     const fields: FieldErrors = {};
 
-    const typed = values.price.trim() ? parseAmount(values.price, PRICE_PLACES, soldBy(offer ?? request)) : undefined;
-    if (typed && 'error' in typed) fields.price = INPUT_PROBLEMS[typed.error][language];
-    if (!typed && !offer) fields.price = words.priceMissing;
-    const price = typed && 'value' in typed ? typed.value : undefined;
+    const { amount, problem } = readAmount(values.price, language, PRICE_PLACES, soldBy(offer ?? request));
+    const price = amount ?? undefined;
+    if (problem) fields.price = problem;
+    else if (price === undefined && !offer) fields.price = words.priceMissing;
 
     const days = values.days.trim() ? Number(/^\s*(\d+)\s*(d[ií]as?|days?)?\s*$/i.exec(values.days)?.[1]) : undefined;
     if (days !== undefined && !(days <= QUOTE_DAYS_MAX)) fields.days = words.daysInvalid(QUOTE_DAYS_MAX);

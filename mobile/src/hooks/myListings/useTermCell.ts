@@ -1,6 +1,4 @@
 import type { Listing } from '@mercado-textil/domain';
-import { quantityPlaces } from '@mercado-textil/domain/amounts';
-import { parseAmount } from '@mercado-textil/domain/input/amount';
 import { useRef, useState } from 'react';
 import { useTexts } from '../../i18n';
 import { confirm } from '../../stores/dialog';
@@ -20,8 +18,7 @@ export function useTermCell(listing: Listing, name: 'price' | 'quantity') {
 
     /** A stock of 0 closes the listing for good, which a slip of the finger must not do. */
     async function isMeant() {
-        const parsed = parseAmount(text, quantityPlaces(listing.unit));
-        if (name === 'price' || listing.kind !== 'offer' || !('value' in parsed) || parsed.value > 0) return true;
+        if (name === 'price' || !form.sellsOut) return true;
         const { title, message, confirm: confirmLabel } = soldQuestion;
         return confirm({ title, message: message(listing.title), confirmLabel });
     }

@@ -38,8 +38,9 @@ export function useTermsForm(listing: Listing, onSaved?: () => void) {
         (price) => !firstTier || (price ?? 0) > firstTier.price,
         tradeTerms.tiers.staysAbove(formatMoney(firstTier?.price ?? 0)),
     );
+    const newQuantity = optionalAmount(places, unit);
     const form = useForm(
-        z.object({ price: newPrice, quantity: optionalAmount(places, unit) }),
+        z.object({ price: newPrice, quantity: newQuantity }),
         { price: textOf(listing.price, PRICE_PLACES), quantity: textOf(listing.quantityLeft, places) },
         { live: true },
     );
@@ -68,5 +69,6 @@ export function useTermsForm(listing: Listing, onSaved?: () => void) {
             else form.reset();
         });
 
-    return { ...form, save };
+    const sellsOut = listing.kind === 'offer' && newQuantity.safeParse(form.values.quantity).data === 0;
+    return { ...form, save, sellsOut };
 }

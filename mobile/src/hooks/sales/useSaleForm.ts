@@ -59,7 +59,7 @@ export function useSaleForm(listing: Listing, startsWithAll: boolean, onRecorded
     const unitPrice = schema.shape.unitPrice.safeParse(form.values.unitPrice).data;
     const checked = validate(schema, form.values, language);
     // Too large a quantity is flagged while typing. A zero is not, since it may become "0.5".
-    const typed = parseAmount(form.values.quantity, quantityPlaces(soldBy(listing)));
+    const typed = parseAmount(form.values.quantity, quantityPlaces(soldBy(listing)), soldBy(listing));
     const typedProblem =
         !form.busy && 'value' in typed && typed.value > 0 && 'fields' in checked ? checked.fields.quantity : undefined;
 

@@ -11,11 +11,11 @@ import { PRICE_PLACES, QUANTITY_PLACES, quantityPlaces } from '@mercado-textil/d
 import { newListing } from '@mercado-textil/domain/api/listingInput';
 import { validate } from '@mercado-textil/domain/api/validate';
 import { findSubcategory } from '@mercado-textil/domain/catalog/catalog';
-import { amountToText, parseAmount } from '@mercado-textil/domain/input/amount';
-import { INPUT_PROBLEMS } from '@mercado-textil/domain/input/problems';
+import { amountToText } from '@mercado-textil/domain/input/amount';
 import { ATTRIBUTES, attributesFor } from '@mercado-textil/domain/listing/attributes';
 import { currentLanguage, currentTexts } from '../../i18n';
 import { type DraftForm, draftForm } from '../../stores/draftSchema';
+import { readAmount } from '../../utils/readAmount';
 import { readTiers, tierRowsFrom } from './draftTiers';
 import { QUESTIONS, openQuestions } from './questions';
 
@@ -64,11 +64,9 @@ export function readForm(form: DraftForm, photos: string[]) {
     const unit = sellingUnitOf(form);
     const unread: FieldErrors = {};
     function amount(field: string, text: string, places: number, per?: SellingUnit): number | null {
-        if (!text.trim()) return null;
-        const parsed = parseAmount(text, places, per);
-        if ('value' in parsed) return parsed.value;
-        unread[field] = INPUT_PROBLEMS[parsed.error][currentLanguage()];
-        return null;
+        const read = readAmount(text, currentLanguage(), places, per);
+        if (read.problem) unread[field] = read.problem;
+        return read.amount;
     }
 
     // What was typed for another category stays in the form, in case the poster goes back to it.
