@@ -594,10 +594,13 @@ describe('what cannot be read is refused with its cause', () => {
         ['list_too_long', () => `Producto,Precio\n${'Lona,40\n'.repeat(1_000_000)}`],
         ['list_unpacks_too_large', () => editedWorkbook(SMALL_LIST, (sheet) => sheet.padEnd(51 * 1024 * 1024))],
         [
-            'list_unpacks_too_large',
+            'list_too_long',
             () =>
                 editedWorkbook(SMALL_LIST, (sheet) =>
-                    sheet.replace('</sheetData>', '<row r="1048576"><c r="GR1048576"><v>1</v></c></row></sheetData>'),
+                    sheet.replace(
+                        '</sheetData>',
+                        '<row r="29999" hidden="1"><c r="A29999"><v>1</v></c></row></sheetData>',
+                    ),
                 ),
         ],
     ])('%s', async (code, make) => {

@@ -71,6 +71,21 @@ describe('a workbook is read as the seller sees it', () => {
         expect(await read(file)).toEqual(await read(csv(SMALL_LIST)));
     });
 
+    it('a stray cell in the farthest corner does no harm', async () => {
+        const corner = '<row r="1048576"><c r="Z1048576"/><c r="XFD1048576"><v>1</v></c></row>';
+        const file = await editedWorkbook(SMALL_LIST, (xml) => xml.replace('</sheetData>', `${corner}</sheetData>`));
+        expect(await read(file)).toEqual(await read(csv(SMALL_LIST)));
+    });
+
+    it('a tab that holds only a chart is passed over', async () => {
+        const file = await editedWorkbook(
+            SMALL_LIST,
+            (xml) => xml.replace('/relationships/worksheet', '/relationships/chartsheet'),
+            { path: 'xl/_rels/workbook.xml.rels', before: { Gráfica: [[null]] } },
+        );
+        expect(await read(file)).toEqual(await read(csv(SMALL_LIST)));
+    });
+
     it('a merged cell applies to each of its rows, but its code and stock to the first', async () => {
         const tall = (value: string | number) => ({ value, rowSpan: 2 });
         const file = await sheetOf(

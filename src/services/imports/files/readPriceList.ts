@@ -72,10 +72,11 @@ async function csvSheet(text: string, separator: string): Promise<Sheet> {
 
 async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
     const sheets: Sheet[] = [];
-    for (const { name, lines: shown } of await readWorkbook(bytes, {
+    for (const { name, lines: shown, isCutShort } of await readWorkbook(bytes, {
         maxLines: MAX_LINES + 1,
         maxColumns: MAX_COLUMNS,
     })) {
+        if (isCutShort) throw new Failure('list_too_long');
         const lines = await mapPaced(shown, ({ line, values, merged }) => ({
             ...toLine(line, values),
             merged: merged?.map(toCell),

@@ -4,15 +4,14 @@ import { Failure } from '../../../failure';
 import type { Cell } from '../types';
 import { inThread, ranOut } from './thread';
 
-// The reader fills in every cell up to the farthest one used, so without a limit a tiny file could take gigabytes.
 const READING_LIMITS = { heapMb: 384, timeoutMs: 15_000 };
 const WRITING_LIMITS = { heapMb: 1024, timeoutMs: 60_000 };
-/** hucre's refusal of a sheet whose cells lie too far apart has no code of its own. */
-const TOO_MANY_CELLS = /cells\), over the \d+ limit/;
 
 export interface ShownSheet {
     name: string;
     lines: { line: number; values: unknown[]; merged?: unknown[] }[];
+    /** It has more rows than were read. */
+    isCutShort: boolean;
 }
 
 /** Reads only the archive's directory. */
@@ -39,8 +38,7 @@ export async function readWorkbook(
         return await inThread<ShownSheet[]>('readSheets', { bytes, ...size }, READING_LIMITS);
     } catch (cause) {
         if (cause instanceof Failure) throw cause;
-        const isTooLarge = ranOut(cause) || TOO_MANY_CELLS.test(String(cause));
-        throw new Failure(isTooLarge ? 'list_unpacks_too_large' : 'list_damaged', { cause });
+        throw new Failure(ranOut(cause) ? 'list_unpacks_too_large' : 'list_damaged', { cause });
     }
 }
 

@@ -26,10 +26,11 @@ function shownDate(date, pattern) {
 /**
  * A number stays a number, with all its digits, unless its format tells the reader more: 007, 16%, 3/4 or 85.00 USD.
  * @param {number} value
- * @param {string} pattern
+ * @param {string} [pattern]
  */
 function shownNumber(value, pattern) {
     const number = Number(value.toPrecision(EXCEL_DIGITS));
+    if (!pattern) return number;
     const text = format(pattern, number, { throws: false, invalid: '' }).trim();
     const isPlain = PLAIN_NUMBER.test(text) && !(TRAILING_ZERO.test(text) && Number(text) === number);
     return isPlain ? number : text;
@@ -42,5 +43,5 @@ function shownNumber(value, pattern) {
  */
 export function shownValue(value, pattern) {
     if (value instanceof Date) return shownDate(value, pattern ?? 'yyyy-mm-dd');
-    return typeof value === 'number' ? shownNumber(value, pattern ?? 'General') : value;
+    return typeof value === 'number' ? shownNumber(value, pattern) : value;
 }
