@@ -57,8 +57,8 @@ export const QUESTIONS = {
     unknownUnit: (words: string): Question => ({
         id: `unit:${words}`,
         text: {
-            es: `No conocemos la unidad “${words}”. ¿Cómo se vende?`,
-            en: `We do not know the unit “${words}”. How is it sold?`,
+            es: `No conocemos la unidad “${words}”. ¿Por cuál la cambiamos? El precio queda igual.`,
+            en: `We do not know the unit “${words}”. Which should replace it? The price stays the same.`,
         },
         choices: unitChoices([...UNITS, ...PACKS]),
     }),

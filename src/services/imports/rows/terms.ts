@@ -4,6 +4,7 @@ import {
     PRICE_PLACES,
     QUANTITY_PLACES,
     type RowCorrection,
+    TITLE_LENGTH,
     UNITS,
     cleanLine,
     cutText,
@@ -148,7 +149,8 @@ function soldByIn({ row, table, questions }: Reading): SoldBy | undefined {
     const unit = isPricedByPair(row) ? 'par' : valueOf(row, 'unit')?.cell;
     if (withPrice || unit === undefined) return withPrice ?? table.soldBy;
     const words = cutText(plainWords(unit), 40).trim();
-    const soldBy = readUnit(unit) ?? soldByOf(questions.ask(QUESTIONS.unknownUnit(words), String(unit)));
+    const name = cutText(String(valueOf(row, 'name')?.cell ?? ''), TITLE_LENGTH.max);
+    const soldBy = readUnit(unit) ?? soldByOf(questions.ask(QUESTIONS.unknownUnit(words), name));
     if (!soldBy) throw cellProblem('unit', unit, PROBLEMS.unknownUnit);
     return soldBy;
 }
