@@ -1,4 +1,4 @@
-import { type Favorite, type Page, type Received, type api, foldText, tokenize } from '@mercado-textil/domain';
+import { type Favorite, type Page, type Received, type api, foldedWords, tokenize } from '@mercado-textil/domain';
 import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context';
 import { Failure } from '../../failure';
@@ -57,7 +57,7 @@ export async function listFavorites(
     // Filters read what the card shows.
     const shown = (field: 'foldedTitle' | 'category') => sql<string>`
         case when ${isOpenableAsMember(userId)} then ${sql.ref(`listings.${field}`)} else favorites.saved ->> ${sql.lit(field)} end`;
-    const words = foldText(q).split(' ').filter(Boolean);
+    const words = foldedWords(q);
 
     let query = selectFavorites(context, userId);
     if (ids?.length) query = query.where('listings.id', 'in', ids);

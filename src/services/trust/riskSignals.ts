@@ -1,4 +1,5 @@
 import { RISK_SIGNALS, type RiskSignal } from '@mercado-textil/domain';
+import { asWritten } from '../accounts/ownPhones';
 import { excerptsOf, searchable } from './excerpts';
 
 export interface Finding {
@@ -150,13 +151,13 @@ interface ListingTexts {
 
 /** Every text of a listing as its owner wrote it, since masking a phone can cut a bank number in two. */
 export function textOfListing(listing: ListingTexts): string {
-    const { title, description, municipality, sku, attributes } = { ...listing, ...listing.written };
+    const { title, description, municipality, sku, attributes } = asWritten(listing);
     const codes = [sku, ...Object.values(attributes)].filter((value) => typeof value === 'string');
     return [title, description, municipality, ...codes.map((code) => `codigo: ${code}`)].join('\n');
 }
 
 /** The same for a profile. */
 export function textOfProfile(profile: { businessName: string | null; about: string; written: object }) {
-    const { businessName, about } = { ...profile, ...profile.written };
+    const { businessName, about } = asWritten(profile);
     return [businessName, about].join('\n');
 }
