@@ -38,4 +38,6 @@ export type StateCode = keyof typeof NAMES;
 export const STATE_CODES = Object.keys(NAMES) as [StateCode, ...StateCode[]];
 
 export const stateName = (code: StateCode): string => NAMES[code][0];
+export const formatPlace = ({ municipality, state }: { municipality: string; state: StateCode }) =>
+    `${municipality}, ${stateName(state)}`;
 export const stateAliases = (code: StateCode): readonly string[] => NAMES[code].slice(1);

@@ -3,7 +3,7 @@ import type { Bilingual, Language } from '../language';
 import { soldBy } from '../listing/pricing';
 import type { Kind } from '../listing/terms';
 import { type TradeTerms, listingText } from '../listing/tradeTerms';
-import { type StateCode, stateName } from '../states';
+import { type StateCode, formatPlace } from '../states';
 import { foldText } from '../text';
 
 interface SharedListing extends TradeTerms {
@@ -32,7 +32,7 @@ export function listingShareText(listing: SharedListing, link: string, language:
     return [
         listingText({ ...listing, title: headline(listing, language) }, language),
         ...(quantity ? [`${QUANTITY_LABELS[kind][language]}: ${quantity}`] : []),
-        `${municipality}, ${stateName(state)}`,
+        formatPlace({ municipality, state }),
         link,
     ].join('\n');
 }

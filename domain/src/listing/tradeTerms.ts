@@ -1,5 +1,6 @@
+import { formatQuantity } from '../amounts';
 import type { Bilingual, Language } from '../language';
-import { ATTRIBUTES, type Attributes } from './attributes';
+import { ATTRIBUTES, type Attribute, type AttributeValue, type Attributes, formatAttribute } from './attributes';
 import { colorName, joinColors, splitColors } from './colors';
 import { type Pricing, formatListingPrice, formatTier, soldBy } from './pricing';
 import type { Kind } from './terms';
@@ -30,6 +31,17 @@ export function formatNeededBy(day: string, language: Language): string {
     const monthName = MONTHS[language].split(' ')[month - 1];
     return `${TERM_LABELS.neededBy[language]} ${language === 'es' ? `${date} de ${monthName}` : `${monthName} ${date}`}`;
 }
+
+/** An attribute's value as people read it. A minimum order counts what the listing is sold by. */
+export const formatListingAttribute = (
+    listing: Pricing,
+    attribute: Attribute,
+    value: AttributeValue,
+    language: Language,
+) =>
+    attribute.key === 'minimumOrder'
+        ? formatQuantity(Number(value), soldBy(listing), language)
+        : formatAttribute(attribute, value, language);
 
 /** A line for each term that a listing states beyond its price, as texts and pages show them. */
 export function tradeTermLines(listing: TradeTerms, language: Language): string[] {

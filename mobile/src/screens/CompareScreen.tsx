@@ -7,13 +7,11 @@ import { RiskWarning } from '../components/trust/RiskWarning';
 import { space } from '../constants/theme';
 import { MOST_COMPARED } from '../hooks/interest/useCompared';
 import { useTexts } from '../i18n';
-import { ApiError } from '../services/ApiError';
+import { isFinal } from '../services/ApiError';
 import { notesQuery } from '../services/favorites';
 import { listingQuery } from '../services/listings';
 import { goToTab } from '../services/navigation/navigationRef';
 import type { ScreenProps } from '../services/navigation/types';
-
-const isGone = ({ error }: { error: unknown }) => error instanceof ApiError && !error.transient;
 
 export default function CompareScreen({ route: { params } }: ScreenProps<'Compare'>) {
     const { common, favorites } = useTexts();
@@ -21,7 +19,7 @@ export default function CompareScreen({ route: { params } }: ScreenProps<'Compar
     const ids = [...new Set(params.ids.split(','))].slice(0, MOST_COMPARED);
     const queries = useQueries({ queries: ids.map(listingQuery) });
     const notes = useQuery(notesQuery(ids)).data ?? {};
-    const open = queries.filter((query) => !isGone(query));
+    const open = queries.filter(({ error }) => !isFinal(error));
     const waiting = open.find(({ data }) => !data);
     const listings = open.flatMap(({ data }) => data ?? []);
 

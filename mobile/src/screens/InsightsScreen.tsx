@@ -2,28 +2,22 @@ import { useState } from 'react';
 import { MissedSearches } from '../components/insights/MissedSearches';
 import { SynonymForm } from '../components/insights/SynonymForm';
 import { WeeksCard } from '../components/insights/WeeksCard';
-import { Button, EmptyState, Screen, Segmented, Sheet } from '../components/kit';
+import { Button, Screen, Segmented, Sheet } from '../components/kit';
+import { OnlyModerators } from '../components/trust/OnlyModerators';
 import { useTexts } from '../i18n';
 import { useUser } from '../stores/session';
 
 const TABS = ['weeks', 'searches'] as const;
 
 export default function InsightsScreen() {
-    const { insights, trust } = useTexts();
+    const { insights } = useTexts();
     const isModerator = useUser()?.role === 'moderator';
     const [tab, setTab] = useState<(typeof TABS)[number]>('weeks');
     const [form, setForm] = useState({ words: '', isOpen: false });
     const open = (words: string) => setForm({ words, isOpen: true });
     const close = () => setForm((before) => ({ ...before, isOpen: false }));
 
-    if (!isModerator) {
-        const { onlyModerators, onlyModeratorsDetail } = trust.moderation;
-        return (
-            <Screen title={insights.title}>
-                <EmptyState icon="lock-closed-outline" title={onlyModerators} message={onlyModeratorsDetail} />
-            </Screen>
-        );
-    }
+    if (!isModerator) return <OnlyModerators title={insights.title} />;
 
     return (
         <Screen

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen, Segmented } from '../components/kit';
+import { Screen, Segmented } from '../components/kit';
+import { OnlyModerators } from '../components/trust/OnlyModerators';
 import {
     FlagQueue,
     HiddenQueue,
@@ -23,7 +24,7 @@ const QUEUES = {
     suspended: SuspendedQueue,
 };
 
-function Desk() {
+function QueueTabs() {
     const texts = useTexts().trust.moderation;
     // With no reports, the first list is empty and would suggest that nothing waits.
     const flagCount = useFlagCount();
@@ -63,13 +64,8 @@ function Desk() {
 }
 
 export default function ModerationScreen() {
-    const texts = useTexts().trust.moderation;
-    if (useUser()?.role === 'moderator') return <Desk />;
-    return (
-        <Screen title={texts.title}>
-            <EmptyState icon="lock-closed-outline" title={texts.onlyModerators} message={texts.onlyModeratorsDetail} />
-        </Screen>
-    );
+    const { title } = useTexts().trust.moderation;
+    return useUser()?.role === 'moderator' ? <QueueTabs /> : <OnlyModerators title={title} />;
 }
 
 const styles = StyleSheet.create({ tabs: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.smd } });

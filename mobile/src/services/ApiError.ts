@@ -62,5 +62,10 @@ export function toApiError({ response, code, config }: AxiosError, waitedMs: num
 export const errorMessage = (error: unknown) =>
     error instanceof ApiError ? error.message : currentTexts().common.errors.unexpected;
 
+export const isTransient = (error: unknown): boolean => error instanceof ApiError && error.transient;
+
+/** The server answered, and would answer the same again. */
+export const isFinal = (error: unknown): boolean => error instanceof ApiError && !error.transient;
+
 export const failedWith = (error: unknown, code: FailureCode): error is ApiError =>
     error instanceof ApiError && error.code === code;

@@ -27,8 +27,7 @@ export function withChanges<Filters extends Pick<SearchFilters, 'kind' | 'catego
     return Object.fromEntries(Object.entries(changed).filter(([key]) => !dropped.includes(key))) as Filters;
 }
 
-export const usesDistance = ({ radiusKm, sort }: Partial<SearchFilters>) =>
-    radiusKm !== undefined || sort === 'nearest';
+const usesDistance = ({ radiusKm, sort }: Partial<SearchFilters>) => radiusKm !== undefined || sort === 'nearest';
 
 /** One form for each search, without the fields that say nothing, so that equal searches share a cache entry. */
 export function tidy({ states, condition, sort, near, ...others }: SearchFilters): SearchFilters {

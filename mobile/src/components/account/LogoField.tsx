@@ -1,10 +1,10 @@
-import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import type { useLogoUpload } from '../../hooks/account/useLogoUpload';
 import { useTexts } from '../../i18n';
 import { ActionSheet, Avatar, Button, Field } from '../kit';
+import { SettingsButton } from '../kit/SettingsButton';
 import { PHOTO_SOURCES } from '../posting/photoSources';
 
 interface LogoFieldProps {
@@ -33,14 +33,7 @@ export function LogoField({ name, url, error, upload, onRemove }: LogoFieldProps
                     onPress={() => setChoosing(true)}
                 />
                 {upload.retry && <Button compact variant="secondary" label={common.retry} onPress={upload.retry} />}
-                {upload.denied && (
-                    <Button
-                        compact
-                        variant="secondary"
-                        label={posting.picker.openSettings}
-                        onPress={() => openSettings()}
-                    />
-                )}
+                {upload.denied && <SettingsButton />}
             </View>
             <ActionSheet
                 visible={choosing}

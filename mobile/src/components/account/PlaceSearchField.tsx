@@ -1,7 +1,7 @@
 import type { Place, StateCode } from '@mercado-textil/domain';
 import { placeText } from '@mercado-textil/domain/places/lookup';
 import { searchAllPlaces } from '@mercado-textil/domain/places/search';
-import { stateName } from '@mercado-textil/domain/states';
+import { formatPlace } from '@mercado-textil/domain/states';
 import { type Ref, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useTexts } from '../../i18n';
@@ -27,7 +27,6 @@ interface PlaceSearchFieldProps {
 }
 
 const toChosen = (place: Place): ChosenPlace => ({ state: place.state, municipality: placeText(place) });
-const nameOf = ({ municipality, state }: ChosenPlace) => `${municipality}, ${stateName(state)}`;
 
 /** Sets the state and the municipality with one tap on a suggestion. */
 export function PlaceSearchField({
@@ -50,7 +49,7 @@ export function PlaceSearchField({
     }
 
     function choose(place: ChosenPlace) {
-        setText(nameOf(place));
+        setText(formatPlace(place));
         onChange(place);
         Keyboard.dismiss();
     }
@@ -74,7 +73,7 @@ export function PlaceSearchField({
                         <Row
                             key={index}
                             icon="location-outline"
-                            label={nameOf(place)}
+                            label={formatPlace(place)}
                             trailing={null}
                             onPress={() => choose(place)}
                         />

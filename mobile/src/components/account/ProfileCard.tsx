@@ -3,7 +3,7 @@ import { formatNumber } from '@mercado-textil/domain/amounts';
 import { stateName } from '@mercado-textil/domain/states';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { border, radius, size, space } from '../../constants/theme';
+import { radius, space } from '../../constants/theme';
 import { useTabNames } from '../../hooks/myListings/useTabNames';
 import { useReloadOnFocus } from '../../hooks/useReloadOnFocus';
 import { makeStyles } from '../../hooks/useTheme';
@@ -11,7 +11,8 @@ import { useTexts } from '../../i18n';
 import { myCountsQuery } from '../../services/myListings';
 import { requireAccount } from '../../services/navigation/signInFlow';
 import { STATUS_TABS, tabCount } from '../../stores/myListingsView';
-import { Avatar, BrandGradient, Button, Pill, Text, VerifiedBadge } from '../kit';
+import { BrandGradient, Button, Pill, Text, VerifiedBadge } from '../kit';
+import { RingedAvatar } from '../kit/Avatar';
 import { formatAuthId } from './formatAuthId';
 
 function Figures() {
@@ -41,9 +42,7 @@ export function ProfileCard({ user }: { user: User }) {
     return (
         <BrandGradient style={styles.card}>
             <View style={styles.identity}>
-                <View style={styles.ring}>
-                    <Avatar name={user.businessName} uri={user.logoUrl} size={size.touch + space.md} />
-                </View>
+                <RingedAvatar name={user.businessName} uri={user.logoUrl} />
                 <View style={styles.words}>
                     <Text role="heading" variant="heading" color="onBrand">
                         {user.businessName ?? account.noProfile}
@@ -78,7 +77,6 @@ export function ProfileCard({ user }: { user: User }) {
 const useStyles = makeStyles(({ colors }) => ({
     card: { gap: space.smd, padding: space.md, borderRadius: radius.xl },
     identity: { flexDirection: 'row', alignItems: 'center', gap: space.smd },
-    ring: { borderRadius: radius.pill, borderWidth: border.strong, borderColor: colors.gold },
     words: { flex: 1 },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     figures: {

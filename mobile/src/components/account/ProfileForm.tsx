@@ -1,7 +1,5 @@
 import type { User } from '@mercado-textil/domain';
 import { cleanLine } from '@mercado-textil/domain/text';
-import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
 import { useLogoUpload } from '../../hooks/account/useLogoUpload';
 import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
@@ -19,20 +17,14 @@ export function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void
     const offline = useOfflineReason();
     const form = useProfileForm(user, onSaved);
     const logo = useLogoUpload((url) => form.set('logoUrl', url));
-    const { values, errors } = form;
-    const scroll = useRef<ScrollView>(null);
+    const { values, errors, scroll } = form;
     const isFirst = user.businessName === null;
     const losesBadge =
         ['verified', 'pending'].includes(user.verified) && cleanLine(values.businessName) !== user.businessName;
 
-    const errorAtTop = Boolean(errors.businessName ?? errors.businessType);
-    useEffect(() => {
-        if (errorAtTop) scroll.current?.scrollTo({ y: 0 });
-    }, [errorAtTop]);
-
     const footer = (
         <>
-            <ErrorBox message={Object.keys(errors).length > 0 ? words.checkFields : form.problem} />
+            <ErrorBox message={form.problem} />
             <Button
                 label={isFirst ? common.continue : common.save}
                 loading={form.busy}

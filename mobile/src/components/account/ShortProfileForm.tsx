@@ -1,6 +1,6 @@
 import type { BusinessType, User } from '@mercado-textil/domain';
-import { useEffect, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
@@ -25,16 +25,10 @@ export function ShortProfileForm({ user, reason, onSaved }: ShortProfileFormProp
     const words = account.profile;
     const offline = useOfflineReason();
     const form = useProfileForm(user, onSaved);
-    const { values, errors } = form;
+    const { values, errors, scroll } = form;
     const [usesPickers, setUsesPickers] = useState(false);
-    const scroll = useRef<ScrollView>(null);
     const placeInput = useRef<TextInput>(null);
     const placeTop = useRef(0);
-
-    const errorAtTop = Boolean(errors.businessName ?? errors.businessType);
-    useEffect(() => {
-        if (errorAtTop) scroll.current?.scrollTo({ y: 0 });
-    }, [errorAtTop]);
 
     function chooseType(type: BusinessType) {
         form.set('businessType', type);
@@ -48,7 +42,7 @@ export function ShortProfileForm({ user, reason, onSaved }: ShortProfileFormProp
 
     const footer = (
         <>
-            <ErrorBox message={Object.keys(errors).length > 0 ? words.checkFields : form.problem} />
+            <ErrorBox message={form.problem} />
             <Button
                 label={leads.signIn.finish[reason.purpose]}
                 loading={form.busy}

@@ -3,25 +3,24 @@ import { otherKind } from '@mercado-textil/domain/listing/terms';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useActiveFilters } from '../../hooks/browse/useActiveFilters';
 import type { Results } from '../../hooks/browse/useResults';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useTexts } from '../../i18n';
-import { filterOfFields } from '../../services/browse/activeFilters';
 import { requireAccount } from '../../services/navigation/signInFlow';
 import { changeSearch, endSearch } from '../../stores/search';
 import { isNarrowed } from '../../utils/searchFilters';
 import { Button, Card, EmptyState, IconDisc, Text } from '../kit';
+import { RelaxButton } from './RelaxButton';
 
 /** What to try after a search that found nothing, the most promising first. */
-export function NoResults({ results: { filters, exactCounts: counts, firstPage } }: { results: Results }) {
+export function NoResults({ results }: { results: Results }) {
+    const { filters, exactCounts: counts, firstPage } = results;
     const { browse } = useTexts();
     const largeText = useLargeText();
     const navigation = useNavigation();
-    const active = useActiveFilters(filters);
     const { empty } = browse;
     const { kind } = filters;
-    const relax = counts?.relax && { ...filterOfFields(counts.relax.keys, active), total: counts.relax.total };
+    const relax = counts?.relax;
 
     const search = { ...filters, q: firstPage?.correctedQuery ?? filters.q };
     const post = () => requireAccount(() => navigation.navigate('Post', { search }));
@@ -48,14 +47,7 @@ export function NoResults({ results: { filters, exactCounts: counts, firstPage }
                     </Text>
                 </View>
                 <View>
-                    {relax && (
-                        <Button
-                            compact
-                            variant="secondary"
-                            label={empty.relax(relax.label, browse.count(formatNumber(relax.total)))}
-                            onPress={() => changeSearch(relax.removal)}
-                        />
-                    )}
+                    <RelaxButton results={results} variant="secondary" />
                     {counts?.otherKind ? (
                         <Button
                             compact

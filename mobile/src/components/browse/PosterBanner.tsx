@@ -1,12 +1,13 @@
 import type { Business } from '@mercado-textil/domain';
-import { stateName } from '@mercado-textil/domain/states';
+import { formatPlace } from '@mercado-textil/domain/states';
 import { View } from 'react-native';
-import { border, radius, size, space } from '../../constants/theme';
+import { border, radius, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { Fact } from '../detail/Fact';
-import { Avatar, BrandGradient, Text } from '../kit';
+import { BrandGradient, Text } from '../kit';
+import { RingedAvatar } from '../kit/Avatar';
 import { RiskWarning } from '../trust/RiskWarning';
 import { StandingMark } from '../trust/StandingMark';
 
@@ -19,9 +20,7 @@ export function PosterBanner({ poster }: { poster: Business }) {
     return (
         <BrandGradient style={styles.banner}>
             <View style={styles.identity}>
-                <View style={styles.ring}>
-                    <Avatar name={poster.businessName} uri={poster.logoUrl} size={size.touch + space.md} />
-                </View>
+                <RingedAvatar name={poster.businessName} uri={poster.logoUrl} />
                 <View style={styles.names}>
                     <Text role="heading" variant="heading" color="onBrand">
                         {poster.businessName}
@@ -39,7 +38,7 @@ export function PosterBanner({ poster }: { poster: Business }) {
             ) : null}
             <RiskWarning signals={poster.warnings} />
             <View style={styles.facts}>
-                <Fact onBrand icon="location-outline" text={`${poster.municipality}, ${stateName(poster.state)}`} />
+                <Fact onBrand icon="location-outline" text={formatPlace(poster)} />
                 <Fact onBrand icon="calendar-outline" text={since} />
             </View>
         </BrandGradient>
@@ -50,7 +49,6 @@ const useStyles = makeStyles(({ colors }) => ({
     banner: { gap: space.smd, padding: space.md, borderRadius: radius.xl },
     // A long name goes under the logo.
     identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.smd },
-    ring: { borderWidth: border.strong, borderColor: colors.gold, borderRadius: radius.pill },
     names: { flexShrink: 1, gap: space.xxs },
     facts: { gap: space.xs, paddingTop: space.smd, borderTopWidth: border.hairline, borderColor: colors.glass },
 }));

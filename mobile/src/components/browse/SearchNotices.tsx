@@ -1,4 +1,3 @@
-import { formatNumber } from '@mercado-textil/domain/amounts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,9 +8,10 @@ import { makeStyles } from '../../hooks/useTheme';
 import { useTexts } from '../../i18n';
 import { filterOfFields } from '../../services/browse/activeFilters';
 import { requireAccount } from '../../services/navigation/signInFlow';
-import { changeSearch, undoDrop, useDroppedFilters } from '../../stores/search';
+import { undoDrop, useDroppedFilters } from '../../stores/search';
 import { NO_FILTERS } from '../../utils/searchFilters';
 import { Button, Text } from '../kit';
+import { RelaxButton } from './RelaxButton';
 
 // What a list says when it shows something other than exactly what was asked for.
 
@@ -41,21 +41,12 @@ export function CorrectionNotice({ results: { firstPage, fallback } }: { results
 export function FallbackNotice({ results, plain }: { results: Results; plain?: boolean }) {
     const { browse } = useTexts();
     const navigation = useNavigation();
-    const { filters, fallback, exactCounts } = results;
-    const active = useActiveFilters(filters);
+    const { filters, fallback } = results;
     if (!fallback) return null;
-    const relax = exactCounts?.relax && { ...filterOfFields(exactCounts.relax.keys, active), ...exactCounts.relax };
 
     return (
         <Notice message={browse.notFoundWith(quoted(fallback.dropped))} detail={browse.corrected(fallback.q)}>
-            {!plain && relax && (
-                <Button
-                    compact
-                    variant="ghost"
-                    label={browse.empty.relax(relax.label, browse.count(formatNumber(relax.total)))}
-                    onPress={() => changeSearch(relax.removal)}
-                />
-            )}
+            {!plain && <RelaxButton results={results} variant="ghost" />}
             {!plain && (
                 <Button
                     compact

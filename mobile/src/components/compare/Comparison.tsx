@@ -1,6 +1,7 @@
 import type { Listing } from '@mercado-textil/domain';
 import { PRICE_TO_AGREE, formatMoney } from '@mercado-textil/domain/amounts';
 import { priceSuffix } from '@mercado-textil/domain/listing/pricing';
+import { TERM_LABELS } from '@mercado-textil/domain/listing/tradeTerms';
 import { type ReactNode, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { border, size, space } from '../../constants/theme';
@@ -59,14 +60,14 @@ function Heading({ listing }: { listing: Listing }) {
 }
 
 function Price({ listing, isLowest }: { listing: Listing; isLowest: boolean }) {
-    const { favorites, listing: words } = useTexts();
+    const { favorites } = useTexts();
     const language = useLanguage();
     const { price } = listing;
     return (
         <>
             {listing.kind === 'request' && (
                 <Text variant="caption" color="muted">
-                    {words.budget}
+                    {TERM_LABELS.budget[language]}
                 </Text>
             )}
             <Text variant="bodyStrong" color="brand">

@@ -1,15 +1,15 @@
 import type { Attribute, Language, Listing } from '@mercado-textil/domain';
 import { formatQuantity } from '@mercado-textil/domain/amounts';
-import { ATTRIBUTES, formatAttribute } from '@mercado-textil/domain/listing/attributes';
+import { ATTRIBUTES } from '@mercado-textil/domain/listing/attributes';
 import { formatTier, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
-import { TERM_LABELS, formatNeededBy } from '@mercado-textil/domain/listing/tradeTerms';
+import { TERM_LABELS, formatListingAttribute, formatNeededBy } from '@mercado-textil/domain/listing/tradeTerms';
 import { stateName } from '@mercado-textil/domain/states';
 import type { favorites } from '../../i18n/es/favorites';
 
 type Words = (typeof favorites)['compare'];
 
-export interface ComparisonRow {
+interface ComparisonRow {
     label: string;
     /** One for each listing, empty where it does not say. */
     values: string[];
@@ -19,9 +19,7 @@ function attributeText(listing: Listing, attribute: Attribute, words: Words, lan
     const value = listing.attributes[attribute.key];
     if (value === undefined || value === false) return '';
     if (value === true) return words.yes;
-    return attribute.key === 'minimumOrder'
-        ? formatQuantity(Number(value), soldBy(listing), language)
-        : formatAttribute(attribute, value, language);
+    return formatListingAttribute(listing, attribute, value, language);
 }
 
 /** The facts that at least one of the listings states. */

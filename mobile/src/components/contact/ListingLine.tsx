@@ -1,20 +1,19 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { formatQuantity } from '@mercado-textil/domain/amounts';
-import { soldBy } from '@mercado-textil/domain/listing/pricing';
 import { formatAskedPrice } from '@mercado-textil/domain/listing/tradeTerms';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
+import { useStockText } from '../../hooks/useStockText';
 import { useLargeText } from '../../hooks/useTextScale';
-import { useLanguage, useTexts } from '../../i18n';
+import { useLanguage } from '../../i18n';
 import { Text } from '../kit';
 import { ListingThumbnail } from '../listing/ListingThumbnail';
 
 /** A reminder of which listing a screen is about. */
 export function ListingLine({ listing }: { listing: ListingCard }) {
-    const { common } = useTexts();
+    const stock = useStockText(listing);
     const language = useLanguage();
     const largeText = useLargeText();
-    const { kind, quantityLeft, thumbnail, category } = listing;
+    const { kind, thumbnail, category } = listing;
     return (
         <View style={styles.line}>
             {!largeText && <ListingThumbnail thumbnail={thumbnail} category={category} style={styles.photo} />}
@@ -25,11 +24,11 @@ export function ListingLine({ listing }: { listing: ListingCard }) {
                 <Text variant="small" color="brand">
                     {formatAskedPrice(listing, language)}
                 </Text>
-                {kind === 'request' && quantityLeft ? (
+                {kind === 'request' && stock && (
                     <Text variant="small" color="secondary">
-                        {common.quantityWanted(formatQuantity(quantityLeft, soldBy(listing), language))}
+                        {stock}
                     </Text>
-                ) : null}
+                )}
             </View>
         </View>
     );

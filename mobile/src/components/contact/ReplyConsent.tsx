@@ -4,7 +4,8 @@ import { useIsContacted } from '../../hooks/interest/useMarks';
 import { useTexts } from '../../i18n';
 import { withdrawReplyConsent } from '../../services/events';
 import { setPreferences, usePreferences } from '../../stores/preferences';
-import { Icon, Pressable, Text } from '../kit';
+import { Pressable, Text } from '../kit';
+import { CheckMark } from '../kit/Checkbox';
 
 /** Goes beside a contact button. The device remembers the answer, and a no also covers a contact already made here. */
 export function ReplyConsent({ listingId, label }: { listingId?: string; label?: string }) {
@@ -19,7 +20,7 @@ export function ReplyConsent({ listingId, label }: { listingId?: string; label?:
 
     return (
         <Pressable role="checkbox" aria-checked={allowed} onPress={toggle} style={styles.line}>
-            <Icon name={allowed ? 'checkbox' : 'square-outline'} color={allowed ? 'brand' : 'muted'} />
+            <CheckMark checked={allowed} />
             <Text variant="small" color="secondary" maxFontSizeMultiplier={FIXED_TEXT_SCALE_MAX} style={styles.words}>
                 {label ?? words.label}
             </Text>

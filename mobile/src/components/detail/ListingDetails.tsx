@@ -1,10 +1,8 @@
 import type { Listing } from '@mercado-textil/domain';
-import { formatQuantity } from '@mercado-textil/domain/amounts';
 import { CATEGORY_NAMES, findSubcategory } from '@mercado-textil/domain/catalog/catalog';
-import { attributesFor, formatAttribute } from '@mercado-textil/domain/listing/attributes';
+import { attributesFor } from '@mercado-textil/domain/listing/attributes';
 import { splitColors } from '@mercado-textil/domain/listing/colors';
-import { soldBy } from '@mercado-textil/domain/listing/pricing';
-import { TERM_LABELS } from '@mercado-textil/domain/listing/tradeTerms';
+import { TERM_LABELS, formatListingAttribute } from '@mercado-textil/domain/listing/tradeTerms';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLanguage, useTexts } from '../../i18n';
@@ -52,10 +50,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
                 {attributesFor(category, listing.kind).map((attribute) => {
                     const value = listing.attributes[attribute.key];
                     if (value === undefined || value === false) return null;
-                    const text =
-                        attribute.key === 'minimumOrder'
-                            ? formatQuantity(Number(value), soldBy(listing), language)
-                            : formatAttribute(attribute, value, language);
+                    const text = formatListingAttribute(listing, attribute, value, language);
                     const label = attribute.label[language];
                     if (attribute.key === 'color')
                         return <ColorDetail key="color" label={label} names={splitColors(text)} />;

@@ -1,11 +1,12 @@
 import type { ListingCard } from '@mercado-textil/domain';
-import { PRICE_TO_AGREE, formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
-import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
+import { PRICE_TO_AGREE, formatMoney } from '@mercado-textil/domain/amounts';
+import { priceSuffix } from '@mercado-textil/domain/listing/pricing';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
-import { formatNeededBy } from '@mercado-textil/domain/listing/tradeTerms';
-import { stateName } from '@mercado-textil/domain/states';
+import { TERM_LABELS, formatNeededBy } from '@mercado-textil/domain/listing/tradeTerms';
+import { formatPlace } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useStockText } from '../../hooks/useStockText';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { ContactedMark } from '../interest/ListingCard';
@@ -17,10 +18,10 @@ import { Fact } from './Fact';
 export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confirmedAt?: string }) {
     const { common, listing: words } = useTexts();
     const language = useLanguage();
-    const { price, quantityLeft, condition, status } = card;
+    const stock = useStockText(card);
+    const { price, condition, status } = card;
     const active = status === 'active';
     const isRequest = card.kind === 'request';
-    const describeQuantity = isRequest ? common.quantityWanted : common.stockLeft;
 
     return (
         <View style={styles.summary}>
@@ -35,7 +36,7 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
                 {card.title}
             </Text>
             <View style={styles.price}>
-                {isRequest && <Text color="muted">{`${words.budget}:`}</Text>}
+                {isRequest && <Text color="muted">{`${TERM_LABELS.budget[language]}:`}</Text>}
                 <Text
                     variant={price === null ? 'title' : 'display'}
                     color={active ? 'brand' : 'muted'}
@@ -45,14 +46,9 @@ export function ListingSummary({ card, confirmedAt }: { card: ListingCard; confi
                 </Text>
                 {price !== null && <Text color="muted">{priceSuffix(card, language)}</Text>}
             </View>
-            {quantityLeft && status !== 'sold' ? (
-                <Fact
-                    icon="cube-outline"
-                    text={describeQuantity(formatQuantity(quantityLeft, soldBy(card), language))}
-                />
-            ) : null}
+            {stock && <Fact icon="cube-outline" text={stock} />}
             {card.neededBy && <Fact icon="time-outline" text={formatNeededBy(card.neededBy, language)} />}
-            <Fact icon="location-outline" text={`${card.municipality}, ${stateName(card.state)}`} />
+            <Fact icon="location-outline" text={formatPlace(card)} />
             {active && confirmedAt && (
                 <Fact icon="calendar-outline" text={words.updated(formatAgo(confirmedAt, language))} />
             )}

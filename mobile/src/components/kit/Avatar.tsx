@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { border, radius, size as sizes } from '../../constants/theme';
+import { border, radius, size as sizes, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Image } from './Image';
@@ -40,6 +40,15 @@ export function Avatar({
     );
 }
 
+/** A business's large avatar in a gold ring, for the brand gradient. */
+export function RingedAvatar(props: { name: string | null; uri: string | null }) {
+    return (
+        <View style={useStyles().goldRing}>
+            <Avatar {...props} size={sizes.touch + space.md} />
+        </View>
+    );
+}
+
 /** The app's spool in its gold ring. */
 export function Logo({ size = sizes.touch * 2 }: { size?: number }) {
     const styles = useStyles();
@@ -60,5 +69,6 @@ const useStyles = makeStyles(({ colors }) => ({
     },
     fill: { width: '100%', height: '100%' },
     ring: { borderWidth: border.strong, borderColor: colors.gold, backgroundColor: colors.brandFill },
+    goldRing: { borderRadius: radius.pill, borderWidth: border.strong, borderColor: colors.gold },
     spool: { width: '72%', height: '72%' },
 }));

@@ -1,5 +1,5 @@
 import type { Lead } from '@mercado-textil/domain';
-import { stateName } from '@mercado-textil/domain/states';
+import { formatPlace } from '@mercado-textil/domain/states';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
@@ -13,7 +13,7 @@ export function LeadIdentity({ lead, narrow }: { lead: Lead; narrow?: boolean })
     const { common } = useTexts();
     const navigation = useNavigation();
     const roomy = !useLargeText() && !narrow;
-    const place = `${lead.municipality}, ${stateName(lead.state)}`;
+    const place = formatPlace(lead);
     return (
         <Pressable onPress={() => navigation.navigate('Poster', { id: lead.userId })} style={styles.row}>
             {roomy && <Avatar name={lead.businessName} uri={lead.logoUrl} />}

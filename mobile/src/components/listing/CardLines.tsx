@@ -1,11 +1,12 @@
 import type { ListingCard, SearchResult } from '@mercado-textil/domain';
-import { PRICE_TO_AGREE, formatMoney, formatNumber, formatQuantity } from '@mercado-textil/domain/amounts';
-import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
+import { PRICE_TO_AGREE, formatMoney, formatNumber } from '@mercado-textil/domain/amounts';
+import { priceSuffix } from '@mercado-textil/domain/listing/pricing';
 import { CONDITION_NAMES } from '@mercado-textil/domain/listing/terms';
 import { TERM_LABELS } from '@mercado-textil/domain/listing/tradeTerms';
-import { stateName } from '@mercado-textil/domain/states';
+import { formatPlace, stateName } from '@mercado-textil/domain/states';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useStockText } from '../../hooks/useStockText';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAge } from '../../i18n/dates';
@@ -66,16 +67,12 @@ export function CardPrice({ listing, narrow }: LineProps) {
 }
 
 export function CardStock({ listing, narrow }: LineProps) {
-    const { common } = useTexts();
     const language = useLanguage();
-    const { category, condition, quantityLeft, status } = listing;
-    const describeQuantity = listing.kind === 'offer' ? common.stockLeft : common.quantityWanted;
+    const stock = useStockText(listing);
+    const { category, condition, status } = listing;
     // Fabric and trims are new unless they say otherwise.
     const isObvious = condition === 'na' || (condition === 'new' && category !== 'machinery');
-    const details = [
-        !isObvious && CONDITION_NAMES[condition][language],
-        quantityLeft && status !== 'sold' && describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language)),
-    ].filter(Boolean);
+    const details = [!isObvious && CONDITION_NAMES[condition][language], stock].filter(Boolean);
     if (details.length === 0) return null;
     return (
         <Text variant={narrow ? 'caption' : 'small'} color={status === 'active' ? 'secondary' : 'muted'}>
@@ -86,7 +83,7 @@ export function CardStock({ listing, narrow }: LineProps) {
 
 export function CardPlace({ listing, narrow }: LineProps) {
     const { distance } = useTexts().browse;
-    const { municipality, state, distanceKm, businessName, verified } = listing;
+    const { state, distanceKm, businessName, verified } = listing;
     const away = distanceKm === 0 ? distance.here : distanceKm && distance.away(formatNumber(distanceKm));
     return (
         <View style={styles.line}>
@@ -97,7 +94,7 @@ export function CardPlace({ listing, narrow }: LineProps) {
                         {`${away} · `}
                     </Text>
                 ) : null}
-                {away ? stateName(state) : `${municipality}, ${stateName(state)}`}
+                {away ? stateName(state) : formatPlace(listing)}
             </Text>
             {verified && !businessName && <VerifiedBadge />}
         </View>

@@ -2,6 +2,7 @@ import type { Attribute, SellingUnit } from '@mercado-textil/domain';
 import { formatQuantity } from '@mercado-textil/domain/amounts';
 import { isMachinePart } from '@mercado-textil/domain/catalog/catalog';
 import { attributesFor, formatAttribute } from '@mercado-textil/domain/listing/attributes';
+import { formatListingAttribute } from '@mercado-textil/domain/listing/tradeTerms';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -94,11 +95,11 @@ export function AttributeFields({ draft: { form }, errors, change }: Omit<StepPr
     const errorOf = ({ key }: Attribute) => errors[`attributes.${key}`];
     if (!open && attributes.some(errorOf)) setOpen(true);
 
-    const values = readForm(form, []).fields.attributes;
+    const { fields } = readForm(form, []);
     const stated = attributes.flatMap((attribute) => {
-        const value = values[attribute.key];
+        const value = fields.attributes[attribute.key];
         if (value === undefined) return [];
-        const text = formatAttribute(attribute, value, language);
+        const text = formatListingAttribute(fields, attribute, value, language);
         return attribute.type === 'flag' ? text : `${attribute.label[language]}: ${text}`;
     });
     const isUnreviewed = attributes.some(({ key }) => form.filledIn.includes(`attributes.${key}`));

@@ -6,7 +6,8 @@ import { useTextScale } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
 import { Field, Icon, Pressable, Sheet, Text, TextField } from '../kit';
-import { type FieldProps, useFieldStyles } from '../kit/Field';
+import type { FieldProps } from '../kit/Field';
+import { PickerButton } from '../kit/picker/PickerButton';
 import { Swatch } from '../listing/Swatch';
 
 const TILE_WIDTH = 76;
@@ -75,26 +76,20 @@ function ColorCard({ label, value, onChangeText }: ColorFieldProps) {
 
 /** Several colors from a card of swatches, and any others by name. */
 export function ColorField({ value, onChangeText, ...field }: ColorFieldProps) {
-    const styles = useFieldStyles();
     const { common, tradeTerms } = useTexts();
     const language = useLanguage();
     const [open, setOpen] = useState(false);
     const names = splitColors(value);
-    const shown = joinColors(names.map((name) => colorName(name, language))) || tradeTerms.colors.choose;
 
     return (
         <Field {...field}>
-            <Pressable
-                aria-label={`${field.label}: ${shown}`}
+            <PickerButton
+                field={field}
+                answer={joinColors(names.map((name) => colorName(name, language)))}
+                placeholder={tradeTerms.colors.choose}
+                leading={names[0] && <Swatch name={names[0]} diameter={space.lg} />}
                 onPress={() => setOpen(true)}
-                style={[styles.box, !!field.error && styles.invalid]}
-            >
-                {names[0] && <Swatch name={names[0]} diameter={space.lg} />}
-                <Text color={names.length > 0 ? 'text' : 'muted'} style={styles.answer}>
-                    {shown}
-                </Text>
-                <Icon name="chevron-down" size="sm" color="muted" />
-            </Pressable>
+            />
             <Sheet tall visible={open} title={field.label} closeLabel={common.done} onClose={() => setOpen(false)}>
                 <ColorCard label={field.label} value={value} onChangeText={onChangeText} />
             </Sheet>

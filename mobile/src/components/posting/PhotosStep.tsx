@@ -1,5 +1,4 @@
 import { MAX_PHOTOS } from '@mercado-textil/domain/listing/terms';
-import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { border, radius, space } from '../../constants/theme';
@@ -10,7 +9,8 @@ import { useTexts } from '../../i18n';
 import type { PhotoSource } from '../../services/photoPicker';
 import { choosePhotos, roomForPhotos } from '../../services/posting/draftPhotos';
 import { acceptedPhotos } from '../../services/posting/drafts';
-import { Button, ErrorBox, Icon, Pressable, Text, TipBox } from '../kit';
+import { ErrorBox, Icon, Pressable, Text, TipBox } from '../kit';
+import { SettingsButton } from '../kit/SettingsButton';
 import { WizardField } from './WizardField';
 import { PhotoGrid } from './PhotoGrid';
 import { PHOTO_SOURCES } from './photoSources';
@@ -36,14 +36,7 @@ export function PhotosStep({ draft, errors }: StepProps) {
             <ErrorBox message={errors.photos} />
             {obstacle && (
                 <ErrorBox message={`${picker[obstacle.status][obstacle.source]} ${words.withoutPhotos}`}>
-                    {obstacle.status === 'denied' && (
-                        <Button
-                            compact
-                            variant="secondary"
-                            label={picker.openSettings}
-                            onPress={() => openSettings()}
-                        />
-                    )}
+                    {obstacle.status === 'denied' && <SettingsButton />}
                 </ErrorBox>
             )}
             <WizardField field="photos">

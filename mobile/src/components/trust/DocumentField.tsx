@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import type { UploadFile } from '../../services/filePart';
 import { type PhotoSource, type PickedPhoto, pickPhoto } from '../../services/photoPicker';
 import { Button, Field } from '../kit';
+import { SettingsButton } from '../kit/SettingsButton';
 import { PHOTO_SOURCES } from '../posting/photoSources';
 import { DocumentPicture } from './DocumentPicture';
 
@@ -41,9 +42,7 @@ export function DocumentField({ value, onChange }: { value?: UploadFile; onChang
                 </View>
                 {value && <DocumentPicture uri={value.uri} label={texts.document} />}
             </Field>
-            {problem?.status === 'denied' && (
-                <Button variant="ghost" label={posting.picker.openSettings} onPress={() => Linking.openSettings()} />
-            )}
+            {problem?.status === 'denied' && <SettingsButton />}
         </>
     );
 }

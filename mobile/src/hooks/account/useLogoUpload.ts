@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ApiError, errorMessage } from '../../services/ApiError';
+import { errorMessage, isTransient } from '../../services/ApiError';
 import { call } from '../../services/client';
 import type { UploadFile } from '../../services/filePart';
 import { type PhotoSource, pickPhoto } from '../../services/photoPicker';
 
 const RETRIES = 3;
-const isTransient = (error: unknown) => error instanceof ApiError && error.transient;
 
 export function useLogoUpload(onUploaded: (url: string) => void) {
     const [refusal, setRefusal] = useState<{ status: 'denied' | 'unreadable'; message: string }>();

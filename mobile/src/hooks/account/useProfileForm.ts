@@ -1,8 +1,10 @@
 import type { User } from '@mercado-textil/domain';
 import { profileInput } from '@mercado-textil/domain/api/profile.api';
 import { formatPhone } from '@mercado-textil/domain/input/phone';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { z } from 'zod';
+import { useTexts } from '../../i18n';
 import { updateAccount } from '../../services/account';
 import { refreshListings } from '../../services/listings';
 import { reloadUser } from '../../services/session';
@@ -42,10 +44,17 @@ function changesIn(profile: z.output<typeof profileAnswers>, touched: Partial<An
 }
 
 export function useProfileForm(user: User, onSaved: () => void) {
+    const { checkFields } = useTexts().account.profile;
     const initial = answersOf(user);
     const form = useForm(profileAnswers, initial, { live: true });
     useEffect(() => void reloadUser().catch(() => undefined), []);
     const markSaved = useLeaveQuestion(JSON.stringify(form.values) !== JSON.stringify(initial));
+
+    const scroll = useRef<ScrollView>(null);
+    const errorAtTop = Boolean(form.errors.businessName ?? form.errors.businessType);
+    useEffect(() => {
+        if (errorAtTop) scroll.current?.scrollTo({ y: 0 });
+    }, [errorAtTop]);
 
     const save = () =>
         form.submit(async (profile) => {
@@ -56,5 +65,5 @@ export function useProfileForm(user: User, onSaved: () => void) {
             onSaved();
         });
 
-    return { ...form, save };
+    return { ...form, problem: Object.keys(form.errors).length > 0 ? checkFields : form.problem, scroll, save };
 }

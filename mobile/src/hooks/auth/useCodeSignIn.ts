@@ -3,7 +3,7 @@ import { SIGN_IN_CODE } from '@mercado-textil/domain/api/auth.api';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTexts } from '../../i18n';
-import { ApiError, errorMessage } from '../../services/ApiError';
+import { errorMessage, isTransient } from '../../services/ApiError';
 import { haptics } from '../../services/haptics';
 import { finishSignIn } from '../../services/navigation/signInFlow';
 import { signIn } from '../../services/session';
@@ -21,10 +21,10 @@ export function useCodeSignIn({ redeem, resend }: CodeCalls) {
     const [code, setCode] = useState('');
     const countdown = useCountdown(SIGN_IN_CODE.resendSeconds);
     // A code works once, so what it gave is kept in case the connection drops right after.
-    const earned = useRef<Tokens>(undefined);
+    const tokens = useRef<Tokens>(undefined);
 
     const check = useMutation({
-        mutationFn: async (typed: string) => signIn((earned.current ??= await redeem(typed))),
+        mutationFn: async (typed: string) => signIn((tokens.current ??= await redeem(typed))),
         onSuccess() {
             haptics.success();
             finishSignIn();
@@ -54,7 +54,7 @@ export function useCodeSignIn({ redeem, resend }: CodeCalls) {
         type,
         checking: check.isPending,
         problem: check.error && errorMessage(check.error),
-        retry: check.error instanceof ApiError && check.error.transient ? () => check.mutate(code) : undefined,
+        retry: isTransient(check.error) ? () => check.mutate(code) : undefined,
         secondsToResend: countdown.left,
         resending: another.isPending,
         resend: () => another.mutate(),

@@ -1,5 +1,5 @@
 import type { ContactType, ListingCard, QuickQuestion } from '@mercado-textil/domain';
-import { ApiError } from '../../services/ApiError';
+import { isFinal } from '../../services/ApiError';
 import { recordContact } from '../../services/events';
 import { listingQuery } from '../../services/listings';
 import { requireAccount } from '../../services/navigation/signInFlow';
@@ -21,7 +21,7 @@ export function useContact(listingId: string, card?: ListingCard) {
         } catch (error) {
             toast.error(error);
             // It may have been sold or paused meanwhile.
-            if (error instanceof ApiError && !error.transient) void queryClient.refetchQueries(listingQuery(listingId));
+            if (isFinal(error)) void queryClient.refetchQueries(listingQuery(listingId));
         }
     }
 

@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLanguage, useTexts } from '../../i18n';
 import { ApiError, errorMessage, failedWith } from '../../services/ApiError';
 import { generateSummary, summaryStatusQuery } from '../../services/statistics';
-import { useOnline } from '../useOnline';
+import { useOfflineReason } from '../useOfflineReason';
 
 const WHILE_WRITING_MS = 2000;
 const WHILE_WAITING_MS = 60_000;
@@ -17,9 +17,9 @@ const outlivedCall = (error: Error) =>
  * so the status, and not the call, says how it went.
  */
 export function useSummary() {
-    const { common, statistics } = useTexts();
+    const { statistics } = useTexts();
     const language = useLanguage();
-    const online = useOnline();
+    const offline = useOfflineReason();
     const status = useQuery({
         ...summaryStatusQuery,
         refetchInterval: ({ state: { data } }) =>
@@ -31,7 +31,7 @@ export function useSummary() {
     });
 
     const { writing = false, waitSeconds = 0, enoughData = true } = status.data ?? {};
-    const busy = online && (isPending || writing);
+    const busy = !offline && (isPending || writing);
     const failure = busy || waitSeconds > 0 ? null : error;
     return {
         status,
@@ -41,6 +41,6 @@ export function useSummary() {
         disabledReason:
             (waitSeconds > 0 && statistics.summary.availableIn(formatWait(waitSeconds))) ||
             (!enoughData && statistics.summary.notEnough) ||
-            (!online && common.noConnection),
+            offline,
     };
 }

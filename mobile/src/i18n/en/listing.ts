@@ -2,7 +2,6 @@ import type { listing as source } from '../es/listing';
 
 export const listing: typeof source = {
     wanted: 'Wanted',
-    budget: 'Budget',
     description: 'Description',
     details: 'Details',
     category: 'Category',

@@ -1,6 +1,5 @@
 export const listing = {
     wanted: 'Se busca',
-    budget: 'Presupuesto',
     description: 'Descripción',
     details: 'Detalles',
     category: 'Categoría',

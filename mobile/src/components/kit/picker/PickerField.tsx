@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTexts } from '../../../i18n';
-import { Field, type FieldProps, useFieldStyles } from '../Field';
-import { Icon } from '../Icon';
-import { Pressable } from '../Pressable';
+import { Field, type FieldProps } from '../Field';
 import { Sheet } from '../sheet/Sheet';
-import { Text } from '../Text';
 import { OptionList, type OptionSource, isSearchable } from './OptionList';
+import { PickerButton } from './PickerButton';
 
 interface SharedProps<Value> extends FieldProps, OptionSource<Value> {
     placeholder?: string;
@@ -30,11 +28,9 @@ function Picker<Value extends string>({
     disabled,
     ...field
 }: PickerProps<Value>) {
-    const styles = useFieldStyles();
     const { common } = useTexts();
     const [open, setOpen] = useState(false);
     const answers = options.filter(({ value }) => chosen.includes(value)).map(({ label }) => label);
-    const shown = answers.join(', ') || (placeholder ?? common.choose);
 
     function pick(value: Value) {
         onPick(value);
@@ -43,17 +39,13 @@ function Picker<Value extends string>({
 
     return (
         <Field {...field}>
-            <Pressable
-                aria-label={`${field.label}: ${shown}`}
+            <PickerButton
+                field={field}
+                answer={answers.join(', ')}
+                placeholder={placeholder ?? common.choose}
                 disabled={disabled}
                 onPress={() => setOpen(true)}
-                style={[styles.box, !!field.error && styles.invalid]}
-            >
-                <Text color={answers.length > 0 && !disabled ? 'text' : 'muted'} style={styles.answer}>
-                    {shown}
-                </Text>
-                <Icon name="chevron-down" size="sm" color="muted" />
-            </Pressable>
+            />
             <Sheet
                 visible={open}
                 title={field.label}
