@@ -10,7 +10,7 @@ export const isBack = ({ type }: NavigationAction) => ['GO_BACK', 'POP', 'RESET'
 /** How to close each open sheet or dialog, the topmost last. */
 const overlays = new Set<() => void>();
 
-/** While it is, going back is for the sheet or dialog, and the screen under it should let it be. */
+/** Whether a sheet or dialog is open. Going back then closes it, and the screen under it must not react. */
 export const isCovered = () => overlays.size > 0;
 
 export const closeTopOverlay = () => [...overlays].pop()?.();

@@ -40,7 +40,7 @@ export function useCheckedForm<Values extends object, Valid>(
 
     function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
         setTouched((before) => ({ ...before, [name]: value }));
-        setErrors(({ [name]: _mended, ...others }) => others);
+        setErrors(({ [name]: _cleared, ...others }) => others);
         setProblem(undefined);
     }
 

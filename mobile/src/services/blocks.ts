@@ -15,7 +15,7 @@ export async function unblock(userId: string, name: string): Promise<void> {
     }
 }
 
-/** Asks first. `leave` closes the screen that shows the member, which can no longer load. */
+/** Asks for confirmation. `leave` closes the screen that shows the member, which can no longer load. */
 export async function block(userId: string, name: string, leave: () => void): Promise<void> {
     const { common, trust } = currentTexts();
     const { question, effect, blocked, confirm: confirmLabel } = trust.blocks;

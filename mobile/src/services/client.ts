@@ -52,7 +52,7 @@ async function sendSignedIn<Reply>(name: RouteName, parts: RequestParts): Promis
 }
 
 /** Some failures affect the whole app, and not only the call that met them. */
-function learnFrom(error: unknown): void {
+function applyToApp(error: unknown): void {
     if (!(error instanceof ApiError)) return;
     if (error.kind === 'offline' || error.kind === 'timeout') void checkConnection();
     const user = currentUser();
@@ -67,7 +67,7 @@ export async function call<Name extends RouteName>(
     try {
         return await repeatIfLost(name, (options ?? {}) as RequestParts, (parts) => sendSignedIn(name, parts));
     } catch (error) {
-        learnFrom(error);
+        applyToApp(error);
         throw error;
     }
 }

@@ -11,7 +11,7 @@ export function watchConnectivity(): void {
         useNativeReachability: false,
         reachabilityUrl: API_URL + ROUTES.live.path,
         async reachabilityTest({ status }) {
-            // NetInfo reports only a change of this answer, which would leave Android's own verdict standing.
+            // NetInfo emits only when this result changes, so Android's own "offline" would otherwise stay.
             if (status === 200) onlineManager.setOnline(true);
             return status === 200;
         },
@@ -22,7 +22,7 @@ export function watchConnectivity(): void {
     focusManager.setEventListener((setFocused) => {
         const subscription = AppState.addEventListener('change', (state) => {
             setFocused(state === 'active');
-            // iOS tells a sleeping app nothing of the network, and cuts the question that it was asking.
+            // iOS sends a suspended app no network events, and aborts its reachability request.
             if (state === 'active') void NetInfo.refresh();
         });
         return () => subscription.remove();

@@ -28,24 +28,24 @@ export async function restoreTokens(): Promise<void> {
     if (!held) useSession.setState({ user: null });
 }
 
-async function trade(): Promise<void> {
-    const traded = held;
-    if (!traded) return;
+async function exchangeRefreshToken(): Promise<void> {
+    const sent = held;
+    if (!sent) return;
     try {
         const tokens = await send<Tokens>('refresh', { body: heldToken() });
         // The member may have signed out meanwhile.
-        if (held === traded) await holdTokens(tokens);
+        if (held === sent) await holdTokens(tokens);
     } catch (error) {
         // Only our server's refusal ends a sign-in: not a lost connection, a busy server or a Wi-Fi portal.
         const refused = error instanceof ApiError && error.code && [400, 401, 403].includes(error.status);
         if (!refused) throw error;
-        if (held === traded) await dropTokens();
+        if (held === sent) await dropTokens();
     }
 }
 
 /** Gets new tokens, once for all who ask at the same time. Afterwards a refused member is a guest. */
 function refreshTokens(): Promise<void> {
-    refreshing ??= trade().finally(() => (refreshing = null));
+    refreshing ??= exchangeRefreshToken().finally(() => (refreshing = null));
     return refreshing;
 }
 

@@ -1,10 +1,10 @@
 import { ImpactFeedbackStyle, NotificationFeedbackType, impactAsync, notificationAsync } from 'expo-haptics';
 
 // A phone without a motor rejects, which is nothing to report.
-const feel = (feedback: Promise<void>) => void feedback.catch(() => undefined);
+const play = (feedback: Promise<void>) => void feedback.catch(() => undefined);
 
 export const haptics = {
-    tap: () => feel(impactAsync(ImpactFeedbackStyle.Light)),
-    success: () => feel(notificationAsync(NotificationFeedbackType.Success)),
-    error: () => feel(notificationAsync(NotificationFeedbackType.Error)),
+    tap: () => play(impactAsync(ImpactFeedbackStyle.Light)),
+    success: () => play(notificationAsync(NotificationFeedbackType.Success)),
+    error: () => play(notificationAsync(NotificationFeedbackType.Error)),
 };

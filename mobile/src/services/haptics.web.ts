@@ -1,6 +1,6 @@
 import type { haptics as phoneHaptics } from './haptics';
 
-const still = () => undefined;
+const noop = () => undefined;
 
 /** A browser can only vibrate, which feels like an alarm, so the web has no haptics. */
-export const haptics: typeof phoneHaptics = { tap: still, success: still, error: still };
+export const haptics: typeof phoneHaptics = { tap: noop, success: noop, error: noop };

@@ -29,7 +29,7 @@ function showChanged(changed: Listing): void {
 /** Call after anything that changes which listings show, or how. Pass the changed listing when the reply has it. */
 export function refreshListings(changed?: Listing): Promise<void> {
     if (changed) showChanged(changed);
-    // Kept, another tab of My listings would first open without the listing that has just moved into it.
+    // Otherwise another tab of My listings would open from its cache, without the listing that just moved there.
     queryClient.removeQueries({ queryKey: [LISTINGS, 'mine'], predicate: (query) => query.getObserversCount() === 0 });
     return queryClient.invalidateQueries({ queryKey: [LISTINGS] });
 }

@@ -1,7 +1,7 @@
 import { reloadIfUpgraded } from './appCode';
 import { checkConnection } from './connectivity';
 
-/** Wraps an `import()` that the user is waiting for. Its chunk may be out of reach, or gone since a deployment. */
+/** Wraps an `import()` that the user is waiting for. Its chunk may be unreachable, or gone since a deployment. */
 export async function loadCode<Module>(load: () => Promise<Module>): Promise<Module> {
     try {
         return await load();

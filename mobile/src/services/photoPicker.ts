@@ -33,7 +33,7 @@ export async function preparePhoto(original: Original): Promise<{ uri: string } 
     }
 }
 
-/** A `message` is in the user's language and fit to show. After `denied`, also offer `Linking.openSettings()`. */
+/** A `message` is in the user's language and fit to show. After `denied`, also show a `SettingsButton`. */
 export type PickedPhoto =
     | { status: 'picked'; file: UploadFile }
     | { status: 'cancelled' }

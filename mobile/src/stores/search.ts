@@ -3,7 +3,7 @@ import { SEARCH_TEXT_MAX } from '@mercado-textil/domain/api/searchLimits';
 import { cleanLine, cutText, foldText } from '@mercado-textil/domain/text';
 import { create } from 'zustand';
 import { pick } from '../utils/pick';
-import { NO_FILTERS, sharesWord, tidy, withChanges } from '../utils/searchFilters';
+import { NO_FILTERS, sharesWord, canonicalSearch, withChanges } from '../utils/searchFilters';
 import { keepSearch, keptSearch } from './keptSearch';
 import { currentOrigin } from './origin';
 import { isText, persistedStore } from './persistedStore';
@@ -12,7 +12,7 @@ import { onSignOut } from './session';
 const MAX_RECENT = 8;
 
 /** What Home shows. It outlives a browser's reload but not a new start, which would open behind a forgotten filter. */
-export const useSearch = create<SearchFilters>(() => tidy(keptSearch() ?? NO_FILTERS));
+export const useSearch = create<SearchFilters>(() => canonicalSearch(keptSearch() ?? NO_FILTERS));
 useSearch.subscribe(keepSearch);
 
 interface DroppedFilters {
@@ -31,7 +31,7 @@ export const useDroppedFilters = create<DroppedFilters>(() => NONE_DROPPED);
 /** Shows exactly this search, as when an address is opened. */
 export function showSearch(filters: SearchFilters): void {
     useDroppedFilters.setState(NONE_DROPPED, true);
-    useSearch.setState(tidy(filters), true);
+    useSearch.setState(canonicalSearch(filters), true);
 }
 
 /** A search by distance carries its place, so that it means the same when it is saved or shared. */

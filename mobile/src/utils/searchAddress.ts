@@ -6,10 +6,10 @@ import { ATTRIBUTES, ATTRIBUTE_TEXT_MAX } from '@mercado-textil/domain/listing/a
 import { CATEGORIES, KINDS, UNITS } from '@mercado-textil/domain/listing/terms';
 import { STATE_CODES } from '@mercado-textil/domain/states';
 import { cleanLine, cutText } from '@mercado-textil/domain/text';
-import { NO_FILTERS, tidy } from './searchFilters';
+import { NO_FILTERS, canonicalSearch } from './searchFilters';
 
 /** A search as the query of Home's address, under the names that `GET /listings` uses. */
-export type SearchParams = Partial<Record<keyof SearchFilters, string>>;
+type SearchParams = Partial<Record<keyof SearchFilters, string>>;
 
 type Reader = (text: string) => unknown;
 
@@ -68,7 +68,7 @@ export function fromParams(params: Record<string, unknown> = {}): SearchFilters 
     });
     const filters: Partial<SearchFilters> = Object.fromEntries(fields);
     const { kind = NO_FILTERS.kind, category, subcategory, priceMin = 0, priceMax = Infinity } = filters;
-    return tidy({
+    return canonicalSearch({
         ...filters,
         kind,
         subcategory: category && subcategory && findSubcategory(category, subcategory)?.slug,

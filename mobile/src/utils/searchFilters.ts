@@ -30,7 +30,7 @@ export function withChanges<Filters extends Pick<SearchFilters, 'kind' | 'catego
 const usesDistance = ({ radiusKm, sort }: Partial<SearchFilters>) => radiusKm !== undefined || sort === 'nearest';
 
 /** One form for each search, without the fields that say nothing, so that equal searches share a cache entry. */
-export function tidy({ states, condition, sort, near, ...others }: SearchFilters): SearchFilters {
+export function canonicalSearch({ states, condition, sort, near, ...others }: SearchFilters): SearchFilters {
     const fields = {
         ...others,
         states: states?.length ? [...states].sort() : undefined,
@@ -44,7 +44,7 @@ export function tidy({ states, condition, sort, near, ...others }: SearchFilters
 }
 
 /** What decides which listings match, as opposed to their order. */
-export const unsorted = (filters: SearchFilters) => tidy({ ...filters, sort: undefined });
+export const unsorted = (filters: SearchFilters) => canonicalSearch({ ...filters, sort: undefined });
 
 /** It asks for less than every listing of its kind. */
 export const isNarrowed = (filters: SearchFilters) => Object.keys(unsorted(filters)).some((key) => key !== 'kind');

@@ -8,7 +8,7 @@ import { formatAuthId } from './formatAuthId';
 /** The daily digest, where the server has a gateway for this member's sign-in. */
 export function DigestSwitch({ user }: { user: User }) {
     const words = useTexts().notifications.digest;
-    const { channel, isOn, turn, asksForCode, confirm, cancel } = useDigest();
+    const { channel, isOn, setEnabled, asksForCode, confirm, cancel } = useDigest();
     if (!channel) return null;
     return (
         <>
@@ -17,7 +17,7 @@ export function DigestSwitch({ user }: { user: User }) {
                     label={words.label[channel]}
                     hint={words.hint(formatAuthId(user.authId))}
                     value={isOn}
-                    onChange={turn}
+                    onChange={setEnabled}
                 />
             </RowGroup>
             {asksForCode && <DigestCodeDialog address={user.authId} onConfirm={confirm} onClose={cancel} />}

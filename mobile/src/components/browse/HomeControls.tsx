@@ -23,7 +23,7 @@ export function HomeControls({ results }: { results: Results }) {
     const navigation = useNavigation();
     const { filters, counts, exactCounts } = results;
     const narrowed = isNarrowed(filters);
-    // There the filter rail has the categories and the refinements.
+    // On a wide window the filter rail has the categories and the refinements.
     const { wide } = useLayout();
     const plainText = useTextScale() <= 1;
     // Without words the user is browsing, and any other category stays one tap away.
@@ -65,7 +65,7 @@ export function HomeControls({ results }: { results: Results }) {
                 <SortButton results={results} />
             </View>
             <FilterChips results={results} hidesCategory={showsCategories} onChange={changeSearch} />
-            {/* With nothing found, the ways to narrow further give their room to the ways out. */}
+            {/* With no results there is nothing to narrow, and `NoResults` needs the room. */}
             {!wide && narrowed && results.firstPage?.items.length !== 0 && <Refinements results={results} />}
             <DroppedFiltersNotice />
             <BusinessMatches results={results} />

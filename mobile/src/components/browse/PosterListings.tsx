@@ -7,7 +7,7 @@ import { space } from '../../constants/theme';
 import { useResults } from '../../hooks/browse/useResults';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useTexts } from '../../i18n';
-import { NO_FILTERS, isNarrowed, tidy, withChanges } from '../../utils/searchFilters';
+import { NO_FILTERS, isNarrowed, canonicalSearch, withChanges } from '../../utils/searchFilters';
 import { EmptyState, SearchField } from '../kit';
 import { FilterChips } from './FilterChips';
 import { KindToggle } from './KindToggle';
@@ -21,7 +21,7 @@ export function PosterListings({ poster, search }: { poster: Business; search?: 
     const [chosen, setChosen] = useState(search);
     const [typed, setTyped] = useState(search?.q ?? '');
     const q = useDebounced(cleanLine(typed));
-    const own = useMemo(() => tidy({ ...(chosen ?? NO_FILTERS), q }), [chosen, q]);
+    const own = useMemo(() => canonicalSearch({ ...(chosen ?? NO_FILTERS), q }), [chosen, q]);
     const results = useResults(useMemo(() => ({ ...own, ownerId: poster.id }), [own, poster.id]));
     const { counts, exactCounts } = results;
     const { kind } = own;

@@ -13,7 +13,7 @@ type ListProps = Pick<PagedListProps<SearchResult>, 'header' | 'empty' | 'footer
 
 interface ResultListProps extends ListProps {
     results: Results;
-    /** What to show after so many lines of cards. It must keep its identity between renders. */
+    /** What to insert, keyed by the number of lines of cards above it. It must keep its identity between renders. */
     strips?: Record<number, ReactElement | false>;
 }
 

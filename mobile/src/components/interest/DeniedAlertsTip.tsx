@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useTexts } from '../../i18n';
 import { systemAlertsAreDenied } from '../../services/push/systemAlerts';
-import { Button, TipBox } from '../kit';
+import { TipBox } from '../kit';
+import { SettingsButton } from '../kit/SettingsButton';
 
 /** Heads the list. It is asked again on coming back from the settings. */
 export function DeniedAlertsTip() {
@@ -13,12 +14,7 @@ export function DeniedAlertsTip() {
         <View style={[styles.header, denied && styles.filled]}>
             {denied && (
                 <TipBox icon="notifications-off-outline" message={permission.denied}>
-                    <Button
-                        compact
-                        variant="secondary"
-                        label={permission.settings}
-                        onPress={() => Linking.openSettings()}
-                    />
+                    <SettingsButton />
                 </TipBox>
             )}
         </View>

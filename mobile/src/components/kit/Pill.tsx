@@ -5,7 +5,7 @@ import { useTexts } from '../../i18n';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-// It cannot wrap, and may have only a photo's width.
+// A single word cannot wrap, so it shrinks to fit a pill as narrow as a thumbnail.
 const ONE_WORD = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: FIXED_TEXT_SCALE_MAX };
 
 export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; icon?: IconName }) {

@@ -96,7 +96,7 @@ export function Screen({
 }: ScreenProps) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    // A wide window has no tab bar to keep the screen clear of the system's own.
+    // The tab bar takes the bottom inset, but a wide window has none.
     const hasTabBar = !useLayout().wide;
     const bottom = useInsideTab() && hasTabBar ? 0 : insets.bottom;
     const column = useCenteredColumn(wide);

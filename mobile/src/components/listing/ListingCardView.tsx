@@ -11,7 +11,7 @@ import { type CardFacts, CardFlag, CardPlace, CardPrice, CardSeller, CardStock }
 import { CardTerms } from './CardTerms';
 import { ListingThumbnail } from './ListingThumbnail';
 
-// On a narrower screen the photo gives way and the title gets more lines. Large text goes under the photo.
+// On a narrower screen the photo is narrower and the title gets more lines. Large text goes under the photo.
 const ROOMY_WIDTH = 340;
 
 export interface ListingCardViewProps<Facts> {
@@ -88,7 +88,7 @@ export function ListingCardSkeleton({ count = 4 }: { count?: number }) {
             {Array.from({ length: count }, (_, index) => (
                 <Card key={index} flush style={styles.body}>
                     <Skeleton width={size.thumbnail} height={size.thumbnail} round="lg" />
-                    <View style={[styles.facts, styles.beside, styles.bones]}>
+                    <View style={[styles.facts, styles.beside, styles.skeletonLines]}>
                         <Skeleton width="85%" />
                         <Skeleton width="45%" height={space.lg} />
                         <Skeleton width="65%" height={space.smd} />
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     facts: { justifyContent: 'center', gap: space.xxs },
     besideCorner: { marginRight: space.xl },
     corner: { position: 'absolute', top: 0, right: 0 },
-    bones: { gap: space.smd },
+    skeletonLines: { gap: space.smd },
 });

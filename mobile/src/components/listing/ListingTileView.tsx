@@ -59,7 +59,7 @@ export function ListingTileSkeleton({ columns }: { columns: number }) {
                     {Array.from({ length: columns }, (_, column) => (
                         <Card key={column} flush style={styles.skeletonCard}>
                             <View style={[styles.photo, styles.skeletonPhoto]} />
-                            <View style={[styles.facts, styles.bones]}>
+                            <View style={[styles.facts, styles.skeletonLines]}>
                                 <Skeleton width="85%" />
                                 <Skeleton width="45%" height={space.lg} />
                                 <Skeleton width="65%" height={space.smd} />
@@ -83,5 +83,5 @@ const useStyles = makeStyles(({ colors }) => ({
     skeletonRow: { flexDirection: 'row', gap: space.smd },
     skeletonCard: { flex: 1, borderRadius: radius.lg },
     skeletonPhoto: { backgroundColor: colors.skeleton },
-    bones: { gap: space.smd, paddingVertical: space.md },
+    skeletonLines: { gap: space.smd, paddingVertical: space.md },
 }));

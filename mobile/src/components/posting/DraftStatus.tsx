@@ -18,7 +18,7 @@ export function confirmDiscard(): Promise<boolean> {
     });
 }
 
-/** The header's title, with the assurance that the work is saved. In an edit, that would read as done. */
+/** The header's title, and a note that the draft is saved. An edit has no note, which would suggest it is published. */
 export function WizardTitle({ draft }: { draft: Draft }) {
     const { posting } = useTexts();
     const failing = useDraftStorage((storage) => storage.failing);

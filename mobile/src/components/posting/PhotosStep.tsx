@@ -18,7 +18,7 @@ import { PHOTO_SOURCES } from './photoSources';
 export function PhotosStep({ draft, errors }: StepProps) {
     const styles = useStyles();
     const { photos: words, picker } = useTexts().posting;
-    const [obstacle, setObstacle] = useState<{ status: 'denied' | 'unavailable'; source: PhotoSource }>();
+    const [problem, setProblem] = useState<{ status: 'denied' | 'unavailable'; source: PhotoSource }>();
     const guard = useTapGuard();
     const { kind } = draft.form;
     const count = acceptedPhotos(draft).length;
@@ -27,16 +27,16 @@ export function PhotosStep({ draft, errors }: StepProps) {
     async function choose(source: PhotoSource) {
         guard.hold();
         const status = await choosePhotos(draft, source);
-        setObstacle(status === 'denied' || status === 'unavailable' ? { status, source } : undefined);
+        setProblem(status === 'denied' || status === 'unavailable' ? { status, source } : undefined);
     }
 
     return (
         <>
             <TipBox message={words.help[kind]} />
             <ErrorBox message={errors.photos} />
-            {obstacle && (
-                <ErrorBox message={`${picker[obstacle.status][obstacle.source]} ${words.withoutPhotos}`}>
-                    {obstacle.status === 'denied' && <SettingsButton />}
+            {problem && (
+                <ErrorBox message={`${picker[problem.status][problem.source]} ${words.withoutPhotos}`}>
+                    {problem.status === 'denied' && <SettingsButton />}
                 </ErrorBox>
             )}
             <WizardField field="photos">

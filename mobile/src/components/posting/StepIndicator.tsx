@@ -23,7 +23,7 @@ export function StepIndicator({ step, onSelect }: { step: number; onSelect: (ste
                     style={styles.step}
                 >
                     <View style={styles.track}>
-                        <View style={[styles.line, index > 0 && (index <= step ? styles.walked : styles.ahead)]} />
+                        <View style={[styles.line, index > 0 && (index <= step ? styles.passed : styles.ahead)]} />
                         <View style={[styles.disc, index <= step && styles.reached, index === step && styles.current]}>
                             {index < step ? (
                                 <Icon name="checkmark" size="sm" color="onBrand" />
@@ -40,7 +40,7 @@ export function StepIndicator({ step, onSelect }: { step: number; onSelect: (ste
                         <View
                             style={[
                                 styles.line,
-                                index < steps.length - 1 && (index < step ? styles.walked : styles.ahead),
+                                index < steps.length - 1 && (index < step ? styles.passed : styles.ahead),
                             ]}
                         />
                     </View>
@@ -63,7 +63,7 @@ const useStyles = makeStyles(({ colors }) => ({
     step: { flex: 1, minHeight: size.touch, gap: space.xxs },
     track: { flexDirection: 'row', alignItems: 'center' },
     line: { flex: 1, height: border.strong },
-    walked: { backgroundColor: colors.brandFill },
+    passed: { backgroundColor: colors.brandFill },
     ahead: { backgroundColor: colors.hairline },
     disc: {
         minWidth: space.xl,

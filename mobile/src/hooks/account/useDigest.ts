@@ -35,7 +35,7 @@ export function useDigest() {
     return {
         channel: digest?.channel,
         isOn: change.isPending ? change.variables : Boolean(digest?.enabled),
-        turn: change.mutate,
+        setEnabled: change.mutate,
         asksForCode,
         confirm: (code?: string) => saveDigest({ enabled: true, code }).then(() => setAsksForCode(false)),
         cancel: () => setAsksForCode(false),

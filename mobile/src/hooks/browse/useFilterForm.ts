@@ -9,7 +9,7 @@ import { useMemo, useState } from 'react';
 import { useLanguage } from '../../i18n';
 import { countsQuery } from '../../services/browse/queries';
 import { setSearch, useSearch } from '../../stores/search';
-import { NO_FILTERS, tidy, withChanges } from '../../utils/searchFilters';
+import { NO_FILTERS, canonicalSearch, withChanges } from '../../utils/searchFilters';
 import { useDebounced } from '../useDebounced';
 
 /** A search whose amounts are still the text that was typed. */
@@ -40,7 +40,9 @@ export function useFilterForm() {
     const [values, setValues] = useState(applied);
     const { filters, errors } = useMemo((): { filters?: SearchFilters; errors: FieldErrors } => {
         const checked = validate(searchFilters, withoutBlanks(values), language);
-        return 'value' in checked ? { filters: tidy(checked.value), errors: {} } : { errors: checked.fields };
+        return 'value' in checked
+            ? { filters: canonicalSearch(checked.value), errors: {} }
+            : { errors: checked.fields };
     }, [values, language]);
 
     const counted = useDebounced(filters);

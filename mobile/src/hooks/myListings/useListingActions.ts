@@ -42,16 +42,16 @@ export function useListingActions(askAboutSold: (listing: Listing) => void) {
         const dropEdit = ({ ownerId, id }: Listing) => discardDraft(slotOf(ownerId, id));
 
         /** The row has the whole listing, so the next screen shows it at once, even offline. */
-        function handOver(listing: Listing): string {
+        function cacheListing(listing: Listing): string {
             queryClient.setQueryData(listingQuery(listing.id).queryKey, listing);
             return listing.id;
         }
 
         return {
-            open: (listing: Listing) => navigation.navigate('Listing', { id: handOver(listing) }),
-            edit: (listing: Listing) => navigation.navigate('Post', { editId: handOver(listing) }),
-            copy: (listing: Listing) => navigation.navigate('Post', { copyId: handOver(listing) }),
-            showMatches: (listing: Listing) => navigation.navigate('Matches', { id: handOver(listing) }),
+            open: (listing: Listing) => navigation.navigate('Listing', { id: cacheListing(listing) }),
+            edit: (listing: Listing) => navigation.navigate('Post', { editId: cacheListing(listing) }),
+            copy: (listing: Listing) => navigation.navigate('Post', { copyId: cacheListing(listing) }),
+            showMatches: (listing: Listing) => navigation.navigate('Matches', { id: cacheListing(listing) }),
             showStatistics: ({ id }: Listing) => navigation.navigate('ListingStats', { id }),
             confirmAvailable: (listing: Listing) => change(listing, {}, words.done.confirmed),
             toggleFeatured: (listing: Listing) =>

@@ -17,7 +17,7 @@ export function useTermCell(listing: Listing, name: 'price' | 'quantity') {
     const saving = useRef(false);
 
     /** A stock of 0 closes the listing for good, which a slip of the finger must not do. */
-    async function isMeant() {
+    async function confirmClosing() {
         if (name === 'price' || !form.sellsOut) return true;
         const { title, message, confirm: confirmLabel } = soldQuestion;
         return confirm({ title, message: message(listing.title), confirmLabel });
@@ -26,7 +26,7 @@ export function useTermCell(listing: Listing, name: 'price' | 'quantity') {
     async function save() {
         if (!touched || saving.current) return;
         saving.current = true;
-        if (await isMeant()) await form.save();
+        if (await confirmClosing()) await form.save();
         else form.reset();
         setTried(true);
         saving.current = false;

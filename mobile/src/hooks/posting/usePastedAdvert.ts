@@ -51,7 +51,7 @@ export function usePastedAdvert({ draft: { form }, change }: Pick<StepProps, 'dr
 
     function write(text: string) {
         setMessage(text);
-        // The keyboard hides the button that would do it.
+        // A pasted advert is read at once, since the keyboard hides the button for that.
         if (!message && text.length >= PASTED_AT_ONCE) takeIfAdvert(text);
     }
 

@@ -15,7 +15,7 @@ export function useStepScroll(step: number) {
 
     const scrollTo = useCallback(
         (view: View) => {
-            // Measured from the step and not from the page, which leaves some of what comes before it in sight.
+            // Measured from the step and not from the page, so that a little of what precedes the view stays visible.
             if (stepView.current) {
                 view.measureLayout(stepView.current, (_, y) => scroller.current?.scrollTo({ y, animated }));
             }

@@ -7,7 +7,7 @@ import { haptics } from '../../services/haptics';
 import { checkForm } from '../../services/posting/draftForm';
 import { photoUrls } from '../../services/posting/drafts';
 import { withChanges } from '../../services/posting/questions';
-import { fieldOf, firstTrouble } from '../../services/posting/steps';
+import { fieldOf, firstStepWithErrors } from '../../services/posting/steps';
 import { type Target, readyToSend, submitDraft } from '../../services/posting/submitDraft';
 import { forgetAttempt, useAttempts } from '../../stores/attempts';
 import { findDraft, updateDraft } from '../../stores/drafts';
@@ -38,18 +38,18 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
     function change(changes: Partial<DraftForm>) {
         void updateDraft(slot, ({ form }) => ({ form: withChanges(form, changes) }));
         // Volume prices are judged against the price.
-        const mended = [...Object.keys(changes), ...('price' in changes ? ['priceTiers'] : [])];
+        const edited = [...Object.keys(changes), ...('price' in changes ? ['priceTiers'] : [])];
         setErrors((shown) =>
-            Object.fromEntries(Object.entries(shown).filter(([path]) => !mended.includes(fieldOf(path)))),
+            Object.fromEntries(Object.entries(shown).filter(([path]) => !edited.includes(fieldOf(path)))),
         );
     }
 
     function refuse(fields: FieldErrors, message?: string) {
-        const trouble = firstTrouble(fields);
-        if (trouble) showStep(trouble.step);
-        setErrors(trouble?.errors ?? {});
-        setProblem(trouble ? undefined : message);
-        if (trouble) showField(trouble.field);
+        const invalid = firstStepWithErrors(fields);
+        if (invalid) showStep(invalid.step);
+        setErrors(invalid?.errors ?? {});
+        setProblem(invalid ? undefined : message);
+        if (invalid) showField(invalid.field);
         haptics.error();
     }
 
@@ -57,7 +57,7 @@ export function useWizard(draft: Draft, onDone: (publishedId: string | null) => 
     function goTo(step: number) {
         if (sending.current) return;
         const found = checkForm(draft.form, photoUrls(draft)).errors;
-        if (step > draft.step && (firstTrouble(found)?.step ?? step) < step) return refuse(found);
+        if (step > draft.step && (firstStepWithErrors(found)?.step ?? step) < step) return refuse(found);
         setErrors({});
         setProblem(undefined);
         setFieldToShow(undefined);

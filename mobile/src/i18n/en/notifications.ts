@@ -11,7 +11,6 @@ export const notifications: typeof source = {
     dismiss: 'Dismiss notification',
     permission: {
         denied: 'Alerts are off on your phone. Your notifications still arrive in this list.',
-        settings: 'Open settings',
     },
     digest: {
         group: 'If you do not open the app',

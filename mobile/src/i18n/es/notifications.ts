@@ -9,7 +9,6 @@ export const notifications = {
     dismiss: 'Cerrar aviso',
     permission: {
         denied: 'Las alertas están apagadas en tu teléfono. Tus avisos siguen llegando a esta lista.',
-        settings: 'Abrir ajustes',
     },
     digest: {
         group: 'Si no abres la app',

@@ -2,7 +2,7 @@ import type { Api, Kind, ReplyOf, SearchFilters } from '@mercado-textil/domain';
 import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { currentOrigin } from '../../stores/origin';
 import { useSearch } from '../../stores/search';
-import { tidy, unsorted } from '../../utils/searchFilters';
+import { canonicalSearch, unsorted } from '../../utils/searchFilters';
 import { call } from '../client';
 import { LISTINGS, byCursor } from '../listings';
 import { queryClient } from '../queryClient';
@@ -52,7 +52,8 @@ export const nearbyQuery = (kind: Kind, near: string | undefined) =>
 export const countsQuery = (filters: SearchFilters) =>
     queryOptions({
         queryKey: [LISTINGS, 'searchCounts', unsorted(filters)],
-        queryFn: ({ signal }) => call('searchCounts', { query: tidy(withOrigin(unsorted(filters))), signal }),
+        queryFn: ({ signal }) =>
+            call('searchCounts', { query: canonicalSearch(withOrigin(unsorted(filters))), signal }),
     });
 
 export const suggestionsQuery = (q: string) =>

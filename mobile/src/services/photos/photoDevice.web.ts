@@ -54,13 +54,13 @@ export const photoDevice: PhotoDevice = {
         const scale = Math.min(1, PHOTO_LIMITS.longEdge / Math.max(image.width, image.height));
         const [width, height] = [Math.round(image.width * scale) || 1, Math.round(image.height * scale) || 1];
         const canvas = Object.assign(document.createElement('canvas'), { width, height });
-        const pen = canvas.getContext('2d');
-        if (!pen) throw new Error('The browser gave no canvas');
+        const context = canvas.getContext('2d');
+        if (!context) throw new Error('The browser gave no canvas');
         // A JPEG turns transparency black.
-        pen.fillStyle = 'white';
-        pen.fillRect(0, 0, width, height);
-        pen.imageSmoothingQuality = 'high';
-        pen.drawImage(image, 0, 0, width, height);
+        context.fillStyle = 'white';
+        context.fillRect(0, 0, width, height);
+        context.imageSmoothingQuality = 'high';
+        context.drawImage(image, 0, 0, width, height);
         URL.revokeObjectURL(uri);
         const jpeg = await new Promise<Blob | null>((done) => canvas.toBlob(done, 'image/jpeg', PHOTO_LIMITS.quality));
         if (!jpeg) throw new Error('The browser gave no JPEG');

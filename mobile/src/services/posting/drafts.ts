@@ -91,7 +91,7 @@ export function editDraft(
 
     const before = unfinished.editing;
     const changed = changedKeys(before.form, unfinished.form).filter((key) => !overtaken.includes(key));
-    // A new stock was reckoned from the old one, so a sale since then must still be noticed.
+    // A new stock was worked out from the old one, so a sale since then must still be noticed.
     if (changed.includes('quantity')) editing.expectedQuantity = before.expectedQuantity;
     return {
         ...unfinished,

@@ -14,7 +14,7 @@ export const LAST_STEP = STEP_FIELDS.length - 1;
 export const fieldOf = (path: string) => path.replace(/\..*/, '');
 
 /** The first step that has errors, with only its own. Later steps show none before they have been seen. */
-export function firstTrouble(errors: FieldErrors) {
+export function firstStepWithErrors(errors: FieldErrors) {
     for (const [step, fields] of STEP_FIELDS.entries()) {
         const own = fields.flatMap((field) => Object.entries(errors).filter(([path]) => fieldOf(path) === field));
         if (own[0])

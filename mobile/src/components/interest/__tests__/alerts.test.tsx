@@ -83,7 +83,7 @@ it('gives null for a denied permission, and still shows the card and fills the l
     server.on('GET /notifications', () => ({ body: { items: [contact], nextCursor: null, unread: 1 } }));
     renderScreen(NotificationsScreen);
     await screen.findByText(contact.text);
-    await screen.findByRole('button', { name: 'Abrir ajustes' });
+    await screen.findByRole('button', { name: 'Abrir Ajustes' });
     const marked = () => server.received('POST /notifications/read');
     await waitFor(() => expect(marked()).toMatchObject([{ body: { upTo: contact.createdAt } }]));
 });
