@@ -14,7 +14,7 @@ import { noteAnnounced } from '../../stores/announced';
 import { useMessageArea } from '../../stores/messageArea';
 import { currentUser } from '../../stores/session';
 import { type Alert, AlertCard } from './AlertCard';
-import { NOTIFICATION_LOOKS } from './notificationLook';
+import { notificationLook } from './notificationLook';
 import { openNotification } from './openNotification';
 
 const SHOWN_MS = 7000;
@@ -23,7 +23,7 @@ const isMuted = ({ type }: Notification) =>
     Object.entries(currentUser()?.alerts ?? {}).some(([name, on]) => name === type && !on);
 
 const alertOf = (received: Notification): Alert => ({
-    ...NOTIFICATION_LOOKS[received.type],
+    ...notificationLook(received.type),
     text: received.text,
     open: () => openNotification(received),
 });

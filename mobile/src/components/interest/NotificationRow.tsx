@@ -5,14 +5,14 @@ import { useLargeText } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { Card, IconDisc, Pill, Pressable, Skeleton, SkeletonGroup, Text } from '../kit';
-import { NOTIFICATION_LOOKS } from './notificationLook';
+import { notificationLook } from './notificationLook';
 import { openNotification } from './openNotification';
 
 export function NotificationRow({ notification }: { notification: Notification }) {
     const { notifications } = useTexts();
     const language = useLanguage();
     const largeText = useLargeText();
-    const { icon, tone } = NOTIFICATION_LOOKS[notification.type];
+    const { icon, tone } = notificationLook(notification.type);
     return (
         <Card flush>
             <Pressable onPress={() => openNotification(notification)} style={styles.row}>

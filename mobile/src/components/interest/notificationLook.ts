@@ -2,7 +2,12 @@ import type { NotificationType } from '@mercado-textil/domain';
 import type { Tone } from '../../constants/theme';
 import type { IconName } from '../kit';
 
-export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+interface Look {
+    icon: IconName;
+    tone: Tone;
+}
+
+const LOOKS: Record<NotificationType, Look> = {
     favorite: { icon: 'heart-outline', tone: 'brand' },
     contact: { icon: 'chatbubble-ellipses-outline', tone: 'success' },
     match: { icon: 'git-compare-outline', tone: 'gold' },
@@ -13,3 +18,7 @@ export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: IconName; tone
     verification: { icon: 'shield-checkmark-outline', tone: 'info' },
     moderation: { icon: 'flag-outline', tone: 'danger' },
 };
+
+/** An installed app can be older than its server, which may then send a type that it does not know. */
+export const notificationLook = (type: NotificationType): Look =>
+    LOOKS[type] ?? { icon: 'notifications-outline', tone: 'gold' };

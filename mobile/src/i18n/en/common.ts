@@ -31,7 +31,6 @@ export const common: typeof source = {
     featured: 'Featured',
     stockLeft: (quantity) => `${quantity} left`,
     quantityWanted: (quantity) => `Needs ${quantity}`,
-    kinds: { offer: 'Offer', request: 'Request' },
     statuses: {
         draft: 'Draft',
         active: 'Active',

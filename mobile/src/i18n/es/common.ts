@@ -36,7 +36,6 @@ export const common = {
     featured: 'Destacado',
     stockLeft: (quantity: string) => `Hay ${quantity}`,
     quantityWanted: (quantity: string) => `Busca ${quantity}`,
-    kinds: { offer: 'Oferta', request: 'Solicitud' },
     statuses: {
         draft: 'Borrador',
         active: 'Activo',

@@ -10,6 +10,7 @@ import { localPushGateway } from '../../../services/push/localPushGateway';
 import { openNotificationSocket } from '../../../services/push/notificationSocket';
 import { queryClient } from '../../../services/queryClient';
 import { LiveAlerts } from '../LiveAlerts';
+import { NotificationRow } from '../NotificationRow';
 
 jest.mock('../../../services/push/notificationSocket', () => ({ openNotificationSocket: jest.fn(() => jest.fn()) }));
 jest.mock('expo-notifications', () => ({
@@ -113,4 +114,10 @@ it('tells once of what was missed', async () => {
     first.unmount();
     renderWithProviders(<LiveAlerts gateway={gateway} />);
     expect(screen.queryByText('Tienes 3 avisos nuevos')).toBeNull();
+});
+
+it('shows a notification of a type that only a later server knows', () => {
+    const later = { id: 'later', type: 'auction', text: 'Empieza la subasta', createdAt: '2027-01-01T12:00:00Z' };
+    renderWithProviders(<NotificationRow notification={later} />);
+    expect(screen.getByText('Empieza la subasta')).toBeOnTheScreen();
 });
