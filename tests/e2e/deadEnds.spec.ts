@@ -129,6 +129,18 @@ test('a double tap on Confirmar does not reach the tab beneath', async ({ server
     await expect(page).toHaveURL(/mis-anuncios/);
 });
 
+test('a double tap on a bin deletes one saved search', async ({ server, open }) => {
+    const buyer = await server.member();
+    for (const q of ['lino', 'lona', 'manta']) await buyer.post('/saved-searches', { filters: { q } }).expect(201);
+    const page = await open('/app/busquedas', { as: buyer });
+    const bins = page.getByRole('button', { name: /^Eliminar / });
+    await doubleTap(page, button(page, 'Eliminar manta'), async () => expect(await bins.count()).toBe(2));
+
+    await button(page, 'Eliminar lino').click();
+    await expect(button(page, 'Eliminar lino')).toHaveCount(0);
+    expect((await buyer.get('/saved-searches')).body.items).toMatchObject([{ filters: { q: 'lona' } }]);
+});
+
 test('a double tap on WhatsApp is one contact', async ({ server, open, outside }) => {
     const seller = await server.member();
     const { id } = await seller.publish();

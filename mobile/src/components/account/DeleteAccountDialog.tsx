@@ -6,7 +6,7 @@ import { space } from '../../constants/theme';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { deleteAccount } from '../../services/account';
-import { errorMessage } from '../../services/ApiError';
+import { ApiError, errorMessage } from '../../services/ApiError';
 import { goToTab } from '../../services/navigation/navigationRef';
 import { Button, Dialog, ErrorBox, Icon, Text, TextField, toast } from '../kit';
 
@@ -24,6 +24,8 @@ export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: ()
             goToTab('Home');
         },
     });
+    const { error } = deletion;
+    const unanswered = error instanceof ApiError && error.kind !== 'refused';
 
     return (
         <Dialog visible title={words.title} onClose={onClose}>
@@ -42,7 +44,7 @@ export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: ()
                 onChangeText={setTyped}
                 style={styles.field}
             />
-            <ErrorBox message={deletion.error && errorMessage(deletion.error)} />
+            <ErrorBox message={unanswered ? words.unconfirmed : error && errorMessage(error)} />
             <Button
                 variant="danger"
                 label={words.confirm}

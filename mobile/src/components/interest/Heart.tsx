@@ -10,13 +10,19 @@ import { setFavorite } from '../../services/favorites';
 import { haptics } from '../../services/haptics';
 import { requireAccount } from '../../services/navigation/signInFlow';
 import { currentUser, useUser } from '../../stores/session';
+import { shieldFromTaps } from '../../stores/tapShield';
+import { useToast } from '../../stores/toast';
 import { IconButton, toast } from '../kit';
 
 function change(listingId: string, saved: boolean): void {
     const { common, favorites } = currentTexts();
     if (!onlineManager.isOnline()) return toast.info(common.noConnection);
     haptics.tap();
-    if (!saved) toast.info(favorites.removed, { label: common.undo, onPress: () => change(listingId, true) });
+    if (!saved) {
+        // In Favorites the next card's heart takes this one's place.
+        shieldFromTaps('screen');
+        toast.info(favorites.removed, { label: common.undo, onPress: () => change(listingId, true) });
+    } else if (useToast.getState().shown?.message === favorites.removed) toast.hide();
     setFavorite(listingId, saved).catch(toast.error);
 }
 

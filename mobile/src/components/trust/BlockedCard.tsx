@@ -3,6 +3,7 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useLanguage, useTexts } from '../../i18n';
 import { formatAgo } from '../../i18n/dates';
 import { unblock } from '../../services/blocks';
+import { shieldFromTaps } from '../../stores/tapShield';
 import { Avatar, Card, Row } from '../kit';
 import { CardActions } from '../kit/CardActions';
 
@@ -25,7 +26,10 @@ export function BlockedCard({ block: { blocked, createdAt } }: { block: Block })
                         'aria-label': texts.unblockName(name),
                         icon: 'checkmark-circle-outline',
                         disabledReason,
-                        onPress: () => unblock(blocked.id, name),
+                        onPress() {
+                            shieldFromTaps('screen');
+                            void unblock(blocked.id, name);
+                        },
                     },
                 ]}
             />

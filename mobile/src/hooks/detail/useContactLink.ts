@@ -47,7 +47,8 @@ export function useContactLink() {
             // A tablet takes the link and then dials nothing.
             const words = currentTexts().listing.contact;
             if (opened && isCall) {
-                toast.info(words.dialing(number), { label: words.copyNumber, onPress: () => copyNumber(number) });
+                const unbroken = number.replaceAll(' ', '\u00a0');
+                toast.info(words.dialing(unbroken), { label: words.copyNumber, onPress: () => copyNumber(number) });
             }
             return opened;
         } finally {

@@ -77,6 +77,7 @@ export const account: typeof source = {
         barred: 'Because of the suspension, you cannot use the same number or address again.',
         prompt: (word) => `Type ${word} to confirm`,
         confirm: 'Delete for good',
+        unconfirmed: 'The signal dropped, so we do not know if it was deleted. If you are signed out, it was.',
         done: 'Your account was deleted.',
     },
 };

@@ -130,7 +130,7 @@ export const browse: typeof source = {
         delete: (name) => `Delete ${name}`,
         deleted: 'Search deleted',
         emptyTitle: 'No saved searches yet',
-        emptyMessage: 'Search for something and tap “Save search”. We tell you when someone posts it.',
+        emptyMessage: 'Search for something and tap “Save”. We tell you when someone posts it.',
     },
     poster: {
         title: 'Business',

@@ -80,6 +80,7 @@ export const account = {
         barred: 'Por la suspensión, no podrás volver a usar el mismo número o correo.',
         prompt: (word: string) => `Escribe ${word} para confirmar`,
         confirm: 'Eliminar para siempre',
+        unconfirmed: 'Se cortó la señal y no sabemos si se eliminó. Si tu sesión se cierra sola, ya se eliminó.',
         done: 'Tu cuenta se eliminó.',
     },
 };

@@ -129,7 +129,7 @@ export const browse = {
         delete: (name: string) => `Eliminar ${name}`,
         deleted: 'Búsqueda eliminada',
         emptyTitle: 'Aún no guardas búsquedas',
-        emptyMessage: 'Busca algo y toca “Guardar búsqueda”. Te avisamos cuando alguien lo publique.',
+        emptyMessage: 'Busca algo y toca “Guardar”. Te avisamos cuando alguien lo publique.',
     },
     poster: {
         title: 'Negocio',

@@ -81,6 +81,17 @@ describe('the Account tab', () => {
         expect(useDrafts.getState().drafts).toEqual([drafts[1]]);
     });
 
+    it('does not call a deletion failed when it got no answer', async () => {
+        server.on('DELETE /me', () => 'drop');
+        await signInAs();
+        renderScreen(AccountScreen);
+        press('Eliminar cuenta');
+        fireEvent.changeText(screen.getByLabelText('Escribe ELIMINAR para confirmar'), 'ELIMINAR');
+        press('Eliminar para siempre');
+        await screen.findByText(/no sabemos si se eliminó/);
+        expect(currentUser()).not.toBeNull();
+    });
+
     it('turns an alert back on, and says so, when the change is not saved', async () => {
         server.on('PATCH /me', () => failure(503, 'unavailable'));
         await signInAs();
