@@ -17,7 +17,7 @@ import { type Announced, searchersOf } from './savedSearchMatches';
 /** How many owners of fitting listings one listing tells. More may hear of an offer, since they asked for it. */
 const MOST_TOLD: Record<Kind, number> = { request: 20, offer: 50 };
 const LISTINGS_AT_ONCE = 200;
-const NOTICES_AT_ONCE = 2000;
+const NOTICES_AT_ONCE = 500;
 
 /**
  * Owners of earlier listings that fit this one. The owner of a later one was shown this one on publishing. Those who
