@@ -1,3 +1,4 @@
+import type { BulkChange, Language } from '@mercado-textil/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 /** Work that follows a request without delaying it. */
@@ -9,6 +10,8 @@ export interface TaskPayloads {
     listings_changed: { listingIds: string[] };
     /** A member has an import that is being published. */
     import_step: { ownerId: string };
+    /** Some of the listings of a bulk change that was accepted are yet to be written. */
+    bulk_part: { ownerId: string; change: BulkChange; language: Language };
     /** A member has a new number, which is yet to be masked in their listings after the one named. */
     phone_added: { ownerId: string; after?: string };
     /** A business got the badge, and others may already use its name. */

@@ -1,7 +1,11 @@
 import { BULK_MATCHING_MAX } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import { transact } from '../../src/context';
+import { holdMember } from '../../src/services/accounts/holdMember';
+import { planEdits } from '../../src/services/listings/bulkEdits';
+import { BULK_PARTS, queueParts } from '../../src/services/listings/bulkParts';
 import { LARGE_CHANGES, limitLargeChange } from '../../src/services/listings/largeChanges';
+import { allOwnListings } from '../../src/services/listings/ownListings.service';
 import { allItems, csv, fabricList, previewList } from '../support/priceLists';
 import { useServer } from '../support/server';
 
@@ -116,8 +120,8 @@ it('tells a saver of a cut', async () => {
 });
 
 describe('a very large catalogue', () => {
-    async function sellerWithDrafts(count: number) {
-        const { seller, ids } = await sellerWith({ status: 'draft' });
+    async function sellerWithCopies(count: number, fields: object = { status: 'draft' }) {
+        const { seller, ids } = await sellerWith(fields);
         await sql`
             insert into listings
             select copy.* from listings, generate_series(2, ${count}::int) nth,
@@ -126,8 +130,48 @@ describe('a very large catalogue', () => {
         return { seller, ids };
     }
 
+    const pricesOf = async ({ id }) =>
+        (await server.db.selectFrom('listings').select('price').distinct().where('ownerId', '=', id).execute()).map(
+            ({ price }) => price,
+        );
+
+    it('is repriced whole before the reply, once for a key, and its savers are told', async () => {
+        const [{ seller, ids }, buyer] = [
+            await sellerWithCopies(BULK_PARTS.over + 1, { price: 100 }),
+            await server.member(),
+        ];
+        await buyer.put(`/favorites/${ids[0]}`).expect(200);
+        const cut = () =>
+            seller.patch('/me/listings', { matching: {}, pricePercent: -10 }).set('Idempotency-Key', 'cut').expect(200);
+        const { body } = await cut();
+        expect([body.updated, await pricesOf(seller)]).toEqual([BULK_PARTS.over + 1, [90]]);
+        expect((await cut()).body).toEqual(body);
+        await server.settle();
+        expect(await pricesOf(seller)).toEqual([90]);
+        expect((await buyer.get('/notifications')).body.items).toMatchObject([{ type: 'price_drop' }]);
+    });
+
+    it('gets the parts of a change that a crash left waiting, each once, unless its seller is gone', async () => {
+        const [{ seller }, gone] = [await sellerWithCopies(BULK_PARTS.size + 1, { price: 100 }), await sellerWith({})];
+        await transact(server.context, async (trx) => {
+            for (const { id: ownerId } of [gone.seller, seller]) {
+                const order = { ownerId, change: { matching: {}, pricePercent: 10 }, language: 'es' };
+                const listings = await allOwnListings(trx, ownerId);
+                await queueParts(
+                    trx,
+                    order,
+                    (await planEdits(trx, await holdMember(trx, ownerId), listings, order)).edits,
+                );
+            }
+            await trx.db.deleteFrom('users').where('id', '=', gone.seller.id).execute();
+        });
+        await server.settle();
+        expect(await pricesOf(seller)).toEqual([110]);
+        expect(await server.db.selectFrom('tasks').select('id').where('type', '=', 'bulk_part').execute()).toEqual([]);
+    });
+
     it('takes only so many changes an hour that reach all of it, and any number of small ones', async () => {
-        const { seller, ids } = await sellerWithDrafts(LARGE_CHANGES.over + 1);
+        const { seller, ids } = await sellerWithCopies(LARGE_CHANGES.over + 1);
         const list = await previewList(seller, csv(fabricList(LARGE_CHANGES.over + 1)));
         await transact(server.context, async (trx) => {
             for (let used = 1; used < LARGE_CHANGES.anHour; used++) await limitLargeChange(trx, seller.id, Infinity);
@@ -150,7 +194,7 @@ describe('a very large catalogue', () => {
     });
 
     it('cannot be changed whole in one call', async () => {
-        const { seller } = await sellerWithDrafts(BULK_MATCHING_MAX + 1);
+        const { seller } = await sellerWithCopies(BULK_MATCHING_MAX + 1);
         const { body } = await seller.patch('/me/listings', { matching: {}, featured: true }).expect(413);
         expect(body.error.code).toBe('too_many_chosen');
     });
