@@ -14,6 +14,7 @@ import {
     restatesGoods,
     within,
     wordAfter,
+    wordBefore,
     wordsOf,
 } from './passage';
 import type { Amount } from './price/amount';
@@ -22,13 +23,17 @@ import type { AdvertProduct } from './types';
 
 /** Words that may stand beside "nueva" in a clause without being what is new. */
 const isNeutral =
-    oneOf(`es son esta estan totalmente completamente 100 % todo toda todos todas estado condicion condiciones producto equipo
+    oneOf(`es son esta estan totalmente completamente 100 % todo toda todos todas estado condicion condiciones producto productos equipo equipos
     maquina maquinas tela material mercancia articulo pieza piezas rollo rollos la el las los y pero se vende vendo entrega ambas dos muy ya
     de preferencia que sea este puede ser solo aunque original originales generico genericos industrial electronica automatica computarizada vertical
     pulgadas estaciones colores completa completo tengo una uno`);
 const mayFollow = oneOf(
     'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
 );
+const isCopula = oneOf('es son esta estan');
+const opensOtherSubject = oneOf('el la los las mi un una si no lo');
+/** In words. */
+const NEAR = 5;
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
 
 /** Whether some words bring in a thing other than the goods: "con motor", "agujas". */
@@ -88,6 +93,15 @@ function standsAlone(passage: Passage, cue: Span): boolean {
     return isLeadNeutral && (isComplete || precedesMachine);
 }
 
+/** "Obviamente es usada", but not "la pintura es nueva" or "esta nueva etapa". */
+function isPredicate(passage: Passage, cue: Span & { value: string }): boolean {
+    const { words } = passage;
+    const near = { at: Math.max(leadUpTo(words, cue.at).at, cue.at - NEAR), next: cue.at };
+    const after = wordAfter(words, cue);
+    const hasOtherSubject = wordsOf(passage, near).some(opensOtherSubject) || namesAnother(passage, near);
+    return isCopula(wordBefore(words, cue)) && !hasOtherSubject && (cue.value === 'used' || !after || mayFollow(after));
+}
+
 /** Whether a cue is about the goods themselves. */
 function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean {
     const { words } = passage;
@@ -96,6 +110,7 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
         return !namesAnother(passage, { at: lead.at, next: cue.at - Number(words[cue.at - 1]?.text === 'y') });
     if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
     if (!['new', 'used', 'ofUse'].includes(cue.value)) return true;
+    if (isPredicate(passage, cue)) return true;
     return holdsHead(passage, lead) ? followsHead(passage, cue) : standsAlone(passage, cue);
 }
 

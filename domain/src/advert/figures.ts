@@ -14,30 +14,50 @@ export interface Figure extends Span {
     afterMeasure: number;
 }
 
+/** The numbers up to twelve are already digits in a word's `sound`. */
 const SPELLED = new Map(
-    `quince:15 veinte:20 veinticinco:25 treinta:30 cuarenta:40 cincuenta:50 sesenta:60 setenta:70 ochenta:80 noventa:90
-    cien:100 doscientos:200 trescientos:300 cuatrocientos:400 quinientos:500 seiscientos:600 setecientos:700
-    ochocientos:800 novecientos:900`
+    `trece:13 catorce:14 quince:15 dieciseis:16 diecisiete:17 dieciocho:18 diecinueve:19 veinte:20 veintiun:21 veintidos:22
+    veintitres:23 veinticuatro:24 veinticinco:25 veintiseis:26 veintisiete:27 veintiocho:28 veintinueve:29 treinta:30
+    cuarenta:40 cincuenta:50 sesenta:60 setenta:70 ochenta:80 noventa:90 cien:100 doscientos:200 trescientos:300
+    cuatrocientos:400 quinientos:500 seiscientos:600 setecientos:700 ochocientos:800 novecientos:900`
         .split(/\s+/)
         .map((pair) => pair.split(':') as [string, string]),
 );
 
-const isCurrency = oneOf('pesos peso pesitos mxn mn varos');
+const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas');
 const isCents = oneOf('centavos ctvs cts');
+const endsCentavos = oneOf('el la por cada x');
 const isScale = oneOf('mil millon millones');
 const leadsToThousand = oneOf('a en de tengo precio ocupo necesito hay quedan son vendo pido');
 const leadsToPrice = oneOf('a en precio pido');
 const isQuantified = oneOf('% v disponibles');
-const goesOnInWords = oneOf('medio media pico tantos');
+const goesOnInWords = oneOf('medio media pico tantos cacho');
 const isLink = oneOf('a x c por en');
 
-function digitsOf(word: Word | undefined): string | undefined {
-    if (word?.type !== 'number') return word && SPELLED.get(word.text);
-    return /^\d/.test(word.text) ? word.text : word.sound;
+/** The value of a word below a thousand, or else 0. */
+function spelledValue(word?: Word): number {
+    if (word?.type === 'number') return /^\d/.test(word.text) ? 0 : Number(word.sound);
+    return Number(SPELLED.get(word?.text ?? '') ?? 0);
+}
+
+/** The digits at an index, or those of the words from there on: "ciento treinta y cinco". */
+function digitsAt(words: Word[], at: number): { digits: string; next: number } | undefined {
+    const first = words[at];
+    if (first && /^\d/.test(first.text)) return { digits: first.text, next: at + 1 };
+    let last = first?.text === 'ciento' && spelledValue(wordAfter(words, { next: at + 1 })) ? 100 : spelledValue(first);
+    let [value, next] = [last, at + 1];
+    if (last >= 100) {
+        last = spelledValue(wordAfter(words, { next })) % 100;
+        [value, next] = [value + last, next + Number(last > 0)];
+    }
+    const units =
+        last >= 30 && last < 100 && wordAfter(words, { next })?.text === 'y' ? spelledValue(words[next + 1]) : 0;
+    if (units > 0 && units < 10) [value, next] = [value + units, next + 2];
+    return value > 0 ? { digits: String(value), next } : undefined;
 }
 
 const mayStartNumber = (word?: Word) =>
-    word?.type === 'number' || word?.text === 'mil' || SPELLED.has(word?.text ?? '');
+    word?.type === 'number' || word?.text === 'mil' || word?.text === 'ciento' || spelledValue(word) > 0;
 
 /** Whether the word at an index is glued to the one before, as in "F4", "DDL-8700" and "40/2". */
 const isGlued = (words: Word[], index: number) => index > 0 && (words[index]?.gap === '' || words[index]?.gap === '-');
@@ -51,38 +71,54 @@ function isPartOfCode(words: Word[], at: number): boolean {
 }
 
 /** The three digits at an index, if they finish the number before them and count nothing of their own. Those of "2 mil 500 metros" may. */
-function hundredsAt(words: Word[], next: number, mayCount: boolean): string | undefined {
-    const word = wordAfter(words, { next });
-    const digits = word?.gap === ' ' ? digitsOf(word) : undefined;
-    if (!digits || !/^\d{3}(\.\d\d)?$/.test(digits)) return undefined;
-    const following = wordAfter(words, { next: next + 1 });
+function hundredsAt(words: Word[], at: number, mayCount: boolean) {
+    const hundreds = wordAfter(words, { next: at })?.gap === ' ' ? digitsAt(words, at) : undefined;
+    if (!hundreds || !/^\d{3}(\.\d\d)?$/.test(hundreds.digits)) return undefined;
+    const following = wordAfter(words, hundreds);
     const countsSomething =
-        following && (isQuantified(following) || (!mayCount && measureNames.startingAt(words, next + 1)));
-    return countsSomething ? undefined : digits;
+        following && (isQuantified(following) || (!mayCount && measureNames.startingAt(words, hundreds.next)));
+    return countsSomething ? undefined : hundreds;
 }
 
 /** The digits and scale words from an index on: "12 500", "15 mil 500", "ocho mil quinientos", "15k". */
 function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, 'amount' | 'next'> | undefined {
     const isBareThousand = words[at]?.text === 'mil' && (!wordBefore(words, { at }) || leadsToThousand(words[at - 1]));
-    const digits = isBareThousand ? '1' : digitsOf(words[at]);
-    if (digits === undefined) return undefined;
+    const start = isBareThousand ? { digits: '1', next: at } : digitsAt(words, at);
+    if (!start) return undefined;
 
-    const parts = [digits];
-    const scaleAt = isBareThousand ? at : at + 1;
-    const scale = isBareThousand ? words[at] : wordAfter(words, { next: scaleAt });
-    if (scale && (isScale(scale) || (isMoney && scale.text === 'k' && scale.gap === ''))) parts.push(scale.text);
-    const hundreds = hundredsAt(words, scaleAt + parts.length - 1, parts.length > 1 && !isMoney);
-    const mayBeSpaced = hundreds === '000' || (isMoney && digits.length < 3);
-    if (hundreds && (parts.length > 1 || (mayBeSpaced && /^\d{1,3}$/.test(digits)))) parts.push(hundreds);
+    let { digits: amount, next } = start;
+    const scale = isBareThousand ? words[at] : wordAfter(words, start);
+    const isScaled = scale !== undefined && (isScale(scale) || (isMoney && scale.text === 'k' && scale.gap === ''));
+    if (isScaled) [amount, next] = [`${amount} ${scale.text}`, next + 1];
+    const hundreds = hundredsAt(words, next, isScaled && !isMoney);
+    const mayBeSpaced = hundreds?.digits === '000' || (isMoney && amount.length < 3);
+    if (hundreds && (isScaled || (mayBeSpaced && /^\d{1,3}$/.test(amount))))
+        [amount, next] = [`${amount} ${hundreds.digits}`, hundreds.next];
 
-    // "Dos mil y pico" and "treinta y cinco" are left unread, and not read short.
-    const next = scaleAt + parts.length - 1;
-    const sequel = wordAfter(words, { next })?.text === 'y' ? words[next + 1] : undefined;
-    const goesOn = sequel && (goesOnInWords(sequel) || (!/^\d/.test(words[next - 1]?.text ?? '') && digitsOf(sequel)));
-    return goesOn ? { amount: '', next: next + 2 } : { amount: parts.join(' '), next };
+    // "Dos mil y pico" and "tres cincuenta" are left unread, and not read short.
+    const link = wordAfter(words, { next });
+    const sequelAt = next + Number(link?.text === 'y' || link?.text === 'con');
+    const sequel = link && words[sequelAt];
+    const goesOn = (sequelAt > next && goesOnInWords(sequel)) || spelledValue(sequel) >= 20;
+    return goesOn ? { amount: '', next: sequelAt + 1 } : { amount, next };
 }
 
-export function findFigures({ words, goods }: Passage): Figure[] {
+/** The centavos after some whole pesos, given the index after these: "con cincuenta centavos", "y medio", "con 50 el metro". */
+function centavosAt(words: Word[], at: number): { digits: string; next: number } | undefined {
+    const link = wordAfter(words, { next: at })?.text;
+    if (link === 'y' && isCurrency(words[at - 1]) && words[at + 1]?.text === 'medio')
+        return { digits: '50', next: at + 2 };
+    const cents =
+        link === 'con' || (link && isCurrency(words[at - 1]))
+            ? digitsAt(words, at + Number(link === 'con'))
+            : undefined;
+    if (cents?.digits.length !== 2) return undefined;
+    const unit = wordAfter(words, cents);
+    if (isCents(unit)) return { digits: cents.digits, next: cents.next + 1 };
+    return !unit || endsCentavos(unit) ? cents : undefined;
+}
+
+export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>): Figure[] {
     const figures: Figure[] = [];
     const isMachine = isWholeMachine(goods);
     for (let at = 0; at < words.length; at++) {
@@ -97,12 +133,14 @@ export function findFigures({ words, goods }: Passage): Figure[] {
         const hasSignAfter =
             !hasSign && after?.text === '$' && wordAfter(words, { next: number.next + 1 })?.type !== 'number';
         const namesCurrency = isCurrency(after) || isCents(after) || hasSignAfter;
-        const next = number.next + Number(namesCurrency);
+        const afterPesos = number.next + Number(namesCurrency);
+        const centavos = /^\d\d?$/.test(number.amount) ? centavosAt(words, afterPesos) : undefined;
+        const next = centavos?.next ?? afterPesos;
         const measure = wordAfter(words, { next }) && measureNames.startingAt(words, next);
-        const hasCurrency = hasSign || namesCurrency;
+        const hasCurrency = hasSign || namesCurrency || isCents(words[next - 1]);
         const isCode = !hasCurrency && !measure && after?.type === 'word' && after.gap === '' && !isLink(after);
-        const amount =
-            isCents(after) && /^\d\d?$/.test(number.amount) ? `0.${number.amount.padStart(2, '0')}` : number.amount;
+        const pesos = centavos ? `${number.amount}.${centavos.digits}` : number.amount;
+        const amount = isCents(after) && /^\d\d?$/.test(pesos) ? `0.${pesos.padStart(2, '0')}` : pesos;
         if (amount && !isCode) {
             figures.push({
                 at: at - Number(hasSign),
@@ -121,7 +159,7 @@ export function findFigures({ words, goods }: Passage): Figure[] {
 /** What a figure can mean: nothing, one amount, or two as in "15.000". */
 export function readingsOf({ amount }: Pick<Figure, 'amount'>, places: number): number[] {
     // Most figures are plain, and a message may hold two thousand.
-    if (/^[1-9](?:\d{0,8}|\d{0,5}\.\d\d|\d{0,2},\d\d0)$/.test(amount)) return [Number(amount.replace(',', ''))];
+    if (/^[1-9](?:\d{0,8}|\d{0,5}\.\d\d|\d{0,2},\d{3})$/.test(amount)) return [Number(amount.replace(',', ''))];
     const parsed = parseAmount(amount, places);
     return ('value' in parsed ? [parsed.value] : (parsed.readings ?? [])).filter((value) => value > 0);
 }

@@ -1,6 +1,7 @@
 import type { Kind } from '../listing/terms';
+import { namesGoods } from '../search/mentions';
 import { kindCues } from './cues/kind';
-import { type Passage, type Span, wordAfter } from './passage';
+import { type Passage, type Span, isGarment, oneOf, restAfter, within, wordAfter, wordBefore } from './passage';
 
 /** "¿Felpa en Moroleón?" */
 const BARE_QUESTION = /^[^$.!?]{1,80}\?[^\p{L}\d]*$/u;
@@ -11,19 +12,56 @@ export interface StatedKind {
     verb?: Span;
 }
 
+const isNegation = oneOf('no ni');
+const isQuestionWord = oneOf('quien quienes alguien donde');
+const isNeeding = oneOf('necesito necesitamos ocupo ocupamos');
+const isAcquiring = oneOf(
+    'comprar conseguir adquirir cotizar encontrar contactar contratar mandar hacer coser cortar saber surtir cualquier',
+);
+const addressesReaders = oneOf('busca buscan necesita necesitan ocupa ocupan requiere requieren');
+/** In words. */
+const NEAR = 6;
+
+/** A bare "me urge" says only that the writer is in a hurry, and "¿buscan tela?" is a seller's question. */
+function saysKind({ words, mentionAt }: Passage, cue: Span): boolean {
+    if (words[cue.next - 1]?.text === 'urge' && !wordAfter(words, cue)) return false;
+    const isRhetorical = addressesReaders(words[cue.at]) && words[cue.at]?.gap.includes('¿');
+    // "Necesito pagar la renta" asks for nothing.
+    const sequel = wordAfter(words, cue);
+    const isErrand =
+        isNeeding(words[cue.at]) &&
+        /^.{3,}[aei]r$/.test(sequel?.text ?? '') &&
+        !mentionAt[cue.next] &&
+        !isAcquiring(sequel);
+    return !isRhetorical && !isErrand && !isNegation(wordBefore(words, cue));
+}
+
+/** Nobody offers finished garments here, so "vendemos pantalón y buscamos mezclilla" only introduces a buyer. */
+function sellsGarments({ words, mentionAt }: Passage, { at, next }: Span): boolean {
+    if (words[next]?.text === 'ropa') return true;
+    const near = within(mentionAt, { at: Math.max(0, at - NEAR), next: next + NEAR }).filter(namesGoods);
+    return near.length > 0 && near.every(isGarment);
+}
+
 /** Whether a message offers or asks, if it says. Where it has words of both, the first decides. */
-export function statedKind({ text, words }: Passage): StatedKind | undefined {
-    // A bare "me urge" says only that the writer is in a hurry.
-    const cues = kindCues.findAll(words).filter((cue) => words[cue.next - 1]?.text !== 'urge' || wordAfter(words, cue));
+export function statedKind(passage: Passage): StatedKind | undefined {
+    const { text, words } = passage;
+    const cues = kindCues.findAll(words).filter((cue) => saysKind(passage, cue));
     const first = (...names: string[]) => cues.find(({ value }) => names.includes(value));
-    const verb = first('request', 'offer', 'seeksWork', 'seeksSewing', 'offersWork');
+    const earliest = first('request', 'offer', 'seeksWork', 'seeksSewing', 'offersWork');
+    const isBuyer =
+        earliest?.value === 'offer' &&
+        /^vend/.test(words[earliest.next - 1]?.text ?? '') &&
+        sellsGarments(passage, earliest);
+    const verb = (isBuyer && first('request', 'seeksSewing')) || earliest;
     const introduction = first('introduction');
 
     if (!verb) return BARE_QUESTION.test(text) ? { kind: 'request' } : undefined;
     if (verb.value === 'seeksWork' || (verb.value === 'seeksSewing' && first('ownWorkshop'))) return { kind: 'offer' };
     if (verb.value === 'offer') return { kind: 'offer', verb };
-    // A request that comes after a price is an aside: "Recta $6,000, necesito que vengan por ella".
-    const isPricedFirst = words.slice(0, verb.at).some((word) => word.text === '$');
+    // A request that comes after a price is an aside, unless it asks for goods: "Recta $6,000, necesito que vengan por ella".
+    const asksForGoods = isQuestionWord(words[verb.at]) && within(passage.mentionAt, restAfter(words, verb)).length > 0;
+    const isPricedFirst = !asksForGoods && words.slice(0, verb.at).some((word) => word.text === '$');
     const isAside = isPricedFirst || (introduction && introduction.at < verb.at && words[verb.next]?.text === 'que');
     return isAside ? { kind: 'offer' } : { kind: 'request', verb };
 }

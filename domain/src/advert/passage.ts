@@ -1,8 +1,8 @@
 import type { Subcategory } from '../catalog';
 import type { Head } from '../search/headNoun';
 import { type Mention, findMentions, hasStrength, mayMean } from '../search/mentions';
-
 import { type Word, splitWords } from '../search/words';
+import { punctuate } from './runOn';
 
 /** A message or a part of one, as words, with the trade's phrases among them. */
 export interface Passage {
@@ -25,6 +25,8 @@ export interface Span {
 /** How many words back a cue can be. The limit keeps reading time in proportion to the text. */
 const REACH = 14;
 
+const SEWING = /^(?:maquila-|uniformes|deportiva-intima|sastreria|blancos-accesorios|piel-calzado)/;
+
 /** Turns the decorations of chat messages into the plain characters that they stand for. */
 const undecorated = (message: string) =>
     message
@@ -36,6 +38,7 @@ const undecorated = (message: string) =>
         .replace(/[´’]/g, "'")
         .replace(/[”″]/g, '"')
         .replace(/×/g, 'x')
+        .replace(/\b(?:B\. ?C(?:\. ?S)?|N\. ?L|S\. ?L\. ?P|D\. ?F)\b/g, (initials) => initials.replace(/\W/g, ''))
         .replace(/(^|[^\d ]) ?\bMXN ?(?=\d)/g, '$1 $$')
         .replace(/❌ ?(?=\$)/g, '• antes ')
         .replace(/\$[$ ]+/g, '$')
@@ -50,7 +53,7 @@ function passageFrom(text: string, words: Word[]): Passage {
 
 export function passageOf(message: string): Passage {
     const text = undecorated(message);
-    return passageFrom(text, splitWords(text));
+    return passageFrom(text, punctuate(splitWords(text)));
 }
 
 export const withWords = ({ text }: Passage, words: Word[]) => passageFrom(text, words);
@@ -99,6 +102,13 @@ export const holdsHead = ({ head }: Passage, { at, next }: Span) =>
 /** Whether the word at an index names the advert's own goods again, or a brand. */
 export const restatesGoods = ({ mentionAt, goods }: Passage, index: number) =>
     hasStrength(mentionAt[index], 'brands') || mayMean(mentionAt[index], (subcategory) => subcategory === goods);
+
+/** Whether a mention names something that workshops sew: "playeras", "cortinas". */
+export const isGarment = (mention?: Mention) =>
+    mention?.senses.some(
+        ({ strength, subcategory }) =>
+            strength === 'broad' && subcategory.category === 'services' && SEWING.test(subcategory.slug),
+    ) ?? false;
 
 /** The words of the same clause or sentence that lead up to an index. */
 export function leadUpTo(words: readonly Word[], index: number, level: 'clause' | 'sentence' = 'clause'): Span {

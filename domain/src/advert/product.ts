@@ -52,9 +52,14 @@ export function readProduct(passage: Passage, kind: Kind, { figures, amounts } =
         plusVat,
         priceQuestion,
     } = readPrice(passage, amounts, counts, kind);
+    // "3 millares en $2,250" is an offer for several, beside the price of one.
+    const bundles = new Set(
+        amounts.filter(({ value, role }) => value > (price ?? Infinity) && role !== 'other').map(({ at }) => at),
+    );
+    const isBundle = ({ role, next }: Count) => role === 'plain' && (bundles.has(next) || bundles.has(next + 1));
     const stock = stockCounts(
         passage,
-        counts.filter((count) => !thresholds.includes(count)),
+        counts.filter((count) => !thresholds.includes(count) && !isBundle(count)),
         kind,
         pricedBy,
     );

@@ -3,7 +3,8 @@ import { type Mention, hasStrength, mayMean, namesGoods } from '../search/mentio
 import { namedPhrases } from '../search/phrases';
 import type { Word } from '../search/words';
 import type { StatedKind } from './kind';
-import { type Passage, sameClause, withHead, withWords } from './passage';
+import { isName, likeliestName } from './likeliestName';
+import { type Passage, withHead, withWords } from './passage';
 
 /** The goods are named early. Further on come uses and terms. */
 const MOST_MENTIONS = 24;
@@ -13,23 +14,22 @@ const asides = namedPhrases({
         pregunta|pregunte|pregunten por nuestr@|otr@, tengo|tenemos|hay otr@`,
 });
 
-function readHead({ words, mentions }: Passage, { kind, verb }: Partial<StatedKind> = {}): Head | undefined {
-    const headFrom = (start: number) =>
-        findHead(words, mentions.filter(({ at }) => at >= start).slice(0, MOST_MENTIONS));
-    const first = headFrom(0);
-    const second = first && verb && first.mention.at < verb.at && headFrom(verb.next);
-    if (!second) return first;
+function readHead(passage: Passage, stated: Partial<StatedKind> = {}): Head | undefined {
+    const { words, mentionAt } = passage;
+    const mentions = passage.mentions.slice(0, MOST_MENTIONS);
+    const usual = findHead(words, mentions);
+    const name = usual && likeliestName(passage, mentions, stated);
+    if (!usual || !name || name === usual.mention || name === mentions.find((one) => !one.link && isName(one)))
+        return usual;
 
-    // What comes before the verb may only introduce the writer: "Taller de costura vende overlock".
-    const isOtherCategory = second.subcategory.category !== first.subcategory.category;
-    const isWriter =
-        first.subcategory.category === 'services'
-            ? isOtherCategory || kind === 'request'
-            : isOtherCategory &&
-              (first.isGeneral || (kind === 'request' && second.subcategory.category === 'services'));
-    const linesApart = Number(words[second.mention.at]?.line) - Number(words[verb.at]?.line);
-    const isObject = sameClause(words, verb.at, second.mention.at) || (first.isGeneral && linesApart <= 1);
-    return isWriter && isObject ? second : first;
+    const head = findHead(words, [{ ...name, link: undefined }, ...mentions.filter(({ at }) => at > name.at)]);
+    // In "dry fit blanco, vendo la tela por kilo" the second name only repeats the first.
+    const isRepeat =
+        head?.subcategory.category === usual.subcategory.category &&
+        !namesGoods(name) &&
+        !usual.isGeneral &&
+        name.at > usual.mention.at;
+    return !head || isRepeat ? usual : { ...head, mention: mentionAt[head.mention.at] ?? head.mention };
 }
 
 /** In "Telas Lupita⏎Llegó lino" the first noun is the shop's, so the head moves to the clause that names the linen. */

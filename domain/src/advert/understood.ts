@@ -8,7 +8,19 @@ import { placeCues } from './cues/place';
 import { plainWords, statementOpeners, subjectChanges } from './cues/plain';
 import * as stock from './cues/stock';
 import { measureNames } from './measures';
-import { type Passage, type Span, holdsHead, oneOf, restAfter, restatesGoods, within } from './passage';
+import {
+    type Passage,
+    type Span,
+    holdsHead,
+    isGarment,
+    oneOf,
+    restAfter,
+    restatesGoods,
+    sameClause,
+    textOf,
+    within,
+    wordsOf,
+} from './passage';
 
 interface Table {
     startingAt(words: readonly Word[], at: number): Span | undefined;
@@ -31,6 +43,19 @@ const FOREIGN_CUES = ['other', 'extra', 'upkeep'];
 /** In words: "por la mesa". */
 const SUBJECT_REACH = 2;
 
+const PAST_TENSE = /.(?:.[éó]|aban?|[aá]bamos|[^r]ían?|erían?|íamos|aron|ieron)$/i;
+const isOfOthers = oneOf(
+    `era eran fue dan venden piden tienen ponen manejan dejan pagan compran otros otras competencia normalmente ganar ganas
+    vendes revender consigo conseguimos tomo tomamos recibo recibimos reparo reparamos arreglo nuevas nuevos iguales parecidas similares
+    consigue consiguen encuentra encuentran andan`,
+);
+/** These tie the word after them to a number: "$500 de arreglo", "40 metros con fallas". */
+const isPreposition = oneOf('de del por para con');
+export const PARTICIPLE = /[ai]d[oa]s?$/;
+/** In words. A number's own qualifiers are few, so a longer run of words is another statement. */
+const LONGEST_QUALIFIER = 4;
+
+const isArticle = oneOf('el la los las del');
 const endsName = oneOf('y que q pero porque si le me te se');
 const takesObject = oneOf('de del por');
 const opensSubject = oneOf('por el la los las');
@@ -47,9 +72,9 @@ const isOfCategory = ({ mentionAt, goods }: Passage, index: number) =>
 /** Whether the word at an index names the advert's goods. The garments that a workshop sews are its own. */
 export function namesOwnGoods(passage: Passage, index: number): boolean {
     const mention = passage.mentionAt[index];
-    const isGarment =
+    const isSewn =
         passage.goods?.category === 'services' && hasStrength(mention, 'broad') && isOfCategory(passage, index);
-    return isGarment || (namesGoods(mention) && restatesGoods(passage, index));
+    return isSewn || (namesGoods(mention) && restatesGoods(passage, index));
 }
 
 const namesOtherGoods = (passage: Passage, index: number) =>
@@ -93,6 +118,23 @@ function nameEnd(words: Word[], { at, next }: Span): number {
     return length < 0 ? next : at + length;
 }
 
+/** Whether some words name other goods, or from `verbAt` on tell of the past or of what other people do. */
+export function speaksOfOthers(passage: Passage, { at, next }: Span, verbAt = at): boolean {
+    for (let index = at; index < next; index++) {
+        if (namesOtherGoods(passage, index) && !isGarment(passage.mentionAt[index])) return true;
+        if (index < verbAt) continue;
+        const isPast = PAST_TENSE.test(textOf(passage, { at: index, next: index + 1 }));
+        if (isOfOthers(passage.words[index]) || (isPast && afterDescription(passage, index) === index)) return true;
+    }
+    return false;
+}
+
+/** Whether the words before an index are an article and an unknown noun: "el corte" in "el corte cuesta $10". */
+export const followsOtherSubject = (passage: Passage, at: number) =>
+    sameClause(passage.words, at - 2, at) &&
+    isArticle(passage.words[at - 2]) &&
+    afterDescription(passage, at - 1) === at - 1;
+
 /** The commonest lead, which needs no table. */
 const holdsOnlyName = (passage: Passage, { at, next }: Span) =>
     next <= at || (passage.mentionAt[at]?.next === next && namesOwnGoods(passage, at));
@@ -108,7 +150,7 @@ export function isLeadUnderstood(passage: Passage, lead: Span): boolean {
     // Goods that the vocabulary lacks are named first: "Texas a $85 el metro".
     const holdsName = head ? holdsHead(passage, lead) : lead.at === 0;
     // A second thing has its own "de": "recta con motor de $2,500".
-    if (holdsName && last === 'de' && within(mentionAt, named).some(({ link }) => link)) return false;
+    if (last === 'de' && within(mentionAt, holdsName ? named : lead).some(({ link }) => link)) return false;
 
     const unnamed = holdsName ? { at: nameEnd(words, named), next: lead.next } : lead;
     for (let at = statementStart(passage, unnamed); at < lead.next;) {
@@ -132,7 +174,12 @@ export function isRestUnderstood(passage: Passage, number: Pick<Span, 'next'>): 
         // The repair in "$500 de arreglo" starts no statement.
         if (isStatement && !takesObject(words[at - 1])) return true;
         const next = afterDescription(passage, at);
-        if (next === at) return false;
+        if (next === at) {
+            const isQualifier =
+                wordsOf(passage, { at: Math.max(rest.at, at - 2), next: at }).some(isPreposition) ||
+                PARTICIPLE.test(words[at]?.text ?? '');
+            return !isQualifier && rest.next - at > LONGEST_QUALIFIER;
+        }
         at = next;
     }
     return true;

@@ -28,8 +28,11 @@ const LINKS: Record<Link | 'none', PhraseList> = {
     purpose: 'para, pa, p /, compatible, compatible con, ideal, sirve, cose, for',
     extra: 'con, c /, sin, incluye, trae, regalo, with, por',
     another: 'y, o, +',
-    none: 'vendo, vende, vendemos, remato, busco, buscamos, tengo, tenemos, ofrezco, cuento|contamos con, quién, libre|disponible|disponibilidad|capacidad|espacio para, para ustedes|ti|todos|quien|venta, bolsa|caja|paquete|kit|set|juego|lote con 0, necesito, ocupo',
+    none: 'vendo, vende, vendemos, remato, busco, buscamos, tengo, tenemos, ofrezco, cuento|contamos con, quién, libre|disponible|disponibilidad|capacidad|espacio para, para ustedes|ti|todos|quien|venta, bolsa|caja|paquete|kit|set|juego|lote con 0, necesito, ocupo, necesitamos, vendiendo, buscando, ofrecemos, para ofrecer|ofrecerles|vender, por fin|favor|aquí|eso, por ningún lado, a la venta',
 };
+
+/** In words. */
+const LINK_REACH = 4;
 
 /** Trade words in their everyday sense: "por cierre de taller" sells no zippers. */
 const EVERYDAY: PhraseList = `por|x cierre, por|x? cierre|cambio de taller|negocio|fábrica|maquila|año|bodega|temporada|tienda|mercería,
@@ -37,7 +40,8 @@ const EVERYDAY: PhraseList = `por|x cierre, por|x? cierre|cambio de taller|negoc
     mi|nuestro taller|maquila, servicio recién|reciente|hecho, mantenimiento recién|reciente, 0 puntadas por minuto,
     ocupo|necesito lana, a pie, cuello redondo|v, doble hilo, ojal automático, enhebrador automático, color piel|perla|cristal,
     a la orden, en taller, saldo a favor, tarjeta de crédito|débito, acepto|aceptamos tarjeta, guía de envío|rastreo,
-    central|terminal de autobuses, atención talleres`;
+    central|terminal de autobuses, atención talleres, onda|hola|tal|días|tardes|noches banda, mi patrón, saco mi|mis|un|una|est@,
+    traje nada|solo|un@, corte de luz|caja, a la moda, al pie, a|mi|su|tu|nuestra cuenta, rento|rentamos un|una|el|la? espacio|local|casa|bodega, de renta pago|pagamos, pago|pagar|pagamos de|la? renta`;
 
 const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     () => [
@@ -52,15 +56,17 @@ const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     'stem',
 );
 
-/** The trade's phrases in a text, in order. A link such as "para" applies to the end of its clause. */
+/** The trade's phrases in a text, in order. A link such as "para" applies to the phrases that follow it closely in its clause. */
 export function findMentions(words: readonly Word[]): Mention[] {
     const mentions: Mention[] = [];
     let link: Link | undefined;
     let linkedClause = -1;
+    let lastEnd = 0;
     for (const { at, next, value, values } of vocabulary.findAll(words)) {
         const clause = words[at]?.clause ?? 0;
-        if (clause !== linkedClause) link = undefined;
+        if (clause !== linkedClause || at - lastEnd > LINK_REACH) link = undefined;
         linkedClause = clause;
+        lastEnd = next;
         if (typeof value !== 'string') {
             mentions.push({ at, next, clause, link, senses: values.filter((sense) => typeof sense !== 'string') });
         } else if (value === 'another') {

@@ -119,6 +119,22 @@ test('a price list gives one draft a product, each with the heading and the clos
     ]);
 });
 
+test.each([
+    ['veintiocho pesos', 28],
+    ['treinta y cinco pesos', 35],
+    ['ciento cuarenta y cinco', 145],
+    ['tres pesos con cincuenta centavos', 3.5],
+    ['3 con 50 centavos', 3.5],
+    ['tres pesos cincuenta', 3.5],
+    ['dos pesos y medio', 2.5],
+    ['tres cincuenta', undefined],
+    ['dos con cincuenta', undefined],
+    ['treinta y pico', undefined],
+    ['3 cincuenta', undefined],
+])('reads a price of "%s" as %s', (spelled, price) => {
+    expect(draftFromMessage(`Vendo manta a ${spelled} el metro`).price).toBe(price);
+});
+
 test('a list of 200 products gives 200 drafts, each with the tax that the list states', () => {
     const prices = Array.from({ length: 200 }, (_, index) => 100 + index);
     const { products } = readAdvert(`${prices.map((price) => `Lona $${price} m`).join('\n')}\nPrecios más IVA`);

@@ -4,20 +4,23 @@ const SEEK = `busco|buscamos|busca|buscan|buscando|necesito|necesitamos|necesita
 
 /** The words with which people ask and offer. */
 export const kindCues = namedPhrases({
-    request: `${SEEK}, en busca de, compro, compramos, se compra(n), quiero|quisiera|queremos comprar|cotizar|conseguir|adquirir|mandar,
-        me|nos interesa(n), estoy|estamos interesad@, me|nos urge(n), urge(n) taller|mecánico|maquila|maquilero|costurera(s)|proveedor,
+    request: `${SEEK}, en busca de, compro, compramos, se compra(n), quiero|quisiera|queremos|quisiéramos|deseo|deseamos comprar|cotizar|conseguir|adquirir|mandar|contratar|rentar,
+        me|nos gustaría comprar|cotizar|conseguir|contactar|encontrar, ando|andamos tras, habrá algún|alguna|alguien, en la? búsqueda de, solicitando, necesitando,
+        me|nos interesa(n), estoy|estamos interesad@, me|nos urge(n), me|nos está urgiendo, urge(n) taller|mecánico|maquila|maquilero|costurera(s)|proveedor,
         alguien, quién(es) me|nos? vende|venda|tiene|tenga|maneja|hace|haga|surte|fabrica|maquila|puede|repara|arregla|borda|sabe|distribuye|sublima|estampa|renta,
-        quién me la|lo, dónde puedo|se? consigo|conseguir|consigue|compro|comprar|venden|encuentro|encontrar, recomiendan, recomienden,
+        quién me|nos la|lo|las|los, dónde puedo|se? consigo|conseguir|consigue|compro|comprar|venden|encuentro|encontrar, recomiendan, recomienden,
         algún proveedor|taller|mecánico|contacto, tendrá(n), de casualidad, conocen|saben de? algún|alguna|un|una,
-        me hace(n) falta, me cotizan, me pueden cotizar`,
+        me|nos hace(n) falta, no encuentro|encontramos|consigo, quién(es) me|nos recomienda|consigue|pasa|podría|pueda|ayuda|cose|imprime|corta|lava, me cotizan, me pueden cotizar`,
     offer: `vendo, vendiendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
+        ofreciendo, ofrecer, ofrecerles, rematando, decidí|decidimos|tengo|tenemos que? vender,
         liquido, liquidamos, liquidación, traspaso, rento, buscas, necesitas, ocupas, llegó, llegaron, oferta, promoción,
         ${SEEK}|urge|quiero vender|venderla|venderlo|sacar|desocupar|liquidar, me|nos urge vender|venderla|venderlo|sacar|desocupar`,
     /** An offer, unless a request follows: "fabricamos uniformes y buscamos gabardina". */
-    introduction: 'hacemos, realizamos, manejamos, fabricamos, maquilamos, tenemos, tengo, contamos con, disponible(s)',
+    introduction: `hacemos, realizamos, manejamos, fabricamos, maquilamos, tenemos, tengo, contamos con, disponible(s), manejo, traigo, traemos, hay, saco mi|mis|un|una|est@, sale(n), vender,
+        comparto, a su|sus disposición|consideración|órdenes, me|nos sobró|sobraron|sobra(n)|quedó|quedaron, me quedé con, recibimos, entró, les presento, se va(n), deshago|deshacer de`,
     /** A workshop that seeks work offers a service. */
     seeksWork: `${SEEK} más|nuevos? trabajo|chamba|cliente(s)|clientela|comprador(es)|distribuidores|marcas|pedidos|cortes,
-        taller busca|solicita maquila`,
+        taller busca|solicita maquila, ${SEEK} quien me|nos dé|mande trabajo|maquila|cortes, me|nos hace falta trabajo`,
     seeksSewing: `${SEEK} maquila|producción`,
     ownWorkshop: `mi|nuestro taller, tengo|tenemos|somos|con un? taller, somos maquiladora|maquileros, soy costurera|maquilero,
         tengo|tenemos|con 0 máquinas, taller con`,
@@ -26,5 +29,12 @@ export const kindCues = namedPhrases({
         ofrezco|ofrecemos|tengo|tenemos|hay trabajo|corte(s)|maquila para|a taller(es)|maquileros|costureras`,
     neither: `${SEEK} el|la|más? espacio|dinero|lana|efectivo, no la|lo|las|los|se? ${SEEK}, la|lo|las|los|que|usted|si|quien ${SEEK},
         si|a alguien, si|a alguien le? ${SEEK}|interesa, alguien le? interesa|quiere|interesad@, alguien que le|quiera|ocupe|necesite|busque,
-        se ocupa para, se ocupó, no vendo, la|lo compró`,
+        se vende(n) aparte, se vende(n) por separado, se ocupa para, se ocupó, no vendo, la|lo compró, la|lo|le|les|las|los|que|nos|ya|porque|cuando compramos, me compro, les pago|pagamos $`,
+});
+
+/** These show that a message is about work, and not about goods that someone happens to sew. */
+export const workCues = namedPhrases({
+    work: `maquila(s), maquilo, maquilamos, maquilar, maquile(n), confección, confecciono, confeccionamos, confeccione(n), cosemos,
+        hechura, servicio(s) de, por prenda, mano de obra, busco|buscamos trabajo|clientes, capacidad de|para|libre|disponible, destajo, tarifa, cobramos`,
+    none: 'no|ni maquilo|maquilamos|confecciono|confeccionamos, mi|nuestra|una maquila, para maquila|confección',
 });

@@ -2,20 +2,22 @@ import { namedPhrases } from '../../search/phrases';
 import { oneOf } from '../passage';
 
 const SHIPPING = 'envío(s)|flete(s)|paquetería|entrega(s)|instalación';
+const PRIVATELY = 'inbox|mensaje|privado|whats|whatsapp|dm|teléfono|llamada|persona';
 
 /** Words before an amount that say what it is. The nearest one decides. */
 export const cuesBefore = namedPhrases({
     /** The price, even with no "$". */
-    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, dame, cobro, cobramos, contado, efectivo, a|por|en tan? solo,
-        precio de? contado|venta`,
+    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, queriendo, pretendo, pediría, recuperar, dame, denme, me conformo con, cobro, cobramos, contado, efectivo, a|por|en tan? solo,
+        precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total`,
     /** A price that replaces a higher one given earlier. */
-    reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, bajó, bajé, liquidación, remate, nuevo|último precio,
+    reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos`,
     /** The price, given a "$" or an "a" or "en". */
-    selling: `vendo, vendemos, vende(n), se remata(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), queda(n) en|a, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
+    selling: `vendo, vendemos, vende(n), se remata(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos|saco,
+        sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
     /** The price, unless its subject is something else: "el envío cuesta". */
-    costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a',
+    costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
     wholesale: `mayoreo, mayorista(s), por volumen|mayor|cantidad, distribuidor(es), precio de|a|al|por? mayoreo|mayorista(s),
         por|x rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando`,
@@ -24,18 +26,18 @@ export const cuesBefore = namedPhrases({
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
-        costaron, salió, estaba(n), valía, valor, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, conseguí, dieron, vendieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
+        costaron, salió, estaba(n), valía, valor, nuestro|mi costo, les pago|pagamos, renta pago|pagamos, vi, vimos, la|lo|las|los encuentras|encuentran|consigues|consiguen|anuncian|ves|dan|venden, me|nos da(n)|ofrece, me|nos ofreció|daba, costaría, regresa|sube|subió, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, conseguí, dieron, vendieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
         nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
         Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
         invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
         se le hizo|cambió|puso|metió|cambiaron, cobran, cobró, cobraron, cotizaron, ofrecen, ofrecieron, ofrecían, daban,
-        anticipo, enganche, aparta(s), aparto, apartar, apartado, apártal@, se aparta, separa(s), sepáral@, depósito, mensualidad(es), pagos, abono(s),
+        anticipo, enganche, aparta(s), aparto, apartar, apartado, apártal@, se aparta, reserva(s), separa(s), sepáral@, depósito, mensualidad(es), pagos, abono(s),
         pago inicial, con tan? solo, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
         compra(s)|pedido(s)|monto mínim@, mínimo de compra, en|por compra(s)|pedidos, compras|pedidos mayores|arriba|de|superiores,
         gratis a partir de, gratis desde|arriba|en|comprando, ${SHIPPING} gratis a partir de, ${SHIPPING} gratis desde|arriba|en|comprando,
         muestrario, muestra(s), catálogo, diferencia, a cuenta, doy, damos, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
-    extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra,
+    extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo,
         precio|costo de|del ${SHIPPING}`,
     /** A cost of upkeep, unless the advert offers that service. */
     upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta',
@@ -47,24 +49,25 @@ export const cuesBefore = namedPhrases({
 export type Cue = ReturnType<typeof cuesBefore.findAll>[number]['value'];
 
 /** Words that may stand between a cue and its amount. */
-export const isFiller = oneOf('a en de es son serian solo tan unicamente al el la por x');
+export const isFiller = oneOf('a en de es son serian solo tan unicamente al el la por x unos nomas');
 
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
-        o mejor oferta, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
+        o mejor oferta, me conformo, no menos, ya lo menos, se la|lo|las|los lleva(n), y es tuy@|suy@, y te|se la|lo llevas|lleva, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|bono|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
     retail: 'de|al|a|en|por? menudeo, al? público',
     wholesale: 'de|al|a|en|por? mayoreo, por|x rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,
-        extra(s), adicional(es), aparte, más, menos, mensual(es), semanal(es), quincenal(es), a la semana|quincena, al mes, por semana|mes,
+        extra(s), adicional(es), aparte, más, menos, diari@, al día, mensual(es), semanal(es), quincenal(es), a la semana|quincena, al mes, por semana|mes,
         para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s), para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo`,
 });
 
 /** What a message says about its price as a whole. */
 export const priceTerms = namedPhrases({
-    undisclosed: `precio(s) solo? por|x|en|al inbox|mensaje|privado|whats|whatsapp|dm|teléfono|llamada, escucho|acepto|recibo ofertas, ofrezcan,
+    undisclosed: `precio(s) solo? por|x|en|al ${PRIVATELY}, precio de la tela|máquina por|x|en|al ${PRIVATELY}, no doy|damos|publico|pongo precio(s),
+        escucho|acepto|recibo ofertas, ofrezcan,
         ofrezca, hagan su? oferta(s), pregunta|pregunte|pregunten por? el? precio, precio a convenir, precio según, mejor postor`,
     plusVat:
         '+|más el? iva, no incluye(n) el? iva, sin iva, antes de iva, iva aparte, iva no incluido, se agrega|suma el? iva',

@@ -4,11 +4,11 @@ import { namedPhrases } from '../../search/phrases';
 export const cuesBefore = namedPhrases({
     /** It overrules any other count. */
     remaining: 'queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@',
-    stock: `tengo, tenemos, hay, son, cantidad, existencia(s), disponible(s), disponibilidad, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
-        llegaron, en|la venta, lote de, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
+    stock: `tengo, tenemos, hay, existen, son, cantidad, existencia(s), disponible(s), disponibilidad, nada más, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
+        llegaron, entraron, juntaron, traigo, traemos, traje, trajimos, contamos, dispongo|disponemos de, ofrezco, ofrecemos, vendiendo, rematando, en|la venta, lote de, consta de, salieron, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
         busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
     /** Where a volume price or a minimum order starts. */
-    threshold: `desde, a partir de, más de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
+    threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, menos de, hasta, por, x, +`,
     other: `ancho, anchura, largo, alto, mide(n), medida(s), peso, pesa(n), gramaje, rinde(n), rendimiento, da, capacidad, producción,
         producimos, talla(s), calibre, cal, número, num, no, modelo, mod, serie, código, clave, línea, año, del, velocidad, cada,
@@ -19,7 +19,7 @@ export const cuesBefore = namedPhrases({
 
 /** Words right after a count. */
 export const cuesAfter = namedPhrases({
-    remaining: 'en total, restantes',
+    remaining: 'en total, restantes, que me|nos? sobran|quedan|sobraron|quedaron',
     stock: 'disponible(s), en existencia|stock|bodega|inventario, iguales, nada más',
     threshold: 'en adelante, o más, y más, +, para|pa arriba, mínimo, como mínimo, de mínimo',
     rough: 'aprox, aproximadamente, aproximados, más o menos',

@@ -79,8 +79,12 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     const { at, name, paired, isCued } = address;
     const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
     // "En Puebla entrego gratis"
-    if (!isCued && within(cueAt, restAfter(words, address)).some(({ value }) => value === 'elsewhere')) return false;
-    if (paired && (!paired.isTown || name.next - name.at > 1)) return true;
+    if (
+        !isCued &&
+        within(cueAt, restAfter(words, address)).some(({ value }) => value === 'elsewhere' || value === 'aside')
+    )
+        return false;
+    if (paired && (!paired.isTown || name.next - name.at > 1 || before?.text === 'en')) return true;
     const standsAlone = wordsOf(passage, leadUpTo(words, at)).every(
         (word, index) => isDistrict(word) || (index > 0 && word.text === 'de'),
     );

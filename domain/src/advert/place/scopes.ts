@@ -6,11 +6,14 @@ import type { Name } from './names';
 /** Whether the places named at some point are the seller's or someone else's. */
 export type Scope = 'here' | 'elsewhere' | undefined;
 
+/** In words. */
+const ASIDE_REACH = 7;
 const PIN = '📍';
 const isDirection = oneOf('en a de');
 
 function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean): Scope {
     if (cue === 'here' || cue === 'elsewhere') return cue;
+    if (cue === 'aside') return 'elsewhere';
     if (cue === 'area') return scope ?? 'here';
     if (cue === 'origin' && isBeforeName) return 'here';
     return cue === 'none' ? undefined : scope;
@@ -21,6 +24,7 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
     let scope: Scope;
     let isList = false;
     let hasDestination = false;
+    let asideEnd = -1;
     return words.map((word, at) => {
         const before = words[at - 1];
         if (word.sentence !== before?.sentence) {
@@ -32,6 +36,7 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
             // "No hago envíos, Toluca"
             scope = undefined;
         }
+        if (at === asideEnd && scope === 'elsewhere') scope = undefined;
         hasDestination ||= isDirection(word) || nameAt[at] !== undefined;
 
         const cue = cueAt[at];
@@ -39,6 +44,8 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
         if (cue?.at === at && !isBullet && cue.next >= (nameAt[at]?.next ?? 0)) {
             const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined);
             hasDestination &&= next === scope;
+            const isAside = cue.value === 'aside' && (scope !== 'elsewhere' || asideEnd > at);
+            if (isAside || cue.value === 'elsewhere') asideEnd = isAside ? at + ASIDE_REACH : -1;
             scope = next;
         }
         return scope;

@@ -11,6 +11,8 @@ export type Role =
     | 'wholesale'
     /** Follows the goods, or stands alone. */
     | 'plain'
+    /** Has unknown words beside it, but also the goods' own unit or a word for their price: "conmigo a $85 el metro". */
+    | 'likely'
     /** Follows the name of something else, or an unknown word: "mesa $800". */
     | 'labelled'
     /** The price only if there is no other: "con factura $9,280". */

@@ -2,6 +2,7 @@ import { PRICE_PLACES } from '../../amounts';
 import type { Found } from '../../search/phrases';
 import { type Cue, cuesAfter, cuesBefore, isFiller } from '../cues/money';
 import { type Figure, readingsOf } from '../figures';
+import { measureNames } from '../measures';
 import {
     type Passage,
     type Span,
@@ -28,6 +29,15 @@ const SHORT_LABEL = 3;
 /** The words from `from` on that lead up to a figure: its clause's, or else a label just before, as in "Precio:⏎$85". */
 function leadOf({ words }: Passage, { at }: Figure, from: number, cueAt: CueAt): Span {
     const own = { at: Math.max(leadUpTo(words, at).at, from), next: at };
+    // "La gruesa (144 piezas) a $38" goes on after its brackets.
+    const aside = words[own.at]?.gap.includes(')') ? leadUpTo(words, own.at - 1).at : 0;
+    if (
+        aside > from &&
+        words[aside]?.gap.includes('(') &&
+        measureNames.startingAt(words, aside - 1) &&
+        words.slice(own.at, at).every(isFiller)
+    )
+        return { at: Math.max(leadUpTo(words, aside - 1).at, from), next: at };
     if (!isEmpty(own)) return own;
     const label = { at: leadUpTo(words, at - 1).at, next: at };
     if (label.at < from) return own;
@@ -67,7 +77,7 @@ function settlePair(passage: Passage, first: Amount, second: Amount): void {
     if (!sameClause(words, first.at, second.at)) return;
     const between = textOf(passage, { at: first.next, next: second.at }).toLowerCase();
     const isOther = first.role === 'other';
-    if (['a', 'a solo', 'a sólo'].includes(between) && second.value < first.value) {
+    if (/^(?:baj[aoó] |rebajad[oa] )?a(?: s[oó]lo)?$/.test(between) && second.value < first.value) {
         second.role = isOther && words[first.at - 1]?.text !== 'de' ? 'other' : 'stated';
         second.per ??= first.per;
         first.role = 'other';
@@ -119,7 +129,16 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
             // Only its accent tells "costó" from "costo", and "pagó" from "pago".
             .map((cue) => (/costó|pagó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
         const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);
-        const role = roleOf(passage, { at, next, lead, per, cues, cueAfter: trailing?.value, isFirst: !previous });
+        const role = roleOf(passage, {
+            at,
+            next,
+            lead,
+            per,
+            cues,
+            adjacent,
+            cueAfter: trailing?.value,
+            isFirst: !previous,
+        });
         const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
         if (previous) settlePair(passage, previous, amount);
         if (previous) settleComparison(passage, previous, amount);

@@ -2,6 +2,7 @@ import { isWholeMachine } from '../../catalog';
 import { MEASURES, measureNames } from '../measures';
 import { type Passage, leadUpTo, wordsOf } from '../passage';
 import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
+import { isPlausible } from './unit';
 
 /** No advert of one product has more prices. */
 const MOST_AMOUNTS = 12;
@@ -36,18 +37,29 @@ function withoutReplaced(passage: Passage, amounts: Amount[]): Amount[] {
 function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
     const { goods } = passage;
     if (amount.role === 'secondary') return false;
-    if (amount === surest || !hasRole(amount, 'plain', 'labelled', 'unsure', 'limit')) return true;
+    if (amount === surest || !hasRole(amount, 'plain', 'likely', 'labelled', 'unsure', 'limit')) return true;
     const isSurestWeak = surest.role === 'plain' && !surest.per;
     // A larger amount may be the real price, where the surest is only an extra's or a volume price.
-    const isSurestCalled = isCalledPrice(surest) && !isConditional(passage, surest);
-    const mayOutrank = amount.at < surest.at || isWholeMachine(goods) || (isSurestWeak && !isNear(amount, surest));
-    if (amount.value > surest.value && mayOutrank && !(isSurestCalled && hasRole(amount, 'labelled', 'unsure')))
+    const isSurestCalled = (isCalledPrice(surest) || surest.role === 'likely') && !isConditional(passage, surest);
+    const isOfItsSize = !surest.per?.measure || isPlausible(amount.value, surest.per.measure, goods);
+    const mayOutrank =
+        (amount.at < surest.at && isOfItsSize) || isWholeMachine(goods) || (isSurestWeak && !isNear(amount, surest));
+    if (
+        amount.value > surest.value &&
+        mayOutrank &&
+        !(isSurestCalled && hasRole(amount, 'likely', 'labelled', 'unsure'))
+    )
         return true;
+    if (amount.role === 'likely' && surest.role === 'likely') return true;
     if (hasRole(amount, 'plain', 'limit')) return amount.per !== undefined || isNear(amount, surest);
     // "Ojal $0.60, botón $0.50" are equals.
     const isSurestNamed = passage.words[surest.lead.at]?.type === 'word';
     return (
-        amount.role === 'labelled' && isSurestWeak && isSurestNamed && !isWholeMachine(goods) && isNear(amount, surest)
+        hasRole(amount, 'likely', 'labelled') &&
+        isSurestWeak &&
+        isSurestNamed &&
+        !isWholeMachine(goods) &&
+        isNear(amount, surest)
     );
 }
 
@@ -56,7 +68,11 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
     const possible = withoutReplaced(passage, amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS));
     if (possible.length < 2) return possible;
     const plain = possible.filter(({ role }) => role === 'plain');
-    const surest = possible.find(isCalledPrice) ?? plain.find(({ per }) => per?.isLinked) ?? plain[0];
+    const surest =
+        possible.find((amount) => isCalledPrice(amount) && !isConditional(passage, amount)) ??
+        plain.find(({ per }) => per?.isLinked) ??
+        possible.find(isCalledPrice) ??
+        possible.find((amount) => hasRole(amount, 'plain', 'likely'));
     if (surest) return possible.filter((amount) => survives(passage, amount, surest));
 
     const likelier = possible.filter(({ role }) => role !== 'unsure');
@@ -68,7 +84,13 @@ export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | u
     if (candidates.length < 2) return candidates[0];
     const exact = preferring(candidates, (amount) => !hasRole(amount, 'limit', 'labelled', 'unsure'));
     if (goods?.category === 'services') return exact[0];
-    const sellable = preferring(exact, ({ per }) => !per?.measure?.basis && per?.measure !== MEASURES.lot);
+    // An amount with no unit has that of a like one: "$58 el ciento, mayoreo $49".
+    const sellable = preferring(exact, (amount) => {
+        const measure = (
+            amount.per ?? exact.find((other) => other.per && other.at < amount.at && isNear(other, amount))?.per
+        )?.measure;
+        return !measure?.basis && measure !== MEASURES.lot;
+    });
     const [first] = sellable;
     // A machine has no measure to choose, and "c/u" is already the smallest.
     if (!first || isWholeMachine(goods) || (first.per && !first.per.measure)) return first;

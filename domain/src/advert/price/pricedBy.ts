@@ -8,17 +8,17 @@ import type { PricedBy } from './amount';
 import { isPlausible } from './unit';
 
 const connectors = namedPhrases({
-    each: 'c / u, cu, cada un@|1, por cada un@, la unidad',
+    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada máquina|equipo',
     link: 'por|x|cada|/ el|la|cada|un|una?, el, la, al, c|p /, precio por, es por|el',
     plural: 'por|x? los|las',
-    tax: '+|más iva, neto(s), m n, mxn, pesos',
+    tax: '+|más iva, neto(s), m n, mxn, pesos, de hechura|maquila|costura, de mano de obra',
 });
 
 /** What a garment maker or a tanner prices by the piece. */
 const isPieceName = oneOf(
     'maquina piel cuero hoja logo juego kit madeja carrete tubo impresion estampado bordado operacion',
 );
-const isJobName = oneOf('modelo estilo trabajo proyecto ficha clase sesion');
+const isJobName = oneOf('modelo estilo trabajo proyecto ficha clase sesion persona alumno alumna participante');
 const isReason = oneOf(
     'mayoreo menudeo inbox whats cambio cierre urgencia liquidacion falta no que motivo viaje mudanza tiempo esta este hoy solo ser fin favor ella el volumen',
 );
@@ -108,8 +108,8 @@ function leadsToPrice(
     const isNear = lead.next - next <= 2;
     const isSingular = !isPlural(words[at]?.text);
     if (measure === MEASURES.several || measure === MEASURES.lot) return isNear;
-    if (isWholeMachine(goods) || (at === head?.mention.at && measure !== MEASURES.cone && !head.isGeneral))
-        return false;
+    if (isWholeMachine(goods)) return measure === MEASURES.piece && isLinked && isNear;
+    if (at === head?.mention.at && measure !== MEASURES.cone && !head.isGeneral) return false;
     if (measure.isContainer) return true;
     if (measure === MEASURES.other || measure.unit === 'service')
         return isSingular && isNear && (isLinked || at === lead.at);

@@ -48,6 +48,7 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
     const isHomeMachine = goods?.slug === 'familiar' || goods?.slug === 'planchado';
     if (isWholeMachine(goods) && value < (isHomeMachine ? CHEAPEST_HOME_MACHINE : CHEAPEST_MACHINE)) return false;
     if (isCalledPrice(amount)) return true;
+    if (role === 'likely') return !isUndisclosed;
     return !isUndisclosed || per !== undefined || isEmpty(lead) || holdsHead(passage, lead);
 }
 
@@ -114,7 +115,8 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
     const terms = priceTerms.findAll(passage.words).map(({ value }) => value);
     const isSole = cheaper.every((amount) => isVolumePrice(passage, amount, starts));
     if (!isSole || !isEvident(passage, base, kind, terms.includes('undisclosed'))) {
-        const isOneMeasure = passage.goods?.category !== 'services' || (rivals.length === 1 && base.role !== 'unsure');
+        const isOneMeasure =
+            !hasRole(base, 'likely', 'unsure') && (passage.goods?.category !== 'services' || rivals.length === 1);
         return {
             measure: isOneMeasure ? measure : undefined,
             thresholds,

@@ -1,16 +1,38 @@
-import type { Cue } from '../cues/money';
+import { isWholeMachine } from '../../catalog';
+import type { Found } from '../../search/phrases';
+import type { Word } from '../../search/words';
+import { type Cue, isFiller } from '../cues/money';
+import { MEASURES, unitFields } from '../measures';
 import { type Passage, holdsHead, leadUpTo, oneOf, sameClause, wordBefore } from '../passage';
-import { isLeadUnderstood, isRestUnderstood, namesOwnGoods } from '../understood';
-import { type Amount, type Role, hasRole } from './amount';
+import {
+    PARTICIPLE,
+    followsOtherSubject,
+    isLeadUnderstood,
+    isRestUnderstood,
+    namesOwnGoods,
+    speaksOfOthers,
+} from '../understood';
+import { type Amount, type PricedBy, type Role, hasRole } from './amount';
 
 /** What is known of an amount before its role is. */
 interface Evidence extends Pick<Amount, 'at' | 'next' | 'lead' | 'per'> {
     /** The cues among the words that lead up to it, in order. */
     cues: Cue[];
+    /** The cue that only small words part from it. */
+    adjacent?: Found<Cue>;
     cueAfter?: Cue;
     isFirst: boolean;
 }
 
+/** In words. */
+const NEAR = 3;
+const SHORT_LEAD = 6;
+
+const opensSubject = oneOf('por de del');
+const ENDS_IN_PRONOUN = /(?:[aei]r|ndo|se|te)l[ao]s?$/;
+const isPronoun = oneOf('la lo las los');
+const isIt = oneOf('ella ellas');
+const isQualifier = oneOf('de del por para a al en encima arriba abajo');
 const isPlus = oneOf('+ mas');
 const isConjunction = oneOf('o y');
 
@@ -18,7 +40,7 @@ const isLabel = (cue?: Cue) => cue === 'retail' || cue === 'wholesale' || cue ==
 const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue === 'reduced';
 
 /** The role that the cues give. The nearest one before the amount decides. */
-function cuedRole({ goods }: Passage, { cues, cueAfter, per }: Evidence): Role | undefined {
+function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per }: Evidence): Role | undefined {
     if (cues.length === 0 && !cueAfter) return undefined;
     // Repairs are not charged by the meter or the piece.
     const hasOwnUnit = per?.isLinked && per.measure?.unit !== undefined && per.measure.unit !== 'service';
@@ -31,6 +53,8 @@ function cuedRole({ goods }: Passage, { cues, cueAfter, per }: Evidence): Role |
 
     if (cueAfter === 'other') return 'other';
     if (nearest === 'upkeep') return 'unsure';
+    // "En la mercería valen $4"
+    if (!nearest && cues.includes('costs') && words[lead.at]?.text === 'en') return 'unsure';
     if (nearest === 'setUp') return 'secondary';
     // "Envíos a todo México $85 el metro" may be the price, or the freight.
     if (nearest === 'extra' && hasOwnUnit) return 'unsure';
@@ -42,9 +66,50 @@ function cuedRole({ goods }: Passage, { cues, cueAfter, per }: Evidence): Role |
     return nearest || cueAfter === 'price' || cues.includes('costs') ? 'stated' : undefined;
 }
 
+/** Whether an amount buys what such goods are sold by. */
+function hasUnitOfGoods({ goods }: Passage, per?: PricedBy): boolean {
+    if (!per || !goods) return false;
+    if (goods.category === 'fabrics' && goods.slug !== 'piel')
+        return ['meter', 'kilo'].includes(per.measure?.unit ?? '');
+    return !per.measure || (unitFields(per.measure) !== undefined && per.measure !== MEASURES.lot);
+}
+
+/** Whether an amount among unknown words has a sign of being the price, and none of being other money. */
+function isLikely(passage: Passage, { at, next, lead, per, adjacent, cueAfter }: Evidence): boolean {
+    const { words } = passage;
+    const verbAt = adjacent?.at ?? at - Number(isFiller(words[at - 1]));
+    // A short lead is one statement. In a long one, the statement starts a few words back, or right after a number.
+    let start = verbAt - lead.at <= SHORT_LEAD ? lead.at : verbAt - NEAR;
+    if (words[verbAt - 1]?.type === 'number' && start > lead.at) start = verbAt;
+    if (speaksOfOthers(passage, { at: start, next: at }, adjacent?.at) || followsOtherSubject(passage, verbAt))
+        return false;
+    const isForIt = words[next]?.text === 'por' && isIt(words[next + 1]);
+    if (hasUnitOfGoods(passage, per) || cueAfter === 'price' || isForIt) return true;
+    // "Por la base pido $900" prices the base.
+    if (adjacent)
+        return (
+            (saysPrice(adjacent.value) || words[adjacent.at]?.text === 'costo') &&
+            !(start === lead.at && opensSubject(words[start]))
+        );
+    // The goods are the verb's subject or object: "la cortadora sale en $7,800", "la suelto en", "llévensela en".
+    const isOfGoods =
+        namesOwnGoods(passage, verbAt - 2) ||
+        isPronoun(words[verbAt - 2]) ||
+        ENDS_IN_PRONOUN.test(words[verbAt - 1]?.text ?? '');
+    // An advert for a machine has few other amounts after "en", but "empeñada en $6,000" is one.
+    const isOfMachine = isWholeMachine(passage.goods) && !PARTICIPLE.test(words[verbAt - 1]?.text ?? '');
+    return words[verbAt]?.text === 'en' && verbAt > lead.at && (isOfGoods || isOfMachine);
+}
+
+/** "$500 de arreglo" and "$2,000 encima" are other money, where "$2,800 para completar la renta" only gives a reason. */
+function qualifiesAmount(words: Word[], next: number): boolean {
+    const isReason = words[next]?.text === 'para' && /[aei]r$/.test(words[next + 1]?.text ?? '');
+    return isQualifier(words[next]) && !isReason;
+}
+
 export function roleOf(passage: Passage, evidence: Evidence): Role {
     const { words } = passage;
-    const { at, next, lead, per, cues, cueAfter, isFirst } = evidence;
+    const { at, next, lead, per, cues, adjacent, cueAfter, isFirst } = evidence;
     const before = wordBefore(words, { at });
     // "Diseño + $50", but not "12 o más $28".
     if (isPlus(before) && sameClause(words, at - 2, at) && !isConjunction(words[at - 2])) return 'other';
@@ -53,7 +118,8 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     if (hasRole({ role }, 'other', 'unsure', 'limit')) return role;
     // A word right after a unit only describes it: "$46 por pantalón básico".
     const isClosed = cueAfter ?? (per?.isLinked && next > at + 2 && words[next]?.text !== 'de');
-    if (!isClosed && !isRestUnderstood(passage, evidence)) return 'unsure';
+    if (!isClosed && !isRestUnderstood(passage, evidence))
+        return adjacent && !qualifiesAmount(words, next) && isLikely(passage, evidence) ? 'likely' : 'unsure';
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(') && !per?.measure;
     // The first rate with a unit of its own may name the goods in any words: "Camisa manga larga $38 por pieza".
     const namesGoods = lead.at === 0 || holdsHead(passage, lead) || namesOwnGoods(passage, lead.at);
@@ -63,6 +129,8 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     if (!isRenamed && !leads.every((span) => isLeadUnderstood(passage, span))) {
         // "Con motor nuevo $6,900"
         if (!isFirst && words[lead.at]?.text === 'con') return 'secondary';
+        if (!isInBrackets && isLikely(passage, evidence))
+            return hasRole({ role }, 'wholesale', 'secondary') ? role : 'likely';
         return role === 'plain' && !isInBrackets && before?.text !== 'de' ? 'labelled' : 'unsure';
     }
     return isInBrackets && hasRole({ role }, 'stated', 'plain') ? 'secondary' : role;

@@ -83,7 +83,11 @@ export function impliedMeasure(passage: Passage, amount: Amount, counts: Count[]
     // "C/u" is one of whatever can be counted.
     if (amount.per) {
         if (counted?.unit === 'piece' || counted === roll) return counted;
-        return holder ?? (goods?.unit === 'piece' || goods?.category === 'services' ? piece : undefined);
+        const isTooCheapForRoll = goods?.category === 'trims' && amount.value < CHEAPEST_ROLL_OF_TRIM;
+        return (
+            holder ??
+            (goods?.unit === 'piece' || goods?.category === 'services' || isTooCheapForRoll ? piece : undefined)
+        );
     }
     if (buysSeveral(passage, amount, counts)) return several;
     if (isEquipment(goods)) return piece;

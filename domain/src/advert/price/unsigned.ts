@@ -21,6 +21,7 @@ const CHEAPEST_MACHINE = 500;
 
 export const isUnitName = oneOf('metro kilo pieza rollo');
 const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
+const isCopula = oneOf('son serian');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
 const isSpecification = oneOf(
@@ -95,7 +96,11 @@ function isMachinePrice(number: Unsigned): boolean {
             (value % 100 === 0 && isPreposition(passage.words[figure.next]) && before(number)?.text === 'en')
         );
     const saysPrice = wordsOf(passage, leadUpTo(passage.words, figure.at)).some(({ text }) => text === 'precio');
-    if (before(number)) return endsClause(number) && (isScaled || saysPrice || isConditionWord(before(number)));
+    if (before(number))
+        return (
+            endsClause(number) &&
+            (isScaled || saysPrice || isConditionWord(before(number)) || (isWrittenAsMoney && isCopula(before(number))))
+        );
     return endsClause(number)
         ? isWrittenAsMoney || value % 50 === 0
         : isWrittenAsMoney && isConjunction(passage.words[figure.next]);

@@ -16,7 +16,7 @@ import {
     wordBefore,
     wordsOf,
 } from '../passage';
-import { isLeadUnderstood, isRestUnderstood } from '../understood';
+import { isLeadUnderstood, isRestUnderstood, speaksOfOthers } from '../understood';
 
 /** A number of goods. Its span takes in its measure. */
 export interface Count extends Span {
@@ -37,7 +37,7 @@ export interface Count extends Span {
 }
 
 const isFiller = oneOf(
-    'de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya en',
+    'de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya en nomas apenas actual otros otras',
 );
 const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
 const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
@@ -46,6 +46,10 @@ const joinsSeries = oneOf('a al y o');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos');
 const followsBareCount = oneOf('a en y de pero $');
+const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja');
+/** In words. */
+const NEAR = 5;
+const LONGEST_LABEL = 6;
 const WIDEST_CLOTH = 4;
 const MOST_MACHINES = 200;
 
@@ -98,8 +102,9 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
         words[figure.at - 1]?.text === 'para';
     if (isOrder && !figure.measure && wordAfter(words, figure))
         return { measure: MEASURES.piece, isByName: true, next: figure.next, end: figure.next + 1 };
-    const measure = figure.measure ?? (isPieceName(words[figure.next]) ? MEASURES.piece : undefined);
-    return { measure, isByName: false, next: figure.afterMeasure, end: figure.afterMeasure };
+    const isPiece = !figure.measure && isPieceName(words[figure.next]);
+    const next = figure.afterMeasure;
+    return { measure: isPiece ? MEASURES.piece : figure.measure, isByName: false, next, end: next + Number(isPiece) };
 }
 
 /** The cue before a figure, past any small words, and whether only such words lead up to it. */
@@ -109,7 +114,9 @@ function leadInTo({ words }: Passage, figure: Figure, cueAt: (Found<string> | un
     while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
     const opensClause = start === lead.at;
     const isLabelled = !opensClause || /[:(]/.test(words[start]?.gap ?? '');
-    return { opensClause, before: isLabelled ? cueAt[start - 1]?.value : undefined };
+    // "Inventario al día de hoy: 9,000 metros"
+    const label = words[start]?.gap.includes(':') && lead.next - lead.at <= LONGEST_LABEL ? cueAt[lead.at] : undefined;
+    return { opensClause, before: isLabelled ? (cueAt[start - 1] ?? label)?.value : undefined };
 }
 
 /** A cloth's width, a machine's specification, or the thread size in "hilo 120 caja con 12". */
@@ -121,6 +128,13 @@ function isSpecification(
     if (isWholeMachine(goods) && (value > MOST_MACHINES || (measure ?? MEASURES.piece) !== MEASURES.piece)) return true;
     if (measure === MEASURES.meter) return value < WIDEST_CLOTH && !(isCued && Number.isInteger(value));
     return measure?.isContainer === true && value > 1 && /^.{3,}[^s]$/.test(words[next - 1]?.text ?? '');
+}
+
+/** Whether the few words before "tengo 95 metros" leave it the goods' stock, as "para un vestido son 3 metros" do not. */
+function isOwnStock(passage: Passage, { at }: Figure): boolean {
+    const start = Math.max(leadUpTo(passage.words, at).at, at - NEAR);
+    const near = { at: passage.words[at - 2]?.text === 'y' ? at - 1 : start, next: at };
+    return !wordsOf(passage, near).some(qualifiesCount) && !speaksOfOthers(passage, near, at);
 }
 
 function readCount(
@@ -178,7 +192,8 @@ function readCount(
 
     const isUnderstood =
         countsHead ||
-        (isLeadUnderstood(passage, leadUpTo(words, figure.at)) &&
+        ((isLeadUnderstood(passage, leadUpTo(words, figure.at)) ||
+            ((isAnnounced || after === 'remaining') && measure && isOwnStock(passage, figure))) &&
             (role === 'remaining' ||
                 after !== undefined ||
                 (cued && words[end]?.text === 'para') ||

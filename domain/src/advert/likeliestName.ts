@@ -1,0 +1,159 @@
+import { PRICE_PLACES } from '../amounts';
+import { isMachinePart, isWholeMachine } from '../catalog';
+import { type Mention, hasStrength, mayMean } from '../search/mentions';
+import type { Word } from '../search/words';
+import { kindCues, workCues } from './cues/kind';
+import { findFigures, readingsOf } from './figures';
+import type { StatedKind } from './kind';
+import {
+    type Passage,
+    type Span,
+    isEmpty,
+    isGarment,
+    leadUpTo,
+    oneOf,
+    restAfter,
+    sameClause,
+    sameSentence,
+    within,
+    wordBefore,
+} from './passage';
+
+/** What each sign adds to a name's claim to be the goods. */
+const CLAIMS = {
+    /** The first name that no other sign speaks against. */
+    first: 2,
+    objectOfVerb: 4.5,
+    introduced: 2,
+    opensSentence: 2,
+    specified: 1.5,
+    accessory: -4,
+    inPassing: -3,
+    /** A machine among amounts that are all too small for one, or a service among those of a machine. */
+    mispriced: -2,
+    afterPrice: -1.5,
+    afterOf: -1,
+    perEarlierName: -0.5,
+};
+type Sign = keyof typeof CLAIMS;
+const SIGNS = Object.keys(CLAIMS) as Sign[];
+
+/** In words: "vendo una bonita over", "over de 5 hilos". */
+const NEAR = 4;
+const CHEAPEST_MACHINE = 1000;
+/** The goods are named early, and priced soon after. */
+const MOST_WORDS = 200;
+/** People and places of the trade, which a story or a greeting names: "mi papá fue sastre", "hola, serigrafistas". */
+const SCENERY = /^(?:taller|ropa|sastre|costurera|mecanico|tecnico|patron)(?:e?s)?$/;
+const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
+
+const isOf = oneOf('de del');
+const opensExtras = oneOf('con c sin incluye trae regalo y o +');
+const isLinkWord = oneOf('para pa con sin por');
+
+export const isName = (mention: Mention) =>
+    hasStrength(mention, 'nouns', 'broad', 'general') ||
+    (hasStrength(mention, 'brands') && mayMean(mention, isWholeMachine));
+
+const isMachine = ({ senses }: Mention) => senses.every(({ subcategory }) => isWholeMachine(subcategory));
+const isService = ({ senses }: Mention) => senses.every(({ subcategory }) => subcategory.category === 'services');
+
+/** Whether a name is the object of a verb, or is the verb itself, as in "quién borda". */
+function isObject({ words, mentionAt }: Passage, name: Mention, verb?: Span): boolean {
+    if (!verb || verb.at > name.at || name.at - verb.next > NEAR) return false;
+    const between = { at: verb.next, next: name.at };
+    if (isEmpty(between)) return true;
+    const isParted =
+        within(mentionAt, between).some(isName) || words.slice(between.at, between.next).slice(-2).some(isLinkWord);
+    return sameClause(words, between.at, name.at) && !isParted;
+}
+
+/** Whether a brand, a feature or a size follows a name. */
+function isSpecified({ words, mentionAt }: Passage, name: Mention): boolean {
+    const sequel = { at: name.next, next: Math.min(restAfter(words, name).next, name.next + NEAR) };
+    const hasSize = words.slice(sequel.at, sequel.next).find(({ type }) => type !== 'word')?.type === 'number';
+    return hasSize || within(mentionAt, sequel).some((other) => hasStrength(other, 'brands', 'hints'));
+}
+
+/** "Con mesa" and "recta y over" add to other goods, where "me quedé con la gabardina" has none to add to. */
+function isAccessory({ words, mentionAt }: Passage, name: Mention, first?: Mention): boolean {
+    const { at, link } = name;
+    // "Recta Juki, tiene motor nuevo"
+    if (first && isMachine(first) && name.senses.every(({ subcategory }) => isMachinePart(subcategory))) return true;
+    if (!link || link === 'purpose') return link === 'purpose';
+    const lead = leadUpTo(words, at);
+    const near = { at: Math.max(lead.at, at - NEAR), next: at };
+    return (near.at === lead.at && opensExtras(words[lead.at])) || within(mentionAt, near).length > 0;
+}
+
+function isScenery({ words }: Passage, name: Mention): boolean {
+    const text = name.next === name.at + 1 ? (words[name.at]?.text ?? '') : '';
+    return SCENERY.test(text) || (isService(name) && TRADER.test(text));
+}
+
+/** "No compre ojaladora" */
+function isDenied({ words }: Passage, { at }: Mention): boolean {
+    const lead = leadUpTo(words, at);
+    return words[lead.at]?.text === 'no' && at - lead.at <= NEAR + 2;
+}
+
+/** "¿Se le rompe el hilo?" */
+const isInQuestion = ({ text, words }: Passage, name: Mention) =>
+    /^ ?\?/.test(text.slice(words[restAfter(words, name).next - 1]?.end, words[restAfter(words, name).next]?.start));
+
+/** The sums of money, whatever they are for. */
+const signedAmounts = (words: Word[]) =>
+    findFigures({ words })
+        .filter(({ hasCurrency }) => hasCurrency)
+        .map((figure) => Math.max(...readingsOf(figure, PRICE_PLACES)));
+
+/** The name with the best claim to be the goods. It is usually the first, but a greeting or a story may come before it. */
+export function likeliestName(
+    passage: Passage,
+    mentions: Mention[],
+    { kind, verb }: Partial<StatedKind>,
+): Mention | undefined {
+    const { words } = passage;
+    const names = mentions.filter(isName);
+    if (names.length < 2) return undefined;
+    const told = words.slice(0, MOST_WORDS);
+    const isRequest = kind === 'request';
+    const isWork = workCues.findAll(told).some(({ value }) => value === 'work');
+    const verbs = kindCues
+        .findAll(told)
+        .filter(({ value }) => (isRequest ? value === 'request' : value === 'offer' || value === 'introduction'));
+    const prices = signedAmounts(told);
+    const isCheap = prices.length > 0 && prices.every((price) => price < CHEAPEST_MACHINE);
+    const isDear = prices.length > 0 && prices.every((price) => price >= CHEAPEST_MACHINE);
+
+    let first: Mention | undefined;
+    const claims = names.map((name, index) => {
+        const objectOfVerb = isObject(passage, name, verb);
+        const isAnnounced = verbs.some((one) => isObject(passage, name, one));
+        const opensSentence = !sameSentence(words, name.at - 1, name.at);
+        const isWanted = isWork || (isRequest && isAnnounced);
+        const isScene = isGarment(name) || (!opensSentence && isScenery(passage, name));
+        const inPassing =
+            (isScene && !isWanted) ||
+            (!isAnnounced && isDenied(passage, name)) ||
+            (!isRequest && isInQuestion(passage, name));
+        const accessory = !isAnnounced && isAccessory(passage, name, first);
+        if (!inPassing && !accessory) first ??= name;
+        const signs: Record<Sign, boolean | number> = {
+            first: name === first,
+            objectOfVerb,
+            // A workshop lists the machines that it has.
+            introduced: isAnnounced && !objectOfVerb && (isService(name) || !isWork),
+            opensSentence,
+            specified: !isService(name) && isSpecified(passage, name),
+            accessory,
+            inPassing,
+            mispriced: isCheap ? isMachine(name) : isDear && !isWork && !isRequest && isService(name),
+            afterPrice: told.slice(first?.next ?? name.at, name.at).some(({ text }) => text === '$'),
+            afterOf: !isAnnounced && isOf(wordBefore(words, name)),
+            perEarlierName: index,
+        };
+        return SIGNS.reduce((sum, sign) => sum + CLAIMS[sign] * Number(signs[sign]), 0);
+    });
+    return names[claims.indexOf(Math.max(...claims))];
+}
