@@ -1,17 +1,19 @@
 import type { CatalogSection } from './subcategory';
 
+const BY_THE_GARMENT = { unit: 'piece' } as const;
+
 export const SERVICES: CatalogSection = {
     usual: { unit: 'service', condition: 'na' },
     rows: [
-        ['paquete-completo', 'Paquete completo', 'Full package'],
-        ['confeccion', 'Maquila de confección', 'Contract sewing'],
-        ['maquila-mezclilla', 'Maquila de pantalón y mezclilla', 'Trousers and jeans sewing'],
-        ['maquila-punto', 'Maquila de playera y sudadera', 'T-shirt and sweatshirt sewing'],
-        ['maquila-plano', 'Maquila de camisa, blusa y vestido', 'Shirt, blouse and dress sewing'],
-        ['uniformes', 'Uniformes', 'Uniforms'],
-        ['deportiva-intima', 'Ropa deportiva e íntima', 'Sportswear and underwear'],
+        ['paquete-completo', 'Paquete completo', 'Full package', BY_THE_GARMENT],
+        ['confeccion', 'Maquila de confección', 'Contract sewing', BY_THE_GARMENT],
+        ['maquila-mezclilla', 'Maquila de pantalón y mezclilla', 'Trousers and jeans sewing', BY_THE_GARMENT],
+        ['maquila-punto', 'Maquila de playera y sudadera', 'T-shirt and sweatshirt sewing', BY_THE_GARMENT],
+        ['maquila-plano', 'Maquila de camisa, blusa y vestido', 'Shirt, blouse and dress sewing', BY_THE_GARMENT],
+        ['uniformes', 'Uniformes', 'Uniforms', BY_THE_GARMENT],
+        ['deportiva-intima', 'Ropa deportiva e íntima', 'Sportswear and underwear', BY_THE_GARMENT],
         ['sastreria', 'Sastrería y chamarras', 'Tailoring and jackets'],
-        ['blancos-accesorios', 'Blancos, bolsas y gorras', 'Home linens, bags and caps'],
+        ['blancos-accesorios', 'Blancos, bolsas y gorras', 'Home linens, bags and caps', BY_THE_GARMENT],
         ['piel-calzado', 'Marroquinería, calzado y curtido', 'Leather goods, footwear and tanning'],
         ['corte', 'Corte', 'Cutting'],
         ['patronaje', 'Patronaje, graduación y trazo', 'Patterns, grading and markers'],
@@ -23,7 +25,7 @@ export const SERVICES: CatalogSection = {
         ['tenido', 'Teñido y acabado de tela', 'Fabric dyeing and finishing'],
         ['tejido', 'Tejido', 'Knitting and weaving'],
         ['procesos-especiales', 'Ojal, botón, plisado y otros procesos', 'Buttonholes, pleating and other processes'],
-        ['terminado', 'Terminado, plancha y empaque', 'Finishing, pressing and packing'],
+        ['terminado', 'Terminado, plancha y empaque', 'Finishing, pressing and packing', BY_THE_GARMENT],
         ['mecanico', 'Mecánico y mantenimiento', 'Mechanics and maintenance'],
         ['calidad-capacitacion', 'Calidad, asesoría y cursos', 'Quality, consulting and courses'],
         ['fletes-renta', 'Fletes y renta de equipo', 'Freight and equipment rental'],
