@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useSharePage } from '../../hooks/myListings/useSharePage';
 import { useTexts } from '../../i18n';
 import { haptics } from '../../services/haptics';
 import { importRowsQuery } from '../../services/imports/imports';
@@ -31,6 +32,7 @@ export function ImportProgress({ detail: { progress, fileName } }: { detail: Imp
 export function ImportResult({ detail: { id, counts, progress, fileName } }: { detail: ImportDetail }) {
     const words = useTexts().imports.result;
     const skipped = useInfiniteQuery(importRowsQuery(id, { outcome: ['skipped'] }));
+    const sharePage = useSharePage();
     const isPublished = progress.total > 0;
     const figures = (['created', 'updated', 'paused', 'unchanged'] as const)
         .filter((outcome) => counts[outcome] > 0)
@@ -47,6 +49,7 @@ export function ImportResult({ detail: { id, counts, progress, fileName } }: { d
             tone={isPublished ? 'success' : 'neutral'}
             title={isPublished ? words.done : words.nothing}
             message={figures.join(' · ')}
+            action={isPublished && sharePage ? { ...sharePage, variant: 'secondary' } : undefined}
         />
     );
     const header = (

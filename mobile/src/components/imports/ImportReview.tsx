@@ -1,10 +1,11 @@
 import type { ImportDetail, ImportRow, RowOutcome } from '@mercado-textil/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { size, space } from '../../constants/theme';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../i18n';
 import { discardImport, importRowsQuery } from '../../services/imports/imports';
 import { Chip, ChipRow, IconButton, Screen, SearchField, SkeletonGroup, Text, confirm, toast } from '../kit';
@@ -19,9 +20,10 @@ import { RowSheet } from './RowSheet';
 
 const PRODUCTS: RowOutcome[] = ['skipped', 'created', 'updated', 'paused', 'unchanged'];
 
-/** The preview: counts, questions, photos and columns, above the rows. */
+/** The preview: counts, questions, photos and columns, above the rows or, on a desktop, beside them. */
 export function ImportReview({ detail }: { detail: ImportDetail }) {
     const words = useTexts().imports.review;
+    const { desktop } = useLayout();
     const goBack = useGoBack();
     const { id, counts, questions } = detail;
     const [chosen, setChosen] = useState<RowOutcome>();
@@ -41,14 +43,19 @@ export function ImportReview({ detail }: { detail: ImportDetail }) {
         setEditing((before) => ({ row, visible: true, opening: (before?.opening ?? 0) + 1 }));
     const isEditable = ({ outcome }: ImportRow) => outcome !== 'ignored' && outcome !== 'paused';
 
-    const header = (
-        <View style={styles.header}>
+    const overview = (
+        <>
             <OutcomeSummary detail={detail} />
             {questions.map((question) => (
                 <QuestionCard key={question.id} importId={id} question={question} />
             ))}
             <PhotosCard detail={detail} />
             <ColumnsCard detail={detail} />
+        </>
+    );
+    const header = (
+        <View style={styles.header}>
+            {!desktop && overview}
             <SearchField label={words.search} value={text} onChangeText={setText} />
             {outcomes.length > 1 && (
                 <ChipRow>
@@ -68,20 +75,34 @@ export function ImportReview({ detail }: { detail: ImportDetail }) {
 
     return (
         <Screen
+            wide={desktop}
             title={words.title}
             actions={<IconButton icon="trash-outline" label={words.discard} onPress={discard} />}
             scroll={false}
-            footer={<PublishButton detail={detail} />}
+            footer={
+                <View style={desktop && styles.publish}>
+                    <PublishButton detail={detail} />
+                </View>
+            }
         >
-            <PagedList
-                query={rows}
-                header={header}
-                skeleton={<SkeletonGroup />}
-                empty={<Text color="secondary">{words.noRows}</Text>}
-                renderItem={({ row }) => (
-                    <ImportRowCard row={row} onPress={isEditable(row) ? () => edit(row) : undefined} />
+            <View style={styles.columns}>
+                {desktop && (
+                    <ScrollView style={styles.column} contentContainerStyle={styles.header}>
+                        {overview}
+                    </ScrollView>
                 )}
-            />
+                <View style={styles.column}>
+                    <PagedList
+                        query={rows}
+                        header={header}
+                        skeleton={<SkeletonGroup />}
+                        empty={<Text color="secondary">{words.noRows}</Text>}
+                        renderItem={({ row }) => (
+                            <ImportRowCard row={row} onPress={isEditable(row) ? () => edit(row) : undefined} />
+                        )}
+                    />
+                </View>
+            </View>
             {editing && (
                 <RowSheet importId={id} {...editing} onClose={() => setEditing({ ...editing, visible: false })} />
             )}
@@ -89,4 +110,9 @@ export function ImportReview({ detail }: { detail: ImportDetail }) {
     );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.smd, padding: space.md } });
+const styles = StyleSheet.create({
+    header: { gap: space.smd, padding: space.md },
+    columns: { flex: 1, flexDirection: 'row' },
+    column: { flex: 1 },
+    publish: { width: size.dialog, alignSelf: 'flex-end' },
+});

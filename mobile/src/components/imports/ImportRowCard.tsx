@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
-import { Icon, Pressable, Text } from '../kit';
+import { Icon, Pill, Pressable, Text } from '../kit';
 import { ListingThumbnail } from '../listing/ListingThumbnail';
 
 function priceOf({ price, unit, pack, outcome }: ImportRow, language: Language): string | undefined {
@@ -25,7 +25,6 @@ export function ImportRowCard({ row, onPress }: { row: ImportRow; onPress?: () =
             ? findSubcategory(category, subcategory ?? '')?.name[language]
             : row.line && words.line(row.sheet, row.line),
         quantity && unit && formatQuantity(quantity, row.pack ?? unit, language),
-        row.sku,
     ];
 
     const content = (
@@ -39,11 +38,14 @@ export function ImportRowCard({ row, onPress }: { row: ImportRow; onPress?: () =
             )}
             <View style={styles.words}>
                 <Text variant="bodyStrong">{row.title || words.untitled}</Text>
-                {price && (
-                    <Text variant="label" color="brand">
-                        {price}
-                    </Text>
-                )}
+                <View style={styles.terms}>
+                    {price && (
+                        <Text variant="label" color="brand" style={styles.price}>
+                            {price}
+                        </Text>
+                    )}
+                    {row.sku ? <Pill label={row.sku} /> : null}
+                </View>
                 <Text variant="small" color="muted">
                     {facts.filter(Boolean).join(' · ')}
                 </Text>
@@ -81,6 +83,8 @@ const useStyles = makeStyles(({ colors }) => ({
         borderColor: colors.hairline,
         backgroundColor: colors.surface,
     },
-    thumbnail: { width: size.control + space.smd, height: size.control + space.smd, borderRadius: radius.md },
+    thumbnail: { width: size.control, height: size.control, borderRadius: radius.md },
     words: { flex: 1 },
+    terms: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    price: { flexShrink: 1 },
 }));

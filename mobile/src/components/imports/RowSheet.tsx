@@ -4,10 +4,11 @@ import { PACKS, TITLE_LENGTH, UNITS } from '@mercado-textil/domain/listing/terms
 import { capitalized } from '@mercado-textil/domain/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { size, space } from '../../constants/theme';
 import { useCorrection } from '../../hooks/imports/useCorrection';
 import { useRowForm } from '../../hooks/imports/useRowForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useLanguage, useTexts } from '../../i18n';
 import { Button, ErrorBox, PickerField, Sheet, TextField, TipBox } from '../kit';
 import { PriceField, QuantityField } from '../posting/TermFields';
@@ -29,6 +30,7 @@ function RowForm({ importId, row, onClose }: RowSheetProps) {
     const { correct, pending } = useCorrection(importId);
     const [removed, setRemoved] = useState<string[]>([]);
     const { soldBy, type } = form.values;
+    const half = { flexGrow: 1, flexShrink: 1, flexBasis: size.stripCard * useTextScale() };
     const photos = row.photos.filter((url) => !removed.includes(url));
 
     return (
@@ -45,10 +47,16 @@ function RowForm({ importId, row, onClose }: RowSheetProps) {
                 value={soldBy}
                 onChange={(value) => form.set('soldBy', value)}
             />
-            <PriceField unit={soldBy ?? 'piece'} {...form.field('price')} />
-            <QuantityField unit={soldBy ?? 'piece'} {...form.field('quantity')} />
+            <View style={styles.line}>
+                <View style={half}>
+                    <PriceField unit={soldBy ?? 'piece'} {...form.field('price')} />
+                </View>
+                <View style={half}>
+                    <QuantityField unit={soldBy ?? 'piece'} {...form.field('quantity')} />
+                </View>
+            </View>
             {photos.length > 0 && (
-                <View style={styles.photos}>
+                <View style={styles.line}>
                     {photos.map((url, index) => (
                         <PhotoButton
                             key={url}
@@ -86,5 +94,5 @@ export function RowSheet({ visible, opening, ...props }: RowSheetProps & { visib
 
 const styles = StyleSheet.create({
     form: { gap: space.md },
-    photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });
