@@ -7,6 +7,7 @@ declare module 'react-native' {
         animationDuration?: string;
         animationDirection?: 'alternate';
         animationIterationCount?: 'infinite';
+        userSelect?: 'auto' | 'none' | 'text' | 'contain' | 'all';
         transitionProperty?: string;
         transitionDuration?: string;
     }

@@ -127,7 +127,7 @@ for (const [size, scale] of [
             /^Registrar venta/,
             'Vendí todo',
             'Cerrar',
-            ...(width < SIZES.tablet.viewport.width ? ['Precio y cantidad', 'Cerrar'] : []),
+            ...(width < SIZES.tablet.viewport.width ? [/^Precio y cantidad/, 'Cerrar'] : []),
             /^Más opciones/,
             'Eliminar',
         );

@@ -26,7 +26,7 @@ test('a seller features, reprices, pauses, resumes, marks sold and deletes from 
     await choose(title, 'Destacar');
     await expect(row(title)).toContainText('Destacado');
 
-    await button('Precio y cantidad').click();
+    await button(/^Precio y cantidad/).click();
     await page.getByRole('textbox', { name: 'Precio' }).fill('$1,250.5');
     await page.getByRole('textbox', { name: 'Cantidad' }).fill('7,5');
     await expect(page.getByText('$1,250.50 por metro')).toBeVisible();

@@ -8,7 +8,7 @@ test('a seller posts by the gross with volume prices and colors, a buyer sees th
     const { page, wizard, expectPublished, mine } = await startPoster();
     await wizard.describe({ category: 'Avíos', subcategory: 'Botones', title: 'Botón de pasta negro' });
     await wizard.step(2).click();
-    await wizard.button(/^Más detalles Revisa lo que llenamos: .*Color: Negro/).click();
+    await wizard.button(/^Más detalles Revisa lo que llenamos\. .*Color: Negro/).click();
     await wizard.button('Color: Negro').click();
     await page.getByRole('checkbox', { name: 'Azul marino' }).click();
     await wizard.field('Otros colores').pressSequentially('azul petróleo');

@@ -35,7 +35,7 @@ export function CardActions({ actions, compact }: CardActionsProps) {
                             key={label}
                             disabled={Boolean(disabledReason)}
                             {...button}
-                            style={[styles.action, compact && styles.compact]}
+                            style={[styles.action, compact && styles.compact, oneLine && styles.even]}
                         >
                             {!compact && <Icon name={icon} size="sm" color={ink} />}
                             <Text variant="captionStrong" color={ink} center>
@@ -55,8 +55,9 @@ export function CardActions({ actions, compact }: CardActionsProps) {
 
 const useStyles = makeStyles(({ colors }) => ({
     // The card clips the side rule of each line's first action.
-    actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -border.hairline },
+    actions: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: -border.hairline },
     oneLine: { flexWrap: 'nowrap' },
+    even: { flexBasis: 0 },
     action: {
         flexGrow: 1,
         flexShrink: 1,

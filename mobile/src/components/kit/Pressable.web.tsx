@@ -21,6 +21,7 @@ export function Pressable({ style, role = 'button', ...props }: PressableProps) 
             {...{ onKeyDown }}
             role={role}
             style={({ pressed }) => [
+                styles.unselectable,
                 style,
                 moves && styles.eased,
                 pressed && styles.dimmed,
@@ -31,6 +32,7 @@ export function Pressable({ style, role = 'button', ...props }: PressableProps) 
 }
 
 const styles = StyleSheet.create({
+    unselectable: { userSelect: 'none' },
     eased: { transitionProperty: 'opacity, transform', transitionDuration: `${motion.quick}ms` },
     dimmed: { opacity: motion.pressedOpacity },
     shrunk: { transform: `scale(${motion.pressedScale})` },

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { ActionSheet } from '../kit';
-import { type OwnRowProps, SHOWN_ACTIONS, useRowActions } from './rowActions';
+import { type OwnRowProps, useRowActions } from './rowActions';
 
 interface ListingMenuProps extends OwnRowProps {
     visible: boolean;
@@ -13,7 +13,7 @@ interface ListingMenuProps extends OwnRowProps {
 export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
     const { listing, actions, onOpenSheet } = row;
     const navigation = useNavigation();
-    const rowActions = useRowActions(row);
+    const { inMenu } = useRowActions(row);
     const { common, leads, myListings } = useTexts();
     const words = myListings.actions;
     const disabledReason = useOfflineReason();
@@ -26,7 +26,7 @@ export function ListingMenu({ visible, onClose, ...row }: ListingMenuProps) {
             title={listing.title}
             onClose={onClose}
             actions={[
-                ...rowActions.slice(SHOWN_ACTIONS),
+                ...inMenu,
                 {
                     label: leads.title,
                     icon: 'chatbubbles-outline',

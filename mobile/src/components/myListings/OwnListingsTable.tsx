@@ -12,7 +12,7 @@ import { IconButton, Pressable, Text } from '../kit';
 import type { CardAction } from '../kit/CardActions';
 import { Checkbox } from '../kit/Checkbox';
 import { type OwnRowProps, SHOWN_ACTIONS, useRowActions } from './rowActions';
-import { RowMenuButton, RowNotice, RowPhoto, RowTags, RowTitle } from './RowParts';
+import { RowMenuButton, RowNotice, RowPhoto, RowShareButton, RowTags, RowTitle } from './RowParts';
 import { SelectAll } from './SelectAll';
 import { TermCell, TermCellProblem } from './TermCell';
 
@@ -24,8 +24,8 @@ function useColumns() {
         desktop,
         price: { width: 132 * scale },
         quantity: { width: (desktop ? 112 : 92) * scale },
-        figures: { width: 156 * scale },
-        actions: { width: desktop ? 220 * scale : size.touch * SHOWN_ACTIONS },
+        figures: { width: 148 * scale },
+        actions: { width: desktop ? 200 * scale + size.touch : size.touch * SHOWN_ACTIONS },
     };
 }
 
@@ -76,7 +76,7 @@ export const TableRow = memo(function TableRow(props: OwnRowProps) {
     const words = useTexts().myListings;
     const columns = useColumns();
     const selected = useIsSelected(listing.id);
-    const rowActions = useRowActions(props).slice(0, SHOWN_ACTIONS);
+    const { onRow } = useRowActions(props);
     const cells = [useTermCell(listing, 'price'), useTermCell(listing, 'quantity')];
     const figures = formatInterest({ views: listing.viewCount, contacts: listing.contactCount }, useLanguage());
     const figuresText = (
@@ -117,9 +117,10 @@ export const TableRow = memo(function TableRow(props: OwnRowProps) {
                 )}
                 <View style={styles.end}>
                     <View style={[styles.end, columns.actions]}>
-                        {rowActions.map((action) => (
+                        {onRow.map((action) => (
                             <ActionButton key={action.label} action={action} title={listing.title} />
                         ))}
+                        {columns.desktop && <RowShareButton {...props} />}
                     </View>
                     <RowMenuButton {...props} />
                 </View>

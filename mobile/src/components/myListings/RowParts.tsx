@@ -59,6 +59,19 @@ export function RowMenuButton({ listing, onOpenSheet }: OwnRowProps) {
     );
 }
 
+export function RowShareButton({ listing, onOpenSheet }: OwnRowProps) {
+    const label = useTexts().leads.share.row(listing.title);
+    if (listing.status !== 'active') return null;
+    return (
+        <IconButton
+            icon="share-social-outline"
+            color="secondary"
+            label={label}
+            onPress={() => onOpenSheet('share', listing)}
+        />
+    );
+}
+
 /** Why it is hidden, or the question whether it is still available. */
 export function RowNotice({ listing, actions }: OwnRowProps) {
     const { hidden } = useTexts().myListings;
@@ -75,7 +88,7 @@ export function RowNotice({ listing, actions }: OwnRowProps) {
 }
 
 const styles = StyleSheet.create({
-    photo: { width: size.control, height: size.control, borderRadius: radius.md },
+    photo: { width: size.touch - space.sm, height: size.touch - space.sm, borderRadius: radius.sm },
     tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xxs },
     notice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
 });

@@ -3,12 +3,13 @@ import { PRICE_TO_AGREE, unitName } from '@mercado-textil/domain/amounts';
 import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
 import { isEditable } from '@mercado-textil/domain/listing/status';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { font } from '../../constants/typography';
 import type { TermCellForm } from '../../hooks/myListings/useTermCell';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
+import { SELECTS_NATIVELY, selectOnWeb } from '../../utils/selectOnFocus';
 import { Button, Text } from '../kit';
 import { useFieldStyles } from '../kit/Field';
 
@@ -43,15 +44,14 @@ export function TermCell({ listing, cell }: { listing: Listing; cell: TermCellFo
                 inputMode="decimal"
                 autoComplete="off"
                 readOnly={!editable || cell.busy}
-                // The web's own version selects on a timer, and so can swallow the first digit typed.
-                selectTextOnFocus={Platform.OS !== 'web'}
+                selectTextOnFocus={SELECTS_NATIVELY}
                 blurOnSubmit={false}
                 onChangeText={cell.type}
                 onSubmitEditing={cell.save}
                 onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && cell.reset()}
-                onFocus={({ target }) => {
+                onFocus={(event) => {
                     setFocused(true);
-                    if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
+                    selectOnWeb(event);
                 }}
                 onBlur={() => {
                     setFocused(false);

@@ -15,15 +15,15 @@ export interface OwnRowProps {
     onOpenSheet: (sheet: RowSheet, listing: Listing) => void;
 }
 
-/** How many of its actions a row has room for. The others head its menu. */
+/** How many buttons a row has room for. */
 export const SHOWN_ACTIONS = 2;
 
-/** The two or three things that a seller most needs in this status. The rest is in the menu. */
-export function useRowActions({ listing, actions, onOpenSheet }: OwnRowProps): CardAction[] {
+/** What a seller most needs in this status: the actions that fit on the row, and those that head its menu. */
+export function useRowActions({ listing, actions, onOpenSheet }: OwnRowProps) {
     const { common, myListings } = useTexts();
     const words = myListings.actions;
     const offline = useOfflineReason();
-    const editsInPlace = useLayout().wide;
+    const { wide } = useLayout();
     const { kind, status } = listing;
     const possible: (CardAction | false)[] = [
         status === 'paused' && {
@@ -38,14 +38,11 @@ export function useRowActions({ listing, actions, onOpenSheet }: OwnRowProps): C
             disabledReason: status === 'sold' ? common.statuses.sold : offline,
             onPress: () => onOpenSheet('sale', listing),
         },
-        status === 'active' &&
-            !editsInPlace && {
-                label: words.terms,
-                icon: 'pricetag-outline',
-                onPress: () => onOpenSheet('terms', listing),
-            },
         isEditable(status) && { label: common.edit, icon: 'create-outline', onPress: () => actions.edit(listing) },
         status === 'sold' && { label: words.copy, icon: 'copy-outline', onPress: () => actions.copy(listing) },
     ];
-    return possible.filter((action) => action !== false);
+    const all = possible.filter((action) => action !== false);
+    // On a phone, an active listing's row also has Share, beside its price.
+    const room = status === 'active' && !wide ? SHOWN_ACTIONS - 1 : SHOWN_ACTIONS;
+    return { onRow: all.slice(0, room), inMenu: all.slice(room) };
 }

@@ -34,7 +34,7 @@ export function TierFields({ draft: { form }, errors, change }: Omit<StepProps, 
     return (
         <Field label={words.title} error={hasRowError ? undefined : errors.priceTiers}>
             {rows.map((_, row) => (
-                <View key={row}>
+                <View key={row} style={styles.tier}>
                     <View style={styles.heading}>
                         <Text variant="small" color="secondary">
                             {words.row(row + 1)}
@@ -75,6 +75,7 @@ export function TierFields({ draft: { form }, errors, change }: Omit<StepProps, 
 }
 
 const styles = StyleSheet.create({
+    tier: { paddingBottom: space.sm },
     heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -164,7 +164,7 @@ export const posting: typeof source = {
         keepPlace: (place) => (place ? `Keep ${place}` : 'Somewhere else'),
         unanswered: 'Your message leaves this open. Choose one.',
     },
-    review: { tag: 'Check it', summary: (details) => `Check what we filled in: ${details}` },
+    review: { tag: 'Check it', summary: (details) => `Check what we filled in. ${details}` },
     alreadyListed: {
         found: (title, price) =>
             `You already have “${title}” (${price}). If it is the same, update it and keep its views and contacts.`,

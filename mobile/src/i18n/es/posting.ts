@@ -162,7 +162,7 @@ export const posting = {
         keepPlace: (place: string) => (place ? `Dejar ${place}` : 'En otro lugar'),
         unanswered: 'Tu mensaje no lo deja claro. Elige una opción.',
     },
-    review: { tag: 'Revísalo', summary: (details: string) => `Revisa lo que llenamos: ${details}` },
+    review: { tag: 'Revísalo', summary: (details: string) => `Revisa lo que llenamos. ${details}` },
     alreadyListed: {
         found: (title: string, price: string) =>
             `Ya tienes publicado “${title}” (${price}). Si es lo mismo, actualízalo y conserva sus vistas y contactos.`,

@@ -60,7 +60,7 @@ test('a stock typed over a sale is refused with the real one, and saving again g
     await show(listing);
     const refusal = failure(409, 'stale_stock', { fields: { quantity: 'Ahora es 30.' } });
     server.on(patchRoute, ({ body }) => (body.expectedQuantity === 30 ? { body: listing } : refusal));
-    await press('Precio y cantidad');
+    await press('Precio y cantidad. $80 por metro. Hay 50 metros');
     fireEvent.changeText(screen.getByLabelText('Cantidad'), '45');
     server.on(`GET /listings/${listing.id}`, () => ({ body: { ...listing, quantityLeft: 30 } }));
     await press('Guardar');

@@ -113,7 +113,7 @@ test('a machine that is neither new nor used is asked about, in one tap', async 
 test('a message’s volume prices, VAT and town are published as it states them', async () => {
     await paste('Mezclilla 14 oz. Menudeo $89 el metro, mayoreo $75 desde 50 m, más IVA. Estamos en Moroleón');
     await press(step(4), 'tab');
-    expect(screen.getByText(/^Revisa lo que llenamos: .*Mayoreo: \$75 desde 50 metros/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Revisa lo que llenamos\. .*Mayoreo: \$75 desde 50 metros/)).toBeOnTheScreen();
     await press('Publicar');
     const body = { price: 89, priceTiers: [{ from: 50, price: 75 }], plusVat: true, municipality: 'Moroleón' };
     await expectClosed();
