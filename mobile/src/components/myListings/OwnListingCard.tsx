@@ -122,7 +122,7 @@ export const OwnListingCard = memo(function OwnListingCard(props: OwnRowProps) {
                         style={
                             hasTermsButton && !largeText
                                 ? { flexBasis: `${ACTION_PERCENT * onRow.length}%` }
-                                : styles.fill
+                                : styles.restOfLine
                         }
                     >
                         <CardActions compact actions={onRow} />
@@ -167,6 +167,7 @@ const useStyles = makeStyles(({ colors }) => {
             paddingVertical: space.xs,
         },
         ownLine: { flexBasis: '100%' },
+        restOfLine: { flexGrow: 1, flexBasis: '50%' },
         share: { ...ruled, justifyContent: 'center', borderLeftWidth: border.hairline },
         mark: { width: size.touch, alignItems: 'center' },
     };
