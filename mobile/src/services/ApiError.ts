@@ -64,6 +64,9 @@ export const errorMessage = (error: unknown) =>
 
 export const isTransient = (error: unknown): boolean => error instanceof ApiError && error.transient;
 
+/** No reply came, so the call may or may not have had its effect. */
+export const isUnanswered = (error: unknown): boolean => error instanceof ApiError && error.kind !== 'refused';
+
 /** The server answered, and would answer the same again. */
 export const isFinal = (error: unknown): boolean => error instanceof ApiError && !error.transient;
 

@@ -1,5 +1,5 @@
 import { type CodeChannel, useSentCodes } from '../stores/sentCodes';
-import { ApiError, failedWith } from './ApiError';
+import { failedWith, isUnanswered } from './ApiError';
 
 /** A refusal to send another code also means that one has gone out. */
 const CODE_IS_WAITING = ['code_required', 'too_many_requests', 'too_many_codes'] as const;
@@ -12,8 +12,7 @@ export async function notingSentCode<Reply>(channel: CodeChannel, request: Promi
         return reply;
     } catch (error) {
         // The code may arrive although the reply did not.
-        const unanswered = error instanceof ApiError && error.kind !== 'refused';
-        if (unanswered || CODE_IS_WAITING.some((code) => failedWith(error, code)))
+        if (isUnanswered(error) || CODE_IS_WAITING.some((code) => failedWith(error, code)))
             useSentCodes.setState({ [channel]: true });
         throw error;
     }

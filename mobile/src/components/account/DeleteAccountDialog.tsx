@@ -6,7 +6,7 @@ import { space } from '../../constants/theme';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useTexts } from '../../i18n';
 import { deleteAccount } from '../../services/account';
-import { ApiError, errorMessage } from '../../services/ApiError';
+import { errorMessage, isUnanswered } from '../../services/ApiError';
 import { goToTab } from '../../services/navigation/navigationRef';
 import { Button, Dialog, ErrorBox, Icon, Text, TextField, toast } from '../kit';
 
@@ -25,7 +25,6 @@ export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: ()
         },
     });
     const { error } = deletion;
-    const unanswered = error instanceof ApiError && error.kind !== 'refused';
 
     return (
         <Dialog visible title={words.title} onClose={onClose}>
@@ -44,7 +43,7 @@ export function DeleteAccountDialog({ user, onClose }: { user: User; onClose: ()
                 onChangeText={setTyped}
                 style={styles.field}
             />
-            <ErrorBox message={unanswered ? words.unconfirmed : error && errorMessage(error)} />
+            <ErrorBox message={isUnanswered(error) ? words.unconfirmed : error && errorMessage(error)} />
             <Button
                 variant="danger"
                 label={words.confirm}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useCorrection } from '../../hooks/imports/useCorrection';
 import { useLanguage, useTexts } from '../../i18n';
-import { Card, Divider, Icon, PickerField, Row, SwitchRow } from '../kit';
+import { Card, Divider, FoldRow, PickerField, SwitchRow } from '../kit';
 
 const UNUSED = 'unused';
 
@@ -79,14 +79,7 @@ export function ColumnsCard({ detail: { id, tables } }: { detail: ImportDetail }
     );
     return (
         <Card flush>
-            <Row
-                icon="grid-outline"
-                label={words.title}
-                hint={names.join(', ')}
-                trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />}
-                aria-expanded={open}
-                onPress={() => setOpen(!open)}
-            />
+            <FoldRow icon="grid-outline" label={words.title} hint={names.join(', ')} open={open} onChange={setOpen} />
             {open &&
                 tables.map((table, position) => (
                     <TableColumns

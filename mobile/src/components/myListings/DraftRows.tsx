@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
 import type { ListingActions } from '../../hooks/myListings/useListingActions';
 import { useTexts } from '../../i18n';
 import { myListingsQuery } from '../../services/myListings';
 import { discardDraft, holdsWork } from '../../services/posting/drafts';
 import { useDrafts } from '../../stores/drafts';
 import type { Draft } from '../../stores/draftSchema';
-import { Button, IconButton, Row, RowGroup } from '../kit';
+import { RemovableRow } from '../browse/RemovableRow';
+import { Button, RowGroup } from '../kit';
 import { confirmDiscard } from '../posting/DraftStatus';
 
 interface DraftRowProps {
@@ -21,12 +20,13 @@ interface DraftRowProps {
 function DraftRow({ title, hint, onOpen, onDiscard }: DraftRowProps) {
     const { discard } = useTexts().myListings.drafts;
     return (
-        <View style={styles.row}>
-            <View style={styles.opener}>
-                <Row icon="document-text-outline" label={title} hint={hint} trailing={null} onPress={onOpen} />
-            </View>
-            <IconButton icon="trash-outline" color="muted" label={discard(title)} onPress={onDiscard} />
-        </View>
+        <RemovableRow
+            icon="document-text-outline"
+            label={title}
+            hint={hint}
+            onPress={onOpen}
+            remove={{ icon: 'trash-outline', label: discard(title), onPress: onDiscard }}
+        />
     );
 }
 
@@ -85,8 +85,3 @@ export function DraftRows({ ownerId, onServer, actions }: DraftRowsProps) {
         </RowGroup>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-    opener: { flex: 1 },
-});

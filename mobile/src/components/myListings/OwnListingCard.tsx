@@ -1,11 +1,12 @@
 import type { Listing } from '@mercado-textil/domain';
-import { PRICE_TO_AGREE, formatMoney, formatQuantity } from '@mercado-textil/domain/amounts';
-import { priceSuffix, soldBy } from '@mercado-textil/domain/listing/pricing';
+import { PRICE_TO_AGREE, formatMoney } from '@mercado-textil/domain/amounts';
+import { priceSuffix } from '@mercado-textil/domain/listing/pricing';
 import { isEditable } from '@mercado-textil/domain/listing/status';
 import { formatInterest } from '@mercado-textil/domain/sales/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { border, radius, size, space } from '../../constants/theme';
+import { useStockText } from '../../hooks/useStockText';
 import { useLargeText } from '../../hooks/useTextScale';
 import { makeStyles } from '../../hooks/useTheme';
 import { useLanguage, useTexts } from '../../i18n';
@@ -21,17 +22,13 @@ const ACTION_PERCENT = 25;
 
 /** A listing's price and stock, in words. */
 function useTerms(listing: Listing) {
-    const { common } = useTexts();
     const language = useLanguage();
-    const { kind, price, quantityLeft, status } = listing;
-    const describeQuantity = kind === 'offer' ? common.stockLeft : common.quantityWanted;
+    const stock = useStockText(listing);
+    const { price } = listing;
     return {
         amount: price === null ? PRICE_TO_AGREE[language] : formatMoney(price),
         suffix: price === null ? '' : ` ${priceSuffix(listing, language)}`,
-        stock:
-            quantityLeft && status !== 'sold'
-                ? describeQuantity(formatQuantity(quantityLeft, soldBy(listing), language))
-                : null,
+        stock,
     };
 }
 

@@ -15,13 +15,12 @@ function TermsForm({ row, onSaved }: { row: Listing; onSaved: () => void }) {
     const offline = useOfflineReason();
     const listing = useLatestListing(row);
     const form = useTermsForm(listing, onSaved);
-    const sellsOut = listing.kind === 'offer' && form.values.quantity.trim() === '0';
     return (
         <View style={styles.form}>
             <Text variant="bodyStrong">{listing.title}</Text>
             <PriceField unit={soldBy(listing)} {...form.field('price')} />
             <QuantityField unit={soldBy(listing)} {...form.field('quantity')} />
-            {sellsOut && <Text variant="small">{myListings.zeroSells}</Text>}
+            {form.sellsOut && <Text variant="small">{myListings.zeroSells}</Text>}
             <AttemptNotices about={({ listingId }) => listingId === listing.id} />
             <ErrorBox message={form.problem} />
             <Button label={common.save} loading={form.busy} disabledReason={offline} onPress={form.save} />

@@ -4,8 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
-import { BackHandler } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { localServer } from '../../../../testing/localServer';
 import { ownListing } from '../../../../testing/ownListing';
 import { currentRoute, renderScreen, signInAs } from '../../../../testing/render';
@@ -16,7 +15,6 @@ import { fieldsOf, newDraft } from '../../../services/posting/drafts';
 import { draftsRestored, findDraft, restoreDrafts, slotOf, useDrafts } from '../../../stores/drafts';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 const server = localServer();
 const user = sampleUser();
@@ -173,6 +171,7 @@ test('a denied camera is explained with a way to Settings, and the listing is pu
     renderScreen(PostScreen);
     await press('Tomar foto');
     expect(screen.getByText(/necesitamos permiso de usar la cámara/)).toBeOnTheScreen();
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await press('Abrir Ajustes');
     expect(openSettings).toHaveBeenCalled();
 
