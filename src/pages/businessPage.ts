@@ -2,8 +2,8 @@ import {
     BUSINESS_TYPE_NAMES,
     type Language,
     WEB_APP_PATH,
+    formatPlace,
     publicBusinessPath,
-    stateName,
 } from '@mercado-textil/domain';
 import type { Context } from '../context';
 import type { Storefront } from '../services/listings/storefront.service';
@@ -22,7 +22,7 @@ export function businessPage({ publicUrl }: Context, storefront: Storefront, lan
     const count = listingCount(total, language);
     const facts = joined(
         businessType !== 'other' && BUSINESS_TYPE_NAMES[language][businessType],
-        `${business.municipality}, ${stateName(business.state)}`,
+        formatPlace(business),
     );
     const description = joined(about.replace(/\s+/g, ' '), facts, count);
 

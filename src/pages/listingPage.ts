@@ -7,13 +7,13 @@ import {
     WEB_APP_PATH,
     findSubcategory,
     formatAskedPrice,
+    formatPlace,
     formatQuantity,
     headline,
     previewOf,
     publicBusinessPath,
     publicListingPath,
     soldBy,
-    stateName,
     tradeTermLines,
 } from '@mercado-textil/domain';
 import type { Context } from '../context';
@@ -45,7 +45,7 @@ export function listingPage({ publicUrl }: Context, listing: Listing, language: 
     const facts = joined(
         condition !== 'na' && CONDITION_NAMES[condition][language],
         !sold && quantityLeft !== null && formatQuantity(quantityLeft, soldBy(listing), language),
-        `${listing.municipality}, ${stateName(listing.state)}`,
+        formatPlace(listing),
     );
     const summary = joined(tag, price, facts, ...terms);
     const mark = standingMark(poster, language);

@@ -3,10 +3,10 @@ import {
     type Language,
     type ListingCard,
     formatAskedPrice,
+    formatPlace,
     formatTally,
     headline,
     publicListingPath,
-    stateName,
 } from '@mercado-textil/domain';
 import { type Markup, html } from './html';
 
@@ -22,7 +22,7 @@ function row(card: ListingCard, language: Language): Markup {
             ${picture}
             <span
                 ><b>${headline(card, language)}</b> <em>${formatAskedPrice(card, language)}</em>
-                <small>${card.municipality}, ${stateName(card.state)}</small></span
+                <small>${formatPlace(card)}</small></span
             >
         </a>
     </li>`;
