@@ -71,7 +71,7 @@ test('photos are sent with their files’ names, and one that is refused holds b
 
     await press(/^Agregar fotos/);
     await screen.findByText('No subió A1.jpg. La foto está dañada.');
-    expect(screen.getByText('1 foto acomodada')).toBeTruthy();
+    await screen.findByText('1 foto acomodada');
     expect(corrections).toEqual([{ photos: [{ url: 'second', name: 'B2.jpg' }] }]);
 });
 
