@@ -11,6 +11,8 @@ await build({
     bundle: true,
     platform: 'node',
     target: 'node20',
+    // Otherwise a literal with \p{…} becomes `new RegExp(…)`, which is slow in a function that is called often.
+    supported: { 'regexp-unicode-property-escapes': true },
     external: [...Object.keys(dependencies), 'mercado-textil'],
     banner: { js: '#!/usr/bin/env node' },
 });

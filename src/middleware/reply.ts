@@ -16,7 +16,7 @@ export const takesGzip = (request: Request) => request.acceptsEncodings('gzip') 
 
 /** Replies are small, so packing one in place costs a fraction of streaming it through the thread pool. */
 export function packReply(reply: unknown, mayGzip: boolean): PackedReply {
-    const bytes = Buffer.from(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
+    const bytes = reply instanceof JsonText ? reply.bytes : Buffer.from(JSON.stringify(reply));
     const gzipped = mayGzip && bytes.length >= SMALLEST_WORTH_PACKING;
     return { bytes: gzipped ? gzipSync(bytes, GZIP) : bytes, gzipped };
 }

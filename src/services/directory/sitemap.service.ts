@@ -32,7 +32,7 @@ export function idPrefixes(count: number): string[] {
 function fileNames({ replica: { index } }: MarketView): string[] {
     const split = (name: string, count: number) =>
         idPrefixes(count).map((prefix) => (prefix ? `${name}-${prefix}` : name));
-    const listings = index.browsable.size;
+    const listings = index.browsable.size();
     return [
         SECTIONS_FILE,
         ...split('anuncios', listings),

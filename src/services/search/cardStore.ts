@@ -14,6 +14,9 @@ const HEADER_BYTES = 4 * (1 + SHARED.length);
 
 const withoutBraces = (json: string) => json.slice(1, -1);
 
+/** A character for each UTF-8 byte. Cards are joined in this form, so a reply need not decode and encode them. */
+export const toBinary = (text: string) => Buffer.from(text).toString('latin1');
+
 /**
  * Cards as JSON text, outside the JavaScript heap and in half the space. When it is full, each new card overwrites the
  * oldest. A record is its own text's length, the number of each shared text, and then its own text.
@@ -45,11 +48,15 @@ export class CardStore {
         return position;
     }
 
-    /** The card's fields, without the braces around them, unless it has been overwritten. */
+    /** The card's fields, without the braces around them, unless it has been overwritten. It is as `toBinary` gives. */
     get(position: number): string | undefined {
         if (this.#written - position > CAPACITY) return undefined;
         const at = position % CAPACITY;
-        let fields = this.#bytes.toString('utf8', at + HEADER_BYTES, at + HEADER_BYTES + this.#bytes.readUInt32LE(at));
+        let fields = this.#bytes.toString(
+            'latin1',
+            at + HEADER_BYTES,
+            at + HEADER_BYTES + this.#bytes.readUInt32LE(at),
+        );
         for (let group = 1; group <= SHARED.length; group++) {
             fields += this.#shared[this.#bytes.readUInt32LE(at + 4 * group)];
         }
@@ -58,7 +65,7 @@ export class CardStore {
 
     #numberOf(text: string): number {
         let number = this.#sharedNumbers.get(text);
-        if (number === undefined) this.#sharedNumbers.set(text, (number = this.#shared.push(text) - 1));
+        if (number === undefined) this.#sharedNumbers.set(text, (number = this.#shared.push(toBinary(text)) - 1));
         return number;
     }
 }

@@ -4,13 +4,13 @@ import type { Context } from '../../context';
 import { type CardRow, selectCards, toCard } from '../listings/presentation';
 import { isBrowsable } from '../listings/visibility';
 import { statement } from '../statement';
-import { CardStore } from './cardStore';
+import { CardStore, toBinary } from './cardStore';
 import type { SearchIndex } from './index/searchIndex';
 
 const PRELOAD_BATCH = 250;
 const ABSENT = -1;
 
-/** A listing on a page, with the fields that the search adds to its card. */
+/** A listing on a page, with the fields that the search adds to its card. Their JSON is ASCII. */
 export interface Placed {
     doc: number;
     added?: Partial<SearchResult>;
@@ -40,17 +40,17 @@ export class CardCache {
     }
 
     /** A JSON array of cards. A listing that was withdrawn since the search is left out. */
-    async toJson(context: Context, page: Placed[]): Promise<string> {
+    async toJson(context: Context, page: Placed[]): Promise<Buffer> {
         const kept = page.map(({ doc }) => this.#kept(doc));
         const missing = page.filter((_, at) => !kept[at]).map(({ doc }) => doc);
         const read = missing.length > 0 ? await this.#read(context, missing) : undefined;
         const cards: string[] = [];
         page.forEach(({ doc, added }, at) => {
-            const fields = kept[at] ?? (read?.has(doc) && JSON.stringify(read.get(doc)).slice(1, -1));
+            const fields = kept[at] ?? (read?.has(doc) && toBinary(JSON.stringify(read.get(doc)).slice(1, -1)));
             const more = added ? JSON.stringify(added) : '{}';
             if (fields) cards.push(more === '{}' ? `{${fields}}` : `{${fields},${more.slice(1)}`);
         });
-        return `[${cards.join()}]`;
+        return Buffer.from(`[${cards.join()}]`, 'latin1');
     }
 
     /** Reads ahead the next cards, from the latest listing back, and says whether there is room and need for more. */

@@ -4,7 +4,6 @@ import {
     type Kind,
     type Language,
     type ReplyOf,
-    SUBCATEGORIES,
     type api,
     attributesFor,
     subcategoriesOf,
@@ -14,10 +13,7 @@ import { facetTerm, filedTerm } from './index/terms';
 import type { MarketView } from './sync/market.service';
 
 export function listCategories(view: MarketView, kind: Kind, language: Language): ReplyOf<typeof api.categories> {
-    const counts = withFinder(view, (finder) => {
-        const docs = finder.select(facetTerm('kind', kind));
-        return new Map(SUBCATEGORIES.map(filedTerm).map((term) => [term, finder.count(term, docs)]));
-    });
+    const counts = withFinder(view, (finder) => finder.tally(finder.select(facetTerm('kind', kind))));
 
     const items = CATEGORIES.map((category) => {
         const attributes = attributesFor(category, kind).map((attribute) => ({

@@ -28,17 +28,20 @@ export async function countResults(
     return withFinder(view, (finder) => {
         const text = readSearchText(filters.q, finder);
         const worded = finder.select(wordsQuery(text));
-        const find = (changes: Partial<SearchFilters>) =>
-            finder.select(filtersQuery(finder.index, { ...filters, ...changes }, text), worded);
+        const changed = (changes: Partial<SearchFilters>) =>
+            filtersQuery(finder.index, { ...filters, ...changes }, text);
 
-        const matches = find({});
+        const matches = finder.select(changed({}), worded);
         const [relax = null] = (matches.isEmpty ? removableFilters(filters) : [])
-            .map((keys) => ({ keys, total: find(Object.fromEntries(keys.map((key) => [key, undefined]))).size }))
+            .map((keys) => ({
+                keys,
+                total: finder.count(changed(Object.fromEntries(keys.map((key) => [key, undefined]))), worded),
+            }))
             .filter(({ total }) => total > 0)
             .sort((one, other) => other.total - one.total);
         return {
             total: matches.size,
-            otherKind: find({ kind: otherKind(filters.kind) }).size,
+            otherKind: finder.count(changed({ kind: otherKind(filters.kind) }), worded),
             relax,
             refinements: refinementsOf(finder, matches, filters),
         };

@@ -23,6 +23,7 @@ import type { Exclusion, Need, SearchText } from './reading/types';
 type Filters = Partial<SearchFilters>;
 
 const SMALLEST_AMOUNT = 0.0005;
+const ATTRIBUTES_BY_KEY = new Map<string, Attribute>(ATTRIBUTES.map((attribute) => [attribute.key, attribute]));
 
 const keyIn = (zones: readonly Zone[]) => (key: string) => zones.map((zone) => wordTerm(zone, key));
 
@@ -84,9 +85,10 @@ export function facetsQuery(filters: Filters): Query {
     }
     if (states?.length) parts.push(anyOf(states.map((state) => facetTerm('state', state))));
     if (verified) parts.push(VERIFIED);
-    for (const attribute of ATTRIBUTES) {
-        const value = filters[attribute.key];
-        if (value !== undefined && value !== false) parts.push(attributeQuery(attribute, value));
+    for (const [key, value] of Object.entries(filters)) {
+        const attribute = ATTRIBUTES_BY_KEY.get(key);
+        if (attribute && value !== undefined && value !== false)
+            parts.push(attributeQuery(attribute, value as AttributeValue));
     }
     return allOf(parts);
 }

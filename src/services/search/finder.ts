@@ -1,5 +1,6 @@
 import { type KnownWord, soundKey, wordKey } from '@mercado-textil/domain';
-import { type Docs, withScratch } from './index/docs';
+import type { TypedFastBitSet as Bitset } from 'typedfastbitset';
+import { Docs, withScratch } from './index/docs';
 import { type Query, anyOf, not, select } from './index/query';
 import type { SearchIndex } from './index/searchIndex';
 import { SPELLING, facetTerm, sellerTerm } from './index/terms';
@@ -36,8 +37,13 @@ export class Finder implements ListedWords {
         return select(this.index, query, docs);
     }
 
-    count(term: string, docs = this.visible): number {
-        return this.index.postings.get(term)?.countIn(docs) ?? 0;
+    count(query: Query, docs = this.visible): number {
+        return withScratch(() => this.select(query, docs).size);
+    }
+
+    /** How many of some listings have each subcategory, brand and color, by its term. */
+    tally(docs: Docs): Map<string, number> {
+        return this.index.postings.tally.count(docs);
     }
 
     isListed(term: string): boolean {
@@ -65,7 +71,8 @@ export class Finder implements ListedWords {
         return words;
     }
 
-    #unblocked(docs: Docs): Docs {
+    #unblocked(browsable: Bitset): Docs {
+        const docs = Docs.of(browsable, this.index.ids.size);
         const { blockedSellers } = this.view;
         return blockedSellers.length > 0 ? this.select(not(anyOf(blockedSellers.map(sellerTerm))), docs) : docs;
     }

@@ -11,30 +11,29 @@ const PRICE_SAMPLES = 500;
 
 const mostFirst = (one: { count: number }, other: { count: number }) => other.count - one.count;
 
-function bySubcategory(finder: Finder, docs: Docs): Refinement[] {
+function bySubcategory(tally: Map<string, number>): Refinement[] {
     return SUBCATEGORIES.map(({ category, slug }) => ({
         facet: 'subcategory' as const,
         filters: { category, subcategory: slug },
-        count: finder.count(filedTerm({ category, slug }), docs),
+        count: tally.get(filedTerm({ category, slug })) ?? 0,
     }))
         .sort(mostFirst)
         .slice(0, MOST_SUBCATEGORIES);
 }
 
 /** The commonest names, each counted by the filter itself, which also finds its other spellings and longer names. */
-function byLabel(finder: Finder, docs: Docs, facet: 'brand' | 'color'): Refinement[] {
-    const field = LABEL_FIELDS[facet];
-    const commonest = finder.index
-        .valuesOf(field)
-        .map((name) => ({ name, count: finder.count(facetTerm(field, name), docs) }))
-        .filter(({ count }) => count > 0)
+function byLabel(finder: Finder, docs: Docs, tally: Map<string, number>, facet: 'brand' | 'color'): Refinement[] {
+    const start = facetTerm(LABEL_FIELDS[facet]);
+    const commonest = [...tally]
+        .filter(([term]) => term.startsWith(start))
+        .map(([term, count]) => ({ name: term.slice(start.length), count }))
         .sort((one, other) => mostFirst(one, other) || one.name.localeCompare(other.name))
         .slice(0, MOST_LABELS);
     const meanings = commonest.map(({ name }) => termsIn(name).map(termKey).join());
     return commonest
         .filter((_, at) => meanings[at] && meanings.indexOf(meanings[at]) === at)
         .map(({ name }) => ({ [facet]: name }))
-        .map((filters) => ({ facet, filters, count: finder.select(facetsQuery(filters), docs).size }))
+        .map((filters) => ({ facet, filters, count: finder.count(facetsQuery(filters), docs) }))
         .sort(mostFirst);
 }
 
@@ -76,10 +75,11 @@ function byPrice({ index: { price } }: Finder, docs: Docs): Refinement[] {
 /** Ways to narrow the listings that a search found, for each facet that it does not filter by yet. */
 export function refinementsOf(finder: Finder, docs: Docs, filters: SearchFilters): Refinement[] {
     if (docs.isEmpty) return [];
+    const tally = finder.tally(docs);
     return [
-        ...(filters.subcategory ? [] : bySubcategory(finder, docs)),
-        ...(filters.brand ? [] : byLabel(finder, docs, 'brand')),
-        ...(filters.color ? [] : byLabel(finder, docs, 'color')),
+        ...(filters.subcategory ? [] : bySubcategory(tally)),
+        ...(filters.brand ? [] : byLabel(finder, docs, tally, 'brand')),
+        ...(filters.color ? [] : byLabel(finder, docs, tally, 'color')),
         ...(filters.priceMax === undefined ? byPrice(finder, docs) : []),
     ].filter(({ count }) => count > 0);
 }

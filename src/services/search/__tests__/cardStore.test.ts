@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CardStore } from '../cardStore';
 
-const read = (store, position) => JSON.parse(`{${store.get(position)}}`);
+const read = (store, position) => JSON.parse(Buffer.from(`{${store.get(position)}}`, 'latin1').toString());
 const cardWith = (title, businessName = 'Taller') => ({ id: 'a', title, businessName, state: 'PUE', kind: 'offer' });
 
 it('gives back any card as it was', () => {

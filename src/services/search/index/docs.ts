@@ -1,17 +1,25 @@
 import { TypedFastBitSet as Bitset } from 'typedfastbitset';
+import { withRoom } from './column';
 
-const SCRATCH_WORDS = 2 ** 21;
+/** Far more than a search of a million listings needs. Only the part that gets used takes memory. */
+const SCRATCH_WORDS = 2 ** 23;
 const LARGEST_CHUNK = 2 ** 13;
 
-// A search makes dozens of sets, so they borrow their words from one array, which spares the garbage collector.
-const scratch = new Uint32Array(SCRATCH_WORDS);
+// A search makes dozens of sets, and all borrow their words from here. That spares the garbage collector, and V8 runs
+// loops nearly three times as fast over arrays that have never been replaced.
+const scratch = {
+    /** 32-bit words of bitsets, and the offset of each in its own. */
+    bits: new Uint32Array(SCRATCH_WORDS),
+    offsets: new Uint32Array(SCRATCH_WORDS),
+    /** A bitset in which an operation gathers listings. It is clear between operations. */
+    marks: new Uint32Array(SCRATCH_WORDS),
+};
 let borrowed = 0;
 
-/** The words are not cleared. */
-function borrow(length: number): Uint32Array {
-    if (borrowed + length > scratch.length) return new Uint32Array(length);
-    borrowed += length;
-    return scratch.subarray(borrowed - length, borrowed);
+function makeRoom(length: number): void {
+    if (borrowed + length <= scratch.bits.length) return;
+    for (const name of ['bits', 'offsets', 'marks'] as const)
+        scratch[name] = withRoom(scratch[name], borrowed + length);
 }
 
 /** The sets that `work` makes last only until it returns, so it must not await. */
@@ -24,174 +32,201 @@ export function withScratch<Result>(work: () => Result): Result {
     }
 }
 
-let counting = new Uint32Array(0);
-
 /** 0, 1, 2 and so on. */
-function everyOffset(length: number): Uint32Array {
-    if (length > counting.length) counting = new Uint32Array(2 * length).map((_, at) => at);
-    return counting.subarray(0, length);
-}
+let everyOffset = new Uint32Array(0);
 
 const NO_WORDS = new Uint32Array(0);
 const wordAt = (words: Uint32Array, at: number) => (at < words.length ? (words[at] as number) | 0 : 0);
 
 const chunk = new Uint32Array(LARGEST_CHUNK + 32);
 
+/** The first place from `low` to `high` where a rising list is not below a value. */
+function placeOf(list: ArrayLike<number>, value: number, low: number, high: number): number {
+    while (low < high) {
+        const middle = (low + high) >> 1;
+        if ((list[middle] as number) < value) low = middle + 1;
+        else high = middle;
+    }
+    return low;
+}
+
 /** A number that each listing has, or NaN where it is unknown. */
 export type Measure = (doc: number) => number;
 
+/** Rising numbers of listings, with room for more after the first `length`. */
+export interface DocList {
+    list: ArrayLike<number>;
+    length: number;
+}
+
 /**
- * A set of listings, as a bit for each number. It covers a window of 32-bit words, which the sets made from it share:
- * the whole index for a search, or one word to test one listing.
+ * A set of listings, as a bit for each number. Most searches match few listings, so a set that an operation makes keeps
+ * only the words that hold any, and the next operation visits only those.
  */
 export class Docs {
-    static readonly NONE = new Docs(0, NO_WORDS);
+    static readonly NONE = new Docs(0, 0);
 
-    readonly bits: Bitset;
+    private constructor(
+        private readonly start: number,
+        private readonly end: number,
+    ) {}
 
-    /**
-     * `occupied` has the offsets of the words that may hold a listing, in rising order. Most searches match few
-     * listings, so operations visit only these words.
-     */
-    constructor(
-        readonly firstWord: number,
-        words: Uint32Array,
-        private readonly occupied = everyOffset(words.length),
-    ) {
-        this.bits = Bitset.fromWords(words);
+    /** The listings of a bitset, all of whose numbers are below `limit`. */
+    static of({ words }: Bitset, limit: number): Docs {
+        const length = Math.ceil(limit / 32);
+        if (length > everyOffset.length) everyOffset = new Uint32Array(2 * length).map((_, at) => at);
+        makeRoom(length);
+        scratch.bits.set(words.subarray(0, length), borrowed);
+        scratch.offsets.set(everyOffset.subarray(0, length), borrowed);
+        return new Docs(borrowed, (borrowed += length));
+    }
+
+    /** Keeps only the result of the sets that `work` makes. */
+    static resultOf(work: () => Docs): Docs {
+        const docs = withScratch(work);
+        const { start, end } = docs;
+        if (end <= borrowed) return docs;
+        scratch.bits.copyWithin(borrowed, start, end);
+        scratch.offsets.copyWithin(borrowed, start, end);
+        return new Docs(borrowed, (borrowed += end - start));
     }
 
     get size(): number {
-        return this.bits.size();
+        return Bitset.fromWords(scratch.bits.subarray(this.start, this.end)).size();
     }
 
     get isEmpty(): boolean {
-        const { occupied, bits } = this;
-        for (let nth = 0; nth < occupied.length; nth++) if (bits.words[occupied[nth] as number] !== 0) return false;
+        for (let nth = this.start; nth < this.end; nth++) if (scratch.bits[nth] !== 0) return false;
         return true;
     }
 
     has(doc: number): boolean {
-        return this.bits.has(doc - 32 * this.firstWord);
+        const { offsets, bits } = scratch;
+        const nth = placeOf(offsets, doc >>> 5, this.start, this.end);
+        return nth < this.end && offsets[nth] === doc >>> 5 && ((bits[nth] as number) & (1 << doc)) !== 0;
     }
 
-    /** The part of a bitset of the whole index that lies in this window. */
-    windowOf(whole: Bitset): Bitset {
-        return Bitset.fromWords(whole.words.subarray(this.firstWord, this.firstWord + this.bits.words.length));
+    /** Those of these that are in any of some bitsets and lists. */
+    inAny(bitsets: Bitset[], lists: DocList[]): Docs {
+        const { start, end } = this;
+        if (start === end || bitsets.length + lists.length === 0) return Docs.NONE;
+        const { offsets, marks } = scratch;
+        const [first, past] = [offsets[start] as number, (offsets[end - 1] as number) + 1];
+        for (const list of lists) markListed(list, 32 * first, 32 * past);
+        for (let nth = 1; nth < bitsets.length; nth++) this.#markIn((bitsets[nth] as Bitset).words);
+        const found = this.#takeMarked(bitsets[0]?.words);
+        // A list also marks words that this set lacks.
+        if (lists.length > 0) marks.fill(0, first, past);
+        return found;
     }
 
-    /** Cleared words for this window. */
-    blank(): Uint32Array {
-        return borrow(this.bits.words.length).fill(0);
-    }
-
-    copy(): Docs {
-        const words = borrow(this.bits.words.length);
-        words.set(this.bits.words);
-        return new Docs(this.firstWord, words);
-    }
-
-    /** Those of these that are in `marked`, which it takes over, or in any of some bitsets of the whole index. */
-    inAny(marked: Uint32Array, wholes: Bitset[] = []): Docs {
-        const { occupied, firstWord } = this;
-        for (const { words } of wholes.slice(1)) {
-            for (let nth = 0; nth < occupied.length; nth++) {
-                const at = occupied[nth] as number;
-                marked[at] = (marked[at] as number) | wordAt(words, firstWord + at);
-            }
-        }
-        const own = this.bits.words;
-        const first = wholes[0]?.words ?? NO_WORDS;
-        const kept = borrow(occupied.length);
-        let count = 0;
-        for (let nth = 0; nth < occupied.length; nth++) {
-            const at = occupied[nth] as number;
-            const word = ((marked[at] as number) | wordAt(first, firstWord + at)) & (own[at] as number);
-            marked[at] = word;
-            kept[count] = at;
-            // One for any word but zero, without a branch.
-            count += (word | (0 - word)) >>> 31;
-        }
-        return count > 0 ? new Docs(firstWord, marked, kept.subarray(0, count)) : Docs.NONE;
+    among(docs: number[]): Docs {
+        return this.inAny([], [{ list: docs.toSorted((one, other) => one - other), length: docs.length }]);
     }
 
     /** The union of some of its subsets. */
     unite(subsets: Docs[]): Docs {
         const parts = subsets.filter((part) => part !== Docs.NONE);
         if (parts.length < 2) return parts[0] ?? Docs.NONE;
-        const marked = this.blank();
-        for (const { occupied, bits } of parts) {
-            for (let nth = 0; nth < occupied.length; nth++) {
-                const at = occupied[nth] as number;
-                marked[at] = (marked[at] as number) | (bits.words[at] as number);
-            }
-        }
-        return this.inAny(marked);
+        for (const part of parts) part.#mark();
+        return this.#takeMarked();
     }
 
-    without(other: Docs): Docs {
-        if (other === Docs.NONE) return this;
-        if (other === this || this === Docs.NONE) return Docs.NONE;
-        const { words } = this.copy().bits;
-        const { occupied, bits } = other;
-        for (let nth = 0; nth < occupied.length; nth++) {
-            const at = occupied[nth] as number;
-            words[at] = (words[at] as number) & ~(bits.words[at] as number);
-        }
-        return new Docs(this.firstWord, words, this.occupied);
-    }
-
-    /** Those listings alone, as far as they are among these. The window is no wider than they need. */
-    among(docs: number[]): Docs {
-        const words = docs.map((doc) => doc >>> 5);
-        const firstWord = words.length > 0 ? Math.min(...words) : 0;
-        const found = new Docs(firstWord, borrow(Math.max(firstWord, ...words) - firstWord + 1).fill(0));
-        for (const doc of docs) if (this.has(doc)) found.bits.add(doc - 32 * firstWord);
-        return found;
-    }
-
-    toArray(): number[] {
-        return this.bits.array().map((bit) => 32 * this.firstWord + bit);
+    without(subset: Docs): Docs {
+        if (subset === Docs.NONE) return this;
+        if (subset === this) return Docs.NONE;
+        subset.#mark();
+        return this.#takeMarked(NO_WORDS, ~0);
     }
 
     within(measure: Measure, min: number, max: number): Docs {
-        const { occupied } = this;
-        const [from, to] = [this.bits.words, this.blank()];
-        for (let nth = 0; nth < occupied.length; nth++) {
-            const at = occupied[nth] as number;
-            const first = 32 * (this.firstWord + at);
+        const { offsets, bits, marks } = scratch;
+        for (let nth = this.start; nth < this.end; nth++) {
+            const at = offsets[nth] as number;
             let kept = 0;
-            for (let word = (from[at] as number) | 0; word !== 0; word &= word - 1) {
+            for (let word = (bits[nth] as number) | 0; word !== 0; word &= word - 1) {
                 const bit = 31 - Math.clz32(word & -word);
-                const value = measure(first + bit);
+                const value = measure(32 * at + bit);
                 kept |= (+(value >= min) & +(value <= max)) << bit;
             }
-            to[at] = kept;
+            marks[at] = kept;
         }
-        return this.inAny(to);
+        return this.#takeMarked();
+    }
+
+    toArray(): number[] {
+        return Array.from(this.chunks(), (docs) => [...docs])
+            .flat()
+            .reverse();
     }
 
     /** The numbers from the highest down, in chunks that grow from about `length`. Each overwrites the one before. */
     *chunks(length = LARGEST_CHUNK): Generator<Uint32Array> {
-        const next = { nth: this.occupied.length - 1 };
-        for (; next.nth >= 0; length *= 4) {
+        const next = { nth: this.end - 1 };
+        for (; next.nth >= this.start; length *= 4) {
             const filled = this.#fillChunk(next, Math.min(length, LARGEST_CHUNK));
             if (filled > 0) yield chunk.subarray(0, filled);
         }
     }
 
     #fillChunk(next: { nth: number }, length: number): number {
-        const { words } = this.bits;
-        let [nth, filled] = [next.nth, 0];
-        for (; nth >= 0 && filled < length; nth--) {
-            const at = this.occupied[nth] as number;
-            for (let word = (words[at] as number) | 0; word !== 0;) {
+        const { offsets, bits } = scratch;
+        let { nth } = next;
+        let filled = 0;
+        for (; nth >= this.start && filled < length; nth--) {
+            const first = 32 * (offsets[nth] as number);
+            for (let word = (bits[nth] as number) | 0; word !== 0;) {
                 const bit = 31 - Math.clz32(word);
-                chunk[filled++] = 32 * (this.firstWord + at) + bit;
+                chunk[filled++] = first + bit;
                 word ^= 1 << bit;
             }
         }
         next.nth = nth;
         return filled;
+    }
+
+    #mark(): void {
+        const { offsets, bits, marks } = scratch;
+        for (let nth = this.start; nth < this.end; nth++) {
+            const at = offsets[nth] as number;
+            marks[at] = (marks[at] as number) | (bits[nth] as number);
+        }
+    }
+
+    #markIn(bitset: Uint32Array): void {
+        const { offsets, marks } = scratch;
+        for (let nth = this.start; nth < this.end; nth++) {
+            const at = offsets[nth] as number;
+            marks[at] = (marks[at] as number) | wordAt(bitset, at);
+        }
+    }
+
+    /** Those of these that are marked or in a bitset or, with `flip` all ones, the others. It clears their marks. */
+    #takeMarked(bitset: Uint32Array = NO_WORDS, flip = 0): Docs {
+        const { start, end } = this;
+        makeRoom(end - start);
+        const { offsets, bits, marks } = scratch;
+        const first = borrowed;
+        let next = first;
+        for (let nth = start; nth < end; nth++) {
+            const at = offsets[nth] as number;
+            const word = (((marks[at] as number) | wordAt(bitset, at)) ^ flip) & (bits[nth] as number);
+            marks[at] = 0;
+            offsets[next] = at;
+            bits[next] = word;
+            // One for any word but zero, without a branch.
+            next += 1 - (Math.clz32(word) >> 5);
+        }
+        borrowed = next;
+        return next > first ? new Docs(first, next) : Docs.NONE;
+    }
+}
+
+function markListed({ list, length }: DocList, low: number, high: number): void {
+    const { marks } = scratch;
+    for (let at = placeOf(list, low, 0, length); at < length; at++) {
+        const doc = list[at] as number;
+        if (doc >= high) break;
+        marks[doc >>> 5] = (marks[doc >>> 5] as number) | (1 << doc);
     }
 }

@@ -87,7 +87,7 @@ export class Order {
                 if ((!after || this.#isAfter(doc, after)) && best.push(doc) === 2 * count) trim();
             }
             trim();
-            if (!this.measure && lastPostedAt > (latestUpTo[chunk.at(-1) as number] as number)) break;
+            if (!this.measure && lastPostedAt > (latestUpTo[((chunk.at(-1) as number) >>> 5) - 1] ?? 0)) break;
         }
         return best;
     }

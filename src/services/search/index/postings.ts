@@ -1,6 +1,8 @@
 import type { TypedFastBitSet as Bitset } from 'typedfastbitset';
-import { Docs } from './docs';
+import type { Docs } from './docs';
 import { Posting } from './posting';
+import { Tally } from './tally';
+import { isTallied } from './terms';
 
 /** Parts the terms of a listing, which come as one text. */
 export const SEPARATOR = '\t';
@@ -8,6 +10,7 @@ const MOST_RECENT = 2 ** 16;
 
 /** The listings that have each term. */
 export class Postings {
+    readonly tally = new Tally();
     readonly #byTerm = new Map<string, Posting>();
     /** By a hash of the term. Cutting out each term to look it up in the map would take most of a start's time. */
     #recent = new Array<Posting | undefined>(256);
@@ -23,7 +26,7 @@ export class Postings {
         let posting = this.#byTerm.get(term);
         if (!posting) {
             // A piece of a longer string would keep all of that string in memory.
-            posting = new Posting(Buffer.from(term).toString());
+            posting = new Posting(Buffer.from(term).toString(), isTallied(term));
             this.#byTerm.set(posting.term, posting);
             this.onNewTerm(posting.term);
         }
@@ -45,6 +48,7 @@ export class Postings {
                 posting = this.#recent[slot] = this.of(terms.slice(start, end));
             }
             posting.append(doc);
+            if (posting.isTallied) this.tally.add(posting.term, doc);
         }
     }
 
@@ -57,11 +61,7 @@ export class Postings {
             if (posting?.bits) bitsets.push(posting.bits);
             else if (posting) lists.push(posting);
         }
-        if (bitsets.length + lists.length === 0) return Docs.NONE;
-
-        const marked = docs.blank();
-        const listed = lists.filter((posting) => posting.markListed(marked, docs));
-        return bitsets.length + listed.length > 0 ? docs.inAny(marked, bitsets) : Docs.NONE;
+        return docs.inAny(bitsets, lists);
     }
 }
 

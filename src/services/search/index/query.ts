@@ -1,4 +1,4 @@
-import type { Docs, Measure } from './docs';
+import { Docs, type Measure } from './docs';
 import type { SearchIndex } from './searchIndex';
 import { facetTerm } from './terms';
 
@@ -32,7 +32,7 @@ function selectAll(index: SearchIndex, parts: Query[], docs: Docs): Docs {
 /** Those of `docs` that satisfy a query. It may be `docs` itself, so neither is to be changed. */
 export function select(index: SearchIndex, query: Query, docs: Docs): Docs {
     if (typeof query === 'string') return index.postings.withAny([query], docs);
-    if ('all' in query) return selectAll(index, query.all, docs);
+    if ('all' in query) return Docs.resultOf(() => selectAll(index, query.all, docs));
     if ('not' in query) return docs.without(select(index, query.not, docs));
     if ('measure' in query) return docs.within(query.measure, query.min ?? 0, query.max ?? Infinity);
     if ('field' in query) {

@@ -1,11 +1,12 @@
 import { ATTRIBUTES, type Point, type StateCode, distanceKm, foldText, locate } from '@mercado-textil/domain';
 import { TypedFastBitSet as Bitset } from 'typedfastbitset';
-import { Docs, type Measure } from './docs';
+import { withRoom } from './column';
+import type { Measure } from './docs';
 import { IdTable } from './idTable';
 import type { Posting } from './posting';
 import { Postings } from './postings';
 import { SHORTEST_LOOKUP, Spellings } from './spellings';
-import { FEATURED, LABEL_FIELDS, SPELLING, VERIFIED, sellerTerm } from './terms';
+import { FEATURED, SPELLING, VERIFIED, sellerTerm } from './terms';
 
 /** What the index takes from a listing that guests can browse. */
 export interface IndexedListing {
@@ -34,20 +35,11 @@ interface Seller {
 }
 
 /** The fields whose values a search goes through. */
-const LISTED_FIELDS = [
-    ...Object.values(LABEL_FIELDS),
-    ...ATTRIBUTES.filter(({ type }) => type === 'number').map(({ key }) => key),
-];
+const LISTED_FIELDS = ATTRIBUTES.filter(({ type }) => type === 'number').map(({ key }) => key);
 
 export const nameWords = (name: string) => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).map((word) => ` ${word}`);
 
 const startOfName = (word: string) => word.trim().slice(0, SHORTEST_LOOKUP);
-
-function doubled(column: Float64Array) {
-    const longer = new Float64Array(Math.max(64, 2 * column.length));
-    longer.set(column);
-    return longer;
-}
 
 /**
  * The listings, each under a number called its doc, which indexes the arrays here. Numbers follow the order of arrival.
@@ -59,13 +51,13 @@ export class SearchIndex {
     readonly spellings = new Spellings();
 
     postedAt = new Float64Array(0);
-    /** The latest `postedAt` up to each number, which tells a search by age when it can stop. */
-    latestUpTo = new Float64Array(0);
-    readonly #browsable = new Bitset();
+    /** The latest `postedAt` up to the end of each 32 numbers, which tells a search by age when it can stop. */
+    readonly latestUpTo: number[] = [];
+    readonly browsable = new Bitset();
     readonly #sellerOf: Seller[] = [];
     #prices = new Float64Array(0);
     #stamps = new Float64Array(0);
-    readonly #placeOf: number[] = [];
+    #placeOf = new Uint32Array(0);
 
     readonly sellers = new Map<string, Seller>();
     /** By the start of each word that their names have had. */
@@ -84,18 +76,14 @@ export class SearchIndex {
         this.#prices[doc] = listing.price ?? NaN;
         this.postings.of(FEATURED).toggle(doc, listing.featured);
         this.postings.of(VERIFIED).toggle(doc, listing.verified);
-        this.#browsable.add(doc);
+        this.browsable.add(doc);
     }
 
     /** Says whether it was browsable. */
     withdraw(doc: number): boolean {
-        const was = this.#browsable.has(doc);
-        this.#browsable.remove(doc);
+        const was = this.browsable.has(doc);
+        this.browsable.remove(doc);
         return was;
-    }
-
-    get browsable(): Docs {
-        return new Docs(0, this.#browsable.words.subarray(0, Math.ceil(this.ids.size / 32)));
     }
 
     ownerOf = (doc: number) => (this.#sellerOf[doc] as Seller).id;
@@ -130,14 +118,14 @@ export class SearchIndex {
 
     #append({ id, postedAt, stamp, terms, state, municipality }: IndexedListing, seller: Seller): number {
         const doc = this.ids.add(id);
-        if (doc === this.postedAt.length) {
-            [this.postedAt, this.latestUpTo] = [doubled(this.postedAt), doubled(this.latestUpTo)];
-            [this.#prices, this.#stamps] = [doubled(this.#prices), doubled(this.#stamps)];
-        }
+        this.postedAt = withRoom(this.postedAt, doc);
+        this.#prices = withRoom(this.#prices, doc);
+        this.#stamps = withRoom(this.#stamps, doc);
+        this.#placeOf = withRoom(this.#placeOf, doc);
         this.postedAt[doc] = postedAt;
-        this.latestUpTo[doc] = Math.max(postedAt, this.latestUpTo[doc - 1] ?? postedAt);
+        this.latestUpTo[doc >>> 5] = Math.max(postedAt, this.latestUpTo.at(-1) ?? postedAt);
         this.#stamps[doc] = stamp;
-        this.#placeOf.push(this.#placeNumber(state, municipality));
+        this.#placeOf[doc] = this.#placeNumber(state, municipality);
         this.#sellerOf.push(seller);
         seller.listings.append(doc);
         this.postings.append(terms, doc);

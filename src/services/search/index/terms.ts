@@ -20,6 +20,10 @@ export const SPELLING = 'spelling';
 /** The fields of brands and colors as they are shown. */
 export const LABEL_FIELDS = { brand: 'brandName', color: 'colorName' } as const;
 
+const TALLIED = ['filed', ...Object.values(LABEL_FIELDS)].map((field) => facetTerm(field));
+/** Whether refinements count listings by this term. */
+export const isTallied = (term: string) => TALLIED.some((start) => term.startsWith(start));
+
 /** The first letters of a word or digits of a model, for text too short to be completed from a list. */
 export const startKey = (start: string) => `^${start}`;
 export const LONGEST_START = 2;

@@ -3,7 +3,7 @@ import { LONGEST_START } from '../index/terms';
 import { lexicon, mayBeUnfinished } from '../vocabulary/lexicon';
 import { joinedWords } from './compounds';
 import type { ListedWords } from './types';
-import { completionsOf, nearSounds, nearestWord } from './spelling';
+import { completionsOf, nearestWord } from './spelling';
 
 const MOST_TYPOS = 3;
 /** Letters that are joined to digits, as in "B1830-127-OAO", are no words. */
@@ -62,7 +62,7 @@ export function correctionsFor(text: string, listed: ListedWords): Map<string, s
         .map((token) => token.text)
         .filter((word) => !isHalfTyped(word));
     for (const word of typos.slice(0, MOST_TYPOS)) {
-        const nearest = nearestWord(word, listed.wordsSounding(nearSounds(word)));
+        const nearest = nearestWord(word, listed);
         if (nearest) corrections.set(word, nearest.spelling);
     }
     return corrections;

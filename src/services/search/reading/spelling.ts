@@ -1,6 +1,7 @@
 import { FILLER_WORDS, type KnownWord, soundKey, soundOf, wordKey } from '@mercado-textil/domain';
 import { distance } from 'fastest-levenshtein';
 import { isLookAlike, lexicon } from '../vocabulary/lexicon';
+import type { ListedWords } from './types';
 
 const SHORTEST_TYPO = 4;
 const LONGEST_TYPO = 30;
@@ -16,11 +17,9 @@ const allowedSlips = (word: string) => (word.length >= TWO_SLIPS_FROM ? 2 : 1);
 const swapsOf = (word: string) =>
     [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word.charAt(at) + word.slice(at + 2));
 
-/** Sounds that are one slip away from a word's, to be looked up among the words of listings. */
-export function nearSounds(word: string): string[] {
-    const sound = soundKey(word);
-    if (word.length < SHORTEST_TYPO || word.length > LONGEST_TYPO) return [sound];
-    const sounds = [sound, ...swapsOf(word).map(soundKey)];
+/** The sounds that have one letter more, fewer or changed. */
+function slipsOf(sound: string): string[] {
+    const sounds: string[] = [];
     for (let at = 0; at <= sound.length; at++) {
         const [before, from, after] = [sound.slice(0, at), sound.slice(at), sound.slice(at + 1)];
         sounds.push(before + after);
@@ -52,58 +51,68 @@ function slipsFrom(word: string): (known: KnownWord) => number {
 
 const lettersOf = (word: string) => [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 32)), 0);
 
-/** As bits: the letters that both a word and its key have, and those that either has. */
-function withLetters<Word extends Pick<KnownWord, 'folded' | 'key'>>(word: Word) {
-    const [written, keyed] = [lettersOf(word.folded), lettersOf(word.key)];
-    return { word, surely: written & keyed, maybe: written | keyed };
-}
-
 function hasMoreBits(bits: number, most: number): boolean {
     for (let count = 0; count < most; count++) bits &= bits - 1;
     return bits !== 0;
 }
 
-const VOCABULARY = lexicon.words.map(withLetters);
+/** As bits: the letters that both a word and its key have, and those that either has. */
+const SURE_LETTERS = Int32Array.from(lexicon.words, ({ folded, key }) => lettersOf(folded) & lettersOf(key));
+const ALL_LETTERS = Int32Array.from(lexicon.words, ({ folded, key }) => lettersOf(folded + key));
 
 /** Each slip brings in or takes out one letter at most, which rules out most words before any distance is worked out. */
 function candidatesFor(folded: string): KnownWord[] {
-    const { surely, maybe } = withLetters({ folded, key: wordKey(folded) });
-    const [sound, most] = [soundKey(folded), allowedSlips(folded) + 1];
-    return VOCABULARY.filter(
-        (known) =>
-            !(hasMoreBits(surely & ~known.maybe, most) || hasMoreBits(known.surely & ~maybe, most)) ||
-            known.word.sound === sound,
-    ).map(({ word }) => word);
+    const [written, keyed, most] = [lettersOf(folded), lettersOf(wordKey(folded)), allowedSlips(folded) + 1];
+    const sound = soundKey(folded);
+    const candidates = wordsStarting('sound', sound).filter((word) => word.sound === sound);
+    for (let at = 0; at < ALL_LETTERS.length; at++) {
+        if (hasMoreBits(written & keyed & ~(ALL_LETTERS[at] as number), most)) continue;
+        if (hasMoreBits((SURE_LETTERS[at] as number) & ~(written | keyed), most)) continue;
+        candidates.push(lexicon.words[at] as KnownWord);
+    }
+    return candidates;
 }
 
-/** The real word that a typo most likely stands for, among the vocabulary and these words of listings. */
-export function nearestWord(word: string, listed: KnownWord[] = []): KnownWord | undefined {
+/** The real word that a typo most likely stands for, among the vocabulary and the words of listings. */
+export function nearestWord(word: string, listed?: ListedWords): KnownWord | undefined {
     if (isLookAlike(word)) return undefined;
     const slips = slipsFrom(word);
     let [nearest, least]: [KnownWord | undefined, number] = [undefined, Infinity];
-    for (const known of [...candidatesFor(word), ...listed, ...FILLERS]) {
-        const found = slips(known);
-        if (found < least) [nearest, least] = [known, found];
+    function consider(words: KnownWord[]): void {
+        for (const known of words) {
+            const found = slips(known);
+            if (found < least) [nearest, least] = [known, found];
+        }
     }
+    const sound = soundKey(word);
+    const maySlip = word.length >= SHORTEST_TYPO && word.length <= LONGEST_TYPO;
+    consider(candidatesFor(word));
+    if (listed) consider(listed.wordsSounding([sound, ...(maySlip ? swapsOf(word).map(soundKey) : [])]));
+    // There are hundreds of these, and none scores under 1.
+    if (listed && maySlip && least > 1) consider(listed.wordsSounding(slipsOf(sound)));
+    consider(FILLERS);
     return nearest;
 }
 
-function wordsBy(form: 'folded' | 'sound'): Map<string, KnownWord[]> {
-    const initials = new Set(lexicon.words.map((word) => word[form].charAt(0)));
-    return new Map(
-        [...initials].map((initial) => [initial, lexicon.words.filter((word) => word[form][0] === initial)]),
-    );
+function wordsByStart(form: 'folded' | 'sound'): Map<string, KnownWord[]> {
+    const byStart = new Map<string, KnownWord[]>();
+    for (const word of lexicon.words) {
+        for (const start of new Set([word[form].slice(0, 1), word[form].slice(0, 2)])) {
+            byStart.set(start, [...(byStart.get(start) ?? []), word]);
+        }
+    }
+    return byStart;
 }
-const [WORDS_BY_INITIAL, WORDS_BY_FIRST_SOUND] = [wordsBy('folded'), wordsBy('sound')];
+const WORDS_BY_START = { folded: wordsByStart('folded'), sound: wordsByStart('sound') };
+
+const wordsStarting = (form: 'folded' | 'sound', start: string) =>
+    (WORDS_BY_START[form].get(start.slice(0, 2)) ?? []).filter((word) => word[form].startsWith(start));
 
 /** These words and the vocabulary's that start like this or, failing any, the vocabulary's that sound as if they did. */
 export function completionsOf(start: string, listed: KnownWord[] = []): KnownWord[] {
     // "cober" may be the start of cobertor, but is more likely the whole of cover.
     const alike = lexicon.soundAlike(start);
     const fits = ({ folded, spelling }: KnownWord) => folded.startsWith(start) || spelling === alike;
-    const known = alike ? lexicon.words : (WORDS_BY_INITIAL.get(start.charAt(0)) ?? []);
-    const written = [...known.filter(fits), ...listed.filter(fits)];
-    if (written.length > 0 || start.length < SHORTEST_TYPO) return written;
-    const sound = soundOf(start);
-    return (WORDS_BY_FIRST_SOUND.get(sound.charAt(0)) ?? []).filter((word) => word.sound.startsWith(sound));
+    const written = [...(alike ? lexicon.words.filter(fits) : wordsStarting('folded', start)), ...listed.filter(fits)];
+    return written.length > 0 || start.length < SHORTEST_TYPO ? written : wordsStarting('sound', soundOf(start));
 }

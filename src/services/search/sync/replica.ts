@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
+import type { TypedFastBitSet as Bitset } from 'typedfastbitset';
 import type { Viewer } from '../../accounts/viewer.service';
 import { CardCache } from '../cards';
-import type { Docs } from '../index/docs';
 import { type IndexedListing, SearchIndex } from '../index/searchIndex';
 import { NO_SYNONYMS } from '../reading/synonyms';
 import type { Change } from './changeLog';
@@ -33,7 +33,7 @@ export class Replica {
 
     get isWasteful(): boolean {
         const { ids, browsable } = this.index;
-        return ids.size > 2 * browsable.size + SPARE_NUMBERS;
+        return ids.size > 2 * browsable.size() + SPARE_NUMBERS;
     }
 
     /** `listings` are those of the changed ones that are browsable now. */
@@ -54,11 +54,11 @@ export class Replica {
     }
 
     /** The listings that were browsable before a transaction, as far as this process remembers. */
-    browsableBefore(xid: number): Docs {
-        const docs = this.index.browsable.copy();
+    browsableBefore(xid: number): Bitset {
+        const docs = this.index.browsable.clone();
         for (const { doc, came } of this.#history.filter((change) => change.xid >= xid).reverse()) {
-            if (came) docs.bits.remove(doc);
-            else docs.bits.add(doc);
+            if (came) docs.remove(doc);
+            else docs.add(doc);
         }
         return docs;
     }
