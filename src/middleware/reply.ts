@@ -4,7 +4,8 @@ import { JsonText } from '../services/jsonText';
 
 /** A JSON reply as it travels. */
 interface PackedReply {
-    bytes: Buffer;
+    /** A string has a character for each byte. */
+    bytes: Buffer | string;
     gzipped: boolean;
 }
 
@@ -16,9 +17,9 @@ export const takesGzip = (request: Request) => request.acceptsEncodings('gzip') 
 
 /** Replies are small, so packing one in place costs a fraction of streaming it through the thread pool. */
 export function packReply(reply: unknown, mayGzip: boolean): PackedReply {
-    const bytes = reply instanceof JsonText ? reply.bytes : Buffer.from(JSON.stringify(reply));
-    const gzipped = mayGzip && bytes.length >= SMALLEST_WORTH_PACKING;
-    return { bytes: gzipped ? gzipSync(bytes, GZIP) : bytes, gzipped };
+    const bytes = reply instanceof JsonText ? reply.binary : Buffer.from(JSON.stringify(reply));
+    if (!mayGzip || bytes.length < SMALLEST_WORTH_PACKING) return { bytes, gzipped: false };
+    return { bytes: gzipSync(typeof bytes === 'string' ? Buffer.from(bytes, 'latin1') : bytes, GZIP), gzipped: true };
 }
 
 export function sendReply(response: Response, status: number, { bytes, gzipped }: PackedReply): void {
@@ -27,5 +28,5 @@ export function sendReply(response: Response, status: number, { bytes, gzipped }
     response.setHeader('Content-Length', bytes.length);
     if (gzipped) response.setHeader('Content-Encoding', 'gzip');
     response.appendHeader('Vary', 'Accept-Encoding');
-    response.end(bytes);
+    response.end(bytes, 'latin1');
 }

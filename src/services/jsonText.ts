@@ -1,16 +1,17 @@
+/** A character for each UTF-8 byte. Cards are kept in this form, so a reply need not decode and encode them. */
+export const toBinary = (text: string) => Buffer.from(text).toString('latin1');
+
 /** A value that is already written as JSON, which a route sends as it is. */
 export class JsonText<Value> {
-    constructor(readonly bytes: Buffer) {}
+    constructor(readonly binary: string) {}
 
     parse(): Value {
-        return JSON.parse(this.bytes.toString()) as Value;
+        return JSON.parse(Buffer.from(this.binary, 'latin1').toString()) as Value;
     }
 }
 
-const LIST_START = Buffer.from('{"items":');
-
-/** A list from the JSON of its items, and its other fields. */
+/** A list from its items, and its other fields. */
 export const listWith = <List extends { items: unknown[]; nextCursor: string | null }>(
-    itemsJson: Buffer,
+    items: JsonText<unknown[]>,
     rest: Omit<List, 'items'>,
-) => new JsonText<List>(Buffer.concat([LIST_START, itemsJson, Buffer.from(`,${JSON.stringify(rest).slice(1)}`)]));
+) => new JsonText<List>(`{"items":${items.binary},${toBinary(JSON.stringify(rest).slice(1))}`);

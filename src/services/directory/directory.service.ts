@@ -61,7 +61,7 @@ export async function getSection(context: Context, section: Section): Promise<Se
             hits: [...newest(finder, docs, 'offer'), ...newest(finder, docs, 'request')],
         };
     });
-    const cards = JSON.parse(String(await view.replica.cards.toJson(context, hits))) as ListingCard[];
+    const cards = (await view.replica.cards.toJson(context, hits)).parse();
     return {
         ...counts,
         section,

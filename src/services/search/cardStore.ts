@@ -1,4 +1,5 @@
 import type { SearchResult } from '@mercado-textil/domain';
+import { toBinary } from '../jsonText';
 
 /** About 100,000 cards. */
 const CAPACITY = 32 * 2 ** 20;
@@ -13,9 +14,6 @@ const NOT_OWN = Object.fromEntries(SHARED.flat().map((field) => [field, undefine
 const HEADER_BYTES = 4 * (1 + SHARED.length);
 
 const withoutBraces = (json: string) => json.slice(1, -1);
-
-/** A character for each UTF-8 byte. Cards are joined in this form, so a reply need not decode and encode them. */
-export const toBinary = (text: string) => Buffer.from(text).toString('latin1');
 
 /**
  * Cards as JSON text, outside the JavaScript heap and in half the space. When it is full, each new card overwrites the
@@ -48,7 +46,7 @@ export class CardStore {
         return position;
     }
 
-    /** The card's fields, without the braces around them, unless it has been overwritten. It is as `toBinary` gives. */
+    /** The card's fields in binary form, without the braces around them, unless it has been overwritten. */
     get(position: number): string | undefined {
         if (this.#written - position > CAPACITY) return undefined;
         const at = position % CAPACITY;

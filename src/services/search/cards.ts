@@ -1,10 +1,11 @@
 import type { SearchResult } from '@mercado-textil/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { JsonText, toBinary } from '../jsonText';
 import { type CardRow, selectCards, toCard } from '../listings/presentation';
 import { isBrowsable } from '../listings/visibility';
 import { statement } from '../statement';
-import { CardStore, toBinary } from './cardStore';
+import { CardStore } from './cardStore';
 import type { SearchIndex } from './index/searchIndex';
 
 const PRELOAD_BATCH = 250;
@@ -40,7 +41,7 @@ export class CardCache {
     }
 
     /** A JSON array of cards. A listing that was withdrawn since the search is left out. */
-    async toJson(context: Context, page: Placed[]): Promise<Buffer> {
+    async toJson(context: Context, page: Placed[]): Promise<JsonText<SearchResult[]>> {
         const kept = page.map(({ doc }) => this.#kept(doc));
         const missing = page.filter((_, at) => !kept[at]).map(({ doc }) => doc);
         const read = missing.length > 0 ? await this.#read(context, missing) : undefined;
@@ -50,7 +51,7 @@ export class CardCache {
             const more = added ? JSON.stringify(added) : '{}';
             if (fields) cards.push(more === '{}' ? `{${fields}}` : `{${fields},${more.slice(1)}`);
         });
-        return Buffer.from(`[${cards.join()}]`, 'latin1');
+        return new JsonText(`[${cards.join()}]`);
     }
 
     /** Reads ahead the next cards, from the latest listing back, and says whether there is room and need for more. */

@@ -25,13 +25,12 @@ type Filters = Partial<SearchFilters>;
 const SMALLEST_AMOUNT = 0.0005;
 const ATTRIBUTES_BY_KEY = new Map<string, Attribute>(ATTRIBUTES.map((attribute) => [attribute.key, attribute]));
 
-const keyIn = (zones: readonly Zone[]) => (key: string) => zones.map((zone) => wordTerm(zone, key));
-
 export function meets({ ways }: Pick<Need, 'ways'>, zones: readonly Zone[]): Query {
-    const any: Query[] = [];
-    for (const keys of ways) {
-        if (keys.length > 1) any.push(allOf(keys.map(keyIn(zones)).map(anyOf)));
-        else for (const zone of zones) any.push(wordTerm(zone, keys[0] ?? ''));
+    const keys: string[] = [];
+    const any: Query[] = [{ keys, zones }];
+    for (const way of ways) {
+        if (way.length > 1) any.push(allOf(way.map((key) => ({ keys: [key], zones }))));
+        else keys.push(...way);
     }
     return anyOf(any);
 }
@@ -39,7 +38,7 @@ export function meets({ ways }: Pick<Need, 'ways'>, zones: readonly Zone[]): Que
 export const meetsAll = (needs: Need[], zones: readonly Zone[]) => allOf(needs.map((need) => meets(need, zones)));
 
 /** It says "sin motor" itself. */
-export const statesLack = ({ statedKey }: Exclusion) => anyOf(keyIn(ZONES)(statedKey));
+export const statesLack = ({ statedKey }: Exclusion): Query => ({ keys: [statedKey], zones: ZONES });
 
 export const lacks = (exclusion: Exclusion) =>
     not(allOf([meetsAll(exclusion.needs, ['title', 'fields', 'description']), not(statesLack(exclusion))]));
@@ -50,10 +49,10 @@ export const wordsQuery = ({ sides, without }: SearchText): Query =>
 /** The title answers for a color, and for a brand that the seller did not give. "Para Juki" counts only for a part. */
 function textAttributeQuery(field: string, keys: string[]): Query {
     const stated = keys.map((key) => facetTerm(field, key));
-    const inTitle = keys.flatMap(keyIn(['title']));
+    const inTitle = keys.map((key) => wordTerm('title', key));
     if (field === 'color') return anyOf([...stated, ...inTitle]);
     if (field !== 'brand') return anyOf(stated);
-    const asPurpose = allOf([anyOf(keys.flatMap(keyIn(['purpose']))), roleTerm('part')]);
+    const asPurpose = allOf([{ keys, zones: ['purpose'] }, roleTerm('part')]);
     return anyOf([...stated, allOf([anyOf([...inTitle, asPurpose]), not(facetTerm('brand'))])]);
 }
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { JsonText } from '../../jsonText';
 import { CardStore } from '../cardStore';
 
-const read = (store, position) => JSON.parse(Buffer.from(`{${store.get(position)}}`, 'latin1').toString());
+const read = (store, position) => new JsonText(`{${store.get(position)}}`).parse();
 const cardWith = (title, businessName = 'Taller') => ({ id: 'a', title, businessName, state: 'PUE', kind: 'offer' });
 
 it('gives back any card as it was', () => {

@@ -53,8 +53,9 @@ function placeOf(list: ArrayLike<number>, value: number, low: number, high: numb
 /** A number that each listing has, or NaN where it is unknown. */
 export type Measure = (doc: number) => number;
 
-/** Rising numbers of listings, with room for more after the first `length`. */
-export interface DocList {
+/** Listings as a bitset, or else as the first `length` of a list of rising numbers. */
+export interface StoredDocs {
+    bits?: Bitset;
     list: ArrayLike<number>;
     length: number;
 }
@@ -106,22 +107,25 @@ export class Docs {
         return nth < this.end && offsets[nth] === doc >>> 5 && ((bits[nth] as number) & (1 << doc)) !== 0;
     }
 
-    /** Those of these that are in any of some bitsets and lists. */
-    inAny(bitsets: Bitset[], lists: DocList[]): Docs {
-        const { start, end } = this;
-        if (start === end || bitsets.length + lists.length === 0) return Docs.NONE;
+    inAny(sets: StoredDocs[]): Docs {
+        if (this.start === this.end || sets.length === 0) return Docs.NONE;
         const { offsets, marks } = scratch;
-        const [first, past] = [offsets[start] as number, (offsets[end - 1] as number) + 1];
-        for (const list of lists) markListed(list, 32 * first, 32 * past);
-        for (let nth = 1; nth < bitsets.length; nth++) this.#markIn((bitsets[nth] as Bitset).words);
-        const found = this.#takeMarked(bitsets[0]?.words);
+        const first = offsets[this.start] as number;
+        const past = (offsets[this.end - 1] as number) + 1;
+        let bitset: Uint32Array | undefined;
+        for (const set of sets) {
+            if (!set.bits) markListed(set, 32 * first, 32 * past);
+            else if (bitset) this.#markIn(set.bits.words);
+            else bitset = set.bits.words;
+        }
+        const found = this.#takeMarked(bitset);
         // A list also marks words that this set lacks.
-        if (lists.length > 0) marks.fill(0, first, past);
+        if (sets.some(({ bits }) => !bits)) marks.fill(0, first, past);
         return found;
     }
 
     among(docs: number[]): Docs {
-        return this.inAny([], [{ list: docs.toSorted((one, other) => one - other), length: docs.length }]);
+        return this.inAny([{ list: docs.toSorted((one, other) => one - other), length: docs.length }]);
     }
 
     /** The union of some of its subsets. */
@@ -222,7 +226,7 @@ export class Docs {
     }
 }
 
-function markListed({ list, length }: DocList, low: number, high: number): void {
+function markListed({ list, length }: StoredDocs, low: number, high: number): void {
     const { marks } = scratch;
     for (let at = placeOf(list, low, 0, length); at < length; at++) {
         const doc = list[at] as number;

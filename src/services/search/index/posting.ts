@@ -1,5 +1,5 @@
 import { TypedFastBitSet as Bitset } from 'typedfastbitset';
-import type { DocList, Docs } from './docs';
+import type { StoredDocs, Docs } from './docs';
 
 /** Up to here a plain array is smaller than a typed one. */
 const LONGEST_PLAIN = 16;
@@ -8,7 +8,7 @@ const DENSE = 64;
 const SHORTEST_DENSE = 256;
 
 /** The listings that have one term: a rising list of their numbers while they are few, and then a bitset. */
-export class Posting implements DocList {
+export class Posting implements StoredDocs {
     list: number[] | Uint32Array = [];
     length = 0;
     bits: Bitset | undefined;

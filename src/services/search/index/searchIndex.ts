@@ -65,6 +65,8 @@ export class SearchIndex {
     readonly #values = new Map<string, string[]>(LISTED_FIELDS.map((field) => [field, []]));
     readonly #placeNumbers = new Map<string, number>();
     readonly #points: (Point | undefined)[] = [];
+    readonly #featured = this.postings.of(FEATURED);
+    readonly #verified = this.postings.of(VERIFIED);
 
     /** Adds a listing, or brings it up to date. The caller has withdrawn its earlier numbers. */
     put(listing: IndexedListing): void {
@@ -74,8 +76,8 @@ export class SearchIndex {
         const seller = this.#noteSeller(listing);
         const doc = isSame ? known : this.#append(listing, seller);
         this.#prices[doc] = listing.price ?? NaN;
-        this.postings.of(FEATURED).toggle(doc, listing.featured);
-        this.postings.of(VERIFIED).toggle(doc, listing.verified);
+        this.#featured.toggle(doc, listing.featured);
+        this.#verified.toggle(doc, listing.verified);
         this.browsable.add(doc);
     }
 
