@@ -12,6 +12,7 @@ import {
     leadUpTo,
     oneOf,
     restatesGoods,
+    sameClause,
     within,
     wordAfter,
     wordBefore,
@@ -99,7 +100,10 @@ function isPredicate(passage: Passage, cue: Span & { value: string }): boolean {
     const near = { at: Math.max(leadUpTo(words, cue.at).at, cue.at - NEAR), next: cue.at };
     const after = wordAfter(words, cue);
     const hasOtherSubject = wordsOf(passage, near).some(opensOtherSubject) || namesAnother(passage, near);
-    return isCopula(wordBefore(words, cue)) && !hasOtherSubject && (cue.value === 'used' || !after || mayFollow(after));
+    if (!isCopula(wordBefore(words, cue)) || hasOtherSubject) return false;
+    // Many things are called new, so its subject must be in sight.
+    const opensStatement = !sameClause(words, near.at - 1, cue.at) || words[cue.at - 2]?.text === 'y';
+    return cue.value === 'used' || (opensStatement && (!after || mayFollow(after)));
 }
 
 /** Whether a cue is about the goods themselves. */

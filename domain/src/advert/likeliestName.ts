@@ -1,6 +1,7 @@
 import { PRICE_PLACES } from '../amounts';
 import { isMachinePart, isWholeMachine } from '../catalog';
 import { type Mention, hasStrength, mayMean } from '../search/mentions';
+import { FILLER_WORDS } from '../search/wordLists';
 import type { Word } from '../search/words';
 import { kindCues, workCues } from './cues/kind';
 import { findFigures, readingsOf } from './figures';
@@ -80,7 +81,10 @@ function isAccessory({ words, mentionAt }: Passage, name: Mention, first?: Menti
     const { at, link } = name;
     // "Recta Juki, tiene motor nuevo"
     if (first && isMachine(first) && name.senses.every(({ subcategory }) => isMachinePart(subcategory))) return true;
-    if (!link || link === 'purpose') return link === 'purpose';
+    if (!link) return false;
+    // With no goods named yet, "ideal para emprender plancha de calor" has run on into their name.
+    if (link === 'purpose')
+        return first !== undefined || FILLER_WORDS.has(words[at - 1]?.text ?? '') || isLinkWord(words[at - 1]);
     const lead = leadUpTo(words, at);
     const near = { at: Math.max(lead.at, at - NEAR), next: at };
     return (near.at === lead.at && opensExtras(words[lead.at])) || within(mentionAt, near).length > 0;

@@ -27,7 +27,8 @@ function startOfProduct(passage: Passage, amount: Amount, mostLines: number, pre
     const names = within(mentionAt, { at: from, next: amount.at }).filter((mention) => {
         const { at, link } = mention;
         const isProduct = namesGoods(mention) && mayMean(mention, (one) => isService(one) === isService(goods));
-        const opensClause = at - from <= 2 || !sameClause(words, at - 3, at);
+        // "Si quiere molde, son $600" is an extra.
+        const opensClause = (at - from <= 2 || !sameClause(words, at - 3, at)) && words[at - 2]?.text !== 'si';
         const startsEntry = opensClause && line - Number(words[at]?.line) <= mostLines && (!link || link === 'another');
         return isProduct && !measureNames.startingAt(words, at)?.value.isContainer && (!previous || startsEntry);
     });

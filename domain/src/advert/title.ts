@@ -71,8 +71,8 @@ const isBeforeName = (word?: Word) => FILLER_WORDS.has(word?.text ?? '') || isOp
 function namingWords(passage: Passage, head: Span, figures: Span[]): string {
     const { words } = passage;
     const figureAt = byWord(words, figures);
-    const verbAt = byWord(words, kindCues.findAll(words));
     const earliest = Math.max(leadUpTo(words, head.at).at, head.at - LONGEST_LEAD);
+    const verbAt = earliest < head.at ? byWord(words, kindCues.findAll(words)) : [];
     let at = head.at;
     while (at > earliest && !figureAt[at - 1] && !verbAt[at - 1] && !isBeforeName(words[at - 1])) at--;
 

@@ -7,7 +7,7 @@ export const conditionCues = namedPhrases({
     new: `${NEW}, sin usar|uso|estrenar|abrir, a|para estrenar, cero uso, sellad@, en su? caja cerrada|sellada|original, de paquete`,
     used: 'usad@, usadit@, segunda|2da mano, reacondicionad@, reconstruid@, restaurad@',
     neverUsed:
-        'sigue(n) en su? caja, nunca|no|ni la|lo|se estrené|estrenó|estrenamos, en su caja sin abrir, ni|nunca la|lo? abrí, no la|lo llegué a usar|ocupar, nunca se|la|lo|las|los|fue? usó|usé|usaron|usad@|ocupó|ocupé|utilizó|utilizad@, no es|son|está? usad@|reacondicionad@',
+        'sigue(n) en su? caja, nunca|no|ni la|lo|se estrené|estrenó|estrenamos, en su caja sin abrir, ni|nunca la|lo? abrí, no la|lo llegué a usar|ocupar, jamás se|la|lo usó|usé|ocupó|ocupé, nunca se|la|lo|las|los|fue? usó|usé|usaron|usad@|ocupó|ocupé|utilizó|utilizad@, no es|son|está? usad@|reacondicionad@',
     worn: `seminuev@, semi nuev@|usad@, como|casi|prácticamente|parece(n)|quedó ${NEW}, como si fuera ${NEW}, igual que|a ${NEW}, se ve(n) ${NEW}, no es|son|está ${NEW}, ${NEW} no es|son|está,
         poco|poquito|medio|mucho|bastante uso, con uso, de segunda, año(s)|mes(es)|semanas|horas de uso|trabajo, y medio de uso, tiempo de uso, detalles|marcas|señales de uso,
         usé|usó|uso|ocupé|ocupó|ocupo muy? poco, usó|usé solo? una|un|dos|2|3|pocas vez|veces|mes(es)|año(s), ya no la|lo|las|los? uso|ocupo|usamos|ocupamos,
@@ -16,7 +16,7 @@ export const conditionCues = namedPhrases({
     ofUse: 'de uso',
     /** Nobody says of a new machine that it still works. */
     works: `funcionando, funcional, trabajando, cosiendo, jalando, al 100|cien, funciona|cose|sirve pero, todo le? funciona, funciona todo, no falla, dejé de usar|ocupar, tiene|con ya? sus años|añitos, tiene su uso, en uso, en operación|funcionamiento, trabajó|duró|usó|ocupó 0 años|meses,
-        año 0, la|lo usó|ocupó|usaron|ocupaban|trabajé|trabajamos, la|lo compré|compramos hace, sí cose|funciona|prende, no funciona|prende|enciende|cose,
+        la|lo usó|ocupó|usaron|ocupaban|trabajé|trabajamos, la|lo compré|compramos hace, sí cose|funciona|prende, no funciona|prende|enciende|cose,
         funciona(n)|trabaja(n)|cose(n)|jala(n) muy? bien|bonito|perfecto|perfectamente|excelente, tiene como? 0 años,
 
         buen|excelente|perfecto estado, buenas|excelentes|perfectas|óptimas condiciones, detalle(s) estético(s),

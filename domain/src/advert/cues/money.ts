@@ -13,8 +13,8 @@ export const cuesBefore = namedPhrases({
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos`,
     /** The price, given a "$" or an "a" or "en". */
-    selling: `vendo, vendemos, vende(n), se remata(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos|saco,
-        sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
+    selling: `vendo, vendemos, vende(n), se remata(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos,
+        sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, quiere, pide, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
@@ -26,7 +26,8 @@ export const cuesBefore = namedPhrases({
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
-        costaron, salió, estaba(n), valía, valor, nuestro|mi costo, les pago|pagamos, renta pago|pagamos, vi, vimos, la|lo|las|los encuentras|encuentran|consigues|consiguen|anuncian|ves|dan|venden, me|nos da(n)|ofrece, me|nos ofreció|daba, costaría, regresa|sube|subió, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, conseguí, dieron, vendieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
+        costaron, salió, estaba(n), valía, valor, nuestro|mi costo, el descuento, te|le|les bajo|bajamos|rebajo|descuento, pierdo, perdiendo, normalmente,
+        me|nos la|lo|las|los dejó|deja|da, en el centro|tianguis cuesta(n)|vale(n)|está(n)|anda(n), les pago|pagamos, renta pago|pagamos, vi, vimos, la|lo|las|los encuentras|encuentran|consigues|consiguen|anuncian|ves|dan|venden, me|nos da(n)|ofrece, me|nos ofreció|daba, costaría, regresa|sube|subió, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, la|lo sacó, conseguí, dieron, vendieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
         nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
         Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
         invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
@@ -62,6 +63,7 @@ export const cuesAfter = namedPhrases({
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,
         extra(s), adicional(es), aparte, más, menos, diari@, al día, mensual(es), semanal(es), quincenal(es), a la semana|quincena, al mes, por semana|mes,
         para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s), para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo`,
+    none: 'más|menos de 0',
 });
 
 /** What a message says about its price as a whole. */

@@ -6,7 +6,7 @@ export const placeCues = namedPhrases({
     here: `estoy|estamos|ando|vivo|vivimos en|por|x, está(n) en, ubicad@, ubicación, ubicamos, ubico, localizad@, 📍, soy|somos de|d, encuentra(n), encuentras, localizamos, localiza(n), localizas, ubica(n), ubicas, radicamos, espero|esperamos en, guardad@ en, atiendo|atendemos en, la|lo|las|los tengo|tenemos en,
         oficina(s)|nave|mostrador|instalaciones|exhibición|matriz en, nuestra(s) nave|instalaciones|oficina(s), base en|es, salimos de, tiene su taller|local|bodega en, encuentro, encontramos,
         recoger, recoge(n)|recoges, recogerl@, verl@, probarl@, visítanos, dirección, radico, sede, sucursal, sale de, calar, calarl@, puede(n) ver, venir|vengan|vienen|pasar|pasan|pasas por,
-        bodega|local|tienda|planta|fábrica|almacén|showroom en, la bodega|planta de, mi|nuestr@ taller|domicilio|casa|bodega|local|tienda|planta`,
+        bodega|local|tienda|planta|fábrica|almacén|showroom en, la bodega|planta de, mi|nuestr@ negocio|taller|domicilio|casa|bodega|local|tienda|planta`,
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
     /** "Envíos desde Moroleón" */
@@ -14,10 +14,10 @@ export const placeCues = namedPhrases({
     elsewhere: `envío(s), enviamos, envía, enviar, mando, mandamos, entrega(s), entrego, entregamos, entregar, llevo, llevamos, reparto, surtimos,
         flete(s), paquetería, cobertura, ruta(s), salidas, viajo, voy, vamos, punto(s) medio(s), nos vemos, traíd@, traje, trajimos, viene(n),
         hech@, fabricad@, importad@, tejid@ en, comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza,
-        preferencia, preferible, igual que, trabajó, estuvo, estaba, a domicilio,
+        preferencia, preferible, igual que, trabajó, vivía, vivió, estuvo, estaba, a domicilio,
         paso|pasamos|puedo a? recoger|pasar, puedo ir, bajo|subo|salgo a, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
         lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s) estamos|estoy en?, traíd@|importad@|viene(n) desde`,
-    /** Like `elsewhere`, but these everyday words reach only the next few. */
+    /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
     aside: 'no, si, como',
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq, col, colonia, barrio, fracc,

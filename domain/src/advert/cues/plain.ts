@@ -19,7 +19,7 @@ export const plainWords = namedPhrases({
 /** These begin a statement about the goods, whatever came before in a message with no punctuation. */
 export const statementOpeners = namedPhrases({
     price: `pido, pedimos, estoy|estamos pidiendo, precio, ahora, pero,
-        la|lo|las|los estoy|estamos|ando? dejo|dejamos|dejando|doy|damos|dando|vendo|vendemos|vendiendo|remato|rematamos|rematando|ofrezco|paso|suelto`,
+        la|lo|las|los estoy|estamos|está|ando? dejo|dejamos|dejando|doy|damos|dando|vendo|vendemos|vendiendo|remato|rematamos|rematando|ofrezco|paso|suelto`,
 });
 
 /** These turn from a number to another subject, so that what follows says nothing of it. */

@@ -24,6 +24,6 @@ export const cuesAfter = namedPhrases({
     threshold: 'en adelante, o más, y más, +, para|pa arriba, mínimo, como mínimo, de mínimo',
     rough: 'aprox, aproximadamente, aproximados, más o menos',
     other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,
-        a la semana|quincena, semanal(es), diari@, mensual(es), y medio|media|pico|cacho, de cada, vendid@, apartad@, gratis`,
+        a la semana|quincena, semanal(es), diari@, mensual(es), y medio|media|pico|cacho, de cada, ya? vendid@|apartad@, gratis`,
     none: 'ancho|mínimo de? 0',
 });

@@ -8,6 +8,7 @@ import {
     leadUpTo,
     oneOf,
     restAfter,
+    sameClause,
     within,
     wordAfter,
     wordBefore,
@@ -79,8 +80,10 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     const { at, name, paired, isCued } = address;
     const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
     // "En Puebla entrego gratis"
+    const endsStatement = paired && sameClause(words, at - 2, at);
     if (
         !isCued &&
+        !endsStatement &&
         within(cueAt, restAfter(words, address)).some(({ value }) => value === 'elsewhere' || value === 'aside')
     )
         return false;

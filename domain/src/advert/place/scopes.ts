@@ -6,8 +6,6 @@ import type { Name } from './names';
 /** Whether the places named at some point are the seller's or someone else's. */
 export type Scope = 'here' | 'elsewhere' | undefined;
 
-/** In words. */
-const ASIDE_REACH = 7;
 const PIN = '📍';
 const isDirection = oneOf('en a de');
 
@@ -24,7 +22,7 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
     let scope: Scope;
     let isList = false;
     let hasDestination = false;
-    let asideEnd = -1;
+    let isAside = false;
     return words.map((word, at) => {
         const before = words[at - 1];
         if (word.sentence !== before?.sentence) {
@@ -36,7 +34,7 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
             // "No hago envíos, Toluca"
             scope = undefined;
         }
-        if (at === asideEnd && scope === 'elsewhere') scope = undefined;
+        if (isAside && scope === 'elsewhere' && word.clause !== before?.clause && !nameAt[at - 1]) scope = undefined;
         hasDestination ||= isDirection(word) || nameAt[at] !== undefined;
 
         const cue = cueAt[at];
@@ -44,8 +42,7 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
         if (cue?.at === at && !isBullet && cue.next >= (nameAt[at]?.next ?? 0)) {
             const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined);
             hasDestination &&= next === scope;
-            const isAside = cue.value === 'aside' && (scope !== 'elsewhere' || asideEnd > at);
-            if (isAside || cue.value === 'elsewhere') asideEnd = isAside ? at + ASIDE_REACH : -1;
+            isAside = cue.value === 'aside' && (isAside || scope !== 'elsewhere');
             scope = next;
         }
         return scope;

@@ -55,13 +55,19 @@ function adjacentCue({ words }: Passage, lead: Span, cueAt: CueAt): Found<Cue> |
     return index >= lead.at ? cueAt[index] : undefined;
 }
 
-/** The cue that follows an amount. In "$89 mayoreo $75" that word is the second amount's. */
+/** The cue that follows an amount. In "$89 mayoreo a $75" that word is the second amount's. */
 function trailingCue({ words }: Passage, next: number): Found<Cue> | undefined {
     const cue = wordAfter(words, { next }) && cuesAfter.startingAt(words, next);
-    return cue && (cue.value === 'other' || cue.value === 'retail' || wordAfter(words, cue)?.text !== '$')
-        ? cue
-        : undefined;
+    if (!cue || cue.value === 'none') return undefined;
+    const object = wordAfter(words, {
+        next: cue.next + Number(cue.value !== 'price' && isFiller(wordAfter(words, cue))),
+    });
+    return cue.value === 'other' || cue.value === 'retail' || object?.text !== '$' ? cue : undefined;
 }
+
+/** Whether a distant cue was about an earlier number: the tank of "depósito de 4 litros 1000 watts una pieza $1,650". */
+const isSpent = ({ words }: Passage, cue: Span, lead: Span) =>
+    lead.next - cue.next > SHORT_LABEL * 2 && words.slice(cue.next, cue.next + 2).some(({ type }) => type === 'number');
 
 /** "Nueva $15,000" or "nueva en $15,000", away from the clause that names the goods. */
 export function isPricedAsNew(passage: Passage, { lead }: Amount): boolean {
@@ -125,9 +131,9 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         if (isAlternative && trailing) lead.at = at;
         const cues = within(cueAt, lead)
             // "Desde 50 m $75" bounds the meters, and not the price.
-            .filter((cue) => cue.value !== 'limit' || cue === adjacent)
-            // Only its accent tells "costó" from "costo", and "pagó" from "pago".
-            .map((cue) => (/costó|pagó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
+            .filter((cue) => (cue.value !== 'limit' || cue === adjacent) && !isSpent(passage, cue, lead))
+            // Only its accent tells "costó" from "costo", and "cobró" from "cobro".
+            .map((cue) => (/(?:cost|pag|cobr|trabaj)ó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
         const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);
         const role = roleOf(passage, {
             at,

@@ -8,7 +8,7 @@ import { type Passage, holdsHead, isEmpty, leadUpTo, oneOf, wordsOf } from '../p
 import { type Count, isStock } from '../stock/counts';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PriceChoice } from '../types';
-import { type Amount, hasRole, isCalledPrice } from './amount';
+import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
 import { findAnchor, findCandidates, isRival } from './candidates';
 import { findThresholds, tiersOf } from './tiers';
 import { impliedMeasure, isPlausible } from './unit';
@@ -114,9 +114,20 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
 
     const terms = priceTerms.findAll(passage.words).map(({ value }) => value);
     const isSole = cheaper.every((amount) => isVolumePrice(passage, amount, starts));
-    if (!isSole || !isEvident(passage, base, kind, terms.includes('undisclosed'))) {
-        const isOneMeasure =
-            !hasRole(base, 'likely', 'unsure') && (passage.goods?.category !== 'services' || rivals.length === 1);
+    // A doubtful amount before it, and a little dearer, may be the base price of which this is only a volume price.
+    const isOutranked =
+        !isCalledPrice(base) &&
+        candidates.some(
+            (other) =>
+                hasRole(other, 'labelled', 'unsure') &&
+                other.at < base.at &&
+                other.value > base.value &&
+                isNear(other, base),
+        );
+    if (!isSole || isOutranked || !isEvident(passage, base, kind, terms.includes('undisclosed'))) {
+        const isDoubtful =
+            hasRole(base, 'likely', 'unsure') || isOutranked || (kind === 'request' && !base.per?.measure);
+        const isOneMeasure = !isDoubtful && (passage.goods?.category !== 'services' || rivals.length === 1);
         return {
             measure: isOneMeasure ? measure : undefined,
             thresholds,

@@ -27,9 +27,11 @@ interface Evidence extends Pick<Amount, 'at' | 'next' | 'lead' | 'per'> {
 /** In words. */
 const NEAR = 3;
 const SHORT_LEAD = 6;
+const LONGEST_STATEMENT = 10;
 
 const opensSubject = oneOf('por de del');
 const ENDS_IN_PRONOUN = /(?:[aei]r|ndo|se|te)l[ao]s?$/;
+const opensNoun = oneOf('el la los las un una mi su');
 const isPronoun = oneOf('la lo las los');
 const isIt = oneOf('ella ellas');
 const isQualifier = oneOf('de del por para a al en encima arriba abajo');
@@ -75,8 +77,16 @@ function hasUnitOfGoods({ goods }: Passage, per?: PricedBy): boolean {
 }
 
 /** Whether an amount among unknown words has a sign of being the price, and none of being other money. */
-function isLikely(passage: Passage, { at, next, lead, per, adjacent, cueAfter }: Evidence): boolean {
+function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAfter }: Evidence): boolean {
     const { words } = passage;
+    // "El envío a Monterrey queda en $1,200" goes on about the shipping, where "ahora" or "pido" would leave it.
+    const isOwnVerb = adjacent?.value === 'price' || adjacent?.value === 'reduced';
+    if (
+        !isOwnVerb &&
+        lead.next - lead.at <= LONGEST_STATEMENT &&
+        cues.some((cue) => cue === 'other' || cue === 'extra')
+    )
+        return false;
     const verbAt = adjacent?.at ?? at - Number(isFiller(words[at - 1]));
     // A short lead is one statement. In a long one, the statement starts a few words back, or right after a number.
     let start = verbAt - lead.at <= SHORT_LEAD ? lead.at : verbAt - NEAR;
@@ -96,8 +106,9 @@ function isLikely(passage: Passage, { at, next, lead, per, adjacent, cueAfter }:
         namesOwnGoods(passage, verbAt - 2) ||
         isPronoun(words[verbAt - 2]) ||
         ENDS_IN_PRONOUN.test(words[verbAt - 1]?.text ?? '');
-    // An advert for a machine has few other amounts after "en", but "empeñada en $6,000" is one.
-    const isOfMachine = isWholeMachine(passage.goods) && !PARTICIPLE.test(words[verbAt - 1]?.text ?? '');
+    // An advert for a machine has few other amounts after "en", but "empeñada en" and "la mudanza sale en" lead to some.
+    const isOfMachine =
+        isWholeMachine(passage.goods) && !opensNoun(words[lead.at]) && !PARTICIPLE.test(words[verbAt - 1]?.text ?? '');
     return words[verbAt]?.text === 'en' && verbAt > lead.at && (isOfGoods || isOfMachine);
 }
 

@@ -30,6 +30,7 @@ const isSpecification = oneOf(
 /** These take a count as their object, so a price after them needs its "a" or "en". */
 const takesCount = oneOf('doy damos dando dejo dejamos dejando remato rematando rematamos remate');
 
+const hasCentavos = ({ amount }: Figure) => /\.\d0$/.test(amount);
 const isYear = (value: number) => value >= 1980 && value <= 2035;
 const before = ({ passage, figure }: Unsigned) => wordBefore(passage.words, figure);
 const cueAfter = ({ passage, figure }: Unsigned) => cuesAfter.startingAt(passage.words, figure.next)?.value;
@@ -41,8 +42,8 @@ const isMachineSized = ({ passage, value }: Unsigned) => isWholeMachine(passage.
 function isRate(number: Unsigned): boolean {
     const { passage, figure, value, cue } = number;
     const unit = passage.words[figure.next];
-    const hasCentavos = /\.\d0$/.test(figure.amount) && !unit?.text.endsWith('s');
-    if (hasCentavos && figure.measure?.unit && (figure.measure.unit === 'piece' || (value > 10 && !before(number))))
+    const isExact = hasCentavos(figure) && !unit?.text.endsWith('s');
+    if (isExact && figure.measure?.unit && (figure.measure.unit === 'piece' || (value > 10 && !before(number))))
         return true;
     return value !== 1 && isUnitName(unit) && (cue !== undefined || isPreposition(before(number)));
 }
@@ -119,7 +120,13 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     if (isSpecified(number)) return false;
     if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;
     if (cueAfter(number) === 'price') return !isYear(value) || isPreposition(before(number));
-    if (cue && isPreposition(before(number)) && (endsClause(number) || value >= CHEAPEST_MACHINE))
+    if (
+        cue &&
+        isPreposition(before(number)) &&
+        (endsClause(number) ||
+            value >= CHEAPEST_MACHINE ||
+            (hasCentavos(figure) && isConjunction(passage.words[figure.next])))
+    )
         return !isYear(value) || cue === 'selling';
     return isMachinePrice(number);
 }

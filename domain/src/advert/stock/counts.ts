@@ -46,7 +46,7 @@ const joinsSeries = oneOf('a al y o');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos');
 const followsBareCount = oneOf('a en y de pero $');
-const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja');
+const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
 /** In words. */
 const NEAR = 5;
 const LONGEST_LABEL = 6;
@@ -70,9 +70,13 @@ function holderAfter({ words }: Passage, figure: Figure, earlier?: Count): Measu
     return holder?.unit && holder !== figure.measure ? holder : undefined;
 }
 
-/** A bolt of cloth is also called a piece. */
+/** A bolt of cloth is also called a piece, and a gross holds pieces. */
 const canHold = (holder: Measure, content?: Measure) =>
-    holder !== content && (holder.isContainer ?? (holder === MEASURES.piece && content === MEASURES.meter));
+    holder !== content &&
+    (holder.isContainer ??
+        (holder === MEASURES.piece
+            ? content === MEASURES.meter
+            : holder.pack && holder.size && content === MEASURES.piece));
 
 /** The roll of "rollo de 50 m" and "rollo (50 m)". */
 function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
@@ -193,7 +197,7 @@ function readCount(
     const isUnderstood =
         countsHead ||
         ((isLeadUnderstood(passage, leadUpTo(words, figure.at)) ||
-            ((isAnnounced || after === 'remaining') && measure && isOwnStock(passage, figure))) &&
+            ((cued === 'remaining' || (isAnnounced && measure)) && isOwnStock(passage, figure))) &&
             (role === 'remaining' ||
                 after !== undefined ||
                 (cued && words[end]?.text === 'para') ||
