@@ -92,8 +92,10 @@ export function readAttributes(passage: Passage, kind: Kind): Attributes | undef
     const found = facts.findAll(passage.words);
     let stated: Attributes | undefined;
     for (const attribute of attributesFor(goods.category, kind)) {
-        const spans = found.filter((fact) => fact.value === attribute.key);
-        const value = READERS[attribute.key]?.(passage, spans);
+        const value = READERS[attribute.key]?.(
+            passage,
+            found.filter((fact) => fact.value === attribute.key),
+        );
         if (!value) continue;
         const fits =
             attribute.type === 'number'

@@ -70,6 +70,13 @@ function isPartOfCode(words: Word[], at: number): boolean {
     return before?.type === 'word' && isGlued(words, at) && !(isLink(before) && earlier?.type === 'number');
 }
 
+/** The inner numbers of "tallas 28 30 32 34" are neither money nor counts. */
+const isInRow = (words: Word[], at: number, next: number) =>
+    words[at - 1]?.type === 'number' &&
+    words[at]?.gap === ' ' &&
+    words[next]?.type === 'number' &&
+    words[next]?.gap === ' ';
+
 /** The three digits at an index, if they finish the number before them and count nothing of their own. Those of "2 mil 500 metros" may. */
 function hundredsAt(words: Word[], at: number, mayCount: boolean) {
     const hundreds = wordAfter(words, { next: at })?.gap === ' ' ? digitsAt(words, at) : undefined;
@@ -127,7 +134,7 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
         // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.
         const isMoney = hasSign || (isMachine && (leadsToPrice(words[at - 1]) || words[at + 1]?.text === 'k'));
         const number = readNumber(words, at, isMoney);
-        if (!number || (!hasSign && isPartOfCode(words, at))) continue;
+        if (!number || (!hasSign && (isPartOfCode(words, at) || isInRow(words, at, number.next)))) continue;
 
         const after = wordAfter(words, number);
         const hasSignAfter =

@@ -105,6 +105,7 @@ function settleComparison(passage: Passage, first: Amount, second: Amount): void
 
 /** Every sum of money in a passage, with what it is. */
 export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
+    if (figures.length === 0) return [];
     const cueAt = byWord(passage.words, cuesBefore.findAll(passage.words));
     const figureAt = byWord(passage.words, figures);
     const amounts: Amount[] = [];

@@ -220,11 +220,13 @@ function continuesSeries({ words }: Passage, figure: Figure, earlier: Count): bo
 /** The figures that count goods: not widths, capacities, models or `amounts` of money. */
 export function findCounts(passage: Passage, figures: Figure[], amounts: Span[]): Count[] {
     const { words, mentionAt } = passage;
-    const cueAt = byWord(words, cuesBefore.findAll(words));
     const amountAt = byWord(words, amounts);
+    const free = figures.filter(({ at, hasCurrency }) => !hasCurrency && !amountAt[at] && !mentionAt[at]);
+    if (free.length === 0) return [];
+    const cueAt = byWord(words, cuesBefore.findAll(words));
     const counts: Count[] = [];
 
-    for (const figure of figures.filter(({ at, hasCurrency }) => !hasCurrency && !amountAt[at] && !mentionAt[at])) {
+    for (const figure of free) {
         const earlier = counts[counts.length - 1];
         if (earlier && continuesSeries(passage, figure, earlier)) {
             const role = earlier.role === 'content' ? 'content' : 'threshold';
