@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { Posting } from './posting';
 import { Tally } from './tally';
 import { ZONES, type Zone, isTallied } from './terms';
@@ -6,13 +5,6 @@ import { ZONES, type Zone, isTallied } from './terms';
 /** Parts the terms of a listing, which come as one text. */
 export const SEPARATOR = '\t';
 const MOST_RECENT = 2 ** 16;
-/** Unknown outside the process, so that nobody can write two terms with one hash. */
-const SEEDS = [randomInt(2 ** 31), randomInt(2 ** 31)] as const;
-
-function mix(hash: number, code: number, factor: number): number {
-    const product = Math.imul(hash ^ code, factor);
-    return product ^ (product >>> 15);
-}
 
 /** The listings that have each term. */
 export class Postings {
@@ -20,10 +12,8 @@ export class Postings {
     readonly #byTerm = new Map<string, Posting>();
     /** The terms of words again, so that a search looks each key up once for all its zones. */
     readonly #byKey = new Map<string, Posting[]>();
-    /** By a 64-bit hash of the term. Cutting out each term to look it up in the map would take much of a start's time. */
-    #recent = new Array<Posting>(256);
-    /** Both halves of each one's hash. */
-    #hashes = new Int32Array(2 * 256);
+    /** By a hash of the term. Cutting out each term to look it up in the map would take most of a start's time. */
+    #recent = new Array<Posting | undefined>(256);
 
     constructor(private readonly onNewTerm: (term: string) => void) {}
 
@@ -47,25 +37,17 @@ export class Postings {
 
     append(terms: string, doc: number): void {
         const slots = this.#recent.length;
-        if (slots < MOST_RECENT && slots < 4 * this.#byTerm.size) {
-            [this.#recent, this.#hashes] = [new Array(4 * slots), new Int32Array(2 * 4 * slots)];
-        }
-        const [recent, hashes, separator] = [this.#recent, this.#hashes, SEPARATOR.charCodeAt(0)];
+        if (slots < MOST_RECENT && slots < 4 * this.#byTerm.size) this.#recent = new Array(4 * slots);
+        const separator = SEPARATOR.charCodeAt(0);
         for (let start = 0, end = 0; start < terms.length; start = ++end) {
-            let low = SEEDS[0] | 0;
-            let high = SEEDS[1] | 0;
-            for (; end < terms.length; end++) {
-                const code = terms.charCodeAt(end);
-                if (code === separator) break;
-                low = mix(low, code, 0x2c1b3c6d);
-                high = mix(high, code, 0x297a2d39);
+            let hash = 0;
+            for (; end < terms.length && terms.charCodeAt(end) !== separator; end++) {
+                hash = (Math.imul(hash, 31) + terms.charCodeAt(end)) | 0;
             }
-            const slot = low & (recent.length - 1);
-            let posting = recent[slot];
-            if (!posting || hashes[2 * slot] !== low || hashes[2 * slot + 1] !== high) {
-                posting = recent[slot] = this.of(terms.slice(start, end));
-                hashes[2 * slot] = low;
-                hashes[2 * slot + 1] = high;
+            const slot = hash & (this.#recent.length - 1);
+            let posting = this.#recent[slot];
+            if (!posting || !standsAt(posting.term, terms, start, end)) {
+                posting = this.#recent[slot] = this.of(terms.slice(start, end));
             }
             posting.append(doc);
             if (posting.isTallied) this.tally.add(posting.term, doc);
@@ -82,4 +64,10 @@ export class Postings {
         }
         return postings;
     }
+}
+
+function standsAt(term: string, text: string, start: number, end: number): boolean {
+    if (term.length !== end - start) return false;
+    for (let at = 0; at < term.length; at++) if (term.charCodeAt(at) !== text.charCodeAt(start + at)) return false;
+    return true;
 }

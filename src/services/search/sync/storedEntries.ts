@@ -16,10 +16,6 @@ const LOAD_BATCH = 500;
 
 type Row = Omit<IndexedListing, 'terms'> & ({ terms: string; source: null } | { terms: null; source: EntrySource });
 
-interface Batch {
-    rows: Row[];
-}
-
 export interface StoredListing extends IndexedListing {
     /** Its terms were worked out just now, and are not stored yet. */
     isNew: boolean;
@@ -27,16 +23,16 @@ export interface StoredListing extends IndexedListing {
 
 const sourceOf = (column: string) => sql.ref(`listings.${column}`);
 
-/** What the index takes from some rows of `listings`, as one JSON array, which is quicker to parse than their columns. */
+/** What the index takes from some rows of `listings`. */
 function selectRows(listings: RawBuilder<unknown>) {
     const source = sql.join(SOURCE_COLUMNS.flatMap((column) => [sql.lit(column), sourceOf(column)]));
-    const rows = sql`
-        select listings.id, owner_id as "ownerId", seller.*, featured, price, state, municipality, stamped.stamp, entry.terms,
-            round(date_part('epoch', created_at) * 1000) as "postedAt",
+    return sql`
+        select listings.id, owner_id, seller.*, featured, price, state, municipality, stamped.stamp, entry.terms,
+            round(date_part('epoch', created_at) * 1000) as posted_at,
             case when entry.terms is null then jsonb_build_object(${source}) end as source
         from (${listings}) listings
         cross join lateral (
-            select coalesce(business_name, '') as "businessName", verified = 'verified' as verified
+            select coalesce(business_name, '') as business_name, verified = 'verified' as verified
             from users where users.id = owner_id offset 0) seller
         cross join lateral (
             select hashtextextended(row(${sql.join(SOURCE_COLUMNS.map(sourceOf))})::text, ${vocabularyVersion()}) >> 11 as stamp
@@ -44,7 +40,6 @@ function selectRows(listings: RawBuilder<unknown>) {
         left join lateral (
             select terms from search_entries where listing_id = listings.id and stamp = stamped.stamp offset 0) entry on true
         order by created_at, listings.id`;
-    return sql<Batch>`select array_to_json(array(select listing from (${rows}) listing)) as rows`;
 }
 
 function toListing(row: Row): StoredListing {
@@ -52,7 +47,7 @@ function toListing(row: Row): StoredListing {
     return Object.assign(row, { terms, isNew: row.terms === null });
 }
 
-const readByPrefix = statement<{ idPrefixes: string[] }, Batch>((value) =>
+const readByPrefix = statement<{ idPrefixes: string[] }, Row>((value) =>
     selectRows(sql`
         select listings.* from unnest(${value('idPrefixes', 'text[]')}) prefix, lateral (
             select * from listings
@@ -63,7 +58,7 @@ const readByPrefix = statement<{ idPrefixes: string[] }, Batch>((value) =>
 
 /** The browsable listings whose ids start with any of these. */
 export const readListings = async (db: Database, idPrefixes: string[]): Promise<StoredListing[]> =>
-    (await readByPrefix(db, { idPrefixes })).flatMap(({ rows }) => rows.map(toListing));
+    (await readByPrefix(db, { idPrefixes })).map(toListing);
 
 /** Every browsable listing, oldest first. The database reads the next batch while this one is used. */
 export async function* allListings(db: Database): AsyncGenerator<StoredListing[]> {
@@ -72,7 +67,7 @@ export async function* allListings(db: Database): AsyncGenerator<StoredListing[]
             select * from listings
             where (created_at, id) > (${new Date(postedAt)}, ${id}) and (${isBrowsable(null)}) is true
             order by created_at, id limit ${LOAD_BATCH}`;
-        return (await selectRows(listings).execute(db)).rows[0]?.rows ?? [];
+        return (await selectRows(listings).execute(db)).rows as Row[];
     };
     let rows = await readAfter(0, FIRST_ID);
     for (let last = rows.at(-1); last; last = rows.at(-1)) {
