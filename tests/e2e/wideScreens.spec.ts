@@ -163,4 +163,12 @@ test('the Tab key follows the table’s rows in order, past its first pages', as
         await page.keyboard.press('Tab');
         await expect(next).toBeFocused();
     }
+
+    // A row far from view is not drawn, and catches up on coming back.
+    const first = page.getByLabel('Seleccionar: Mezclilla lote 1', { exact: true });
+    await page.getByTestId('listing-card').last().scrollIntoViewIfNeeded();
+    await expect(first).toBeHidden();
+    await page.getByRole('checkbox', { name: 'Seleccionar todos' }).click();
+    await expect(first).toBeVisible();
+    await expect(first).toBeChecked();
 });

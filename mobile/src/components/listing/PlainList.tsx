@@ -1,6 +1,5 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import {
-    Fragment,
     type ReactElement,
     type ReactNode,
     type Ref,
@@ -12,6 +11,7 @@ import {
 } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { motion } from '../../constants/theme';
+import { PlainRow } from './PlainRow';
 
 export interface ListHandle {
     scrollToOffset: (position: { offset: number; animated?: boolean }) => void;
@@ -28,7 +28,7 @@ interface PlainListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | '
 }
 
 /**
- * Stands in for FlashList in a wide browser window, and draws every row that has loaded. FlashList recycles its rows
+ * Stands in for FlashList in a wide browser window, and keeps every row that has loaded. FlashList recycles its rows
  * out of order, so the Tab key would jump about, and a row that scrolls away would lose what was typed in it.
  */
 export function PlainList<Item extends { id: string }>({ data, renderItem, ref, ...list }: PlainListProps<Item>) {
@@ -68,7 +68,7 @@ export function PlainList<Item extends { id: string }>({ data, renderItem, ref, 
             {list.ListHeaderComponent}
             {data.length === 0 && list.ListEmptyComponent}
             {data.map((item) => (
-                <Fragment key={item.id}>{renderItem({ item })}</Fragment>
+                <PlainRow key={item.id} scroller={scroller} draw={() => renderItem({ item })} />
             ))}
             {list.ListFooterComponent}
         </ScrollView>
