@@ -67,6 +67,15 @@ test("only the app's own files are kept, and a shared page is never one of them"
     expect((await keptPaths(page)).filter((path) => !/^\/(_expo|assets)\//.test(path))).toEqual(['/']);
 });
 
+test('a guest is spared the gazetteer, which a member gets for posting offline', async ({ server, open }) => {
+    const guest = await open('/app/inicio');
+    const member = await open('/app/inicio', { as: await server.member() });
+    await untilKept(member, '/places-');
+    await untilKept(guest, 'AccountScreen');
+    const asked = await guest.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+    expect(asked.filter((address) => address.includes('/places-'))).toEqual([]);
+});
+
 test('a screen whose code went in an upgrade opens in the new app', async ({ server, open }) => {
     const page = await open('/app/inicio', { as: await server.member() });
     await untilKept(page, 'AccountScreen');

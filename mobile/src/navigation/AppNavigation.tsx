@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme';
 import { keepAppOnDevice } from '../services/appCode';
 import { navigationRef } from '../services/navigation/navigationRef';
 import { forgetAbandonedSignIn, returnToSignInOrigin } from '../services/navigation/signInFlow';
+import { useSession } from '../stores/session';
 import { shieldFromTaps } from '../stores/tapShield';
 import { linking } from './linking';
 import { ALL_SCREENS } from './registry';
@@ -15,11 +16,14 @@ import { startMirroringSearch } from './searchHistory';
 const PRELOAD_AFTER_MS = 1500;
 const DOCUMENT_TITLE = { formatter: (options?: { title?: string }) => options?.title ?? APP_NAME };
 
-async function preloadScreens() {
+async function preloadScreens(isMember: boolean) {
     await keepAppOnDevice();
-    for (const { preload, screen } of Object.values(ALL_SCREENS)) if (preload) screen.preload?.();
+    for (const { preload, screen } of Object.values(ALL_SCREENS)) {
+        if (preload === 'everyone' || (preload === 'members' && isMember)) screen.preload?.();
+    }
+    if (!isMember) return;
     // If its code cannot be fetched now, the posting screen starts it.
-    const posting = await import('./chunks/vocabulary').catch(() => undefined);
+    const posting = await import('./chunks/places').catch(() => undefined);
     posting?.keepUploading();
 }
 
@@ -37,12 +41,16 @@ function handleReady() {
     returnToSignInOrigin();
     depth = stackDepth();
     hideSplash();
-    setTimeout(preloadScreens, PRELOAD_AFTER_MS);
 }
 
 export function AppNavigation({ children }: { children: ReactNode }) {
     const { scheme, colors } = useTheme();
+    const isMember = useSession(({ user }) => user !== null);
     useEffect(startMirroringSearch, []);
+    useEffect(() => {
+        const timer = setTimeout(() => void preloadScreens(isMember), PRELOAD_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, [isMember]);
     const theme = useMemo(() => {
         const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
         return {

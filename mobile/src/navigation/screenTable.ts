@@ -15,8 +15,8 @@ export interface ScreenEntry {
     transient?: true;
     /** A guest who arrives by its address is asked to sign in. */
     needsAccount?: true;
-    /** Its code is fetched soon after the start, so that it opens offline on the web. */
-    preload?: true;
+    /** For whom its code is fetched soon after the start, so that it opens offline on the web. */
+    preload?: 'everyone' | 'members';
     fromBelow?: true;
     /** On a wide window it covers the side navigation too. */
     fullWindow?: true;

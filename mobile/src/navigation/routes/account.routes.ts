@@ -22,12 +22,12 @@ export const accountScreens: ScreenTable<AccountParams> = {
         fullWindow: true,
     },
     ProfileSetup: {
-        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).ProfileSetupScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/places')).ProfileSetupScreen })),
         path: 'entrar/negocio',
         needsAccount: true,
     },
     EditProfile: {
-        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).EditProfileScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/places')).EditProfileScreen })),
         path: 'cuenta/perfil',
         needsAccount: true,
     },

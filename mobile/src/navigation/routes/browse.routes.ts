@@ -3,20 +3,20 @@ import { lazyScreen } from '../lazyScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const browseScreens: ScreenTable<BrowseParams> = {
-    Search: { screen: lazyScreen(() => import('../../screens/SearchScreen')), path: 'buscar', preload: true },
+    Search: { screen: lazyScreen(() => import('../../screens/SearchScreen')), path: 'buscar', preload: 'everyone' },
     Categories: {
-        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).CategoriesScreen })),
+        screen: lazyScreen(() => import('../../screens/CategoriesScreen')),
         path: 'categorias',
-        preload: true,
+        preload: 'everyone',
     },
     Filters: {
-        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).FiltersScreen })),
+        screen: lazyScreen(() => import('../../screens/FiltersScreen')),
         path: 'filtros',
         fromBelow: true,
-        preload: true,
+        preload: 'everyone',
     },
     Distance: {
-        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).DistanceScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/places')).DistanceScreen })),
         path: 'distancia',
         fromBelow: true,
     },

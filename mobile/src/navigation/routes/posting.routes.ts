@@ -4,11 +4,11 @@ import type { ScreenTable } from '../screenTable';
 
 export const postingScreens: ScreenTable<PostingParams> = {
     Post: {
-        screen: lazyScreen(async () => ({ default: (await import('../chunks/vocabulary')).PostScreen })),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/places')).PostScreen })),
         path: 'publicar',
         query: ['editId', 'copyId'],
         needsAccount: true,
-        preload: true,
+        preload: 'members',
         fromBelow: true,
     },
     PriceList: {

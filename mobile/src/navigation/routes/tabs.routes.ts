@@ -9,12 +9,16 @@ export const tabScreens: ScreenTable<TabParams> = {
     Favorites: {
         screen: lazyScreen(() => import('../../screens/tabs/FavoritesScreen')),
         path: 'favoritos',
-        preload: true,
+        preload: 'everyone',
     },
     MyListings: {
         screen: lazyScreen(() => import('../../screens/tabs/MyListingsScreen')),
         path: 'mis-anuncios',
-        preload: true,
+        preload: 'members',
     },
-    Account: { screen: lazyScreen(() => import('../../screens/tabs/AccountScreen')), path: 'cuenta', preload: true },
+    Account: {
+        screen: lazyScreen(() => import('../../screens/tabs/AccountScreen')),
+        path: 'cuenta',
+        preload: 'everyone',
+    },
 };

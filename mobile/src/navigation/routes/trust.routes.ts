@@ -4,7 +4,7 @@ import type { ScreenTable } from '../screenTable';
 
 export const trustScreens: ScreenTable<TrustParams> = {
     Verification: {
-        screen: lazyScreen(() => import('../../screens/VerificationScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/documents')).VerificationScreen })),
         path: 'cuenta/verificacion',
         needsAccount: true,
     },
@@ -19,7 +19,7 @@ export const trustScreens: ScreenTable<TrustParams> = {
         needsAccount: true,
     },
     Moderation: {
-        screen: lazyScreen(() => import('../../screens/ModerationScreen')),
+        screen: lazyScreen(async () => ({ default: (await import('../chunks/documents')).ModerationScreen })),
         path: 'moderacion',
         needsAccount: true,
     },
