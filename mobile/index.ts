@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { requestFonts } from './src/hooks/useFontsReady';
 import { watchReducedMotion } from './src/hooks/useReducedMotion';
 import { prepareLazyCode } from './src/services/appCode';
 import { startCrashReports } from './src/services/crashReports';
 import { startUp } from './src/services/startup';
 
+requestFonts();
 // Registering loads Expo, whose chunk loader `prepareLazyCode` wraps. The first render comes after this file has run.
 registerRootComponent(App);
 prepareLazyCode();

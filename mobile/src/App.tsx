@@ -66,11 +66,14 @@ const Started = () => (
     </QueryClientProvider>
 );
 
+const WhenStarted = () => useStartup() && <Started />;
+
 export function App() {
-    const ready = useStartup();
     return (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ErrorBoundary>{ready && <Started />}</ErrorBoundary>
+            <ErrorBoundary>
+                <WhenStarted />
+            </ErrorBoundary>
         </SafeAreaProvider>
     );
 }

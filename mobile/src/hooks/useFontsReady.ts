@@ -5,6 +5,9 @@ import { useFonts } from 'expo-font';
 
 const FILES = { 'Inter-regular': Inter_400Regular, 'Inter-semibold': Inter_600SemiBold, 'Inter-bold': Inter_700Bold };
 
+/** Only a browser has to download them. */
+export const requestFonts = (): void => undefined;
+
 /** Whether text can show. After a failure it shows in the system's font. */
 export function useFontsReady(): boolean {
     const [loaded, error] = useFonts(FILES);

@@ -13,17 +13,19 @@ const THEMES: Record<Theme['scheme'], Theme> = {
     dark: { scheme: 'dark', colors: PALETTES.dark },
 };
 
-const systemScheme = (): Theme['scheme'] => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
-
-// One listener for the app: on the web, useColorScheme queries the browser in every text and icon.
-const useSystemScheme = create(systemScheme);
-Appearance.addChangeListener(() => useSystemScheme.setState(systemScheme(), true));
-
-export function useTheme(): Theme {
-    const system = useSystemScheme();
-    const chosen = usePreferences((preferences) => preferences.theme);
-    return THEMES[chosen === 'system' ? system : chosen];
+function currentTheme(): Theme {
+    const { theme } = usePreferences.getState();
+    if (theme !== 'system') return THEMES[theme];
+    return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
 }
+
+// One store for the app, since every text and icon reads it. On the web, useColorScheme would query the browser in each.
+const useThemeStore = create(currentTheme);
+const update = () => useThemeStore.setState(currentTheme(), true);
+Appearance.addChangeListener(update);
+usePreferences.subscribe(update);
+
+export const useTheme = (): Theme => useThemeStore();
 
 /** `const useStyles = makeStyles(({ colors }) => ({ … }))`. Each theme's sheet is built once. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {

@@ -14,6 +14,8 @@ import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
+// Without a `header` the navigators would load their own, although it is hidden.
+const NO_HEADER = { headerShown: false, header: () => null };
 
 function MembersOnly({ children }: { children: ReactNode }) {
     if (useUser()) return children;
@@ -36,7 +38,7 @@ function Tabs() {
         <Tab.Navigator
             tabBar={(props) => <TabBar {...props} />}
             screenLayout={guarded}
-            screenOptions={{ headerShown: false }}
+            screenOptions={NO_HEADER}
             UNSTABLE_router={withSearchHistory}
             detachInactiveScreens
         >
@@ -52,7 +54,7 @@ export function RootNavigator() {
     // A link brings its own screens, so this decides only a plain start.
     const [first] = useState(() => (currentUser() || usePreferences.getState().welcomed ? 'Tabs' : 'Welcome'));
     return (
-        <Stack.Navigator initialRouteName={first} screenLayout={guarded} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator initialRouteName={first} screenLayout={guarded} screenOptions={NO_HEADER}>
             <Stack.Screen name="Tabs" component={Tabs} />
             {Object.entries(STACK_SCREENS).map(([name, { screen, fromBelow }]) => (
                 <Stack.Screen

@@ -7,7 +7,6 @@ import { keepQueries, restoreQueries } from './offlineCache';
 import { keepReportingSignOuts } from './signOuts';
 
 let starting: Promise<void> | undefined;
-let started = false;
 
 async function start(): Promise<void> {
     watchConnectivity();
@@ -16,10 +15,7 @@ async function start(): Promise<void> {
     keepQueries();
     prefetchHome();
     keepReportingSignOuts();
-    started = true;
 }
 
 /** Reads what the device kept, once, and asks for Home's listings. Needs no connection. */
 export const startUp = () => (starting ??= start());
-
-export const hasStarted = () => started;

@@ -1,5 +1,5 @@
 import type { ListingCard as Card } from '@mercado-textil/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useTextScale } from '../../hooks/useTextScale';
@@ -15,6 +15,10 @@ interface ListingStripProps {
     action?: ReactNode;
     listings: Card[];
 }
+
+const StripCard = memo(function StripCard({ listing }: { listing: Card }) {
+    return <ListingTileView brief listing={listing} onPress={openListing} />;
+});
 
 /** A tinted band of small cards that scrolls sideways. */
 export function ListingStrip({ title, subtitle, action, listings }: ListingStripProps) {
@@ -39,7 +43,7 @@ export function ListingStrip({ title, subtitle, action, listings }: ListingStrip
                 <Strip style={styles.line}>
                     {listings.map((listing) => (
                         <View key={listing.id} style={{ width }}>
-                            <ListingTileView brief listing={listing} onPress={openListing} />
+                            <StripCard listing={listing} />
                         </View>
                     ))}
                 </Strip>

@@ -1,7 +1,7 @@
 import glyphs from '../../../assets/fonts/Ionicons.json';
 import type { GlyphProps } from './Glyph';
 
-/** One bare element, since a screen has dozens. `useFontsReady` declares the font. */
+/** One bare element, since a screen has dozens. `requestFonts` declares the font. */
 export function Glyph({ name, side, color }: GlyphProps) {
     const font = `${side}px/1 ionicons`;
     return (

@@ -21,13 +21,17 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
             style={[
                 styles.text,
                 limit ? font(variant, limit) : variants[variant],
-                { color: colors[color] },
+                inkStyle(colors[color]),
                 center && styles.center,
                 style,
             ]}
         />
     );
 }
+
+const inks: Record<string, TextStyle> = {};
+/** On the web a sheet's style is compiled once, while an inline one is converted in every render. */
+const inkStyle = (color: string) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
 const variants = StyleSheet.create<Record<string, TextStyle>>(
     Object.fromEntries(Object.keys(TYPE_SCALE).map((variant) => [variant, font(variant as TextVariant)])),

@@ -1,11 +1,17 @@
 import type { Marks } from '@mercado-textil/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { usePendingHearts } from '../../services/favorites';
 import { marksQuery } from '../../services/marks';
+import { queryClient } from '../../services/queryClient';
 
-/** It only reads the cache, and renders again only when this listing's answer changes. */
+const { queryKey } = marksQuery;
+
+const watchMarks = (onChange: () => void) =>
+    queryClient.getQueryCache().subscribe(({ query }) => query.queryKey[0] === queryKey[0] && onChange());
+
+/** Renders again only when this listing's answer changes. A `useQuery` in each card would cost far more. */
 const useMark = (kind: keyof Marks, listingId: string) =>
-    useQuery({ ...marksQuery, enabled: false, select: (marks) => marks[kind].includes(listingId) }).data ?? false;
+    useSyncExternalStore(watchMarks, () => queryClient.getQueryData(queryKey)?.[kind].includes(listingId) ?? false);
 
 export const useIsContacted = (listingId: string) => useMark('contacted', listingId);
 
