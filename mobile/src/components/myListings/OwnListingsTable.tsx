@@ -152,7 +152,13 @@ const useStyles = makeStyles(({ colors }) => ({
     cells: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     padded: { paddingVertical: space.xs + space.xxs },
     fill: { flex: 1 },
-    listing: { flexDirection: 'row', alignItems: 'center', gap: space.smd, borderRadius: radius.md },
+    listing: {
+        minHeight: size.touch,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.smd,
+        borderRadius: radius.md,
+    },
     end: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
     action: {
         minHeight: size.touch,
