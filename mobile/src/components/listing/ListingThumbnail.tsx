@@ -8,18 +8,20 @@ import { CATEGORY_LOOKS } from './categoryLook';
 
 interface ListingThumbnailProps extends Pick<ListingCard, 'thumbnail' | 'category'> {
     faded?: boolean;
+    /** Draws a smaller icon, for a thumbnail narrower than a touch target. */
+    small?: boolean;
     /** Must set the thumbnail's width and height. */
     style: StyleProp<ViewStyle>;
 }
 
 /** The category's icon on a tint, covered by the photo once that has loaded. */
-export function ListingThumbnail({ thumbnail, category, faded, style }: ListingThumbnailProps) {
+export function ListingThumbnail({ thumbnail, category, faded, small, style }: ListingThumbnailProps) {
     const { colors } = useTheme();
     const { icon, tone } = CATEGORY_LOOKS[category];
     const { ink, tint } = TONES[faded ? 'neutral' : tone];
     return (
         <View aria-hidden style={[styles.frame, { backgroundColor: colors[tint] }, faded && styles.faded, style]}>
-            <Icon name={icon} size="xl" color={ink} />
+            <Icon name={icon} size={small ? 'md' : 'xl'} color={ink} />
             {thumbnail ? (
                 <Image
                     source={thumbnail}

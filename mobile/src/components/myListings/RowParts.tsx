@@ -13,9 +13,8 @@ import { StillAvailable, isStale } from './StillAvailable';
 // What a listing's row shows both on a phone and in the table.
 
 export function RowPhoto({ listing: { thumbnail, category, status } }: { listing: Listing }) {
-    return (
-        <ListingThumbnail thumbnail={thumbnail} category={category} faded={status !== 'active'} style={styles.photo} />
-    );
+    const faded = status !== 'active';
+    return <ListingThumbnail small thumbnail={thumbnail} category={category} faded={faded} style={styles.photo} />;
 }
 
 export function RowTitle({ listing }: { listing: Listing }) {
