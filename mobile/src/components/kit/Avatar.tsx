@@ -5,9 +5,11 @@ import { Icon } from './Icon';
 import { Image } from './Image';
 import { Text } from './Text';
 
+const LINKING_WORD = /^(?:de|del|el|la|las|los|en|y|e)$/i;
+
 const initials = (name: string) =>
     (name.match(/[\p{L}\p{N}]+/gu) ?? [])
-        .filter((word, index) => index === 0 || word.length > 3)
+        .filter((word, index) => index === 0 || !LINKING_WORD.test(word))
         .slice(0, 2)
         .map((word) => Array.from(word)[0])
         .join('')

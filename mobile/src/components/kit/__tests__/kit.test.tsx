@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { useState } from 'react';
 import {
     ActionSheet,
+    Avatar,
     Button,
     EmptyState,
     ErrorBox,
@@ -218,4 +219,14 @@ it('dates read in both languages, and a day stays that day', () => {
     expect(formatAgo('2026-03-10T09:30:00Z', 'en', now)).toBe('2 hours ago');
     expect(formatAgo('2026-03-10T12:05:00Z', 'es', now)).toBe('hace un momento');
     expect(formatDate('2026-03-01', 'es')).toBe('1 de marzo de 2026');
+});
+
+it.each([
+    ['Mezclillas Sol', 'MS'],
+    ['Taller de Ana', 'TA'],
+    ['Hilos y Cierres del Norte', 'HC'],
+    ['Bodega La Urdimbre', 'BU'],
+])('gives %s the initials %s', (name, letters) => {
+    renderWithProviders(<Avatar name={name} />);
+    expect(screen.getByText(letters, { includeHiddenElements: true })).toBeTruthy();
 });
