@@ -176,6 +176,14 @@ test('endless scroll shows each listing once, and keeps its place after one is o
     expect((await card.boundingBox()).y).toBeCloseTo(place.y, -1);
 });
 
+test('a corrected search that finds nothing does not claim to show results', async ({ server, open }) => {
+    await (await server.member()).publish({ kind: 'request', title: 'Busco mezclilla negra' });
+    const page = await open('/');
+    await homeOn(page).search('mesclilla');
+    await expect(page.getByText('Lo buscamos como “mezclilla”')).toBeVisible();
+    await expect(page.getByText('Mostrando resultados')).toBeHidden();
+});
+
 test('with no results, one tap drops the filter in the way, or starts a request', async ({ server, open }) => {
     await (await server.member()).publish(IN_JALISCO);
     const page = await open('/', { as: await server.member() });

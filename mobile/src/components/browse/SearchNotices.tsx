@@ -32,9 +32,9 @@ const quoted = (texts: string[]) => texts.map((text) => `“${text}”`).join(',
 
 export function CorrectionNotice({ results: { firstPage, fallback } }: { results: Results }) {
     const { browse } = useTexts();
-    return firstPage?.correctedQuery && !fallback ? (
-        <Notice message={browse.corrected(firstPage.correctedQuery)} />
-    ) : null;
+    if (!firstPage?.correctedQuery || fallback) return null;
+    const say = firstPage.items.length > 0 ? browse.corrected : browse.correctedInVain;
+    return <Notice message={say(firstPage.correctedQuery)} />;
 }
 
 /** Names the words that were left out. With `plain`, it shows no action. */

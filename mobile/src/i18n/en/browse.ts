@@ -10,6 +10,7 @@ export const browse: typeof source = {
     demo: 'Sample listings',
     inState: (state) => `In ${state}`,
     corrected: (text) => `Showing results for “${text}”`,
+    correctedInVain: (text) => `We searched for “${text}”`,
     groups: {
         parts: 'Parts and accessories',
         services: 'Services',

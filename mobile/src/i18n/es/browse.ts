@@ -9,6 +9,7 @@ export const browse = {
     demo: 'Anuncios de muestra',
     inState: (state: string) => `En ${state}`,
     corrected: (text: string) => `Mostrando resultados de “${text}”`,
+    correctedInVain: (text: string) => `Lo buscamos como “${text}”`,
     groups: {
         parts: 'Refacciones y accesorios',
         services: 'Servicios',
