@@ -40,6 +40,28 @@ it('previews without writing', async () => {
     expect(await field('price')).toEqual([80]);
 });
 
+it('counts the budgets that move, and the texts that keep an old price', async () => {
+    const { seller, ids } = await sellerWith(
+        { price: 68, description: 'Rollos de 68 metros. Envío $680, muestra $68.50' },
+        { price: 50, kind: 'request' },
+        { price: 68, priceTiers: [{ from: 100, price: 62 }], description: 'Mayoreo $62, desde 100 m' },
+        { price: 1250, title: 'Mezclilla a $ 1,250.00' },
+    );
+    const preview = async (change) =>
+        (await seller.patch('/me/listings', { ...change, preview: true }).expect(200)).body;
+    expect(await preview({ ids, pricePercent: 10 })).toMatchObject({
+        budgets: 1,
+        oldPriceInText: { count: 2, title: 'Mezclilla a $ 1,250.00' },
+    });
+    for (const change of [
+        { ids: [ids[0]], pricePercent: 10 },
+        { ids, status: 'paused' },
+    ]) {
+        const body = await preview(change);
+        expect([body.budgets, body.oldPriceInText]).toEqual([undefined, undefined]);
+    }
+});
+
 it('applies a repeated key once, and an id given twice once', async () => {
     const { seller, ids, field } = await sellerWith({ price: 100 });
     const raise = (pricePercent) =>

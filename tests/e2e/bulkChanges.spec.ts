@@ -163,3 +163,17 @@ test('a rise whose reply is lost applies once, and the seller learns what became
     await expect(page.getByText('$42 por metro')).toBeVisible();
     expect(await each('price')).toEqual([42, 43.05]);
 });
+
+test('the preview warns of a budget that rises, and of a text that keeps its price', async ({ server, open }) => {
+    const seller = await server.member();
+    await seller.publish({ title: 'Gabardina stretch', price: 68, description: '$68 el metro' });
+    await seller.publish({ kind: 'request', title: 'Busco mezclilla', price: 50 });
+    const page = await open(MY_LISTINGS, { as: seller });
+    const { button, previewRise } = bulkOn(page);
+    await previewRise();
+    await expect(page.getByText('Incluye tu presupuesto en 1 solicitud.')).toBeVisible();
+    await expect(page.getByText('El texto de “Gabardina stretch” seguirá diciendo el precio anterior.')).toBeVisible();
+    await expectAccessible(page);
+    await button('Subir 2 precios').click();
+    await expect(page.getByText('2 anuncios actualizados')).toBeVisible();
+});

@@ -161,6 +161,10 @@ const bulkResult = z.object({
     skipped: z.number(),
     /** The first few whose price changed. */
     examples: z.array(z.object({ id: idField, title: z.string(), from: z.number(), to: z.number() })),
+    /** How many of the changed prices are requests' budgets. Absent when none is. */
+    budgets: z.number().optional(),
+    /** How many listings still state an old price in their text, and the title of the first. Absent when none does. */
+    oldPriceInText: z.object({ count: z.number(), title: z.string() }).optional(),
     /** The first of those skipped, each with its cause. */
     problems: z.array(z.object({ id: idField, title: z.string(), message: z.string() })),
 });

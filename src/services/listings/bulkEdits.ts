@@ -38,6 +38,26 @@ function repriced({ price, priceTiers }: ListingRow, percent: number | undefined
     return { price: base, priceTiers: tiers };
 }
 
+const MONEY = /\$ ?(\d+(?:,\d{3})*(?:\.\d+)?)/g;
+const pricesOf = ({ price, priceTiers }: ListingRow) => [price, ...priceTiers.map((tier) => tier.price)];
+
+/** A pasted advert becomes the description, prices included, and only its owner may rewrite that. */
+function statesOldPrice({ before }: Edit): boolean {
+    return [...`${before.title}\n${before.description}`.matchAll(MONEY)]
+        .map(([, digits = '']) => Number(digits.replaceAll(',', '')))
+        .some((stated) => pricesOf(before).includes(stated));
+}
+
+/** What a seller may not expect of a change of prices. */
+function priceWarnings(edits: Edit[]): Pick<BulkResult, 'budgets' | 'oldPriceInText'> {
+    const moved = edits.filter(({ before, after }) => before.price !== after.price);
+    const stale = moved.filter(statesOldPrice);
+    return {
+        budgets: moved.filter(({ before }) => before.kind === 'request').length || undefined,
+        oldPriceInText: stale[0] && { count: stale.length, title: asWritten(stale[0].before).title },
+    };
+}
+
 export async function planEdits(
     context: Context,
     poster: MemberPhones,
@@ -94,6 +114,7 @@ export async function planEdits(
         unchanged: listings.length - edits.length - problems.length,
         skipped: problems.length,
         examples: examples.slice(0, EXAMPLES_SHOWN),
+        ...priceWarnings(edits),
         problems: problems.slice(0, PROBLEMS_SHOWN),
     };
     return { edits, result };

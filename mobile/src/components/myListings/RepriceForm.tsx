@@ -18,6 +18,7 @@ import {
     SkeletonGroup,
     Text,
     TextField,
+    TipBox,
 } from '../kit';
 import { AttemptNotices } from './AttemptNotices';
 import { SkippedListings } from './SkippedListings';
@@ -28,6 +29,7 @@ const EXAMPLES_SHOWN = 3;
 function Preview({ result }: { result: BulkResult }) {
     const { reprice: words, bulk } = useTexts().myListings;
     const examples = result.examples.slice(0, EXAMPLES_SHOWN);
+    const { budgets, oldPriceInText } = result;
     return (
         <View role="status" style={styles.preview}>
             {examples.length > 0 && <Text variant="label">{words.preview}</Text>}
@@ -60,6 +62,14 @@ function Preview({ result }: { result: BulkResult }) {
                 <Text variant="small" color="muted">
                     {words.unchanged(result.unchanged)}
                 </Text>
+            )}
+            {budgets !== undefined && <Text variant="small">{words.budgets(budgets)}</Text>}
+            {oldPriceInText && (
+                <TipBox
+                    tone="warning"
+                    icon="alert-circle-outline"
+                    message={words.oldPriceInText(oldPriceInText.title, oldPriceInText.count - 1)}
+                />
             )}
             <SkippedListings result={result} />
         </View>

@@ -110,6 +110,9 @@ export const myListings: typeof source = {
         preview: 'The new prices',
         change: (from, to) => `from ${from} to ${to}`,
         unchanged: (count) => `${listings(count)} unchanged, for having no price or because of rounding.`,
+        budgets: (count) => `This includes your budget in ${counted(count, 'request')}.`,
+        oldPriceInText: (title, others) =>
+            `The text of “${title}”${others > 0 ? ` and of ${counted(others, 'other listing')}` : ''} will still state the old price. Edit it afterwards.`,
         apply: {
             raise: (count) => `Raise ${counted(count, 'price')}`,
             lower: (count) => `Lower ${counted(count, 'price')}`,

@@ -106,6 +106,9 @@ export const myListings = {
         preview: 'Así quedarían',
         change: (from: string, to: string) => `de ${from} a ${to}`,
         unchanged: (count: number) => `${listings(count)} sin cambio, por no tener precio o por el redondeo.`,
+        budgets: (count: number) => `Incluye tu presupuesto en ${counted(count, 'solicitud', 'solicitudes')}.`,
+        oldPriceInText: (title: string, others: number) =>
+            `El texto de “${title}”${others > 0 ? ` y de ${listings(others)} más` : ''} seguirá diciendo el precio anterior. Edítalo después.`,
         apply: {
             raise: (count: number) => `Subir ${counted(count, 'precio', 'precios')}`,
             lower: (count: number) => `Bajar ${counted(count, 'precio', 'precios')}`,
