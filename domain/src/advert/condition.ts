@@ -21,13 +21,15 @@ import {
 import type { Amount } from './price/amount';
 import { isPricedAsNew } from './price/amounts';
 import type { AdvertProduct } from './types';
+import { PARTICIPLE } from './understood';
 
 /** Words that may stand beside "nueva" in a clause without being what is new. */
 const isNeutral =
     oneOf(`es son esta estan totalmente completamente 100 % todo toda todos todas estado condicion condiciones producto productos equipo equipos
     maquina maquinas tela material mercancia articulo pieza piezas rollo rollos la el las los y pero se vende vendo entrega ambas dos muy ya
     de preferencia que sea este puede ser solo aunque original originales generico genericos industrial electronica automatica computarizada vertical
-    pulgadas estaciones colores completa completo tengo una uno`);
+    pulgadas estaciones colores completa completo tengo una uno
+        queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va`);
 const mayFollow = oneOf(
     'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
 );
@@ -81,7 +83,8 @@ function standsAlone(passage: Passage, cue: Span): boolean {
         (word, index) =>
             isNeutral(word) ||
             word.type === 'number' ||
-            measureNames.startingAt(words, lead.at + index)?.value.size === 1 ||
+            word.text === 'x' ||
+            measureNames.startingAt(words, lead.at + index)?.value.size !== undefined ||
             restatesGoods(passage, lead.at + index),
     );
     const after = wordAfter(words, cue);
@@ -89,6 +92,7 @@ function standsAlone(passage: Passage, cue: Span): boolean {
     const isComplete =
         !after ||
         mayFollow(after) ||
+        PARTICIPLE.test(after.text) ||
         after.type === 'number' ||
         conditionCues.startingAt(words, cue.next) !== undefined;
     return isLeadNeutral && (isComplete || precedesMachine);
@@ -119,7 +123,7 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
 }
 
 /** New or used, where the words are about the goods and agree. */
-export function statedCondition(passage: Passage, amounts: Amount[] = []): 'new' | 'used' | undefined {
+export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffer = true): 'new' | 'used' | undefined {
     const found = conditionCues.findAll(passage.words);
     if (found.length === 0) return undefined;
     // "Nueva $15,000, esta en $9,000" speaks of another machine.
@@ -138,7 +142,8 @@ export function statedCondition(passage: Passage, amounts: Amount[] = []): 'new'
     const isUsed = said.has('used') || said.has('ofUse') || (isMachinery && said.has('worn'));
     if (said.has('either') || (isNew && isUsed)) return undefined;
     if (isNew) return 'new';
-    return isUsed || (isMachinery && (said.has('works') || said.has('boughtNew'))) ? 'used' : undefined;
+    // A buyer who wants to see it working has not ruled out a new one.
+    return isUsed || (isMachinery && isOffer && (said.has('works') || said.has('boughtNew'))) ? 'used' : undefined;
 }
 
 /** Only a machine on offer is asked about: cloth and trims are new unless the seller says otherwise. */
@@ -148,7 +153,7 @@ export function readCondition(
     amounts: Amount[] = [],
 ): Pick<AdvertProduct, 'condition' | 'conditionQuestion'> {
     const category = passage.goods?.category;
-    const condition = category === 'services' ? 'na' : statedCondition(passage, amounts);
+    const condition = category === 'services' ? 'na' : statedCondition(passage, amounts, isOffer);
     if (condition || !isOffer || category !== 'machinery') return { condition };
     return { conditionQuestion: { choices: [{ condition: 'used' }, { condition: 'new' }] } };
 }

@@ -30,6 +30,7 @@ const endsCentavos = oneOf('el la por cada x');
 const isScale = oneOf('mil millon millones');
 const leadsToThousand = oneOf('a en de tengo precio ocupo necesito hay quedan son vendo pido');
 const leadsToPrice = oneOf('a en precio pido');
+const leadsToOne = oneOf('hay queda solo solamente nomas');
 const isQuantified = oneOf('% v disponibles');
 const goesOnInWords = oneOf('medio media pico tantos cacho');
 const isLink = oneOf('a x c por en');
@@ -129,6 +130,9 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
     const figures: Figure[] = [];
     const isMachine = isWholeMachine(goods);
     for (let at = 0; at < words.length; at++) {
+        // "Una" is an article, except in "solo hay una".
+        if (words[at]?.text === 'una' && leadsToOne(wordBefore(words, { at })) && !wordAfter(words, { next: at + 1 }))
+            figures.push({ at, next: at + 1, amount: '1', hasCurrency: false, afterMeasure: at + 1 });
         if (!mayStartNumber(words[at])) continue;
         const hasSign = words[at - 1]?.text === '$' && figures[figures.length - 1]?.next !== at;
         // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.

@@ -1,6 +1,6 @@
 import type { Kind } from '../listing/terms';
 import { namesGoods } from '../search/mentions';
-import { kindCues } from './cues/kind';
+import { kindCues, kindHints } from './cues/kind';
 import { type Passage, type Span, isGarment, oneOf, restAfter, within, wordAfter, wordBefore } from './passage';
 
 /** "¿Felpa en Moroleón?" */
@@ -14,6 +14,7 @@ export interface StatedKind {
 
 const isNegation = oneOf('no ni');
 const isQuestionWord = oneOf('quien quienes alguien donde');
+const isSome = oneOf('algun alguna');
 const isNeeding = oneOf('necesito necesitamos ocupo ocupamos');
 const isAcquiring = oneOf(
     'comprar conseguir adquirir cotizar encontrar contactar contratar mandar hacer coser cortar saber surtir cualquier',
@@ -21,6 +22,8 @@ const isAcquiring = oneOf(
 const addressesReaders = oneOf('busca buscan necesita necesitan ocupa ocupan requiere requieren');
 /** In words. */
 const NEAR = 6;
+/** How many more hints it takes to outweigh a verb. */
+const DECISIVE_HINTS = 2;
 
 /** A bare "me urge" says only that the writer is in a hurry, and "¿buscan tela?" is a seller's question. */
 function saysKind({ words, mentionAt }: Passage, cue: Span): boolean {
@@ -43,8 +46,8 @@ function sellsGarments({ words, mentionAt }: Passage, { at, next }: Span): boole
     return near.length > 0 && near.every(isGarment);
 }
 
-/** Whether a message offers or asks, if it says. Where it has words of both, the first decides. */
-export function statedKind(passage: Passage): StatedKind | undefined {
+/** What the verbs of a message say. Where it has both kinds, the first decides. */
+function kindByVerb(passage: Passage): StatedKind | undefined {
     const { text, words } = passage;
     const cues = kindCues.findAll(words).filter((cue) => saysKind(passage, cue));
     const first = (...names: string[]) => cues.find(({ value }) => names.includes(value));
@@ -64,4 +67,23 @@ export function statedKind(passage: Passage): StatedKind | undefined {
     const isPricedFirst = !asksForGoods && words.slice(0, verb.at).some((word) => word.text === '$');
     const isAside = isPricedFirst || (introduction && introduction.at < verb.at && words[verb.next]?.text === 'que');
     return isAside ? { kind: 'offer' } : { kind: 'request', verb };
+}
+
+/** "¿Algún serigrafista con tiempo?" asks without a verb. */
+function verblessQuestion({ words, mentions }: Passage): Span | undefined {
+    const name = mentions.slice(0, 2).find(({ at }) => isSome(words[at - 1]) && !wordBefore(words, { at: at - 1 }));
+    return name && { at: name.at - 1, next: name.at };
+}
+
+/** Whether a message offers or asks, if it says. */
+export function statedKind(passage: Passage): StatedKind | undefined {
+    const stated = kindByVerb(passage);
+    const question = verblessQuestion(passage);
+    if (question && question.at < (stated?.verb?.at ?? Infinity)) return { kind: 'request', verb: question };
+
+    const hints = kindHints.findAll(passage.words);
+    const asking = hints.reduce((sum, { value }) => sum + (value === 'request' ? 1 : -1), 0);
+    const isPriced = passage.text.includes('$');
+    if (stated?.kind === 'request') return asking < -DECISIVE_HINTS ? { kind: 'offer' } : stated;
+    return asking >= (stated || isPriced ? DECISIVE_HINTS : 1) ? { kind: 'request' } : stated;
 }

@@ -1,9 +1,12 @@
 import { PRICE_PLACES } from '../amounts';
 import { isMachinePart, isWholeMachine } from '../catalog';
+import { CATEGORIES, type Category } from '../listing/terms';
+import { type Head, findHead } from '../search/headNoun';
 import { type Mention, hasStrength, mayMean } from '../search/mentions';
 import { FILLER_WORDS } from '../search/wordLists';
 import type { Word } from '../search/words';
-import { kindCues, workCues } from './cues/kind';
+import { categoryCues } from './cues/category';
+import { kindCues } from './cues/kind';
 import { findFigures, readingsOf } from './figures';
 import type { StatedKind } from './kind';
 import {
@@ -19,22 +22,36 @@ import {
     within,
     wordBefore,
 } from './passage';
+import { tellsOfPast } from './understood';
 
-/** What each sign adds to a name's claim to be the goods. */
+/** What each sign adds to a name's claim to be the goods. The weights were fitted to model-labelled adverts. */
 const CLAIMS = {
     /** The first name that no other sign speaks against. */
-    first: 2,
-    objectOfVerb: 4.5,
-    introduced: 2,
-    opensSentence: 2,
-    specified: 1.5,
-    accessory: -4,
-    inPassing: -3,
+    first: 1.9,
+    objectOfVerb: 4.4,
+    introduced: 1.6,
+    opensSentence: 2.1,
+    specified: 1.1,
+    /** For each word of the advert that is typical of the name's category. */
+    perCategoryCue: 0.6,
+    /** For each other name, brand or feature of its subcategory. */
+    perEcho: 1.4,
+    /** It gives only a category: "tela", "máquina". */
+    vague: -1.5,
+    accessory: -1.4,
+    inPassing: -2,
+    /** The readers whom a flyer addresses: "Modistas, ya llegó". */
+    audience: -0.3,
+    /** Its clause tells of the past: "ya vendí la bordadora". */
+    past: 0.8,
+    /** It has "tu" or "su", so it is the reader's. */
+    theirs: 0.7,
     /** A machine among amounts that are all too small for one, or a service among those of a machine. */
-    mispriced: -2,
-    afterPrice: -1.5,
-    afterOf: -1,
-    perEarlierName: -0.5,
+    mispriced: -1.9,
+    afterPrice: -0.5,
+    afterOf: -0.8,
+    perEarlierName: -1.1,
+    perEarlierLine: -1.1,
 };
 type Sign = keyof typeof CLAIMS;
 const SIGNS = Object.keys(CLAIMS) as Sign[];
@@ -44,10 +61,13 @@ const NEAR = 4;
 const CHEAPEST_MACHINE = 1000;
 /** The goods are named early, and priced soon after. */
 const MOST_WORDS = 200;
+const MOST_CUES = 4;
+const MOST_ECHOES = 2;
 /** People and places of the trade, which a story or a greeting names: "mi papá fue sastre", "hola, serigrafistas". */
 const SCENERY = /^(?:taller|ropa|sastre|costurera|mecanico|tecnico|patron)(?:e?s)?$/;
 const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
 
+const isYours = oneOf('tu tus su sus');
 const isOf = oneOf('de del');
 const opensExtras = oneOf('con c sin incluye trae regalo y o +');
 const isLinkWord = oneOf('para pa con sin por');
@@ -95,6 +115,10 @@ function isScenery({ words }: Passage, name: Mention): boolean {
     return SCENERY.test(text) || (isService(name) && TRADER.test(text));
 }
 
+function isAudience({ words }: Passage, name: Mention): boolean {
+    return isService(name) && /(?:istas|er[oa]s|ador[ae]s|sastres|icos|talleres)$/.test(words[name.at]?.text ?? '');
+}
+
 /** "No compre ojaladora" */
 function isDenied({ words }: Passage, { at }: Mention): boolean {
     const lead = leadUpTo(words, at);
@@ -111,38 +135,60 @@ const signedAmounts = (words: Word[]) =>
         .filter(({ hasCurrency }) => hasCurrency)
         .map((figure) => Math.max(...readingsOf(figure, PRICE_PLACES)));
 
+/** How many different words point to each category. */
+function countCategoryCues(words: Word[]): (category: Category) => number {
+    const cues = new Map(categoryCues.findAll(words).map((cue) => [words[cue.next - 1]?.stem, cue.values]));
+    const all = [...cues.values()].flat();
+    return (category) => Math.min(MOST_CUES, all.filter((one) => one === category).length);
+}
+
+function countEchoes(mentions: Mention[], name: Mention, { subcategory }: Head): number {
+    const echoes = mentions.filter((other) => other !== name && mayMean(other, (one) => one === subcategory));
+    return Math.min(MOST_ECHOES, echoes.length);
+}
+
+/** What the goods are if a name is theirs. The words after it may narrow it. */
+const headAt = (words: Word[], mentions: Mention[], name: Mention) =>
+    findHead(words, [{ ...name, link: undefined }, ...mentions.filter(({ at }) => at > name.at)]);
+
 /** The name with the best claim to be the goods. It is usually the first, but a greeting or a story may come before it. */
 export function likeliestName(
     passage: Passage,
     mentions: Mention[],
     { kind, verb }: Partial<StatedKind>,
-): Mention | undefined {
+): { name: Mention; head: Head } | undefined {
     const { words } = passage;
     const names = mentions.filter(isName);
     if (names.length < 2) return undefined;
     const told = words.slice(0, MOST_WORDS);
     const isRequest = kind === 'request';
-    const isWork = workCues.findAll(told).some(({ value }) => value === 'work');
+    const cuesOf = countCategoryCues(told);
+    const isWork = cuesOf('services') > 0 && CATEGORIES.every((other) => cuesOf(other) <= cuesOf('services'));
     const verbs = kindCues
         .findAll(told)
         .filter(({ value }) => (isRequest ? value === 'request' : value === 'offer' || value === 'introduction'));
     const prices = signedAmounts(told);
     const isCheap = prices.length > 0 && prices.every((price) => price < CHEAPEST_MACHINE);
     const isDear = prices.length > 0 && prices.every((price) => price >= CHEAPEST_MACHINE);
+    const candidates = names.flatMap((name) => {
+        const head = headAt(words, mentions, name);
+        return head ? [{ name, head }] : [];
+    });
 
     let first: Mention | undefined;
-    const claims = names.map((name, index) => {
+    const claims = candidates.map(({ name, head }, index) => {
         const objectOfVerb = isObject(passage, name, verb);
         const isAnnounced = verbs.some((one) => isObject(passage, name, one));
-        const opensSentence = !sameSentence(words, name.at - 1, name.at);
+        const opensSentence = !sameSentence(words, name.at - 1, name.at) || Boolean(words[name.at]?.gap.includes(':'));
         const isWanted = isWork || (isRequest && isAnnounced);
         const isScene = isGarment(name) || (!opensSentence && isScenery(passage, name));
+        const audience = !isAnnounced && isAudience(passage, name);
         const inPassing =
             (isScene && !isWanted) ||
             (!isAnnounced && isDenied(passage, name)) ||
             (!isRequest && isInQuestion(passage, name));
         const accessory = !isAnnounced && isAccessory(passage, name, first);
-        if (!inPassing && !accessory) first ??= name;
+        if (!inPassing && !accessory && !audience) first ??= name;
         const signs: Record<Sign, boolean | number> = {
             first: name === first,
             objectOfVerb,
@@ -150,14 +196,21 @@ export function likeliestName(
             introduced: isAnnounced && !objectOfVerb && (isService(name) || !isWork),
             opensSentence,
             specified: !isService(name) && isSpecified(passage, name),
+            perCategoryCue: cuesOf(head.subcategory.category),
+            perEcho: countEchoes(mentions, name, head),
+            vague: head.isGeneral,
             accessory,
             inPassing,
+            audience,
+            past: !isAnnounced && tellsOfPast(passage, leadUpTo(words, name.at)),
+            theirs: isYours(wordBefore(words, name)),
             mispriced: isCheap ? isMachine(name) : isDear && !isWork && !isRequest && isService(name),
             afterPrice: told.slice(first?.next ?? name.at, name.at).some(({ text }) => text === '$'),
             afterOf: !isAnnounced && isOf(wordBefore(words, name)),
             perEarlierName: index,
+            perEarlierLine: Math.max(0, Number(words[name.at]?.line) - 1),
         };
         return SIGNS.reduce((sum, sign) => sum + CLAIMS[sign] * Number(signs[sign]), 0);
     });
-    return names[claims.indexOf(Math.max(...claims))];
+    return candidates[claims.indexOf(Math.max(...claims))];
 }

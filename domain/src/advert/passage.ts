@@ -38,7 +38,10 @@ const undecorated = (message: string) =>
         .replace(/[´’]/g, "'")
         .replace(/[”″]/g, '"')
         .replace(/×/g, 'x')
-        .replace(/\b(?:B\. ?C(?:\. ?S)?|N\. ?L|S\. ?L\. ?P|D\. ?F)\b/g, (initials) => initials.replace(/\W/g, ''))
+        .replace(/\bI\. (?=Madero)/gi, 'I ')
+        .replace(/\b(?:B\. ?C(?:\. ?S)?|N\. ?L|S\. ?L\. ?P|D\. ?F|Q\. ?Roo|M\. ?N)\b/g, (initials) =>
+            initials.replace(/\W/g, ''),
+        )
         .replace(/(^|[^\d ]) ?\bMXN ?(?=\d)/g, '$1 $$')
         .replace(/❌ ?(?=\$)/g, '• antes ')
         .replace(/\$[$ ]+/g, '$')
@@ -79,6 +82,9 @@ export function within<Item>(covering: readonly (Item | undefined)[], { at, next
 
 export const textOf = ({ text, words }: Passage, { at, next }: Span) =>
     next > at ? text.slice(words[at]?.start, words[next - 1]?.end) : '';
+
+export const isCapitalized = ({ text, words }: Passage, at: number) =>
+    /\p{Lu}/u.test(text[words[at]?.start ?? -1] ?? '');
 
 export const sameClause = (words: readonly Word[], one: number, other: number) =>
     words[one] !== undefined && words[one]?.clause === words[other]?.clause;

@@ -38,7 +38,7 @@ export function readAdvert(pasted: string): Advert {
     const stated = statedKind(whole);
     const passage = readSubject(whole, stated);
     const kind = stated?.kind ?? (passage.head && 'offer');
-    const general = { kind, ...readPlace({ ...whole, head: passage.head }) };
+    const general = { kind, ...readPlace({ ...whole, head: passage.head }, kind) };
     const description = asDescription(message);
 
     const scanned = scan(passage);

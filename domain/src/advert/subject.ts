@@ -18,18 +18,18 @@ function readHead(passage: Passage, stated: Partial<StatedKind> = {}): Head | un
     const { words, mentionAt } = passage;
     const mentions = passage.mentions.slice(0, MOST_MENTIONS);
     const usual = findHead(words, mentions);
-    const name = usual && likeliestName(passage, mentions, stated);
-    if (!usual || !name || name === usual.mention || name === mentions.find((one) => !one.link && isName(one)))
-        return usual;
+    const likeliest = usual && likeliestName(passage, mentions, stated);
+    if (!usual || !likeliest) return usual;
+    const { name, head } = likeliest;
+    if (name === usual.mention || name === mentions.find((one) => !one.link && isName(one))) return usual;
 
-    const head = findHead(words, [{ ...name, link: undefined }, ...mentions.filter(({ at }) => at > name.at)]);
     // In "dry fit blanco, vendo la tela por kilo" the second name only repeats the first.
     const isRepeat =
-        head?.subcategory.category === usual.subcategory.category &&
+        head.subcategory.category === usual.subcategory.category &&
         !namesGoods(name) &&
         !usual.isGeneral &&
         name.at > usual.mention.at;
-    return !head || isRepeat ? usual : { ...head, mention: mentionAt[head.mention.at] ?? head.mention };
+    return isRepeat ? usual : { ...head, mention: mentionAt[head.mention.at] ?? head.mention };
 }
 
 /** In "Telas Lupita⏎Llegó lino" the first noun is the shop's, so the head moves to the clause that names the linen. */

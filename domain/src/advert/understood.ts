@@ -43,7 +43,7 @@ const FOREIGN_CUES = ['other', 'extra', 'upkeep'];
 /** In words: "por la mesa". */
 const SUBJECT_REACH = 2;
 
-const PAST_TENSE = /.(?:.[éó]|aban?|[aá]bamos|[^r]ían?|erían?|íamos|aron|ieron)$/i;
+const PAST_TENSE = /.(?:.[éó]|aban?|[aá]bamos|[^r]ían?|uerían?|íamos|aron|ieron)$/i;
 const isOfOthers = oneOf(
     `era eran fue dan venden piden tienen ponen manejan dejan pagan compran otros otras competencia normalmente ganar ganas
     vendes revender consigo conseguimos tomo tomamos recibo recibimos reparo reparamos arreglo nuevas nuevos iguales parecidas similares
@@ -118,15 +118,29 @@ function nameEnd(words: Word[], { at, next }: Span): number {
     return length < 0 ? next : at + length;
 }
 
+/** Whether some words hold a verb in a past tense. */
+export function tellsOfPast(passage: Passage, { at, next }: Span): boolean {
+    for (let index = at; index < next; index++) {
+        const written = textOf(passage, { at: index, next: index + 1 });
+        const isProperName = /^\p{Lu}\p{Ll}/u.test(written) && sameClause(passage.words, index - 1, index);
+        if (
+            PAST_TENSE.test(written) &&
+            !isProperName &&
+            !passage.mentionAt[index] &&
+            afterDescription(passage, index) === index
+        )
+            return true;
+    }
+    return false;
+}
+
 /** Whether some words name other goods, or from `verbAt` on tell of the past or of what other people do. */
 export function speaksOfOthers(passage: Passage, { at, next }: Span, verbAt = at): boolean {
     for (let index = at; index < next; index++) {
         if (namesOtherGoods(passage, index) && !isGarment(passage.mentionAt[index])) return true;
-        if (index < verbAt) continue;
-        const isPast = PAST_TENSE.test(textOf(passage, { at: index, next: index + 1 }));
-        if (isOfOthers(passage.words[index]) || (isPast && afterDescription(passage, index) === index)) return true;
+        if (index >= verbAt && isOfOthers(passage.words[index])) return true;
     }
-    return false;
+    return tellsOfPast(passage, { at: Math.max(at, verbAt), next });
 }
 
 /** Whether the words before an index are an article and an unknown noun: "el corte" in "el corte cuesta $10". */

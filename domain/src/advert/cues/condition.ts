@@ -11,7 +11,8 @@ export const conditionCues = namedPhrases({
     worn: `seminuev@, semi nuev@|usad@, como|casi|prácticamente|parece(n)|quedó ${NEW}, como si fuera ${NEW}, igual que|a ${NEW}, se ve(n) ${NEW}, no es|son|está ${NEW}, ${NEW} no es|son|está,
         poco|poquito|medio|mucho|bastante uso, con uso, de segunda, año(s)|mes(es)|semanas|horas de uso|trabajo, y medio de uso, tiempo de uso, detalles|marcas|señales de uso,
         usé|usó|uso|ocupé|ocupó|ocupo muy? poco, usó|usé solo? una|un|dos|2|3|pocas vez|veces|mes(es)|año(s), ya no la|lo|las|los? uso|ocupo|usamos|ocupamos,
-        casi no|ni la|lo|se? usé|usó|ocupé|ocupó, único|un dueño, única dueña`,
+        casi no|ni la|lo|se? usé|usó|ocupé|ocupó, único|un dueño, única dueña,
+        temporada(s)|semestre(s)|turno(s) de uso, uso ligero|moderado|normal, desgaste, por el uso, trabajad@ pero`,
     /** "De uso" alone means used, but not in "de uso rudo". */
     ofUse: 'de uso',
     /** Nobody says of a new machine that it still works. */
@@ -21,12 +22,14 @@ export const conditionCues = namedPhrases({
 
         buen|excelente|perfecto estado, buenas|excelentes|perfectas|óptimas condiciones, detalle(s) estético(s),
         la|lo uso|usé|usaba|usamos|usábamos|ocupamos|ocupo|ocupé|ocupaba, muy|bien cuidad@, todavía|aún cose|funciona|sirve, se le cambió|cambiaron|hizo,
-        tiene 0 meses|años conmigo, recién ajustad@|afinad@|reparad@, servicio|mantenimiento recién|reciente, para refacciones|reparar`,
+        tiene 0 meses|años conmigo, recién ajustad@|afinad@|reparad@, servicio|mantenimiento recién|reciente, para refacciones|reparar,
+        0 años|meses conmigo, 0 años|meses con nosotros, cosió|cosí|cosía|bordé|trabajé|trabajó con|en ella, con ella cosí|cosía|bordé|trabajé|hice|saqué, estuvo|estuvieron en producción|línea, dio|dieron servicio, salió|salieron|retirad@ de una? línea|producción, la|lo|las|los usaron|usaba(n)|usamos|usé|ocupamos|ocupaba(n)|teníamos|utilicé|utilizamos|utilizaba, se usó|usaron|usaba(n)|ocupó|ocupaba|trabajó, era|fue de mi mamá|abuela|abuelita|papá|tía|suegra|abuelo|esposa`,
     /** New when it was bought, so used unless the seller says that it never was. */
     boughtNew: `compré|compró|compramos|compraron|comprad@|sacamos|saqué ${NEW}`,
-    either: `${NEW} o|y|u de? usad@|seminuev@|uso, usad@|seminuev@ o|y ${NEW}, ${NEW} / usad@, ${NEW} y / o usad@, no importa si|que`,
+    either: `${NEW} o|y|u|como de? medio|poco? usad@|seminuev@|uso|segunda|deshueso|reacondicionad@, usad@|seminuev@ o|y ${NEW}, ${NEW} / usad@, ${NEW} y / o usad@, no importa si|que`,
     none: `${NEW} te? cuesta(n)|vale(n)|anda(n)|sale(n)|ronda(n), ${NEW} está(n) en, ${NEW} me? costó|costaba, nuevo León|Laredo, de nuevo, año nuevo,
         precio de? ${NEW}, de segunda calidad, entrega(n)|entregamos|entrego armada|probada? y? funcionando|trabajando,
         no ${NEW}, no la|lo uso|usé|ocupo|ocupé,
-        ${NEW} colección|temporada|colores|tonos|diseños|modelos|precios|generación|versión|línea|lote|estampado(s)|llegada, tiene 0 años de garantía`,
+        ${NEW} colección|temporada|colores|tonos|diseños|modelos|precios|generación|versión|línea|lote|estampado(s)|llegada, tiene 0 años de garantía,
+        uno|una ${NEW} no|cuesta|vale|anda|sale`,
 });

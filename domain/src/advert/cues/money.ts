@@ -7,30 +7,30 @@ const PRIVATELY = 'inbox|mensaje|privado|whats|whatsapp|dm|teléfono|llamada|per
 /** Words before an amount that say what it is. The nearest one decides. */
 export const cuesBefore = namedPhrases({
     /** The price, even with no "$". */
-    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, queriendo, pretendo, pediría, recuperar, dame, denme, me conformo con, cobro, cobramos, contado, efectivo, a|por|en tan? solo,
+    price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, queriendo, pretendo, pediría, recuperar, dame, denme, me conformo con, cobro, cobramos, contado, efectivo, efectivo o|y transferencia, a|por|en tan? solo,
         precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos`,
     /** The price, given a "$" or an "a" or "en". */
-    selling: `vendo, vendemos, vende(n), se remata(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos,
+    selling: `vendo, vendemos, vende(n), se remata(n)|da(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos,
         sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, quiere, pide, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
     wholesale: `mayoreo, mayorista(s), por volumen|mayor|cantidad, distribuidor(es), precio de|a|al|por? mayoreo|mayorista(s),
-        por|x rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando`,
+        por|x|en rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando`,
     /** The price only when no other is given. */
-    secondary: `normal, regular, precio normal|regular, precio? de lista, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
+    secondary: `normal, regular, precio normal|regular, precio? de lista, valor, inversión, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
-        costaron, salió, estaba(n), valía, valor, nuestro|mi costo, el descuento, te|le|les bajo|bajamos|rebajo|descuento, pierdo, perdiendo, normalmente,
+        costaron, salió, estaba(n), valía, valor real|comercial|original|declarado|nuev@, valor de|en nuev@|mercado|tienda|agencia|factura, me|nos salieron, suma(n), se suma(n), contra los, nuestro|mi costo, el descuento, te|le|les bajo|bajamos|rebajo|descuento, pierdo, perdiendo, normalmente,
         me|nos la|lo|las|los dejó|deja|da, en el centro|tianguis cuesta(n)|vale(n)|está(n)|anda(n), les pago|pagamos, renta pago|pagamos, vi, vimos, la|lo|las|los encuentras|encuentran|consigues|consiguen|anuncian|ves|dan|venden, me|nos da(n)|ofrece, me|nos ofreció|daba, costaría, regresa|sube|subió, valuad@, cotizad@, compré, adquirí, adquirimos, saqué, la|lo sacó, conseguí, dieron, vendieron, compramos, compró, pagué, pagamos por, pagando, estaba(n) dando|vendiendo|pidiendo, actualmente pago|pagamos, pedía, tenía, daba, vendía,
         nuev@ te? cuesta(n)|vale(n)|está(n)|anda(n)|sale(n)|ronda(n), en tienda(s)|agencia|internet, en otro(s) lado(s)|lugar(es),
         Liverpool, Coppel, Elektra, Walmart, Amazon, Mercado Libre, Mercadolibre, Parisina, ahorra(s), ahorro, descuento de, bono, cupón,
-        invertí, invertir, invirtió, invirtieron, invertid@, inversión, gasté, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
+        invertí, invertir, invirtió, invirtieron, invertid@, inversión de, gasté, gastamos, gastando, junté, perdí, pagaron, pagó, gastó, gastaron, le metí|puse|cambié|hice|metimos|pusimos|cambiamos|hicimos, le metieron,
         se le hizo|cambió|puso|metió|cambiaron, cobran, cobró, cobraron, cotizaron, ofrecen, ofrecieron, ofrecían, daban,
         anticipo, enganche, aparta(s), aparto, apartar, apartado, apártal@, se aparta, reserva(s), separa(s), sepáral@, depósito, mensualidad(es), pagos, abono(s),
         pago inicial, con tan? solo, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
@@ -54,10 +54,10 @@ export const isFiller = oneOf('a en de es son serian solo tan unicamente al el l
 
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({
-    price: `a tratar, tratable(s), negociable(s), a negociar, poco negociable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
+    price: `a tratar, tratable(s), negociable(s), a negociar, algo|poco negociable|tratable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
         o mejor oferta, me conformo, no menos, ya lo menos, se la|lo|las|los lleva(n), y es tuy@|suy@, y te|se la|lo llevas|lleva, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|bono|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
     retail: 'de|al|a|en|por? menudeo, al? público',
-    wholesale: 'de|al|a|en|por? mayoreo, por|x rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
+    wholesale: 'de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,

@@ -1,12 +1,21 @@
 import { namedPhrases, phraseTable } from '../../search/phrases';
 import { STATE_CODES, type StateCode, stateAliases, stateName } from '../../states';
 
+const WEEKDAY = 'lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s)';
+const PREMISES =
+    'negocio|taller|tallercito|domicilio|casa|bodega|local|tienda|planta|fábrica|almacén|estudio|oficina|base';
+
 /** Words that say what the places after them are. A cue holds until the next one, or the end of the sentence. */
 export const placeCues = namedPhrases({
     here: `estoy|estamos|ando|vivo|vivimos en|por|x, está(n) en, ubicad@, ubicación, ubicamos, ubico, localizad@, 📍, soy|somos de|d, encuentra(n), encuentras, localizamos, localiza(n), localizas, ubica(n), ubicas, radicamos, espero|esperamos en, guardad@ en, atiendo|atendemos en, la|lo|las|los tengo|tenemos en,
         oficina(s)|nave|mostrador|instalaciones|exhibición|matriz en, nuestra(s) nave|instalaciones|oficina(s), base en|es, salimos de, tiene su taller|local|bodega en, encuentro, encontramos,
-        recoger, recoge(n)|recoges, recogerl@, verl@, probarl@, visítanos, dirección, radico, sede, sucursal, sale de, calar, calarl@, puede(n) ver, venir|vengan|vienen|pasar|pasan|pasas por,
-        bodega|local|tienda|planta|fábrica|almacén|showroom en, la bodega|planta de, mi|nuestr@ negocio|taller|domicilio|casa|bodega|local|tienda|planta`,
+        se recoge(n), recogen|recoges, verl@, probarl@, visítanos, dirección, radico, sede, sucursal, sale de, calar, calarl@, puede(n) ver, venir|vengan|vienen|pasar|pasan|pasas por, venir|vengan|vienen|pasar|pasan|pasas por él|ella(s)|ellos a, aquí|acá en, alcaldía,
+        bodega|local|tienda|planta|fábrica|almacén|showroom en, la bodega|planta de, mi|nuestr@ ${PREMISES},
+        venir|venga(n)|ven|cáele|cáiganle|acudir a, presentarse, visítenos, se carga(n)|prueba(n)|ve(n)|muestra(n) en, pick up, viviendo, escribo|escribimos de|desde, conmigo en`,
+    /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
+    own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de`,
+    /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
+    collection: 'recoger, recogerl@, recolección en',
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
     /** "Envíos desde Moroleón" */
@@ -16,7 +25,10 @@ export const placeCues = namedPhrases({
         hech@, fabricad@, importad@, tejid@ en, comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza,
         preferencia, preferible, igual que, trabajó, vivía, vivió, estuvo, estaba, a domicilio,
         paso|pasamos|puedo a? recoger|pasar, puedo ir, bajo|subo|salgo a, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
-        lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s) estamos|estoy en?, traíd@|importad@|viene(n) desde`,
+        ${WEEKDAY} estamos|estoy|ando|andamos en|por?, traíd@|importad@|viene(n)|visitan|envío|flete desde,
+        podemos|podría|podríamos recoger|recogerl@|pasar|ir, ir, iré, muevo, muevo a, cubro, cubrimos, vuelta, viaja, viaje(s), llega(n), llegue, ocurre, guía, viáticos, cliente, proveedor, originari@, nací,
+        mandar, mandado, mandando, llevar, lleve, llevan, traer, traigo, traemos, traía(n), compramos, compraba, cotizaron, fui, fue, estuve, trabajé, aprendí, he|hemos, stand, congreso, evento, cruzo, acerco, acercamos,
+        facturo|facturamos|factura desde`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
     aside: 'no, si, como',
     /** The name right after one of these is a street's, a station's or a person's. */
@@ -24,12 +36,13 @@ export const placeCues = namedPhrases({
         metro, metrobús, estación, plaza, mercado, parque, sr, sra, srita, señor, señora, señorita, don, doña, lic, ing, con, por, atte,
         atentamente, familia, hermanos, textiles, telas, marca, tipo, estilo, color, modelo, calle de, portal, cerca de, min|minutos|hora(s) de, rumbo|junto a, lado|parte de`,
     /** These end the reach of the cue before. */
-    none: 'a tod@ méxico, a tod@ el|la país|república, a nivel nacional, nacional(es), entrega inmediata, contra entrega, recién hech@',
+    none: 'a tod@ méxico, a tod@ el|la país|república, a nivel nacional, nacional(es), entrega inmediata, recién hech@',
 });
 
 const ABBREVIATIONS: Partial<Record<StateCode, string>> = {
     AGU: 'Ags',
     BCN: 'BC',
+    BCS: 'Baja Sur',
     CHH: 'Chih',
     CHP: 'Chis',
     CMX: 'Cd de? México, Cd Mx, México DF',
@@ -42,6 +55,7 @@ const ABBREVIATIONS: Partial<Record<StateCode, string>> = {
     MIC: 'Mich',
     OAX: 'Oax',
     PUE: 'Pue',
+    ROO: 'Q Roo, QRoo',
     TAM: 'Tamps',
     TLA: 'Tlax',
     YUC: 'Yuc',
@@ -60,34 +74,50 @@ export const STATE_SUFFIXES: Record<string, StateCode> = {
     mexico: 'MEX',
     sin: 'SIN',
     son: 'SON',
+    tab: 'TAB',
+    camp: 'CAM',
+    nay: 'NAY',
+    col: 'COL',
 };
 
-/** Of the municipalities that share one of these names, the one that the trade means. */
-export const USUAL_STATES: Record<string, StateCode> = {
-    leon: 'GUA',
-    guadalajara: 'JAL',
-    tlalnepantla: 'MEX',
-    tonala: 'JAL',
-    cuautla: 'MOR',
-    atizapan: 'MEX',
-    tultitlan: 'MEX',
-    cholula: 'PUE',
-    texmelucan: 'PUE',
-    ecatepec: 'MEX',
-    cuautitlan: 'MEX',
-    metepec: 'MEX',
-    tula: 'HID',
-    cancun: 'ROO',
-    villahermosa: 'TAB',
-    'ciudad juarez': 'CHH',
-    tulancingo: 'HID',
-    cuautepec: 'HID',
-    ocotlan: 'JAL',
-    mazatlan: 'SIN',
-    fresnillo: 'ZAC',
-    'san juan del rio': 'QUE',
-    'villa hidalgo': 'JAL',
+/** What the trade means by a name that several places share, that no municipality has, or that the gazetteer lacks. */
+const WELL_KNOWN: Partial<Record<StateCode, string>> = {
+    BCN: 'rosarito, san quintin',
+    BCS: 'cabo san lucas, san jose del cabo, ciudad constitucion',
+    CAM: 'ciudad del carmen',
+    CHH: 'ciudad juarez, ciudad delicias, parral',
+    CHP: 'tuxtla, tuxtla gtz, comitan, san cristobal de las casas',
+    CMX: `lagunilla, la lagunilla, tepito, la merced, izazaga, correo mayor, narvarte, la narvarte, polanco, tacubaya, coapa,
+        agricola oriental, la doctores, la obrera, la roma, santa maria la ribera, cuajimalpa`,
+    COA: 'piedras negras, parras, parras de la fuente, san pedro de las colonias, ciudad acuna, saltillo',
+    DUR: 'ciudad lerdo',
+    GRO: 'taxco, chilpancingo, zihuatanejo, acapulco',
+    GUA: 'leon, silao, san pancho del rincon, purisima del rincon, dolores hidalgo, salamanca',
+    HID: 'tula, tulancingo, cuautepec, tepeji, ciudad sahagun, actopan, huejutla, progreso de obregon',
+    JAL: 'guadalajara, tonala, ocotlan, villa hidalgo, tlaquepaque, tlajomulco, san miguel el alto, ciudad guzman, zapotlan',
+    MEX: `tlalnepantla, atizapan, tultitlan, ecatepec, cuautitlan, metepec, lerma, chiconcuac, los reyes la paz, nicolas romero,
+        santiago tianguistenco, tenancingo, jilotepec, naucalpan, zumpango, chalco, ciudad satelite`,
+    MIC: 'zamora, la piedad, uruapan, ciudad hidalgo',
+    MOR: 'cuautla, yautepec',
+    NLE: 'escobedo, apodaca, cadereyta jimenez',
+    OAX: 'juchitan, mitla, puerto escondido, huatulco, tuxtepec, tehuantepec, huajuapan, tlacolula',
+    PUE: 'cholula, texmelucan',
+    QUE: 'san juan del rio, el marques',
+    ROO: 'cancun, chetumal, playa del carmen',
+    SIN: 'mazatlan, los mochis, mochis, guamuchil',
+    SLP: 'ciudad valles',
+    SON: 'ciudad obregon, nogales',
+    TAB: 'villahermosa',
+    TAM: 'ciudad victoria, ciudad madero, rio bravo, valle hermoso',
+    TLA: 'santa ana chiautempan, contla',
+    VER: 'cordoba, poza rica, coatepec, boca del rio, minatitlan',
+    YUC: 'valladolid',
+    ZAC: 'fresnillo, jerez',
 };
+
+export const USUAL_STATES = new Map(
+    STATE_CODES.flatMap((code) => WELL_KNOWN[code]?.split(/,\s+/).map((key) => [key, code] as const) ?? []),
+);
 
 /** Places whose names are also surnames, streets or everyday words. They count only beside their state. */
 export const DOUBTFUL_NAMES = `hidalgo guerrero morelos juarez allende zaragoza madero guadalupe carmen centro progreso reforma libres rayon

@@ -6,10 +6,11 @@ export const cuesBefore = namedPhrases({
     remaining: 'queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@',
     stock: `tengo, tenemos, hay, existen, son, cantidad, existencia(s), disponible(s), disponibilidad, nada más, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
         llegaron, entraron, juntaron, traigo, traemos, traje, trajimos, contamos, dispongo|disponemos de, ofrezco, ofrecemos, vendiendo, rematando, en|la venta, lote de, consta de, salieron, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
-        busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n)`,
+        busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n),
+        quiero, queremos, sería(n), compraría(mos), ocuparía(mos), necesitaría(mos), me|nos falta(n), conté, contamos, junté, juntamos, conseguimos, me|nos dejó|dejaron|quedé|quedamos con, volumen, se compra(n), comprar, adquirir, pedido inicial de, primer pedido de, list@ para embarcar|entregar|entrega`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
-        lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, menos de, hasta, por, x, +`,
+        lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, moq, menos de, hasta, por, x, +`,
     other: `ancho, anchura, largo, alto, mide(n), medida(s), peso, pesa(n), gramaje, rinde(n), rendimiento, da, capacidad, producción,
         producimos, talla(s), calibre, cal, número, num, no, modelo, mod, serie, código, clave, línea, año, del, velocidad, cada,
         cortes|tramos|piezas|retazos de, taller con, eran, tenía, había, compré, vendí, vendieron, usé, ocupé, regalo, incluye, muestra(s),
@@ -20,7 +21,8 @@ export const cuesBefore = namedPhrases({
 /** Words right after a count. */
 export const cuesAfter = namedPhrases({
     remaining: 'en total, restantes, que me|nos? sobran|quedan|sobraron|quedaron',
-    stock: 'disponible(s), en existencia|stock|bodega|inventario, iguales, nada más',
+    stock: `disponible(s), en existencia|stock|bodega|inventario, iguales, nada más,
+        list@, hech@, en piso|almacén, para entrega|salida inmediata, para empezar`,
     threshold: 'en adelante, o más, y más, +, para|pa arriba, mínimo, como mínimo, de mínimo',
     rough: 'aprox, aproximadamente, aproximados, más o menos',
     other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,

@@ -26,6 +26,7 @@ const gazetteer = lazy(() => {
     for (const state of STATE_CODES) {
         for (const [key, named] of placesIn(state).named) places.set(key, [...(places.get(key) ?? []), ...named]);
     }
+    for (const key of USUAL_STATES.keys()) places.set(key, places.get(key) ?? []);
     // "San", "san juan" and "san juan del" may each go on to a longer name.
     const beginnings = new Set<string>();
     for (const key of places.keys()) {
@@ -75,7 +76,9 @@ export function choiceOf(place: Place): PlaceChoice {
 /** What a name means by itself. A town that is no municipality counts only if it has no namesake. */
 export function meaningsOf({ key, state, places }: Name): PlaceChoice[] {
     if (state) return [{ state }];
-    const usual = places.filter((place) => place.state === USUAL_STATES[key]).slice(0, 1);
+    const usual = USUAL_STATES.get(key);
+    const meant = places.find((place) => place.state === usual);
+    if (usual) return [meant ? choiceOf(meant) : { state: usual }];
     const municipalities = places.filter(({ isTown }) => !isTown);
-    return (usual.length > 0 ? usual : places.length === 1 ? places : municipalities).map(choiceOf);
+    return (places.length === 1 ? places : municipalities).map(choiceOf);
 }

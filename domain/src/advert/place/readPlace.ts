@@ -1,3 +1,4 @@
+import type { Kind } from '../../listing/terms';
 import type { Place } from '../../places/gazetteer';
 import type { Found } from '../../search/phrases';
 import { DOUBTFUL_NAMES, STATE_SUFFIXES, USUAL_STATES, placeCues } from '../cues/place';
@@ -5,6 +6,7 @@ import {
     type Passage,
     type Span,
     byWord,
+    isCapitalized,
     leadUpTo,
     oneOf,
     restAfter,
@@ -16,8 +18,9 @@ import {
 } from '../passage';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PlaceChoice } from '../types';
+import { tellsOfPast } from '../understood';
 import { type Name, choiceOf, findNames, meaningsOf } from './names';
-import { findScopes } from './scopes';
+import { type Scope, findScopes } from './scopes';
 
 /** A name with its article and its state: "la CDMX", "León, Gto." */
 interface Address extends Span {
@@ -26,6 +29,7 @@ interface Address extends Span {
     paired?: Place;
     /** A cue says that the seller or the goods are there. */
     isCued: boolean;
+    scope: Scope;
 }
 
 type CueAt = (Found<string> | undefined)[];
@@ -35,6 +39,7 @@ const MOST_CHOICES = 4;
 const isDoubtful = oneOf(DOUBTFUL_NAMES);
 const isArticle = oneOf('la el');
 const isPreposition = oneOf('en de a');
+const isInOrOf = oneOf('en de');
 const isSaint = oneOf('san santa santo santiago ciudad cd');
 const leadsToPlace = oneOf(
     'es esta estan taller todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
@@ -43,20 +48,21 @@ const continuesStreet = oneOf('# no num esquina esq');
 const mayFollow = oneOf('capital a cerca por para con');
 const isConjunction = oneOf('y o');
 const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
-const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion');
+const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion ciudad');
 
 /** The names that may be the seller's place: not a delivery point, a street, a person or a trade word. */
-function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt): Address[] {
+function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind): Address[] {
     const names = findNames(words);
     const nameAt = byWord(words, names);
-    const scopes = findScopes(words, cueAt, nameAt);
+    const scopes = findScopes(words, cueAt, nameAt, kind);
     const addresses: Address[] = [];
     let next = 0;
 
     for (const name of names) {
         if (name.at < next || (cueAt[name.at]?.next ?? 0) >= name.next) continue;
-        const at =
-            name.at - Number((name.state === 'CMX' || name.state === 'MEX') && isArticle(wordBefore(words, name)));
+        const takesArticle =
+            name.state === 'CMX' || name.state === 'MEX' || name.places.some(({ state }) => state === 'CMX');
+        const at = name.at - Number(takesArticle && isArticle(wordBefore(words, name)));
         const isCued = scopes[name.at] === 'here';
         const before = wordBefore(words, { at });
         if (before && cueAt[at - 1]?.value === 'namesake' && !(isCued && before.text === 'por')) continue;
@@ -64,12 +70,13 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt): Address[] {
         const following = words[name.next];
         const isBeside = following && (following.sentence === words[at]?.sentence || following.gap === '. ');
         const suffix = isBeside && (nameAt[name.next]?.state ?? STATE_SUFFIXES[following.text]);
-        const paired = name.places.find(({ state }) => state === suffix);
-        next = paired ? (nameAt[name.next]?.next ?? name.next + 1) : name.next;
+        const suffixed = name.places.find(({ state }) => state === suffix);
+        const paired = suffixed ?? name.places.find(({ state }) => state === 'CMX' && before?.text === 'alcaldia');
+        next = suffixed ? (nameAt[name.next]?.next ?? name.next + 1) : name.next;
         const after = wordAfter(words, { next });
         const isSomethingElse = after?.type === 'number' || continuesStreet(after) || mentionAt[name.at];
         if (scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
-            addresses.push({ at, next, name, paired, isCued });
+            addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
     }
     return addresses;
 }
@@ -99,7 +106,12 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     if (standsAlone) return isCued || !after || goesOn || isDistrict(after);
     // The capital's name means nothing else, so it may follow that of a neighborhood: "Lagunilla CDMX".
     if (name.state === 'CMX' && !after && !isPreposition(before)) return true;
-    if (isCued) return isPreposition(before) || cueAt[at - 1] !== undefined;
+    if (isCued)
+        return (
+            isInOrOf(before) ||
+            cueAt[at - Number(before?.text === 'a') - 1] !== undefined ||
+            cueAt[at - 1] !== undefined
+        );
     // "En Puebla" must be said of the goods, and not of a guarantee or a customer.
     const subject = wordBefore(words, { at: at - 1 });
     const isAboutGoods =
@@ -107,11 +119,39 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     return before?.text === 'en' && isAboutGoods;
 }
 
+/** Whether a place is named in passing, but as the poster's: "tengo una tiendita en Celaya", "somos artesanas de Tekit". */
+function isMentioned(passage: Passage, address: Address): boolean {
+    const { words } = passage;
+    const before = wordBefore(words, address)?.text;
+    const isOwn = address.scope !== undefined;
+    if (before !== 'en' && !(before === 'de' && isOwn)) return false;
+    if (isConjunction(wordAfter(words, address)) && isCapitalized(passage, address.next + 1)) return false;
+    return isOwn || (isCapitalized(passage, address.name.at) && !tellsOfPast(passage, leadUpTo(words, address.at)));
+}
+
+/** An address ends in its state, which overrules the namesakes of its street and its village: "Ocotlán, Tlaxcala". */
+function isOverruled({ words }: Passage, address: Address, last?: Address): boolean {
+    const state = last?.paired?.state ?? last?.name.state;
+    if (!last || !state || address.paired || address.name.state) return false;
+    return (
+        !wordBefore(words, last) &&
+        !wordAfter(words, last) &&
+        !address.name.places.some((place) => place.state === state)
+    );
+}
+
+/** What follows the place in its sentence tells the way there: "en Ecatepec, por los Jardines de Morelos". */
+function isAfterthought({ words }: Passage, address: Address): boolean {
+    const before = wordBefore(words, address);
+    const isJoined = isConjunction(before) || (before?.text === 'en' && isConjunction(words[address.at - 2]));
+    return !address.paired && !isJoined && (before ?? wordAfter(words, address)) !== undefined;
+}
+
 /** Villages are often named with everyday words, so one counts only with its state. */
 const isVillage = ({ words }: Passage, { name, paired }: Address) =>
     !paired &&
     !name.state &&
-    !USUAL_STATES[name.key] &&
+    !USUAL_STATES.has(name.key) &&
     !isSaint(words[name.at]) &&
     name.places.every(({ isTown }) => isTown);
 
@@ -120,27 +160,50 @@ const mayBeSurname = ({ words }: Passage, { name, paired, isCued }: Address) =>
     !paired && name.next - name.at === 1 && isDoubtful(words[name.at]) && !(name.state && isCued);
 
 /** Where the goods are, if the message says, or the places to ask about. */
-export function readPlace(passage: Passage): Pick<AdvertProduct, 'state' | 'municipality' | 'placeQuestion'> {
-    const cueAt = byWord(passage.words, placeCues.findAll(passage.words));
-    const found: Record<'cued' | 'plain' | 'unsure', PlaceChoice[]> = { cued: [], plain: [], unsure: [] };
-    for (const address of findAddresses(passage, cueAt).filter((one) => !isVillage(passage, one))) {
+export function readPlace(
+    passage: Passage,
+    kind?: Kind,
+): Pick<AdvertProduct, 'state' | 'municipality' | 'placeQuestion'> {
+    const { words } = passage;
+    const cueAt = byWord(words, placeCues.findAll(words));
+    const found: Record<'cued' | 'plain' | 'mentioned' | 'unsure', PlaceChoice[]> = {
+        cued: [],
+        plain: [],
+        mentioned: [],
+        unsure: [],
+    };
+    const addresses = findAddresses(passage, cueAt, kind).filter((one) => !isVillage(passage, one));
+    const lastOf = new Map(addresses.map((address) => [words[address.at]?.sentence, address]));
+    let settled: number | undefined;
+    for (const address of addresses) {
         const { name, paired, isCued } = address;
+        const sentence = words[address.at]?.sentence;
+        if (
+            isOverruled(passage, address, lastOf.get(sentence)) ||
+            (sentence === settled && isAfterthought(passage, address))
+        )
+            continue;
         const meanings = paired ? [choiceOf(paired)] : meaningsOf(name);
         const isClear = meanings.length === 1 && !mayBeSurname(passage, address);
         if (!isPlaced(passage, address, cueAt)) {
-            if (isClear && wordBefore(passage.words, address)?.text === 'en') found.unsure.push(...meanings);
+            if (isClear && isMentioned(passage, address)) found.mentioned.push(...meanings);
+            else if (isClear && wordBefore(words, address)?.text === 'en') found.unsure.push(...meanings);
         } else if (isClear) {
             found[isCued ? 'cued' : 'plain'].push(...meanings);
+            if (isCued) settled = sentence;
         } else if (isCued || name.state || meanings.length > 1) {
             found.unsure.push(...meanings);
         }
     }
 
-    const sure = found.cued.length > 0 ? found.cued : found.plain;
+    const isUnrivalled = ({ state }: PlaceChoice) =>
+        found.unsure.length === 0 || found.unsure.some((other) => other.state === state);
+    const mentioned = found.mentioned.every(isUnrivalled) ? found.mentioned : [];
+    const sure = [found.cued, found.plain].find(({ length }) => length > 0) ?? mentioned;
     const [state, otherState] = new Set(sure.map((choice) => choice.state));
     const [municipality, otherTown] = new Set(sure.flatMap((choice) => choice.municipality ?? []));
     if (state && !otherState && !otherTown) return { state, municipality };
-    if (state && !otherState && sure === found.cued) return { state };
-    const choices = withoutRepeats([...new Set([...sure, ...found.unsure])]).slice(0, MOST_CHOICES);
+    if (state && !otherState) return { state };
+    const choices = withoutRepeats([...new Set([...sure, ...found.unsure, ...found.mentioned])]).slice(0, MOST_CHOICES);
     return choices.length > 0 ? { placeQuestion: { choices } } : {};
 }

@@ -1,24 +1,32 @@
+import type { Kind } from '../../listing/terms';
 import type { Found } from '../../search/phrases';
 import type { Word } from '../../search/words';
 import { oneOf } from '../passage';
 import type { Name } from './names';
 
 /** Whether the places named at some point are the seller's or someone else's. */
-export type Scope = 'here' | 'elsewhere' | undefined;
+export type Scope = 'here' | 'own' | 'elsewhere' | undefined;
 
 const PIN = '📍';
 const isDirection = oneOf('en a de');
 
-function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean): Scope {
+function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean, kind?: Kind): Scope {
+    if (cue === 'collection') return kind === 'request' ? 'elsewhere' : 'here';
+    if (cue === 'own') return scope ?? cue;
     if (cue === 'here' || cue === 'elsewhere') return cue;
     if (cue === 'aside') return 'elsewhere';
-    if (cue === 'area') return scope ?? 'here';
+    if (cue === 'area') return scope === 'elsewhere' ? scope : 'here';
     if (cue === 'origin' && isBeforeName) return 'here';
     return cue === 'none' ? undefined : scope;
 }
 
 /** The scope of each word. A cue holds until the next one, or to the end of its sentence or its list of places. */
-export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], nameAt: (Name | undefined)[]): Scope[] {
+export function findScopes(
+    words: Word[],
+    cueAt: (Found<string> | undefined)[],
+    nameAt: (Name | undefined)[],
+    kind?: Kind,
+): Scope[] {
     let scope: Scope;
     let isList = false;
     let hasDestination = false;
@@ -40,7 +48,7 @@ export function findScopes(words: Word[], cueAt: (Found<string> | undefined)[], 
         const cue = cueAt[at];
         const isBullet = isList && scope && word.text === PIN;
         if (cue?.at === at && !isBullet && cue.next >= (nameAt[at]?.next ?? 0)) {
-            const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined);
+            const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined, kind);
             hasDestination &&= next === scope;
             isAside = cue.value === 'aside' && (isAside || scope !== 'elsewhere');
             scope = next;

@@ -109,6 +109,7 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
     const cueAt = byWord(passage.words, cuesBefore.findAll(passage.words));
     const figureAt = byWord(passage.words, figures);
     const amounts: Amount[] = [];
+    let isFirst = true;
 
     for (const figure of figures) {
         const previous = amounts[amounts.length - 1];
@@ -144,12 +145,13 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
             cues,
             adjacent,
             cueAfter: trailing?.value,
-            isFirst: !previous,
+            isFirst,
         });
         const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
         if (previous) settlePair(passage, previous, amount);
         if (previous) settleComparison(passage, previous, amount);
         amounts.push(amount);
+        isFirst &&= amount.role === 'other';
     }
     return amounts;
 }

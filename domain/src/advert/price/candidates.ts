@@ -1,21 +1,31 @@
 import { isWholeMachine } from '../../catalog';
+import { cuesAfter } from '../cues/stock';
 import { MEASURES, measureNames } from '../measures';
-import { type Passage, leadUpTo, wordsOf } from '../passage';
+import { type Passage, leadUpTo, oneOf, wordsOf } from '../passage';
 import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
 import { isPlausible } from './unit';
 
 /** No advert of one product has more prices. */
 const MOST_AMOUNTS = 12;
 
+const joinsContent = oneOf('de con');
+const startsThreshold = oneOf('pasando partir desde arriba mas mayores llevando comprando');
+
 /** The items that pass a test, or all of them when none does. */
 const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
     items.some(test) ? items.filter(test) : items;
 
 /** Whether an amount depends on an "if" or on a count: "a partir de 50 m te lo dejo en $58". */
-function isConditional(passage: Passage, { at }: Amount): boolean {
+export function isConditional(passage: Passage, { at }: Amount): boolean {
     const lead = wordsOf(passage, leadUpTo(passage.words, at, 'sentence'));
     const isCount = (index: number) =>
-        lead[index - 1]?.text !== '$' && measureNames.startingAt(lead, index + 1)?.value.unit;
+        lead[index - 1]?.text !== '$' &&
+        // "Cono 4,000 m" is a size.
+        !measureNames.startingAt(lead, index - 1 - Number(joinsContent(lead[index - 1])))?.value.isContainer &&
+        (measureNames.startingAt(lead, index + 1)?.value.unit ??
+            (cuesAfter.startingAt(lead, index + 1)?.value === 'threshold' ||
+                startsThreshold(lead[index - 2]) ||
+                startsThreshold(lead[index - 1])));
     return lead.some((word, index) => word.text === 'si' || (word.type === 'number' && isCount(index)));
 }
 
@@ -50,7 +60,7 @@ function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
         !(isSurestCalled && hasRole(amount, 'likely', 'labelled', 'unsure'))
     )
         return true;
-    if (amount.role === 'likely' && surest.role === 'likely') return true;
+    if (amount.role === 'likely' && (surest.role === 'likely' || (amount.at < surest.at && amount.per))) return true;
     if (hasRole(amount, 'plain', 'limit')) return amount.per !== undefined || isNear(amount, surest);
     // "Ojal $0.60, botón $0.50" are equals.
     const isSurestNamed = passage.words[surest.lead.at]?.type === 'word';
@@ -70,7 +80,7 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
     const plain = possible.filter(({ role }) => role === 'plain');
     const surest =
         possible.find((amount) => isCalledPrice(amount) && !isConditional(passage, amount)) ??
-        plain.find(({ per }) => per?.isLinked) ??
+        plain.find(({ per }) => per?.isLinked && !per.measure?.basis) ??
         possible.find(isCalledPrice) ??
         possible.find((amount) => hasRole(amount, 'plain', 'likely'));
     if (surest) return possible.filter((amount) => survives(passage, amount, surest));
@@ -102,10 +112,10 @@ export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | u
     );
 }
 
-/** Whether a candidate prices the same measure as the anchor. All of a workshop's rates are rivals. */
+/** Whether a candidate prices the same measure as the anchor. A workshop's rate with no unit rivals all its others. */
 export function isRival({ goods }: Passage, amount: Amount, anchor: Amount): boolean {
     const [measure, anchored] = [amount.per?.measure, anchor.per?.measure];
-    if (goods?.category === 'services' && measure !== MEASURES.other) return true;
+    if (goods?.category === 'services' && !anchored && measure !== MEASURES.other) return true;
     if (!measure) return !anchored || isNear(amount, anchor);
     return anchored ? measure === anchored : measure === MEASURES.piece || (!measure.basis && isNear(amount, anchor));
 }

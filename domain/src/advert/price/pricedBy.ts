@@ -1,9 +1,10 @@
 import { isWholeMachine } from '../../catalog';
 import { hasStrength, mayMean } from '../../search/mentions';
 import { type Found, namedPhrases } from '../../search/phrases';
+import { cuesBefore } from '../cues/money';
 import type { Figure } from '../figures';
 import { MEASURES, type Measure, measureNames } from '../measures';
-import { type Passage, type Span, oneOf, sameClause, wordAfter, wordsOf } from '../passage';
+import { type Passage, type Span, isGarment, oneOf, sameClause, wordAfter, wordsOf } from '../passage';
 import type { PricedBy } from './amount';
 import { isPlausible } from './unit';
 
@@ -18,7 +19,9 @@ const connectors = namedPhrases({
 const isPieceName = oneOf(
     'maquina piel cuero hoja logo juego kit madeja carrete tubo impresion estampado bordado operacion',
 );
-const isJobName = oneOf('modelo estilo trabajo proyecto ficha clase sesion persona alumno alumna participante');
+const isJobName = oneOf(
+    'modelo estilo trabajo proyecto ficha clase sesion persona alumno alumna participante inspeccion auditoria muestra flete afinacion reparacion prototipo asesoria',
+);
 const isReason = oneOf(
     'mayoreo menudeo inbox whats cambio cierre urgencia liquidacion falta no que motivo viaje mudanza tiempo esta este hoy solo ser fin favor ella el volumen',
 );
@@ -47,13 +50,18 @@ function perNumber({ words }: Passage, at: number): Following {
 function perNoun({ words, mentionAt, goods }: Passage, figure: Figure, link: Span): Following | undefined {
     const noun = words[link.next];
     // A workshop's garments are pieces, but its processes are not: "$900 por tendido".
-    const isProcess = goods?.category === 'services' && hasStrength(mentionAt[link.next], 'nouns');
+    const isService = goods?.category === 'services';
+    if (isService && isJobName(noun)) return linked(MEASURES.service, link.next + 1);
+    const isProcess = isService && hasStrength(mentionAt[link.next], 'nouns');
     const isGoods =
         !isProcess &&
         goods?.category !== 'fabrics' &&
         mayMean(mentionAt[link.next], ({ category }) => category === goods?.category);
     if (isGoods || isPieceName(noun)) return linked(MEASURES.piece, link.next + 1);
-    if (goods?.category === 'services' && isJobName(noun)) return linked(MEASURES.service, link.next + 1);
+    // So is whatever else it makes: "$28 la funda".
+    const isMade = isService && !isProcess && figure.hasCurrency && noun?.type === 'word' && !isReason(noun);
+    if (isMade && !isBy(words[link.at]) && !cuesBefore.startingAt(words, link.next))
+        return linked(MEASURES.piece, link.next + 1);
     const isUnknown = figure.hasCurrency && isBy(words[link.at]) && noun?.type === 'word' && !isReason(noun);
     return isUnknown ? { per: { measure: MEASURES.other, isLinked: false }, next: link.next + 1 } : undefined;
 }
@@ -90,7 +98,12 @@ function perFollowing(passage: Passage, figure: Figure): Following | undefined {
     const object = wordAfter(words, link);
     if (object?.type === 'number' && !named) return figure.hasCurrency ? perNumber(passage, link.next) : undefined;
     if (!object || link.value === 'plural') return undefined;
-    return named ? linked(named.value, named.next) : perNoun(passage, figure, link);
+    // In "kilo $185 / rollo cerrado a $168" the stroke only parts two prices.
+    if (words[at]?.text === '/' && object.gap && measureNames.startingAt(words, figure.at - 1)) return undefined;
+    // A workshop sews bags, and does not sell by them.
+    const isWork =
+        passage.goods?.category === 'services' && (isGarment(passage.mentionAt[link.next]) || isJobName(object));
+    return named && !isWork ? linked(named.value, named.next) : perNoun(passage, figure, link);
 }
 
 /** The measure that follows an amount. */
@@ -129,7 +142,7 @@ export function pricedByBefore(
     for (let at = lead.at; at < lead.next - 1; at++) {
         const connector = connectors.startingAt(words, at)?.value;
         if (connector === 'each') return { isLinked: true };
-        if (connector === 'plural' && figureAt[at + 1]) return several;
+        if (connector === 'plural' && figureAt[at + 1] && words[at - 1]?.text !== 'con') return several;
     }
     for (const found of measureNames.findAll(wordsOf(passage, lead)).reverse()) {
         const named = { ...found, at: lead.at + found.at, next: lead.at + found.next };

@@ -9,7 +9,7 @@ import { type Count, isStock } from '../stock/counts';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PriceChoice } from '../types';
 import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
-import { findAnchor, findCandidates, isRival } from './candidates';
+import { findAnchor, findCandidates, isConditional, isRival } from './candidates';
 import { findThresholds, tiersOf } from './tiers';
 import { impliedMeasure, isPlausible } from './unit';
 
@@ -58,7 +58,9 @@ function isVolumePrice(passage: Passage, amount: Amount, thresholds: Map<Amount,
     const isBulk = (measure: Measure) =>
         measure.isContainer ?? (measure.unit === 'piece' || measure === MEASURES.several);
     const isByBulk = named.some(({ value }) => isBulk(value) && value !== (amount.per?.measure ?? MEASURES.piece));
-    return hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByBulk;
+    return (
+        hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByBulk || isConditional(passage, amount)
+    );
 }
 
 /** The answers that an amount allows. A measure that no listing has gives a price per unit, if that is exact. */

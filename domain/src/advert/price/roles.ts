@@ -11,6 +11,7 @@ import {
     isRestUnderstood,
     namesOwnGoods,
     speaksOfOthers,
+    tellsOfPast,
 } from '../understood';
 import { type Amount, type PricedBy, type Role, hasRole } from './amount';
 
@@ -21,6 +22,7 @@ interface Evidence extends Pick<Amount, 'at' | 'next' | 'lead' | 'per'> {
     /** The cue that only small words part from it. */
     adjacent?: Found<Cue>;
     cueAfter?: Cue;
+    /** No amount before it may be the price. */
     isFirst: boolean;
 }
 
@@ -43,6 +45,7 @@ const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue ===
 
 /** The role that the cues give. The nearest one before the amount decides. */
 function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per }: Evidence): Role | undefined {
+    if (words[lead.at]?.text === 'lista' && lead.next === lead.at + 1) return 'secondary';
     if (cues.length === 0 && !cueAfter) return undefined;
     // Repairs are not charged by the meter or the piece.
     const hasOwnUnit = per?.isLinked && per.measure?.unit !== undefined && per.measure.unit !== 'service';
@@ -64,7 +67,7 @@ function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per }: Evid
     if (!saysPrice(nearest) && (telling.includes('other') || telling.includes('extra'))) return 'other';
     const label = [nearest, telling.find((cue) => cue === 'retail' || cue === 'wholesale'), cueAfter].find(isLabel);
     if (label) return label;
-    if (nearest === 'reduced') return nearest;
+    if (nearest === 'reduced' || (nearest === 'price' && telling.includes('reduced'))) return 'reduced';
     return nearest || cueAfter === 'price' || cues.includes('costs') ? 'stated' : undefined;
 }
 
@@ -77,7 +80,7 @@ function hasUnitOfGoods({ goods }: Passage, per?: PricedBy): boolean {
 }
 
 /** Whether an amount among unknown words has a sign of being the price, and none of being other money. */
-function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAfter }: Evidence): boolean {
+function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAfter, isFirst }: Evidence): boolean {
     const { words } = passage;
     // "El envío a Monterrey queda en $1,200" goes on about the shipping, where "ahora" or "pido" would leave it.
     const isOwnVerb = adjacent?.value === 'price' || adjacent?.value === 'reduced';
@@ -91,10 +94,18 @@ function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAf
     // A short lead is one statement. In a long one, the statement starts a few words back, or right after a number.
     let start = verbAt - lead.at <= SHORT_LEAD ? lead.at : verbAt - NEAR;
     if (words[verbAt - 1]?.type === 'number' && start > lead.at) start = verbAt;
+    // A workshop's first rate names what it works on and with: "escudo a dos tintas $18 por prenda".
+    const isRate =
+        isFirst &&
+        passage.goods?.category === 'services' &&
+        (hasUnitOfGoods(passage, per) || namesOwnGoods(passage, lead.at));
+    if (isRate) return !tellsOfPast(passage, lead);
     if (speaksOfOthers(passage, { at: start, next: at }, adjacent?.at) || followsOtherSubject(passage, verbAt))
         return false;
     const isForIt = words[next]?.text === 'por' && isIt(words[next + 1]);
     if (hasUnitOfGoods(passage, per) || cueAfter === 'price' || isForIt) return true;
+    // "Precio expo $46,500"
+    if (words[at - 2]?.text === 'precio') return true;
     // "Por la base pido $900" prices the base.
     if (adjacent)
         return (
@@ -128,7 +139,8 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     const role = cuedRole(passage, evidence) ?? 'plain';
     if (hasRole({ role }, 'other', 'unsure', 'limit')) return role;
     // A word right after a unit only describes it: "$46 por pantalón básico".
-    const isClosed = cueAfter ?? (per?.isLinked && next > at + 2 && words[next]?.text !== 'de');
+    const hasUnitAfter = (per?.isLinked || hasUnitOfGoods(passage, per)) && next > at + 2;
+    const isClosed = cueAfter ?? ((hasUnitAfter && words[next]?.text !== 'de') || words[next]?.gap.includes(':'));
     if (!isClosed && !isRestUnderstood(passage, evidence))
         return adjacent && !qualifiesAmount(words, next) && isLikely(passage, evidence) ? 'likely' : 'unsure';
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(') && !per?.measure;

@@ -29,6 +29,9 @@ const BY_THE_JOB = ['mecanico', 'calidad-capacitacion', 'fletes-renta', 'patrona
 
 const isBy = oneOf('por x');
 
+const isEquipment = (goods?: Subcategory) =>
+    isWholeMachine(goods) || goods?.slug === 'motores' || goods?.slug === 'equipo-taller';
+
 /** Whether a price could be that of one such measure of the goods. */
 export function isPlausible(price: number, measure: Measure, goods?: Subcategory): boolean {
     const isCloth = goods?.category === 'fabrics';
@@ -42,7 +45,9 @@ export function isPlausible(price: number, measure: Measure, goods?: Subcategory
 }
 
 /** What a message says that its goods are sold by, away from any price: "venta por kilo". Two such leave it open. */
-export function soldBy({ words }: Passage): Measure | undefined {
+export function soldBy({ words, goods }: Passage): Measure | undefined {
+    // "Por metro Nopalera" is no unit of a machine.
+    if (isEquipment(goods)) return undefined;
     const named = measureNames
         .findAll(words)
         .filter(({ at, value }) => isBy(words[at - 1]) && value.unit && value !== service)
@@ -53,9 +58,6 @@ export function soldBy({ words }: Passage): Measure | undefined {
     const measures = new Set(named.map(({ value }) => value));
     return measures.size === 1 ? named[0]?.value : undefined;
 }
-
-const isEquipment = (goods?: Subcategory) =>
-    isWholeMachine(goods) || goods?.slug === 'motores' || goods?.slug === 'equipo-taller';
 
 /** Whether an amount with no unit is for a whole count: "500 m por $9,000", "144 pzas $40", but not "300 m a $18". */
 function buysSeveral({ words, goods }: Passage, amount: Amount, counts: Count[]): boolean {
@@ -89,6 +91,7 @@ export function impliedMeasure(passage: Passage, amount: Amount, counts: Count[]
             (goods?.unit === 'piece' || goods?.category === 'services' || isTooCheapForRoll ? piece : undefined)
         );
     }
+    if (goods?.category === 'services' && BY_THE_JOB.includes(goods.slug)) return service;
     if (buysSeveral(passage, amount, counts)) return several;
     if (isEquipment(goods)) return piece;
 
@@ -99,7 +102,7 @@ export function impliedMeasure(passage: Passage, amount: Amount, counts: Count[]
     if (holder) return !counted || counted === holder ? fits(holder) : undefined;
     if (counted) return fits(counted) ?? (counted === roll ? undefined : several);
     if (general) return undefined;
-    if (goods?.category === 'services') return BY_THE_JOB.includes(goods.slug) ? service : undefined;
+    if (goods?.category === 'services') return goods.slug.startsWith('maquila-') ? fits(piece) : undefined;
     return goods?.unit === 'piece' ? fits(piece) : undefined;
 }
 

@@ -21,6 +21,8 @@ const CHEAPEST_MACHINE = 500;
 
 export const isUnitName = oneOf('metro kilo pieza rollo');
 const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
+const isMinimum = oneOf('minimo minima min moq');
+const isHowSold = oneOf('suelto suelta cortado cortada lineal cerrado cerrada completo completa');
 const isCopula = oneOf('son serian');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
@@ -68,7 +70,9 @@ function isNextTier(number: Unsigned): boolean {
 function followsUnit(number: Unsigned): boolean {
     const { passage, figure } = number;
     if (!endsClause(number)) return false;
-    const lead = wordsOf(passage, leadUpTo(passage.words, figure.at)).filter((word) => !isFiller(word));
+    const lead = wordsOf(passage, leadUpTo(passage.words, figure.at)).filter(
+        (word) => !isFiller(word) && !isHowSold(word),
+    );
     const named = measureNames.startingAt(lead, 0);
     if (!named?.value.unit || named.next < lead.length || lead[0]?.text.endsWith('s')) return false;
     return !named.value.isContainer || /^(a|en|rollo)$/.test(before(number)?.text ?? '');
@@ -111,6 +115,7 @@ function isMachinePrice(number: Unsigned): boolean {
 export function isUnsignedMoney(number: Unsigned): boolean {
     const { passage, figure, value, cue, per } = number;
     if (figure.measure && figure.measure !== MEASURES.several) return isRate(number);
+    if (isMinimum(before(number))) return false;
     if (isNextTier(number)) return true;
     if (cue && ['price', 'retail', 'wholesale', 'reduced'].includes(cue) && !takesCount(before(number))) {
         const leadsToAnother = cuesBefore.startingAt(passage.words, figure.next) !== undefined;
@@ -119,6 +124,7 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     if (followsUnit(number)) return true;
     if (isSpecified(number)) return false;
     if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;
+    if (per?.isLinked && per.measure === MEASURES.several && !before(number)) return value >= CHEAPEST_MACHINE;
     if (cueAfter(number) === 'price') return !isYear(value) || isPreposition(before(number));
     if (
         cue &&

@@ -11,12 +11,13 @@ import {
     byWord,
     leadUpTo,
     oneOf,
+    restAfter,
     sameClause,
     wordAfter,
     wordBefore,
     wordsOf,
 } from '../passage';
-import { isLeadUnderstood, isRestUnderstood, speaksOfOthers } from '../understood';
+import { isLeadUnderstood, isRestUnderstood, speaksOfOthers, tellsOfPast } from '../understood';
 
 /** A number of goods. Its span takes in its measure. */
 export interface Count extends Span {
@@ -44,9 +45,14 @@ const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan'
 const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
 const isEach = oneOf('por x cada el la / c');
-const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos');
-const followsBareCount = oneOf('a en y de pero $');
+const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
+const isTally = oneOf('piezas unidades pzas equipos');
+const followsBareCount = oneOf('a en y de pero $ esta este hoy ahorita nomas nadamas todavia');
 const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
+const isFlawed =
+    oneOf(`falla fallas defecto defectos detalle detalles mancha manchas manchados manchadas mojados mojadas dañados dañadas
+    apartados apartadas vendidos vendidas comprometidos comprometidas camino`);
+const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
 /** In words. */
 const NEAR = 5;
 const LONGEST_LABEL = 6;
@@ -96,7 +102,7 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
     const isGoods =
         named &&
         (named === head?.mention || (namesGoods(named) && (isGarment || mayMean(named, (one) => one === goods))));
-    if (isGoods && goods?.category !== 'fabrics' && (!figure.measure || goods?.slug === 'empaque')) {
+    if (isGoods && goods?.category !== 'fabrics' && (!figure.measure || isGarment || goods?.slug === 'empaque')) {
         return { measure: MEASURES.piece, isByName: true, next: figure.next, end: named.next };
     }
     // Whatever a workshop is sought for comes in pieces: "maquila para 5,000 cubrebocas".
@@ -120,7 +126,10 @@ function leadInTo({ words }: Passage, figure: Figure, cueAt: (Found<string> | un
     const isLabelled = !opensClause || /[:(]/.test(words[start]?.gap ?? '');
     // "Inventario al día de hoy: 9,000 metros"
     const label = words[start]?.gap.includes(':') && lead.next - lead.at <= LONGEST_LABEL ? cueAt[lead.at] : undefined;
-    return { opensClause, before: isLabelled ? (cueAt[start - 1] ?? label)?.value : undefined };
+    // "Piezas: 1,200"
+    const isTallied = words[start]?.gap.includes(':') && start === lead.at + 1 && isTally(words[lead.at]);
+    const cue = isTallied ? 'stock' : (cueAt[start - 1] ?? label)?.value;
+    return { opensClause, before: isLabelled ? cue : undefined };
 }
 
 /** A cloth's width, a machine's specification, or the thread size in "hilo 120 caja con 12". */
@@ -139,6 +148,13 @@ function isOwnStock(passage: Passage, { at }: Figure): boolean {
     const start = Math.max(leadUpTo(passage.words, at).at, at - NEAR);
     const near = { at: passage.words[at - 2]?.text === 'y' ? at - 1 : start, next: at };
     return !wordsOf(passage, near).some(qualifiesCount) && !speaksOfOthers(passage, near, at);
+}
+
+/** Whether the words after a count make it a part of the stock or a use of it: "40 m con fallas", "3 m alcanzan". */
+function isQualified(passage: Passage, next: number, mayBeUse: boolean): boolean {
+    const rest = restAfter(passage.words, { next });
+    const near = wordsOf(passage, rest).slice(0, NEAR);
+    return near.some(isFlawed) || (mayBeUse && (near.some(tellsUse) || tellsOfPast(passage, rest)));
 }
 
 function readCount(
@@ -194,13 +210,14 @@ function readCount(
     const role = cued ?? (isPlain ? 'plain' : undefined);
     if (!role && isWholeMachine(goods)) return undefined;
 
+    const opensLine = words[figure.at - 1]?.line !== words[figure.at]?.line;
     const isUnderstood =
         countsHead ||
         ((isLeadUnderstood(passage, leadUpTo(words, figure.at)) ||
             ((cued === 'remaining' || (isAnnounced && measure)) && isOwnStock(passage, figure))) &&
             (role === 'remaining' ||
                 after !== undefined ||
-                (cued && words[end]?.text === 'para') ||
+                ((cued || opensLine) && !isQualified(passage, end, !cued)) ||
                 isRestUnderstood(passage, { next: end })));
     return { ...count, role: role && isUnderstood ? role : 'loose' };
 }

@@ -7,6 +7,8 @@ import type { AdvertProduct } from '../types';
 
 /** In words. */
 const NEAR = 4;
+/** A bare number that is this much larger or smaller than a count is a width or a price. */
+const LIKE_RATIO = 20;
 const MOST_CONTAINERS = 12;
 const MOST_CHOICES = 4;
 
@@ -60,7 +62,10 @@ function candidatesOf(counts: Count[], target: Measure): Count[] {
     const isAnyCued = all.some(({ role }) => role === cuedRole);
     const candidates: Count[] = [];
     for (const count of all) {
-        const isBeside = count.at - (candidates[candidates.length - 1]?.next ?? -Infinity) <= NEAR;
+        const last = candidates[candidates.length - 1];
+        const isAlike =
+            last && (count.measure ?? (count.value < last.value * LIKE_RATIO && last.value < count.value * LIKE_RATIO));
+        const isBeside = isAlike && count.at - last.next <= NEAR;
         const isRival = isAnyCued ? count.role === cuedRole : count.isByName || (count.measure && count.value > 1);
         if (isRival || isBeside) candidates.push(count);
     }

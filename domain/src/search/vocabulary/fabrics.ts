@@ -1,16 +1,22 @@
 import type { Section } from './entry';
 
 export const FABRICS: Section = {
-    mezclilla: { nouns: 'mezclilla, denim, chambray', hints: 'jean', brands: 'Kaltex', leanings: 'índigo, onzas' },
+    mezclilla: {
+        nouns: 'mezclilla, denim, chambray',
+        hints: 'jean',
+        brands: 'Kaltex',
+        leanings: 'onzas',
+        broad: `índigo`,
+    },
     gabardina: {
         nouns: `gabardina, sarga, twill, dril, drill, bull, ripstop, rip stop, gabardín, grafa, acrocel, docoma`,
         hints: 'uniforme, pantalón, overol',
     },
     camiseria: {
-        nouns: `popelina, popelín, poplin, dacrón, batista, cambaya, bramante, camisería, vichy, cuadrillé,
+        nouns: `popelina, popelín, poplin, dacrón, batista, cambaya, camisería, vichy, cuadrillé,
             mil rayas, voile, viyela, fil a fil, seersucker, crea, tela mascota, lafayette, tusor, piel de seda,
             zephyr, cambray, trevira, guinga, madrás`,
-        broad: 'oxford',
+        broad: 'oxford, bramante',
         hints: 'camisa, mascota, camisera',
     },
     'manta-lino': {
@@ -68,7 +74,8 @@ export const FABRICS: Section = {
         hints: 'fiesta, novia, lentejuela, metálica, glitter, satinada',
     },
     encaje: {
-        nouns: 'blonda, guipur, guipure, chantilly, tela bordada, deshilado, broderie, bordado inglés|suizo',
+        nouns: `blonda, guipur, guipure, chantilly, tela bordada, deshilado, broderie, bordado inglés|suizo,
+            tul|organza|gasa|malla blanca? bordado, tela de? encaje`,
         broad: 'encaje',
     },
     'pana-terciopelo': {
@@ -80,7 +87,8 @@ export const FABRICS: Section = {
     impermeables: {
         nouns: `rompevientos, taslán, softshell, soft shell, antifluidos, anti fluidos, cordura, tactel, ignífuga,
             silver, nomex, ciré, oxford impermeable|600|420, membrana, tafetán impermeable, bonding,
-            microfibra impermeable, plástico cristal, lona impermeable, tela de? paraguas, kevlar`,
+            microfibra impermeable, plástico cristal, lona impermeable, tela de? paraguas, kevlar,
+            nylon ripstop`,
         broad: 'nylon, nailon, impermeable, capitonado',
         hints: 'repelente, retardante, chamarra, reflejante',
     },
@@ -88,7 +96,8 @@ export const FABRICS: Section = {
     hogar: {
         nouns: `jacquard, chenille, blackout, black out, percal, tapiz, gobelino, damasco, bouclé, cretona, visillo,
             cotí, tela de? toalla, felpa de toalla, rizo, tela de? tapicería, loneta para tapicería,
-            lino para tapicería`,
+            lino para tapicería,
+            bramante hotelero, bramante para sábana`,
         broad: 'tapicería, toalla, mantelería',
         hints: 'cortina, sábana, mantel, tapizar, sala, colchón, decoración',
     },
@@ -108,7 +117,8 @@ export const FABRICS: Section = {
         nouns: `vinipiel, vinil|vini|tacto|eco piel, tactopiel, curpiel, piel|cuero sintética, ecopiel, ecocuero,
             eco cuero, polipiel, cuerina, imitación piel|cuero, vinil para tapicería, cuerotex, piel vegana,
             cuero ecológico|artificial|PU, piel artificial|ecológica|PU, símil cuero|piel, charol sintético,
-            courvin, pranna, sintético para calzado`,
+            courvin, pranna, sintético para calzado,
+            sintético tipo charol|piel|napa|gamuza`,
         hints: 'PU, sintético',
     },
     hilaza: {

@@ -36,7 +36,8 @@ export const MACHINERY: Section = {
         brands: 'Union Special',
     },
     ojaladora: {
-        nouns: 'ojaladora, ojaleadora, ojalera, ojalilladora, máquina de|para ojal, ojal de bola, ojal camisero',
+        nouns: `ojaladora, ojaleadora, ojalera, ojalilladora, máquina de|para ojal, ojal de bola, ojal camisero,
+            ojal de ojillo`,
         hints: 'LBH',
         brands: 'Reece',
     },

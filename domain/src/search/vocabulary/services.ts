@@ -12,7 +12,8 @@ export const SERVICES: Section = {
         general: `maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquilo, maquile, maquilen,
             confección, confeccionar, confeccionamos, confecciono, confeccione, taller, taller de costura,
             costurera, overlista, cosemos, ensamble, destajo, servicio|trabajo de costura, corte y confección,
-            ropa, fabricación`,
+            ropa, fabricación,
+            armamos, costure, costurando`,
     },
     'maquila-mezclilla': { broad: 'pantalón, jeans, bermuda, short', leanings: 'mezclilla' },
     'maquila-punto': {
@@ -39,7 +40,8 @@ export const SERVICES: Section = {
         broad: 'traje, saco, chamarra, chaleco, abrigo, blazer',
     },
     'blancos-accesorios': {
-        broad: 'sábanas, colchas, edredón, cortinas, manteles, cojines, mochilas, bolsas, tote bag, gorras, cachuchas, maquila de blancos',
+        broad: `sábanas, colchas, edredón, cortinas, manteles, cojines, mochilas, bolsas, tote bag, gorras, cachuchas, maquila de blancos,
+            bolsitas, morrales, fundas de cojín|almohada, cosmetiqueras`,
     },
     'piel-calzado': {
         nouns: 'marroquinería, talabartería, pespuntador, curtido, curtiduría, tenería, curtimos',
@@ -47,7 +49,8 @@ export const SERVICES: Section = {
     },
     corte: {
         nouns: `servicio|maquila|taller de corte, cortador, tendido, corte láser|industrial|automático, corte y tendido,
-            corte de bies, suaje`,
+            corte de bies, suaje,
+            tendido y corte, maquilar el corte, tendemos`,
         broad: 'corte de tela',
         leanings: 'corte, cortamos',
     },
@@ -62,7 +65,8 @@ export const SERVICES: Section = {
         leanings: 'muestra, diseño',
     },
     bordado: {
-        nouns: 'bordado, bordamos, bordo, borda,  borde, bordar, bordador, ponchado, digitalización de logo',
+        nouns: `bordado, bordamos, bordo, borda,  borde, bordar, bordador, ponchado, digitalización de logo,
+            bordarles, bordarle, borden`,
         brands: 'Wilcom',
     },
     serigrafia: {
@@ -82,7 +86,8 @@ export const SERVICES: Section = {
         hints: 'prelavado, suavizado, desgaste',
     },
     tenido: {
-        nouns: 'teñido, teñimos, teñir, tiña, tintorería, blanqueo, sanforizado, acabado de tela',
+        nouns: `teñido, teñimos, teñir, tiña, tintorería, blanqueo, sanforizado, acabado de tela,
+            reteñir, reteñirlo, teñirlo, teñirla, tiñe`,
         hints: 'tinte, afelpado, perchado',
     },
     tejido: {
@@ -90,7 +95,8 @@ export const SERVICES: Section = {
         broad: 'suéter, sweater, calcetín',
     },
     'procesos-especiales': {
-        nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, plisamos, servicio|maquila de ojal|presilla, smock`,
+        nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, plisamos, servicio|maquila de ojal|presilla, smock,
+            plisa, plise, plisar`,
         broad: 'plisado, fusionado, ojal',
         hints: 'presilla, capitonado',
     },
@@ -109,6 +115,10 @@ export const SERVICES: Section = {
         nouns: `control|auditoría|revisión de calidad, inspección, laboratorio textil, consultoría, asesoría, tiempos y movimientos,
             curso, clases, capacitación`,
     },
-    'fletes-renta': { nouns: 'flete, fletero, maniobras, renta, rento, rentamos, alquiler', broad: 'transporte' },
+    'fletes-renta': {
+        nouns: `flete, fletero, maniobras, renta, rento, rentamos, alquiler,
+            transportista, fletera, mudanza de taller|maquinaria`,
+        broad: 'transporte',
+    },
     'otros-servicios': { general: 'servicio' },
 };

@@ -3,7 +3,8 @@ import type { Section } from './entry';
 export const TRIMS: Section = {
     hilos: {
         nouns: `hilo, cono de hilo, hilaza para over|overlock, mouliné, thread, hilo de|para bordar|coser,
-            carrete de hilo, sedalina`,
+            carrete de hilo, sedalina,
+            poliéster 40|20 / 2|3`,
         general: 'cono',
         hints: '20|30|40|50|60|120 / 2|3, calibre 120, texturizado',
         brands: 'Gütermann, Coats, Madeira, Seralon, DMC',
