@@ -4,7 +4,7 @@ import { readCondition } from './condition';
 import { readAttributes } from './details';
 import { findFigures } from './figures';
 import { MEASURES, type Measure, unitFields } from './measures';
-import { type Passage, oneOf } from './passage';
+import { type Passage, oneOf, sameSentence } from './passage';
 import { findAmounts } from './price/amounts';
 import { readPrice } from './price/readPrice';
 import { soldBy, usualMeasures } from './price/unit';
@@ -57,9 +57,15 @@ export function readProduct(passage: Passage, kind: Kind, { figures, amounts } =
         amounts.filter(({ value, role }) => value > (price ?? Infinity) && role !== 'other').map(({ at }) => at),
     );
     const isBundle = ({ role, next }: Count) => role === 'plain' && (bundles.has(next) || bundles.has(next + 1));
+    // "Mayoreo $124 (100 kg)"
+    const volumeEnds = new Set(
+        amounts.filter(({ role, value }) => role === 'wholesale' || value < (price ?? 0)).map(({ next }) => next),
+    );
+    const isVolume = ({ role, at }: Count) =>
+        role === 'plain' && volumeEnds.has(at) && sameSentence(passage.words, at - 1, at);
     const stock = stockCounts(
         passage,
-        counts.filter((count) => !thresholds.includes(count) && !isBundle(count)),
+        counts.filter((count) => !thresholds.includes(count) && !isBundle(count) && !isVolume(count)),
         kind,
         pricedBy,
     );

@@ -4,7 +4,8 @@ const NEW = 'nuev@|nuevecit@|nuevit@';
 
 export const conditionCues = namedPhrases({
     /** These two count only when they describe the goods, and not a part or another thing. */
-    new: `${NEW}, sin usar|uso|estrenar|abrir, a|para estrenar, cero uso, sellad@, en su? caja cerrada|sellada|original, de paquete`,
+    new: `${NEW}, sin usar|uso|estrenar|abrir, a|para estrenar, cero uso, sellad@, en su? caja cerrada|sellada|original, de paquete,
+        estrena, estrene`,
     used: 'usad@, usadit@, segunda|2da mano, reacondicionad@, reconstruid@, restaurad@',
     neverUsed:
         'sigue(n) en su? caja, nunca|no|ni la|lo|se estrené|estrenó|estrenamos, en su caja sin abrir, ni|nunca la|lo? abrí, no la|lo llegué a usar|ocupar, jamás se|la|lo usó|usé|ocupó|ocupé, nunca se|la|lo|las|los|fue? usó|usé|usaron|usad@|ocupó|ocupé|utilizó|utilizad@, no es|son|está? usad@|reacondicionad@',
@@ -23,7 +24,12 @@ export const conditionCues = namedPhrases({
         buen|excelente|perfecto estado, buenas|excelentes|perfectas|óptimas condiciones, detalle(s) estético(s),
         la|lo uso|usé|usaba|usamos|usábamos|ocupamos|ocupo|ocupé|ocupaba, muy|bien cuidad@, todavía|aún cose|funciona|sirve, se le cambió|cambiaron|hizo,
         tiene 0 meses|años conmigo, recién ajustad@|afinad@|reparad@, servicio|mantenimiento recién|reciente, para refacciones|reparar,
-        0 años|meses conmigo, 0 años|meses con nosotros, cosió|cosí|cosía|bordé|trabajé|trabajó con|en ella, con ella cosí|cosía|bordé|trabajé|hice|saqué, estuvo|estuvieron en producción|línea, dio|dieron servicio, salió|salieron|retirad@ de una? línea|producción, la|lo|las|los usaron|usaba(n)|usamos|usé|ocupamos|ocupaba(n)|teníamos|utilicé|utilizamos|utilizaba, se usó|usaron|usaba(n)|ocupó|ocupaba|trabajó, era|fue de mi mamá|abuela|abuelita|papá|tía|suegra|abuelo|esposa`,
+        0 años|meses conmigo, 0 años|meses con nosotros, cosió|cosí|cosía|bordé|trabajé|trabajó con|en ella, con ella cosí|cosía|bordé|trabajé|hice|saqué, estuvo|estuvieron en producción|línea, dio|dieron servicio, salió|salieron|retirad@ de una? línea|producción, la|lo|las|los usaron|usaba(n)|usamos|usé|ocupamos|ocupaba(n)|teníamos|utilicé|utilizamos|utilizaba, se usó|usaron|usaba(n)|ocupó|ocupaba|trabajó, era|fue de mi mamá|abuela|abuelita|papá|tía|suegra|abuelo|esposa,
+        sigue(n) tejiendo|bordando|cortando|imprimiendo|planchando|dando, tejiendo, bordando, imprimiendo,
+        produciendo, viejit@, antigu@, aguantador(a), gotea, tira aceite, rayones, raspones, despintad@, oxidad@,
+        óxido, golpecito, arrumbad@, cose(n)|corta(n)|calienta(n)|borda(n) parejito, le falta el|la|un|una,
+        le cambié|cambiamos|puse|pusimos|hice|hicimos, se le puso|pusieron|invirtió|invirtieron|dio|acaba,
+        le acabo|acabamos de cambiar|poner|hacer|dar`,
     /** New when it was bought, so used unless the seller says that it never was. */
     boughtNew: `compré|compró|compramos|compraron|comprad@|sacamos|saqué ${NEW}`,
     either: `${NEW} o|y|u|como de? medio|poco? usad@|seminuev@|uso|segunda|deshueso|reacondicionad@, usad@|seminuev@ o|y ${NEW}, ${NEW} / usad@, ${NEW} y / o usad@, no importa si|que`,

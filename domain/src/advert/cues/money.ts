@@ -20,7 +20,8 @@ export const cuesBefore = namedPhrases({
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
     wholesale: `mayoreo, mayorista(s), por volumen|mayor|cantidad, distribuidor(es), precio de|a|al|por? mayoreo|mayorista(s),
-        por|x|en rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando`,
+        por|x|en rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando,
+        medio mayoreo`,
     /** The price only when no other is given. */
     secondary: `normal, regular, precio normal|regular, precio? de lista, valor, inversión, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,

@@ -11,7 +11,9 @@ export const placeCues = namedPhrases({
         oficina(s)|nave|mostrador|instalaciones|exhibición|matriz en, nuestra(s) nave|instalaciones|oficina(s), base en|es, salimos de, tiene su taller|local|bodega en, encuentro, encontramos,
         se recoge(n), recogen|recoges, verl@, probarl@, visítanos, dirección, radico, sede, sucursal, sale de, calar, calarl@, puede(n) ver, venir|vengan|vienen|pasar|pasan|pasas por, venir|vengan|vienen|pasar|pasan|pasas por él|ella(s)|ellos a, aquí|acá en, alcaldía,
         bodega|local|tienda|planta|fábrica|almacén|showroom en, la bodega|planta de, mi|nuestr@ ${PREMISES},
-        venir|venga(n)|ven|cáele|cáiganle|acudir a, presentarse, visítenos, se carga(n)|prueba(n)|ve(n)|muestra(n) en, pick up, viviendo, escribo|escribimos de|desde, conmigo en`,
+        venir|venga(n)|ven|cáele|cáiganle|acudir a, presentarse, visítenos, se carga(n)|prueba(n)|ve(n)|muestra(n) en, pick up, viviendo, escribo|escribimos de|desde, conmigo en,
+        véal@|véanl@|pruébel@|pruébal@|chécal@|checarl@|revisarl@|conócel@|conózcal@,
+        pasar|pasen|pase|venir|vengan a buscar|buscarl@|ver|recoger`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de`,
     /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */

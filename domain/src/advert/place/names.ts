@@ -19,6 +19,8 @@ export interface Name extends Span {
 /** In words. */
 const LONGEST_NAME = 7;
 
+const SURNAMES = ['leon', 'zamora', 'cordoba', 'escobedo', 'apodaca', 'salamanca', 'valladolid', 'lerma', 'polanco'];
+
 const keyOf = memoize(keyOfFolded);
 
 const gazetteer = lazy(() => {
@@ -82,3 +84,13 @@ export function meaningsOf({ key, state, places }: Name): PlaceChoice[] {
     const municipalities = places.filter(({ isTown }) => !isTown);
     return (places.length === 1 ? places : municipalities).map(choiceOf);
 }
+
+/** The endings of native place names, which no everyday word and few surnames have. */
+const NATIVE_NAME = /tl|(?:tepec|[ai]ngo|[ai]nco|[aeil]pa[nm]|[aio]can|alco|ulco|aco|[ai]huaca|chula|aro|uato)$/;
+
+/** Whether a name can hardly be anything but a town's. */
+export const isUnmistakable = ({ key, state }: Name) =>
+    state === 'CMX' ||
+    NATIVE_NAME.test(key) ||
+    (USUAL_STATES.has(key) && !SURNAMES.includes(key)) ||
+    /^(?:san|santa|ciudad) /.test(key);

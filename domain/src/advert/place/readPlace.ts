@@ -19,7 +19,7 @@ import {
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PlaceChoice } from '../types';
 import { tellsOfPast } from '../understood';
-import { type Name, choiceOf, findNames, meaningsOf } from './names';
+import { type Name, choiceOf, findNames, isUnmistakable, meaningsOf } from './names';
 import { type Scope, findScopes } from './scopes';
 
 /** A name with its article and its state: "la CDMX", "León, Gto." */
@@ -44,7 +44,7 @@ const isSaint = oneOf('san santa santo santiago ciudad cd');
 const leadsToPlace = oneOf(
     'es esta estan taller todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
 );
-const continuesStreet = oneOf('# no num esquina esq');
+const continuesStreet = oneOf('# num numero esquina esq');
 const mayFollow = oneOf('capital a cerca por para con');
 const isConjunction = oneOf('y o');
 const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
@@ -74,7 +74,8 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind)
         const paired = suffixed ?? name.places.find(({ state }) => state === 'CMX' && before?.text === 'alcaldia');
         next = suffixed ? (nameAt[name.next]?.next ?? name.next + 1) : name.next;
         const after = wordAfter(words, { next });
-        const isSomethingElse = after?.type === 'number' || continuesStreet(after) || mentionAt[name.at];
+        const isNumbered = words[next + Number(after?.text === 'no')]?.type === 'number';
+        const isSomethingElse = (after && isNumbered) || continuesStreet(after) || mentionAt[name.at];
         if (scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
             addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
     }
@@ -109,6 +110,7 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     if (isCued)
         return (
             isInOrOf(before) ||
+            isUnmistakable(name) ||
             cueAt[at - Number(before?.text === 'a') - 1] !== undefined ||
             cueAt[at - 1] !== undefined
         );
@@ -124,6 +126,14 @@ function isMentioned(passage: Passage, address: Address): boolean {
     const { words } = passage;
     const before = wordBefore(words, address)?.text;
     const isOwn = address.scope !== undefined;
+    // An address goes on with its street: "Ecatepec sobre Vía Morelos".
+    const opensLine = words[address.at - 1]?.line !== words[address.at]?.line;
+    if (
+        isUnmistakable(address.name) &&
+        (opensLine || words[address.at]?.line === 0) &&
+        !isPreposition(wordBefore(words, address))
+    )
+        return true;
     if (before !== 'en' && !(before === 'de' && isOwn)) return false;
     if (isConjunction(wordAfter(words, address)) && isCapitalized(passage, address.next + 1)) return false;
     return isOwn || (isCapitalized(passage, address.name.at) && !tellsOfPast(passage, leadUpTo(words, address.at)));

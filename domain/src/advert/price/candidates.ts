@@ -8,6 +8,7 @@ import { isPlausible } from './unit';
 /** No advert of one product has more prices. */
 const MOST_AMOUNTS = 12;
 
+const isBy = oneOf('por x');
 const joinsContent = oneOf('de con');
 const startsThreshold = oneOf('pasando partir desde arriba mas mayores llevando comprando');
 
@@ -18,10 +19,11 @@ const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
 /** Whether an amount depends on an "if" or on a count: "a partir de 50 m te lo dejo en $58". */
 export function isConditional(passage: Passage, { at }: Amount): boolean {
     const lead = wordsOf(passage, leadUpTo(passage.words, at, 'sentence'));
+    // "Cono de 4,000 m" is a size, where "por rollo de 40 m" is a volume.
+    const isSize = (index: number) => measureNames.startingAt(lead, index)?.value.isContainer && !isBy(lead[index - 1]);
     const isCount = (index: number) =>
         lead[index - 1]?.text !== '$' &&
-        // "Cono 4,000 m" is a size.
-        !measureNames.startingAt(lead, index - 1 - Number(joinsContent(lead[index - 1])))?.value.isContainer &&
+        !isSize(index - 1 - Number(joinsContent(lead[index - 1]))) &&
         (measureNames.startingAt(lead, index + 1)?.value.unit ??
             (cuesAfter.startingAt(lead, index + 1)?.value === 'threshold' ||
                 startsThreshold(lead[index - 2]) ||
@@ -106,7 +108,7 @@ export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | u
     if (!first || isWholeMachine(goods) || (first.per && !first.per.measure)) return first;
     return (
         sellable.find(({ per }) => per?.measure?.size === 1) ??
-        (first.per?.measure && sellable.find(({ per }) => per?.measure?.size)) ??
+        (first.per?.measure && sellable.find(({ per, value }) => per?.measure?.size && value <= first.value)) ??
         sellable.find((amount) => amount.per && amount.role !== 'wholesale' && isNear(amount, first)) ??
         first
     );

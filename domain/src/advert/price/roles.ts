@@ -34,6 +34,7 @@ const LONGEST_STATEMENT = 10;
 const opensSubject = oneOf('por de del');
 const ENDS_IN_PRONOUN = /(?:[aei]r|ndo|se|te)l[ao]s?$/;
 const opensNoun = oneOf('el la los las un una mi su');
+const isJob = oneOf('servicio visita revision diagnostico afinacion ajuste curso viaje');
 const isPronoun = oneOf('la lo las los');
 const isIt = oneOf('ella ellas');
 const isQualifier = oneOf('de del por para a al en encima arriba abajo');
@@ -98,7 +99,9 @@ function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAf
     const isRate =
         isFirst &&
         passage.goods?.category === 'services' &&
-        (hasUnitOfGoods(passage, per) || namesOwnGoods(passage, lead.at));
+        (hasUnitOfGoods(passage, per) ||
+            namesOwnGoods(passage, lead.at) ||
+            isJob(words[lead.at + Number(opensNoun(words[lead.at]))]));
     if (isRate) return !tellsOfPast(passage, lead);
     if (speaksOfOthers(passage, { at: start, next: at }, adjacent?.at) || followsOtherSubject(passage, verbAt))
         return false;

@@ -108,7 +108,7 @@ function isMachinePrice(number: Unsigned): boolean {
         );
     return endsClause(number)
         ? isWrittenAsMoney || value % 50 === 0
-        : isWrittenAsMoney && isConjunction(passage.words[figure.next]);
+        : (isWrittenAsMoney || value % 100 === 0) && isConjunction(passage.words[figure.next]);
 }
 
 /** Whether a number with no "$" or "pesos" is money. That takes words which say so. */

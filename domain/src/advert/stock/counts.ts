@@ -44,6 +44,7 @@ const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
 const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
 const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
+const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
 const isTally = oneOf('piezas unidades pzas equipos');
@@ -193,6 +194,8 @@ function readCount(
         !following &&
         !opensClause &&
         words[figure.at]?.sentence !== words[earlier?.at ?? -1]?.sentence;
+    // "La pagué a 240"
+    if (!measure && !cued && leadsToMoney(wordBefore(words, figure))) return undefined;
     if (countsOther || isBare || isSpecification(passage, count, cued !== undefined)) return undefined;
 
     const isAnnounced = before === 'stock' || before === 'remaining';
