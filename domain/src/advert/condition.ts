@@ -3,6 +3,7 @@ import { isWholeMachine } from '../catalog';
 import { mayMean, namesGoods } from '../search/mentions';
 import { colorNames } from './cues/colors';
 import { conditionCues } from './cues/condition';
+import { hasHistory } from './history';
 import { measureNames } from './measures';
 import {
     type Passage,
@@ -29,10 +30,12 @@ const isNeutral =
     maquina maquinas tela material mercancia articulo pieza piezas rollo rollos la el las los y pero se vende vendo entrega ambas dos muy ya
     de preferencia que sea este puede ser solo aunque original originales generico genericos industrial electronica automatica computarizada vertical
     pulgadas estaciones colores completa completo tengo una uno
-        queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va`);
+        queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
+    busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente`);
 const mayFollow = oneOf(
     'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
 );
+const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
 const isCopula = oneOf('es son esta estan');
 const opensOtherSubject = oneOf('el la los las mi un una si no lo');
 /** In words. */
@@ -92,6 +95,7 @@ function standsAlone(passage: Passage, cue: Span): boolean {
     const isComplete =
         !after ||
         mayFollow(after) ||
+        after.gap.includes(':') ||
         PARTICIPLE.test(after.text) ||
         after.type === 'number' ||
         conditionCues.startingAt(words, cue.next) !== undefined;
@@ -119,13 +123,15 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
     if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
     if (!['new', 'used', 'ofUse'].includes(cue.value)) return true;
     if (isPredicate(passage, cue)) return true;
+    // "Le puse servos nuevos"
+    if (cue.value === 'new' && wordsOf(passage, lead).some(isFitting)) return false;
     return holdsHead(passage, lead) ? followsHead(passage, cue) : standsAlone(passage, cue);
 }
 
 /** New or used, where the words are about the goods and agree. */
 export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffer = true): 'new' | 'used' | undefined {
     const found = conditionCues.findAll(passage.words);
-    if (found.length === 0) return undefined;
+    if (found.length === 0 && !isWholeMachine(passage.goods)) return undefined;
     // "Nueva $15,000, esta en $9,000" speaks of another machine.
     const comparisons = new Set(
         amounts
@@ -142,8 +148,11 @@ export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffe
     const isUsed = said.has('used') || said.has('ofUse') || (isMachinery && said.has('worn'));
     if (said.has('either') || (isNew && isUsed)) return undefined;
     if (isNew) return 'new';
+    if (isUsed) return 'used';
     // A buyer who wants to see it working has not ruled out a new one.
-    return isUsed || (isMachinery && isOffer && (said.has('works') || said.has('boughtNew'))) ? 'used' : undefined;
+    if (!isMachinery || !isOffer || said.has('untouched')) return undefined;
+    const calledNew = found.filter(({ value }) => value === 'new');
+    return said.has('works') || said.has('boughtNew') || hasHistory(passage, calledNew) ? 'used' : undefined;
 }
 
 /** Only a machine on offer is asked about: cloth and trims are new unless the seller says otherwise. */

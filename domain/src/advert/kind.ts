@@ -1,7 +1,7 @@
 import type { Kind } from '../listing/terms';
 import { namesGoods } from '../search/mentions';
 import { kindCues, kindHints } from './cues/kind';
-import { type Passage, type Span, isGarment, oneOf, restAfter, within, wordAfter, wordBefore } from './passage';
+import { type Passage, type Span, isGarment, oneOf, restAfter, textOf, within, wordAfter, wordBefore } from './passage';
 
 /** "¿Felpa en Moroleón?" */
 const BARE_QUESTION = /^[^$.!?]{1,80}\?[^\p{L}\d]*$/u;
@@ -15,9 +15,10 @@ export interface StatedKind {
 const isNegation = oneOf('no ni');
 const isQuestionWord = oneOf('quien quienes alguien donde');
 const isSome = oneOf('algun alguna');
-const isNeeding = oneOf('necesito necesitamos ocupo ocupamos');
+const isNeeding = oneOf('necesito necesitamos ocupo ocupamos urge');
 const isAcquiring = oneOf(
-    'comprar conseguir adquirir cotizar encontrar contactar contratar mandar hacer coser cortar saber surtir cualquier',
+    `comprar conseguir adquirir cotizar encontrar contactar contratar mandar hacer coser cortar saber surtir cualquier
+    rentar reparar arreglar`,
 );
 const addressesReaders = oneOf('busca buscan necesita necesitan ocupa ocupan requiere requieren');
 /** In words. */
@@ -26,13 +27,16 @@ const NEAR = 6;
 const DECISIVE_HINTS = 2;
 
 /** A bare "me urge" says only that the writer is in a hurry, and "¿buscan tela?" is a seller's question. */
-function saysKind({ words, mentionAt }: Passage, cue: Span): boolean {
+function saysKind(passage: Passage, cue: Span): boolean {
+    const { words, mentionAt } = passage;
+    // Only its accent tells "compró" from "compro".
+    if (/^(?:compr|ocup|busc|necesit|solicit)ó$/.test(textOf(passage, cue)) && wordBefore(words, cue)) return false;
     if (words[cue.next - 1]?.text === 'urge' && !wordAfter(words, cue)) return false;
     const isRhetorical = addressesReaders(words[cue.at]) && words[cue.at]?.gap.includes('¿');
     // "Necesito pagar la renta" asks for nothing.
     const sequel = wordAfter(words, cue);
     const isErrand =
-        isNeeding(words[cue.at]) &&
+        isNeeding(words[cue.next - 1]) &&
         /^.{3,}[aei]r$/.test(sequel?.text ?? '') &&
         !mentionAt[cue.next] &&
         !isAcquiring(sequel);
@@ -75,6 +79,10 @@ function verblessQuestion({ words, mentions }: Passage): Span | undefined {
     return name && { at: name.at - 1, next: name.at };
 }
 
+/** A seller opens with the name of the goods, so a verb some lines below it says little. */
+const isUnderHeadline = ({ words, mentionAt }: Passage, verb?: Span) =>
+    namesGoods(mentionAt[0]) && Number(words[verb?.at ?? 0]?.line) > 1;
+
 /** Whether a message offers or asks, if it says. */
 export function statedKind(passage: Passage): StatedKind | undefined {
     const stated = kindByVerb(passage);
@@ -84,6 +92,9 @@ export function statedKind(passage: Passage): StatedKind | undefined {
     const hints = kindHints.findAll(passage.words);
     const asking = hints.reduce((sum, { value }) => sum + (value === 'request' ? 1 : -1), 0);
     const isPriced = passage.text.includes('$');
-    if (stated?.kind === 'request') return asking < -DECISIVE_HINTS ? { kind: 'offer' } : stated;
+    if (stated?.kind === 'request') {
+        const tolerated = isUnderHeadline(passage, stated.verb) ? 0 : DECISIVE_HINTS;
+        return asking < -tolerated ? { kind: 'offer' } : stated;
+    }
     return asking >= (stated || isPriced ? DECISIVE_HINTS : 1) ? { kind: 'request' } : stated;
 }

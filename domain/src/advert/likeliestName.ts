@@ -2,7 +2,7 @@ import { PRICE_PLACES } from '../amounts';
 import { isMachinePart, isWholeMachine } from '../catalog';
 import { CATEGORIES, type Category } from '../listing/terms';
 import { type Head, findHead } from '../search/headNoun';
-import { type Mention, hasStrength, mayMean } from '../search/mentions';
+import { type Mention, hasStrength, mayMean, namesGoods } from '../search/mentions';
 import { FILLER_WORDS } from '../search/wordLists';
 import type { Word } from '../search/words';
 import { categoryCues } from './cues/category';
@@ -19,8 +19,10 @@ import {
     restAfter,
     sameClause,
     sameSentence,
+    textOf,
     within,
     wordBefore,
+    wordsOf,
 } from './passage';
 import { tellsOfPast } from './understood';
 
@@ -28,30 +30,39 @@ import { tellsOfPast } from './understood';
 const CLAIMS = {
     /** The first name that no other sign speaks against. */
     first: 1.9,
-    objectOfVerb: 4.4,
-    introduced: 1.6,
-    opensSentence: 2.1,
+    objectOfVerb: 3.3,
+    introduced: 2.6,
+    opensSentence: 2.2,
     specified: 1.1,
     /** For each word of the advert that is typical of the name's category. */
-    perCategoryCue: 0.6,
+    perCategoryCue: 0.9,
     /** For each other name, brand or feature of its subcategory. */
-    perEcho: 1.4,
+    perEcho: 1.3,
     /** It gives only a category: "tela", "máquina". */
-    vague: -1.5,
-    accessory: -1.4,
+    vague: -1.6,
+    accessory: -1.5,
     inPassing: -2,
     /** The readers whom a flyer addresses: "Modistas, ya llegó". */
-    audience: -0.3,
+    audience: -0.4,
     /** Its clause tells of the past: "ya vendí la bordadora". */
-    past: 0.8,
+    past: 0.9,
     /** It has "tu" or "su", so it is the reader's. */
-    theirs: 0.7,
+    theirs: 0.5,
     /** A machine among amounts that are all too small for one, or a service among those of a machine. */
-    mispriced: -1.9,
-    afterPrice: -0.5,
-    afterOf: -0.8,
-    perEarlierName: -1.1,
-    perEarlierLine: -1.1,
+    mispriced: -2.1,
+    /** A capital within a sentence marks a shop's name: "acá El Rasero Loco". */
+    inProperName: -1,
+    /** A buyer's own trade: "soy sastre", "tengo un taller de bordado". */
+    buyersTrade: -1.8,
+    /** It has "mi" or "nuestro" in a request, so the buyer has it already. */
+    buyersOwn: -1.4,
+    /** "1,200 chalecos" */
+    counted: 0.3,
+
+    afterPrice: -0.6,
+    afterOf: -0.9,
+    perEarlierName: -0.9,
+    perEarlierLine: -1.5,
 };
 type Sign = keyof typeof CLAIMS;
 const SIGNS = Object.keys(CLAIMS) as Sign[];
@@ -68,6 +79,8 @@ const SCENERY = /^(?:taller|ropa|sastre|costurera|mecanico|tecnico|patron)(?:e?s
 const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
 
 const isYours = oneOf('tu tus su sus');
+const isMine = oneOf('mi mis nuestro nuestra nuestros nuestras');
+const tellsOfSelf = oneOf('soy somos tengo tenemos hago hacemos fabrico fabricamos dedico dedicamos');
 const isOf = oneOf('de del');
 const opensExtras = oneOf('con c sin incluye trae regalo y o +');
 const isLinkWord = oneOf('para pa con sin por');
@@ -206,6 +219,11 @@ export function likeliestName(
             theirs: isYours(wordBefore(words, name)),
             mispriced: isCheap ? isMachine(name) : isDear && !isWork && !isRequest && isService(name),
             afterPrice: told.slice(first?.next ?? name.at, name.at).some(({ text }) => text === '$'),
+            inProperName: !opensSentence && /^\p{Lu}\p{Ll}/u.test(textOf(passage, name)) && namesGoods(name),
+            buyersTrade: isRequest && !isAnnounced && wordsOf(passage, leadUpTo(words, name.at)).some(tellsOfSelf),
+            buyersOwn: isRequest && isMine(wordBefore(words, name)),
+            counted: wordBefore(words, name)?.type === 'number',
+
             afterOf: !isAnnounced && isOf(wordBefore(words, name)),
             perEarlierName: index,
             perEarlierLine: Math.max(0, Number(words[name.at]?.line) - 1),

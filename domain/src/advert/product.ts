@@ -19,6 +19,8 @@ const namesLot = oneOf('lote todo toda todos todas');
 function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pricedBy?: Measure): Count[] {
     // A workshop's figures are its machines and its capacity.
     if (goods?.category === 'services' && kind === 'offer') return [];
+    // A carrier's cargo is not a quantity of the service.
+    if (goods?.slug === 'fletes-renta') return [];
     // The count that one price buys is the size of a pack, unless it is called the lot.
     if (pricedBy !== MEASURES.several || words.some(namesLot)) return counts;
     return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));

@@ -44,6 +44,9 @@ const FOREIGN_CUES = ['other', 'extra', 'upkeep'];
 const SUBJECT_REACH = 2;
 
 const PAST_TENSE = /.(?:.[éó]|aban?|[aá]bamos|[^r]ían?|uerían?|íamos|aron|ieron)$/i;
+const isIrregularPast = oneOf(
+    'tuve tuvo tuvimos puse puso pusimos hice hizo hicimos estuvo estuve fueron trajo trajeron dio',
+);
 const isOfOthers = oneOf(
     `era eran fue dan venden piden tienen ponen manejan dejan pagan compran otros otras competencia normalmente ganar ganas
     vendes revender consigo conseguimos tomo tomamos recibo recibimos reparo reparamos arreglo nuevas nuevos iguales parecidas similares
@@ -124,7 +127,7 @@ export function tellsOfPast(passage: Passage, { at, next }: Span): boolean {
         const written = textOf(passage, { at: index, next: index + 1 });
         const isProperName = /^\p{Lu}\p{Ll}/u.test(written) && sameClause(passage.words, index - 1, index);
         if (
-            PAST_TENSE.test(written) &&
+            (PAST_TENSE.test(written) || isIrregularPast(passage.words[index])) &&
             !isProperName &&
             !passage.mentionAt[index] &&
             afterDescription(passage, index) === index

@@ -8,14 +8,17 @@ const PRIVATELY = 'inbox|mensaje|privado|whats|whatsapp|dm|teléfono|llamada|per
 export const cuesBefore = namedPhrases({
     /** The price, even with no "$". */
     price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, queriendo, pretendo, pediría, recuperar, dame, denme, me conformo con, cobro, cobramos, contado, efectivo, efectivo o|y transferencia, a|por|en tan? solo,
-        precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total`,
+        precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total,
+        échenme, écheme`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
-        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos`,
+        precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos,
+        ahorita`,
     /** The price, given a "$" or an "a" or "en". */
     selling: `vendo, vendemos, vende(n), se remata(n)|da(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos,
         sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, quiere, pide, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
-        con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING}`,
+        con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING},
+        a mi|nuestro costo, al costo`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
@@ -37,7 +40,10 @@ export const cuesBefore = namedPhrases({
         pago inicial, con tan? solo, meses sin? intereses? de, msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
         compra(s)|pedido(s)|monto mínim@, mínimo de compra, en|por compra(s)|pedidos, compras|pedidos mayores|arriba|de|superiores,
         gratis a partir de, gratis desde|arriba|en|comprando, ${SHIPPING} gratis a partir de, ${SHIPPING} gratis desde|arriba|en|comprando,
-        muestrario, muestra(s), catálogo, diferencia, a cuenta, doy, damos, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo`,
+        muestrario, muestra(s), catálogo, diferencia, a cuenta, doy, damos, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo,
+        costo original|anterior|inicial, costo de adquisición|compra|reposición, valor de? avalúo|reposición, avalúo,
+        valor en libros, adquirió|adquirieron|adquirid@, había|habíamos|tenía|estaba publicad@|anunciad@|puest@,
+        publiqué, anuncié, di, dimos, fueron, querían, pedían, cobraban`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo,
         precio|costo de|del ${SHIPPING}`,
@@ -56,7 +62,8 @@ export const isFiller = oneOf('a en de es son serian solo tan unicamente al el l
 /** Words right after an amount and its unit. */
 export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, algo|poco negociable|tratable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
-        o mejor oferta, me conformo, no menos, ya lo menos, se la|lo|las|los lleva(n), y es tuy@|suy@, y te|se la|lo llevas|lleva, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|bono|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido`,
+        o mejor oferta, me conformo, no menos, ya lo menos, se la|lo|las|los lleva(n), y es tuy@|suy@, y te|se la|lo llevas|lleva, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|bono|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido,
+        puest@ en|arriba|sobre, cargad@ en|a|al, cerrados`,
     retail: 'de|al|a|en|por? menudeo, al? público',
     wholesale: 'de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',

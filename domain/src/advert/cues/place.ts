@@ -13,11 +13,14 @@ export const placeCues = namedPhrases({
         bodega|local|tienda|planta|fábrica|almacén|showroom en, la bodega|planta de, mi|nuestr@ ${PREMISES},
         venir|venga(n)|ven|cáele|cáiganle|acudir a, presentarse, visítenos, se carga(n)|prueba(n)|ve(n)|muestra(n) en, pick up, viviendo, escribo|escribimos de|desde, conmigo en,
         véal@|véanl@|pruébel@|pruébal@|chécal@|checarl@|revisarl@|conócel@|conózcal@,
-        pasar|pasen|pase|venir|vengan a buscar|buscarl@|ver|recoger`,
+        pasar|pasen|pase|venir|vengan a buscar|buscarl@|ver|recoger,
+        caigan|cáigale|cáiganme|caile|lléguenle a|en, salgo de, saludos desde`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de`,
     /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
     collection: 'recoger, recogerl@, recolección en',
+    /** A buyer has goods brought to where the buyer is. */
+    destination: 'puest@ en',
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
     /** "Envíos desde Moroleón" */
@@ -26,7 +29,7 @@ export const placeCues = namedPhrases({
         flete(s), paquetería, cobertura, ruta(s), salidas, viajo, voy, vamos, punto(s) medio(s), nos vemos, traíd@, traje, trajimos, viene(n),
         hech@, fabricad@, importad@, tejid@ en, comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza,
         preferencia, preferible, igual que, trabajó, vivía, vivió, estuvo, estaba, a domicilio,
-        paso|pasamos|puedo a? recoger|pasar, puedo ir, bajo|subo|salgo a, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, puesto en, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
+        paso|pasamos|puedo a? recoger|pasar, puedo ir, bajo|subo|salgo a, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@, enviarl@, mandarl@, enviando, entregando, surtiendo, sucursales, salimos, recolección, recojo, recogemos, dejamos, dejo en,
         ${WEEKDAY} estamos|estoy|ando|andamos en|por?, traíd@|importad@|viene(n)|visitan|envío|flete desde,
         podemos|podría|podríamos recoger|recogerl@|pasar|ir, ir, iré, muevo, muevo a, cubro, cubrimos, vuelta, viaja, viaje(s), llega(n), llegue, ocurre, guía, viáticos, cliente, proveedor, originari@, nací,
         mandar, mandado, mandando, llevar, lleve, llevan, traer, traigo, traemos, traía(n), compramos, compraba, cotizaron, fui, fue, estuve, trabajé, aprendí, he|hemos, stand, congreso, evento, cruzo, acerco, acercamos,

@@ -7,7 +7,11 @@ export const cuesBefore = namedPhrases({
     stock: `tengo, tenemos, hay, existen, son, cantidad, existencia(s), disponible(s), disponibilidad, nada más, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
         llegaron, entraron, juntaron, traigo, traemos, traje, trajimos, contamos, dispongo|disponemos de, ofrezco, ofrecemos, vendiendo, rematando, en|la venta, lote de, consta de, salieron, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
         busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n),
-        quiero, queremos, sería(n), compraría(mos), ocuparía(mos), necesitaría(mos), me|nos falta(n), conté, contamos, junté, juntamos, conseguimos, me|nos dejó|dejaron|quedé|quedamos con, volumen, se compra(n), comprar, adquirir, pedido inicial de, primer pedido de, list@ para embarcar|entregar|entrega`,
+        quiero, queremos, sería(n), compraría(mos), ocuparía(mos), necesitaría(mos), me|nos falta(n), conté, contamos, junté, juntamos, conseguimos, me|nos dejó|dejaron|quedé|quedamos con, volumen, se compra(n), comprar, adquirir, pedido inicial de, primer pedido de, list@ para embarcar|entregar|entrega,
+        un|el|primer corte es? de, pedido|orden|lote|producción|tiraje es|sería de, un pedido|tiraje de,
+        una orden|producción de, para empezar|arrancar|iniciar, de entrada, list@ para llevar, exactamente, medí,
+        medimos,
+        me|nos haría(n) falta`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, moq, menos de, hasta, por, x, +`,
@@ -22,7 +26,8 @@ export const cuesBefore = namedPhrases({
 export const cuesAfter = namedPhrases({
     remaining: 'en total, restantes, que me|nos? sobran|quedan|sobraron|quedaron',
     stock: `disponible(s), en existencia|stock|bodega|inventario, iguales, nada más,
-        list@, hech@, en piso|almacén, para entrega|salida inmediata, para empezar`,
+        list@, hech@, en piso|almacén, para entrega|salida inmediata, para empezar,
+        ya hech@|list@, list@ para, a la venta, en venta|tienda|anaquel`,
     threshold: 'en adelante, o más, y más, +, para|pa arriba, mínimo, como mínimo, de mínimo',
     rough: 'aprox, aproximadamente, aproximados, más o menos',
     other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,

@@ -45,7 +45,8 @@ const leadsToPlace = oneOf(
     'es esta estan taller todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
 );
 const continuesStreet = oneOf('# num numero esquina esq');
-const mayFollow = oneOf('capital a cerca por para con');
+const mayFollow = oneOf(`capital a cerca por para con
+    sobre calle col colonia av avenida barrio frente atras rumbo salida carretera junto`);
 const isConjunction = oneOf('y o');
 const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
 const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion ciudad');
@@ -136,7 +137,13 @@ function isMentioned(passage: Passage, address: Address): boolean {
         return true;
     if (before !== 'en' && !(before === 'de' && isOwn)) return false;
     if (isConjunction(wordAfter(words, address)) && isCapitalized(passage, address.next + 1)) return false;
-    return isOwn || (isCapitalized(passage, address.name.at) && !tellsOfPast(passage, leadUpTo(words, address.at)));
+    return (
+        isOwn ||
+        ((isCapitalized(passage, address.name.at) ||
+            address.name.state !== undefined ||
+            isUnmistakable(address.name)) &&
+            !tellsOfPast(passage, leadUpTo(words, address.at)))
+    );
 }
 
 /** An address ends in its state, which overrules the namesakes of its street and its village: "Ocotlán, Tlaxcala". */

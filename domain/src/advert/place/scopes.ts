@@ -12,6 +12,7 @@ const isDirection = oneOf('en a de');
 
 function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean, kind?: Kind): Scope {
     if (cue === 'collection') return kind === 'request' ? 'elsewhere' : 'here';
+    if (cue === 'destination') return kind === 'request' ? 'own' : 'elsewhere';
     if (cue === 'own') return scope ?? cue;
     if (cue === 'here' || cue === 'elsewhere') return cue;
     if (cue === 'aside') return 'elsewhere';

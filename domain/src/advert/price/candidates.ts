@@ -28,7 +28,12 @@ export function isConditional(passage: Passage, { at }: Amount): boolean {
             (cuesAfter.startingAt(lead, index + 1)?.value === 'threshold' ||
                 startsThreshold(lead[index - 2]) ||
                 startsThreshold(lead[index - 1])));
-    return lead.some((word, index) => word.text === 'si' || (word.type === 'number' && isCount(index)));
+    return lead.some(
+        (word, index) =>
+            word.text === 'si' ||
+            (word.text === 'mil' && startsThreshold(lead[index - 2])) ||
+            (word.type === 'number' && isCount(index)),
+    );
 }
 
 /** In "precio $120, oferta $99" the second amount replaces the first. */
@@ -95,7 +100,8 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
 export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | undefined {
     if (candidates.length < 2) return candidates[0];
     const exact = preferring(candidates, (amount) => !hasRole(amount, 'limit', 'labelled', 'unsure'));
-    if (goods?.category === 'services') return exact[0];
+    // After "desde $145 por pieza", an exact amount is more likely an extra than the rate.
+    if (goods?.category === 'services') return candidates[0]?.role === 'limit' ? candidates[0] : exact[0];
     // An amount with no unit has that of a like one: "$58 el ciento, mayoreo $49".
     const sellable = preferring(exact, (amount) => {
         const measure = (

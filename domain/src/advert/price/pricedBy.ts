@@ -150,7 +150,10 @@ export function pricedByBefore(
         const isOne = before?.sound === '1' && words[named.at - 2]?.text !== 'de';
         const isCounted = (figureAt[named.at - 1]?.afterMeasure === named.next && !isOne) || isCounter(before);
         const isLinked = before !== undefined && connectors.startingAt(words, named.at - 1)?.value === 'link';
-        if (isCounted || !leadsToPrice(passage, lead, named, isLinked)) continue;
+        // "Bolsa de un millar" is sold by the bag.
+        const isContent =
+            before?.sound === '1' && !isOne && measureNames.startingAt(words, named.at - 3)?.value.isContainer;
+        if (isCounted || isContent || !leadsToPrice(passage, lead, named, isLinked)) continue;
         // Cloth "por rollo $75" is still priced by the meter.
         if (found.value.isContainer && !isPlausible(price, found.value, goods)) return undefined;
         return { measure: found.value, isLinked: isLinked && lead.next - named.next <= 2 };

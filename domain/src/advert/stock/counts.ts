@@ -38,7 +38,8 @@ export interface Count extends Span {
 }
 
 const isFiller = oneOf(
-    'de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya en nomas apenas actual otros otras',
+    `de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya en nomas apenas actual otros otras
+    exactamente`,
 );
 const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
 const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
@@ -48,7 +49,9 @@ const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
 const isTally = oneOf('piezas unidades pzas equipos');
-const followsBareCount = oneOf('a en y de pero $ esta este hoy ahorita nomas nadamas todavia');
+const followsBareCount = oneOf(
+    'a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas',
+);
 const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
 const isFlawed =
     oneOf(`falla fallas defecto defectos detalle detalles mancha manchas manchados manchadas mojados mojadas dañados dañadas

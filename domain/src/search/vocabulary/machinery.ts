@@ -2,7 +2,8 @@ import type { Section } from './entry';
 
 export const MACHINERY: Section = {
     recta: {
-        broad: 'recta, máquina recta|plana, plana industrial|electrónica|mecatrónica|mecánica, lockstitch, pespuntadora',
+        broad: `recta, máquina recta|plana, plana industrial|electrónica|mecatrónica|mecánica, lockstitch, pespuntadora,
+            máquina derecha`,
         general: 'máquina industrial, máquina de|para coser industrial, cabezal',
         hints: `una|1 aguja, DDL, DLN, DLU, Singer 191|591|491|141, 8700, 8100, 5550, 7200, S 7100|7300|1000|1110,
             DB 2, Jack A|F 0, Siruba DL|L 0, costura recta industrial, puntada recta industrial`,
@@ -117,7 +118,8 @@ export const MACHINERY: Section = {
     },
     tejido: {
         nouns: `tejedora, máquina circular, máquina de|para tejer|tejido, rectilínea, telar, calcetinera, urdidora,
-            enconadora, devanadora, bobinadora, rebobinadora, trenzadora, carda, retorcedora, trócil, conera, crochetera`,
+            enconadora, devanadora, bobinadora, rebobinadora, trenzadora, carda, retorcedora, trócil, conera, crochetera,
+            monofontura, doble fontura`,
         hints: 'galga, alimentadores, circular',
         brands: 'Stoll, Shima Seiki, Mayer, Lonati, Picanol, Terrot, Sulzer, Santoni, Comez',
     },

@@ -91,7 +91,8 @@ export const SERVICES: Section = {
         hints: 'tinte, afelpado, perchado',
     },
     tejido: {
-        nouns: 'maquila|servicio de tejido, tejido circular|rectilíneo, tejemos, hilatura, urdido',
+        nouns: `maquila|servicio de tejido, tejido circular|rectilíneo, tejemos, hilatura, urdido,
+            mandar a? tejer, quién me? teje|teja`,
         broad: 'suéter, sweater, calcetín',
     },
     'procesos-especiales': {

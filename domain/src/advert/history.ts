@@ -1,0 +1,30 @@
+import { isMachinePart, isWholeMachine } from '../catalog';
+import { mayMean } from '../search/mentions';
+import { type Passage, type Span, holdsHead, leadUpTo, oneOf, wordAfter } from './passage';
+import { tellsOfPast } from './understood';
+
+/** A shop may still hold new machines of the years after this one. */
+const LAST_OLD_YEAR = 2022;
+const FIRST_YEAR = 1900;
+
+const isIt = oneOf('la las');
+const leadsToYear = oneOf('año años fabricacion');
+
+/** "Cuchillas nuevas" on a line of its own: only an old machine has new parts. */
+function isReplacedPart(passage: Passage, cue: Span): boolean {
+    const lead = leadUpTo(passage.words, cue.at);
+    return (
+        isWholeMachine(passage.goods) && !holdsHead(passage, lead) && mayMean(passage.mentionAt[lead.at], isMachinePart)
+    );
+}
+
+/** Whether a machine has a past: an old year, something done to it ("la tuvimos"), or parts that are `calledNew`. */
+export function hasHistory(passage: Passage, calledNew: Span[]): boolean {
+    const { words } = passage;
+    const isTold = words.some((word, at) => {
+        const year = leadsToYear(word) ? Number(wordAfter(words, { next: at + 1 })?.text) : 0;
+        const isDoneToIt = isIt(word) && tellsOfPast(passage, { at: at + 1, next: at + 2 });
+        return isDoneToIt || (year >= FIRST_YEAR && year <= LAST_OLD_YEAR);
+    });
+    return isTold || calledNew.some((cue) => isReplacedPart(passage, cue));
+}
