@@ -31,7 +31,8 @@ const isNeutral =
     de preferencia que sea este puede ser solo aunque original originales generico genericos industrial electronica automatica computarizada vertical
     pulgadas estaciones colores completa completo tengo una uno
         queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
-    busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente`);
+    busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente
+    tiene tienen`);
 const mayFollow = oneOf(
     'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
 );
@@ -47,6 +48,10 @@ function namesAnother(passage: Passage, span: Span): boolean {
     const namesAccessory = within(passage.mentionAt, span).some(
         (mention) =>
             namesGoods(mention) &&
+            // "De 3 agujas" is a feature.
+            !(
+                passage.words[mention.at - 1]?.type === 'number' && passage.words[mention.at]?.text.startsWith('aguja')
+            ) &&
             mayMean(mention, ({ category }) => category === 'machinery') &&
             !mayMean(mention, isWholeMachine),
     );

@@ -8,6 +8,8 @@ const LAST_OLD_YEAR = 2022;
 const FIRST_YEAR = 1900;
 
 const isIt = oneOf('la las');
+/** Past tenses that are spelled like a noun or a present. */
+const isGetting = oneOf('traje trajimos compre compramos adquiri adquirimos consegui herede');
 const leadsToYear = oneOf('año años fabricacion');
 
 /** "Cuchillas nuevas" on a line of its own: only an old machine has new parts. */
@@ -23,7 +25,8 @@ export function hasHistory(passage: Passage, calledNew: Span[]): boolean {
     const { words } = passage;
     const isTold = words.some((word, at) => {
         const year = leadsToYear(word) ? Number(wordAfter(words, { next: at + 1 })?.text) : 0;
-        const isDoneToIt = isIt(word) && tellsOfPast(passage, { at: at + 1, next: at + 2 });
+        const isDoneToIt =
+            isIt(word) && (isGetting(words[at + 1]) || tellsOfPast(passage, { at: at + 1, next: at + 2 }));
         return isDoneToIt || (year >= FIRST_YEAR && year <= LAST_OLD_YEAR);
     });
     return isTold || calledNew.some((cue) => isReplacedPart(passage, cue));

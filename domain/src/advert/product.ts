@@ -13,6 +13,7 @@ import { readStock, stockMeasure } from './stock/readStock';
 import { titleOf } from './title';
 import type { AdvertProduct } from './types';
 
+const isHaving = oneOf('tengo tenemos quedan');
 const namesLot = oneOf('lote todo toda todos todas');
 
 /** The counts that may tell the stock, given what the price buys. */
@@ -21,6 +22,9 @@ function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pri
     if (goods?.category === 'services' && kind === 'offer') return [];
     // A carrier's cargo is not a quantity of the service.
     if (goods?.slug === 'fletes-renta') return [];
+    // What a buyer has already is not what is wanted, unless it is work to give out.
+    if (kind === 'request' && goods?.category !== 'services')
+        counts = counts.filter(({ at }) => !isHaving(words[at - 1]));
     // The count that one price buys is the size of a pack, unless it is called the lot.
     if (pricedBy !== MEASURES.several || words.some(namesLot)) return counts;
     return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));

@@ -37,17 +37,22 @@ export const conditionCues = namedPhrases({
         recién cambiad@|aceitad@|rectificad@|embobinad@|revisad@, bitácora, operó|operaron|operaba|operando,
         ya no la|lo puedo|puede usar|trabajar|ocupar, baja de activo(s), era|fue de mi|nuestr@,
         era|fue del taller|negocio, era|fue de un|una|la taller|sastrería|maquila|fábrica|planta|escuela,
-        la|lo|las|los compramos en, tod@ jalan|funcionan|sirven|cosen, motor(es) viejo(s), se l@ quité|quitamos`,
+        la|lo|las|los compramos en, tod@ jalan|funcionan|sirven|cosen, motor(es) viejo(s), se l@ quité|quitamos,
+        me|nos costó|costaron, trabajó, trabajaron, trabajaba, cosió, bordó,
+        con ella(s)|él hice|hicimos|hacía|hacíamos|sacamos|saqué|empecé|empezamos|aprendí, hice un@,
+        horas|puntadas|impresiones en el? contador, contador marca|en|de|con, del uso, con sus servicios,
+        me|nos salió muy? buena, nunca me|nos? falló|dio, nunca me|nos? ha fallado|dado`,
     /** It may never have been used, so its having a past settles nothing. */
     untouched: `sellad@, emplayad@, embalad@, flejad@, en su? caja|empaque|huacal, sus plásticos, sin armar|desempacar|usar|estrenar|abrir,
         de exhibición|demostración, nunca|jamás|ni se|la|lo ha|he? armó|armé|armado|conectó|conecté|instaló|instalé|prendí|saqué|desempacó`,
-    /** New when it was bought, so used unless the seller says that it never was. */
-    boughtNew: `compré|compró|compramos|compraron|comprad@|sacamos|saqué ${NEW}`,
+    /** New when it was bought, or compared with a new one, so used unless the seller says that it never was. */
+    boughtNew: `${NEW} te? cuesta(n)|vale(n)|anda(n)|sale(n)|ronda(n), ${NEW} está(n) en, ${NEW} me? costó|costaba,
+        uno|una ${NEW} no|cuesta|vale|anda|sale, compré|compró|compramos|compraron|comprad@|sacamos|saqué ${NEW}`,
     either: `${NEW} o|y|u|como de? medio|poco? usad@|seminuev@|uso|segunda|deshueso|reacondicionad@, usad@|seminuev@ o|y ${NEW}, ${NEW} / usad@, ${NEW} y / o usad@, no importa si|que,
         de paquete o de? medio|poco? usad@|seminuev@|uso`,
-    none: `${NEW} te? cuesta(n)|vale(n)|anda(n)|sale(n)|ronda(n), ${NEW} está(n) en, ${NEW} me? costó|costaba, nuevo León|Laredo, de nuevo, año nuevo,
+    none: `nuevo León|Laredo, de nuevo, año nuevo,
         precio de? ${NEW}, de segunda calidad, entrega(n)|entregamos|entrego armada|probada? y? funcionando|trabajando,
         no ${NEW}, no la|lo uso|usé|ocupo|ocupé,
         ${NEW} colección|temporada|colores|tonos|diseños|modelos|precios|generación|versión|línea|lote|estampado(s)|llegada, tiene 0 años de garantía,
-        uno|una ${NEW} no|cuesta|vale|anda|sale`,
+        usad@ no, nada de? usad@, no quiero|queremos|busco usad@`,
 });

@@ -9,7 +9,8 @@ export const cuesBefore = namedPhrases({
     /** The price, even with no "$". */
     price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, queriendo, pretendo, pediría, recuperar, dame, denme, me conformo con, cobro, cobramos, contado, efectivo, efectivo o|y transferencia, a|por|en tan? solo,
         precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total,
-        échenme, écheme`,
+        échenme, écheme,
+        ponle|pónganle|digamos que?`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos,

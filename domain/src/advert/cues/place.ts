@@ -20,7 +20,8 @@ export const placeCues = namedPhrases({
     /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
     collection: 'recoger, recogerl@, recolección en',
     /** A buyer has goods brought to where the buyer is. */
-    destination: 'puest@ en',
+    destination:
+        'puest@ en, con envío|entrega|flete a|en, incluya envío|flete a, y flete|envío a, entregad@ en, lugar de entrega, que envíe(n)|mande(n)|entregue(n) a|en',
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
     /** "Envíos desde Moroleón" */

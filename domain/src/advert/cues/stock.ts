@@ -3,7 +3,8 @@ import { namedPhrases } from '../../search/phrases';
 /** Words before a count that say what it counts. */
 export const cuesBefore = namedPhrases({
     /** It overrules any other count. */
-    remaining: 'queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@',
+    remaining: `queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@,
+        o sea, es decir, en total pesé|medí|conté|pesa(n)|mide(n)|suman|junté`,
     stock: `tengo, tenemos, hay, existen, son, cantidad, existencia(s), disponible(s), disponibilidad, nada más, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
         llegaron, entraron, juntaron, traigo, traemos, traje, trajimos, contamos, dispongo|disponemos de, ofrezco, ofrecemos, vendiendo, rematando, en|la venta, lote de, consta de, salieron, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
         busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n),
@@ -11,14 +12,16 @@ export const cuesBefore = namedPhrases({
         un|el|primer corte es? de, pedido|orden|lote|producción|tiraje es|sería de, un pedido|tiraje de,
         una orden|producción de, para empezar|arrancar|iniciar, de entrada, list@ para llevar, exactamente, medí,
         medimos,
-        me|nos haría(n) falta`,
+        me|nos haría(n) falta,
+        pesé, pesamos`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, moq, menos de, hasta, por, x, +`,
     other: `ancho, anchura, largo, alto, mide(n), medida(s), peso, pesa(n), gramaje, rinde(n), rendimiento, da, capacidad, producción,
         producimos, talla(s), calibre, cal, número, num, no, modelo, mod, serie, código, clave, línea, año, del, velocidad, cada,
         cortes|tramos|piezas|retazos de, taller con, eran, tenía, había, compré, vendí, vendieron, usé, ocupé, regalo, incluye, muestra(s),
-        presentación, consumo, consumimos, local, bodega, km`,
+        presentación, consumo, consumimos, local, bodega, km,
+        ya tengo|tenemos`,
     none: 'rollo(s)|caja(s)|paquete(s)|bolsa(s)|cono(s)|pieza(s) son|pesa(n)',
 });
 
@@ -31,6 +34,7 @@ export const cuesAfter = namedPhrases({
     threshold: 'en adelante, o más, y más, +, para|pa arriba, mínimo, como mínimo, de mínimo',
     rough: 'aprox, aproximadamente, aproximados, más o menos',
     other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,
-        a la semana|quincena, semanal(es), diari@, mensual(es), y medio|media|pico|cacho, de cada, ya? vendid@|apartad@, gratis`,
+        a la semana|quincena, semanal(es), diari@, mensual(es), y medio|media|pico|cacho, de cada, ya? vendid@|apartad@, gratis,
+        para|de prueba(s), para una|la? muestra(s), para probar|calar`,
     none: 'ancho|mínimo de? 0',
 });

@@ -123,7 +123,8 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
 }
 
 /** Whether a place is named in passing, but as the poster's: "tengo una tiendita en Celaya", "somos artesanas de Tekit". */
-function isMentioned(passage: Passage, address: Address): boolean {
+function isMentioned(passage: Passage, address: Address, cueAt: CueAt): boolean {
+    const isDestination = cueAt[address.at - 1]?.value === 'destination';
     const { words } = passage;
     const before = wordBefore(words, address)?.text;
     const isOwn = address.scope !== undefined;
@@ -135,7 +136,7 @@ function isMentioned(passage: Passage, address: Address): boolean {
         !isPreposition(wordBefore(words, address))
     )
         return true;
-    if (before !== 'en' && !(before === 'de' && isOwn)) return false;
+    if (before !== 'en' && !(before === 'de' && isOwn) && !isDestination) return false;
     if (isConjunction(wordAfter(words, address)) && isCapitalized(passage, address.next + 1)) return false;
     return (
         isOwn ||
@@ -203,7 +204,7 @@ export function readPlace(
         const meanings = paired ? [choiceOf(paired)] : meaningsOf(name);
         const isClear = meanings.length === 1 && !mayBeSurname(passage, address);
         if (!isPlaced(passage, address, cueAt)) {
-            if (isClear && isMentioned(passage, address)) found.mentioned.push(...meanings);
+            if (isClear && isMentioned(passage, address, cueAt)) found.mentioned.push(...meanings);
             else if (isClear && wordBefore(words, address)?.text === 'en') found.unsure.push(...meanings);
         } else if (isClear) {
             found[isCued ? 'cued' : 'plain'].push(...meanings);

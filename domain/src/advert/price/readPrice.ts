@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { PRICE_PLACES, fitsPlaces } from '../../amounts';
 import { isWholeMachine } from '../../catalog';
 import type { Kind } from '../../listing/terms';
+import { mayMean, namesGoods } from '../../search/mentions';
 import { priceTerms } from '../cues/money';
 import { MEASURES, type Measure, measureNames, unitFields } from '../measures';
 import { type Passage, holdsHead, isEmpty, leadUpTo, oneOf, wordsOf } from '../passage';
@@ -86,9 +87,20 @@ function choicesOf(amounts: Amount[], measure: Measure | undefined, counts: Coun
     return withoutRepeats(choices).slice(0, MOST_CHOICES);
 }
 
+function isOneMachine({ words, mentions, head, goods }: Passage, { lead, next }: Amount, counts: Count[]): boolean {
+    const namesAnother = mentions.some(
+        (one) => namesGoods(one) && mayMean(one, isWholeMachine) && !mayMean(one, (named) => named === goods),
+    );
+    const isPlural = words[head?.mention.at ?? 0]?.text.endsWith('s') || words.some(({ text }) => text === 'lote');
+    const saysAll = words.slice(lead.at, next).some(({ text }) => text === 'todo');
+    return isWholeMachine(goods) && saysAll && !head?.isGeneral && !isPlural && !namesAnother && !counts.some(isStock);
+}
+
 /** What the base price buys: its own unit, that of its volume prices' counts, or what the rest of the advert implies. */
 function measureOf(passage: Passage, base: Amount, counts: Count[], counted?: Measure): Measure | undefined {
     const said = base.per?.measure;
+    // One machine's "todo junto" takes in its table and its tools.
+    if (said === MEASURES.several && isOneMachine(passage, base, counts)) return MEASURES.piece;
     const measure =
         said ??
         (counted && isPlausible(base.value, counted, passage.goods) ? counted : impliedMeasure(passage, base, counts));

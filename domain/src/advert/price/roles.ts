@@ -45,7 +45,7 @@ const isLabel = (cue?: Cue) => cue === 'retail' || cue === 'wholesale' || cue ==
 const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue === 'reduced';
 
 /** The role that the cues give. The nearest one before the amount decides. */
-function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per }: Evidence): Role | undefined {
+function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per, isFirst }: Evidence): Role | undefined {
     if (words[lead.at]?.text === 'lista' && lead.next === lead.at + 1) return 'secondary';
     if (cues.length === 0 && !cueAfter) return undefined;
     // Repairs are not charged by the meter or the piece.
@@ -53,7 +53,8 @@ function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per }: Evid
     const ignored: Cue[] = ['none', 'costs'];
     if (hasOwnUnit || goods?.category === 'services') ignored.push('upkeep');
     // "A domicilio $400 el servicio"
-    if (goods?.category === 'services' && per?.measure?.unit === 'service') ignored.push('extra');
+    if (goods?.category === 'services' && (per?.measure?.unit === 'service' || (isFirst && isJob(words[lead.at]))))
+        ignored.push('extra');
     const telling = cues.filter((cue) => !ignored.includes(cue));
     const nearest = telling[telling.length - 1];
 

@@ -74,7 +74,11 @@ function followsUnit(number: Unsigned): boolean {
         (word) => !isFiller(word) && !isHowSold(word),
     );
     const named = measureNames.startingAt(lead, 0);
-    if (!named?.value.unit || named.next < lead.length || lead[0]?.text.endsWith('s')) return false;
+    if (!named?.value.unit || lead[0]?.text.endsWith('s')) return false;
+    // "Rollo de 50 metros a 135"
+    const content =
+        named.value.isContainer && lead[named.next]?.type === 'number' && measureNames.startingAt(lead, named.next + 1);
+    if ((content || named).next < lead.length) return false;
     return !named.value.isContainer || /^(a|en|rollo)$/.test(before(number)?.text ?? '');
 }
 

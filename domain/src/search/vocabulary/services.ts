@@ -71,7 +71,8 @@ export const SERVICES: Section = {
     },
     serigrafia: {
         nouns: 'serigrafía, serigrafiado, serigrafista',
-        broad: 'estampado, estampamos, estampo, estampa, estampe, estampar',
+        broad: `estampado, estampamos, estampo, estampa, estampe, estampar,
+            imprimimos, imprimo`,
         hints: 'screen',
     },
     'sublimacion-dtf': {
