@@ -24,7 +24,7 @@ const SPELLED = new Map(
         .map((pair) => pair.split(':') as [string, string]),
 );
 
-const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas');
+const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas varitos varo pesotes pesillos morlacos');
 const isCents = oneOf('centavos ctvs cts');
 const endsCentavos = oneOf('el la por cada x');
 const isScale = oneOf('mil millon millones');
@@ -44,6 +44,7 @@ function spelledValue(word?: Word): number {
 /** The digits at an index, or those of the words from there on: "ciento treinta y cinco". */
 function digitsAt(words: Word[], at: number): { digits: string; next: number } | undefined {
     const first = words[at];
+    if (first?.text === 'un' && words[at + 1]?.text === 'peso') return { digits: '1', next: at + 1 };
     if (first && /^\d/.test(first.text)) return { digits: first.text, next: at + 1 };
     let last = first?.text === 'ciento' && spelledValue(wordAfter(words, { next: at + 1 })) ? 100 : spelledValue(first);
     let [value, next] = [last, at + 1];
@@ -133,7 +134,13 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
         // "Una" is an article, except in "solo hay una".
         if (words[at]?.text === 'una' && leadsToOne(wordBefore(words, { at })) && !wordAfter(words, { next: at + 1 }))
             figures.push({ at, next: at + 1, amount: '1', hasCurrency: false, afterMeasure: at + 1 });
-        if (!mayStartNumber(words[at])) continue;
+        // "Ni un peso menos" is no price.
+        const isOnePeso =
+            words[at]?.text === 'un' &&
+            words[at + 1]?.text === 'peso' &&
+            words[at - 1]?.text !== 'ni' &&
+            words[at + 2]?.text !== 'de';
+        if (!mayStartNumber(words[at]) && !isOnePeso) continue;
         const hasSign = words[at - 1]?.text === '$' && figures[figures.length - 1]?.next !== at;
         // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.
         const isMoney = hasSign || (isMachine && (leadsToPrice(words[at - 1]) || words[at + 1]?.text === 'k'));

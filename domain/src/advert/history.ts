@@ -10,13 +10,16 @@ const FIRST_YEAR = 1900;
 const isIt = oneOf('la las');
 /** Past tenses that are spelled like a noun or a present. */
 const isGetting = oneOf('traje trajimos compre compramos adquiri adquirimos consegui herede');
+const leadsToPart = oneOf('tiene el la las los');
 const leadsToYear = oneOf('año años fabricacion');
 
 /** "Cuchillas nuevas" on a line of its own: only an old machine has new parts. */
 function isReplacedPart(passage: Passage, cue: Span): boolean {
     const lead = leadUpTo(passage.words, cue.at);
     return (
-        isWholeMachine(passage.goods) && !holdsHead(passage, lead) && mayMean(passage.mentionAt[lead.at], isMachinePart)
+        isWholeMachine(passage.goods) &&
+        !holdsHead(passage, lead) &&
+        mayMean(passage.mentionAt[lead.at + Number(leadsToPart(passage.words[lead.at]))], isMachinePart)
     );
 }
 

@@ -81,7 +81,7 @@ function verblessQuestion({ words, mentions }: Passage): Span | undefined {
 
 /** A seller opens with the name of the goods, so a verb some lines below it says little. */
 const isUnderHeadline = ({ words, mentionAt }: Passage, verb?: Span) =>
-    namesGoods(mentionAt[0]) && Number(words[verb?.at ?? 0]?.line) > 1;
+    Number(words[verb?.at ?? 0]?.line) > (namesGoods(mentionAt[0]) ? 1 : 3);
 
 /** Whether a message offers or asks, if it says. */
 export function statedKind(passage: Passage): StatedKind | undefined {

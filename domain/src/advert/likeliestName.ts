@@ -29,40 +29,43 @@ import { tellsOfPast } from './understood';
 /** What each sign adds to a name's claim to be the goods. The weights were fitted to model-labelled adverts. */
 const CLAIMS = {
     /** The first name that no other sign speaks against. */
-    first: 1.9,
-    objectOfVerb: 3.3,
-    introduced: 2.6,
-    opensSentence: 2.2,
+    first: 1.4,
+    objectOfVerb: 3.1,
+    introduced: 2.4,
+    opensSentence: 2.5,
     specified: 1.1,
+
+    /** It has only one meaning: "overlock", but not "cinta". */
+    sure: 0.7,
+
     /** For each word of the advert that is typical of the name's category. */
-    perCategoryCue: 0.9,
+    perCategoryCue: 1.5,
     /** For each other name, brand or feature of its subcategory. */
-    perEcho: 1.3,
+    perEcho: 1.1,
     /** It gives only a category: "tela", "máquina". */
-    vague: -1.6,
+    vague: -2.1,
     accessory: -1.5,
-    inPassing: -2,
+    inPassing: -1.9,
     /** The readers whom a flyer addresses: "Modistas, ya llegó". */
-    audience: -0.4,
-    /** Its clause tells of the past: "ya vendí la bordadora". */
-    past: 0.9,
-    /** It has "tu" or "su", so it is the reader's. */
-    theirs: 0.5,
+    audience: -0.3,
+    /** A story of the past is most often that of the goods: "compré una bordadora". */
+    past: 0.4,
+
     /** A machine among amounts that are all too small for one, or a service among those of a machine. */
     mispriced: -2.1,
     /** A capital within a sentence marks a shop's name: "acá El Rasero Loco". */
     inProperName: -1,
     /** A buyer's own trade: "soy sastre", "tengo un taller de bordado". */
-    buyersTrade: -1.8,
+    buyersTrade: -1.6,
     /** It has "mi" or "nuestro" in a request, so the buyer has it already. */
-    buyersOwn: -1.4,
+    buyersOwn: -1.3,
     /** "1,200 chalecos" */
-    counted: 0.3,
+    counted: 0.4,
 
     afterPrice: -0.6,
-    afterOf: -0.9,
-    perEarlierName: -0.9,
-    perEarlierLine: -1.5,
+    afterOf: -0.8,
+    perEarlierName: -1.1,
+    perEarlierLine: -1.2,
 };
 type Sign = keyof typeof CLAIMS;
 const SIGNS = Object.keys(CLAIMS) as Sign[];
@@ -78,7 +81,6 @@ const MOST_ECHOES = 2;
 const SCENERY = /^(?:taller|ropa|sastre|costurera|mecanico|tecnico|patron)(?:e?s)?$/;
 const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
 
-const isYours = oneOf('tu tus su sus');
 const isMine = oneOf('mi mis nuestro nuestra nuestros nuestras');
 const tellsOfSelf = oneOf('soy somos tengo tenemos hago hacemos fabrico fabricamos dedico dedicamos');
 const isOf = oneOf('de del');
@@ -216,7 +218,7 @@ export function likeliestName(
             inPassing,
             audience,
             past: !isAnnounced && tellsOfPast(passage, leadUpTo(words, name.at)),
-            theirs: isYours(wordBefore(words, name)),
+
             mispriced: isCheap ? isMachine(name) : isDear && !isWork && !isRequest && isService(name),
             afterPrice: told.slice(first?.next ?? name.at, name.at).some(({ text }) => text === '$'),
             inProperName: !opensSentence && /^\p{Lu}\p{Ll}/u.test(textOf(passage, name)) && namesGoods(name),
@@ -225,8 +227,11 @@ export function likeliestName(
             counted: wordBefore(words, name)?.type === 'number',
 
             afterOf: !isAnnounced && isOf(wordBefore(words, name)),
-            perEarlierName: index,
-            perEarlierLine: Math.max(0, Number(words[name.at]?.line) - 1),
+            perEarlierName: Math.sqrt(index),
+
+            sure: hasStrength(name, 'nouns'),
+
+            perEarlierLine: Math.sqrt(Math.max(0, Number(words[name.at]?.line) - 1)),
         };
         return SIGNS.reduce((sum, sign) => sum + CLAIMS[sign] * Number(signs[sign]), 0);
     });

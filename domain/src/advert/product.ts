@@ -14,24 +14,41 @@ import { titleOf } from './title';
 import type { AdvertProduct } from './types';
 
 const isHaving = oneOf('tengo tenemos quedan');
+/** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
+const SMALLEST_LOOSE_STOCK = 20;
+
 const namesLot = oneOf('lote todo toda todos todas');
 
 /** The counts that may tell the stock, given what the price buys. */
 function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pricedBy?: Measure): Count[] {
+    const isWork = goods?.category === 'services';
     // A workshop's figures are its machines and its capacity.
-    if (goods?.category === 'services' && kind === 'offer') return [];
+    if (isWork && kind === 'offer') return [];
     // A carrier's cargo is not a quantity of the service.
     if (goods?.slug === 'fletes-renta') return [];
     // What a buyer has already is not what is wanted, unless it is work to give out.
-    if (kind === 'request' && goods?.category !== 'services')
-        counts = counts.filter(({ at }) => !isHaving(words[at - 1]));
+    if (kind === 'request' && !isWork) counts = counts.filter(({ at }) => !isHaving(words[at - 1]));
+    const loose = counts.filter(
+        ({ isUnqualified, value, measure }) =>
+            isUnqualified &&
+            (isWork
+                ? measure === MEASURES.piece && value >= SMALLEST_LOOSE_STOCK
+                : kind === 'request' || value >= SMALLEST_LOOSE_STOCK),
+    );
+    // With no better count in sight, the only one that nothing speaks against is the quantity.
+    if (loose.length === 1 && !counts.some(isStock))
+        counts = counts.map((count) => (count === loose[0] ? { ...count, role: 'plain' } : count));
     // The count that one price buys is the size of a pack, unless it is called the lot.
     if (pricedBy !== MEASURES.several || words.some(namesLot)) return counts;
     return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));
 }
 
 const unpricedMeasure = (passage: Passage, stock: Count[]) =>
-    stockMeasure(stock) ?? soldBy(passage) ?? (isWholeMachine(passage.goods) ? MEASURES.piece : undefined);
+    stockMeasure(stock) ??
+    soldBy(passage) ??
+    (isWholeMachine(passage.goods) || (passage.goods?.unit === 'piece' && stock.some(isStock))
+        ? MEASURES.piece
+        : undefined);
 
 /** No listing is sold by the pair, so the poster says whether a pair is a piece or a package. */
 function unitQuestion({ goods }: Passage, pricedBy?: Measure): AdvertProduct['unitQuestion'] {

@@ -6,7 +6,8 @@ const CLIENT = 'tú|usted|ustedes|cliente|nos|me';
 /** Words that name no goods, but show what sort of goods an advert is about. */
 export const categoryCues = namedPhrases<Category | 'none'>({
     machinery: `usad@, seminuev@, de|poco uso, funcionando, funciona, cosiendo, cose, a tratar, negociable, 110|220|440, volts, w, watts, hp, corriente, trifásic@, monofásic@,
-        ppm, rpm, 0 puntadas por minuto, con su? mesa|mueble|motor, probarl@, se prueba, calar, calarl@, único dueño, modelo|año 0, meses|año de garantía, enganche, instalación, le queda(n) a`,
+        ppm, rpm, 0 puntadas por minuto, con su? mesa|mueble|motor, probarl@, se prueba, calar, calarl@, único dueño, modelo|año 0, meses|año de garantía, enganche, instalación, le queda(n) a,
+        nuevecit@, nuev@ anda|cuesta|vale, póliza`,
     fabrics: `ancho, 0 pesos|pesitos? el|por|x|/ metro|m|mt|kilo|kg, metro|kilo a? $, $ 0 metro|m|mt|kilo|kg, 0 g|gr|grs|gramos|gsm|oz|onzas, gramaje, rinde, caída, 0 % algodón|poliéster, 50 / 50, 65 / 35,
         rollo(s), 0 metros|mts|kilos|kg, no transparenta, no se arruga, encoge, composición`,
     trims: `millar(es), gruesa(s), ciento, docena(s), 0 pesos|pesitos? el|por|x|/ metro|m|mt|kilo|kg|cono|paquete|rollo, metro|kilo|cono|pieza a? $, 0 conos, bolsa(s)|paquete(s)|caja(s) de|con 0, 0 mm, 0 yardas, rollo(s),

@@ -22,7 +22,9 @@ export const kindCues = namedPhrases({
         ocuparía, necesitaría, me|nos interesaría, le(s) encargo, quién(es) de aquí|ustedes, hay algún|alguna,
         pedido urgente de, se cotiza(n) proveedores, abrimos cotización|convocatoria|licitación,
         convoca(mos) a? proveedores|talleres,
-        quiero|quisiera|queremos|pido una? cotización|cotizaciones, urge(n) 0`,
+        quiero|quisiera|queremos|pido una? cotización|cotizaciones, urge(n) 0,
+        algún|alguna compañer@|colega|amig@|persona|distribuidor|fabricante|tienda|negocio|fábrica, adquirirá,
+        adquiriremos, comprará, compraremos, contratará, cotizo nuev@, nos falta el|la|un|una`,
     offer: `vendo, vendiendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
         ofreciendo, ofrecer, ofrecerles, rematando, decidí|decidimos|tengo|tenemos que? vender,
         liquido, liquidamos, liquidación, traspaso, rento, buscas, necesitas, ocupas, llegó, llegaron, oferta, promoción,
@@ -43,7 +45,8 @@ export const kindCues = namedPhrases({
         doy|damos a coser|maquilar|bordar|armar|cortar`,
     neither: `${SEEK} el|la|más? espacio|dinero|lana|efectivo, no la|lo|las|los|se? ${SEEK}, la|lo|las|los|que|usted|si|quien ${SEEK},
         si|a alguien, si|a alguien le? ${SEEK}|interesa, alguien le? interesa|quiere|interesad@, alguien que le|quiera|ocupe|necesite|busque,
-        se vende(n) aparte, se vende(n) por separado, se ocupa para, se ocupó, no vendo, la|lo compró, la|lo|le|les|las|los|que|nos|ya|porque|cuando compramos, me compro, les pago|pagamos $`,
+        se vende(n) aparte, se vende(n) por separado, se ocupa para, se ocupó, no vendo, la|lo compró, la|lo|le|les|las|los|que|nos|ya|porque|cuando compramos, me compro, les pago|pagamos $,
+        requiere|necesita|ocupa aire|corriente|luz|110|220|ajuste|afinación|limpieza|cambio`,
 });
 
 /** Turns of phrase that only a buyer or only a seller uses. Several of them outweigh the first verb. */
@@ -58,8 +61,10 @@ export const kindHints = namedPhrases({
         no importa la? marca, cualquier marca|dato, o similar|parecid@|equivalente, como sea,
         manden|mándenme foto(s)|video(s), abstenerse revendedores|intermediarios, pago el? envío|flete,
         puest@ en mi|nuestr@, que incluya(n), me|nos autorizaron,
-        me dicen|pasan|mandan|dan su|el? precio(s)|costo(s), no doy|damos anticipo(s), pago de contado hasta`,
+        me dicen|pasan|mandan|dan su|el? precio(s)|costo(s), no doy|damos anticipo(s), pago de contado hasta,
+        la|lo quiera(n) vender, deben ser, se reciben propuestas|cotizaciones`,
     offer: `a tratar, negociable, pido $|0, la|lo|las|los dejo|doy|dejamos|damos a|en, menudeo, cobro, cobramos, nuestra tarifa, envíos a, aceptamos tarjeta, visítanos, tu marca|logo|diseño|pedido|tela|taller|línea,
         c / u, en adelante, te la|lo|las|los, somos cumplid@, hemos armado|trabajado, sin compromiso,
-        se va(n) en, precio $|0, pedimos $|0, bajó a, se remata(n), lo menos`,
+        se va(n) en, precio $|0, pedimos $|0, bajó a, se remata(n), lo menos,
+        a 0 el metro|kilo, sobró, sobraron`,
 });

@@ -19,13 +19,15 @@ export const cuesBefore = namedPhrases({
     selling: `vendo, vendemos, vende(n), se remata(n)|da(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos, ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a, la|lo|las|los manejo|manejamos|tengo|tenemos|traigo|traemos|suelto|paso|pongo|trabajo|trabajamos,
         sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, quiere, pide, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING},
-        a mi|nuestro costo, al costo`,
+        a mi|nuestro costo, al costo,
+        pagas solo|únicamente?, soltamos, suelto`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
     wholesale: `mayoreo, mayorista(s), por volumen|mayor|cantidad, distribuidor(es), precio de|a|al|por? mayoreo|mayorista(s),
         por|x|en rollo|caja cerrad@|complet@, si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando,
-        medio mayoreo`,
+        medio mayoreo,
+        que lleve(n)|compre(n) 0, 0 o más`,
     /** The price only when no other is given. */
     secondary: `normal, regular, precio normal|regular, precio? de lista, valor, inversión, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
@@ -44,10 +46,12 @@ export const cuesBefore = namedPhrases({
         muestrario, muestra(s), catálogo, diferencia, a cuenta, doy, damos, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo,
         costo original|anterior|inicial, costo de adquisición|compra|reposición, valor de? avalúo|reposición, avalúo,
         valor en libros, adquirió|adquirieron|adquirid@, había|habíamos|tenía|estaba publicad@|anunciad@|puest@,
-        publiqué, anuncié, di, dimos, fueron, querían, pedían, cobraban`,
+        publiqué, anuncié, di, dimos, fueron, querían, pedían, cobraban,
+        el|la de primera anda|está|cuesta|vale|sale, no baja(n) de, descuento por`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo,
-        precio|costo de|del ${SHIPPING}`,
+        precio|costo de|del ${SHIPPING},
+        pagas el|la ${SHIPPING}|guía`,
     /** A cost of upkeep, unless the advert offers that service. */
     upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta',
     /** Charged once before a service. */
@@ -64,7 +68,8 @@ export const isFiller = oneOf('a en de es son serian solo tan unicamente al el l
 export const cuesAfter = namedPhrases({
     price: `a tratar, tratable(s), negociable(s), a negociar, algo|poco negociable|tratable, fijo(s), libres, de contado, en efectivo, precio fijo|final,
         o mejor oferta, me conformo, no menos, ya lo menos, se la|lo|las|los lleva(n), y es tuy@|suy@, y te|se la|lo llevas|lleva, para entrega inmediata, +|más|aparte el|los? ${SHIPPING}|gastos|bono|comisión|viáticos|refacciones|material|traslado, más o menos, +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido,
-        puest@ en|arriba|sobre, cargad@ en|a|al, cerrados`,
+        puest@ en|arriba|sobre, cargad@ en|a|al, cerrados,
+        del águila, firm, firme(s), y platicamos|hablamos, platicable(s), a platicar, y me conformo`,
     retail: 'de|al|a|en|por? menudeo, al? público',
     wholesale: 'de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',

@@ -2,6 +2,7 @@ import { namedPhrases, phraseTable } from '../../search/phrases';
 import { STATE_CODES, type StateCode, stateAliases, stateName } from '../../states';
 
 const WEEKDAY = 'lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s)';
+const OTHERS = 'cliente(s)|proveedor(es)|prim@|herman@|hij@|compadre|socio|mecánico|maquilero';
 const PREMISES =
     'negocio|taller|tallercito|domicilio|casa|bodega|local|tienda|planta|fábrica|almacén|estudio|oficina|base';
 
@@ -14,9 +15,11 @@ export const placeCues = namedPhrases({
         venir|venga(n)|ven|cáele|cáiganle|acudir a, presentarse, visítenos, se carga(n)|prueba(n)|ve(n)|muestra(n) en, pick up, viviendo, escribo|escribimos de|desde, conmigo en,
         véal@|véanl@|pruébel@|pruébal@|chécal@|checarl@|revisarl@|conócel@|conózcal@,
         pasar|pasen|pase|venir|vengan a buscar|buscarl@|ver|recoger,
-        caigan|cáigale|cáiganme|caile|lléguenle a|en, salgo de, saludos desde`,
+        caigan|cáigale|cáiganme|caile|lléguenle a|en, salgo de, saludos desde,
+        es|sería en, estamos|estoy montando|abriendo|poniendo|armando`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
-    own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de`,
+    own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de,
+        parque|zona|corredor industrial de, comercializadora, plantel, academia, maquiladora`,
     /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
     collection: 'recoger, recogerl@, recolección en',
     /** A buyer has goods brought to where the buyer is. */
@@ -34,7 +37,10 @@ export const placeCues = namedPhrases({
         ${WEEKDAY} estamos|estoy|ando|andamos en|por?, traíd@|importad@|viene(n)|visitan|envío|flete desde,
         podemos|podría|podríamos recoger|recogerl@|pasar|ir, ir, iré, muevo, muevo a, cubro, cubrimos, vuelta, viaja, viaje(s), llega(n), llegue, ocurre, guía, viáticos, cliente, proveedor, originari@, nací,
         mandar, mandado, mandando, llevar, lleve, llevan, traer, traigo, traemos, traía(n), compramos, compraba, cotizaron, fui, fue, estuve, trabajé, aprendí, he|hemos, stand, congreso, evento, cruzo, acerco, acercamos,
-        facturo|facturamos|factura desde`,
+        facturo|facturamos|factura desde,
+        si|aunque es|está(n)|estás|anda(s)|andan en|por, si|aunque se encuentra(n),
+        ir|voy|vamos|paso|pasamos|iría a verl@|probarl@|calarl@|checarl@|revisarl@,
+        ${OTHERS} final? está(n)|vive(n) en, ferry|importación desde`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
     aside: 'no, si, como',
     /** The name right after one of these is a street's, a station's or a person's. */
@@ -48,7 +54,7 @@ export const placeCues = namedPhrases({
 const ABBREVIATIONS: Partial<Record<StateCode, string>> = {
     AGU: 'Ags',
     BCN: 'BC',
-    BCS: 'Baja Sur',
+    BCS: 'Baja Sur, BCS',
     CHH: 'Chih',
     CHP: 'Chis',
     CMX: 'Cd de? México, Cd Mx, México DF',
@@ -96,7 +102,7 @@ const WELL_KNOWN: Partial<Record<StateCode, string>> = {
     CMX: `lagunilla, la lagunilla, tepito, la merced, izazaga, correo mayor, narvarte, la narvarte, polanco, tacubaya, coapa,
         agricola oriental, la doctores, la obrera, la roma, santa maria la ribera, cuajimalpa`,
     COA: 'piedras negras, parras, parras de la fuente, san pedro de las colonias, ciudad acuna, saltillo',
-    DUR: 'ciudad lerdo',
+    DUR: 'ciudad lerdo, victoria de durango, gomez palacio',
     GRO: 'taxco, chilpancingo, zihuatanejo, acapulco',
     GUA: 'leon, silao, san pancho del rincon, purisima del rincon, dolores hidalgo, salamanca',
     HID: 'tula, tulancingo, cuautepec, tepeji, ciudad sahagun, actopan, huejutla, progreso de obregon',

@@ -76,7 +76,8 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind)
         next = suffixed ? (nameAt[name.next]?.next ?? name.next + 1) : name.next;
         const after = wordAfter(words, { next });
         const isNumbered = words[next + Number(after?.text === 'no')]?.type === 'number';
-        const isSomethingElse = (after && isNumbered) || continuesStreet(after) || mentionAt[name.at];
+        const isSomethingElse =
+            (after && isNumbered) || continuesStreet(after) || (mentionAt[name.at]?.next ?? 0) >= name.next;
         if (scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
             addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
     }
@@ -152,7 +153,7 @@ function isOverruled({ words }: Passage, address: Address, last?: Address): bool
     const state = last?.paired?.state ?? last?.name.state;
     if (!last || !state || address.paired || address.name.state) return false;
     return (
-        !wordBefore(words, last) &&
+        (!wordBefore(words, last) || (last.paired !== undefined && words[last.at - 1]?.text === 'de')) &&
         !wordAfter(words, last) &&
         !address.name.places.some((place) => place.state === state)
     );

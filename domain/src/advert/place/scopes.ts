@@ -48,7 +48,9 @@ export function findScopes(
 
         const cue = cueAt[at];
         const isBullet = isList && scope && word.text === PIN;
-        if (cue?.at === at && !isBullet && cue.next >= (nameAt[at]?.next ?? 0)) {
+        // In "podemos ir a verla" it is the writer who travels.
+        const isErrand = before?.text === 'a' && cueAt[at - 2]?.value === 'elsewhere' && cue?.value === 'here';
+        if (cue?.at === at && !isBullet && !isErrand && cue.next >= (nameAt[at]?.next ?? 0)) {
             const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined, kind);
             hasDestination &&= next === scope;
             isAside = cue.value === 'aside' && (isAside || scope !== 'elsewhere');

@@ -9,7 +9,7 @@ import type { PricedBy } from './amount';
 import { isPlausible } from './unit';
 
 const connectors = namedPhrases({
-    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada máquina|equipo',
+    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada máquina|equipo, unitario',
     link: 'por|x|cada|/ el|la|cada|un|una?, el, la, al, c|p /, precio por, es por|el',
     plural: 'por|x? los|las',
     tax: '+|más iva, neto(s), m n, mxn, pesos, de hechura|maquila|costura, de mano de obra',
@@ -139,10 +139,11 @@ export function pricedByBefore(
     const { words, goods } = passage;
     const several = { measure: MEASURES.several, isLinked: true };
     if (lead.next - lead.at === 2 && figureAt[lead.at] && isBy(words[lead.at + 1])) return several;
-    for (let at = lead.at; at < lead.next - 1; at++) {
+    for (let at = lead.at; at < lead.next; at++) {
         const connector = connectors.startingAt(words, at)?.value;
         if (connector === 'each') return { isLinked: true };
-        if (connector === 'plural' && figureAt[at + 1] && words[at - 1]?.text !== 'con') return several;
+        if (connector === 'plural' && at + 1 < lead.next && figureAt[at + 1] && words[at - 1]?.text !== 'con')
+            return several;
     }
     for (const found of measureNames.findAll(wordsOf(passage, lead)).reverse()) {
         const named = { ...found, at: lead.at + found.at, next: lead.at + found.next };

@@ -3,7 +3,7 @@ import type { Found } from '../../search/phrases';
 import type { Word } from '../../search/words';
 import { type Cue, isFiller } from '../cues/money';
 import { MEASURES, unitFields } from '../measures';
-import { type Passage, holdsHead, leadUpTo, oneOf, sameClause, wordBefore } from '../passage';
+import { type Passage, holdsHead, leadUpTo, oneOf, restAfter, sameClause, wordBefore } from '../passage';
 import {
     PARTICIPLE,
     followsOtherSubject,
@@ -145,8 +145,18 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     // A word right after a unit only describes it: "$46 por pantalón básico".
     const hasUnitAfter = (per?.isLinked || hasUnitOfGoods(passage, per)) && next > at + 2;
     const isClosed = cueAfter ?? ((hasUnitAfter && words[next]?.text !== 'de') || words[next]?.gap.includes(':'));
-    if (!isClosed && !isRestUnderstood(passage, evidence))
-        return adjacent && !qualifiesAmount(words, next) && isLikely(passage, evidence) ? 'likely' : 'unsure';
+    if (!isClosed && !isRestUnderstood(passage, evidence)) {
+        // An amount that opens a line is seldom an aside.
+        const opensLine =
+            isFirst &&
+            at > 0 &&
+            words[at - 1]?.line !== words[at]?.line &&
+            !PARTICIPLE.test(words[next]?.text ?? '') &&
+            !speaksOfOthers(passage, restAfter(words, evidence));
+        return !qualifiesAmount(words, next) && (opensLine || (adjacent && isLikely(passage, evidence)))
+            ? 'likely'
+            : 'unsure';
+    }
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(') && !per?.measure;
     // The first rate with a unit of its own may name the goods in any words: "Camisa manga larga $38 por pieza".
     const namesGoods = lead.at === 0 || holdsHead(passage, lead) || namesOwnGoods(passage, lead.at);

@@ -23,7 +23,7 @@ export const isUnitName = oneOf('metro kilo pieza rollo');
 const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
 const isMinimum = oneOf('minimo minima min moq');
 const isHowSold = oneOf('suelto suelta cortado cortada lineal cerrado cerrada completo completa');
-const isCopula = oneOf('son serian');
+const isCopula = oneOf('son serian yo');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
 const isSpecification = oneOf(
@@ -108,7 +108,10 @@ function isMachinePrice(number: Unsigned): boolean {
     if (before(number))
         return (
             endsClause(number) &&
-            (isScaled || saysPrice || isConditionWord(before(number)) || (isWrittenAsMoney && isCopula(before(number))))
+            (isScaled ||
+                saysPrice ||
+                isConditionWord(before(number)) ||
+                ((isWrittenAsMoney || value % 50 === 0) && isCopula(before(number))))
         );
     return endsClause(number)
         ? isWrittenAsMoney || value % 50 === 0

@@ -1,6 +1,6 @@
 import { PRICE_PLACES, QUANTITY_PLACES } from '../../amounts';
 import { isWholeMachine } from '../../catalog';
-import { mayMean, namesGoods } from '../../search/mentions';
+import { hasStrength, mayMean, namesGoods } from '../../search/mentions';
 import type { Found } from '../../search/phrases';
 import { cuesAfter, cuesBefore } from '../cues/stock';
 import { type Figure, readingsOf } from '../figures';
@@ -17,6 +17,7 @@ import {
     wordBefore,
     wordsOf,
 } from '../passage';
+import { isFlawed, isUnqualified } from './unqualified';
 import { isLeadUnderstood, isRestUnderstood, speaksOfOthers, tellsOfPast } from '../understood';
 
 /** A number of goods. Its span takes in its measure. */
@@ -35,6 +36,8 @@ export interface Count extends Span {
     isRough: boolean;
     /** It counts the goods by their name, as in "3 rectas". */
     isByName: boolean;
+    /** It is loose, but no word beside it makes it a part, a use or a thing of the past. */
+    isUnqualified?: boolean;
 }
 
 const isFiller = oneOf(
@@ -50,12 +53,10 @@ const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
 const isTally = oneOf('piezas unidades pzas equipos');
 const followsBareCount = oneOf(
-    'a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas',
+    `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
+    surtidos surtidas terminados terminadas`,
 );
 const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
-const isFlawed =
-    oneOf(`falla fallas defecto defectos detalle detalles mancha manchas manchados manchadas mojados mojadas dañados dañadas
-    apartados apartadas vendidos vendidas comprometidos comprometidas camino`);
 const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
 /** In words. */
 const NEAR = 5;
@@ -116,7 +117,7 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
         words[figure.at - 1]?.text === 'para';
     if (isOrder && !figure.measure && wordAfter(words, figure))
         return { measure: MEASURES.piece, isByName: true, next: figure.next, end: figure.next + 1 };
-    const isPiece = !figure.measure && isPieceName(words[figure.next]);
+    const isPiece = !figure.measure && goods?.category !== 'services' && isPieceName(words[figure.next]);
     const next = figure.afterMeasure;
     return { measure: isPiece ? MEASURES.piece : figure.measure, isByName: false, next, end: next + Number(isPiece) };
 }
@@ -225,7 +226,8 @@ function readCount(
                 after !== undefined ||
                 ((cued || opensLine) && !isQualified(passage, end, !cued)) ||
                 isRestUnderstood(passage, { next: end })));
-    return { ...count, role: role && isUnderstood ? role : 'loose' };
+    if (role && isUnderstood) return { ...count, role };
+    return { ...count, role: 'loose', isUnqualified: measure !== undefined && isUnqualified(passage, figure.at, end) };
 }
 
 /** Whether a figure goes on from the count before it: "de 50 a 99 metros", "rollos de 80 y 95 m". */
@@ -244,7 +246,12 @@ function continuesSeries({ words }: Passage, figure: Figure, earlier: Count): bo
 export function findCounts(passage: Passage, figures: Figure[], amounts: Span[]): Count[] {
     const { words, mentionAt } = passage;
     const amountAt = byWord(words, amounts);
-    const free = figures.filter(({ at, hasCurrency }) => !hasCurrency && !amountAt[at] && !mentionAt[at]);
+    // "Reece 101"
+    const isModel = ({ at, measure }: Figure) =>
+        !measure && sameClause(words, at - 1, at) && hasStrength(mentionAt[at - 1], 'brands');
+    const free = figures.filter(
+        (figure) => !figure.hasCurrency && !amountAt[figure.at] && !mentionAt[figure.at] && !isModel(figure),
+    );
     if (free.length === 0) return [];
     const cueAt = byWord(words, cuesBefore.findAll(words));
     const counts: Count[] = [];

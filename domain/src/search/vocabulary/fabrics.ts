@@ -97,7 +97,8 @@ export const FABRICS: Section = {
         nouns: `jacquard, chenille, blackout, black out, percal, tapiz, gobelino, damasco, bouclé, cretona, visillo,
             cotí, tela de? toalla, felpa de toalla, rizo, tela de? tapicería, loneta para tapicería,
             lino para tapicería,
-            bramante hotelero, bramante para sábana`,
+            bramante hotelero, bramante para sábana,
+            bramante de? 0 hilos`,
         broad: 'tapicería, toalla, mantelería',
         hints: 'cortina, sábana, mantel, tapizar, sala, colchón, decoración',
     },
@@ -130,7 +131,8 @@ export const FABRICS: Section = {
     },
     saldos: {
         nouns: `retazo, retacería, pedacería, retal, merma, desperdicio, trapo, lote|saldo|sobrante de tela,
-            tela de segunda`,
+            tela de segunda,
+            lote de saldos, finales|puntas|colas de rollo`,
         general: 'saldo, sobrante',
     },
     'otras-telas': {

@@ -50,7 +50,8 @@ export const MACHINERY: Section = {
     },
     presilladora: {
         nouns: `presilladora, atracadora, bartack, bar tack, máquina de presilla|ciclo, trabillera, pegadora de bolsas,
-            ribeteadora de bolsas`,
+            ribeteadora de bolsas,
+            costura programable, pattern tacker, máquina programable`,
         hints: 'presilla, LK 0, KE 0, ciclo',
     },
     'zigzag-dobladillo': {
@@ -88,7 +89,8 @@ export const MACHINERY: Section = {
     corte: {
         nouns: `cortadora, cortador de tela|extremos, máquina de|para corte|cortar, cortabies, corta bies, tendedora,
             extendedora, carro tendedor, mesa de|para corte, plotter de trazo, perforadora de tela, despuntadora,
-            digitalizador, cortatelas, cuchilla eléctrica, tijera eléctrica, cortacintas, fileteadora de tela`,
+            digitalizador, cortatelas, cuchilla eléctrica, tijera eléctrica, cortacintas, fileteadora de tela,
+            mesa de tendido`,
         broad: 'plotter',
         hints: 'trazo, patrones, Blue Streak',
         brands: 'Eastman, KM, Gerber, Lectra, Lejiang, Maimin',

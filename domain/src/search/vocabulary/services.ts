@@ -82,7 +82,8 @@ export const SERVICES: Section = {
         hints: 'vinil, vinil textil',
     },
     lavanderia: {
-        nouns: 'lavandería, deslavado, deslavamos, lavamos, stone wash, stonewash',
+        nouns: `lavandería, deslavado, deslavamos, lavamos, stone wash, stonewash,
+            desengome, lavar su|tu pantalón|mezclilla|prenda|producción`,
         broad: 'lavado',
         hints: 'prelavado, suavizado, desgaste',
     },

@@ -1,0 +1,29 @@
+import { type Passage, leadUpTo, oneOf, restAfter, wordsOf } from '../passage';
+import { speaksOfOthers, tellsOfPast } from '../understood';
+
+/** In words. */
+const NEAR = 5;
+
+export const isFlawed =
+    oneOf(`falla fallas defecto defectos detalle detalles mancha manchas manchados manchadas mojados mojadas dañados dañadas
+    apartados apartadas vendidos vendidas comprometidos comprometidas camino`);
+const leadsAway =
+    oneOf(`si no cada cuando minimo minima maximo desde hasta por entre a al tardamos tarda multiplos tramo tramos
+    corte cortes lleva llevan lleve lleven cabe caben carga cargan aguanta aguantan soporta acepta rinde rinden sale salen saca sacas
+    sacamos alcanza alcanzan gasta gastas gasto gastamos consume produce producen hacemos fabricamos tejemos llegan vienen viene
+    regalo regalamos apartados aparto semana mes dia para uso usamos mando mandamos enviamos envio flete guia vendido vendidos`);
+const goesAway =
+    oneOf(`por te le alcanza alcanzan rinde rinden sale salen sacas haces armas dan es son cada diarios semanales
+    mensuales minimo gratis llegan vienen $`);
+/** These tell of the past, but only of how the goods were counted. */
+const isMeasuring = oneOf('dio dieron peso pesaron midio midieron resultaron');
+
+/** Whether nothing near a count makes it a part of the stock, a use of it, an order's size or a thing of the past. */
+export function isUnqualified(passage: Passage, at: number, next: number): boolean {
+    const lead = leadUpTo(passage.words, at);
+    const rest = restAfter(passage.words, { next });
+    const before = wordsOf(passage, lead);
+    const after = wordsOf(passage, rest).slice(0, NEAR);
+    if (before.some(leadsAway) || after.some(goesAway) || [...before, ...after].some(isFlawed)) return false;
+    return before.some(isMeasuring) || !(speaksOfOthers(passage, lead) || tellsOfPast(passage, rest));
+}
