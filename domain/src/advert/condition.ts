@@ -14,6 +14,7 @@ import {
     oneOf,
     restatesGoods,
     sameClause,
+    sameSentence,
     within,
     wordAfter,
     wordBefore,
@@ -123,6 +124,8 @@ function isPredicate(passage: Passage, cue: Span & { value: string }): boolean {
 function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean {
     const { words } = passage;
     const lead = leadUpTo(words, cue.at);
+    // "¿Es nueva? No"
+    if (words[cue.next]?.gap.includes('?') && words[cue.next]?.text === 'no') return false;
     if (cue.value === 'neverUsed')
         return !namesAnother(passage, { at: lead.at, next: cue.at - Number(words[cue.at - 1]?.text === 'y') });
     if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
@@ -131,6 +134,16 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
     // "Le puse servos nuevos"
     if (cue.value === 'new' && wordsOf(passage, lead).some(isFitting)) return false;
     return holdsHead(passage, lead) ? followsHead(passage, cue) : standsAlone(passage, cue);
+}
+
+/** Whether a buyer names both conditions in one sentence, with an "o" between: "sea de paquete o de segunda". */
+function takesEither({ words }: Passage, cues: (Span & { value: string })[]): boolean {
+    return cues.some((cue, index) => {
+        const earlier = cues[index - 1];
+        if (!earlier || (earlier.value === 'new') === (cue.value === 'new') || !sameSentence(words, earlier.at, cue.at))
+            return false;
+        return words.slice(earlier.next, cue.at).some(({ text }) => text === 'o');
+    });
 }
 
 /** New or used, where the words are about the goods and agree. */
@@ -151,7 +164,7 @@ export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffe
     const isMachinery = passage.goods?.category === 'machinery';
     const isNew = said.has('new') || said.has('neverUsed');
     const isUsed = said.has('used') || said.has('ofUse') || (isMachinery && said.has('worn'));
-    if (said.has('either') || (isNew && isUsed)) return undefined;
+    if (said.has('either') || (!isOffer && takesEither(passage, found)) || (isNew && isUsed)) return undefined;
     if (isNew) return 'new';
     if (isUsed) return 'used';
     // A buyer who wants to see it working has not ruled out a new one.

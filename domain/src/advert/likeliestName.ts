@@ -21,6 +21,7 @@ import {
     sameSentence,
     textOf,
     within,
+    wordAfter,
     wordBefore,
     wordsOf,
 } from './passage';
@@ -29,22 +30,22 @@ import { tellsOfPast } from './understood';
 /** What each sign adds to a name's claim to be the goods. The weights were fitted to model-labelled adverts. */
 const CLAIMS = {
     /** The first name that no other sign speaks against. */
-    first: 1.4,
-    objectOfVerb: 3.1,
+    first: 1.6,
+    objectOfVerb: 3.5,
     introduced: 2.4,
-    opensSentence: 2.5,
-    specified: 1.1,
+    opensSentence: 2.4,
+    specified: 1.2,
 
     /** It has only one meaning: "overlock", but not "cinta". */
-    sure: 0.7,
+    sure: 0.4,
 
     /** For each word of the advert that is typical of the name's category. */
     perCategoryCue: 1.5,
     /** For each other name, brand or feature of its subcategory. */
-    perEcho: 1.1,
+    perEcho: 1.2,
     /** It gives only a category: "tela", "máquina". */
-    vague: -2.1,
-    accessory: -1.5,
+    vague: -1.2,
+    accessory: -1.6,
     inPassing: -1.9,
     /** The readers whom a flyer addresses: "Modistas, ya llegó". */
     audience: -0.3,
@@ -63,8 +64,8 @@ const CLAIMS = {
     counted: 0.4,
 
     afterPrice: -0.6,
-    afterOf: -0.8,
-    perEarlierName: -1.1,
+    afterOf: -0.9,
+    perEarlierName: -0.9,
     perEarlierLine: -1.2,
 };
 type Sign = keyof typeof CLAIMS;
@@ -83,6 +84,7 @@ const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
 
 const isMine = oneOf('mi mis nuestro nuestra nuestros nuestras');
 const tellsOfSelf = oneOf('soy somos tengo tenemos hago hacemos fabrico fabricamos dedico dedicamos');
+const isGone = oneOf('vendida vendido vendidas vendidos agotada agotado');
 const isOf = oneOf('de del');
 const opensExtras = oneOf('con c sin incluye trae regalo y o +');
 const isLinkWord = oneOf('para pa con sin por');
@@ -134,10 +136,10 @@ function isAudience({ words }: Passage, name: Mention): boolean {
     return isService(name) && /(?:istas|er[oa]s|ador[ae]s|sastres|icos|talleres)$/.test(words[name.at]?.text ?? '');
 }
 
-/** "No compre ojaladora" */
-function isDenied({ words }: Passage, { at }: Mention): boolean {
+/** "No compre ojaladora", "recta vendida" */
+function isDenied({ words }: Passage, { at, next }: Mention): boolean {
     const lead = leadUpTo(words, at);
-    return words[lead.at]?.text === 'no' && at - lead.at <= NEAR + 2;
+    return (words[lead.at]?.text === 'no' && at - lead.at <= NEAR + 2) || isGone(wordAfter(words, { next }));
 }
 
 /** "¿Se le rompe el hilo?" */

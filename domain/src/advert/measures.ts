@@ -35,7 +35,7 @@ const DECLARED = {
     package: {
         ...container,
         pack: 'package',
-        names: 'paquete(s), paquetito(s), paq, pqt(e), bolsa(s), bolsita(s), sobre de|con',
+        names: 'paquete(s), paquetito(s), paq, pqt(e), bolsa(s), bolsita(s), sobre de|con, sobres, sobrecito(s)',
     },
     lot: { unit: 'piece', pack: 'lot', names: 'lote, todo el lote, lote completo' },
     hundred: { basis: 'hundred', unit: 'piece', size: 100, names: 'ciento(s)' },

@@ -31,6 +31,7 @@ const SEWING = /^(?:maquila-|uniformes|deportiva-intima|sastreria|blancos-acceso
 const undecorated = (message: string) =>
     message
         .replace(/\d\ufe0f?\u20e3(?= ?\p{L})/gu, '•')
+        .replace(/🔟(?= o m[aá]s)/giu, '10')
         .replace(/(?:💲|💵|💰)\ufe0f? ?(?=\d)/g, '$')
         .replace(/\ufe0f?\u20e3/g, '')
         .replace(/[\u{1d400}-\u{1d7ff}\uff01-\uff5e]/gu, (styled) => styled.normalize('NFKC'))

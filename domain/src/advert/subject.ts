@@ -4,7 +4,7 @@ import { namedPhrases } from '../search/phrases';
 import type { Word } from '../search/words';
 import type { StatedKind } from './kind';
 import { isName, likeliestName } from './likeliestName';
-import { type Passage, withHead, withWords } from './passage';
+import { type Passage, oneOf, withHead, withWords, wordBefore } from './passage';
 
 /** The goods are named early. Further on come uses and terms. */
 const MOST_MENTIONS = 24;
@@ -14,9 +14,18 @@ const asides = namedPhrases({
         pregunta|pregunte|pregunten por nuestr@|otr@, tengo|tenemos|hay otr@`,
 });
 
+const isCharge = oneOf('flete maniobras renta tarjeta tarjetas guia');
+const leadsToTerm = oneOf('el la las del de con sin mas y o incluye');
+
+/** "El flete va aparte" and "con tarjeta" name no goods. */
+const isTermOfSale = (words: Word[], { at }: Mention) =>
+    isCharge(words[at]) && leadsToTerm(wordBefore(words, { at })) && words[at - 2]?.text !== 'servicio';
+
 function readHead(passage: Passage, stated: Partial<StatedKind> = {}): Head | undefined {
     const { words, mentionAt } = passage;
-    const mentions = passage.mentions.slice(0, MOST_MENTIONS);
+    const mentions = passage.mentions
+        .slice(0, MOST_MENTIONS)
+        .filter((one, index) => index === 0 || !isTermOfSale(words, one));
     const usual = findHead(words, mentions);
     const likeliest = usual && likeliestName(passage, mentions, stated);
     if (!usual || !likeliest) return usual;

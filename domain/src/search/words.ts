@@ -40,7 +40,10 @@ const LABELS = new Set(
 const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pzas pzs gsa doc paq mill aprox'));
 
 /** Words that only sound like a trade word: varias is not varillas, and chiffon is a sheer where chifón is a knit. */
-const DISTINCT = new Set(wordsIn('chiffon viyela varia varias tina piquete top vicio pañal com mono rivet rivets'));
+const DISTINCT = new Set(
+    wordsIn(`chiffon viyela varia varias tina piquete piquetes top tops vicio pañal pañales com mono rivet rivets
+    conoce conoces fabrique precioso preciosos cotice calzada pick vie`),
+);
 
 const misspelled = lazy(() => new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), foldText(right)])));
 

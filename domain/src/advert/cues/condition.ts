@@ -43,7 +43,11 @@ export const conditionCues = namedPhrases({
         con ella(s)|él hice|hicimos|hacía|hacíamos|sacamos|saqué|empecé|empezamos|aprendí, hice un@,
         horas|puntadas|impresiones en el? contador, contador marca|en|de|con, del uso, con sus servicios,
         me|nos salió muy? buena, nunca me|nos? falló|dio, nunca me|nos? ha fallado|dado,
-        imprimió, tejió, bordaba, cosía, imprimía, estampaba, recién forrad@`,
+        imprimió, tejió, bordaba, cosía, imprimía, estampaba, recién forrad@,
+        estuvo|estuvieron en mi|nuestro|el|un taller|local|negocio, así como está, rayita, cambio de aceite,
+        revisadas y, uso de un, fue|fueron utilizad@|ocupad@, a veces no|falla|brinca|se, aveces no|falla|brinca|se,
+        de las que ya no, le compré|compramos el|la|un|una, ya no le quiero meter|invertir,
+        ya no puede|puedo coser|tejer|bordar, sí camina|jala|sirve`,
     /** It may never have been used, so its having a past settles nothing. */
     untouched: `sellad@, emplayad@, embalad@, flejad@, en su? caja|empaque|huacal, sus plásticos, sin armar|desempacar|usar|estrenar|abrir,
         de exhibición|demostración, nunca|jamás|ni se|la|lo ha|he? armó|armé|armado|conectó|conecté|instaló|instalé|prendí|saqué|desempacó`,

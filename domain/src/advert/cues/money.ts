@@ -10,7 +10,8 @@ export const cuesBefore = namedPhrases({
     price: `precio(s), pido, pedimos, piden, pidiendo, quiero, queremos, queriendo, pretendo, pediría, recuperar, dame, denme, me conformo con, cobro, cobramos, contado, efectivo, efectivo o|y transferencia, a|por|en tan? solo,
         precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total,
         échenme, écheme,
-        ponle|pónganle|digamos que?`,
+        ponle|pónganle|digamos que?,
+        quien|que me|nos dé|traiga|pague|ofrezca, pidiera, pida, pedir, así como está`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos,
@@ -20,7 +21,8 @@ export const cuesBefore = namedPhrases({
         sacar|sacando|dar|dejar|vender|vendiendo|ofreciendo|manejando|trabajando a|en, venderl@ a|en, cobrando, quiere, pide, la|lo cobra, respetando, obtener, el resto se ofrece|vende|va|remata, me|nos den, conmigo, con nosotros, llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo,
         con|incluye ${SHIPPING}, ${SHIPPING} gratis|incluid@, sin ${SHIPPING},
         a mi|nuestro costo, al costo,
-        pagas solo|únicamente?, soltamos, suelto`,
+        pagas solo|únicamente?, soltamos, suelto,
+        despacho, despachamos, le|te|les sale(n) a|en, la|lo|las|los surto|surtimos|entrego|entregamos a|en`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: 'menudeo, público, al detalle, precio de|al? menudeo|público',
@@ -29,7 +31,7 @@ export const cuesBefore = namedPhrases({
         medio mayoreo,
         que lleve(n)|compre(n) 0, 0 o más`,
     /** The price only when no other is given. */
-    secondary: `normal, regular, precio normal|regular, precio? de lista, valor, inversión, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
+    secondary: `normal, regular, precio normal|regular, precio? de lista, valor, con factura|iva|tarjeta, facturad@, a crédito|meses, lo menos,
         lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
     limit: `desde, a partir de, hasta, entre, máximo, presupuesto, alrededor de, menos de, más de, no pase de, precio(s) desde`,
     other: `antes, anterior, precio anterior|original|real|nuev@, precio de|en nuev@|tienda|agencia|mercado, costaba(n), me|nos costó|salió,
@@ -47,7 +49,8 @@ export const cuesBefore = namedPhrases({
         costo original|anterior|inicial, costo de adquisición|compra|reposición, valor de? avalúo|reposición, avalúo,
         valor en libros, adquirió|adquirieron|adquirid@, había|habíamos|tenía|estaba publicad@|anunciad@|puest@,
         publiqué, anuncié, di, dimos, fueron, querían, pedían, cobraban,
-        el|la de primera anda|está|cuesta|vale|sale, no baja(n) de, descuento por`,
+        el|la de primera anda|está|cuesta|vale|sale, no baja(n) de, descuento por,
+        me|nos prestan|prestaron|prestaban, empeñad@, debe(n), debía(n), deuda`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo,
         precio|costo de|del ${SHIPPING},
@@ -76,7 +79,8 @@ export const cuesAfter = namedPhrases({
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %, de|del|por|el|para el? ${SHIPPING}|anticipo|enganche|descuento|apartado|depósito|entrada|diferencia|comisión,
         extra(s), adicional(es), aparte, más, menos, diari@, al día, mensual(es), semanal(es), quincenal(es), a la semana|quincena, al mes, por semana|mes,
-        para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s), para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo`,
+        para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s), para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo,
+        queda andando|list@|funcionando|bien|jalando, se arregla|compone|repara`,
     none: 'más|menos de 0',
 });
 

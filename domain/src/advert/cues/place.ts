@@ -23,8 +23,10 @@ export const placeCues = namedPhrases({
     /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
     collection: 'recoger, recogerl@, recolección en',
     /** A buyer has goods brought to where the buyer is. */
-    destination:
-        'puest@ en, con envío|entrega|flete a|en, incluya envío|flete a, y flete|envío a, entregad@ en, lugar de entrega, que envíe(n)|mande(n)|entregue(n) a|en',
+    destination: `puest@ en, con envío|entrega|flete a|en, incluya envío|flete a, y flete|envío a, entregad@ en, lugar de entrega, que envíe(n)|mande(n)|entregue(n) a|en,
+        me lo|la|los|las tendrían|tienen que mandar|enviar|traer a,
+        me lo|la|los|las mandan|manden|envían|envíen|traen|traigan a, que venga(n) a,
+        que pueda(n) venir|enviar|mandar a`,
     /** Like `here`, but a delivery may have these too. */
     area: 'lugar, zona, municipio, aquí, acá',
     /** "Envíos desde Moroleón" */
@@ -97,13 +99,13 @@ const WELL_KNOWN: Partial<Record<StateCode, string>> = {
     BCN: 'rosarito, san quintin',
     BCS: 'cabo san lucas, san jose del cabo, ciudad constitucion',
     CAM: 'ciudad del carmen',
-    CHH: 'ciudad juarez, ciudad delicias, parral',
+    CHH: 'ciudad juarez, ciudad delicias, delicias, parral',
     CHP: 'tuxtla, tuxtla gtz, comitan, san cristobal de las casas',
     CMX: `lagunilla, la lagunilla, tepito, la merced, izazaga, correo mayor, narvarte, la narvarte, polanco, tacubaya, coapa,
         agricola oriental, la doctores, la obrera, la roma, santa maria la ribera, cuajimalpa`,
-    COA: 'piedras negras, parras, parras de la fuente, san pedro de las colonias, ciudad acuna, saltillo',
-    DUR: 'ciudad lerdo, victoria de durango, gomez palacio',
-    GRO: 'taxco, chilpancingo, zihuatanejo, acapulco',
+    COA: 'piedras negras, parras, parras de la fuente, san pedro de las colonias, ciudad acuna, acuna, saltillo',
+    DUR: 'ciudad lerdo, lerdo, victoria de durango, gomez palacio',
+    GRO: 'taxco, chilpancingo, zihuatanejo, acapulco, iguala',
     GUA: 'leon, silao, san pancho del rincon, purisima del rincon, dolores hidalgo, salamanca',
     HID: 'tula, tulancingo, cuautepec, tepeji, ciudad sahagun, actopan, huejutla, progreso de obregon',
     JAL: 'guadalajara, tonala, ocotlan, villa hidalgo, tlaquepaque, tlajomulco, san miguel el alto, ciudad guzman, zapotlan',

@@ -6,7 +6,8 @@ export const plainWords = namedPhrases({
         solo, solamente, tan, únicamente, nada más, nomás, aún, todavía, cada, c / u, muy, todo, toda, pesos, mxn, mil,
         nuestr@, tu, mí@, actualmente, ahorita, por el momento, apenas, exactamente, más o menos, todas las, entre,
         uno veinte|cuarenta|cincuenta|sesenta|setenta|ochenta|noventa,
-        yo`,
+        yo,
+        va(n)`,
     goods: `máquina(s), equipo, tela, material, producto, mercancía, complet@, armad@, cabezal, suelt@, cortad@, enter@, cerrad@, lis@, estampad@,
         color(es), tono(s), surtid@, cualquier, vari@, diferentes, mism@, igual(es), chic@, median@, grande(s), ancho, talla(s), medida(s),
         general, básic@, base, sencill@, clásic@, terminad@, instalad@, incluid@, parej@, mano de obra, hechura, proceso, trabajo, garantía, de primera, calidad, original(es), marca, modelo, list@, con todo, así como está, tal cual, como está, con mesa|mueble y motor, con mesa|mueble|motor`,
@@ -14,7 +15,8 @@ export const plainWords = namedPhrases({
         cobrando, manejando, ofreciendo, vendiendo, necesitando, buscando, que sobraron, que me|nos sobraron|quedaron, tarifa, cuota, importe, monto, con descuento, en piso|bodega|tienda|almacén|existencia|stock, preventa, único, especial, súper, gran, increíble, buen, mejor, barat@, real, unitario, actual, directo, de fábrica|introducción|lanzamiento|locura,
         aprovecha, aprovechen, oportunidad, ganga, urge, me urge, estoy, estamos, manejo, manejamos, tenemos, tengo, hay, vendo, vendemos, llévate, llévelo, semana, mes,
         enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre, navidad, buen fin,
-        por cierre|cambio|mudanza|viaje|urgencia, de taller|negocio|domicilio|giro|temporada, compra, para llevar, a domicilio, aquí, por eso, por ella(s)|él|ellos, sigue(n), quiero sacar|vender, le, les, me, nos, nosotros, a tratar|negociar, negociable, fijo, final, ojo, hola, buen@ día(s)|tardes|noches`,
+        por cierre|cambio|mudanza|viaje|urgencia, de taller|negocio|domicilio|giro|temporada, compra, para llevar, a domicilio, aquí, por eso, por ella(s)|él|ellos, sigue(n), quiero sacar|vender, le, les, me, nos, nosotros, a tratar|negociar, negociable, fijo, final, ojo, hola, buen@ día(s)|tardes|noches,
+        inversión`,
 });
 
 /** These begin a statement about the goods, whatever came before in a message with no punctuation. */

@@ -176,7 +176,10 @@ const isVillage = ({ words }: Passage, { name, paired }: Address) =>
 
 /** "Guerrero" alone may be a surname, but "estamos en Guerrero" is the state. */
 const mayBeSurname = ({ words }: Passage, { name, paired, isCued }: Address) =>
-    !paired && name.next - name.at === 1 && isDoubtful(words[name.at]) && !(name.state && isCued);
+    !paired &&
+    name.next - name.at === 1 &&
+    isDoubtful(words[name.at]) &&
+    !(isCued && (name.state ?? USUAL_STATES.has(name.key)));
 
 /** Where the goods are, if the message says, or the places to ask about. */
 export function readPlace(

@@ -80,6 +80,13 @@ function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
     );
 }
 
+const towersOver = (amount: Amount, all: Amount[]) =>
+    all.every(
+        (other) =>
+            !other.per &&
+            (other === amount || (other.at < amount.at && other.value < amount.value && !isNear(other, amount))),
+    );
+
 /** The amounts that may be a price of the goods, by any measure. */
 export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
     const possible = withoutReplaced(passage, amounts.filter(({ role }) => role !== 'other').slice(0, MOST_AMOUNTS));
@@ -87,6 +94,8 @@ export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
     const plain = possible.filter(({ role }) => role === 'plain');
     const surest =
         possible.find((amount) => isCalledPrice(amount) && !isConditional(passage, amount)) ??
+        // Repairs and extras cost a fraction of their machine.
+        plain.find((amount) => isWholeMachine(passage.goods) && towersOver(amount, possible)) ??
         plain.find(({ per }) => per?.isLinked && !per.measure?.basis) ??
         possible.find(isCalledPrice) ??
         possible.find((amount) => hasRole(amount, 'plain', 'likely'));

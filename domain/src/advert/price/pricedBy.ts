@@ -51,6 +51,8 @@ function perNoun({ words, mentionAt, goods }: Passage, figure: Figure, link: Spa
     const noun = words[link.next];
     // A workshop's garments are pieces, but its processes are not: "$900 por tendido".
     const isService = goods?.category === 'services';
+    // Without its article, "sobre" is a preposition.
+    if (noun?.text === 'sobre') return linked(MEASURES.package, link.next + 1);
     if (isService && isJobName(noun)) return linked(MEASURES.service, link.next + 1);
     const isProcess = isService && hasStrength(mentionAt[link.next], 'nouns');
     const isGoods =

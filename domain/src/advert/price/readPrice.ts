@@ -44,9 +44,8 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
     if (kind === 'request') return isService && role === 'stated' && per?.isLinked === true;
     // The money in a swap only evens it out.
     if (isSwap(passage)) return false;
-    // A course's "inversión" is its price.
-    const isSetUp = role === 'secondary' && isService && passage.words[lead.at]?.text !== 'inversion';
-    if (hasRole(amount, 'labelled', 'unsure', 'limit') || isSetUp) return false;
+
+    if (hasRole(amount, 'labelled', 'unsure', 'limit') || (role === 'secondary' && isService)) return false;
 
     const isHomeMachine = goods?.slug === 'familiar' || goods?.slug === 'planchado';
     if (isWholeMachine(goods) && value < (isHomeMachine ? CHEAPEST_HOME_MACHINE : CHEAPEST_MACHINE)) return false;

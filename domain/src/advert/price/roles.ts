@@ -47,6 +47,8 @@ const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue ===
 /** The role that the cues give. The nearest one before the amount decides. */
 function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per, isFirst }: Evidence): Role | undefined {
     if (words[lead.at]?.text === 'lista' && lead.next === lead.at + 1) return 'secondary';
+    // Shops and schools call their price an investment.
+    if (words[lead.at]?.text === 'inversion' && lead.next === lead.at + 1) return isFirst ? 'plain' : 'secondary';
     if (cues.length === 0 && !cueAfter) return undefined;
     // Repairs are not charged by the meter or the piece.
     const hasOwnUnit = per?.isLinked && per.measure?.unit !== undefined && per.measure.unit !== 'service';

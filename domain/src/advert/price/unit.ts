@@ -29,7 +29,7 @@ const BY_THE_JOB = ['mecanico', 'calidad-capacitacion', 'fletes-renta', 'patrona
 
 const isBy = oneOf('por x');
 
-const isEquipment = (goods?: Subcategory) =>
+export const isEquipment = (goods?: Subcategory) =>
     isWholeMachine(goods) || goods?.slug === 'motores' || goods?.slug === 'equipo-taller';
 
 /** Whether a price could be that of one such measure of the goods. */

@@ -1,10 +1,10 @@
-import { isWholeMachine } from '../../catalog';
 import { hasStrength } from '../../search/mentions';
 import { type Cue, cuesAfter, cuesBefore, isFiller } from '../cues/money';
 import type { Figure } from '../figures';
 import { MEASURES, measureNames } from '../measures';
-import { type Passage, leadUpTo, oneOf, wordAfter, wordBefore, wordsOf } from '../passage';
+import { type Passage, leadUpTo, oneOf, within, wordAfter, wordBefore, wordsOf } from '../passage';
 import type { Amount, PricedBy } from './amount';
+import { isEquipment } from './unit';
 
 /** A number with no "$" or "pesos", and what stands around it. */
 interface Unsigned {
@@ -18,6 +18,7 @@ interface Unsigned {
 }
 
 const CHEAPEST_MACHINE = 500;
+const SMALLEST_ROUND_SUM = 1000;
 
 export const isUnitName = oneOf('metro kilo pieza rollo');
 const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
@@ -38,7 +39,7 @@ const before = ({ passage, figure }: Unsigned) => wordBefore(passage.words, figu
 const cueAfter = ({ passage, figure }: Unsigned) => cuesAfter.startingAt(passage.words, figure.next)?.value;
 const endsClause = (number: Unsigned) =>
     !wordAfter(number.passage.words, number.figure) || cueAfter(number) !== undefined;
-const isMachineSized = ({ passage, value }: Unsigned) => isWholeMachine(passage.goods) && value >= CHEAPEST_MACHINE;
+const isMachineSized = ({ passage, value }: Unsigned) => isEquipment(passage.goods) && value >= CHEAPEST_MACHINE;
 
 /** "3.50 pza" and "a 85 metro" are prices, where "300 metros" is a count. */
 function isRate(number: Unsigned): boolean {
@@ -118,6 +119,23 @@ function isMachinePrice(number: Unsigned): boolean {
         : (isWrittenAsMoney || value % 100 === 0) && isConjunction(passage.words[figure.next]);
 }
 
+/** "Así como está 9500": a round number that counts nothing, away from the machine's name and model. */
+function isRoundSum(number: Unsigned): boolean {
+    const { passage, figure, value } = number;
+    if (!isMachineSized(number) || value % 100 !== 0 || value < SMALLEST_ROUND_SUM || isYear(value)) return false;
+    // "7500 ya lo menos 7000"
+    if (number.previous?.next === figure.at) return false;
+    const lead = leadUpTo(passage.words, figure.at);
+    const mayBeModel =
+        within(passage.mentionAt, lead).length > 0 || !/^.{2,}[aeiouns]$/.test(before(number)?.text ?? '');
+    return (
+        !mayBeModel &&
+        (endsClause(number) ||
+            isConjunction(passage.words[figure.next]) ||
+            passage.words[figure.next + 1]?.text === 'ella')
+    );
+}
+
 /** Whether a number with no "$" or "pesos" is money. That takes words which say so. */
 export function isUnsignedMoney(number: Unsigned): boolean {
     const { passage, figure, value, cue, per } = number;
@@ -141,5 +159,5 @@ export function isUnsignedMoney(number: Unsigned): boolean {
             (hasCentavos(figure) && isConjunction(passage.words[figure.next])))
     )
         return !isYear(value) || cue === 'selling';
-    return isMachinePrice(number);
+    return isMachinePrice(number) || isRoundSum(number);
 }

@@ -51,6 +51,7 @@ const joinsSeries = oneOf('a al y o');
 const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
+const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos');
 const followsBareCount = oneOf(
     `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
@@ -123,7 +124,7 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
 }
 
 /** The cue before a figure, past any small words, and whether only such words lead up to it. */
-function leadInTo({ words }: Passage, figure: Figure, cueAt: (Found<string> | undefined)[]) {
+function leadInTo({ words, goods }: Passage, figure: Figure, cueAt: (Found<string> | undefined)[]) {
     const lead = leadUpTo(words, figure.at);
     let start = figure.at;
     while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
@@ -133,8 +134,10 @@ function leadInTo({ words }: Passage, figure: Figure, cueAt: (Found<string> | un
     const label = words[start]?.gap.includes(':') && lead.next - lead.at <= LONGEST_LABEL ? cueAt[lead.at] : undefined;
     // "Piezas: 1,200"
     const isTallied = words[start]?.gap.includes(':') && start === lead.at + 1 && isTally(words[lead.at]);
-    const cue = isTallied ? 'stock' : (cueAt[start - 1] ?? label)?.value;
-    return { opensClause, before: isLabelled ? cue : undefined };
+    // "Hice 380" on a line of its own
+    const isMade = start === lead.at + 1 && isMaking(words[lead.at]) && !isWholeMachine(goods);
+    const cue = isTallied || isMade ? 'stock' : (cueAt[start - 1] ?? label)?.value;
+    return { opensClause, isHeaded: isMade || label?.value === 'stock', before: isLabelled ? cue : undefined };
 }
 
 /** A cloth's width, a machine's specification, or the thread size in "hilo 120 caja con 12". */
@@ -144,6 +147,8 @@ function isSpecification(
     isCued: boolean,
 ): boolean {
     if (isWholeMachine(goods) && (value > MOST_MACHINES || (measure ?? MEASURES.piece) !== MEASURES.piece)) return true;
+    if (goods?.category === 'machinery' && measure && measure.unit !== 'piece' && goods.slug !== 'refacciones')
+        return true;
     if (measure === MEASURES.meter) return value < WIDEST_CLOTH && !(isCued && Number.isInteger(value));
     return measure?.isContainer === true && value > 1 && /^.{3,}[^s]$/.test(words[next - 1]?.text ?? '');
 }
@@ -170,7 +175,7 @@ function readCount(
 ): Count | undefined {
     const { words, head, goods } = passage;
     const { measure, isByName, next, end } = countedBy(passage, figure);
-    const { opensClause, before } = leadInTo(passage, figure, cueAt);
+    const { opensClause, isHeaded, before } = leadInTo(passage, figure, cueAt);
     const after = wordAfter(words, { next: end }) && cuesAfter.startingAt(words, end)?.value;
     // Nobody stocks "1.500 piezas" in thousandths, but tons and kilos are weighed in them.
     const readings = readingsOf(figure, measure === MEASURES.ton ? QUANTITY_PLACES : PRICE_PLACES);
@@ -221,7 +226,7 @@ function readCount(
     const isUnderstood =
         countsHead ||
         ((isLeadUnderstood(passage, leadUpTo(words, figure.at)) ||
-            ((cued === 'remaining' || (isAnnounced && measure)) && isOwnStock(passage, figure))) &&
+            ((cued === 'remaining' || (isAnnounced && (measure ?? isHeaded))) && isOwnStock(passage, figure))) &&
             (role === 'remaining' ||
                 after !== undefined ||
                 ((cued || opensLine) && !isQualified(passage, end, !cued)) ||

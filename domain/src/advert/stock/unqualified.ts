@@ -1,4 +1,4 @@
-import { type Passage, leadUpTo, oneOf, restAfter, wordsOf } from '../passage';
+import { type Passage, leadUpTo, oneOf, restAfter, sameSentence, wordsOf } from '../passage';
 import { speaksOfOthers, tellsOfPast } from '../understood';
 
 /** In words. */
@@ -24,6 +24,9 @@ export function isUnqualified(passage: Passage, at: number, next: number): boole
     const rest = restAfter(passage.words, { next });
     const before = wordsOf(passage, lead);
     const after = wordsOf(passage, rest).slice(0, NEAR);
-    if (before.some(leadsAway) || after.some(goesAway) || [...before, ...after].some(isFlawed)) return false;
+    // "Surtiendo 25 rollos, $41"
+    const isPriced = passage.words[rest.next]?.text === '$' && sameSentence(passage.words, rest.next, at);
+    if (isPriced || before.some(leadsAway) || after.some(goesAway) || [...before, ...after].some(isFlawed))
+        return false;
     return before.some(isMeasuring) || !(speaksOfOthers(passage, lead) || tellsOfPast(passage, rest));
 }

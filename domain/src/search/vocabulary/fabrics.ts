@@ -75,7 +75,8 @@ export const FABRICS: Section = {
     },
     encaje: {
         nouns: `blonda, guipur, guipure, chantilly, tela bordada, deshilado, broderie, bordado inglés|suizo,
-            tul|organza|gasa|malla blanca? bordado, tela de? encaje`,
+            tul|organza|gasa|malla blanca? bordado, tela de? encaje,
+            tela de tira bordada`,
         broad: 'encaje',
     },
     'pana-terciopelo': {

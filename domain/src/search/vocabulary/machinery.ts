@@ -52,7 +52,7 @@ export const MACHINERY: Section = {
         nouns: `presilladora, atracadora, bartack, bar tack, máquina de presilla|ciclo, trabillera, pegadora de bolsas,
             ribeteadora de bolsas,
             costura programable, pattern tacker, máquina programable`,
-        hints: 'presilla, LK 0, KE 0, ciclo',
+        hints: 'presilla, LK 0, KE 430|434|436, ciclo',
     },
     'zigzag-dobladillo': {
         nouns: 'dobladilladora, bastilladora, bastera, zigzadora, zigzagueadora, puntada invisible|ciega, blindstitch',

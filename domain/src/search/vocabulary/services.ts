@@ -50,7 +50,8 @@ export const SERVICES: Section = {
     corte: {
         nouns: `servicio|maquila|taller de corte, cortador, tendido, corte láser|industrial|automático, corte y tendido,
             corte de bies, suaje,
-            tendido y corte, maquilar el corte, tendemos`,
+            tendido y corte, maquilar el corte, tendemos,
+            tender y cortar, tienda y corte, mesa libre`,
         broad: 'corte de tela',
         leanings: 'corte, cortamos',
     },
@@ -120,7 +121,8 @@ export const SERVICES: Section = {
     },
     'fletes-renta': {
         nouns: `flete, fletero, maniobras, renta, rento, rentamos, alquiler,
-            transportista, fletera, mudanza de taller|maquinaria`,
+            transportista, fletera, mudanza de taller|maquinaria,
+            muevo|movemos|transporto|transportamos|trasladamos tu|su|tus|sus, acarreo`,
         broad: 'transporte',
     },
     'otros-servicios': { general: 'servicio' },
