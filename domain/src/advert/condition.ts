@@ -33,9 +33,10 @@ const isNeutral =
     pulgadas estaciones colores completa completo tengo una uno
         queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
     busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente
-    tiene tienen`);
+    tiene tienen asi`);
 const mayFollow = oneOf(
-    'y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy',
+    `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
+    esta`,
 );
 const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
 const isCopula = oneOf('es son esta estan');

@@ -34,7 +34,9 @@ const LONGEST_WORD = 30;
 
 /** The period after one of these ends no sentence. */
 const LABELS = new Set(
-    wordsIn('a no num mod cal col av sr sra srita lic ing edo cd sta sto sn blvd calz gral min ref art'),
+    wordsIn(
+        'a no num mod cal col av sr sra srita dr dra mtro mtra profr profra prof arq fracc lic ing edo cd sta sto sn blvd calz gral min ref art',
+    ),
 );
 /** The period after one of these ends a sentence only before a capital or a number. */
 const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pzas pzs gsa doc paq mill aprox'));

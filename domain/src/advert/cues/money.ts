@@ -11,7 +11,8 @@ export const cuesBefore = namedPhrases({
         precio de? contado|venta|bueno|correcto, tu|su inversión, inversión por, cuota de recuperación, la cantidad de, costo total,
         échenme, écheme,
         ponle|pónganle|digamos que?,
-        quien|que me|nos dé|traiga|pague|ofrezca, pidiera, pida, pedir, así como está`,
+        quien|que me|nos dé|traiga|pague|ofrezca, pidiera, pida, pedir, así como está,
+        lo correcto, lo que cuesta|vale|pido, se|te la|lo lleva(n)|llevas en|por`,
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate, nuevo|último precio,
         precio de? remate|oferta|especial|final|promoción|liquidación|rebajado, la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos,
@@ -50,7 +51,9 @@ export const cuesBefore = namedPhrases({
         valor en libros, adquirió|adquirieron|adquirid@, había|habíamos|tenía|estaba publicad@|anunciad@|puest@,
         publiqué, anuncié, di, dimos, fueron, querían, pedían, cobraban,
         el|la de primera anda|está|cuesta|vale|sale, no baja(n) de, descuento por,
-        me|nos prestan|prestaron|prestaban, empeñad@, debe(n), debía(n), deuda`,
+        me|nos prestan|prestaron|prestaban, empeñad@, debe(n), debía(n), deuda,
+        presupuestaron, revenden, revendes, andando|funcionando|reparada|arreglada vale(n), por error puse|publiqué,
+        hace rato puse|publiqué`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo,
         precio|costo de|del ${SHIPPING},

@@ -16,7 +16,8 @@ export const placeCues = namedPhrases({
         véal@|véanl@|pruébel@|pruébal@|chécal@|checarl@|revisarl@|conócel@|conózcal@,
         pasar|pasen|pase|venir|vengan a buscar|buscarl@|ver|recoger,
         caigan|cáigale|cáiganme|caile|lléguenle a|en, salgo de, saludos desde,
-        es|sería en, estamos|estoy montando|abriendo|poniendo|armando`,
+        es|sería en, estamos|estoy montando|abriendo|poniendo|armando,
+        ahora en, tienda|venta|bodega y entrega(s) en, ya nos cambiamos|mudamos a, puesto fijo en`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de,
         parque|zona|corredor industrial de, comercializadora, plantel, academia, maquiladora`,
@@ -42,13 +43,16 @@ export const placeCues = namedPhrases({
         facturo|facturamos|factura desde,
         si|aunque es|está(n)|estás|anda(s)|andan en|por, si|aunque se encuentra(n),
         ir|voy|vamos|paso|pasamos|iría a verl@|probarl@|calarl@|checarl@|revisarl@,
-        ${OTHERS} final? está(n)|vive(n) en, ferry|importación desde`,
+        ${OTHERS} final? está(n)|vive(n) en, ferry|importación desde,
+        no estoy|estamos|vivo|vivimos|está(n) en, no soy|somos de, estábamos, agente|representante para|en, embarque`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
     aside: 'no, si, como',
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq, col, colonia, barrio, fracc,
         metro, metrobús, estación, plaza, mercado, parque, sr, sra, srita, señor, señora, señorita, don, doña, lic, ing, con, por, atte,
-        atentamente, familia, hermanos, textiles, telas, marca, tipo, estilo, color, modelo, calle de, portal, cerca de, min|minutos|hora(s) de, rumbo|junto a, lado|parte de`,
+        atentamente, familia, hermanos, textiles, telas, marca, tipo, estilo, color, modelo, calle de, portal, cerca de, min|minutos|hora(s) de, rumbo|junto a, lado|parte de,
+        dr, dra, doctor(a), mtro, mtra, maestr@, profr, profra, prof, profe, arq, contador(a), att, licenciad@,
+        ingenier@, hnos, km|kilómetros de, pegad@ a, límites con, antes de llegar a, adelante de`,
     /** These end the reach of the cue before. */
     none: 'a tod@ méxico, a tod@ el|la país|república, a nivel nacional, nacional(es), entrega inmediata, recién hech@',
 });

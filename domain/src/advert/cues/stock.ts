@@ -5,7 +5,8 @@ export const cuesBefore = namedPhrases({
     /** It overrules any other count. */
     remaining: `queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@,
         o sea, es decir, en total pesé|medí|conté|pesa(n)|mide(n)|suman|junté,
-        suman, sumando, en conjunto`,
+        suman, sumando, en conjunto,
+        va(n) quedando, sobrando`,
     stock: `tengo, tenemos, hay, existen, son, cantidad, existencia(s), disponible(s), disponibilidad, nada más, stock, inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén,
         llegaron, entraron, juntaron, traigo, traemos, traje, trajimos, contamos, dispongo|disponemos de, ofrezco, ofrecemos, vendiendo, rematando, en|la venta, lote de, consta de, salieron, saldo de, vendo, vendemos, vende(n), remato, rematamos, liquido, ocupo, ocupamos, necesito, necesitamos,
         busco, buscamos, buscando, necesitando, me|nos hace(n) falta, compro, solicito, solicitamos, requiero, requerimos, urge(n),
@@ -18,7 +19,8 @@ export const cuesBefore = namedPhrases({
         partida de, existencia(s)|inventario al día de hoy, me llevo, nos llevamos, arrancar|empezar|iniciar con,
         calculo, calculamos,
         vinieron, recibí, recibimos, surtí, conseguí, asignaron, mandaron, metraje, kilaje, apareció, aparecieron,
-        encontré,  resultaron, me|nos pidió|pidieron|piden|encargaron`,
+        encontré,  resultaron, me|nos pidió|pidieron|piden|encargaron,
+        primera compra, compra inicial, comparto`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, moq, menos de, hasta, por, x, +,

@@ -44,6 +44,9 @@ const isSaint = oneOf('san santa santo santiago ciudad cd');
 const leadsToPlace = oneOf(
     'es esta estan taller todo disponible disponibles vendo venta vende solo trato pesos tratar metro kilo pieza rollo u usada nueva',
 );
+const tellsWhere =
+    oneOf(`frente enfrente atras detras lado junto cuadra cuadras central terminal zocalo catedral plaza tianguis jardin
+    barrio colonia col corazon afueras entrada norte sur oriente poniente orgullosamente`);
 const continuesStreet = oneOf('# num numero esquina esq');
 const mayFollow = oneOf(`capital a cerca por para con
     sobre calle col colonia av avenida barrio frente atras rumbo salida carretera junto`);
@@ -66,7 +69,9 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind)
         const at = name.at - Number(takesArticle && isArticle(wordBefore(words, name)));
         const isCued = scopes[name.at] === 'here';
         const before = wordBefore(words, { at });
-        if (before && cueAt[at - 1]?.value === 'namesake' && !(isCued && before.text === 'por')) continue;
+        const isNamesake = before && cueAt[at - 1]?.value === 'namesake' && !(isCued && before.text === 'por');
+        // The state of "a una hora de El Oro, Edomex" is that town's, where that of "calle Morelos, Edomex" is the poster's.
+        if (isNamesake && before.text !== 'de') continue;
 
         const following = words[name.next];
         const isBeside = following && (following.sentence === words[at]?.sentence || following.gap === '. ');
@@ -78,7 +83,7 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind)
         const isNumbered = words[next + Number(after?.text === 'no')]?.type === 'number';
         const isSomethingElse =
             (after && isNumbered) || continuesStreet(after) || (mentionAt[name.at]?.next ?? 0) >= name.next;
-        if (scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
+        if (!isNamesake && scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
             addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
     }
     return addresses;
@@ -137,7 +142,13 @@ function isMentioned(passage: Passage, address: Address, cueAt: CueAt): boolean 
         !isPreposition(wordBefore(words, address))
     )
         return true;
-    if (before !== 'en' && !(before === 'de' && isOwn) && !isDestination) return false;
+    // Away from the goods, "de" tells no origin: "frente a la central de Apatzingán".
+    const isLandmark =
+        Number(words[address.at]?.line) > 2 &&
+        !wordAfter(words, address) &&
+        within(passage.mentionAt, leadUpTo(words, address.at, 'sentence')).length === 0 &&
+        wordsOf(passage, leadUpTo(words, address.at)).some(tellsWhere);
+    if (before !== 'en' && !(before === 'de' && (isOwn || isLandmark)) && !isDestination) return false;
     if (isConjunction(wordAfter(words, address)) && isCapitalized(passage, address.next + 1)) return false;
     return (
         isOwn ||

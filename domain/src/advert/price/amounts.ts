@@ -83,7 +83,10 @@ function settlePair(passage: Passage, first: Amount, second: Amount): void {
     if (!sameClause(words, first.at, second.at)) return;
     const between = textOf(passage, { at: first.next, next: second.at }).toLowerCase();
     const isOther = first.role === 'other';
-    if (/^(?:baj[aoó] |rebajad[oa] )?a(?: s[oó]lo)?$/.test(between) && second.value < first.value) {
+    if (
+        /^(?:baj[aoó] |rebajad[oa] )?a(?: tan)?(?: s[oó]lo| [uú]nicamente| nom[aá]s)?$/.test(between) &&
+        second.value < first.value
+    ) {
         second.role = isOther && words[first.at - 1]?.text !== 'de' ? 'other' : 'stated';
         second.per ??= first.per;
         first.role = 'other';

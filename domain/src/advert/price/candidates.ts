@@ -80,12 +80,10 @@ function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
     );
 }
 
+const isFractionOf = (part: Amount, whole: Amount) => part.value < whole.value && !isNear(part, whole);
+
 const towersOver = (amount: Amount, all: Amount[]) =>
-    all.every(
-        (other) =>
-            !other.per &&
-            (other === amount || (other.at < amount.at && other.value < amount.value && !isNear(other, amount))),
-    );
+    all.every((other) => !other.per && (other === amount || (other.at < amount.at && isFractionOf(other, amount))));
 
 /** The amounts that may be a price of the goods, by any measure. */
 export function findCandidates(passage: Passage, amounts: Amount[]): Amount[] {
@@ -123,7 +121,10 @@ export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | u
     if (!first || isWholeMachine(goods) || (first.per && !first.per.measure)) return first;
     return (
         sellable.find(({ per }) => per?.measure?.size === 1) ??
-        (first.per?.measure && sellable.find(({ per, value }) => per?.measure?.size && value <= first.value)) ??
+        (first.per?.measure &&
+            sellable.find(
+                (amount) => amount.per?.measure?.size && (amount === first || isFractionOf(amount, first)),
+            )) ??
         sellable.find((amount) => amount.per && amount.role !== 'wholesale' && isNear(amount, first)) ??
         first
     );

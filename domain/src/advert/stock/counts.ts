@@ -55,7 +55,7 @@ const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos');
 const followsBareCount = oneOf(
     `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
-    surtidos surtidas terminados terminadas`,
+    surtidos surtidas terminados terminadas aqui aca`,
 );
 const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
 const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');

@@ -133,7 +133,8 @@ export const FABRICS: Section = {
     saldos: {
         nouns: `retazo, retacería, pedacería, retal, merma, desperdicio, trapo, lote|saldo|sobrante de tela,
             tela de segunda,
-            lote de saldos, finales|puntas|colas de rollo`,
+            lote de saldos, finales|puntas|colas de rollo,
+            cortes sueltos`,
         general: 'saldo, sobrante',
     },
     'otras-telas': {

@@ -45,7 +45,8 @@ export const MACHINERY: Section = {
     botonadora: {
         nouns: `botonadora, botonera, pegabotón, pega botón, pegadora de botones, remachadora, brochadora,
             troqueladora de broches, ojilladora, forradora, máquina de|para botón|broche|remache|ojillo,
-            máquina|prensa para pegar|forrar|poner|colocar botón|broche|remache|ojillo, prensa para broche|ojillo|botón`,
+            máquina|prensa para pegar|forrar|poner|colocar botón|broche|remache|ojillo, prensa para broche|ojillo|botón,
+            máquina|maquinita|prensa manual|mano? para forrar botón`,
         hints: 'MB 0',
     },
     presilladora: {

@@ -90,7 +90,8 @@ export const SERVICES: Section = {
     },
     tenido: {
         nouns: `teñido, teñimos, teñir, tiña, tintorería, blanqueo, sanforizado, acabado de tela,
-            reteñir, reteñirlo, teñirlo, teñirla, tiñe`,
+            reteñir, reteñirlo, teñirlo, teñirla, tiñe,
+            reteñimos, reteñido`,
         hints: 'tinte, afelpado, perchado',
     },
     tejido: {
@@ -112,7 +113,8 @@ export const SERVICES: Section = {
     mecanico: {
         nouns: `mecánico, reparación, reparamos, reparo, repara, repare, reparar, mantenimiento, afilado, afinación,
             quién me? lo? arregle|componga, servicio técnico, técnico en|de ${MACHINE}, servicio a|para|de ${MACHINE},
-            compostura|ajuste|arreglo|arregle|arregla|arreglamos|componga de una|mi? ${MACHINE}`,
+            compostura|ajuste|arreglo|arregle|arregla|arreglamos|componga de una|mi? ${MACHINE},
+            afilo, afilamos`,
         broad: 'técnico',
     },
     'calidad-capacitacion': {

@@ -14,7 +14,11 @@ export const TRIMS: Section = {
         hints: 'diente de hueso, separable',
         brands: 'YKK',
     },
-    botones: { nouns: 'botón, botoncito', hints: '2|4 hoyos|orificios|agujeros, nácar' },
+    botones: {
+        nouns: `botón, botoncito,
+            botonadura`,
+        hints: '2|4 hoyos|orificios|agujeros, nácar',
+    },
     broches: {
         nouns: `broche, broche|botón de presión, snap, corchete, gafete, gancho para|de pantalón|falda, gancho y presilla|barra|ojo|hembra, macho y hembra,
             botón magnético|imán, imán para bolsa`,
@@ -60,7 +64,8 @@ export const TRIMS: Section = {
     etiquetas: {
         nouns: `etiqueta, tallero, hang tag, hangtag, marquilla, indicador|marcador de talla,
             talla bordada|tejida|estampada, instrucciones de lavado, sticker, código de barras, tag,
-            talla numérica, cinta para etiquetas`,
+            talla numérica, cinta para etiquetas,
+            tallitas`,
         hints: 'colgante',
     },
     'encajes-pasamaneria': {
