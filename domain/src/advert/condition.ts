@@ -33,10 +33,10 @@ const isNeutral =
     pulgadas estaciones colores completa completo tengo una uno
         queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
     busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente
-    tiene tienen asi`);
+    tiene tienen asi llegaron te damos`);
 const mayFollow = oneOf(
     `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
-    esta`,
+    esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas`,
 );
 const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
 const isCopula = oneOf('es son esta estan');
@@ -129,6 +129,7 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
     if (words[cue.next]?.gap.includes('?') && words[cue.next]?.text === 'no') return false;
     if (cue.value === 'neverUsed')
         return !namesAnother(passage, { at: lead.at, next: cue.at - Number(words[cue.at - 1]?.text === 'y') });
+    if (cue.value === 'worn' && wordBefore(words, cue)?.text === '0') return false;
     if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
     if (!['new', 'used', 'ofUse'].includes(cue.value)) return true;
     if (isPredicate(passage, cue)) return true;

@@ -1,7 +1,18 @@
 import type { Kind } from '../listing/terms';
 import { namesGoods } from '../search/mentions';
 import { kindCues, kindHints } from './cues/kind';
-import { type Passage, type Span, isGarment, oneOf, restAfter, textOf, within, wordAfter, wordBefore } from './passage';
+import {
+    type Passage,
+    type Span,
+    isGarment,
+    leadUpTo,
+    oneOf,
+    restAfter,
+    textOf,
+    within,
+    wordAfter,
+    wordBefore,
+} from './passage';
 
 /** "¿Felpa en Moroleón?" */
 const BARE_QUESTION = /^[^$.!?]{1,80}\?[^\p{L}\d]*$/u;
@@ -14,6 +25,8 @@ export interface StatedKind {
 
 const isNegation = oneOf('no ni');
 const isQuestionWord = oneOf('quien quienes alguien donde');
+const opensQuestion = oneOf('tienen manejan venden proveedor proveedores dato contacto recomendaciones');
+const isWanting = oneOf('urge urgen quiero queremos');
 const isSome = oneOf('algun alguna');
 const isNeeding = oneOf('necesito necesitamos ocupo ocupamos urge');
 const isAcquiring = oneOf(
@@ -74,9 +87,15 @@ function kindByVerb(passage: Passage): StatedKind | undefined {
 }
 
 /** "¿Algún serigrafista con tiempo?" asks without a verb. */
-function verblessQuestion({ words, mentions }: Passage): Span | undefined {
+function verblessQuestion({ text, words, mentions }: Passage): Span | undefined {
     const name = mentions.slice(0, 2).find(({ at }) => isSome(words[at - 1]) && !wordBefore(words, { at: at - 1 }));
-    return name && { at: name.at - 1, next: name.at };
+    if (name) return { at: name.at - 1, next: name.at };
+    // "¿Tienen gabardina?", "urge gabardina"
+    const first = mentions.find(namesGoods);
+    if (!first || text.includes('$')) return undefined;
+    const lead = leadUpTo(words, first.at);
+    const isAsked = words[restAfter(words, first).next]?.gap.includes('?') && opensQuestion(words[lead.at]);
+    return isAsked || (lead.next === lead.at + 1 && isWanting(words[lead.at])) ? lead : undefined;
 }
 
 /** A seller opens with the name of the goods, so a verb some lines below it says little. */

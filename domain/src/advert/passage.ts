@@ -45,6 +45,7 @@ const undecorated = (message: string) =>
         )
         .replace(/(^|[^\d ]) ?\bMXN ?(?=\d)/g, '$1 $$')
         .replace(/❌ ?(?=\$)/g, '• antes ')
+        .replace(/\$ ?\/ ?(m|mt|kg|pza): ?(?=\d)/gi, 'Precio por $1: $$')
         .replace(/\$[$ ]+/g, '$')
         .replace(/\$\.(?=\d)/g, () => '$0.')
         // An arrow or a row of dots leads from a label to its amount, and ends no sentence.

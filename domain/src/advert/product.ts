@@ -4,44 +4,15 @@ import { readCondition } from './condition';
 import { readAttributes } from './details';
 import { findFigures } from './figures';
 import { MEASURES, type Measure, unitFields } from './measures';
-import { type Passage, oneOf, sameSentence } from './passage';
+import type { Passage } from './passage';
 import { findAmounts } from './price/amounts';
 import { readPrice } from './price/readPrice';
 import { soldBy, usualMeasures } from './price/unit';
 import { type Count, findCounts, isStock } from './stock/counts';
 import { readStock, stockMeasure } from './stock/readStock';
+import { stockCounts, withoutOrders } from './stock/stockCounts';
 import { titleOf } from './title';
 import type { AdvertProduct } from './types';
-
-const isHaving = oneOf('tengo tenemos quedan');
-/** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
-const SMALLEST_LOOSE_STOCK = 20;
-
-const namesLot = oneOf('lote todo toda todos todas');
-
-/** The counts that may tell the stock, given what the price buys. */
-function stockCounts({ words, goods }: Passage, counts: Count[], kind: Kind, pricedBy?: Measure): Count[] {
-    const isWork = goods?.category === 'services';
-    // A workshop's figures are its machines and its capacity.
-    if (isWork && kind === 'offer') return [];
-    // A carrier's cargo is not a quantity of the service.
-    if (goods?.slug === 'fletes-renta') return [];
-    // What a buyer has already is not what is wanted, unless it is work to give out.
-    if (kind === 'request' && !isWork) counts = counts.filter(({ at }) => !isHaving(words[at - 1]));
-    const loose = counts.filter(
-        ({ isUnqualified, value, measure }) =>
-            isUnqualified &&
-            (isWork
-                ? measure === MEASURES.piece && value >= SMALLEST_LOOSE_STOCK
-                : kind === 'request' || value >= SMALLEST_LOOSE_STOCK),
-    );
-    // With no better count in sight, the only one that nothing speaks against is the quantity.
-    if (loose.length === 1 && !counts.some(isStock))
-        counts = counts.map((count) => (count === loose[0] ? { ...count, role: 'plain' } : count));
-    // The count that one price buys is the size of a pack, unless it is called the lot.
-    if (pricedBy !== MEASURES.several || words.some(namesLot)) return counts;
-    return counts.map((count) => (count.role === 'plain' && !count.isByName ? { ...count, role: 'loose' } : count));
-}
 
 const unpricedMeasure = (passage: Passage, stock: Count[]) =>
     stockMeasure(stock) ??
@@ -75,23 +46,7 @@ export function readProduct(passage: Passage, kind: Kind, { figures, amounts } =
         plusVat,
         priceQuestion,
     } = readPrice(passage, amounts, counts, kind);
-    // "3 millares en $2,250" is an offer for several, beside the price of one.
-    const bundles = new Set(
-        amounts.filter(({ value, role }) => value > (price ?? Infinity) && role !== 'other').map(({ at }) => at),
-    );
-    const isBundle = ({ role, next }: Count) => role === 'plain' && (bundles.has(next) || bundles.has(next + 1));
-    // "Mayoreo $124 (100 kg)"
-    const volumeEnds = new Set(
-        amounts.filter(({ role, value }) => role === 'wholesale' || value < (price ?? 0)).map(({ next }) => next),
-    );
-    const isVolume = ({ role, at }: Count) =>
-        role === 'plain' && volumeEnds.has(at) && sameSentence(passage.words, at - 1, at);
-    const stock = stockCounts(
-        passage,
-        counts.filter((count) => !thresholds.includes(count) && !isBundle(count) && !isVolume(count)),
-        kind,
-        pricedBy,
-    );
+    const stock = stockCounts(passage, withoutOrders(passage, counts, amounts, { price, thresholds }), kind, pricedBy);
 
     const isSellable = pricedBy !== undefined && !pricedBy.basis;
     const isUnitOpen = price !== undefined && !isSellable;

@@ -16,7 +16,9 @@ export const plainWords = namedPhrases({
         aprovecha, aprovechen, oportunidad, ganga, urge, me urge, estoy, estamos, manejo, manejamos, tenemos, tengo, hay, vendo, vendemos, llévate, llévelo, semana, mes,
         enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre, navidad, buen fin,
         por cierre|cambio|mudanza|viaje|urgencia, de taller|negocio|domicilio|giro|temporada, compra, para llevar, a domicilio, aquí, por eso, por ella(s)|él|ellos, sigue(n), quiero sacar|vender, le, les, me, nos, nosotros, a tratar|negociar, negociable, fijo, final, ojo, hola, buen@ día(s)|tardes|noches,
-        inversión`,
+        inversión,
+        por ser del grupo, para el grupo, el|la dueñ@,
+        ando, andamos`,
 });
 
 /** These begin a statement about the goods, whatever came before in a message with no punctuation. */

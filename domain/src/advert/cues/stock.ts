@@ -20,7 +20,9 @@ export const cuesBefore = namedPhrases({
         calculo, calculamos,
         vinieron, recibí, recibimos, surtí, conseguí, asignaron, mandaron, metraje, kilaje, apareció, aparecieron,
         encontré,  resultaron, me|nos pidió|pidieron|piden|encargaron,
-        primera compra, compra inicial, comparto`,
+        primera compra, compra inicial, comparto,
+        alcancé, por ahora, por el momento, hay|tengo|tenemos para entrega inmediata?,
+        un pico|sobrante|resto|saldo de`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, moq, menos de, hasta, por, x, +,
@@ -45,6 +47,9 @@ export const cuesAfter = namedPhrases({
     rough: 'aprox, aproximadamente, aproximados, más o menos',
     other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,
         a la semana|quincena, semanal(es), diari@, mensual(es), y medio|media|pico|cacho, de cada, ya? vendid@|apartad@, gratis,
-        para|de prueba(s), para una|la? muestra(s), para probar|calar`,
+        para|de prueba(s), para una|la? muestra(s), para probar|calar,
+        adelante|antes|después|atrás|abajo de|del,
+        de la gasolinera|central|iglesia|carretera|plaza|estación|terminal|esquina,
+        del mercado|metro|zócalo|centro|oxxo|puente`,
     none: 'ancho|mínimo de? 0',
 });

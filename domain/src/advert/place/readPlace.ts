@@ -51,8 +51,9 @@ const continuesStreet = oneOf('# num numero esquina esq');
 const mayFollow = oneOf(`capital a cerca por para con
     sobre calle col colonia av avenida barrio frente atras rumbo salida carretera junto`);
 const isConjunction = oneOf('y o');
+const isDoing = oneOf('hago hacemos');
 const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
-const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion ciudad');
+const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion ciudad rumbo');
 
 /** The names that may be the seller's place: not a delivery point, a street, a person or a trade word. */
 function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind): Address[] {
@@ -83,10 +84,24 @@ function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind)
         const isNumbered = words[next + Number(after?.text === 'no')]?.type === 'number';
         const isSomethingElse =
             (after && isNumbered) || continuesStreet(after) || (mentionAt[name.at]?.next ?? 0) >= name.next;
-        if (!isNamesake && scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
+        // "Soy de Oaxaca pero vivo en Puebla"
+        const isBirthplace =
+            words[at - 2]?.text === 'soy' && words[next]?.text === 'pero' && cueAt[next + 1]?.value === 'here';
+        if (!isNamesake && !isBirthplace && scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
             addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
     }
     return addresses;
+}
+
+/** "En Puebla entrego gratis", but not "Puebla - envíos a Veracruz", where the cue has a destination of its own. */
+function leadsElsewhere({ words }: Passage, address: Address, cueAt: CueAt): boolean {
+    const after = wordAfter(words, address);
+    const isParted = after !== undefined && (after.gap.includes('-') || after.text === '/' || after.text === 'y');
+    return within(cueAt, restAfter(words, address)).some(
+        ({ value, at, next }) =>
+            (value === 'elsewhere' || value === 'aside') &&
+            !(isParted && (words[next]?.text === 'a' || isDoing(words[at - 1]))),
+    );
 }
 
 /** Whether an address stands where a location does: after its cue, alone in its clause, or in "recta en Puebla". */
@@ -94,14 +109,9 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     const { words, head } = passage;
     const { at, name, paired, isCued } = address;
     const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
-    // "En Puebla entrego gratis"
+
     const endsStatement = paired && sameClause(words, at - 2, at);
-    if (
-        !isCued &&
-        !endsStatement &&
-        within(cueAt, restAfter(words, address)).some(({ value }) => value === 'elsewhere' || value === 'aside')
-    )
-        return false;
+    if (!isCued && !endsStatement && leadsElsewhere(passage, address, cueAt)) return false;
     if (paired && (!paired.isTown || name.next - name.at > 1 || before?.text === 'en')) return true;
     const standsAlone = wordsOf(passage, leadUpTo(words, at)).every(
         (word, index) => isDistrict(word) || (index > 0 && word.text === 'de'),
@@ -134,6 +144,16 @@ function isMentioned(passage: Passage, address: Address, cueAt: CueAt): boolean 
     const { words } = passage;
     const before = wordBefore(words, address)?.text;
     const isOwn = address.scope !== undefined;
+    if (!isOwn && leadsElsewhere(passage, address, cueAt)) return false;
+    // An address ends in its town: "calle Veracruz 12 Tehuacán", "Juan Pérez, de Tehuacán".
+    const lead = leadUpTo(words, address.at);
+    const isSignature =
+        words[address.at - 1]?.type === 'number' ||
+        (before === 'de' &&
+            lead.next === lead.at + 1 &&
+            isCapitalized(passage, lead.at - 1) &&
+            !passage.mentionAt[lead.at - 1]);
+    if (isSignature && isUnmistakable(address.name) && !wordAfter(words, address)) return true;
     // An address goes on with its street: "Ecatepec sobre Vía Morelos".
     const opensLine = words[address.at - 1]?.line !== words[address.at]?.line;
     if (
@@ -171,10 +191,13 @@ function isOverruled({ words }: Passage, address: Address, last?: Address): bool
 }
 
 /** What follows the place in its sentence tells the way there: "en Ecatepec, por los Jardines de Morelos". */
-function isAfterthought({ words }: Passage, address: Address): boolean {
+function isAfterthought({ words }: Passage, address: Address, cueAt: CueAt): boolean {
     const before = wordBefore(words, address);
     const isJoined = isConjunction(before) || (before?.text === 'en' && isConjunction(words[address.at - 2]));
-    return !address.paired && !isJoined && (before ?? wordAfter(words, address)) !== undefined;
+    const hasOwnCue =
+        cueAt[address.at - 1 - Number(isInOrOf(before))]?.value === 'here' &&
+        sameClause(words, address.at - 2, address.at);
+    return !address.paired && !isJoined && !hasOwnCue && (before ?? wordAfter(words, address)) !== undefined;
 }
 
 /** Villages are often named with everyday words, so one counts only with its state. */
@@ -213,7 +236,7 @@ export function readPlace(
         const sentence = words[address.at]?.sentence;
         if (
             isOverruled(passage, address, lastOf.get(sentence)) ||
-            (sentence === settled && isAfterthought(passage, address))
+            (sentence === settled && isAfterthought(passage, address, cueAt))
         )
             continue;
         const meanings = paired ? [choiceOf(paired)] : meaningsOf(name);

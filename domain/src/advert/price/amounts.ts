@@ -10,6 +10,7 @@ import {
     holdsHead,
     isEmpty,
     leadUpTo,
+    oneOf,
     sameClause,
     textOf,
     within,
@@ -25,6 +26,8 @@ type CueAt = (Found<Cue> | undefined)[];
 
 /** In words. */
 const SHORT_LABEL = 3;
+
+const isShortUnit = oneOf('mt kg pza');
 
 /** The words from `from` on that lead up to a figure: its clause's, or else a label just before, as in "Precio:⏎$85". */
 function leadOf({ words }: Passage, { at }: Figure, from: number, cueAt: CueAt): Span {
@@ -51,7 +54,12 @@ function leadOf({ words }: Passage, { at }: Figure, from: number, cueAt: CueAt):
 /** The cue that only small words part from the end of a lead: "precio por metro de solo". */
 function adjacentCue({ words }: Passage, lead: Span, cueAt: CueAt): Found<Cue> | undefined {
     let index = lead.next - 1;
-    while (index >= lead.at && !cueAt[index] && (isFiller(words[index]) || isUnitName(words[index]))) index--;
+    while (
+        index >= lead.at &&
+        !cueAt[index] &&
+        (isFiller(words[index]) || isUnitName(words[index]) || isShortUnit(words[index]))
+    )
+        index--;
     return index >= lead.at ? cueAt[index] : undefined;
 }
 

@@ -122,6 +122,7 @@ function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAf
     const isOfGoods =
         namesOwnGoods(passage, verbAt - 2) ||
         isPronoun(words[verbAt - 2]) ||
+        (isPronoun(words[verbAt - 3]) && /(?:ndo|[aei]r)$/.test(words[verbAt - 1]?.text ?? '')) ||
         ENDS_IN_PRONOUN.test(words[verbAt - 1]?.text ?? '');
     // An advert for a machine has few other amounts after "en", but "empeñada en" and "la mudanza sale en" lead to some.
     const isOfMachine =

@@ -143,7 +143,8 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     if (isMinimum(before(number))) return false;
     if (isNextTier(number)) return true;
     if (cue && ['price', 'retail', 'wholesale', 'reduced'].includes(cue) && !takesCount(before(number))) {
-        const leadsToAnother = cuesBefore.startingAt(passage.words, figure.next) !== undefined;
+        const afterStroke = figure.next + Number(passage.words[figure.next]?.text === '/');
+        const leadsToAnother = cuesBefore.startingAt(passage.words, afterStroke) !== undefined;
         return per !== undefined || endsClause(number) || isMachineSized(number) || leadsToAnother;
     }
     if (followsUnit(number)) return true;

@@ -52,7 +52,7 @@ const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
 const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
 const isMaking = oneOf('hice hicimos');
-const isTally = oneOf('piezas unidades pzas equipos');
+const isTally = oneOf('piezas unidades pzas equipos metros kilos');
 const followsBareCount = oneOf(
     `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
     surtidos surtidas terminados terminadas aqui aca`,
@@ -137,7 +137,11 @@ function leadInTo({ words, goods }: Passage, figure: Figure, cueAt: (Found<strin
     // "Hice 380" on a line of its own
     const isMade = start === lead.at + 1 && isMaking(words[lead.at]) && !isWholeMachine(goods);
     const cue = isTallied || isMade ? 'stock' : (cueAt[start - 1] ?? label)?.value;
-    return { opensClause, isHeaded: isMade || label?.value === 'stock', before: isLabelled ? cue : undefined };
+    return {
+        opensClause,
+        isHeaded: isMade || isTallied || label?.value === 'stock',
+        before: isLabelled ? cue : undefined,
+    };
 }
 
 /** A cloth's width, a machine's specification, or the thread size in "hilo 120 caja con 12". */

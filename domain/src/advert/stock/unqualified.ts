@@ -1,4 +1,4 @@
-import { type Passage, leadUpTo, oneOf, restAfter, sameSentence, wordsOf } from '../passage';
+import { type Passage, type Span, leadUpTo, oneOf, restAfter, sameSentence, wordsOf } from '../passage';
 import { speaksOfOthers, tellsOfPast } from '../understood';
 
 /** In words. */
@@ -15,6 +15,9 @@ const leadsAway =
 const goesAway =
     oneOf(`por te le alcanza alcanzan rinde rinden sale salen sacas haces armas dan es son cada diarios semanales
     mensuales minimo gratis llegan vienen $`);
+const tellsOfOrder =
+    oneOf(`pedido pedidos especial especiales precio descuento cerrado cerrados tiempo arrancas empiezas apartala apartalo
+    apartas vendimos surtimos entregamos fabricacion programacion`);
 /** These tell of the past, but only of how the goods were counted. */
 const isMeasuring = oneOf('dio dieron peso pesaron midio midieron resultaron');
 
@@ -29,4 +32,11 @@ export function isUnqualified(passage: Passage, at: number, next: number): boole
     if (isPriced || before.some(leadsAway) || after.some(goesAway) || [...before, ...after].some(isFlawed))
         return false;
     return before.some(isMeasuring) || !(speaksOfOthers(passage, lead) || tellsOfPast(passage, rest));
+}
+
+/** Whether a seller's count stands in a sentence about what may be ordered: "color especial sobre 500 metros". */
+export function isOrderSize(passage: Passage, { at }: Span): boolean {
+    const lead = leadUpTo(passage.words, at, 'sentence');
+    const before = wordsOf(passage, lead);
+    return before.some(tellsOfOrder) && !before.some(({ type }) => type === 'number') && !tellsOfPast(passage, lead);
 }

@@ -1,0 +1,64 @@
+import type { Kind } from '../../listing/terms';
+import { MEASURES, type Measure } from '../measures';
+import { type Passage, oneOf, sameSentence } from '../passage';
+import type { Amount } from '../price/amount';
+import { type Count, isStock } from './counts';
+import { isOrderSize } from './unqualified';
+
+/** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
+const SMALLEST_LOOSE_STOCK = 20;
+
+const isHaving = oneOf('tengo tenemos quedan');
+const namesLot = oneOf('lote todo toda todos todas');
+
+const doubted = (count: Count): Count => ({ ...count, role: 'loose', isUnqualified: false });
+
+/** The counts that do not tell how much a price is for: "3 millares en $2,250", "mayoreo $124 (100 kg)". */
+export function withoutOrders(
+    { words }: Passage,
+    counts: Count[],
+    amounts: Amount[],
+    { price, thresholds }: { price?: number; thresholds: Count[] },
+): Count[] {
+    if (counts.length === 0) return counts;
+    const bundles = new Set(
+        amounts.filter(({ value, role }) => value > (price ?? Infinity) && role !== 'other').map(({ at }) => at),
+    );
+    const volumeEnds = new Set(
+        amounts.filter(({ role, value }) => role === 'wholesale' || value < (price ?? 0)).map(({ next }) => next),
+    );
+    const isPriced = ({ at, next }: Count) =>
+        bundles.has(next) || bundles.has(next + 1) || (volumeEnds.has(at) && sameSentence(words, at - 1, at));
+    return counts.filter((count) => !thresholds.includes(count) && !(count.role === 'plain' && isPriced(count)));
+}
+
+/** The counts that are of the poster's own goods, or of those that a buyer wants. */
+function ownCounts(passage: Passage, counts: Count[], kind: Kind): Count[] {
+    const { words, goods } = passage;
+    // A workshop's figures are its machines and its capacity, and a carrier's are its cargo.
+    if (goods?.category === 'services') return kind === 'offer' || goods.slug === 'fletes-renta' ? [] : counts;
+    if (kind === 'request') return counts.filter(({ at }) => !isHaving(words[at - 1]));
+    return counts.map((count) =>
+        (count.role === 'plain' || count.isUnqualified) && isOrderSize(passage, count) ? doubted(count) : count,
+    );
+}
+
+/** With no better count in sight, the only one that nothing speaks against is the quantity. */
+function withSoleCount({ goods }: Passage, counts: Count[], kind: Kind): Count[] {
+    const isWork = goods?.category === 'services';
+    const smallest = kind === 'request' && !isWork ? 0 : SMALLEST_LOOSE_STOCK;
+    const [sole, another] = counts.filter(
+        ({ isUnqualified, value, measure }) =>
+            isUnqualified && value >= smallest && (!isWork || measure === MEASURES.piece),
+    );
+    if (!sole || another || counts.some(isStock)) return counts;
+    return counts.map((count) => (count === sole ? { ...count, role: 'plain' } : count));
+}
+
+/** The counts that may tell the stock, given what the price buys. */
+export function stockCounts(passage: Passage, all: Count[], kind: Kind, pricedBy?: Measure): Count[] {
+    const counts = withSoleCount(passage, ownCounts(passage, all, kind), kind);
+    // The count that one price buys is the size of a pack, unless it is called the lot.
+    if (pricedBy !== MEASURES.several || passage.words.some(namesLot)) return counts;
+    return counts.map((count) => (count.role === 'plain' && !count.isByName ? doubted(count) : count));
+}
