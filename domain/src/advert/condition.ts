@@ -33,10 +33,10 @@ const isNeutral =
     pulgadas estaciones colores completa completo tengo una uno
         queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
     busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente
-    tiene tienen asi llegaron te damos`);
+    tiene tienen asi llegaron te damos tenemos hay quedan`);
 const mayFollow = oneOf(
     `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
-    esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas`,
+    esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas recien`,
 );
 const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
 const isCopula = oneOf('es son esta estan');

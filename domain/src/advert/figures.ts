@@ -1,5 +1,6 @@
 import { isWholeMachine } from '../catalog';
 import { parseAmount } from '../input/amount';
+import { soundOf } from '../search/wordKeys';
 import type { Word } from '../search/words';
 import { type Measure, measureNames } from './measures';
 import { type Passage, type Span, oneOf, wordAfter, wordBefore } from './passage';
@@ -21,7 +22,10 @@ const SPELLED = new Map(
     cuarenta:40 cincuenta:50 sesenta:60 setenta:70 ochenta:80 noventa:90 cien:100 doscientos:200 trescientos:300
     cuatrocientos:400 quinientos:500 seiscientos:600 setecientos:700 ochocientos:800 novecientos:900`
         .split(/\s+/)
-        .map((pair) => pair.split(':') as [string, string]),
+        .map((pair) => pair.split(':') as [string, string])
+        .flatMap(([name, digits]) =>
+            [name, name.replace(/entos$/, 'entas')].map((form) => [soundOf(form), digits] as const),
+        ),
 );
 
 const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas varitos varo pesotes pesillos morlacos');
@@ -38,7 +42,7 @@ const isLink = oneOf('a x c por en');
 /** The value of a word below a thousand, or else 0. */
 function spelledValue(word?: Word): number {
     if (word?.type === 'number') return /^\d/.test(word.text) ? 0 : Number(word.sound);
-    return Number(SPELLED.get(word?.text ?? '') ?? 0);
+    return Number(SPELLED.get(word?.sound ?? '') ?? 0);
 }
 
 /** The digits at an index, or those of the words from there on: "ciento treinta y cinco". */

@@ -23,12 +23,15 @@ const isGetting = oneOf('traje trajimos compre compramos adquiri adquirimos cons
 const hasOtherYears =
     oneOf(`garantia garantizada garantizado poliza experiencia mercado ramo oficio respaldan respaldo avalan
     trayectoria cumple cumplimos aniversario llevamos llevo tenemos somos vendiendo distribuyendo fabricando atendiendo sirviendo
-    surtiendo equipando credito pagar plazo financiamiento hasta dura duran vida niños niñas edad partir`);
+    surtiendo equipando credito pagar plazo financiamiento hasta dura duran vida niños niñas edad partir
+    pagos`);
+const isOfItsKind = oneOf('modelo diseño sistema tipo');
 const leadsToPart = oneOf('tiene el la las los');
 const leadsToYear = oneOf('año años fabricacion');
 
 /** "Cuchillas nuevas" on a line of its own: only an old machine has new parts. */
 function isReplacedPart(passage: Passage, cue: Span): boolean {
+    if (!passage.words[cue.at]?.text.startsWith('nuev') || isOfItsKind(wordAfter(passage.words, cue))) return false;
     const lead = leadUpTo(passage.words, cue.at);
     return (
         isWholeMachine(passage.goods) &&

@@ -30,43 +30,47 @@ import { tellsOfPast } from './understood';
 /** What each sign adds to a name's claim to be the goods. The weights were fitted to model-labelled adverts. */
 const CLAIMS = {
     /** The first name that no other sign speaks against. */
-    first: 1.6,
+    first: 1.3,
     objectOfVerb: 3.5,
-    introduced: 2.4,
-    opensSentence: 2.4,
+    introduced: 1.9,
+    opensSentence: 2.3,
     specified: 1.2,
 
     /** It has only one meaning: "overlock", but not "cinta". */
-    sure: 0.4,
+    sure: 0.9,
 
+    /** A garment, in an advert that never speaks of sewing it. */
+    unsewn: -1.7,
+    /** The poster says that they do it: "sublimamos". */
+    ownWork: 1.5,
     /** For each word of the advert that is typical of the name's category. */
-    perCategoryCue: 1.5,
+    perCategoryCue: 1.6,
     /** For each other name, brand or feature of its subcategory. */
     perEcho: 1.2,
     /** It gives only a category: "tela", "máquina". */
-    vague: -1.2,
-    accessory: -1.6,
-    inPassing: -1.9,
+    vague: -1.3,
+    accessory: -1.3,
+    inPassing: -2,
     /** The readers whom a flyer addresses: "Modistas, ya llegó". */
     audience: -0.3,
     /** A story of the past is most often that of the goods: "compré una bordadora". */
     past: 0.4,
 
     /** A machine among amounts that are all too small for one, or a service among those of a machine. */
-    mispriced: -2.1,
+    mispriced: -2,
     /** A capital within a sentence marks a shop's name: "acá El Rasero Loco". */
     inProperName: -1,
     /** A buyer's own trade: "soy sastre", "tengo un taller de bordado". */
-    buyersTrade: -1.6,
+    buyersTrade: -1.4,
     /** It has "mi" or "nuestro" in a request, so the buyer has it already. */
     buyersOwn: -1.3,
     /** "1,200 chalecos" */
-    counted: 0.4,
+    counted: 0.3,
 
-    afterPrice: -0.6,
-    afterOf: -0.9,
-    perEarlierName: -0.9,
-    perEarlierLine: -1.2,
+    afterPrice: -0.7,
+    afterOf: -1,
+    perEarlierName: -0.8,
+    perEarlierLine: -1.4,
 };
 type Sign = keyof typeof CLAIMS;
 const SIGNS = Object.keys(CLAIMS) as Sign[];
@@ -80,6 +84,8 @@ const MOST_CUES = 4;
 const MOST_ECHOES = 2;
 /** People and places of the trade, which a story or a greeting names: "mi papá fue sastre", "hola, serigrafistas". */
 const SCENERY = /^(?:taller|ropa|sastre|costurera|mecanico|tecnico|patron)(?:e?s)?$/;
+/** Weavers say "tejemos" of the cloth that they sell. */
+const OWN_WORK = /[ai]mos$/;
 const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
 
 const isMine = oneOf('mi mis nuestro nuestra nuestros nuestras');
@@ -184,6 +190,7 @@ export function likeliestName(
     const verbs = kindCues
         .findAll(told)
         .filter(({ value }) => (isRequest ? value === 'request' : value === 'offer' || value === 'introduction'));
+    const speaksOfSewing = mentions.some((one) => mayMean(one, ({ slug }) => slug === 'confeccion'));
     const prices = signedAmounts(told);
     const isCheap = prices.length > 0 && prices.every((price) => price < CHEAPEST_MACHINE);
     const isDear = prices.length > 0 && prices.every((price) => price >= CHEAPEST_MACHINE);
@@ -229,6 +236,8 @@ export function likeliestName(
             counted: wordBefore(words, name)?.type === 'number',
 
             afterOf: !isAnnounced && isOf(wordBefore(words, name)),
+            unsewn: isGarment(name) && !speaksOfSewing,
+            ownWork: !isRequest && isService(name) && OWN_WORK.test(words[name.at]?.text ?? ''),
             perEarlierName: Math.sqrt(index),
 
             sure: hasStrength(name, 'nouns'),

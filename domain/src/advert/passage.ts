@@ -48,8 +48,9 @@ const undecorated = (message: string) =>
         .replace(/\$ ?\/ ?(m|mt|kg|pza): ?(?=\d)/gi, 'Precio por $1: $$')
         .replace(/\$[$ ]+/g, '$')
         .replace(/\$\.(?=\d)/g, () => '$0.')
-        // An arrow or a row of dots leads from a label to its amount, and ends no sentence.
-        .replace(/ ?(?:\.{2,40}|…|-{0,2}>|→|➡\ufe0f?|👉|💲|💵|💰) ?(?=\$)/g, ': ');
+        // An arrow or a row of dots leads from a label to its value, and ends no sentence.
+        .replace(/ ?(?:\.{2,40}|…|-{0,2}>|→|➡\ufe0f?|👉|💲|💵|💰) ?(?=\$)/g, ': ')
+        .replace(/(\p{L}) ?(?:[→➜➔⇒]|->|➡\ufe0f?) ?(?=[\p{L}\d])/gu, '$1: ');
 
 function passageFrom(text: string, words: Word[]): Passage {
     const mentions = findMentions(words);

@@ -49,7 +49,10 @@ function isOneProduct(entries: Passage[], amounts: Amount[]): boolean {
     return (
         (isWholeMachine(first?.goods) && others.every(({ goods }) => !isWholeMachine(goods))) ||
         (isService(first?.goods) && isSameGoods) ||
-        (linesOf(first) > 2 && others.every((entry) => linesOf(entry) === 1))
+        others.every(
+            (entry) =>
+                linesOf(entry) === 1 && linesOf(first) > (entry.goods?.category === first?.goods?.category ? 2 : 1),
+        )
     );
 }
 

@@ -6,7 +6,8 @@ export const conditionCues = namedPhrases({
     /** These two count only when they describe the goods, and not a part or another thing. */
     new: `${NEW}, sin usar|uso|estrenar|abrir, a|para estrenar, cero uso, sellad@, en su? caja cerrada|sellada|original, de paquete,
         estrena, estrene,
-        sin desempacar`,
+        sin desempacar,
+        caja sellada`,
     used: `usad@, usadit@, segunda|2da mano, reacondicionad@, reconstruid@, restaurad@,
         refurbished, 2a mano`,
     neverUsed: `sigue(n) en su? caja, nunca|no|ni la|lo|se estrené|estrenó|estrenamos, en su caja sin abrir, ni|nunca la|lo? abrí, no la|lo llegué a usar|ocupar, jamás se|la|lo usó|usé|ocupó|ocupé, nunca se|la|lo|las|los|fue? usó|usé|usaron|usad@|ocupó|ocupé|utilizó|utilizad@, no es|son|está? usad@|reacondicionad@,
@@ -16,7 +17,8 @@ export const conditionCues = namedPhrases({
         jamás usad@|utilizad@|ocupad@, nunca ocupad@,
         nunca|jamás se|la|lo ha|he|han? conectó|conecté|conectad@|instaló|instalad@|armó|encendió|encendid@|prendió|desempacó|abrió|abiert@,
         sigue(n) flejad@|emplayad@|embalad@|empacad@,
-        tú|usted la|lo estrena(s),  ni una puntada, brand new`,
+        tú|usted la|lo estrena(s),  ni una puntada, brand new,
+        nunca|jamás abiert@, recién fabricad@, recién salid@ de fábrica`,
     worn: `seminuev@, semi nuev@|usad@, como|casi|prácticamente|parece(n)|quedó ${NEW}, como si fuera ${NEW}, igual que|a ${NEW}, se ve(n) ${NEW}, no es|son|está ${NEW}, ${NEW} no es|son|está,
         poco|poquito|medio|mucho|bastante uso, con uso, de segunda, año(s)|mes(es)|semanas|horas de uso|trabajo, y medio de uso, tiempo de uso, detalles|marcas|señales de uso,
         usé|usó|uso|ocupé|ocupó|ocupo muy? poco, usó|usé solo? una|un|dos|2|3|pocas vez|veces|mes(es)|año(s), ya no la|lo|las|los? uso|ocupo|usamos|ocupamos,
@@ -60,10 +62,13 @@ export const conditionCues = namedPhrases({
         porque ya? me? compré|compramos otra|una, maltratad@, despostillad@, descarapelad@, raspad@, falta de uso,
         no se ocupa|usa, kilometraje, tiene su tiempo, me|nos ha salido, ruidito, recuperad@ de, reparad@, repintad@,
         la|lo tengo|tenemos desde, ya no se usa|ocupa|utiliza,
-        ya no la|lo|las|los utilizo|utilizamos|necesito|necesitamos`,
-    /** It may never have been used, so its having a past settles nothing. */
+        ya no la|lo|las|los utilizo|utilizamos|necesito|necesitamos,
+        utilizad@ por, de los años, por los años, nadie la|lo|las|los ocupa|usa, marcas normales`,
+    /** It may be a shop's, or never have been used, so its having a past settles nothing. */
     untouched: `sellad@, emplayad@, embalad@, flejad@, en su? caja|empaque|huacal, sus plásticos, sin armar|desempacar|usar|estrenar|abrir,
-        de exhibición|demostración, nunca|jamás|ni se|la|lo ha|he? armó|armé|armado|conectó|conecté|instaló|instalé|prendí|saqué|desempacó`,
+        de exhibición|demostración, nunca|jamás|ni se|la|lo ha|he? armó|armé|armado|conectó|conecté|instaló|instalé|prendí|saqué|desempacó,
+        meses sin intereses, msi, distribuidor(es) autorizad@, garantía de fábrica, un|1|2|3 año(s) de garantía,
+        garantía de|por? un|1|2|3 año(s)`,
     /** New when it was bought, or compared with a new one, so used unless the seller says that it never was. */
     boughtNew: `${NEW} te? cuesta(n)|vale(n)|anda(n)|sale(n)|ronda(n), ${NEW} está(n) en, ${NEW} me? costó|costaba,
         uno|una ${NEW} no|cuesta|vale|anda|sale, compré|compró|compramos|compraron|comprad@|sacamos|saqué ${NEW}`,
@@ -74,5 +79,8 @@ export const conditionCues = namedPhrases({
         precio de? ${NEW}, de segunda calidad, entrega(n)|entregamos|entrego armada|probada? y? funcionando|trabajando,
         no ${NEW}, no la|lo uso|usé|ocupo|ocupé,
         ${NEW} colección|temporada|colores|tonos|diseños|modelos|precios|generación|versión|línea|lote|estampado(s)|llegada, tiene 0 años de garantía,
-        usad@ no, nada de? usad@, no quiero|queremos|busco usad@`,
+        usad@ no, nada de? usad@, no quiero|queremos|busco usad@,
+        tu|su antigu@|viejit@|usad@, menor|menos|evita desgaste, resistente al desgaste,
+        te|se la|lo dejamos|dejo cosiendo|trabajando|funcionando, la|el más usad@, usad@ por las|los mejores|grandes,
+        detallitos de tu|su|tus|sus`,
 });

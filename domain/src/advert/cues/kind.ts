@@ -35,7 +35,8 @@ export const kindCues = namedPhrases({
         ayudar|ayuda(n)|ayúdenme|ayudarme|ayudarnos a conseguir|encontrar|localizar|buscar,
         interesad@ en comprar|adquirir|conseguir, batallando|apoyo|ayuda para conseguir|encontrar|localizar,
         voy|vamos a adquirir, recibir cotizaciones, dónde hallo, favor de? cotizar, quién le sobra|sobró|sobran,
-        quién distribuya|fabrique|surta|maneje|cuenta|cuente|sepa|borde|repare|arregle|maquile|estampe|sublime`,
+        quién distribuya|fabrique|surta|maneje|cuenta|cuente|sepa|borde|repare|arregle|maquile|estampe|sublime,
+        quién me|nos salva|auxilia|apoya|echa, sabrá(n) de|quién|dónde, conocerá(n) a|de|algún|alguna|un|una`,
     offer: `vendo, vendiendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
         ofreciendo, ofrecer, ofrecerles, rematando, decidí|decidimos|tengo|tenemos que? vender,
         liquido, liquidamos, liquidación, traspaso, rento, buscas, necesitas, ocupas, llegó, llegaron, oferta, promoción,
@@ -63,7 +64,8 @@ export const kindCues = namedPhrases({
         quien(es)|que|si|todos|tanto anda(s)|andan|andaba(s)|andaban|está(s)|están|estaba(s)|estaban buscando,
         todos|tanto|más buscan, compramos de más, alguien preguntaba|preguntó|buscaba|pedía|quería,
         alguien ocupa|necesita|busca, ocupamos solo|nomás|la mitad, ocupamos solo|nomás la, quién se anima con,
-        dónde consigues`,
+        dónde consigues,
+        tendrá(n) unos|unas|como|0, ya saben de|quién|dónde`,
 });
 
 /** Turns of phrase that only a buyer or only a seller uses. Several of them outweigh the first verb. */
@@ -83,7 +85,11 @@ export const kindHints = namedPhrases({
         manden quote|lista|muestra(s), no me alcanza, puedo dar|pagar 0|$|hasta,
         proveedor nacional|fijo|formal|serio|directo, me dicen cuánto, ustedes díganme,
         con que haga|cosa|corte|funcione|sirva|jale,
-        repórtense`,
+        repórtense,
+        los|las que requiero|ocupo|necesito|busco|requerimos|ocupamos|necesitamos,
+        la|lo|las|los quiero|busco|prefiero|queremos|buscamos de|en|nuev@|usad@|con,
+        la|lo|las|los necesito|ocupo|necesitamos|ocupamos para|antes, pase(n) el dato|contacto, mi proveedor,
+        me lanzo`,
     offer: `a tratar, negociable, pido $|0, la|lo|las|los dejo|doy|dejamos|damos a|en, menudeo, cobro, cobramos, nuestra tarifa, envíos a, aceptamos tarjeta, visítanos, tu marca|logo|diseño|pedido|tela|taller|línea,
         c / u, en adelante, te la|lo|las|los, somos cumplid@, hemos armado|trabajado, sin compromiso,
         se va(n) en, precio $|0, pedimos $|0, bajó a, se remata(n), lo menos,

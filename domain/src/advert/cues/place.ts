@@ -19,7 +19,8 @@ export const placeCues = namedPhrases({
         es|sería en, estamos|estoy montando|abriendo|poniendo|armando,
         ahora en, tienda|venta|bodega y entrega(s) en, ya nos cambiamos|mudamos a, puesto fijo en,
         lab, ubi, ven|venga|pasa|pase por él|ella(s)|ellos a, venir|vengan hasta,
-        entrego|entregamos|entrega en mi|nuestra? bodega|tienda|local|planta|taller|almacén`,
+        entrego|entregamos|entrega en mi|nuestra? bodega|tienda|local|planta|taller|almacén,
+        ubicación actual`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de,
         parque|zona|corredor industrial de, comercializadora, plantel, academia, maquiladora`,
@@ -49,7 +50,10 @@ export const placeCues = namedPhrases({
         no estoy|estamos|vivo|vivimos|está(n) en, no soy|somos de, estábamos, agente|representante para|en, embarque,
         que|ni en, clienta(s), próximamente, consigo, conseguimos, surten, estudia, trabaja en, venden, usan, piden,
         se teje|fabrica|hace|produce|tiñe|usa en, sobrante(s)|excedente(s)|saldo(s)|salió|salieron|vino de un|una,
-        no la|lo encuentra(s)|encuentran, andaré, estaré`,
+        no la|lo encuentra(s)|encuentran, andaré, estaré,
+        procedencia, proviene(n), proveniente(s),
+        que esté(n)|sea(n)|quede(n), vi, vimos, dicen, dijeron, quién vende|tiene|maneja|hace|venda|tenga|haga en,
+        busqué, pregunté`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
     aside: `no, si, como, más car@|barat@, los ${WEEKDAY}`,
     /** The name right after one of these is a street's, a station's or a person's. */

@@ -166,7 +166,7 @@ function isMentioned(passage: Passage, address: Address, cueAt: CueAt): boolean 
     const isLandmark =
         Number(words[address.at]?.line) > 2 &&
         !wordAfter(words, address) &&
-        within(passage.mentionAt, leadUpTo(words, address.at, 'sentence')).length === 0 &&
+        within(passage.mentionAt, leadUpTo(words, address.at)).length === 0 &&
         wordsOf(passage, leadUpTo(words, address.at)).some(tellsWhere);
     if (before !== 'en' && !(before === 'de' && (isOwn || isLandmark)) && !isDestination) return false;
     if (isConjunction(wordAfter(words, address)) && isCapitalized(passage, address.next + 1)) return false;

@@ -8,6 +8,7 @@ import type { Name } from './names';
 export type Scope = 'here' | 'own' | 'elsewhere' | undefined;
 
 const PIN = '📍';
+const leadsToOthers = oneOf('un una otro otra procedencia origen');
 const isDirection = oneOf('en a de');
 
 function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean, kind?: Kind): Scope {
@@ -50,7 +51,9 @@ export function findScopes(
         const isBullet = isList && scope && word.text === PIN;
         // In "podemos ir a verla" it is the writer who travels.
         const isErrand = before?.text === 'a' && cueAt[at - 2]?.value === 'elsewhere' && cue?.value === 'here';
-        if (cue?.at === at && !isBullet && !isErrand && cue.next >= (nameAt[at]?.next ?? 0)) {
+        // "Viene de una planta en Puebla"
+        const isAnothers = scope === 'elsewhere' && leadsToOthers(before);
+        if (cue?.at === at && !isBullet && !isErrand && !isAnothers && cue.next >= (nameAt[at]?.next ?? 0)) {
             const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined, kind);
             hasDestination &&= next === scope;
             isAside = cue.value === 'aside' && (isAside || scope !== 'elsewhere');

@@ -125,7 +125,8 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
     for (const figure of figures) {
         const previous = amounts[amounts.length - 1];
         const readings = readingsOf(figure, PRICE_PLACES);
-        if (readings.length === 0 || figure.at < (previous?.next ?? 0)) continue;
+        const isInCue = !figure.hasCurrency && cueAt[figure.at]?.value === 'wholesale';
+        if (readings.length === 0 || isInCue || figure.at < (previous?.next ?? 0)) continue;
 
         const { at } = figure;
         const value = Math.max(...readings);
@@ -145,6 +146,8 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         const cues = within(cueAt, lead)
             // "Desde 50 m $75" bounds the meters, and not the price.
             .filter((cue) => (cue.value !== 'limit' || cue === adjacent) && !isSpent(passage, cue, lead))
+            // A sample is an extra, except to those who make samples.
+            .filter((cue) => passage.goods?.slug !== 'diseno-muestras' || passage.words[cue.at]?.text !== 'muestra')
             // Only its accent tells "costó" from "costo", and "cobró" from "cobro".
             .map((cue) => (/(?:cost|pag|cobr|trabaj)ó/i.test(textOf(passage, cue)) ? 'other' : cue.value));
         const per = perAfter ?? pricedByBefore(passage, lead, figureAt, value);

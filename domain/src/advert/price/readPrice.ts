@@ -91,7 +91,7 @@ function isOneMachine({ words, mentions, head, goods }: Passage, { lead, next }:
         (one) => namesGoods(one) && mayMean(one, isWholeMachine) && !mayMean(one, (named) => named === goods),
     );
     const isPlural = words[head?.mention.at ?? 0]?.text.endsWith('s') || words.some(({ text }) => text === 'lote');
-    const saysAll = words.slice(lead.at, next).some(({ text }) => text === 'todo');
+    const saysAll = words.slice(lead.at, next).some(({ text }) => text === 'todo' || text === 'toda');
     return isWholeMachine(goods) && saysAll && !head?.isGeneral && !isPlural && !namesAnother && !counts.some(isStock);
 }
 

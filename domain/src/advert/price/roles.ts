@@ -3,7 +3,7 @@ import type { Found } from '../../search/phrases';
 import type { Word } from '../../search/words';
 import { type Cue, isFiller } from '../cues/money';
 import { MEASURES, unitFields } from '../measures';
-import { type Passage, holdsHead, leadUpTo, oneOf, restAfter, sameClause, wordBefore } from '../passage';
+import { type Passage, holdsHead, leadUpTo, oneOf, restAfter, sameClause, wordBefore, wordsOf } from '../passage';
 import {
     PARTICIPLE,
     followsOtherSubject,
@@ -34,7 +34,8 @@ const LONGEST_STATEMENT = 10;
 const opensSubject = oneOf('por de del');
 const ENDS_IN_PRONOUN = /(?:[aei]r|ndo|se|te)l[ao]s?$/;
 const opensNoun = oneOf('el la los las un una mi su');
-const isJob = oneOf('servicio visita revision diagnostico afinacion ajuste curso viaje');
+const isJob = oneOf('servicio visita revision diagnostico afinacion ajuste curso viaje muestra');
+const addressesClient = oneOf('te tu tus su sus');
 const isPronoun = oneOf('la lo las los');
 const isIt = oneOf('ella ellas');
 const isQualifier = oneOf('de del por para a al en encima arriba abajo');
@@ -103,6 +104,7 @@ function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAf
         isFirst &&
         passage.goods?.category === 'services' &&
         (hasUnitOfGoods(passage, per) ||
+            (words[at - 1]?.text === 'por' && wordsOf(passage, lead).some(addressesClient)) ||
             namesOwnGoods(passage, lead.at) ||
             isJob(words[lead.at + Number(opensNoun(words[lead.at]))]));
     if (isRate) return !tellsOfPast(passage, lead);

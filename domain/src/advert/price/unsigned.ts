@@ -22,9 +22,10 @@ const SMALLEST_ROUND_SUM = 1000;
 
 export const isUnitName = oneOf('metro kilo pieza rollo');
 const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso');
-const isMinimum = oneOf('minimo minima min moq');
-const isHowSold = oneOf('suelto suelta cortado cortada lineal cerrado cerrada completo completa');
+const leadsToCount = oneOf('minimo minima min moq tenemos hay quedan llegaron');
+const isHowSold = oneOf('suelto suelta cortado cortada lineal cerrado cerrada completo completa con precio cada');
 const isCopula = oneOf('son serian yo');
+const isCosting = oneOf('cuesta cuestan vale valen costo');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
 const isSpecification = oneOf(
@@ -77,9 +78,9 @@ function followsUnit(number: Unsigned): boolean {
     const named = measureNames.startingAt(lead, 0);
     if (!named?.value.unit || lead[0]?.text.endsWith('s')) return false;
     // "Rollo de 50 metros a 135"
-    const content =
-        named.value.isContainer && lead[named.next]?.type === 'number' && measureNames.startingAt(lead, named.next + 1);
-    if ((content || named).next < lead.length) return false;
+    const hasContent = named.value.isContainer && lead[named.next]?.type === 'number';
+    const end = hasContent ? (measureNames.startingAt(lead, named.next + 1)?.next ?? named.next + 1) : named.next;
+    if (end < lead.length) return false;
     return !named.value.isContainer || /^(a|en|rollo)$/.test(before(number)?.text ?? '');
 }
 
@@ -89,7 +90,9 @@ function isSpecified(number: Unsigned): boolean {
         passage: { mentionAt },
         figure,
     } = number;
-    const isModel = mentionAt[figure.at] !== undefined || hasStrength(mentionAt[figure.at - 1], 'brands');
+    const isModel =
+        mentionAt[figure.at] !== undefined ||
+        (before(number) !== undefined && hasStrength(mentionAt[figure.at - 1], 'brands'));
     return isSpecification(before(number)) || (isModel && !isPreposition(before(number)));
 }
 
@@ -140,7 +143,7 @@ function isRoundSum(number: Unsigned): boolean {
 export function isUnsignedMoney(number: Unsigned): boolean {
     const { passage, figure, value, cue, per } = number;
     if (figure.measure && figure.measure !== MEASURES.several) return isRate(number);
-    if (isMinimum(before(number))) return false;
+    if (leadsToCount(before(number))) return false;
     if (isNextTier(number)) return true;
     if (cue && ['price', 'retail', 'wholesale', 'reduced'].includes(cue) && !takesCount(before(number))) {
         const afterStroke = figure.next + Number(passage.words[figure.next]?.text === '/');
@@ -149,6 +152,7 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     }
     if (followsUnit(number)) return true;
     if (isSpecified(number)) return false;
+    if (isCosting(before(number)) && endsClause(number)) return true;
     if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;
     if (per?.isLinked && per.measure === MEASURES.several && !before(number)) return value >= CHEAPEST_MACHINE;
     if (cueAfter(number) === 'price') return !isYear(value) || isPreposition(before(number));

@@ -13,11 +13,12 @@ import {
     oneOf,
     restAfter,
     sameClause,
+    textOf,
     wordAfter,
     wordBefore,
     wordsOf,
 } from '../passage';
-import { isFlawed, isUnqualified } from './unqualified';
+import { isFlawed, isKeptBack } from './unqualified';
 import { isLeadUnderstood, isRestUnderstood, speaksOfOthers, tellsOfPast } from '../understood';
 
 /** A number of goods. Its span takes in its measure. */
@@ -36,13 +37,12 @@ export interface Count extends Span {
     isRough: boolean;
     /** It counts the goods by their name, as in "3 rectas". */
     isByName: boolean;
-    /** It is loose, but no word beside it makes it a part, a use or a thing of the past. */
-    isUnqualified?: boolean;
 }
 
 const isFiller = oneOf(
     `de es son solo solamente unicamente como unos unas los las aprox aproximadamente un una aun todavia ya en nomas apenas actual otros otras
-    exactamente`,
+    exactamente
+    hechos hechas listos listas armados armadas terminados terminadas guardados guardadas ahorita hoy`,
 );
 const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
 const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
@@ -55,7 +55,7 @@ const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos metros kilos');
 const followsBareCount = oneOf(
     `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
-    surtidos surtidas terminados terminadas aqui aca`,
+    surtidos surtidas terminados terminadas aqui aca armados armadas igualitos igualitas asi`,
 );
 const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
 const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
@@ -63,7 +63,8 @@ const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen 
 const NEAR = 5;
 const LONGEST_LABEL = 6;
 const WIDEST_CLOTH = 4;
-const MOST_MACHINES = 200;
+/** A larger number is a voltage. */
+const MOST_MACHINES = 100;
 
 /** The cues that give a count its role, the strongest first. */
 const CUED_ROLES = ['threshold', 'remaining', 'stock'] as const;
@@ -107,7 +108,10 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
     const isGarment = goods?.category === 'services' && mayMean(named, ({ category }) => category === 'services');
     const isGoods =
         named &&
-        (named === head?.mention || (namesGoods(named) && (isGarment || mayMean(named, (one) => one === goods))));
+        (named === head?.mention ||
+            // "Dos Siruba F007"
+            (isWholeMachine(goods) && hasStrength(named, 'brands') && !wordBefore(words, figure)) ||
+            (namesGoods(named) && (isGarment || mayMean(named, (one) => one === goods))));
     if (isGoods && goods?.category !== 'fabrics' && (!figure.measure || isGarment || goods?.slug === 'empaque')) {
         return { measure: MEASURES.piece, isByName: true, next: figure.next, end: named.next };
     }
@@ -124,7 +128,8 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
 }
 
 /** The cue before a figure, past any small words, and whether only such words lead up to it. */
-function leadInTo({ words, goods }: Passage, figure: Figure, cueAt: (Found<string> | undefined)[]) {
+function leadInTo(passage: Passage, figure: Figure, cueAt: (Found<string> | undefined)[]) {
+    const { words, goods } = passage;
     const lead = leadUpTo(words, figure.at);
     let start = figure.at;
     while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
@@ -136,7 +141,10 @@ function leadInTo({ words, goods }: Passage, figure: Figure, cueAt: (Found<strin
     const isTallied = words[start]?.gap.includes(':') && start === lead.at + 1 && isTally(words[lead.at]);
     // "Hice 380" on a line of its own
     const isMade = start === lead.at + 1 && isMaking(words[lead.at]) && !isWholeMachine(goods);
-    const cue = isTallied || isMade ? 'stock' : (cueAt[start - 1] ?? label)?.value;
+    // Only its accent tells "pesó" from "peso".
+    const isWeighed =
+        words[start - 1]?.text === 'peso' && textOf(passage, { at: start - 1, next: start }).toLowerCase() === 'pesó';
+    const cue = isTallied || isMade || isWeighed ? 'stock' : (cueAt[start - 1] ?? label)?.value;
     return {
         opensClause,
         isHeaded: isMade || isTallied || label?.value === 'stock',
@@ -153,6 +161,7 @@ function isSpecification(
     if (isWholeMachine(goods) && (value > MOST_MACHINES || (measure ?? MEASURES.piece) !== MEASURES.piece)) return true;
     if (goods?.category === 'machinery' && measure && measure.unit !== 'piece' && goods.slug !== 'refacciones')
         return true;
+    if (isWholeMachine(goods) && words[next - 1]?.text.startsWith('juego')) return true;
     if (measure === MEASURES.meter) return value < WIDEST_CLOTH && !(isCued && Number.isInteger(value));
     return measure?.isContainer === true && value > 1 && /^.{3,}[^s]$/.test(words[next - 1]?.text ?? '');
 }
@@ -235,8 +244,7 @@ function readCount(
                 after !== undefined ||
                 ((cued || opensLine) && !isQualified(passage, end, !cued)) ||
                 isRestUnderstood(passage, { next: end })));
-    if (role && isUnderstood) return { ...count, role };
-    return { ...count, role: 'loose', isUnqualified: measure !== undefined && isUnqualified(passage, figure.at, end) };
+    return { ...count, role: role && isUnderstood && !isKeptBack(passage, end) ? role : 'loose' };
 }
 
 /** Whether a figure goes on from the count before it: "de 50 a 99 metros", "rollos de 80 y 95 m". */

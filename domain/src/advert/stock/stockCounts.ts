@@ -3,7 +3,7 @@ import { MEASURES, type Measure } from '../measures';
 import { type Passage, oneOf, sameSentence } from '../passage';
 import type { Amount } from '../price/amount';
 import { type Count, isStock } from './counts';
-import { isOrderSize } from './unqualified';
+import { isOrderSize, isUnqualified, mayBeWanted } from './unqualified';
 
 /** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
 const SMALLEST_LOOSE_STOCK = 20;
@@ -11,7 +11,7 @@ const SMALLEST_LOOSE_STOCK = 20;
 const isHaving = oneOf('tengo tenemos quedan');
 const namesLot = oneOf('lote todo toda todos todas');
 
-const doubted = (count: Count): Count => ({ ...count, role: 'loose', isUnqualified: false });
+const doubted = (count: Count): Count => ({ ...count, role: 'loose' });
 
 /** The counts that do not tell how much a price is for: "3 millares en $2,250", "mayoreo $124 (100 kg)". */
 export function withoutOrders(
@@ -37,21 +37,29 @@ function ownCounts(passage: Passage, counts: Count[], kind: Kind): Count[] {
     const { words, goods } = passage;
     // A workshop's figures are its machines and its capacity, and a carrier's are its cargo.
     if (goods?.category === 'services') return kind === 'offer' || goods.slug === 'fletes-renta' ? [] : counts;
-    if (kind === 'request') return counts.filter(({ at }) => !isHaving(words[at - 1]));
-    return counts.map((count) =>
-        (count.role === 'plain' || count.isUnqualified) && isOrderSize(passage, count) ? doubted(count) : count,
-    );
+    // A buyer has no volume prices, so "precio por 200 kilos" may be the quantity.
+    if (kind === 'request')
+        return counts
+            .filter(({ at }) => !isHaving(words[at - 1]))
+            .map((count) =>
+                count.role === 'threshold' && !count.isRough && words[count.at - 1]?.text === 'por'
+                    ? doubted(count)
+                    : count,
+            );
+    return counts.map((count) => (count.role === 'plain' && isOrderSize(passage, count) ? doubted(count) : count));
 }
 
 /** With no better count in sight, the only one that nothing speaks against is the quantity. */
-function withSoleCount({ goods }: Passage, counts: Count[], kind: Kind): Count[] {
-    const isWork = goods?.category === 'services';
-    const smallest = kind === 'request' && !isWork ? 0 : SMALLEST_LOOSE_STOCK;
-    const [sole, another] = counts.filter(
-        ({ isUnqualified, value, measure }) =>
-            isUnqualified && value >= smallest && (!isWork || measure === MEASURES.piece),
-    );
-    if (!sole || another || counts.some(isStock)) return counts;
+function withSoleCount(passage: Passage, counts: Count[], kind: Kind): Count[] {
+    if (counts.some(isStock)) return counts;
+    const isWork = passage.goods?.category === 'services';
+    const [sole, another] = counts.filter((count) => {
+        if (count.role !== 'loose' || !count.measure) return false;
+        if (kind === 'request' && !isWork) return mayBeWanted(passage, count);
+        const isSizable = count.value >= SMALLEST_LOOSE_STOCK && (!isWork || count.measure === MEASURES.piece);
+        return isSizable && isUnqualified(passage, count) && (isWork || !isOrderSize(passage, count));
+    });
+    if (!sole || another) return counts;
     return counts.map((count) => (count === sole ? { ...count, role: 'plain' } : count));
 }
 

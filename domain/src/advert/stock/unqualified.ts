@@ -18,11 +18,13 @@ const goesAway =
 const tellsOfOrder =
     oneOf(`pedido pedidos especial especiales precio descuento cerrado cerrados tiempo arrancas empiezas apartala apartalo
     apartas vendimos surtimos entregamos fabricacion programacion`);
+const tellsOfRate = oneOf('cada hasta entre maximo consumo consumimos gasto gastamos uso usamos semana mes dia año');
+const keepsBack = oneOf('una uno otra otro');
 /** These tell of the past, but only of how the goods were counted. */
 const isMeasuring = oneOf('dio dieron peso pesaron midio midieron resultaron');
 
 /** Whether nothing near a count makes it a part of the stock, a use of it, an order's size or a thing of the past. */
-export function isUnqualified(passage: Passage, at: number, next: number): boolean {
+export function isUnqualified(passage: Passage, { at, next }: Span): boolean {
     const lead = leadUpTo(passage.words, at);
     const rest = restAfter(passage.words, { next });
     const before = wordsOf(passage, lead);
@@ -39,4 +41,21 @@ export function isOrderSize(passage: Passage, { at }: Span): boolean {
     const lead = leadUpTo(passage.words, at, 'sentence');
     const before = wordsOf(passage, lead);
     return before.some(tellsOfOrder) && !before.some(({ type }) => type === 'number') && !tellsOfPast(passage, lead);
+}
+
+/** A buyer has few counts to tell, so one is doubted only if it is a rate or belongs to the past. */
+export function mayBeWanted(passage: Passage, { at }: Span): boolean {
+    const lead = leadUpTo(passage.words, at);
+    return (
+        passage.words[at - 1]?.text !== 'a' &&
+        !wordsOf(passage, lead).some(tellsOfRate) &&
+        !speaksOfOthers(passage, lead)
+    );
+}
+
+/** Whether the words after a count of machines show that they are not all for sale: "tengo 3 y vendo una". */
+export function isKeptBack(passage: Passage, next: number): boolean {
+    if (passage.goods?.category !== 'machinery') return false;
+    const [first, ...rest] = wordsOf(passage, restAfter(passage.words, { next }));
+    return first?.text === 'y' && (rest.slice(0, NEAR).some(keepsBack) || rest[1]?.text === 'no');
 }

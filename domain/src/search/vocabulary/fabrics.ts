@@ -15,7 +15,8 @@ export const FABRICS: Section = {
     camiseria: {
         nouns: `popelina, popelín, poplin, dacrón, batista, cambaya, camisería, vichy, cuadrillé,
             mil rayas, voile, viyela, fil a fil, seersucker, crea, tela mascota, lafayette, tusor, piel de seda,
-            zephyr, cambray, trevira, guinga, madrás`,
+            zephyr, cambray, trevira, guinga, madrás,
+            mascota de cuadro|cuadrito`,
         broad: 'oxford, bramante',
         hints: 'camisa, mascota, camisera',
     },

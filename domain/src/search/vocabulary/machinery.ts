@@ -46,7 +46,8 @@ export const MACHINERY: Section = {
         nouns: `botonadora, botonera, pegabotón, pega botón, pegadora de botones, remachadora, brochadora,
             troqueladora de broches, ojilladora, forradora, máquina de|para botón|broche|remache|ojillo,
             máquina|prensa para pegar|forrar|poner|colocar botón|broche|remache|ojillo, prensa para broche|ojillo|botón,
-            máquina|maquinita|prensa manual|mano? para forrar botón`,
+            máquina|maquinita|prensa manual|mano? para forrar botón,
+            pegadora|colocadora|aplicadora de broche|remache|ojillo|perla|estoperol`,
         hints: 'MB 0',
     },
     presilladora: {
@@ -177,7 +178,9 @@ export const MACHINERY: Section = {
     },
     'otra-maquinaria': {
         nouns: `lote de máquinas|maquinaria, cosedora|cerradora de sacos|costales|bolsas,
-            máquina de coser de? sacos|costales|bolsas, máquina de cierre de bolsas, selladora, plisadora`,
+            máquina de coser de? sacos|costales|bolsas, máquina de cierre de bolsas, selladora, plisadora,
+            enrolladora, dobladora, empacadora, embolsadora, flejadora, acolchadora, capitonadora, volteadora,
+            rellenadora, detector de agujas|metales, máquina de ultrasonido|acolchar|pedrería`,
         general: 'máquina, maquinaria, maquinita, equipo',
     },
 };

@@ -14,6 +14,7 @@ export const SERVICES: Section = {
             costurera, overlista, cosemos, ensamble, destajo, servicio|trabajo de costura, corte y confección,
             ropa, fabricación,
             armamos, costure, costurando`,
+        nouns: 'confección|maquila|costura en general',
     },
     'maquila-mezclilla': { broad: 'pantalón, jeans, bermuda, short', leanings: 'mezclilla' },
     'maquila-punto': {
