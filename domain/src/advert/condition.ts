@@ -36,13 +36,15 @@ const isNeutral =
     tiene tienen asi llegaron te damos tenemos hay quedan`);
 const mayFollow = oneOf(
     `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
-    esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas recien`,
+    esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas recien
+    porque pues ya`,
 );
 const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
 const isCopula = oneOf('es son esta estan');
 const opensOtherSubject = oneOf('el la los las mi un una si no lo');
 /** In words. */
 const NEAR = 5;
+const isTime = oneOf('dias semanas mes meses año años');
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
 
 /** Whether some words bring in a thing other than the goods: "con motor", "agujas". */
@@ -57,7 +59,10 @@ function namesAnother(passage: Passage, span: Span): boolean {
             mayMean(mention, ({ category }) => category === 'machinery') &&
             !mayMean(mention, isWholeMachine),
     );
-    return (namesAccessory && isWholeMachine(passage.goods)) || wordsOf(passage, span).some(startsAnother);
+    return (
+        (namesAccessory && isWholeMachine(passage.goods)) ||
+        wordsOf(passage, span).some((word, index, all) => startsAnother(word) && !isTime(all[index + 2]))
+    );
 }
 
 /** For an adjective in the clause that names the goods: "recta nueva", but not "recta con motor nuevo". */

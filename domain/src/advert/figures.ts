@@ -1,8 +1,9 @@
 import { isWholeMachine } from '../catalog';
 import { parseAmount } from '../input/amount';
+import { namedPhrases } from '../search/phrases';
 import { soundOf } from '../search/wordKeys';
 import type { Word } from '../search/words';
-import { type Measure, measureNames } from './measures';
+import { MEASURES, type Measure, measureNames } from './measures';
 import { type Passage, type Span, oneOf, wordAfter, wordBefore } from './passage';
 
 /** A number that stands on its own, and not in a model or a fraction. Its span takes in "$", "mil" and "pesos". */
@@ -27,6 +28,8 @@ const SPELLED = new Map(
             [name, name.replace(/entos$/, 'entas')].map((form) => [soundOf(form), digits] as const),
         ),
 );
+
+const TONS = namedPhrases({ '0.5': 'media tonelada', '1': 'una tonelada', '1.5': 'una? tonelada y media' });
 
 const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas varitos varo pesotes pesillos morlacos');
 const isCents = oneOf('centavos ctvs cts');
@@ -144,6 +147,19 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
             words[at + 1]?.text === 'peso' &&
             words[at - 1]?.text !== 'ni' &&
             words[at + 2]?.text !== 'de';
+        const tons = TONS.startingAt(words, at);
+        if (tons && words[at - 1]?.type !== 'number') {
+            figures.push({
+                at,
+                next: tons.next,
+                amount: tons.value,
+                hasCurrency: false,
+                measure: MEASURES.ton,
+                afterMeasure: tons.next,
+            });
+            at = tons.next - 1;
+            continue;
+        }
         if (!mayStartNumber(words[at]) && !isOnePeso) continue;
         const hasSign = words[at - 1]?.text === '$' && figures[figures.length - 1]?.next !== at;
         // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.

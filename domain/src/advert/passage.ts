@@ -44,7 +44,7 @@ const undecorated = (message: string) =>
             initials.replace(/\W/g, ''),
         )
         .replace(/(^|[^\d ]) ?\bMXN ?(?=\d)/g, '$1 $$')
-        .replace(/❌ ?(?=\$)/g, '• antes ')
+        .replace(/❌ ?(?=\$|[\d,.]{2,9}$)/gm, '• antes ')
         .replace(/\$ ?\/ ?(m|mt|kg|pza): ?(?=\d)/gi, 'Precio por $1: $$')
         .replace(/\$[$ ]+/g, '$')
         .replace(/\$\.(?=\d)/g, () => '$0.')

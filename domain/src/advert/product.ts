@@ -48,7 +48,9 @@ export function readProduct(passage: Passage, kind: Kind, { figures, amounts } =
     } = readPrice(passage, amounts, counts, kind);
     const stock = stockCounts(passage, withoutOrders(passage, counts, amounts, { price, thresholds }), kind, pricedBy);
 
-    const isSellable = pricedBy !== undefined && !pricedBy.basis;
+    // What a buyer counts in says more than a price that they only mention.
+    const isOverruled = kind === 'request' && price === undefined && stockMeasure(stock) !== undefined;
+    const isSellable = pricedBy !== undefined && !pricedBy.basis && !isOverruled;
     const isUnitOpen = price !== undefined && !isSellable;
     const measure = isSellable || isUnitOpen ? pricedBy : unpricedMeasure(passage, stock);
     const sold = measure && unitFields(measure);

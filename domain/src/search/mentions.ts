@@ -43,7 +43,8 @@ const EVERYDAY: PhraseList = `por|x cierre, por|x? cierre|cambio de taller|negoc
     central|terminal de autobuses, atención talleres, onda|hola|tal|días|tardes|noches banda, mi patrón, saco mi|mis|un|una|est@,
     traje nada|solo|un@, corte de luz|caja, a la moda, al pie, a|mi|su|tu|nuestra cuenta, rento|rentamos un|una|el|la? espacio|local|casa|bodega, de renta pago|pagamos, pago|pagar|pagamos de|la? renta,
         regreso a clases, una|la banda de aquí|música|viento, caja seca|cerrada, ya? con marcos, marcos incluidos, carta porte, hoja membretada, en la mesa,
-    ando|andamos|quedé|quedamos corto, fue|era|fui sastre|modista|costurera|mecánico, segunda|2da|primera mano, mano de obra, a|una|échenme mano, estudio|estudia|estudié|estudiaba|estudiando|estudiante|carrera|escuela de? diseño de modas`;
+    ando|andamos|quedé|quedamos corto, fue|era|fui sastre|modista|costurera|mecánico, liquidación|remate|saldo|excedente|sobrante de maquila|maquiladora, fácil planchado,
+    segunda|2da|primera mano, mano de obra, a|una|échenme mano, estudio|estudia|estudié|estudiaba|estudiando|estudiante|carrera|escuela de? diseño de modas`;
 
 const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     () => [

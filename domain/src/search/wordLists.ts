@@ -36,7 +36,7 @@ export const MISSPELLINGS: ReadonlyMap<string, string> = new Map(
         colareta:collareta denin:denim draifit:dryfit drayfit:dryfit espandex:spandex eston:stone estras:strass
         estrech:stretch estretch:stretch strech:stretch streech:stretch flis:fleece foro:forro guipiur:guipur guterman:gütermann
         huata:guata wata:guata jins:jeans yins:jeans legins:leggings leguins:leggings luper:looper nailo:nylon
-        naylon:nylon orver:over orverlock:overlock overlook:overlock overlot:overlock pelon:pellón piquet:piqué
+        naylon:nylon orver:over orverlock:overlock overlook:overlock overlot:overlock overlo:overlock pelon:pellón piquet:piqué
         desebrado:deshebrado shakira:chaquira shifon:chifón singuer:singer suplimado:sublimado suplimacion:sublimación
         yacar:jacquard yacard:jacquard yersey:jersey yersi:jersey yuki:juki yack:jack chiruba:siruba
     `).map((pair) => pair.split(':') as [string, string]),

@@ -36,7 +36,9 @@ export const kindCues = namedPhrases({
         interesad@ en comprar|adquirir|conseguir, batallando|apoyo|ayuda para conseguir|encontrar|localizar,
         voy|vamos a adquirir, recibir cotizaciones, dónde hallo, favor de? cotizar, quién le sobra|sobró|sobran,
         quién distribuya|fabrique|surta|maneje|cuenta|cuente|sepa|borde|repare|arregle|maquile|estampe|sublime,
-        quién me|nos salva|auxilia|apoya|echa, sabrá(n) de|quién|dónde, conocerá(n) a|de|algún|alguna|un|una`,
+        quién me|nos salva|auxilia|apoya|echa, sabrá(n) de|quién|dónde, conocerá(n) a|de|algún|alguna|un|una,
+        algun@ me|nos vende|venda|consigue, conocen a algún|alguna|un|una, quisiera saber si|quién|dónde,
+        looking for`,
     offer: `vendo, vendiendo, vendemos, se vende(n), vende, venta, remato, rematamos, remate, ofrezco, ofrecemos, ofrece, se ofrece(n),
         ofreciendo, ofrecer, ofrecerles, rematando, decidí|decidimos|tengo|tenemos que? vender,
         liquido, liquidamos, liquidación, traspaso, rento, buscas, necesitas, ocupas, llegó, llegaron, oferta, promoción,
@@ -65,7 +67,8 @@ export const kindCues = namedPhrases({
         todos|tanto|más buscan, compramos de más, alguien preguntaba|preguntó|buscaba|pedía|quería,
         alguien ocupa|necesita|busca, ocupamos solo|nomás|la mitad, ocupamos solo|nomás la, quién se anima con,
         dónde consigues,
-        tendrá(n) unos|unas|como|0, ya saben de|quién|dónde`,
+        tendrá(n) unos|unas|como|0, ya saben de|quién|dónde,
+        a quien me|nos la|lo|las|los?`,
 });
 
 /** Turns of phrase that only a buyer or only a seller uses. Several of them outweigh the first verb. */

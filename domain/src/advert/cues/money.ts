@@ -60,7 +60,8 @@ export const cuesBefore = namedPhrases({
         presupuestaron, revenden, revendes, andando|funcionando|reparada|arreglada vale(n), por error puse|publiqué,
         hace rato puse|publiqué,
         rechacé, rechazamos, una oferta de, ofertas de, ofrezcan, me|nos han ofrecido,
-        en vez|lugar de`,
+        en vez|lugar de,
+        factura es|fue|dice|marca por|de?`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional, extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo,
         precio|costo de|del ${SHIPPING},

@@ -23,7 +23,8 @@ export const placeCues = namedPhrases({
         ubicación actual`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería, mercado|centro|ciudad de,
-        parque|zona|corredor industrial de, comercializadora, plantel, academia, maquiladora`,
+        parque|zona|corredor industrial de, comercializadora, plantel, academia, maquiladora,
+        central de abasto(s) de, marca|empresa es de`,
     /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
     collection: 'recoger, recogerl@, recolección en',
     /** A buyer has goods brought to where the buyer is. */

@@ -25,7 +25,8 @@ export const cuesBefore = namedPhrases({
         un pico|sobrante|resto|saldo de,
         conservo, conservamos, pesaron,
         me|nos faltaron, al menos, por lo menos|pronto,
-        en almacén|bodega|piso`,
+        en almacén|bodega|piso,
+        qty, cant, voy|vamos a ocupar|necesitar`,
     /** Where a volume price or a minimum order starts. */
     threshold: `desde, a partir de, más de, pasando de, arriba de, mayor(es) a|de, después de, mayoreo, menudeo, comprando, llevando, llevándote,
         lleva(s), compra(s), compra(s) de, pedido(s) de, mínim@, mínim@ son, mínim@ de? compra|venta, máximo, min, moq, menos de, hasta, por, x, +,
@@ -52,7 +53,7 @@ export const cuesAfter = namedPhrases({
     other: `de ancho|largo|alto|capacidad|muestra|regalo|distancia|altura, ancho, x 0, por|x|al|cada|/ semana|día|mes|hora|quincena|color|tono|talla,
         a la semana|quincena, semanal(es), diari@, mensual(es), y medio|media|pico|cacho, de cada, ya? vendid@|apartad@, gratis,
         para|de prueba(s), para una|la? muestra(s), para probar|calar,
-        adelante|antes|después|atrás|abajo de|del,
+        adelante|antes|atrás|abajo de|del,
         de la gasolinera|central|iglesia|carretera|plaza|estación|terminal|esquina,
         del mercado|metro|zócalo|centro|oxxo|puente`,
     none: 'ancho|mínimo de? 0',

@@ -27,6 +27,9 @@ type CueAt = (Found<Cue> | undefined)[];
 /** In words. */
 const SHORT_LABEL = 3;
 
+/** What may stand between a price and the one that it was cut to: "a tan solo", "la bajamos a". */
+const CUT = /^(?:(?:[tsl]e )?(?:l[ao]s? )?(?:re)?baj\S{1,5} )?a(?: tan)?(?: s[oó]lo| [uú]nicamente| nom[aá]s)?$/;
+
 const isShortUnit = oneOf('mt kg pza');
 
 /** The words from `from` on that lead up to a figure: its clause's, or else a label just before, as in "Precio:⏎$85". */
@@ -91,10 +94,7 @@ function settlePair(passage: Passage, first: Amount, second: Amount): void {
     if (!sameClause(words, first.at, second.at)) return;
     const between = textOf(passage, { at: first.next, next: second.at }).toLowerCase();
     const isOther = first.role === 'other';
-    if (
-        /^(?:baj[aoó] |rebajad[oa] )?a(?: tan)?(?: s[oó]lo| [uú]nicamente| nom[aá]s)?$/.test(between) &&
-        second.value < first.value
-    ) {
+    if (CUT.test(between) && second.value < first.value) {
         second.role = isOther && words[first.at - 1]?.text !== 'de' ? 'other' : 'stated';
         second.per ??= first.per;
         first.role = 'other';

@@ -28,6 +28,7 @@ const isCopula = oneOf('son serian yo');
 const isCosting = oneOf('cuesta cuestan vale valen costo');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
+const followsMoney = oneOf('y o a con sin ya solo de hoy hasta para por si pero nada nomas porque esta este');
 const isSpecification = oneOf(
     'del calibre cal numero num no talla modelo mod ancho rinde año serie linea tex desde de',
 );
@@ -84,6 +85,13 @@ function followsUnit(number: Unsigned): boolean {
     return !named.value.isContainer || /^(a|en|rollo)$/.test(before(number)?.text ?? '');
 }
 
+/** "A 66" on a line of its own. */
+function fillsLine({ passage: { words }, figure: { at, next }, value }: Unsigned): boolean {
+    const line = words[at]?.line;
+    const isAlone = words[at - 1]?.line === line && words[at - 2]?.line !== line && words[next]?.line !== line;
+    return isAlone && words[at - 1]?.text === 'a' && value !== 110 && value !== 220;
+}
+
 /** "Juki 8700" and "calibre 120" */
 function isSpecified(number: Unsigned): boolean {
     const {
@@ -119,7 +127,7 @@ function isMachinePrice(number: Unsigned): boolean {
         );
     return endsClause(number)
         ? isWrittenAsMoney || value % 50 === 0
-        : (isWrittenAsMoney || value % 100 === 0) && isConjunction(passage.words[figure.next]);
+        : (isWrittenAsMoney || value % 100 === 0) && followsMoney(passage.words[figure.next]);
 }
 
 /** "Así como está 9500": a round number that counts nothing, away from the machine's name and model. */
@@ -150,7 +158,7 @@ export function isUnsignedMoney(number: Unsigned): boolean {
         const leadsToAnother = cuesBefore.startingAt(passage.words, afterStroke) !== undefined;
         return per !== undefined || endsClause(number) || isMachineSized(number) || leadsToAnother;
     }
-    if (followsUnit(number)) return true;
+    if (followsUnit(number) || fillsLine(number)) return true;
     if (isSpecified(number)) return false;
     if (isCosting(before(number)) && endsClause(number)) return true;
     if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;

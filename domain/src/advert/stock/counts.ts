@@ -50,7 +50,8 @@ const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
 const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
-const isPieceName = oneOf('maquinas pieles cueros hojas juegos madejas carretes tubos equipos');
+const isMachineName = oneOf('maquinas equipos');
+const isPieceName = oneOf('pieles cueros hojas madejas carretes tubos');
 const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos metros kilos');
 const followsBareCount = oneOf(
@@ -122,7 +123,11 @@ function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
         words[figure.at - 1]?.text === 'para';
     if (isOrder && !figure.measure && wordAfter(words, figure))
         return { measure: MEASURES.piece, isByName: true, next: figure.next, end: figure.next + 1 };
-    const isPiece = !figure.measure && goods?.category !== 'services' && isPieceName(words[figure.next]);
+    const isPiece =
+        !figure.measure &&
+        (goods?.category === 'machinery'
+            ? isMachineName(words[figure.next])
+            : goods?.category !== 'services' && isPieceName(words[figure.next]));
     const next = figure.afterMeasure;
     return { measure: isPiece ? MEASURES.piece : figure.measure, isByName: false, next, end: next + Number(isPiece) };
 }
