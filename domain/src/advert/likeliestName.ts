@@ -31,25 +31,25 @@ import { tellsOfPast } from './understood';
 const CLAIMS = {
     /** The first name that no other sign speaks against. */
     first: 1.3,
-    objectOfVerb: 3.5,
+    objectOfVerb: 3.7,
     introduced: 1.9,
-    opensSentence: 2.3,
+    opensSentence: 2.2,
     specified: 1.2,
 
     /** It has only one meaning: "overlock", but not "cinta". */
-    sure: 0.9,
+    sure: 0.8,
 
     /** A garment, in an advert that never speaks of sewing it. */
     unsewn: -1.7,
     /** The poster says that they do it: "sublimamos". */
-    ownWork: 1.5,
+    ownWork: 1.6,
     /** For each word of the advert that is typical of the name's category. */
-    perCategoryCue: 1.6,
+    perCategoryCue: 1.5,
     /** For each other name, brand or feature of its subcategory. */
-    perEcho: 1.2,
+    perEcho: 1.3,
     /** It gives only a category: "tela", "máquina". */
     vague: -1.3,
-    accessory: -1.3,
+    accessory: -1.4,
     inPassing: -2,
     /** The readers whom a flyer addresses: "Modistas, ya llegó". */
     audience: -0.3,
@@ -70,7 +70,7 @@ const CLAIMS = {
     afterPrice: -0.7,
     afterOf: -1,
     perEarlierName: -0.8,
-    perEarlierLine: -1.4,
+    perEarlierLine: -1.3,
 };
 type Sign = keyof typeof CLAIMS;
 const SIGNS = Object.keys(CLAIMS) as Sign[];

@@ -6,7 +6,8 @@ const MACHINE = 'máquina|recta|over|overlock|collareta|bordadora|cortadora';
 
 export const SERVICES: Section = {
     'paquete-completo': {
-        nouns: 'paquete completo, full package, full pack, marca propia|privada, fabricación de ropa',
+        nouns: `paquete completo, full package, full pack, marca propia|privada, fabricación de ropa,
+            fabricamos|producimos tu|su marca|colección, producción completa`,
     },
     confeccion: {
         general: `maquila, maquilador, maquiladora, maquilero, maquilar, maquilamos, maquilo, maquile, maquilen,
@@ -52,18 +53,21 @@ export const SERVICES: Section = {
         nouns: `servicio|maquila|taller de corte, cortador, tendido, corte láser|industrial|automático, corte y tendido,
             corte de bies, suaje,
             tendido y corte, maquilar el corte, tendemos,
-            tender y cortar, tienda y corte, mesa libre`,
+            tender y cortar, tienda y corte, mesa libre,
+            cortamos|corto tu|su tela|producción|prenda, corte de prendas`,
         broad: 'corte de tela',
         leanings: 'corte, cortamos',
     },
     patronaje: {
         nouns: `patronaje, patronista, graduación, graduar, escalado, ploteo, digitalización de patrones|moldes,
-            moldería, trazo de patrones|moldes, impresión de trazos|moldes|patrones, tizado`,
+            moldería, trazo de patrones|moldes, impresión de trazos|moldes|patrones, tizado,
+            gradúo, graduamos, gradúa, gradúe, escalamos, modelista`,
         broad: 'patrones, moldes, trazo',
         brands: 'Audaces, Optitex, AccuMark',
     },
     'diseno-muestras': {
-        nouns: 'diseño de modas, diseñador, diseñadora, ficha técnica, tech pack, muestrista, prototipo, desarrollo de muestras',
+        nouns: `diseño de modas, diseñador, diseñadora, ficha técnica, tech pack, muestrista, prototipo, desarrollo de muestras,
+            hago|hacemos|confección|elaboración de muestras, diseño|diseñamos tu|su colección`,
         leanings: 'muestra, diseño',
     },
     bordado: {
@@ -72,27 +76,31 @@ export const SERVICES: Section = {
         brands: 'Wilcom',
     },
     serigrafia: {
-        nouns: 'serigrafía, serigrafiado, serigrafista',
+        nouns: `serigrafía, serigrafiado, serigrafista,
+            serigrafiamos, serigrafiar`,
         broad: `estampado, estampamos, estampo, estampa, estampe, estampar,
             imprimimos, imprimo`,
         hints: 'screen',
     },
     'sublimacion-dtf': {
         nouns: `sublimación, sublimamos, sublimo, sublima, sublime, DTF, DTG, impresión textil|digital,
-            corte de vinil, estampado digital|textil en vinil, impresión de playeras|telas`,
+            corte de vinil, estampado digital|textil en vinil, impresión de playeras|telas,
+            planchado de vinil`,
         broad: 'sublimado, sublimar, impresión',
         hints: 'vinil, vinil textil',
     },
     lavanderia: {
         nouns: `lavandería, deslavado, deslavamos, lavamos, stone wash, stonewash,
-            desengome, lavar su|tu pantalón|mezclilla|prenda|producción`,
+            desengome, lavar su|tu pantalón|mezclilla|prenda|producción,
+            acabados|procesos para mezclilla`,
         broad: 'lavado',
         hints: 'prelavado, suavizado, desgaste',
     },
     tenido: {
         nouns: `teñido, teñimos, teñir, tiña, tintorería, blanqueo, sanforizado, acabado de tela,
             reteñir, reteñirlo, teñirlo, teñirla, tiñe,
-            reteñimos, reteñido`,
+            reteñimos, reteñido,
+            pintamos tu|su tela|prenda`,
         hints: 'tinte, afelpado, perchado',
     },
     tejido: {
@@ -102,12 +110,15 @@ export const SERVICES: Section = {
     },
     'procesos-especiales': {
         nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, plisamos, servicio|maquila de ojal|presilla, smock,
-            plisa, plise, plisar`,
+            plisa, plise, plisar,
+            pegamos|ponemos|forramos|aplicamos|colocamos botón|broche|ojillo|remache|pedrería, presillado, presillamos,
+            maquila de resorte|botón|broche`,
         broad: 'plisado, fusionado, ojal',
         hints: 'presilla, capitonado',
     },
     terminado: {
-        nouns: 'deshebrado, deshebre, deshebramos, planchado, planchamos, etiquetado',
+        nouns: `deshebrado, deshebre, deshebramos, planchado, planchamos, etiquetado,
+            plancha y empaque, doblado y embolsado|empaque, empacamos tu|su producción|prenda`,
         broad: 'terminado',
         hints: 'empaque, revisado, plancha',
     },
@@ -115,18 +126,25 @@ export const SERVICES: Section = {
         nouns: `mecánico, reparación, reparamos, reparo, repara, repare, reparar, mantenimiento, afilado, afinación,
             quién me? lo? arregle|componga, servicio técnico, técnico en|de ${MACHINE}, servicio a|para|de ${MACHINE},
             compostura|ajuste|arreglo|arregle|arregla|arreglamos|componga de una|mi? ${MACHINE},
-            afilo, afilamos`,
+            afilo, afilamos,
+            compongo|componemos|reparan|arreglan ${MACHINE}, embobinado de motores`,
         broad: 'técnico',
     },
     'calidad-capacitacion': {
         nouns: `control|auditoría|revisión de calidad, inspección, laboratorio textil, consultoría, asesoría, tiempos y movimientos,
-            curso, clases, capacitación`,
+            curso, clases, capacitación,
+            auditor|auditora|inspector|inspectora de calidad, inspeccionamos, auditamos, enseño|enseñamos a coser,
+            ingeniería de métodos, diplomado`,
     },
     'fletes-renta': {
         nouns: `flete, fletero, maniobras, renta, rento, rentamos, alquiler,
             transportista, fletera, mudanza de taller|maquinaria,
-            muevo|movemos|transporto|transportamos|trasladamos tu|su|tus|sus, acarreo`,
+            muevo|movemos|transporto|transportamos|trasladamos tu|su|tus|sus, acarreo,
+            viajes en camioneta, fletes y mudanzas, rentan ${MACHINE}`,
         broad: 'transporte',
     },
-    'otros-servicios': { general: 'servicio' },
+    'otros-servicios': {
+        general: 'servicio',
+        nouns: 'fotografía de producto|ropa|prenda|moda, fotografía|fotos para catálogo, fotógrafo, fotógrafa',
+    },
 };
