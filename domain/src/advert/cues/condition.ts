@@ -27,7 +27,8 @@ export const conditionCues = namedPhrases({
         temporada(s)|semestre(s)|turno(s) de uso, uso ligero|moderado|normal, desgaste, por el uso, trabajad@ pero,
         un|una sol@ dueñ@, primer|segundo dueño, año(s) en servicio|operación|producción,
         la|lo|se usé|usó|ocupé|ocupó|usamos solo|nomás|como|unas? 0|una|un vez|veces|mes(es)|año(s),
-        la|lo he|hemos usado|ocupado|trabajado`,
+        la|lo he|hemos usado|ocupado|trabajado,
+        que ya no use(n)|ocupe(n)`,
     /** "De uso" alone means used, but not in "de uso rudo". */
     ofUse: 'de uso',
     /** Nobody says of a new machine that it still works. */
@@ -65,7 +66,8 @@ export const conditionCues = namedPhrases({
         la|lo tengo|tenemos desde, ya no se usa|ocupa|utiliza,
         ya no la|lo|las|los utilizo|utilizamos|necesito|necesitamos,
         utilizad@ por, de los años, por los años, nadie la|lo|las|los ocupa|usa, marcas normales,
-        la|lo sigo|seguimos usando|ocupando, años de servicio`,
+        la|lo sigo|seguimos usando|ocupando, años de servicio,
+        planta|maquila|maquiladora|fábrica|taller que cerró`,
     /** It may be a shop's, or never have been used, so its having a past settles nothing. */
     untouched: `sellad@, emplayad@, embalad@, flejad@, en su? caja|empaque|huacal, sus plásticos, sin armar|desempacar|usar|estrenar|abrir,
         de exhibición|demostración, nunca|jamás|ni se|la|lo ha|he? armó|armé|armado|conectó|conecté|instaló|instalé|prendí|saqué|desempacó,

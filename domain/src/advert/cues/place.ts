@@ -54,7 +54,9 @@ export const placeCues = namedPhrases({
         no la|lo encuentra(s)|encuentran, andaré, estaré,
         procedencia, proviene(n), proveniente(s),
         que esté(n)|sea(n)|quede(n), vi, vimos, dicen, dijeron, quién vende|tiene|maneja|hace|venda|tenga|haga en,
-        busqué, pregunté`,
+        busqué, pregunté,
+        llegamos a|hasta, esta semana estoy|estamos|ando|andamos en, hoy|mañana estaré|estaremos en, reenviado de,
+        de visita`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
     aside: `no, si, como, más car@|barat@, los ${WEEKDAY}`,
     /** The name right after one of these is a street's, a station's or a person's. */
@@ -62,7 +64,8 @@ export const placeCues = namedPhrases({
         metro, metrobús, estación, plaza, mercado, parque, sr, sra, srita, señor, señora, señorita, don, doña, lic, ing, con, por, atte,
         atentamente, familia, hermanos, textiles, telas, marca, tipo, estilo, color, modelo, calle de, portal, cerca de, min|minutos|hora(s) de, rumbo|junto a, lado|parte de,
         dr, dra, doctor(a), mtro, mtra, maestr@, profr, profra, prof, profe, arq, contador(a), att, licenciad@,
-        ingenier@, hnos, km|kilómetros de, pegad@ a, límites con, antes de llegar a, adelante de`,
+        ingenier@, hnos, km|kilómetros de, pegad@ a, límites con, antes de llegar a, adelante de,
+        atención`,
     /** These end the reach of the cue before. */
     none: 'a tod@ méxico, a tod@ el|la país|república, a nivel nacional, nacional(es), entrega inmediata, recién hech@',
 });

@@ -156,12 +156,7 @@ function isMentioned(passage: Passage, address: Address, cueAt: CueAt): boolean 
     if (isSignature && isUnmistakable(address.name) && !wordAfter(words, address)) return true;
     // An address goes on with its street: "Ecatepec sobre Vía Morelos".
     const opensLine = words[address.at - 1]?.line !== words[address.at]?.line;
-    if (
-        isUnmistakable(address.name) &&
-        (opensLine || words[address.at]?.line === 0) &&
-        !isPreposition(wordBefore(words, address))
-    )
-        return true;
+    if (isUnmistakable(address.name) && opensLine && wordAfter(words, address)?.text !== '$') return true;
     // Away from the goods, "de" tells no origin: "frente a la central de Apatzingán".
     const isLandmark =
         Number(words[address.at]?.line) > 2 &&

@@ -95,7 +95,7 @@ function settlePair(passage: Passage, first: Amount, second: Amount): void {
     const between = textOf(passage, { at: first.next, next: second.at }).toLowerCase();
     const isOther = first.role === 'other';
     if (CUT.test(between) && second.value < first.value) {
-        second.role = isOther && words[first.at - 1]?.text !== 'de' ? 'other' : 'stated';
+        second.role = isOther && words[first.at - 1]?.text !== 'de' && !between.includes('baj') ? 'other' : 'stated';
         second.per ??= first.per;
         first.role = 'other';
     } else if (['a', 'hasta', 'y'].includes(between) || (!between && words[second.at]?.gap.includes('-'))) {

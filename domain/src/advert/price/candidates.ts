@@ -55,6 +55,8 @@ function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
     const { goods } = passage;
     if (amount.role === 'secondary') return false;
     if (amount === surest || !hasRole(amount, 'plain', 'likely', 'labelled', 'unsure', 'limit')) return true;
+    // "Vale $12,000" may be only what it is worth.
+    if (passage.words[surest.at - 1]?.text === 'vale' && isWholeMachine(goods) && isNear(amount, surest)) return true;
     const isSurestWeak = surest.role === 'plain' && !surest.per;
     // A larger amount may be the real price, where the surest is only an extra's or a volume price.
     const isSurestCalled = (isCalledPrice(surest) || surest.role === 'likely') && !isConditional(passage, surest);

@@ -9,7 +9,7 @@ import type { PricedBy } from './amount';
 import { isPlausible } from './unit';
 
 const connectors = namedPhrases({
-    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada máquina|equipo, unitario',
+    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada máquina|equipo, unitario, each',
     link: 'por|x|cada|/ el|la|cada|un|una?, el, la, al, c|p /, precio por, es por|el',
     plural: 'por|x? los|las',
     tax: '+|más iva, neto(s), m n, mxn, pesos, de hechura|maquila|costura, de mano de obra',

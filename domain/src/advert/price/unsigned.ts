@@ -25,6 +25,7 @@ const isConditionWord = oneOf('usada usado nueva nuevo seminueva funcionando uso
 const leadsToCount = oneOf('minimo minima min moq tenemos hay quedan llegaron');
 const isHowSold = oneOf('suelto suelta cortado cortada lineal cerrado cerrada completo completa con precio cada');
 const isCopula = oneOf('son serian yo');
+const isHowCut = oneOf('cortada suelta metreada');
 const isCosting = oneOf('cuesta cuestan vale valen costo');
 const isPreposition = oneOf('a en');
 const isConjunction = oneOf('y o a con sin ya solo');
@@ -161,6 +162,8 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     if (followsUnit(number) || fillsLine(number)) return true;
     if (isSpecified(number)) return false;
     if (isCosting(before(number)) && endsClause(number)) return true;
+    // "Cortada 68"
+    if (isHowCut(before(number)) && passage.goods?.category === 'fabrics' && endsClause(number)) return true;
     if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;
     if (per?.isLinked && per.measure === MEASURES.several && !before(number)) return value >= CHEAPEST_MACHINE;
     if (cueAfter(number) === 'price') return !isYear(value) || isPreposition(before(number));

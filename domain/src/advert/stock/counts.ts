@@ -208,7 +208,10 @@ function readCount(
 
     const value = Math.max(...readings);
     const isRough =
-        after === 'rough' || isRoughly(words[figure.at - 1]) || (readings.length > 1 && measure === MEASURES.kilo);
+        after === 'rough' ||
+        isRoughly(words[figure.at - 1]) ||
+        cuesAfter.startingAt(words, figure.at - 3)?.value === 'rough' ||
+        (readings.length > 1 && measure === MEASURES.kilo);
     const count = { at: figure.at, next, value, measure, isByName, isRough };
     const cued = CUED_ROLES.find((role) => role === before || role === after);
     const following = wordAfter(words, { next });
@@ -245,7 +248,7 @@ function readCount(
         countsHead ||
         ((isLeadUnderstood(passage, leadUpTo(words, figure.at)) ||
             ((cued === 'remaining' || (isAnnounced && (measure ?? isHeaded))) && isOwnStock(passage, figure))) &&
-            (role === 'remaining' ||
+            ((role === 'remaining' && !(words[figure.at - 2]?.text === 'los' && isQualified(passage, end, false))) ||
                 after !== undefined ||
                 ((cued || opensLine) && !isQualified(passage, end, !cued)) ||
                 isRestUnderstood(passage, { next: end })));

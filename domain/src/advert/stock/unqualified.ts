@@ -19,6 +19,7 @@ const tellsOfOrder =
     oneOf(`pedido pedidos especial especiales precio descuento cerrado cerrados tiempo arrancas empiezas apartala apartalo
     apartas vendimos surtimos entregamos fabricacion programacion`);
 const tellsOfRate = oneOf('cada hasta entre maximo consumo consumimos gasto gastamos uso usamos semana mes dia año');
+const isDepleted = oneOf('vendi vendieron ocupe use mitad resto apartados apartadas');
 const keepsBack = oneOf('una uno otra otro');
 /** These tell of the past, but only of how the goods were counted. */
 const isMeasuring = oneOf('dio dieron peso pesaron midio midieron resultaron');
@@ -53,8 +54,12 @@ export function mayBeWanted(passage: Passage, { at }: Span): boolean {
     );
 }
 
-/** Whether the words after a count of machines show that they are not all for sale: "tengo 3 y vendo una". */
+/** Whether the words after a count show that it is not all for sale: "llegaron 500 m, vendí 160", "tengo 3 y vendo una". */
 export function isKeptBack(passage: Passage, next: number): boolean {
+    const sequel = passage.words
+        .slice(next, next + NEAR * 2)
+        .filter(({ sentence }) => sentence === passage.words[next - 1]?.sentence);
+    if (sequel.some(isDepleted)) return true;
     if (passage.goods?.category !== 'machinery') return false;
     const [first, ...rest] = wordsOf(passage, restAfter(passage.words, { next }));
     return first?.text === 'y' && (rest.slice(0, NEAR).some(keepsBack) || rest[1]?.text === 'no');

@@ -83,7 +83,7 @@ export const MACHINERY: Section = {
     },
     familiar: {
         broad: `máquina casera|familiar|doméstica, máquina de pedal, semiindustrial, semi industrial,
-            maquinita casera|familiar, maquinita de pedal`,
+            maquinita de pedal`,
         general: 'máquina de|para coser|costura, sewing machine',
         hints: `casera, familiar, doméstica, portátil, mini, hogar, principiantes, 0 puntadas, 0 tipos de puntadas,
             0 patrones, Heavy Duty, Facilita Pro?, Fashion Mate,
