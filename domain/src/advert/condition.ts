@@ -37,9 +37,10 @@ const isNeutral =
 const mayFollow = oneOf(
     `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
     esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas recien
-    porque pues ya`,
+    porque pues ya me yo el la les le se no aun todavia`,
 );
 const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
+const isSubject = oneOf('equipo producto maquina condicion estado totalmente completamente');
 const isCopula = oneOf('es son esta estan');
 const opensOtherSubject = oneOf('el la los las mi un una si no lo');
 /** In words. */
@@ -104,8 +105,11 @@ function standsAlone(passage: Passage, cue: Span): boolean {
     );
     const after = wordAfter(words, cue);
     const precedesMachine = isWholeMachine(goods) && restatesGoods(passage, cue.next);
+    // An adjective that has its subject already, and a phrase such as "sin estrenar", describe no later noun.
     const isComplete =
         !after ||
+        cue.next - cue.at > 1 ||
+        isSubject(wordBefore(words, cue)) ||
         mayFollow(after) ||
         after.gap.includes(':') ||
         PARTICIPLE.test(after.text) ||

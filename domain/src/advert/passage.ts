@@ -40,8 +40,9 @@ const undecorated = (message: string) =>
         .replace(/[”″]/g, '"')
         .replace(/×/g, 'x')
         .replace(/\bI\. (?=Madero)/gi, 'I ')
-        .replace(/\b(?:B\. ?C(?:\. ?S)?|N\. ?L|S\. ?L\. ?P|D\. ?F|Q\. ?Roo|M\. ?N)\b/g, (initials) =>
-            initials.replace(/\W/g, ''),
+        .replace(
+            /\b(?:B\. ?C(?:\. ?S)?|N\. ?L|S\. ?L\. ?P|D\. ?F|Q\. ?Roo|M\. ?N)\b|\b(?:b\.c(?:\.s)?|n\.l|s\.l\.p|d\.f)\b/g,
+            (initials) => initials.replace(/\W/g, ''),
         )
         .replace(/(^|[^\d ]) ?\bMXN ?(?=\d)/g, '$1 $$')
         .replace(/❌ ?(?=\$|[\d,.]{2,9}$)/gm, '• antes ')

@@ -35,16 +35,21 @@ const LINKS: Record<Link | 'none', PhraseList> = {
 const LINK_REACH = 4;
 
 /** Trade words in their everyday sense: "por cierre de taller" sells no zippers. */
-const EVERYDAY: PhraseList = `por|x cierre, por|x? cierre|cambio de taller|negocio|fábrica|maquila|año|bodega|temporada|tienda|mercería,
+const EVERYDAY: PhraseList = `por|x cierre,
+    por|x? cierre|cambio de taller|negocio|fábrica|maquila|año|bodega|temporada|tienda|mercería,
     punto medio|entrega|venta, en su? caja, por|x caja|bolsa|cono, flete incluido|gratis|aparte, gris oxford|perla,
     mi|nuestro taller|maquila, servicio recién|reciente|hecho, mantenimiento recién|reciente, 0 puntadas por minuto,
-    ocupo|necesito lana, a pie, cuello redondo|v, doble hilo, ojal automático, enhebrador automático, color piel|perla|cristal,
-    a la orden, en taller, saldo a favor, tarjeta de crédito|débito, acepto|aceptamos tarjeta, guía de envío|rastreo,
-    central|terminal de autobuses, atención talleres, onda|hola|tal|días|tardes|noches banda, mi patrón, saco mi|mis|un|una|est@,
-    traje nada|solo|un@, corte de luz|caja, a la moda, al pie, a|mi|su|tu|nuestra cuenta, rento|rentamos un|una|el|la? espacio|local|casa|bodega, de renta pago|pagamos, pago|pagar|pagamos de|la? renta,
-        regreso a clases, una|la banda de aquí|música|viento, caja seca|cerrada, ya? con marcos, marcos incluidos, carta porte, hoja membretada, en la mesa,
-    ando|andamos|quedé|quedamos corto, fue|era|fui sastre|modista|costurera|mecánico, liquidación|remate|saldo|excedente|sobrante de maquila|maquiladora, fácil planchado,
-    segunda|2da|primera mano, mano de obra, a|una|échenme mano, estudio|estudia|estudié|estudiaba|estudiando|estudiante|carrera|escuela de? diseño de modas`;
+    ocupo|necesito lana, a pie, cuello redondo|v, doble hilo, ojal automático, enhebrador automático,
+    color piel|perla|cristal, a la orden, en taller, saldo a favor, tarjeta de crédito|débito,
+    acepto|aceptamos tarjeta, guía de envío|rastreo, central|terminal de autobuses, atención talleres,
+    onda|hola|tal|días|tardes|noches banda, mi patrón, saco mi|mis|un|una|est@, traje nada|solo|un@, corte de luz|caja,
+    a la moda, al pie, a|mi|su|tu|nuestra cuenta, rento|rentamos un|una|el|la? espacio|local|casa|bodega,
+    de renta pago|pagamos, pago|pagar|pagamos de|la? renta, regreso a clases, una|la banda de aquí|música|viento,
+    caja seca|cerrada, ya? con marcos, marcos incluidos, carta porte, hoja membretada, en la mesa,
+    ando|andamos|quedé|quedamos corto, fue|era|fui sastre|modista|costurera|mecánico,
+    liquidación|remate|saldo|excedente|sobrante de maquila|maquiladora, fácil planchado, segunda|2da|primera mano,
+    mano de obra, a|una|échenme mano,
+    estudio|estudia|estudié|estudiaba|estudiando|estudiante|carrera|escuela de? diseño de modas`;
 
 const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     () => [

@@ -86,7 +86,8 @@ export function meaningsOf({ key, state, places }: Name): PlaceChoice[] {
 }
 
 /** The endings of native place names, which no everyday word and few surnames have. */
-const NATIVE_NAME = /tl|(?:tepec|[ai]ngo|[ai]nco|[aeil]pa[nm]|[aio]can|alco|ulco|aco|[ai]huaca|chula|aro|uato)$/;
+const NATIVE_NAME =
+    /tl|(?:tepec|[ai]ngo|[ai]nco|[aeil]pa[nm]|[aio]can|alco|ulco|aco|[ai]huaca|chula|aro|uato|ngato|alcos)$/;
 
 /** Whether a name can hardly be anything but a town's. */
 export const isUnmistakable = ({ key, state }: Name) =>

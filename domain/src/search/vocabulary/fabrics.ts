@@ -13,11 +13,9 @@ export const FABRICS: Section = {
         hints: 'uniforme, pantalón, overol',
     },
     camiseria: {
-        nouns: `popelina, popelín, poplin, dacrón, batista, cambaya, camisería, vichy, cuadrillé,
-            mil rayas, voile, viyela, fil a fil, seersucker, crea, tela mascota, lafayette, tusor, piel de seda,
-            zephyr, cambray, trevira, guinga, madrás,
-            mascota de cuadro|cuadrito,
-            mascotita`,
+        nouns: `popelina, popelín, poplin, dacrón, batista, cambaya, camisería, vichy, cuadrillé, mil rayas, voile,
+            viyela, fil a fil, seersucker, crea, tela mascota, lafayette, tusor, piel de seda, zephyr, cambray,
+            trevira, guinga, madrás, mascota de cuadro|cuadrito, mascotita`,
         broad: 'oxford, bramante',
         hints: 'camisa, mascota, camisera',
     },
@@ -37,10 +35,9 @@ export const FABRICS: Section = {
     pique: { nouns: 'piqué, lacoste', hints: 'polo' },
     rib: { nouns: 'cárdigan, rib, canalé, morley', broad: 'acanalado', hints: 'puño' },
     felpa: {
-        nouns: `felpa, french terry, terry, fleece, polar, micropolar, micro polar, sherpa, borrega, franela,
-            flannel, frisa, corderito, moletón, burda, ovejero, chiporro, piel de conejo, coral fleece,
-            peluchín, burel, tela de? sudadera,
-            borreguita, felpita, franelita`,
+        nouns: `felpa, french terry, terry, fleece, polar, micropolar, micro polar, sherpa, borrega, franela, flannel,
+            frisa, corderito, moletón, burda, ovejero, chiporro, piel de conejo, coral fleece, peluchín, burel,
+            tela de? sudadera, borreguita, felpita, franelita`,
         hints: 'sudadera, pants, perchado, afelpado',
     },
     licra: {
@@ -70,17 +67,14 @@ export const FABRICS: Section = {
     },
     fiesta: {
         nouns: `satín, satén, raso, seda, charmeuse, chiffon, gasa, organza, organdí, tul, tafeta, tafetán, shantung,
-            brocado, georgette, lamé, mikado, piel de ángel, tornasol, tela de? lentejuela, lúrex, yoryu,
-            raso novia, duquesa, dupión, moaré, chermes, velo, paillette,
-            lentejuelado, rasete,
-            charmés`,
+            brocado, georgette, lamé, mikado, piel de ángel, tornasol, tela de? lentejuela, lúrex, yoryu, raso novia,
+            duquesa, dupión, moaré, chermes, velo, paillette, lentejuelado, rasete, charmés`,
         broad: 'chifón',
         hints: 'fiesta, novia, lentejuela, metálica, glitter, satinada',
     },
     encaje: {
         nouns: `blonda, guipur, guipure, chantilly, tela bordada, deshilado, broderie, bordado inglés|suizo,
-            tul|organza|gasa|malla blanca? bordado, tela de? encaje,
-            tela de tira bordada`,
+            tul|organza|gasa|malla blanca? bordado, tela de? encaje, tela de tira bordada`,
         broad: 'encaje',
     },
     'pana-terciopelo': {
@@ -92,8 +86,7 @@ export const FABRICS: Section = {
     impermeables: {
         nouns: `rompevientos, taslán, softshell, soft shell, antifluidos, anti fluidos, cordura, tactel, ignífuga,
             silver, nomex, ciré, oxford impermeable|600|420, membrana, tafetán impermeable, bonding,
-            microfibra impermeable, plástico cristal, lona impermeable, tela de? paraguas, kevlar,
-            nylon ripstop,
+            microfibra impermeable, plástico cristal, lona impermeable, tela de? paraguas, kevlar, nylon ripstop,
             repelente para chamarra`,
         broad: 'nylon, nailon, impermeable, capitonado',
         hints: 'repelente, retardante, chamarra, reflejante',
@@ -102,9 +95,7 @@ export const FABRICS: Section = {
     hogar: {
         nouns: `jacquard, chenille, blackout, black out, percal, tapiz, gobelino, damasco, bouclé, cretona, visillo,
             cotí, tela de? toalla, felpa de toalla, rizo, tela de? tapicería, loneta para tapicería,
-            lino para tapicería,
-            bramante hotelero, bramante para sábana,
-            bramante de? 0 hilos`,
+            lino para tapicería, bramante hotelero, bramante para sábana, bramante de? 0 hilos`,
         broad: 'tapicería, toalla, mantelería',
         hints: 'cortina, sábana, mantel, tapizar, sala, colchón, decoración',
     },
@@ -123,10 +114,9 @@ export const FABRICS: Section = {
     'piel-sintetica': {
         nouns: `vinipiel, vinil|vini|tacto|eco piel, tactopiel, curpiel, piel|cuero sintética, ecopiel, ecocuero,
             eco cuero, polipiel, cuerina, imitación piel|cuero, vinil para tapicería, cuerotex, piel vegana,
-            cuero ecológico|artificial|PU, piel artificial|ecológica|PU, símil cuero|piel, charol sintético,
-            courvin, pranna, sintético para calzado,
-            sintético tipo charol|piel|napa|gamuza,
-            vinil automotriz|náutico|marino, sintético para bolsa|tapicería`,
+            cuero ecológico|artificial|PU, piel artificial|ecológica|PU, símil cuero|piel, charol sintético, courvin,
+            pranna, sintético para calzado, sintético tipo charol|piel|napa|gamuza, vinil automotriz|náutico|marino,
+            sintético para bolsa|tapicería`,
         hints: 'PU, sintético',
     },
     hilaza: {
@@ -138,10 +128,8 @@ export const FABRICS: Section = {
     },
     saldos: {
         nouns: `retazo, retacería, pedacería, retal, merma, desperdicio, trapo, lote|saldo|sobrante de tela,
-            tela de segunda,
-            lote de saldos, finales|puntas|colas de rollo,
-            cortes sueltos,
-            pedazos|recorte de tela, telas surtidas, retacitos`,
+            tela de segunda, lote de saldos, finales|puntas|colas de rollo, cortes sueltos, pedazos|recorte de tela,
+            telas surtidas, retacitos`,
         general: 'saldo, sobrante',
     },
     'otras-telas': {

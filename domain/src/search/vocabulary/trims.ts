@@ -3,21 +3,19 @@ import type { Section } from './entry';
 export const TRIMS: Section = {
     hilos: {
         nouns: `hilo, cono de hilo, hilaza para over|overlock, mouliné, thread, hilo de|para bordar|coser,
-            carrete de hilo, sedalina,
-            poliéster 40|20 / 2|3`,
+            carrete de hilo, sedalina, poliéster 40|20 / 2|3`,
         general: 'cono',
         hints: '20|30|40|50|60|120 / 2|3, calibre 120, texturizado',
         brands: 'Gütermann, Coats, Madeira, Seralon, DMC',
     },
     cierres: {
-        nouns: `cierre, zipper, cremallera, corredera, deslizador, jaladera, tirador, cursor, slider, carro para|de cierre,
-            carrito para|de cierre`,
+        nouns: `cierre, zipper, cremallera, corredera, deslizador, jaladera, tirador, cursor, slider,
+            carro para|de cierre, carrito para|de cierre`,
         hints: 'diente de hueso, separable',
         brands: 'YKK',
     },
     botones: {
-        nouns: `botón, botoncito,
-            botonadura`,
+        nouns: `botón, botoncito, botonadura`,
         hints: '2|4 hoyos|orificios|agujeros, nácar',
     },
     broches: {
@@ -28,11 +26,10 @@ export const TRIMS: Section = {
         nouns: 'remache, rivet, rivets, eyelet, ojillo, ojalillo, ojal metálico, ojete, ojetillo, estoperol, tachuela, tacha, ollao',
     },
     herrajes: {
-        nouns: `hebilla, herraje, argolla, media luna, bandola, mosquetón, regulador, pasador, placa metálica,
-            anilla, chapetón, destorcedor, tensor plástico, boquilla para monedero, broche de mochila,
-            aro metálico, gancho giratorio|perico|mosquetón, esquinero, cerradura, chapa, dije, asa,
-            trabilla metálica, aro D, pasacinta metálico,
-            broche? tic tac, gancho bandola`,
+        nouns: `hebilla, herraje, argolla, media luna, bandola, mosquetón, regulador, pasador, placa metálica, anilla,
+            chapetón, destorcedor, tensor plástico, boquilla para monedero, broche de mochila, aro metálico,
+            gancho giratorio|perico|mosquetón, esquinero, cerradura, chapa, dije, asa, trabilla metálica, aro D,
+            pasacinta metálico, broche? tic tac, gancho bandola`,
         broad: 'cadena, escalerilla',
     },
     elasticos: {
@@ -43,21 +40,19 @@ export const TRIMS: Section = {
     cintas: {
         nouns: `listón, bies, sesgo, popotillo, cinta palmita|espiga|falla|popotillo|reflejante, grosgrain, gros,
             hiladillo, reata, webbing, cinta de polipropileno, falletina,
-            cinta de raso|satín|organza|sarga|algodón|terciopelo, cinta mochilera|al bies, galoncillo,
-            vivo con cordón, ribete, faya, cinta para cortina,
-            listoncito`,
+            cinta de raso|satín|organza|sarga|algodón|terciopelo, cinta mochilera|al bies, galoncillo, vivo con cordón,
+            ribete, faya, cinta para cortina, listoncito`,
         broad: 'cinta, reflejante, reflectivo, espiga',
         hints: 'falla, vivo',
     },
     cordones: {
-        nouns: `cordón, jareta, agujeta, piola, cola de rata|ratón, puntera, tanca, cordel, cuerda, soutache,
-            paracord, cabete, herrete, ajustador de cordón, freno de|para cordón, soga, macramé, pasacordón,
-            cordoncillo, cordoncito`,
+        nouns: `cordón, jareta, agujeta, piola, cola de rata|ratón, puntera, tanca, cordel, cuerda, soutache, paracord,
+            cabete, herrete, ajustador de cordón, freno de|para cordón, soga, macramé, pasacordón, cordoncillo,
+            cordoncito`,
         broad: 'tope, terminal',
     },
     contactel: {
-        nouns: `contactel, contac tel, velcro, gancho y felpa, cinta de contacto, abrojo, pega pega,
-            cinta mágica`,
+        nouns: `contactel, contac tel, velcro, gancho y felpa, cinta de contacto, abrojo, pega pega, cinta mágica`,
     },
     entretelas: {
         nouns: `entretela, entre tela, pellón, crinolina, estabilizador, fliselina, interlón, tricotex, termofusible,
@@ -71,10 +66,8 @@ export const TRIMS: Section = {
     },
     etiquetas: {
         nouns: `etiqueta, tallero, hang tag, hangtag, marquilla, indicador|marcador de talla,
-            talla bordada|tejida|estampada, instrucciones de lavado, sticker, código de barras, tag,
-            talla numérica, cinta para etiquetas,
-            tallitas,
-            monarch, colgante de cartón, etiquetita`,
+            talla bordada|tejida|estampada, instrucciones de lavado, sticker, código de barras, tag, talla numérica,
+            cinta para etiquetas, tallitas, monarch, colgante de cartón, etiquetita`,
         hints: 'colgante',
     },
     'encajes-pasamaneria': {
@@ -86,9 +79,8 @@ export const TRIMS: Section = {
     },
     pedreria: {
         nouns: `pedrería, strass, hotfix, hot fix, lentejuela, chaquira, chaquirón, canutillo, perla, mostacilla,
-            abalorio, navette, cabujón, rhinestone, gema, media perla, piedras para coser|pegar, diamantes,
-            diamantina, mostacillón, cristal checo, chatón, cadena de strass|piedra,
-            perlita, piedrita, cristal termoadherible`,
+            abalorio, navette, cabujón, rhinestone, gema, media perla, piedras para coser|pegar, diamantes, diamantina,
+            mostacillón, cristal checo, chatón, cadena de strass|piedra, perlita, piedrita, cristal termoadherible`,
         broad: 'piedra, cristal, cuentas',
         brands: 'Swarovski, Preciosa',
     },
@@ -98,13 +90,11 @@ export const TRIMS: Section = {
         broad: 'transfer, moño',
     },
     'cuellos-punos': {
-        nouns: `cuello, puño, pretina tejida,
-            tira tejida`,
+        nouns: `cuello, puño, pretina tejida, tira tejida`,
     },
     corseteria: {
         nouns: `copa, varilla, ballena, broche|aro|tirante|extensor|gancho para|de brasier, corsetería, breteles,
-            tensor para tirante,
-            regulador|argolla para tirante|brasier`,
+            tensor para tirante, regulador|argolla para tirante|brasier`,
         broad: 'aro, tirante',
         hints: 'brasier, corsé, lencería',
     },
@@ -133,10 +123,10 @@ export const TRIMS: Section = {
     },
     'insumos-corte': {
         nouns: `papel de|para trazo|plotter|patrones|moldes, papel kraft|manila|micro|bond|calca|perforado,
-            cartoncillo, greda, gis, tiza, jaboncillo, alfiler, cinta métrica, segurito, imperdible, marcador,
-            plumón, lápiz, bolígrafo, papel de? molde|patrón|seda para patrones, papel carbón, papel marcada,
-            cinta de medir, centímetro de costura, alfiler de gancho, cera para marcar, crayón,
-            cartón para moldes|patrones, etiqueta para foliar`,
+            cartoncillo, greda, gis, tiza, jaboncillo, alfiler, cinta métrica, segurito, imperdible, marcador, plumón,
+            lápiz, bolígrafo, papel de? molde|patrón|seda para patrones, papel carbón, papel marcada, cinta de medir,
+            centímetro de costura, alfiler de gancho, cera para marcar, crayón, cartón para moldes|patrones,
+            etiqueta para foliar`,
         broad: 'papel',
     },
     'otros-avios': {
