@@ -160,7 +160,8 @@ function takesEither({ words }: Passage, cues: (Span & { value: string })[]): bo
 /** New or used, where the words are about the goods and agree. */
 export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffer = true): 'new' | 'used' | undefined {
     const found = conditionCues.findAll(passage.words);
-    if (found.length === 0 && !isWholeMachine(passage.goods)) return undefined;
+    if (found.length === 0)
+        return isOffer && isWholeMachine(passage.goods) && hasHistory(passage, []) ? 'used' : undefined;
     // "Nueva $15,000, esta en $9,000" speaks of another machine.
     const comparisons = new Set(
         amounts

@@ -52,6 +52,7 @@ function isAge(passage: Passage, at: number): boolean {
 export function hasHistory(passage: Passage, calledNew: Span[]): boolean {
     const { words } = passage;
     const isTold = words.some((word, at) => {
+        if (word.type !== 'number' && word.text !== 'años' && !isIt(word)) return false;
         const isDate = leadsToYear(words[at - 1]) || !(wordBefore(words, { at }) ?? wordAfter(words, { next: at + 1 }));
         const year = isDate ? Number(word.text) : 0;
         const isDoneToIt =

@@ -35,10 +35,8 @@ const CLAIMS = {
     introduced: 1.9,
     opensSentence: 2.2,
     specified: 1.2,
-
     /** It has only one meaning: "overlock", but not "cinta". */
     sure: 0.8,
-
     /** A garment, in an advert that never speaks of sewing it. */
     unsewn: -1.7,
     /** The poster says that they do it: "sublimamos". */
@@ -55,7 +53,6 @@ const CLAIMS = {
     audience: -0.3,
     /** A story of the past is most often that of the goods: "compré una bordadora". */
     past: 0.4,
-
     /** A machine among amounts that are all too small for one, or a service among those of a machine. */
     mispriced: -2,
     /** A capital within a sentence marks a shop's name: "acá El Rasero Loco". */
@@ -66,7 +63,6 @@ const CLAIMS = {
     buyersOwn: -1.3,
     /** "1,200 chalecos" */
     counted: 0.3,
-
     afterPrice: -0.7,
     afterOf: -1,
     perEarlierName: -0.8,
@@ -227,21 +223,17 @@ export function likeliestName(
             inPassing,
             audience,
             past: !isAnnounced && tellsOfPast(passage, leadUpTo(words, name.at)),
-
             mispriced: isCheap ? isMachine(name) : isDear && !isWork && !isRequest && isService(name),
             afterPrice: told.slice(first?.next ?? name.at, name.at).some(({ text }) => text === '$'),
             inProperName: !opensSentence && /^\p{Lu}\p{Ll}/u.test(textOf(passage, name)) && namesGoods(name),
             buyersTrade: isRequest && !isAnnounced && wordsOf(passage, leadUpTo(words, name.at)).some(tellsOfSelf),
             buyersOwn: isRequest && isMine(wordBefore(words, name)),
             counted: wordBefore(words, name)?.type === 'number',
-
             afterOf: !isAnnounced && isOf(wordBefore(words, name)),
             unsewn: isGarment(name) && !speaksOfSewing,
             ownWork: !isRequest && isService(name) && OWN_WORK.test(words[name.at]?.text ?? ''),
             perEarlierName: Math.sqrt(index),
-
             sure: hasStrength(name, 'nouns'),
-
             perEarlierLine: Math.sqrt(Math.max(0, Number(words[name.at]?.line) - 1)),
         };
         return SIGNS.reduce((sum, sign) => sum + CLAIMS[sign] * Number(signs[sign]), 0);

@@ -1,5 +1,5 @@
 import type { Kind } from '../../listing/terms';
-import { DOUBTFUL_NAMES, STATE_SUFFIXES, USUAL_STATES, placeCues } from '../cues/place';
+import { DOUBTFUL_NAMES, USUAL_STATES, placeCues } from '../cues/place';
 import { type Passage, byWord, leadUpTo, oneOf, sameClause, wordAfter, wordBefore, wordsOf } from '../passage';
 import { withoutRepeats } from '../tidy';
 import type { AdvertProduct, PlaceChoice } from '../types';

@@ -166,6 +166,7 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     if (isHowCut(before(number)) && passage.goods?.category === 'fabrics' && endsClause(number)) return true;
     if (per?.isLinked && per.measure !== MEASURES.several && per.measure !== MEASURES.other) return true;
     if (per?.isLinked && per.measure === MEASURES.several && !before(number)) return value >= CHEAPEST_MACHINE;
+    if (cueAfter(number) === 'retail' && !before(number)) return true;
     if (cueAfter(number) === 'price') return !isYear(value) || isPreposition(before(number));
     if (
         cue &&

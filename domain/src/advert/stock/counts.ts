@@ -267,15 +267,16 @@ function continuesSeries({ words }: Passage, figure: Figure, earlier: Count): bo
     );
 }
 
+/** "Reece 101" */
+const isModel = ({ words, mentionAt }: Passage, { at, measure }: Figure) =>
+    !measure && sameClause(words, at - 1, at) && hasStrength(mentionAt[at - 1], 'brands');
+
 /** The figures that count goods: not widths, capacities, models or `amounts` of money. */
 export function findCounts(passage: Passage, figures: Figure[], amounts: Span[]): Count[] {
     const { words, mentionAt } = passage;
     const amountAt = byWord(words, amounts);
-    // "Reece 101"
-    const isModel = ({ at, measure }: Figure) =>
-        !measure && sameClause(words, at - 1, at) && hasStrength(mentionAt[at - 1], 'brands');
     const free = figures.filter(
-        (figure) => !figure.hasCurrency && !amountAt[figure.at] && !mentionAt[figure.at] && !isModel(figure),
+        (figure) => !figure.hasCurrency && !amountAt[figure.at] && !mentionAt[figure.at] && !isModel(passage, figure),
     );
     if (free.length === 0) return [];
     const cueAt = byWord(words, cuesBefore.findAll(words));

@@ -65,6 +65,7 @@ function withSoleCount(passage: Passage, counts: Count[], kind: Kind): Count[] {
 
 /** The counts that may tell the stock, given what the price buys. */
 export function stockCounts(passage: Passage, all: Count[], kind: Kind, pricedBy?: Measure): Count[] {
+    if (all.length === 0) return all;
     const counts = withSoleCount(passage, ownCounts(passage, all, kind), kind);
     // The count that one price buys is the size of a pack, unless it is called the lot.
     if (pricedBy !== MEASURES.several || passage.words.some(namesLot)) return counts;
