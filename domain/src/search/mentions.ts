@@ -49,7 +49,14 @@ const EVERYDAY: PhraseList = `por|x cierre,
     ando|andamos|quedé|quedamos corto, fue|era|fui sastre|modista|costurera|mecánico,
     liquidación|remate|saldo|excedente|sobrante de maquila|maquiladora, fácil planchado, segunda|2da|primera mano,
     mano de obra, a|una|échenme mano,
-    estudio|estudia|estudié|estudiaba|estudiando|estudiante|carrera|escuela de? diseño de modas`;
+    estudio|estudia|estudié|estudiaba|estudiando|estudiante|carrera|escuela de? diseño de modas,
+    rompe|revienta|enreda|troza el hilo, rompe|quiebra la|las? agujas,
+    espacio|lugar|cupo en pulpo|bordadora|mesa|calandra|plotter,
+    cierre de taller|negocio|fábrica|maquiladora|planta|empresa|local|sucursal, cierre definitivo,
+    empresa|fábrica|marca|tienda|negocio de ropa,
+    cerré|cerramos|cerró mi|nuestra? camisería|sastrería|mercería|lavandería|tintorería|taller|maquila|tapicería,
+    tengo|tenemos|hay terminal, sale|saliendo|viene de lavandería, cierre total|parcial,
+    cierre de mes|año|temporada|inventario|bodega|tienda`;
 
 const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     () => [

@@ -44,7 +44,7 @@ const SHORT_UNITS = new Set(wordsIn('m mt mts cm cms kg kgs gr grs oz pz pza pza
 /** Words that only sound like a trade word: varias is not varillas, and chiffon is a sheer where chifón is a knit. */
 const DISTINCT = new Set(
     wordsIn(`chiffon viyela varia varias tina piquete piquetes top tops vicio pañal pañales com mono rivet rivets
-    conoce conoces fabrique precioso preciosos cotice calzada pick vie`),
+    conoce conoces conose conoses fabrique precioso preciosos cotice calzada pick vie`),
 );
 
 const misspelled = lazy(() => new Map([...MISSPELLINGS].map(([wrong, right]) => [soundKey(wrong), foldText(right)])));

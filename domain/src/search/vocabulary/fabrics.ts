@@ -21,7 +21,8 @@ export const FABRICS: Section = {
     },
     'manta-lino': {
         nouns: `manta, lino, linen, ramio, yute, bambula, lienzo, tocuyo, arpillera, muselina, cabeza de indio,
-            cañamazo, etamina, crudillo, cáñamo`,
+            cañamazo, etamina, crudillo, cáñamo, cuadrillé para bordar|bordado, cuadrillé|tela para punto de cruz,
+            tela aida`,
         hints: 'guayabera',
     },
     jersey: {
@@ -50,7 +51,8 @@ export const FABRICS: Section = {
         nouns: `dry fit, dri fit, drifit, dryfit, sportok, sport tok, mesh, microfibra, micro fibra, neopreno, scuba,
             escuba, mallatex, piel de durazno, micropanal, micro panal, coolmax, kiana, tricot, malla deportiva,
             atlética, deportex, dri tech, hidrotech, poliéster deportivo, sportex, interlock deportivo,
-            ojo de ángel|pájaro`,
+            ojo de ángel|pájaro, interlock poliéster|sublimable, interlock para sublimar|sublimación,
+            jersey|piqué deportivo`,
         broad: 'malla',
         hints: 'deportiva, sublimar, sublimación, sublimable, sport, panal',
     },
@@ -58,7 +60,7 @@ export const FABRICS: Section = {
         nouns: `casimir, cashmere, paño, tergal, poliviscosa, polilana, tweed, escocés, punto roma|milano,
             ponte de roma, bengalina, lanilla, tartán, pata de gallo, príncipe de gales, minimat,
             tropical mecánico, stretch de vestir, bistretch, gabardina de lana, sincatex, cheviot,
-            espiga de lana, mohair, alpaca, super 100|120|130, barathea, polystretch`,
+            espiga de lana, mohair, alpaca, super 100|120|130, barathea, polystretch, escocesa`,
         broad: 'lana',
         hints: 'vestir, escolar, traje, sastre',
     },
@@ -82,7 +84,11 @@ export const FABRICS: Section = {
             corderoy, antelina, chifú, pelo sintético|largo|corto, piel de oso, alcántara, gamuza sintética,
             micropana`,
     },
-    forros: { nouns: 'forro, forrería, acetato, poquetín, pocketing, bemberg, pongee', hints: 'bolsillo' },
+    forros: {
+        nouns: `forro, forrería, acetato, poquetín, pocketing, bemberg, pongee,
+            tafeta|tafetán|satín|raso para forro`,
+        hints: 'bolsillo',
+    },
     impermeables: {
         nouns: `rompevientos, taslán, softshell, soft shell, antifluidos, anti fluidos, cordura, tactel, ignífuga,
             silver, nomex, ciré, oxford impermeable|600|420, membrana, tafetán impermeable, bonding,
@@ -95,7 +101,7 @@ export const FABRICS: Section = {
     hogar: {
         nouns: `jacquard, chenille, blackout, black out, percal, tapiz, gobelino, damasco, bouclé, cretona, visillo,
             cotí, tela de? toalla, felpa de toalla, rizo, tela de? tapicería, loneta para tapicería,
-            lino para tapicería, bramante hotelero, bramante para sábana, bramante de? 0 hilos`,
+            lino para tapicería, bramante hotelero, bramante blanco|liso|estampado? 0? para sábana, bramante de? 0 hilos`,
         broad: 'tapicería, toalla, mantelería',
         hints: 'cortina, sábana, mantel, tapizar, sala, colchón, decoración',
     },
@@ -122,7 +128,9 @@ export const FABRICS: Section = {
     hilaza: {
         nouns: `hilaza, hilado, hilo para tejer|tejido, hilo de algodón|acrílico para tejer|tejido, estambre,
             acrilán, filamento, borra, trapillo, ovillo, lana para tejer, lana merino|acrílica|bebé, hilo crochet,
-            hilo para crochet|amigurumi|macramé, totora`,
+            hilo para crochet|amigurumi|macramé, totora, hilo acrílico|acrilán|lana,
+            hilo para telar|suéter|rebozo|tapete|calcetín|urdimbre|trama, lana hilada|cardada,
+            lana en madeja|greña|vellón, algodón en paca|pluma|rama`,
         broad: 'fibra',
         hints: 'tejer, madeja',
     },

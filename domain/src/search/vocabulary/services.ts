@@ -38,7 +38,7 @@ export const SERVICES: Section = {
             confección a la? medida, prenda|camisa|pantalón a la? medida, alteraciones, dobladillar, alargar,
             agrandar, estrechado, recoger bajo, bajo de ${GARMENT}, transformación de ${GARMENT},
             forrar ${GARMENT}, parchado`,
-        broad: 'traje, saco, chamarra, chaleco, abrigo, blazer',
+        broad: `traje, saco, chamarra, chaleco, abrigo, blazer, chamarrero, cazadora`,
     },
     'blancos-accesorios': {
         broad: `sábanas, colchas, edredón, cortinas, manteles, cojines, mochilas, bolsas, tote bag, gorras, cachuchas,
@@ -51,7 +51,8 @@ export const SERVICES: Section = {
     corte: {
         nouns: `servicio|maquila|taller de corte, cortador, tendido, corte láser|industrial|automático,
             corte y tendido, corte de bies, suaje, tendido y corte, maquilar el corte, tendemos, tender y cortar,
-            tienda y corte, mesa libre, cortamos|corto tu|su tela|producción|prenda, corte de prendas`,
+            tienda y corte, mesa libre, cortamos|corto tu|su tela|producción|prenda, corte de prendas,
+            quién me|nos? corte|corta`,
         broad: 'corte de tela',
         leanings: 'corte, cortamos',
     },
@@ -69,7 +70,7 @@ export const SERVICES: Section = {
     },
     bordado: {
         nouns: `bordado, bordamos, bordo, borda, borde, bordar, bordador, ponchado, digitalización de logo, bordarles,
-            bordarle, borden`,
+            bordarle, borden, bordadora desocupada|libre|disponible para maquila`,
         brands: 'Wilcom',
     },
     serigrafia: {
@@ -85,7 +86,8 @@ export const SERVICES: Section = {
     },
     lavanderia: {
         nouns: `lavandería, deslavado, deslavamos, lavamos, stone wash, stonewash, desengome,
-            lavar su|tu pantalón|mezclilla|prenda|producción, acabados|procesos para mezclilla`,
+            lavar su|tu pantalón|mezclilla|prenda|producción, acabados|procesos para mezclilla,
+            quién me|nos? lave|deslave`,
         broad: 'lavado',
         hints: 'prelavado, suavizado, desgaste',
     },
@@ -103,13 +105,15 @@ export const SERVICES: Section = {
         nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, plisamos, servicio|maquila de ojal|presilla,
             smock, plisa, plise, plisar,
             pegamos|ponemos|forramos|aplicamos|colocamos botón|broche|ojillo|remache|pedrería, presillado, presillamos,
-            maquila de resorte|botón|broche`,
+            maquila de resorte|botón|broche, servicio|maquila de capitonado|acolchado, capitonamos,
+            quién me|nos? pegue|pega|ponga|forre|forra botón|broche|remache|ojillo|pedrería`,
         broad: 'plisado, fusionado, ojal',
-        hints: 'presilla, capitonado',
+        hints: 'presilla',
+        leanings: 'capitonado',
     },
     terminado: {
         nouns: `deshebrado, deshebre, deshebramos, planchado, planchamos, etiquetado, plancha y empaque,
-            doblado y embolsado|empaque, empacamos tu|su producción|prenda`,
+            doblado y embolsado|empaque, empacamos tu|su producción|prenda, quién me|nos? planche`,
         broad: 'terminado',
         hints: 'empaque, revisado, plancha',
     },
@@ -117,7 +121,8 @@ export const SERVICES: Section = {
         nouns: `mecánico, reparación, reparamos, reparo, repara, repare, reparar, mantenimiento, afilado, afinación,
             quién me? lo? arregle|componga, servicio técnico, técnico en|de ${MACHINE}, servicio a|para|de ${MACHINE},
             compostura|ajuste|arreglo|arregle|arregla|arreglamos|componga de una|mi? ${MACHINE}, afilo, afilamos,
-            compongo|componemos|reparan|arreglan ${MACHINE}, embobinado de motores`,
+            compongo|componemos|reparan|arreglan ${MACHINE}, embobinado de motores,
+            venga|vaya a revisarla|arreglarla|repararla|ajustarla|componerla, ponga|poner|puesta a tiempo`,
         broad: 'técnico',
     },
     'calidad-capacitacion': {
@@ -128,7 +133,8 @@ export const SERVICES: Section = {
     'fletes-renta': {
         nouns: `flete, fletero, maniobras, renta, rento, rentamos, alquiler, transportista, fletera,
             mudanza de taller|maquinaria, muevo|movemos|transporto|transportamos|trasladamos tu|su|tus|sus, acarreo,
-            viajes en camioneta, fletes y mudanzas, rentan ${MACHINE}`,
+            viajes en camioneta, fletes y mudanzas, rentan ${MACHINE},
+            camioneta|camión|torton|grúa|montacargas para mover|trasladar|llevar|transportar|bajar|subir`,
         broad: 'transporte',
     },
     'otros-servicios': {

@@ -48,7 +48,8 @@ export const TRIMS: Section = {
     cordones: {
         nouns: `cordón, jareta, agujeta, piola, cola de rata|ratón, puntera, tanca, cordel, cuerda, soutache, paracord,
             cabete, herrete, ajustador de cordón, freno de|para cordón, soga, macramé, pasacordón, cordoncillo,
-            cordoncito`,
+            cordoncito, freno|tope|ajustador|terminal|seguro plástico|metal|metálico? para cordón|jareta, frenito,
+            stopper`,
         broad: 'tope, terminal',
     },
     contactel: {
@@ -56,7 +57,7 @@ export const TRIMS: Section = {
     },
     entretelas: {
         nouns: `entretela, entre tela, pellón, crinolina, estabilizador, fliselina, interlón, tricotex, termofusible,
-            vliselina, fiselina, cinta termoadhesiva, tarlatana, pretina preformada`,
+            vliselina, fiselina, cinta termoadhesiva, tarlatana, pretina preformada, tela fusionable|termoadherible`,
         broad: 'fusionable',
         hints: 'adherible, termoadherible',
     },
@@ -67,7 +68,8 @@ export const TRIMS: Section = {
     etiquetas: {
         nouns: `etiqueta, tallero, hang tag, hangtag, marquilla, indicador|marcador de talla,
             talla bordada|tejida|estampada, instrucciones de lavado, sticker, código de barras, tag, talla numérica,
-            cinta para etiquetas, tallitas, monarch, colgante de cartón, etiquetita`,
+            cinta para etiquetas, tallitas, monarch, colgante de cartón, etiquetita, talla impresa|sublimada|adherible,
+            satín|nylon|listón|poliamida para etiqueta`,
         hints: 'colgante',
     },
     'encajes-pasamaneria': {
