@@ -25,7 +25,6 @@ import {
     wordBefore,
     wordsOf,
 } from './passage';
-import { tellsOfPast } from './understood';
 
 /** What each sign adds to a name's claim to be the goods. The weights were fitted to model-labelled adverts. */
 const CLAIMS = {
@@ -49,10 +48,6 @@ const CLAIMS = {
     vague: -1.3,
     accessory: -1.4,
     inPassing: -2,
-    /** The readers whom a flyer addresses: "Modistas, ya llegó". */
-    audience: -0.3,
-    /** A story of the past is most often that of the goods: "compré una bordadora". */
-    past: 0.4,
     /** A machine among amounts that are all too small for one, or a service among those of a machine. */
     mispriced: -2,
     /** A capital within a sentence marks a shop's name: "acá El Rasero Loco". */
@@ -61,9 +56,8 @@ const CLAIMS = {
     buyersTrade: -1.4,
     /** It has "mi" or "nuestro" in a request, so the buyer has it already. */
     buyersOwn: -1.3,
-    /** "1,200 chalecos" */
-    counted: 0.3,
-    afterPrice: -0.7,
+    /** It comes before the verb that offers or asks, as a story does. */
+    beforeVerb: -0.6,
     afterOf: -1,
     perEarlierName: -0.8,
     perEarlierLine: -1.3,
@@ -87,6 +81,7 @@ const TRADER = /(?:ista|ero|ador|adora)(?:e?s)?$/;
 const isMine = oneOf('mi mis nuestro nuestra nuestros nuestras');
 const tellsOfSelf = oneOf('soy somos tengo tenemos hago hacemos fabrico fabricamos dedico dedicamos');
 const isGone = oneOf('vendida vendido vendidas vendidos agotada agotado');
+const isArticle = oneOf('un una la mi');
 const isOf = oneOf('de del');
 const opensExtras = oneOf('con c sin incluye trae regalo y o +');
 const isLinkWord = oneOf('para pa con sin por');
@@ -134,6 +129,7 @@ function isScenery({ words }: Passage, name: Mention): boolean {
     return SCENERY.test(text) || (isService(name) && TRADER.test(text));
 }
 
+/** The readers whom a flyer addresses: "Modistas, ya llegó". */
 function isAudience({ words }: Passage, name: Mention): boolean {
     return isService(name) && /(?:istas|er[oa]s|ador[ae]s|sastres|icos|talleres)$/.test(words[name.at]?.text ?? '');
 }
@@ -187,7 +183,7 @@ export function likeliestName(
         .findAll(told)
         .filter(({ value }) => (isRequest ? value === 'request' : value === 'offer' || value === 'introduction'));
     const speaksOfSewing = mentions.some((one) => mayMean(one, ({ slug }) => slug === 'confeccion'));
-    const prices = signedAmounts(told);
+    const prices = names.some((name) => isMachine(name) || isService(name)) ? signedAmounts(told) : [];
     const isCheap = prices.length > 0 && prices.every((price) => price < CHEAPEST_MACHINE);
     const isDear = prices.length > 0 && prices.every((price) => price >= CHEAPEST_MACHINE);
     const candidates = names.flatMap((name) => {
@@ -221,15 +217,12 @@ export function likeliestName(
             vague: head.isGeneral,
             accessory,
             inPassing,
-            audience,
-            past: !isAnnounced && tellsOfPast(passage, leadUpTo(words, name.at)),
             mispriced: isCheap ? isMachine(name) : isDear && !isWork && !isRequest && isService(name),
-            afterPrice: told.slice(first?.next ?? name.at, name.at).some(({ text }) => text === '$'),
             inProperName: !opensSentence && /^\p{Lu}\p{Ll}/u.test(textOf(passage, name)) && namesGoods(name),
             buyersTrade: isRequest && !isAnnounced && wordsOf(passage, leadUpTo(words, name.at)).some(tellsOfSelf),
             buyersOwn: isRequest && isMine(wordBefore(words, name)),
-            counted: wordBefore(words, name)?.type === 'number',
-            afterOf: !isAnnounced && isOf(wordBefore(words, name)),
+            beforeVerb: name.at < (verb?.at ?? 0),
+            afterOf: !isAnnounced && isOf(words[name.at - (isArticle(wordBefore(words, name)) ? 2 : 1)]),
             unsewn: isGarment(name) && !speaksOfSewing,
             ownWork: !isRequest && isService(name) && OWN_WORK.test(words[name.at]?.text ?? ''),
             perEarlierName: Math.sqrt(index),

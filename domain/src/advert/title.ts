@@ -8,7 +8,7 @@ import type { Word } from '../search/words';
 import { capitalized, cleanLine, countCharacters, cutText } from '../text';
 import { kindCues } from './cues/kind';
 import { stateNames } from './cues/place';
-import { type Passage, type Span, byWord, leadUpTo, oneOf, sameClause, textOf } from './passage';
+import { type Passage, type Span, byWord, leadUpTo, oneOf, restAfter, sameClause, textOf } from './passage';
 
 const COMFORTABLE_LENGTH = 64;
 const LONGEST_LEAD = 3;
@@ -72,7 +72,8 @@ function namingWords(passage: Passage, head: Span, figures: Span[]): string {
     const { words } = passage;
     const figureAt = byWord(words, figures);
     const earliest = Math.max(leadUpTo(words, head.at).at, head.at - LONGEST_LEAD);
-    const verbAt = earliest < head.at ? byWord(words, kindCues.findAll(words)) : [];
+    const opening = earliest < head.at ? words.slice(0, restAfter(words, head).next) : [];
+    const verbAt = byWord(opening, kindCues.findAll(opening));
     let at = head.at;
     while (at > earliest && !figureAt[at - 1] && !verbAt[at - 1] && !isBeforeName(words[at - 1])) at--;
 
