@@ -35,7 +35,9 @@ const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas varitos va
 const isCents = oneOf('centavos ctvs cts');
 const endsCentavos = oneOf('el la por cada x');
 const isScale = oneOf('mil millon millones');
-const leadsToThousand = oneOf('a en de tengo precio ocupo necesito hay quedan son vendo pido');
+const leadsToThousand = oneOf(
+    'a en de tengo precio ocupo necesito hay quedan son vendo pido quiero tenemos busco compro',
+);
 const leadsToPrice = oneOf('a en precio pido');
 const leadsToOne = oneOf('hay queda solo solamente nomas');
 const isQuantified = oneOf('% v disponibles');
@@ -98,7 +100,9 @@ function hundredsAt(words: Word[], at: number, mayCount: boolean) {
 
 /** The digits and scale words from an index on: "12 500", "15 mil 500", "ocho mil quinientos", "15k". */
 function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, 'amount' | 'next'> | undefined {
-    const isBareThousand = words[at]?.text === 'mil' && (!wordBefore(words, { at }) || leadsToThousand(words[at - 1]));
+    const isBareThousand =
+        words[at]?.text === 'mil' &&
+        (!wordBefore(words, { at }) || leadsToThousand(words[at - 1]) || spelledValue(words[at + 1]) >= 100);
     const start = isBareThousand ? { digits: '1', next: at } : digitsAt(words, at);
     if (!start) return undefined;
 
@@ -115,7 +119,7 @@ function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, '
     const link = wordAfter(words, { next });
     const sequelAt = next + Number(link?.text === 'y' || link?.text === 'con');
     const sequel = link && words[sequelAt];
-    const goesOn = (sequelAt > next && goesOnInWords(sequel)) || spelledValue(sequel) >= 20;
+    const goesOn = (link?.text === 'y' && goesOnInWords(sequel)) || spelledValue(sequel) >= 20;
     return goesOn ? { amount: '', next: sequelAt + 1 } : { amount, next };
 }
 

@@ -2,6 +2,7 @@ import { namedPhrases } from '../../search/phrases';
 import { oneOf } from '../passage';
 
 const SHIPPING = 'envío(s)|flete(s)|paquetería|entrega(s)|instalación';
+const BULK = 'rollo|caja|bulto|paca';
 const PRIVATELY = 'inbox|mensaje|privado|whats|whatsapp|dm|teléfono|llamada|persona';
 
 /** Words before an amount that say what it is. The nearest one decides. */
@@ -17,8 +18,11 @@ export const cuesBefore = namedPhrases({
     /** A price that replaces a higher one given earlier. */
     reduced: `ahora, hoy, oferta, promoción, promo, rebajad@, rebaja, baja a, bajó, bajé, liquidación, remate,
         nuevo|último precio, precio de? remate|oferta|especial|final|promoción|liquidación|rebajado,
-        la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos, ahorita,
-        corrijo, actualización, actualizo, perdón, rectifico, quise decir`,
+        la|lo|las|los doy|damos, doy|damos a|en, dejo, dejamos, dando, dejando, remato, rematando, rematamos, ahorita`,
+    /** A price that replaces the one before, even a lower one. */
+    corrected: `corrijo, corrección, actualización, actualizo, precio actualizado|corregido, perdón, rectifico,
+        quise decir|poner, me equivoqué|confundí, error de dedo, fe de erratas, disculpen, una disculpa, mejor dicho,
+        ya subió, digo`,
     /** The price, given a "$" or an "a" or "en". */
     selling: `vendo, vendemos, vende(n), se remata(n)|da(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos,
         ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a,
@@ -31,11 +35,14 @@ export const cuesBefore = namedPhrases({
         regalad@ en, marcad@ en, quedó en|a, te|se la|lo corto|cortamos a|en, metread@, soltando, acepto`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
-    retail: `menudeo, público, al detalle, precio de|al? menudeo|público, al corte`,
+    retail: `menudeo, público, al detalle, precio de|al? menudeo|público, al corte, kilead@, menudead@,
+        público en? general, cliente(s) nuevo(s), no socios|miembros|afiliados, externos`,
     wholesale: `mayoreo, mayorista(s), por volumen|mayor|cantidad, distribuidor(es),
         precio de|a|al|por? mayoreo|mayorista(s), por|x|en rollo|caja cerrad@|complet@,
         si te|se? lleva(s)|llevan|compra(s)|compran, llevando, llevándose, llevándote, comprando, medio mayoreo,
-        que lleve(n)|compre(n) 0, 0 o más, cliente(s) frecuente(s), por|x pieza cerrada|completa`,
+        que lleve(n)|compre(n) 0, 0 o más, cliente(s) frecuente(s)|registrados|consentidos|vip,
+        por|x pieza cerrada|completa, socios, miembros, afiliados, agremiados, revendedor(es), revendedoras,
+        clientes de casa|siempre, si ya? eres|es cliente`,
     /** The price only when no other is given. */
     secondary: `normal, regular, precio normal|regular, precio? de lista, valor, con factura|iva|tarjeta, facturad@,
         a crédito|meses, lo menos, lo último, ya con iva|envío, neto, con tarjeta de crédito|débito`,
@@ -70,7 +77,8 @@ export const cuesBefore = namedPhrases({
         presupuestaron, revenden, revendes, andando|funcionando|reparada|arreglada vale(n), por error puse|publiqué,
         hace rato puse|publiqué, rechacé, rechazamos, una oferta de, ofertas de, ofrezcan, me|nos han ofrecido,
         en vez|lugar de, factura es|fue|dice|marca por|de?, un@|otr@ igual(es)|así|parecid@|similar(es),
-        el|la de segunda, se pagó, facturad@ en|por, facturó en|por`,
+        el|la de segunda, se pagó, facturad@ en|por, facturó en|por, comprad@, pagad@ en, mandarl@ a? hacer,
+        hacerl@ nuev@, reponerl@`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional,
         extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo, precio|costo de|del ${SHIPPING},
@@ -79,7 +87,8 @@ export const cuesBefore = namedPhrases({
     upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta',
     /** Charged once before a service. */
     setUp: 'ponchado, marco(s), revelado, digitalización, positivo(s), arte, inscripción',
-    none: 'no hago|hay|hacemos envío(s),  servicio|mantenimiento recién hecho, servicio|mantenimiento reciente, meses de garantía|uso|trabajo',
+    none: `no hago|hay|hacemos envío(s), servicio|mantenimiento recién hecho, servicio|mantenimiento reciente,
+        meses de garantía|uso|trabajo, al resto`,
 });
 
 export type Cue = ReturnType<typeof cuesBefore.findAll>[number]['value'];
@@ -97,8 +106,9 @@ export const cuesAfter = namedPhrases({
         cerrados, del águila, firm, firme(s), y platicamos|hablamos, platicable(s), a platicar, y me conformo,
         es tuy@|suy@, para que salga|se, hoy mismo, la|el que escoja(n)|elija(n)|escojas|elijas|quiera(n)|guste(n),
         parejo, de aquí a|al, solo? por hoy, refacciones|piezas|material|flete|envío aparte`,
-    retail: `de|al|a|en|por? menudeo, al? público, al corte, suelta, cortada, metread@`,
-    wholesale: 'de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@',
+    retail: `de|al|a|en|por? menudeo, al? público, al corte, suelta, cortada, metread@, kilead@, a|para? los|las demás`,
+    wholesale: `de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@,
+        llevando|llevándose|comprando el|la|un|una? ${BULK}`,
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %,

@@ -21,13 +21,13 @@ export const plainWords = namedPhrases({
         de taller|negocio|domicilio|giro|temporada, compra, para llevar, a domicilio, aquí, por eso,
         por ella(s)|él|ellos, sigue(n), quiero sacar|vender, le, les, me, nos, nosotros, a tratar|negociar, negociable,
         fijo, final, ojo, hola, buen@ día(s)|tardes|noches, inversión, por ser del grupo, para el grupo, el|la dueñ@,
-        ando, andamos`,
+        ando, andamos, los|las demás, al resto`,
 });
 
 /** These begin a statement about the goods, whatever came before in a message with no punctuation. */
 export const statementOpeners = namedPhrases({
     price: `pido, pedimos, estoy|estamos pidiendo, precio, ahora, pero,
-        la|lo|las|los estoy|estamos|está|ando? dejo|dejamos|dejando|doy|damos|dando|vendo|vendemos|vendiendo|remato|rematamos|rematando|ofrezco|paso|suelto`,
+        la|lo|las|los estoy|estamos|está|ando? dejo|dejamos|dejando|doy|damos|dando|vendo|vendemos|vendiendo|remato|rematamos|rematando|ofrezco|paso|suelto|pago|pagamos`,
 });
 
 /** These turn from a number to another subject, so that what follows says nothing of it. */

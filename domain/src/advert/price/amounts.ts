@@ -73,12 +73,14 @@ function trailingCue({ words }: Passage, next: number): Found<Cue> | undefined {
     const object = wordAfter(words, {
         next: cue.next + Number(cue.value !== 'price' && isFiller(wordAfter(words, cue))),
     });
+    if (cue.value === 'secondary' && object?.type === 'number') return undefined;
     return cue.value === 'other' || cue.value === 'retail' || object?.text !== '$' ? cue : undefined;
 }
 
 /** Whether a distant cue was about an earlier number: the tank of "depósito de 4 litros 1000 watts una pieza $1,650". */
 const isSpent = ({ words }: Passage, cue: Span, lead: Span) =>
-    lead.next - cue.next > SHORT_LABEL * 2 && words.slice(cue.next, cue.next + 2).some(({ type }) => type === 'number');
+    lead.next - cue.next > SHORT_LABEL * 2 &&
+    words.slice(cue.next, cue.next + 2).some(({ type, text }) => type === 'number' && !/^20[0-3]\d$/.test(text));
 
 /** "Nueva $15,000" or "nueva en $15,000", away from the clause that names the goods. */
 export function isPricedAsNew(passage: Passage, { lead }: Amount): boolean {
@@ -106,12 +108,25 @@ function settlePair(passage: Passage, first: Amount, second: Amount): void {
 
 /** A lower amount after a like one may be compared with it. */
 function settleComparison(passage: Passage, first: Amount, second: Amount): void {
-    if (second.value >= first.value || !isNear(first, second) || second.per) return;
+    if (second.value >= first.value || !isNear(first, second)) return;
+    // "$165 kilo, $148 por rollo" is still by the kilo.
+    const isBulk = second.per?.measure?.isContainer && !second.per.measure.size && second.role !== 'other';
+    if (isBulk && (first.per ? first.per.measure?.size === 1 : hasRole(first, 'retail', 'wholesale')))
+        [second.role, second.per] = ['wholesale', undefined];
+    if (second.per) return;
     // "Nueva $15,000, esta en $9,000"
     if (isPricedAsNew(passage, first) && hasRole(second, 'stated', 'reduced', 'plain', 'labelled'))
         first.role = 'other';
     // "Antes $78 el metro, ahora $62"
     if (first.role === 'other' && second.role === 'reduced') second.per = first.per;
+}
+
+/** "A $129 el kilo. Perdón, es a $139" withdraws the first amount. A correction that is not understood leaves both in doubt. */
+function settleCorrection(first: Amount, second: Amount): void {
+    if (!isNear(first, second) || hasRole(second, 'other', 'wholesale', 'secondary', 'limit')) return;
+    second.per ??= first.per;
+    if (first.role !== 'other' && hasRole(second, 'labelled', 'unsure')) first.role = second.role = 'unsure';
+    else [first.role, second.role] = ['other', first.role];
 }
 
 /** Every sum of money in a passage, with what it is. */
@@ -132,10 +147,13 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         const value = Math.max(...readings);
         const lead = leadOf(passage, figure, previous?.next ?? 0, cueAt);
         const adjacent = adjacentCue(passage, lead, cueAt);
+        const isCorrection = within(cueAt, leadUpTo(passage.words, at, 'sentence')).some(
+            (cue) => cue.value === 'corrected' && cue.at >= (previous?.next ?? 0),
+        );
         const { per: perAfter, next } = pricedByAfter(passage, figure);
         if (
             !figure.hasCurrency &&
-            !isUnsignedMoney({ passage, figure, value, cue: adjacent?.value, per: perAfter, previous })
+            !isUnsignedMoney({ passage, figure, value, cue: adjacent?.value, per: perAfter, previous, isCorrection })
         )
             continue;
 
@@ -164,6 +182,7 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
         const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
         if (previous) settlePair(passage, previous, amount);
         if (previous) settleComparison(passage, previous, amount);
+        if (previous && isCorrection) settleCorrection(previous, amount);
         amounts.push(amount);
         isFirst &&= amount.role === 'other';
     }

@@ -57,6 +57,10 @@ function survives(passage: Passage, amount: Amount, surest: Amount): boolean {
     if (amount === surest || !hasRole(amount, 'plain', 'likely', 'labelled', 'unsure', 'limit')) return true;
     // "Vale $12,000" may be only what it is worth.
     if (passage.words[surest.at - 1]?.text === 'vale' && isWholeMachine(goods) && isNear(amount, surest)) return true;
+    // A dearer amount that answers the surest may be what everyone else pays: "con credencial $60, sin ella $68".
+    const isAnswer = surest.role === 'likely' || (amount.per && amount.per.measure === surest.per?.measure);
+    const isDearer = amount.at > surest.at && amount.value > surest.value && isNear(amount, surest);
+    if (isAnswer && isDearer && amount.role !== 'unsure' && !isCalledPrice(surest)) return true;
     const isSurestWeak = surest.role === 'plain' && !surest.per;
     // A larger amount may be the real price, where the surest is only an extra's or a volume price.
     const isSurestCalled = (isCalledPrice(surest) || surest.role === 'likely') && !isConditional(passage, surest);

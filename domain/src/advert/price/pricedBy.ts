@@ -27,6 +27,7 @@ const isReason = oneOf(
 );
 const isPlural = (text = '') => text.endsWith('s') && text.length > 3;
 const isBy = oneOf('por x cada');
+const denies = oneOf('no ni');
 const isCounter = oneOf('en su para');
 
 interface Following {
@@ -123,7 +124,7 @@ function leadsToPrice(
     const isNear = lead.next - next <= 2;
     const isSingular = !isPlural(words[at]?.text);
     if (measure === MEASURES.several || measure === MEASURES.lot) return isNear;
-    if (isWholeMachine(goods)) return measure === MEASURES.piece && isLinked && isNear;
+    if (isWholeMachine(goods)) return (measure === MEASURES.piece || measure === MEASURES.pair) && isLinked && isNear;
     if (at === head?.mention.at && measure !== MEASURES.cone && !head.isGeneral) return false;
     if (measure.isContainer) return true;
     if (measure === MEASURES.other || measure.unit === 'service')
@@ -156,7 +157,9 @@ export function pricedByBefore(
         // "Bolsa de un millar" is sold by the bag.
         const isContent =
             before?.sound === '1' && !isOne && measureNames.startingAt(words, named.at - 3)?.value.isContainer;
-        if (isCounted || isContent || !leadsToPrice(passage, lead, named, isLinked)) continue;
+        // "No por kilo: $60"
+        const isDenied = isLinked && denies(words[named.at - 2]);
+        if (isCounted || isContent || isDenied || !leadsToPrice(passage, lead, named, isLinked)) continue;
         // Cloth "por rollo $75" is still priced by the meter.
         if (found.value.isContainer && !isPlausible(price, found.value, goods)) return undefined;
         return { measure: found.value, isLinked: isLinked && lead.next - named.next <= 2 };

@@ -14,6 +14,7 @@ import {
     tellsOfPast,
 } from '../understood';
 import { type Amount, type PricedBy, type Role, hasRole } from './amount';
+import { isEquipment } from './unit';
 
 /** What is known of an amount before its role is. */
 interface Evidence extends Pick<Amount, 'at' | 'next' | 'lead' | 'per'> {
@@ -43,7 +44,7 @@ const isPlus = oneOf('+ mas');
 const isConjunction = oneOf('o y');
 
 const isLabel = (cue?: Cue) => cue === 'retail' || cue === 'wholesale' || cue === 'secondary' || cue === 'limit';
-const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue === 'reduced';
+const saysPrice = (cue?: Cue) => cue === 'price' || cue === 'selling' || cue === 'reduced' || cue === 'corrected';
 
 /** The role that the cues give. The nearest one before the amount decides. */
 function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per, isFirst }: Evidence): Role | undefined {
@@ -72,7 +73,10 @@ function cuedRole({ words, goods }: Passage, { lead, cues, cueAfter, per, isFirs
     if (!saysPrice(nearest) && (telling.includes('other') || telling.includes('extra'))) return 'other';
     const label = [nearest, telling.find((cue) => cue === 'retail' || cue === 'wholesale'), cueAfter].find(isLabel);
     if (label) return label;
-    if (nearest === 'reduced' || (nearest === 'price' && telling.includes('reduced'))) return 'reduced';
+    // "Con tarjeta queda en $26,900"
+    if (!isFirst && nearest === 'selling' && telling.includes('secondary')) return 'secondary';
+    if (nearest === 'reduced' || nearest === 'corrected' || (nearest === 'price' && telling.includes('reduced')))
+        return 'reduced';
     return nearest || cueAfter === 'price' || cues.includes('costs') ? 'stated' : undefined;
 }
 
@@ -81,6 +85,7 @@ function hasUnitOfGoods({ goods }: Passage, per?: PricedBy): boolean {
     if (!per || !goods) return false;
     if (goods.category === 'fabrics' && goods.slug !== 'piel')
         return ['meter', 'kilo'].includes(per.measure?.unit ?? '');
+    if (isEquipment(goods)) return (per.measure ?? MEASURES.piece) === MEASURES.piece;
     return !per.measure || (unitFields(per.measure) !== undefined && per.measure !== MEASURES.lot);
 }
 
@@ -91,6 +96,7 @@ function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAf
     const isOwnVerb = adjacent?.value === 'price' || adjacent?.value === 'reduced';
     if (
         !isOwnVerb &&
+        !(isFirst && passage.goods?.category === 'services' && isJob(words[lead.at])) &&
         lead.next - lead.at <= LONGEST_STATEMENT &&
         cues.some((cue) => cue === 'other' || cue === 'extra')
     )

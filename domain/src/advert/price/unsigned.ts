@@ -3,7 +3,7 @@ import { type Cue, cuesAfter, cuesBefore, isFiller } from '../cues/money';
 import type { Figure } from '../figures';
 import { MEASURES, measureNames } from '../measures';
 import { type Passage, leadUpTo, oneOf, within, wordAfter, wordBefore, wordsOf } from '../passage';
-import type { Amount, PricedBy } from './amount';
+import { type Amount, type PricedBy, hasRole } from './amount';
 import { isEquipment } from './unit';
 
 /** A number with no "$" or "pesos", and what stands around it. */
@@ -15,6 +15,8 @@ interface Unsigned {
     cue?: Cue;
     per?: PricedBy;
     previous?: Amount;
+    /** Its sentence corrects what was said before. */
+    isCorrection: boolean;
 }
 
 const CHEAPEST_MACHINE = 500;
@@ -63,6 +65,9 @@ function isNextTier(number: Unsigned): boolean {
         previous,
     } = number;
     if (!previous || Math.abs(value / previous.value - 1) >= 0.4) return false;
+    // A price for a few customers, like a mistaken one, calls for another.
+    const isAwaited = number.isCorrection || (hasRole(previous, 'wholesale', 'likely') && value > previous.value);
+    if (isAwaited && endsClause(number) && !isSpecified(number)) return true;
     if (!before(number)) return ['limit', 'wholesale'].includes(cuesBefore.startingAt(words, figure.next)?.value ?? '');
     const isIntroduced = words[figure.at]?.gap.includes(':')
         ? words[figure.at - 2]?.type === 'number'

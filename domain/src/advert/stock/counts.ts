@@ -11,15 +11,14 @@ import {
     byWord,
     leadUpTo,
     oneOf,
-    restAfter,
     sameClause,
     textOf,
     wordAfter,
     wordBefore,
     wordsOf,
 } from '../passage';
-import { isFlawed, isKeptBack } from './unqualified';
-import { isLeadUnderstood, isRestUnderstood, speaksOfOthers, tellsOfPast } from '../understood';
+import { isKeptBack, isOwnStock, isPart, isQualified } from './unqualified';
+import { isLeadUnderstood, isRestUnderstood } from '../understood';
 
 /** A number of goods. Its span takes in its measure. */
 export interface Count extends Span {
@@ -45,6 +44,7 @@ const isFiller = oneOf(
     hechos hechas listos listas armados armadas terminados terminadas guardados guardadas ahorita hoy`,
 );
 const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
+const describesHolder = oneOf('aprox aproximadamente como unos unas entre cerrado cerrada completo completa entero');
 const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
 const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
@@ -56,12 +56,9 @@ const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos metros kilos');
 const followsBareCount = oneOf(
     `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
-    surtidos surtidas terminados terminadas aqui aca armados armadas igualitos igualitas asi`,
+    surtidos surtidas terminados terminadas aqui aca armados armadas igualitos igualitas asi todos todas`,
 );
-const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
-const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
 /** In words. */
-const NEAR = 5;
 const LONGEST_LABEL = 6;
 const WIDEST_CLOTH = 4;
 /** A larger number is a voltage. */
@@ -100,7 +97,7 @@ function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
     const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value, figure.measure));
     return holders
         .reverse()
-        .find(({ next }) => lead.slice(next).every(isRoughly) || lead.slice(next - 1).some(joinsContent))?.value;
+        .find(({ next }) => lead.slice(next).every(describesHolder) || lead.slice(next - 1).some(joinsContent))?.value;
 }
 
 /** What a figure counts, and the index after the words that say so. The 3 of "3 rectas" counts pieces. */
@@ -171,20 +168,6 @@ function isSpecification(
     return measure?.isContainer === true && value > 1 && /^.{3,}[^s]$/.test(words[next - 1]?.text ?? '');
 }
 
-/** Whether the few words before "tengo 95 metros" leave it the goods' stock, as "para un vestido son 3 metros" do not. */
-function isOwnStock(passage: Passage, { at }: Figure): boolean {
-    const start = Math.max(leadUpTo(passage.words, at).at, at - NEAR);
-    const near = { at: passage.words[at - 2]?.text === 'y' ? at - 1 : start, next: at };
-    return !wordsOf(passage, near).some(qualifiesCount) && !speaksOfOthers(passage, near, at);
-}
-
-/** Whether the words after a count make it a part of the stock or a use of it: "40 m con fallas", "3 m alcanzan". */
-function isQualified(passage: Passage, next: number, mayBeUse: boolean): boolean {
-    const rest = restAfter(passage.words, { next });
-    const near = wordsOf(passage, rest).slice(0, NEAR);
-    return near.some(isFlawed) || (mayBeUse && (near.some(tellsUse) || tellsOfPast(passage, rest)));
-}
-
 function readCount(
     passage: Passage,
     figure: Figure,
@@ -195,12 +178,14 @@ function readCount(
     const { measure, isByName, next, end } = countedBy(passage, figure);
     const { opensClause, isHeaded, before } = leadInTo(passage, figure, cueAt);
     const after = wordAfter(words, { next: end }) && cuesAfter.startingAt(words, end)?.value;
+    const isAnnounced = before === 'stock' || before === 'remaining';
     // Nobody stocks "1.500 piezas" in thousandths, but tons and kilos are weighed in them.
     const readings = readingsOf(figure, measure === MEASURES.ton ? QUANTITY_PLACES : PRICE_PLACES);
     if (
         readings.length === 0 ||
         before === 'other' ||
         after === 'other' ||
+        (after === 'distance' && !isAnnounced && (measure ?? MEASURES.meter) === MEASURES.meter) ||
         measure === MEASURES.other ||
         measure === MEASURES.several
     )
@@ -216,7 +201,7 @@ function readCount(
     const cued = CUED_ROLES.find((role) => role === before || role === after);
     const following = wordAfter(words, { next });
     // "Tengo 30 colores" counts something else.
-    const countsOther = !measure && following && !after && !followsBareCount(following) && !following.gap.includes('-');
+    const countsOther = !measure && following && !after && !followsBareCount(following) && !/[-:(]/.test(following.gap);
     // A bare number that no word calls a count may be anything: "Av. Veracruz 118".
     const isBare =
         !measure &&
@@ -228,10 +213,10 @@ function readCount(
     if (!measure && !cued && leadsToMoney(wordBefore(words, figure))) return undefined;
     if (countsOther || isBare || isSpecification(passage, count, cued !== undefined)) return undefined;
 
-    const isAnnounced = before === 'stock' || before === 'remaining';
     const holder = holderAfter(passage, figure, earlier) ?? (isAnnounced ? undefined : holderBefore(passage, figure));
     if (holder || (goods?.slug === 'hilos' && measure?.unit === 'meter')) return { ...count, holder, role: 'content' };
     if (cued === 'threshold') return { ...count, role: cued };
+    if (isPart(passage, { at: figure.at, next: end })) return undefined;
 
     // The count of what is named next, or of the garments that a workshop is to sew: "3 rectas", "taller para 800 blusas".
     const isInName = words[figure.at]?.clause === head?.mention.clause;
@@ -241,18 +226,18 @@ function readCount(
     const standsFree = (opensClause || isInName) && !isByName && !joinsFeature(wordBefore(words, figure));
     const isPlain = measure && (value > 1 || isByName) && (countsHead || standsFree);
     const role = cued ?? (isPlain ? 'plain' : undefined);
-    if (!role && isWholeMachine(goods)) return undefined;
+    if (!role) return isWholeMachine(goods) ? undefined : { ...count, role: 'loose' };
 
     const opensLine = words[figure.at - 1]?.line !== words[figure.at]?.line;
     const isUnderstood =
         countsHead ||
         ((isLeadUnderstood(passage, leadUpTo(words, figure.at)) ||
             ((cued === 'remaining' || (isAnnounced && (measure ?? isHeaded))) && isOwnStock(passage, figure))) &&
-            ((role === 'remaining' && !(words[figure.at - 2]?.text === 'los' && isQualified(passage, end, false))) ||
+            (role === 'remaining' ||
                 after !== undefined ||
                 ((cued || opensLine) && !isQualified(passage, end, !cued)) ||
                 isRestUnderstood(passage, { next: end })));
-    return { ...count, role: role && isUnderstood && !isKeptBack(passage, end) ? role : 'loose' };
+    return { ...count, role: isUnderstood && !isKeptBack(passage, end) ? role : 'loose' };
 }
 
 /** Whether a figure goes on from the count before it: "de 50 a 99 metros", "rollos de 80 y 95 m". */

@@ -60,13 +60,17 @@ function candidatesOf(counts: Count[], target: Measure): Count[] {
 
     // Once a count is called the stock, another rivals it only from nearby: "tengo 300 m en azul y 200 en negro".
     const isAnyCued = all.some(({ role }) => role === cuedRole);
+    const plain = all.find(isStock);
     const candidates: Count[] = [];
     for (const count of all) {
         const last = candidates[candidates.length - 1];
         const isAlike =
             last && (count.measure ?? (count.value < last.value * LIKE_RATIO && last.value < count.value * LIKE_RATIO));
         const isBeside = isAlike && count.at - last.next <= NEAR;
-        const isRival = isAnyCued ? count.role === cuedRole : count.isByName || (count.measure && count.value > 1);
+        const isAside = count.role === 'loose' && count.value * LIKE_RATIO < (plain?.value ?? 0);
+        const isRival = isAnyCued
+            ? count.role === cuedRole
+            : !isAside && (count.isByName || (count.measure && count.value > 1));
         if (isRival || isBeside) candidates.push(count);
     }
     return candidates;

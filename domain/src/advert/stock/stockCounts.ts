@@ -55,9 +55,9 @@ function withSoleCount(passage: Passage, counts: Count[], kind: Kind): Count[] {
     const isWork = passage.goods?.category === 'services';
     const [sole, another] = counts.filter((count) => {
         if (count.role !== 'loose' || !count.measure) return false;
-        if (kind === 'request' && !isWork) return mayBeWanted(passage, count);
         const isSizable = count.value >= SMALLEST_LOOSE_STOCK && (!isWork || count.measure === MEASURES.piece);
-        return isSizable && isUnqualified(passage, count) && (isWork || !isOrderSize(passage, count));
+        if (kind === 'request') return (isSizable || !isWork) && mayBeWanted(passage, count);
+        return isSizable && isUnqualified(passage, count) && !isOrderSize(passage, count);
     });
     if (!sole || another) return counts;
     return counts.map((count) => (count === sole ? { ...count, role: 'plain' } : count));

@@ -4,14 +4,16 @@ import { speaksOfOthers, tellsOfPast } from '../understood';
 /** In words. */
 const NEAR = 5;
 
-export const isFlawed =
+const isFlawed =
     oneOf(`falla fallas defecto defectos detalle detalles mancha manchas manchados manchadas mojados mojadas dañados dañadas
-    apartados apartadas vendidos vendidas comprometidos comprometidas camino`);
+    apartados apartadas vendidos vendidas comprometidos comprometidas camino sucios sucias rotos rotas picados picadas
+    hoyos hoyitos manchitas detallitos humedad oxido oxidados oxidadas decolorados asoleados barrados defectuosos defectuosas`);
 const leadsAway =
     oneOf(`si no cada cuando minimo minima maximo desde hasta por entre a al tardamos tarda multiplos tramo tramos
     corte cortes lleva llevan lleve lleven cabe caben carga cargan aguanta aguantan soporta acepta rinde rinden sale salen saca sacas
     sacamos alcanza alcanzan gasta gastas gasto gastamos consume produce producen hacemos fabricamos tejemos llegan vienen viene
-    regalo regalamos apartados aparto semana mes dia para uso usamos mando mandamos enviamos envio flete guia vendido vendidos`);
+    regalo regalamos apartados aparto semana mes dia para uso usamos mando mandamos enviamos envio flete guia vendido vendidos
+    produccion capacidad primeros primeras ultimos ultimas`);
 const goesAway =
     oneOf(`por te le alcanza alcanzan rinde rinden sale salen sacas haces armas dan es son cada diarios semanales
     mensuales minimo gratis llegan vienen $`);
@@ -19,10 +21,43 @@ const tellsOfOrder =
     oneOf(`pedido pedidos especial especiales precio descuento cerrado cerrados tiempo arrancas empiezas apartala apartalo
     apartas vendimos surtimos entregamos fabricacion programacion`);
 const tellsOfRate = oneOf('cada hasta entre maximo consumo consumimos gasto gastamos uso usamos semana mes dia año');
+const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
+const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
+const picksPart = oneOf('ultimos ultimas primeros primeras');
+const opensPredicate = oneOf(
+    'traen tienen vienen estan son salieron quedaron llegaron presentan van se ya no los las me',
+);
 const isDepleted = oneOf('vendi vendieron ocupe use mitad resto apartados apartadas');
+const isArticle = oneOf('los las');
+const denies = oneOf('sin no ni cero');
 const keepsBack = oneOf('una uno otra otro');
 /** These tell of the past, but only of how the goods were counted. */
 const isMeasuring = oneOf('dio dieron peso pesaron midio midieron resultaron');
+
+/** Whether the few words before "tengo 95 metros" leave it the goods' stock, as "para un vestido son 3 metros" do not. */
+export function isOwnStock(passage: Passage, { at }: Span): boolean {
+    const start = Math.max(leadUpTo(passage.words, at).at, at - NEAR);
+    const near = { at: passage.words[at - 2]?.text === 'y' ? at - 1 : start, next: at };
+    return !wordsOf(passage, near).some(qualifiesCount) && !speaksOfOthers(passage, near, at);
+}
+
+/** Whether the words after a count make it a part of the stock or a use of it: "40 m con fallas", "3 m alcanzan". */
+export function isQualified(passage: Passage, next: number, mayBeUse: boolean): boolean {
+    const rest = restAfter(passage.words, { next });
+    const near = wordsOf(passage, rest).slice(0, NEAR);
+    return near.some(isFlawed) || (mayBeUse && (near.some(tellsUse) || tellsOfPast(passage, rest)));
+}
+
+/** Whether a count is the subject of a remark on some of the goods: "los últimos 10 m son de otro tono", "8 m traen falla". */
+export function isPart(passage: Passage, count: Span): boolean {
+    const { words } = passage;
+    const after = wordsOf(passage, restAfter(words, count)).slice(0, NEAR + 2);
+    const verbAt = after.findIndex(opensPredicate);
+    const isPicked = picksPart(words[count.at - 1]);
+    if (isPicked && verbAt >= 0 && isArticle(words[count.at - 2]) && !after.some(({ text }) => text === '$'))
+        return true;
+    return (isPicked || verbAt >= 0) && after.some(isFlawed) && !after.some(denies);
+}
 
 /** Whether nothing near a count makes it a part of the stock, a use of it, an order's size or a thing of the past. */
 export function isUnqualified(passage: Passage, { at, next }: Span): boolean {
