@@ -22,7 +22,7 @@ export const cuesBefore = namedPhrases({
     /** A price that replaces the one before, even a lower one. */
     corrected: `corrijo, corrección, actualización, actualizo, precio actualizado|corregido, perdón, rectifico,
         quise decir|poner, me equivoqué|confundí, error de dedo, fe de erratas, disculpen, una disculpa, mejor dicho,
-        ya subió, digo`,
+        ya subió, digo, no mejor, mejor ponle|que, pensándolo bien`,
     /** The price, given a "$" or an "a" or "en". */
     selling: `vendo, vendemos, vende(n), se remata(n)|da(n)|deja(n)|ofrece(n)|liquida(n), liquido, liquidamos,
         ofrecemos, te hacemos, se va(n), va(n) en|a, queda(n) en|a,
@@ -32,7 +32,8 @@ export const cuesBefore = namedPhrases({
         llévatel@, ofrezco, pago, pagamos, paga, se pagan|cobra(n), se está yendo, con|incluye ${SHIPPING},
         ${SHIPPING} gratis|incluid@, sin ${SHIPPING}, a mi|nuestro costo, al costo, pagas solo|únicamente?, soltamos,
         suelto, despacho, despachamos, le|te|les sale(n) a|en, la|lo|las|los surto|surtimos|entrego|entregamos a|en,
-        regalad@ en, marcad@ en, quedó en|a, te|se la|lo corto|cortamos a|en, metread@, soltando, acepto`,
+        regalad@ en, marcad@ en, quedó en|a, te|se la|lo corto|cortamos a|en, metread@, soltando, acepto,
+        doy|damos tod@|junt@|complet@ en|a, doy|damos todo? el lote|paquete|equipo|rollo|metro|kilo`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: `menudeo, público, al detalle, precio de|al? menudeo|público, al corte, kilead@, menudead@,
@@ -78,11 +79,12 @@ export const cuesBefore = namedPhrases({
         hace rato puse|publiqué, rechacé, rechazamos, una oferta de, ofertas de, ofrezcan, me|nos han ofrecido,
         en vez|lugar de, factura es|fue|dice|marca por|de?, un@|otr@ igual(es)|así|parecid@|similar(es),
         el|la de segunda, se pagó, facturad@ en|por, facturó en|por, comprad@, pagad@ en, mandarl@ a? hacer,
-        hacerl@ nuev@, reponerl@`,
+        hacerl@ nuev@, reponerl@, era(n) más de, la|lo|las|los pagamos en, súmale, súmele, agrégale, auméntale,
+        año|mes|semana|temporada|vez pasad@, aumenta(n), incrementa, aumento|incremento de, ganancia(s), utilidad`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional,
         extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo, precio|costo de|del ${SHIPPING},
-        pagas el|la ${SHIPPING}|guía`,
+        pagas el|la ${SHIPPING}|guía, correos, Estafeta, DHL, FedEx, Paquetexpress, Uber, Didi, o exprés`,
     /** A cost of upkeep, unless the advert offers that service. */
     upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta',
     /** Charged once before a service. */
@@ -105,10 +107,11 @@ export const cuesAfter = namedPhrases({
         +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido, puest@ en|arriba|sobre, cargad@ en|a|al,
         cerrados, del águila, firm, firme(s), y platicamos|hablamos, platicable(s), a platicar, y me conformo,
         es tuy@|suy@, para que salga|se, hoy mismo, la|el que escoja(n)|elija(n)|escojas|elijas|quiera(n)|guste(n),
-        parejo, de aquí a|al, solo? por hoy, refacciones|piezas|material|flete|envío aparte`,
+        parejo, de aquí a|al, solo? por hoy, refacciones|piezas|material|flete|envío aparte, +|más $? 0 de|del`,
     retail: `de|al|a|en|por? menudeo, al? público, al corte, suelta, cortada, metread@, kilead@, a|para? los|las demás`,
     wholesale: `de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@,
-        llevando|llevándose|comprando el|la|un|una? ${BULK}`,
+        llevando|llevándose|comprando el|la|un|una? ${BULK},
+        si te|se? lleva(s)|llevan|compra(s) el|la|un|una? ${BULK}|pieza`,
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
     other: `usd, us, dlls, dls, dólares, dólar, euros, €, %,
@@ -117,7 +120,8 @@ export const cuesAfter = namedPhrases({
         a la semana|quincena, al mes, por semana|mes, para|te|se? la|lo? aparta(s)|apartar|aparto|separa(s),
         para apartarl@, de compra, a mi|tu favor, a cuenta, en refacciones|piezas|accesorios|reparación, de regalo,
         queda andando|list@|funcionando|bien|jalando, se arregla|compone|repara, es tuy@|suy@ y el resto,
-        y el resto en|al|a, iniciales`,
+        y el resto en|al|a, iniciales, de luz|renta|gasolina|raya|nómina|casetas|pasaje(s)|ganancia|multa|impuestos,
+        invertid@, libres cada|por|al|a la? semana|mes|día|quincena, cada semana|mes|quincena`,
     none: 'más|menos de 0',
 });
 

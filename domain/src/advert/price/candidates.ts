@@ -1,7 +1,7 @@
 import { isWholeMachine } from '../../catalog';
 import { cuesAfter } from '../cues/stock';
 import { MEASURES, measureNames } from '../measures';
-import { type Passage, leadUpTo, oneOf, wordsOf } from '../passage';
+import { type Passage, leadUpTo, oneOf, restAfter, wordsOf } from '../passage';
 import { type Amount, hasRole, isCalledPrice, isNear } from './amount';
 import { isPlausible } from './unit';
 
@@ -9,6 +9,11 @@ import { isPlausible } from './unit';
 const MOST_AMOUNTS = 12;
 
 const isBy = oneOf('por x');
+const isFor = oneOf('a para');
+const opensBuyers = oneOf('los las mis nuestros quien quienes clientes talleres estudiantes escuelas fabricantes');
+const opensTerms = oneOf('con sin pagando recogiendo efectivo quien puro pura cabezal rollo caja');
+const addsTerms = oneOf('si sin llevando comprando pagando recogiendo partir desde');
+const picksOne = oneOf('el al la los las');
 const joinsContent = oneOf('de con');
 const startsThreshold = oneOf('pasando partir desde arriba mas mayores llevando comprando');
 
@@ -16,9 +21,10 @@ const startsThreshold = oneOf('pasando partir desde arriba mas mayores llevando 
 const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
     items.some(test) ? items.filter(test) : items;
 
-/** Whether an amount depends on an "if" or on a count: "a partir de 50 m te lo dejo en $58". */
+/** Whether an amount depends on an "if", on who buys or on a count: "a partir de 50 m te lo dejo en $58". */
 export function isConditional(passage: Passage, { at }: Amount): boolean {
     const lead = wordsOf(passage, leadUpTo(passage.words, at, 'sentence'));
+    if (isFor(lead[0]) && opensBuyers(lead[1])) return true;
     // "Cono de 4,000 m" is a size, where "por rollo de 40 m" is a volume.
     const isSize = (index: number) => measureNames.startingAt(lead, index)?.value.isContainer && !isBy(lead[index - 1]);
     const isCount = (index: number) =>
@@ -36,10 +42,19 @@ export function isConditional(passage: Passage, { at }: Amount): boolean {
     );
 }
 
+/** Whether a lower price may hold only on some terms: "sin motor la dejo en $5,500", "en $6,000 si vienes hoy". */
+function isHedged(passage: Passage, amount: Amount): boolean {
+    const lead = wordsOf(passage, amount.lead);
+    return (
+        lead.some((word, index) => opensTerms(word) || (word.text === 'que' && picksOne(lead[index - 1]))) ||
+        wordsOf(passage, restAfter(passage.words, amount)).some(addsTerms)
+    );
+}
+
 /** In "precio $120, oferta $99" the second amount replaces the first. */
 function withoutReplaced(passage: Passage, amounts: Amount[]): Amount[] {
     const reduced = amounts.filter((amount) => amount.role === 'reduced' && !isConditional(passage, amount)).pop();
-    if (!reduced) return amounts;
+    if (!reduced || isHedged(passage, reduced)) return amounts;
     const replaced = amounts.filter((amount) => {
         const isSameUnit = !amount.per || !reduced.per || amount.per.measure === reduced.per.measure;
         return amount.at < reduced.at && amount.value > reduced.value && isSameUnit && isNear(amount, reduced);

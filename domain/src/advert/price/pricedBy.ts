@@ -9,7 +9,7 @@ import type { PricedBy } from './amount';
 import { isPlausible } from './unit';
 
 const connectors = namedPhrases({
-    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada máquina|equipo, unitario, each',
+    each: 'c / u, cu, cada un@|1, por cada un@, la unidad, cada|por máquina|equipo, unitario, each',
     link: 'por|x|cada|/ el|la|cada|un|una?, el, la, al, c|p /, precio por, es por|el',
     plural: 'por|x? los|las',
     tax: '+|más iva, neto(s), m n, mxn, pesos, de hechura|maquila|costura, de mano de obra',
@@ -161,7 +161,9 @@ export function pricedByBefore(
         const isDenied = isLinked && denies(words[named.at - 2]);
         if (isCounted || isContent || isDenied || !leadsToPrice(passage, lead, named, isLinked)) continue;
         // Cloth "por rollo $75" is still priced by the meter.
-        if (found.value.isContainer && !isPlausible(price, found.value, goods)) return undefined;
+        const isBolt = found.value === MEASURES.piece && figureAt[named.next + 1]?.measure === MEASURES.meter;
+        const holder = isBolt && goods?.category === 'fabrics' ? MEASURES.roll : found.value;
+        if (holder.isContainer && !isPlausible(price, holder, goods)) return undefined;
         return { measure: found.value, isLinked: isLinked && lead.next - named.next <= 2 };
     }
     return undefined;

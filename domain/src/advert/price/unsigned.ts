@@ -158,6 +158,9 @@ export function isUnsignedMoney(number: Unsigned): boolean {
     const { passage, figure, value, cue, per } = number;
     if (figure.measure && figure.measure !== MEASURES.several) return isRate(number);
     if (leadsToCount(before(number))) return false;
+    // "Si llevas la pieza de 45"
+    if (isUnitName(passage.words[figure.at - 2]) && before(number)?.text === 'de' && cue !== 'price' && !per)
+        return false;
     if (isNextTier(number)) return true;
     if (cue && ['price', 'retail', 'wholesale', 'reduced'].includes(cue) && !takesCount(before(number))) {
         const afterStroke = figure.next + Number(passage.words[figure.next]?.text === '/');

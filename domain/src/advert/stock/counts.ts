@@ -52,6 +52,7 @@ const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
 const isMachineName = oneOf('maquinas equipos');
 const isPieceName = oneOf('pieles cueros hojas madejas carretes tubos');
+const isWanting = oneOf('necesito necesitamos ocupo ocupamos quiero queremos busco buscamos requerimos urge');
 const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos metros kilos');
 const followsBareCount = oneOf(
@@ -92,8 +93,9 @@ const canHold = (holder: Measure, content?: Measure) =>
 /** The roll of "rollo de 50 m" and "rollo (50 m)". */
 function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
     const { words } = passage;
-    const isInBrackets = words[leadUpTo(words, figure.at).at]?.gap.includes('(');
-    const lead = wordsOf(passage, leadUpTo(words, figure.at, isInBrackets ? 'sentence' : 'clause'));
+    const at = figure.at - Number(words[figure.at - 1]?.text === 'aprox' && words[figure.at]?.gap === '. ');
+    const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(');
+    const lead = wordsOf(passage, leadUpTo(words, at, isInBrackets ? 'sentence' : 'clause'));
     const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value, figure.measure));
     return holders
         .reverse()
@@ -135,6 +137,14 @@ function leadInTo(passage: Passage, figure: Figure, cueAt: (Found<string> | unde
     const lead = leadUpTo(words, figure.at);
     let start = figure.at;
     while (start > lead.at && isFiller(words[start - 1]) && !cueAt[start - 1]) start--;
+    // "Necesito estampar 900 metros"
+    if (
+        !cueAt[start - 1] &&
+        start - 2 >= lead.at &&
+        isWanting(words[start - 2]) &&
+        /[aei]r$/.test(words[start - 1]?.text ?? '')
+    )
+        start--;
     const opensClause = start === lead.at;
     const isLabelled = !opensClause || /[:(]/.test(words[start]?.gap ?? '');
     // "Inventario al día de hoy: 9,000 metros"

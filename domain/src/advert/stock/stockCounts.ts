@@ -8,7 +8,8 @@ import { isOrderSize, isUnqualified, mayBeWanted } from './unqualified';
 /** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
 const SMALLEST_LOOSE_STOCK = 20;
 
-const isHaving = oneOf('tengo tenemos quedan');
+/** These lead to what a buyer has, or makes of the goods. */
+const leadsToOwn = oneOf('tengo tenemos quedan hacer sacar entregar terminar confeccionar producir');
 const namesLot = oneOf('lote todo toda todos todas');
 
 const doubted = (count: Count): Count => ({ ...count, role: 'loose' });
@@ -25,7 +26,9 @@ export function withoutOrders(
         amounts.filter(({ value, role }) => value > (price ?? Infinity) && role !== 'other').map(({ at }) => at),
     );
     const volumeEnds = new Set(
-        amounts.filter(({ role, value }) => role === 'wholesale' || value < (price ?? 0)).map(({ next }) => next),
+        amounts
+            .filter(({ role, value }) => role === 'wholesale' || role === 'other' || value < (price ?? 0))
+            .map(({ next }) => next),
     );
     const isPriced = ({ at, next }: Count) =>
         bundles.has(next) || bundles.has(next + 1) || (volumeEnds.has(at) && sameSentence(words, at - 1, at));
@@ -35,12 +38,13 @@ export function withoutOrders(
 /** The counts that are of the poster's own goods, or of those that a buyer wants. */
 function ownCounts(passage: Passage, counts: Count[], kind: Kind): Count[] {
     const { words, goods } = passage;
-    // A workshop's figures are its machines and its capacity, and a carrier's are its cargo.
-    if (goods?.category === 'services') return kind === 'offer' || goods.slug === 'fletes-renta' ? [] : counts;
+    // A workshop's figures are its machines and its capacity, and a carrier's or a mechanic's are not of the job.
+    if (goods?.category === 'services')
+        return kind === 'offer' || ['fletes-renta', 'mecanico'].includes(goods.slug) ? [] : counts;
     // A buyer has no volume prices, so "precio por 200 kilos" may be the quantity.
     if (kind === 'request')
         return counts
-            .filter(({ at }) => !isHaving(words[at - 1]))
+            .filter(({ at }) => !leadsToOwn(words[at - 1]))
             .map((count) =>
                 count.role === 'threshold' && !count.isRough && words[count.at - 1]?.text === 'por'
                     ? doubted(count)

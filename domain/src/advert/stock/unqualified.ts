@@ -20,7 +20,9 @@ const goesAway =
 const tellsOfOrder =
     oneOf(`pedido pedidos especial especiales precio descuento cerrado cerrados tiempo arrancas empiezas apartala apartalo
     apartas vendimos surtimos entregamos fabricacion programacion`);
-const tellsOfRate = oneOf('cada hasta entre maximo consumo consumimos gasto gastamos uso usamos semana mes dia año');
+const tellsOfRate = oneOf(
+    'cada hasta entre maximo consumo consumimos gasto gastamos uso usamos semana mes dia año pasada pasado ofrezcan pueda puedan',
+);
 const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
 const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
 const picksPart = oneOf('ultimos ultimas primeros primeras');
@@ -37,7 +39,8 @@ const isMeasuring = oneOf('dio dieron peso pesaron midio midieron resultaron');
 /** Whether the few words before "tengo 95 metros" leave it the goods' stock, as "para un vestido son 3 metros" do not. */
 export function isOwnStock(passage: Passage, { at }: Span): boolean {
     const start = Math.max(leadUpTo(passage.words, at).at, at - NEAR);
-    const near = { at: passage.words[at - 2]?.text === 'y' ? at - 1 : start, next: at };
+    const afterAnd = wordsOf(passage, { at: start, next: at - 1 }).findIndex(({ text }) => text === 'y') + 1;
+    const near = { at: start + afterAnd, next: at };
     return !wordsOf(passage, near).some(qualifiesCount) && !speaksOfOthers(passage, near, at);
 }
 
