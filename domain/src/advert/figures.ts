@@ -61,8 +61,8 @@ function digitsAt(words: Word[], at: number): { digits: string; next: number } |
         last = spelledValue(wordAfter(words, { next })) % 100;
         [value, next] = [value + last, next + Number(last > 0)];
     }
-    const units =
-        last >= 30 && last < 100 && wordAfter(words, { next })?.text === 'y' ? spelledValue(words[next + 1]) : 0;
+    const hasUnits = last >= 30 && last < 100 && wordAfter(words, { next })?.text === 'y';
+    const units = hasUnits ? spelledValue(words[next + 1]) || Number(words[next + 1]?.text === 'un') : 0;
     if (units > 0 && units < 10) [value, next] = [value + units, next + 2];
     return value > 0 ? { digits: String(value), next } : undefined;
 }
@@ -178,7 +178,9 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
         const afterPesos = number.next + Number(namesCurrency);
         const centavos = /^\d\d?$/.test(number.amount) ? centavosAt(words, afterPesos) : undefined;
         const next = centavos?.next ?? afterPesos;
-        const measure = wordAfter(words, { next }) && measureNames.startingAt(words, next);
+        // "Son 4: tallas 30 a 36"
+        const isParted = wordAfter(words, { next })?.gap.includes(':') ?? true;
+        const measure = isParted ? undefined : measureNames.startingAt(words, next);
         const hasCurrency = hasSign || namesCurrency || isCents(words[next - 1]);
         const isCode = !hasCurrency && !measure && after?.type === 'word' && after.gap === '' && !isLink(after);
         const pesos = centavos ? `${number.amount}.${centavos.digits}` : number.amount;

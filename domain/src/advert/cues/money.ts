@@ -33,7 +33,8 @@ export const cuesBefore = namedPhrases({
         ${SHIPPING} gratis|incluid@, sin ${SHIPPING}, a mi|nuestro costo, al costo, pagas solo|únicamente?, soltamos,
         suelto, despacho, despachamos, le|te|les sale(n) a|en, la|lo|las|los surto|surtimos|entrego|entregamos a|en,
         regalad@ en, marcad@ en, quedó en|a, te|se la|lo corto|cortamos a|en, metread@, soltando, acepto,
-        doy|damos tod@|junt@|complet@ en|a, doy|damos todo? el lote|paquete|equipo|rollo|metro|kilo`,
+        doy|damos tod@|junt@|complet@ en|a, doy|damos todo? el lote|paquete|equipo|rollo|metro|kilo, estrénal@,
+        adquiérel@, la|lo|las|los sostengo|sostenemos|mantengo|mantenemos|respeto|respetamos`,
     /** The price, unless its subject is something else: "el envío cuesta". */
     costs: 'cuesta(n), sale(n), vale(n), costo, está(n) en|a, anda(n) en, tiene un valor de',
     retail: `menudeo, público, al detalle, precio de|al? menudeo|público, al corte, kilead@, menudead@,
@@ -80,7 +81,8 @@ export const cuesBefore = namedPhrases({
         en vez|lugar de, factura es|fue|dice|marca por|de?, un@|otr@ igual(es)|así|parecid@|similar(es),
         el|la de segunda, se pagó, facturad@ en|por, facturó en|por, comprad@, pagad@ en, mandarl@ a? hacer,
         hacerl@ nuev@, reponerl@, era(n) más de, la|lo|las|los pagamos en, súmale, súmele, agrégale, auméntale,
-        año|mes|semana|temporada|vez pasad@, aumenta(n), incrementa, aumento|incremento de, ganancia(s), utilidad`,
+        año|mes|semana|temporada|vez pasad@, aumenta(n), incrementa, aumento|incremento de, ganancia(s), utilidad,
+        en la agencia piden?, la|lo|las|los pagas|compras a|en`,
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional,
         extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo, precio|costo de|del ${SHIPPING},
@@ -107,7 +109,7 @@ export const cuesAfter = namedPhrases({
         +|más iva, iva incluido, neto(s), de|con ${SHIPPING} gratis|incluido, puest@ en|arriba|sobre, cargad@ en|a|al,
         cerrados, del águila, firm, firme(s), y platicamos|hablamos, platicable(s), a platicar, y me conformo,
         es tuy@|suy@, para que salga|se, hoy mismo, la|el que escoja(n)|elija(n)|escojas|elijas|quiera(n)|guste(n),
-        parejo, de aquí a|al, solo? por hoy, refacciones|piezas|material|flete|envío aparte, +|más $? 0 de|del`,
+        parejo, de aquí a|al, solo? por hoy, refacciones|piezas|material|flete|envío aparte, +|más $? 0 de|del ${SHIPPING}|iva`,
     retail: `de|al|a|en|por? menudeo, al? público, al corte, suelta, cortada, metread@, kilead@, a|para? los|las demás`,
     wholesale: `de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@,
         llevando|llevándose|comprando el|la|un|una? ${BULK},

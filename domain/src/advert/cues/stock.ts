@@ -36,7 +36,8 @@ export const cuesBefore = namedPhrases({
         línea, año, del, velocidad, cada, cortes|tramos|piezas|retazos de, taller con, eran, tenía, había, compré,
         vendí, vendieron, usé, ocupé, regalo, incluye, muestra(s), presentación, consumo, consumimos, local, bodega,
         km, ya tengo|tenemos, producción|capacidad|consumo diari@|semanal|mensual, el|del día, ayer|ya salieron,
-        se fueron|llevaron, soporte(n), aguante(n), resista(n)`,
+        se fueron|llevaron, soporte(n), aguante(n), resista(n),
+        tengo|tenemos|hay|mandaron|llegaron|quedan|necesito|ocupo|busco|quiero de`,
     none: `rollo(s)|caja(s)|paquete(s)|bolsa(s)|cono(s)|pieza(s) son|pesa(n), línea de producción`,
 });
 

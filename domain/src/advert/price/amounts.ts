@@ -11,6 +11,7 @@ import {
     isEmpty,
     leadUpTo,
     oneOf,
+    restAfter,
     sameClause,
     textOf,
     within,
@@ -81,6 +82,8 @@ function trailingCue({ words }: Passage, next: number): Found<Cue> | undefined {
 const isSpent = ({ words }: Passage, cue: Span, lead: Span) =>
     lead.next - cue.next > SHORT_LABEL * 2 &&
     words.slice(cue.next, cue.next + 2).some(({ type, text }) => type === 'number' && !/^20[0-3]\d$/.test(text));
+
+const isAsked = ({ words }: Passage, span: Span) => words[restAfter(words, span).next]?.gap.startsWith('?');
 
 /** "Nueva $15,000" or "nueva en $15,000", away from the clause that names the goods. */
 export function isPricedAsNew(passage: Passage, { lead }: Amount): boolean {
@@ -180,6 +183,8 @@ export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
             isFirst,
         });
         const amount = { at, next: trailing?.next ?? next, readings, value, role, per, lead };
+        // "¿Te llegó de $2,000 la luz?" only draws the reader in.
+        if (role === 'unsure' && isAsked(passage, amount)) amount.role = 'other';
         if (previous) settlePair(passage, previous, amount);
         if (previous) settleComparison(passage, previous, amount);
         if (previous && isCorrection) settleCorrection(previous, amount);

@@ -35,10 +35,7 @@ export function isConditional(passage: Passage, { at }: Amount): boolean {
                 startsThreshold(lead[index - 2]) ||
                 startsThreshold(lead[index - 1])));
     return lead.some(
-        (word, index) =>
-            word.text === 'si' ||
-            (word.text === 'mil' && startsThreshold(lead[index - 2])) ||
-            (word.type === 'number' && isCount(index)),
+        (word, index) => word.text === 'si' || ((word.type === 'number' || word.text === 'mil') && isCount(index)),
     );
 }
 

@@ -27,9 +27,9 @@ const CHEAPEST_MACHINE = 800;
 const CHEAPEST_HOME_MACHINE = 100;
 
 const isBarter = oneOf('cambio cambia permuto intercambio');
-const isSale = oneOf('vendo vende venta por x de');
+const isSale = oneOf('vendo vende venta por x de tu tus ese esa');
 
-/** "Cambio mi recta por una over", but not "vendo o cambio" or "por cambio de giro". */
+/** "Cambio mi recta por una over", but not "vendo o cambio", "por cambio de giro" or "cambia tu motor". */
 function isSwap(passage: Passage): boolean {
     const lead = wordsOf(passage, leadUpTo(passage.words, passage.head?.mention.at ?? 0));
     return lead.some(isBarter) && !lead.some(isSale);

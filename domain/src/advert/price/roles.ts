@@ -111,7 +111,7 @@ function isLikely(passage: Passage, { at, next, lead, per, cues, adjacent, cueAf
         passage.goods?.category === 'services' &&
         (hasUnitOfGoods(passage, per) ||
             (words[at - 1]?.text === 'por' && wordsOf(passage, lead).some(addressesClient)) ||
-            namesOwnGoods(passage, lead.at) ||
+            namesOwnGoods(passage, lead.at + Number(words[lead.at]?.text === 'por')) ||
             isJob(words[lead.at + Number(opensNoun(words[lead.at]))]));
     if (isRate) return !tellsOfPast(passage, lead);
     if (speaksOfOthers(passage, { at: start, next: at }, adjacent?.at) || followsOtherSubject(passage, verbAt))
@@ -155,7 +155,8 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     if (hasRole({ role }, 'other', 'unsure', 'limit')) return role;
     // A word right after a unit only describes it: "$46 por pantalón básico".
     const hasUnitAfter = (per?.isLinked || hasUnitOfGoods(passage, per)) && next > at + 2;
-    const isClosed = cueAfter ?? ((hasUnitAfter && words[next]?.text !== 'de') || words[next]?.gap.includes(':'));
+    const namesPurpose = words[next]?.text === 'de' && words[next + 1]?.text !== 'hasta';
+    const isClosed = cueAfter ?? ((hasUnitAfter && !namesPurpose) || words[next]?.gap.includes(':'));
     if (!isClosed && !isRestUnderstood(passage, evidence)) {
         // An amount that opens a line is seldom an aside.
         const opensLine =

@@ -1,6 +1,6 @@
 import { type Subcategory, isWholeMachine } from '../../catalog';
 import { MEASURES, type Measure, measureNames } from '../measures';
-import { type Passage, oneOf, wordBefore } from '../passage';
+import { type Passage, leadUpTo, oneOf, wordBefore } from '../passage';
 import { type Count, isStock } from '../stock/counts';
 import { stockMeasure } from '../stock/readStock';
 import type { Amount } from './amount';
@@ -50,10 +50,12 @@ export function soldBy({ words, goods }: Passage): Measure | undefined {
     if (isEquipment(goods)) return undefined;
     const named = measureNames
         .findAll(words)
-        .filter(({ at, value }) => isBy(words[at - 1]) && value.unit && value !== service)
+        .filter(({ at, value }) => isBy(words[at - 1]) && value.unit && !value.basis && value !== service)
         .filter(
             ({ at }) =>
-                !words.slice(Math.max(0, at - 4), at).some(({ type, text }) => type === 'number' || text === 'no'),
+                !words
+                    .slice(Math.max(leadUpTo(words, at, 'sentence').at, at - 4), at)
+                    .some(({ type, text }) => type === 'number' || text === 'no'),
         );
     const measures = new Set(named.map(({ value }) => value));
     return measures.size === 1 ? named[0]?.value : undefined;

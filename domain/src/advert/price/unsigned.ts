@@ -64,7 +64,7 @@ function isNextTier(number: Unsigned): boolean {
         value,
         previous,
     } = number;
-    if (!previous || Math.abs(value / previous.value - 1) >= 0.4) return false;
+    if (!previous || (isYear(value) && value !== 2000) || Math.abs(value / previous.value - 1) >= 0.4) return false;
     // A price for a few customers, like a mistaken one, calls for another.
     const isAwaited = number.isCorrection || (hasRole(previous, 'wholesale', 'likely') && value > previous.value);
     if (isAwaited && endsClause(number) && !isSpecified(number)) return true;

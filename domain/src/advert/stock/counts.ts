@@ -52,12 +52,12 @@ const leadsToMoney = oneOf('a en');
 const isEach = oneOf('por x cada el la / c');
 const isMachineName = oneOf('maquinas equipos');
 const isPieceName = oneOf('pieles cueros hojas madejas carretes tubos');
-const isWanting = oneOf('necesito necesitamos ocupo ocupamos quiero queremos busco buscamos requerimos urge');
+export const isWanting = oneOf('necesito necesitamos ocupo ocupamos quiero queremos busco buscamos requerimos urge');
 const isMaking = oneOf('hice hicimos');
 const isTally = oneOf('piezas unidades pzas equipos metros kilos');
 const followsBareCount = oneOf(
     `a en y de pero $ esta este hoy ahorita nomas nadamas todavia nuevos nuevas usados usadas
-    surtidos surtidas terminados terminadas aqui aca armados armadas igualitos igualitas asi todos todas`,
+    surtidos surtidas terminados terminadas aqui aca armados armadas igualitos igualitas asi todos todas ya porque`,
 );
 /** In words. */
 const LONGEST_LABEL = 6;
@@ -211,7 +211,13 @@ function readCount(
     const cued = CUED_ROLES.find((role) => role === before || role === after);
     const following = wordAfter(words, { next });
     // "Tengo 30 colores" counts something else.
-    const countsOther = !measure && following && !after && !followsBareCount(following) && !/[-:(]/.test(following.gap);
+    const countsOther =
+        !measure &&
+        following &&
+        !after &&
+        !followsBareCount(following) &&
+        !(following.text === 'para' && isWanting(words[figure.at - 1])) &&
+        !/[-:(]/.test(following.gap);
     // A bare number that no word calls a count may be anything: "Av. Veracruz 118".
     const isBare =
         !measure &&

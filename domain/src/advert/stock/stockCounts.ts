@@ -2,7 +2,7 @@ import type { Kind } from '../../listing/terms';
 import { MEASURES, type Measure } from '../measures';
 import { type Passage, oneOf, sameSentence } from '../passage';
 import type { Amount } from '../price/amount';
-import { type Count, isStock } from './counts';
+import { type Count, isStock, isWanting } from './counts';
 import { isOrderSize, isUnqualified, mayBeWanted } from './unqualified';
 
 /** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
@@ -50,7 +50,10 @@ function ownCounts(passage: Passage, counts: Count[], kind: Kind): Count[] {
                     ? doubted(count)
                     : count,
             );
-    return counts.map((count) => (count.role === 'plain' && isOrderSize(passage, count) ? doubted(count) : count));
+    // What a seller needs is money: "necesito 3,000 para la renta".
+    return counts
+        .filter(({ at, measure }) => measure !== undefined || !isWanting(words[at - 1]))
+        .map((count) => (count.role === 'plain' && isOrderSize(passage, count) ? doubted(count) : count));
 }
 
 /** With no better count in sight, the only one that nothing speaks against is the quantity. */

@@ -23,7 +23,7 @@ const tellsOfOrder =
 const tellsOfRate = oneOf(
     'cada hasta entre maximo consumo consumimos gasto gastamos uso usamos semana mes dia año pasada pasado ofrezcan pueda puedan',
 );
-const qualifiesCount = oneOf('si no para por cada cuando minimo pedido rollo caja calle avenida estacion');
+const qualifiesCount = oneOf('si no para por cada cuando minimo menos pedido rollo caja calle avenida estacion');
 const tellsUse = oneOf('para por te le alcanza alcanzan rinde rinden sale salen dan es son cada');
 const picksPart = oneOf('ultimos ultimas primeros primeras');
 const opensPredicate = oneOf(
