@@ -39,6 +39,7 @@ const leadsToThousand = oneOf(
     'a en de tengo precio ocupo necesito hay quedan son vendo pido quiero tenemos busco compro',
 );
 const leadsToPrice = oneOf('a en precio pido');
+const standsForNumber = oneOf('un una media tonelada');
 const leadsToOne = oneOf('hay queda solo solamente nomas');
 const isQuantified = oneOf('% v disponibles');
 const goesOnInWords = oneOf('medio media pico tantos cacho');
@@ -142,6 +143,8 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
     const figures: Figure[] = [];
     const isMachine = isWholeMachine(goods);
     for (let at = 0; at < words.length; at++) {
+        const isNumeral = mayStartNumber(words[at]);
+        if (!isNumeral && !standsForNumber(words[at])) continue;
         // "Una" is an article, except in "solo hay una".
         if (words[at]?.text === 'una' && leadsToOne(wordBefore(words, { at })) && !wordAfter(words, { next: at + 1 }))
             figures.push({ at, next: at + 1, amount: '1', hasCurrency: false, afterMeasure: at + 1 });
@@ -151,7 +154,7 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
             words[at + 1]?.text === 'peso' &&
             words[at - 1]?.text !== 'ni' &&
             words[at + 2]?.text !== 'de';
-        const tons = TONS.startingAt(words, at);
+        const tons = !isNumeral && TONS.startingAt(words, at);
         if (tons && words[at - 1]?.type !== 'number') {
             figures.push({
                 at,
@@ -164,7 +167,7 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
             at = tons.next - 1;
             continue;
         }
-        if (!mayStartNumber(words[at]) && !isOnePeso) continue;
+        if (!isNumeral && !isOnePeso) continue;
         const hasSign = words[at - 1]?.text === '$' && figures[figures.length - 1]?.next !== at;
         // For a machine, "15k" is fifteen thousand pesos and not fifteen kilos.
         const isMoney = hasSign || (isMachine && (leadsToPrice(words[at - 1]) || words[at + 1]?.text === 'k'));

@@ -135,24 +135,26 @@ function settleCorrection(first: Amount, second: Amount): void {
 /** Every sum of money in a passage, with what it is. */
 export function findAmounts(passage: Passage, figures: Figure[]): Amount[] {
     if (figures.length === 0) return [];
-    const cueAt = byWord(passage.words, cuesBefore.findAll(passage.words));
+    const allCues = cuesBefore.findAll(passage.words);
+    const cueAt = byWord(passage.words, allCues);
+    const corrections = new Map<number | undefined, number>();
+    for (const { at, value } of allCues) if (value === 'corrected') corrections.set(passage.words[at]?.sentence, at);
     const figureAt = byWord(passage.words, figures);
     const amounts: Amount[] = [];
     let isFirst = true;
 
     for (const figure of figures) {
         const previous = amounts[amounts.length - 1];
-        const readings = readingsOf(figure, PRICE_PLACES);
         const isInCue = !figure.hasCurrency && cueAt[figure.at]?.value === 'wholesale';
-        if (readings.length === 0 || isInCue || figure.at < (previous?.next ?? 0)) continue;
+        const readings = isInCue || figure.at < (previous?.next ?? 0) ? [] : readingsOf(figure, PRICE_PLACES);
+        if (readings.length === 0) continue;
 
         const { at } = figure;
         const value = Math.max(...readings);
         const lead = leadOf(passage, figure, previous?.next ?? 0, cueAt);
         const adjacent = adjacentCue(passage, lead, cueAt);
-        const isCorrection = within(cueAt, leadUpTo(passage.words, at, 'sentence')).some(
-            (cue) => cue.value === 'corrected' && cue.at >= (previous?.next ?? 0),
-        );
+        const apologyAt = corrections.get(passage.words[at]?.sentence) ?? at;
+        const isCorrection = apologyAt < at && apologyAt >= (previous?.next ?? at);
         const { per: perAfter, next } = pricedByAfter(passage, figure);
         if (
             !figure.hasCurrency &&

@@ -87,7 +87,7 @@ function perFollowing(passage: Passage, figure: Figure): Following | undefined {
     const { words } = passage;
     const first = connectors.startingAt(words, figure.next);
     const at = first?.value === 'tax' ? first.next : figure.next;
-    const link = connectors.startingAt(words, at);
+    const link = at === figure.next ? first : connectors.startingAt(words, at);
     const named = measureNames.startingAt(words, link?.next ?? at);
     const isBeside = sameClause(words, at, figure.at);
     if (!link) return isBeside && named ? perBareUnit(passage, figure, named) : undefined;

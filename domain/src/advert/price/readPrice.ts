@@ -103,9 +103,10 @@ function measureOf(passage: Passage, base: Amount, counts: Count[], counted?: Me
     const measure =
         said ??
         (counted && isPlausible(base.value, counted, passage.goods) ? counted : impliedMeasure(passage, base, counts));
+    if (measure !== MEASURES.several) return measure;
     // "Lote de máquinas, todo por $45,000"
     const isLot = passage.words.some(({ text }) => text === 'lote') && (said !== undefined || !counts.some(isStock));
-    return measure === MEASURES.several && isLot ? MEASURES.lot : measure;
+    return isLot ? MEASURES.lot : measure;
 }
 
 /** Whether VAT is added to the price, if any of a passage's `priceTerms` says. */
@@ -149,21 +150,16 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
             priceQuestion: { reason: 'several', choices: choicesOf(rivals, measure, counts) },
         };
     }
-    const choices = choicesOf([base], measure, counts);
+    const basis = measure === MEASURES.pair ? undefined : measure?.basis;
+    const choices = basis || base.readings.length > 1 ? choicesOf([base], measure, counts) : [];
     if (base.readings.length > 1) return { measure, thresholds, priceQuestion: { reason: 'ambiguous', choices } };
-    const plusVat = plusVatOf(terms);
-    if (measure?.basis && measure !== MEASURES.pair)
-        return {
-            measure,
-            thresholds,
-            priceQuestion: { reason: 'basis', amount: base.value, basis: measure.basis, choices },
-        };
+    if (basis) return { measure, thresholds, priceQuestion: { reason: 'basis', amount: base.value, basis, choices } };
 
     return {
         measure,
         thresholds,
         price: base.value,
-        plusVat,
+        plusVat: plusVatOf(terms),
         priceTiers: measure && tiersOf(base.value, measure, cheaper, starts),
     };
 }
