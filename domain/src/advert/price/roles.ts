@@ -155,8 +155,7 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     if (hasRole({ role }, 'other', 'unsure', 'limit')) return role;
     // A word right after a unit only describes it: "$46 por pantalón básico".
     const hasUnitAfter = (per?.isLinked || hasUnitOfGoods(passage, per)) && next > at + 2;
-    const namesPurpose = words[next]?.text === 'de' && words[next + 1]?.text !== 'hasta';
-    const isClosed = cueAfter ?? ((hasUnitAfter && !namesPurpose) || words[next]?.gap.includes(':'));
+    const isClosed = cueAfter ?? ((hasUnitAfter && words[next]?.text !== 'de') || words[next]?.gap.includes(':'));
     if (!isClosed && !isRestUnderstood(passage, evidence)) {
         // An amount that opens a line is seldom an aside.
         const opensLine =

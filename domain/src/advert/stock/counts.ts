@@ -4,7 +4,7 @@ import { hasStrength, mayMean, namesGoods } from '../../search/mentions';
 import type { Found } from '../../search/phrases';
 import { cuesAfter, cuesBefore } from '../cues/stock';
 import { type Figure, readingsOf } from '../figures';
-import { MEASURES, type Measure, measureNames } from '../measures';
+import { MEASURES, type Measure } from '../measures';
 import {
     type Passage,
     type Span,
@@ -15,8 +15,8 @@ import {
     textOf,
     wordAfter,
     wordBefore,
-    wordsOf,
 } from '../passage';
+import { holderAfter, holderBefore, isRoughly } from './holders';
 import { isKeptBack, isOwnStock, isPart, isQualified } from './unqualified';
 import { isLeadUnderstood, isRestUnderstood } from '../understood';
 
@@ -43,13 +43,9 @@ const isFiller = oneOf(
     exactamente
     hechos hechas listos listas armados armadas terminados terminadas guardados guardadas ahorita hoy`,
 );
-const isRoughly = oneOf('aprox aproximadamente como unos unas entre');
-const describesHolder = oneOf('aprox aproximadamente como unos unas entre cerrado cerrada completo completa entero');
-const joinsContent = oneOf('de con c / trae traen tiene contiene son pesa pesan');
 const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
 const leadsToMoney = oneOf('a en');
-const isEach = oneOf('por x cada el la / c');
 const isMachineName = oneOf('maquinas equipos');
 const isPieceName = oneOf('pieles cueros hojas madejas carretes tubos');
 export const isWanting = oneOf('necesito necesitamos ocupo ocupamos quiero queremos busco buscamos requerimos urge');
@@ -69,38 +65,6 @@ const MOST_MACHINES = 100;
 const CUED_ROLES = ['threshold', 'remaining', 'stock'] as const;
 
 export const isStock = ({ role }: Count) => role === 'remaining' || role === 'stock' || role === 'plain';
-
-/** The roll of "50 m por rollo", or of "5 rollos de 50 m cada uno". */
-function holderAfter({ words }: Passage, figure: Figure, earlier?: Count): Measure | undefined {
-    const next = figure.afterMeasure + Number(isRoughly(words[figure.afterMeasure]));
-    const link = wordAfter(words, { next });
-    if (!isEach(link)) return undefined;
-    const isEachOne = link?.text === 'cada' || link?.text === 'c';
-    const holder =
-        measureNames.startingAt(words, next + 1)?.value ??
-        (isEachOne ? (earlier?.measure ?? MEASURES.roll) : undefined);
-    return holder?.unit && holder !== figure.measure ? holder : undefined;
-}
-
-/** A bolt of cloth is also called a piece, and a gross holds pieces. */
-const canHold = (holder: Measure, content?: Measure) =>
-    holder !== content &&
-    (holder.isContainer ??
-        (holder === MEASURES.piece
-            ? content === MEASURES.meter
-            : holder.pack && holder.size && content === MEASURES.piece));
-
-/** The roll of "rollo de 50 m" and "rollo (50 m)". */
-function holderBefore(passage: Passage, figure: Figure): Measure | undefined {
-    const { words } = passage;
-    const at = figure.at - Number(words[figure.at - 1]?.text === 'aprox' && words[figure.at]?.gap === '. ');
-    const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(');
-    const lead = wordsOf(passage, leadUpTo(words, at, isInBrackets ? 'sentence' : 'clause'));
-    const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value, figure.measure));
-    return holders
-        .reverse()
-        .find(({ next }) => lead.slice(next).every(describesHolder) || lead.slice(next - 1).some(joinsContent))?.value;
-}
 
 /** What a figure counts, and the index after the words that say so. The 3 of "3 rectas" counts pieces. */
 function countedBy({ words, mentionAt, head, goods }: Passage, figure: Figure) {
