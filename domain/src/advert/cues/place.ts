@@ -4,7 +4,7 @@ import { STATE_CODES, type StateCode, stateAliases, stateName } from '../../stat
 const WEEKDAY = 'lunes|martes|miércoles|jueves|viernes|sábado(s)|domingo(s)';
 const OTHERS = 'cliente(s)|proveedor(es)|prim@|herman@|hij@|compadre|socio|mecánico|maquilero';
 const PREMISES =
-    'negocio|taller|tallercito|domicilio|casa|bodega|local|tienda|planta|fábrica|almacén|estudio|oficina|base';
+    'negocio|taller|tallercito|domicilio|casa|bodega|local|tienda|planta|fábrica|almacén|estudio|oficina|base|puesto';
 
 /** Words that say what the places after them are. A cue holds until the next one, or the end of the sentence. */
 export const placeCues = namedPhrases({
@@ -23,16 +23,18 @@ export const placeCues = namedPhrases({
         salgo de, saludos desde, es|sería en, estamos|estoy montando|abriendo|poniendo|armando, ahora en,
         tienda|venta|bodega y entrega(s) en, ya nos cambiamos|mudamos a, puesto fijo en, lab, ubi,
         ven|venga|pasa|pase por él|ella(s)|ellos a, venir|vengan hasta,
-        entrego|entregamos|entrega en mi|nuestra? bodega|tienda|local|planta|taller|almacén, ubicación actual`,
+        entrego|entregamos|entrega en mi|nuestra? bodega|tienda|local|planta|taller|almacén, ubicación actual,
+        de aquí|acá de, tengo|tenemos un? puesto en, hay|ay|tiene(n)|tienes que traerl@ a,
+        pasar|pasen|pase|pasan a, pasan|vienen a buscarl@|recogerl@, venirl@|pasarl@ a buscar|ver|recoger|traer|probar|calar`,
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería,
-        mercado|centro|ciudad de, parque|zona|corredor industrial de, comercializadora, plantel, academia, maquiladora,
+        mercado|centro|ciudad de, parque|zona|corredor industrial|textil|comercial de, comercializadora, plantel, academia, maquiladora,
         central de abasto(s) de, marca|empresa es de`,
-    /** A seller's goods are collected where the seller is, and a buyer collects them elsewhere. */
-    collection: 'recoger, recogerl@, recolección en',
+    /** A seller's goods are collected where the seller is, and a buyer or a workshop collects elsewhere. */
+    collection: 'recoger, recogerl@, recolección|recoge|recoja|recojan|recógel@ en',
     /** A buyer has goods brought to where the buyer is. */
     destination: `puest@ en, con envío|entrega|flete a|en, incluya envío|flete a, y flete|envío a, entregad@ en,
-        lugar de entrega, que envíe(n)|mande(n)|entregue(n) a|en,
+        lugar de entrega, envío|flete es|sería|será? a|para|hasta, que|y me|nos? envíe(n)|mande(n)|entregue(n)|surta(n) a|en|hasta,
         me lo|la|los|las tendrían|tienen que mandar|enviar|traer a,
         me lo|la|los|las mandan|manden|envían|envíen|traen|traigan a, que venga(n) a,
         que pueda(n) venir|enviar|mandar a`,
@@ -43,27 +45,35 @@ export const placeCues = namedPhrases({
     elsewhere: `envío(s), enviamos, envía, enviar, mando, mandamos, entrega(s), entrego, entregamos, entregar, llevo,
         llevamos, reparto, surtimos, flete(s), paquetería, cobertura, ruta(s), salidas, viajo, voy, vamos,
         punto(s) medio(s), nos vemos, traíd@, traje, trajimos, viene(n), hech@, fabricad@, importad@, tejid@ en,
-        comprad@, compré, compró, procedente, origen, clientes, expo, feria, estaremos, mudo, mudanza, preferencia, preferible, puede ser, igual que, trabajó, vivía, vivió, estuvo, estaba, a domicilio, paso|pasamos|puedo a? recoger|pasar,
+        comprad@, compré, compró, procedente, origen, expo, feria, estaremos, mudo, mudanza, preferencia, preferible, puede ser, igual que, trabajó, vivía, vivió, estuvo, estaba, a domicilio, paso|pasamos|puedo a? recoger|pasar,
         puedo ir, bajo|subo|salgo a, a dejar, su|tu taller|domicilio|negocio, instalación, llevarl@, entregarl@,
         enviarl@, mandarl@, enviando, entregando, surtiendo, sucursales, salimos, recolección, recojo, recogemos,
         dejamos, dejo en, los? ${WEEKDAY} estamos|estoy|ando|andamos en|por?,
         traíd@|importad@|viene(n)|visitan|envío|flete desde, podemos|podría|podríamos recoger|recogerl@|pasar|ir, ir,
         iré, muevo, muevo a, cubro, cubrimos, vuelta, viaja, viaje(s), llega(n), llegue, ocurre, guía, viáticos,
-        cliente, proveedor, originari@, nací, mandar, mandado, mandando, llevar, lleve, llevan, traer, traigo, traemos,
+        cliente(s), proveedor, originari@, nací, mandar, mandado, mandando, llevar, lleve, llevan, traer, traigo, traemos,
         traía(n), compramos, compraba, cotizaron, fui, fue, estuve, trabajé, aprendí, he|hemos, stand, congreso,
         evento, cruzo, acerco, acercamos, facturo|facturamos|factura desde,
         si|aunque es|está(n)|estás|anda(s)|andan en|por, si|aunque se encuentra(n),
         ir|voy|vamos|paso|pasamos|iría a verl@|probarl@|calarl@|checarl@|revisarl@,
-        ${OTHERS} final? está(n)|vive(n) en, ferry|importación desde, no estoy|estamos|vivo|vivimos|está(n) en,
-        no soy|somos de, estábamos, agente|representante para|en, embarque, que|ni en, clienta(s), próximamente,
+        ${OTHERS} final? está(n) en, vive(n) en, ferry|importación desde, no estoy|estamos|vivo|vivimos|está(n) en,
+        no soy|somos de, estábamos, agente|representante para|en, embarque, que|ni en, clienta(s), instalamos,
         consigo, conseguimos, surten, estudia, trabaja en, venden, usan, piden,
         se teje|fabrica|hace|produce|tiñe|usa en, sobrante(s)|excedente(s)|saldo(s)|salió|salieron|vino de un|una,
         no la|lo encuentra(s)|encuentran, andaré, estaré, procedencia, proviene(n), proveniente(s),
-        que esté(n)|sea(n)|quede(n), vi, vimos, dicen, dijeron, quién vende|tiene|maneja|hace|venda|tenga|haga en,
+        que esté(n)|sea(n)|quede(n), vi, vio, vimos, dicen, dijeron, quién vende|tiene|maneja|hace|venda|tenga|haga en,
         busqué, pregunté, llegamos a|hasta, esta semana estoy|estamos|ando|andamos en, hoy|mañana estaré|estaremos en,
-        reenviado de, de visita`,
+        reenviado de, paso|pasamos también? por, boda|fiesta|desfile|graduación|concurso|festival en`,
+    /** What follows is denied, over, yet to be or someone else's, even with a cue: "no tenemos sucursal en Puebla". */
+    remote: `no|ni tengo|tenemos|hay|manejo|manejamos, no cuento|contamos con, tenía(n), teníamos, tuve, tuvimos,
+        abriremos, tendremos, próximamente, próxima apertura, pronto, sé|dice(n)|dijo|dijeron|supe que, casi tod@,
+        la mayoría, centro(s) de servicio, mandaron|enviaron|trajeron|llegó|llegaron|vino|vinieron de, confundir con, nada que ver con,
+        los|las que, quienes, señor(a)|persona|chav@ que, gracias|saludos a, se vendió|vendieron|fueron, ya vendí|vendimos`,
+    /** These also take back the place before them: "estoy en Toluca de visita". */
+    away: `de visita|paso|viaje|vacaciones|paseo|gira|pasada|comisión, visitando, vacacionando, paseando,
+        por? unos días, por trabajo, por la|una expo|feria, esta semana, temporalmente`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
-    aside: `no, si, como, más car@|barat@, los ${WEEKDAY}`,
+    aside: `no, si, como, más car@|barat@, va(n) a|para, los ${WEEKDAY}`,
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq,
         col, colonia, barrio, fracc, metro, metrobús, estación, plaza, mercado, parque, sr, sra, srita, señor, señora,
@@ -72,9 +82,18 @@ export const placeCues = namedPhrases({
         dra, doctor(a), mtro, mtra, maestr@, profr, profra, prof, profe, arq, contador(a), att, licenciad@, ingenier@,
         hnos, km|kilómetros de, pegad@ a, límites con, antes de llegar a, adelante de, atención, privada, andador,
         prolongación, cerrada, autopista a?, vía, circuito`,
+    /** These only sound like a cue. */
+    plain: `el|de|mi|su|buen trabajo, horario(s)|día(s) de visita, de paso les|te|vendo|aprovecho,
+        no tengo|tenemos|hay factura|carro|camioneta`,
     /** These end the reach of the cue before. */
     none: 'a tod@ méxico, a tod@ el|la país|república, a nivel nacional, nacional(es), entrega inmediata, recién hech@',
 });
+
+/** Words that make a statement one about the goods, the deal or the poster. */
+export const OWN_SUBJECTS = `maquina maquinas maquinita maquinaria equipo equipos tela telas material mercancia producto lote rollo
+    rollos pieza piezas cajas dos inventario existencia venta trato trabajo servicio curso clases cita prueba
+    estoy estamos soy somos vivo vivimos tengo tenemos vendo vendemos doy dejo necesito necesitamos ocupo ocupamos quiero
+    muestro enseño puede pueden puedes recibo recibimos atiendo atendemos espero esperamos recoge recogen recoges aqui aca $ pesos`;
 
 const ABBREVIATIONS: Partial<Record<StateCode, string>> = {
     AGU: 'Ags',

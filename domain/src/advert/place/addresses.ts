@@ -1,8 +1,21 @@
 import type { Kind } from '../../listing/terms';
 import type { Place } from '../../places/gazetteer';
+import { mayMean } from '../../search/mentions';
 import type { Found } from '../../search/phrases';
-import { STATE_SUFFIXES } from '../cues/place';
-import { type Passage, type Span, byWord, oneOf, restAfter, within, wordAfter, wordBefore } from '../passage';
+import { OWN_SUBJECTS, STATE_SUFFIXES } from '../cues/place';
+import {
+    type Passage,
+    type Span,
+    byWord,
+    leadUpTo,
+    oneOf,
+    restAfter,
+    sameClause,
+    within,
+    wordAfter,
+    wordBefore,
+    wordsOf,
+} from '../passage';
 import { type Name, findNames } from './names';
 import { type Scope, findScopes } from './scopes';
 
@@ -21,14 +34,35 @@ export type CueAt = (Found<string> | undefined)[];
 const isArticle = oneOf('la el');
 const continuesStreet = oneOf('# num numero esquina esq');
 const isDirection = oneOf('a en');
+const opensRemark = oneOf('la lo las los te hay ya anda andan cuesta cuestan vale valen sale salen cobran');
+const isDeterminer = oneOf('el la los las mi mis un una');
+const isInOrOf = oneOf('en de');
+const isOwn = oneOf(OWN_SUBJECTS);
+const isStreet = oneOf('calle av avenida blvd calzada col colonia barrio fracc');
+const isHero = oneOf('hidalgo morelos guerrero');
 const isDoing = oneOf('hago hacemos');
 
+/** "Mi esposo está en Tijuana", "la garantía se cobra en León": said of neither the goods nor the poster. */
+function hasOtherSubject(passage: Passage, at: number, cueAt: CueAt): boolean {
+    const lead = leadUpTo(passage.words, at);
+    if (at - lead.at < 3 || !isDeterminer(passage.words[lead.at]) || !isInOrOf(passage.words[at - 1])) return false;
+    const isGoods = within(passage.mentionAt, lead).some((one) =>
+        mayMean(one, (sub) => sub === passage.head?.subcategory),
+    );
+    return !isGoods && !cueAt[lead.at + 1] && !wordsOf(passage, lead).some(isOwn);
+}
+
 /** The names that may be the seller's place: not a delivery point, a street, a person or a trade word. */
-export function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?: Kind): Address[] {
+export function findAddresses(passage: Passage, cueAt: CueAt, kind?: Kind): Address[] {
+    const { words, mentionAt } = passage;
     const names = findNames(words);
+    if (names.length === 0) return [];
     const nameAt = byWord(words, names);
-    const scopes = findScopes(words, cueAt, nameAt, kind);
+    const scopes = findScopes(passage, cueAt, nameAt, kind);
     const addresses: Address[] = [];
+    // Three states share their names with countless streets: "colonia Guadalupe Hidalgo".
+    const endsStreet = (at: number) =>
+        isHero(words[at]) && isStreet(words[at - 2]) && sameClause(words, at - 1, at) && words[at - 1]?.text !== 'en';
     let next = 0;
 
     for (const name of names) {
@@ -41,6 +75,8 @@ export function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?
         const isNamesake = before && cueAt[at - 1]?.value === 'namesake' && !(isCued && before.text === 'por');
         // The state of "a una hora de El Oro, Edomex" is that town's, where that of "calle Morelos, Edomex" is the poster's.
         if (isNamesake && before.text !== 'de') continue;
+
+        if (endsStreet(name.at) || endsStreet(name.next)) continue;
 
         const following = words[name.next];
         const isBeside = following && (following.sentence === words[at]?.sentence || following.gap === '. ');
@@ -55,7 +91,11 @@ export function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?
         // "Soy de Oaxaca pero vivo en Puebla"
         const isBirthplace =
             words[at - 2]?.text === 'soy' && words[next]?.text === 'pero' && cueAt[next + 1]?.value === 'here';
-        if (!isNamesake && !isBirthplace && scopes[name.at] !== 'elsewhere' && (paired || !isSomethingElse))
+        const isVisit =
+            after && [next, next + 1].some((one) => cueAt[one]?.value === 'away' && sameClause(words, next, one));
+        const isAsked = kind === 'offer' && words[next]?.gap.includes('?');
+        const isAway = scopes[name.at] === 'elsewhere' || isBirthplace || isVisit || isAsked;
+        if (!isNamesake && !isAway && (paired || !isSomethingElse) && !hasOtherSubject(passage, at, cueAt))
             addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
     }
     return addresses;
@@ -64,6 +104,9 @@ export function findAddresses({ words, mentionAt }: Passage, cueAt: CueAt, kind?
 /** "En Puebla entrego gratis", but not "Puebla - envíos a Veracruz", where the cue has a destination of its own. */
 export function leadsElsewhere({ words }: Passage, address: Address, cueAt: CueAt): boolean {
     const after = wordAfter(words, address);
+    // "En Guadalajara la ven a 550" compares.
+    const isFronted = wordBefore(words, address)?.text === 'en' && !sameClause(words, address.at - 2, address.at);
+    if (isFronted && opensRemark(after)) return true;
     const isParted =
         after !== undefined &&
         (after.gap.includes('-') || after.text === '/' || after.text === 'y' || !wordBefore(words, address));

@@ -1,7 +1,7 @@
 import type { Kind } from '../../listing/terms';
 import type { Found } from '../../search/phrases';
-import type { Word } from '../../search/words';
-import { oneOf } from '../passage';
+import { type Passage, leadUpTo, oneOf, restAfter, sameClause, wordsOf } from '../passage';
+import { tellsOfPast } from '../understood';
 import type { Name } from './names';
 
 /** Whether the places named at some point are the seller's or someone else's. */
@@ -10,29 +10,44 @@ export type Scope = 'here' | 'own' | 'elsewhere' | undefined;
 const PIN = '📍';
 const leadsToOthers = oneOf('un una otro otra procedencia origen');
 const isDirection = oneOf('en a de');
+const isSpeaker = oneOf('estoy estamos soy somos vivo vivimos aqui aca me nos se solo');
+const isSending = oneOf(`envio envios envia enviamos mando manda mandamos surtimos sale salen entrego entregamos
+    despachamos embarcamos atiendo atendemos trabajo trabajamos operamos vendo vendemos saludo saluda dia dias tardes noches hola`);
+const isTowards = oneOf('a hasta hacia');
 
-function scopeAfter(cue: string, scope: Scope, isBeforeName: boolean, kind?: Kind): Scope {
-    if (cue === 'collection') return kind === 'request' ? 'elsewhere' : 'here';
+function scopeAfter(passage: Passage, { value: cue, at }: Found<string>, scope: Scope, kind?: Kind): Scope {
+    // "Enviamos desde León", but not "llegó desde León".
+    if (cue === 'origin') {
+        const lead = wordsOf(passage, leadUpTo(passage.words, at, 'sentence'));
+        const isSent =
+            lead.length > 0 ? lead.some(isSending) : !tellsOfPast(passage, restAfter(passage.words, { next: at + 1 }));
+        return isSent ? 'here' : 'elsewhere';
+    }
+    if (cue === 'collection')
+        return kind === 'request' || passage.head?.subcategory?.category === 'services' ? 'elsewhere' : 'here';
     if (cue === 'destination') return kind === 'request' ? 'own' : 'elsewhere';
     if (cue === 'own') return scope ?? cue;
     if (cue === 'here' || cue === 'elsewhere') return cue;
-    if (cue === 'aside') return 'elsewhere';
+    if (cue === 'aside' || cue === 'away' || cue === 'remote') return 'elsewhere';
     if (cue === 'area') return scope === 'elsewhere' ? scope : 'here';
-    if (cue === 'origin' && isBeforeName) return 'here';
     return cue === 'none' ? undefined : scope;
 }
 
 /** The scope of each word. A cue holds until the next one, or to the end of its sentence or its list of places. */
 export function findScopes(
-    words: Word[],
+    passage: Passage,
     cueAt: (Found<string> | undefined)[],
     nameAt: (Name | undefined)[],
     kind?: Kind,
 ): Scope[] {
+    const { words } = passage;
     let scope: Scope;
     let isList = false;
     let hasDestination = false;
     let isAside = false;
+    const isRemote = (at: number) =>
+        !isSpeaker(words[at]) &&
+        [at - 1, at - 2].some((one) => cueAt[one]?.value === 'remote' && sameClause(words, one, at));
     return words.map((word, at) => {
         const before = words[at - 1];
         if (word.sentence !== before?.sentence) {
@@ -52,12 +67,17 @@ export function findScopes(
         // In "podemos ir a verla" it is the writer who travels.
         const isErrand = before?.text === 'a' && cueAt[at - 2]?.value === 'elsewhere' && cue?.value === 'here';
         // "Viene de una planta en Puebla"
-        const isAnothers = scope === 'elsewhere' && leadsToOthers(before);
+        const isAnothers = scope === 'elsewhere' && (leadsToOthers(before) || isRemote(at));
         if (cue?.at === at && !isBullet && !isErrand && !isAnothers && cue.next >= (nameAt[at]?.next ?? 0)) {
-            const next = scopeAfter(cue.value, scope, nameAt[cue.next] !== undefined, kind);
+            const isIdle = cue.value === 'origin' && !nameAt[cue.next];
+            const next: Scope = isIdle ? scope : scopeAfter(passage, cue, scope, kind);
             hasDestination &&= next === scope;
-            isAside = cue.value === 'aside' && (isAside || scope !== 'elsewhere');
+            isAside = (cue.value === 'aside' || cue.value === 'remote') && (isAside || scope !== 'elsewhere');
             scope = next;
+        } else if (!cue && !scope && isTowards(word) && before?.text !== 'frente' && nameAt[at + 1]) {
+            // Whatever the verb, one goes or sends to a place where one is not.
+            scope = 'elsewhere';
+            isAside = true;
         }
         return scope;
     });
