@@ -13,7 +13,6 @@ import {
     leadUpTo,
     oneOf,
     restatesGoods,
-    sameClause,
     sameSentence,
     within,
     wordAfter,
@@ -23,7 +22,7 @@ import {
 import type { Amount } from './price/amount';
 import { isPricedAsNew } from './price/amounts';
 import type { AdvertProduct } from './types';
-import { PARTICIPLE } from './understood';
+import { PARTICIPLE, tellsOfPast } from './understood';
 
 /** Words that may stand beside "nueva" in a clause without being what is new. */
 const isNeutral =
@@ -33,18 +32,26 @@ const isNeutral =
     pulgadas estaciones colores completa completo tengo una uno
         queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
     busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente
-    tiene tienen asi llegaron te damos tenemos hay quedan`);
+    tiene tienen asi llegaron te damos tenemos hay quedan lo le les w v watts volts hp cm`);
 const mayFollow = oneOf(
     `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
     esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas recien
-    porque pues ya me yo el la les le se no aun todavia`,
+    porque pues ya me yo el la les le se no aun todavia claro obviamente`,
 );
 const isFitting = oneOf('puse pusimos puso pusieron cambie cambiamos cambiaron instale');
 const isSubject = oneOf('equipo producto maquina condicion estado totalmente completamente');
-const isCopula = oneOf('es son esta estan');
+const isCopula = oneOf('es son esta estan ser sea sean');
+const isConnective = oneOf('porque pues ojo obviamente realmente literal literalmente ademas');
 const opensOtherSubject = oneOf('el la los las mi un una si no lo');
 /** In words. */
 const NEAR = 5;
+const endsPraise = oneOf('y pero al % bien muy perfecto perfectamente correctamente actualmente desde diario');
+const isOwners = oneOf('mi mis vendo remato todavia');
+/** These lead to the reader's machine, or to wear that is only foreseen: "¿tu recta gotea?", "resiste rayones". */
+const isSupposing = oneOf(
+    'tu tus resistente resiste aguanta soporta cubre evita contra anti ideal hasta llega llevamos',
+);
+const STATED = ['new', 'used', 'worn', 'ofUse'];
 const isTime = oneOf('dias semanas mes meses año años');
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
 
@@ -126,8 +133,9 @@ function isPredicate(passage: Passage, cue: Span & { value: string }): boolean {
     const hasOtherSubject = wordsOf(passage, near).some(opensOtherSubject) || namesAnother(passage, near);
     if (!isCopula(wordBefore(words, cue)) || hasOtherSubject) return false;
     // Many things are called new, so its subject must be in sight.
-    const opensStatement = !sameClause(words, near.at - 1, cue.at) || words[cue.at - 2]?.text === 'y';
-    return cue.value === 'used' || (opensStatement && (!after || mayFollow(after)));
+    const subject = wordBefore(words, { at: cue.at - 1 });
+    const isGoods = !subject || isNeutral(subject) || isConnective(subject) || restatesGoods(passage, cue.at - 2);
+    return cue.value === 'used' || (isGoods && (!after || mayFollow(after)));
 }
 
 /** Whether a cue is about the goods themselves. */
@@ -140,6 +148,10 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
         return !namesAnother(passage, { at: lead.at, next: cue.at - Number(words[cue.at - 1]?.text === 'y') });
     if (cue.value === 'worn' && wordBefore(words, cue)?.text === '0') return false;
     if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
+    if (['praise', 'works', 'worn'].includes(cue.value))
+        return !wordsOf(passage, lead)
+            .slice(1 - NEAR)
+            .some(isSupposing);
     if (!['new', 'used', 'ofUse'].includes(cue.value)) return true;
     if (isPredicate(passage, cue)) return true;
     // "Le puse servos nuevos"
@@ -147,14 +159,23 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
     return holdsHead(passage, lead) ? followsHead(passage, cue) : standsAlone(passage, cue);
 }
 
-/** Whether a buyer names both conditions in one sentence, with an "o" between: "sea de paquete o de segunda". */
+/** Whether a buyer only tolerates a condition, or names both with an "o" between: "sea de paquete o de segunda". */
 function takesEither({ words }: Passage, cues: (Span & { value: string })[]): boolean {
     return cues.some((cue, index) => {
         const earlier = cues[index - 1];
-        if (!earlier || (earlier.value === 'new') === (cue.value === 'new') || !sameSentence(words, earlier.at, cue.at))
-            return false;
-        return words.slice(earlier.next, cue.at).some(({ text }) => text === 'o');
+        if (!earlier || !sameSentence(words, earlier.at, cue.at) || !STATED.includes(cue.value)) return false;
+        if (earlier.value === 'tolerated') return cue.at - earlier.next < NEAR;
+        const areOpposed = (earlier.value === 'new') !== (cue.value === 'new');
+        return areOpposed && words.slice(earlier.next, cue.at).some(({ text }) => text === 'o');
     });
+}
+
+/** "Cose bien" tells a machine's state. "Cose bien mezclilla" tells what it is for, unless its owner speaks. */
+function isOwnersPraise(passage: Passage, praise: Span[]): boolean {
+    const { words } = passage;
+    const tellsState = (cue: Span) =>
+        !wordAfter(words, cue) || endsPraise(words[cue.next]) || tellsOfPast(passage, leadUpTo(words, cue.at));
+    return praise.length > 0 && (praise.some(tellsState) || words.some(isOwners));
 }
 
 /** New or used, where the words are about the goods and agree. */
@@ -182,7 +203,15 @@ export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffe
     // A buyer who wants to see it working has not ruled out a new one.
     if (!isMachinery || !isOffer || said.has('untouched')) return undefined;
     const calledNew = found.filter(({ value }) => value === 'new');
-    return said.has('works') || said.has('boughtNew') || hasHistory(passage, calledNew) ? 'used' : undefined;
+    const isPraised =
+        !said.has('shop') &&
+        isOwnersPraise(
+            passage,
+            cues.filter(({ value }) => value === 'praise'),
+        );
+    return isPraised || said.has('works') || said.has('boughtNew') || hasHistory(passage, calledNew)
+        ? 'used'
+        : undefined;
 }
 
 /** Only a machine on offer is asked about: cloth and trims are new unless the seller says otherwise. */
