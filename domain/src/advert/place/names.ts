@@ -16,41 +16,55 @@ export interface Name extends Span {
     places: Place[];
 }
 
-/** In words. */
-const LONGEST_NAME = 7;
-
 const SURNAMES = ['leon', 'zamora', 'cordoba', 'escobedo', 'apodaca', 'salamanca', 'valladolid', 'lerma', 'polanco'];
 
 const keyOf = memoize(keyOfFolded);
 
+/** The names that begin with some words: "san" and "san juan" may each go on to a longer one. */
+interface Branch {
+    key: string;
+    places?: Place[];
+    longer?: Map<string, Branch>;
+}
+
 const gazetteer = lazy(() => {
-    const places = new Map<string, Place[]>();
-    for (const state of STATE_CODES) {
-        for (const [key, named] of placesIn(state).named) places.set(key, [...(places.get(key) ?? []), ...named]);
+    const root: Branch = { key: '' };
+    function add(key: string, places: readonly Place[]) {
+        let branch = root;
+        for (const part of key.split(' ')) {
+            const longer = (branch.longer ??= new Map<string, Branch>());
+            branch = longer.get(part) ?? { key: `${branch.key} ${part}`.trim() };
+            longer.set(part, branch);
+        }
+        branch.places = [...(branch.places ?? []), ...places];
     }
-    for (const key of USUAL_STATES.keys()) places.set(key, places.get(key) ?? []);
-    // "San", "san juan" and "san juan del" may each go on to a longer name.
-    const beginnings = new Set<string>();
-    for (const key of places.keys()) {
-        for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) beginnings.add(key.slice(0, end));
-    }
-    return { places, beginnings };
+    for (const state of STATE_CODES) for (const [key, named] of placesIn(state).named) add(key, named);
+    for (const key of USUAL_STATES.keys()) add(key, []);
+    return root;
 });
 
 function longestNameAt(words: Word[], at: number): Name | undefined {
-    const { places, beginnings } = gazetteer();
     const state = stateNames.startingAt(words, at);
     let name: Name | undefined;
-    let key = '';
-    for (let next = at + 1; next <= at + LONGEST_NAME && sameClause(words, next - 1, at); next++) {
+    let branch: Branch | undefined = gazetteer();
+    for (let next = at + 1; branch?.longer && (next === at + 1 || sameClause(words, next - 1, at)); next++) {
         const word = words[next - 1];
-        key += (next > at + 1 ? ' ' : '') + (word?.type === 'word' ? keyOf(word.text) : '#');
-        const named = places.get(key);
-        const code = next === state?.next ? state.value : undefined;
-        if (named || code) name = { at, next, key, state: code, places: named ?? [] };
-        if (!beginnings.has(key) && next >= (state?.next ?? 0)) break;
+        branch = word?.type === 'word' ? branch.longer.get(keyOf(word.text)) : undefined;
+        if (!branch?.places || next < (state?.next ?? 0)) continue;
+        name = {
+            at,
+            next,
+            key: branch.key,
+            state: next === state?.next ? state.value : undefined,
+            places: branch.places,
+        };
     }
-    return name;
+    if (name || !state) return name;
+    const key = words
+        .slice(at, state.next)
+        .map(({ text }) => keyOf(text))
+        .join(' ');
+    return { at, next: state.next, key, state: state.value, places: [] };
 }
 
 /** The names of states and places, from left to right. */

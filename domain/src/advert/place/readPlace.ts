@@ -37,10 +37,11 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
     );
     // "Puebla y alrededores" goes on about places, and "Nombre y número" does not.
     const sequel = words[address.next + 1];
-    const goesOn = isConjunction(after)
-        ? isNearby(sequel) || findNames(words.slice(address.next + 1, address.next + 5))[0]?.at === 0
-        : mayFollow(after);
-    if (standsAlone) return isCued || !after || goesOn || isDistrict(after);
+    const goesOn = () =>
+        isConjunction(after)
+            ? isNearby(sequel) || findNames(words.slice(address.next + 1, address.next + 5))[0]?.at === 0
+            : mayFollow(after);
+    if (standsAlone) return isCued || !after || goesOn() || isDistrict(after);
     // The capital's name means nothing else, so it may follow that of a neighborhood: "Lagunilla CDMX".
     if (name.state === 'CMX' && !after && !isPreposition(before)) return true;
     if (isCued)
