@@ -24,6 +24,8 @@ import { isPricedAsNew } from './price/amounts';
 import type { AdvertProduct } from './types';
 import { PARTICIPLE, tellsOfPast } from './understood';
 
+type Cue = Span & { value: string };
+
 /** Words that may stand beside "nueva" in a clause without being what is new. */
 const isNeutral =
     oneOf(`es son esta estan totalmente completamente 100 % todo toda todos todas estado condicion condiciones producto productos equipo equipos
@@ -45,12 +47,13 @@ const isConnective = oneOf('porque pues ojo obviamente realmente literal literal
 const opensOtherSubject = oneOf('el la los las mi un una si no lo');
 /** In words. */
 const NEAR = 5;
-const endsPraise = oneOf('y pero al % bien muy perfecto perfectamente correctamente actualmente desde diario');
+const endsPraise = oneOf('y pero al % bien muy perfecto perfectamente correctamente actualmente diario');
 const isOwners = oneOf('mi mis vendo remato todavia');
 /** These lead to the reader's machine, or to wear that is only foreseen: "¿tu recta gotea?", "resiste rayones". */
 const isSupposing = oneOf(
     'tu tus resistente resiste aguanta soporta cubre evita contra anti ideal hasta llega llevamos',
 );
+const isWanting = oneOf('quiero queremos necesito ocupo busco');
 const STATED = ['new', 'used', 'worn', 'ofUse'];
 const isTime = oneOf('dias semanas mes meses año años');
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
@@ -126,7 +129,7 @@ function standsAlone(passage: Passage, cue: Span): boolean {
 }
 
 /** "Obviamente es usada", but not "la pintura es nueva" or "esta nueva etapa". */
-function isPredicate(passage: Passage, cue: Span & { value: string }): boolean {
+function isPredicate(passage: Passage, cue: Cue): boolean {
     const { words } = passage;
     const near = { at: Math.max(leadUpTo(words, cue.at).at, cue.at - NEAR), next: cue.at };
     const after = wordAfter(words, cue);
@@ -139,7 +142,7 @@ function isPredicate(passage: Passage, cue: Span & { value: string }): boolean {
 }
 
 /** Whether a cue is about the goods themselves. */
-function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean {
+function isAboutGoods(passage: Passage, cue: Cue): boolean {
     const { words } = passage;
     const lead = leadUpTo(words, cue.at);
     // "¿Es nueva? No"
@@ -160,7 +163,7 @@ function isAboutGoods(passage: Passage, cue: Span & { value: string }): boolean 
 }
 
 /** Whether a buyer only tolerates a condition, or names both with an "o" between: "sea de paquete o de segunda". */
-function takesEither({ words }: Passage, cues: (Span & { value: string })[]): boolean {
+function takesEither({ words }: Passage, cues: Cue[]): boolean {
     return cues.some((cue, index) => {
         const earlier = cues[index - 1];
         if (!earlier || !sameSentence(words, earlier.at, cue.at) || !STATED.includes(cue.value)) return false;
@@ -171,11 +174,11 @@ function takesEither({ words }: Passage, cues: (Span & { value: string })[]): bo
 }
 
 /** "Cose bien" tells a machine's state. "Cose bien mezclilla" tells what it is for, unless its owner speaks. */
-function isOwnersPraise(passage: Passage, praise: Span[]): boolean {
+function isOwnersPraise(passage: Passage, cues: Cue[]): boolean {
     const { words } = passage;
     const tellsState = (cue: Span) =>
         !wordAfter(words, cue) || endsPraise(words[cue.next]) || tellsOfPast(passage, leadUpTo(words, cue.at));
-    return praise.length > 0 && (praise.some(tellsState) || words.some(isOwners));
+    return words.some(isOwners) || cues.some((cue) => cue.value === 'praise' && tellsState(cue));
 }
 
 /** New or used, where the words are about the goods and agree. */
@@ -189,10 +192,12 @@ export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffe
             .filter((amount) => amount.role === 'other' && isPricedAsNew(passage, amount))
             .map(({ lead }) => passage.words[lead.at]?.clause),
     );
-    const cues = found.filter(
-        (cue) => isAboutGoods(passage, cue) && !(cue.value === 'new' && comparisons.has(passage.words[cue.at]?.clause)),
-    );
-    const said = new Set(cues.map(({ value }) => value));
+    const said = new Set<string>();
+    for (const cue of found) {
+        const isWish = isOffer && isWanting(passage.words[cue.at - 2]);
+        const isComparison = cue.value === 'new' && (isWish || comparisons.has(passage.words[cue.at]?.clause));
+        if (!said.has(cue.value) && !isComparison && isAboutGoods(passage, cue)) said.add(cue.value);
+    }
     // Cloth "de segunda" has flaws, and cloth "en buen estado" was stored well. Neither is used.
     const isMachinery = passage.goods?.category === 'machinery';
     const isNew = said.has('new') || said.has('neverUsed');
@@ -203,12 +208,7 @@ export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffe
     // A buyer who wants to see it working has not ruled out a new one.
     if (!isMachinery || !isOffer || said.has('untouched')) return undefined;
     const calledNew = found.filter(({ value }) => value === 'new');
-    const isPraised =
-        !said.has('shop') &&
-        isOwnersPraise(
-            passage,
-            cues.filter(({ value }) => value === 'praise'),
-        );
+    const isPraised = said.has('praise') && !said.has('shop') && isOwnersPraise(passage, found);
     return isPraised || said.has('works') || said.has('boughtNew') || hasHistory(passage, calledNew)
         ? 'used'
         : undefined;

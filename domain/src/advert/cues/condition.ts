@@ -77,7 +77,7 @@ export const conditionCues = namedPhrases({
         le acaban de dar|hacer|cambiar, siempre con su? mantenimiento|servicio,
         porque ya? me? compré|compramos otra|una, maltratad@, despostillad@, descarapelad@, raspad@, falta de uso,
         no se ocupa|usa, kilometraje, tiene su tiempo, me|nos ha salido, ruidito, recuperad@ de, reparad@, repintad@,
-        la|lo tengo|tenemos desde, ya no se usa|ocupa|utiliza,
+        la|lo tengo|tenemos trabajando|cosiendo? desde, ya no se usa|ocupa|utiliza,
         ya no la|lo|las|los utilizo|utilizamos|necesito|necesitamos, utilizad@ por, de los años, por los años,
         nadie la|lo|las|los ocupa|usa, marcas normales, la|lo sigo|seguimos usando|ocupando, años de servicio,
         planta|maquila|maquiladora|fábrica|taller que cerró, recibid@|tomad@ a cuenta`,

@@ -56,7 +56,7 @@ export const placeCues = namedPhrases({
         evento, cruzo, acerco, acercamos, facturo|facturamos|factura desde,
         si|aunque es|está(n)|estás|anda(s)|andan en|por, si|aunque se encuentra(n),
         ir|voy|vamos|paso|pasamos|iría a verl@|probarl@|calarl@|checarl@|revisarl@,
-        ${OTHERS} final? está(n) en, vive(n) en, ferry|importación desde, no estoy|estamos|vivo|vivimos|está(n) en,
+        ${OTHERS} final? está(n)|vive(n) en, ferry|importación desde, no estoy|estamos|vivo|vivimos|está(n) en,
         no soy|somos de, estábamos, agente|representante para|en, embarque, que|ni en, clienta(s), instalamos,
         consigo, conseguimos, surten, estudia, trabaja en, venden, usan, piden,
         se teje|fabrica|hace|produce|tiñe|usa en, sobrante(s)|excedente(s)|saldo(s)|salió|salieron|vino de un|una,
@@ -73,7 +73,7 @@ export const placeCues = namedPhrases({
     away: `de visita|paso|viaje|vacaciones|paseo|gira|pasada|comisión, visitando, vacacionando, paseando,
         por? unos días, por trabajo, por la|una expo|feria, esta semana, temporalmente`,
     /** Like `elsewhere`, but these everyday words reach only to the end of their clause. */
-    aside: `no, si, como, más car@|barat@, va(n) a|para, los ${WEEKDAY}`,
+    aside: `no, si, como, más car@|barat@, ideal para talleres|negocios, va(n) a|para, los ${WEEKDAY}`,
     /** The name right after one of these is a street's, a station's or a person's. */
     namesake: `calle, av, avenida, blvd, boulevard, calzada, calz, carretera, camino a, salida a, eje, esquina, esq,
         col, colonia, barrio, fracc, metro, metrobús, estación, plaza, mercado, parque, sr, sra, srita, señor, señora,

@@ -44,8 +44,9 @@ const isDoing = oneOf('hago hacemos');
 
 /** "Mi esposo está en Tijuana", "la garantía se cobra en León": said of neither the goods nor the poster. */
 function hasOtherSubject(passage: Passage, at: number, cueAt: CueAt): boolean {
+    if (!isInOrOf(passage.words[at - 1]) || !sameClause(passage.words, at - 3, at)) return false;
     const lead = leadUpTo(passage.words, at);
-    if (at - lead.at < 3 || !isDeterminer(passage.words[lead.at]) || !isInOrOf(passage.words[at - 1])) return false;
+    if (!isDeterminer(passage.words[lead.at])) return false;
     const isGoods = within(passage.mentionAt, lead).some((one) =>
         mayMean(one, (sub) => sub === passage.head?.subcategory),
     );
@@ -91,8 +92,7 @@ export function findAddresses(passage: Passage, cueAt: CueAt, kind?: Kind): Addr
         // "Soy de Oaxaca pero vivo en Puebla"
         const isBirthplace =
             words[at - 2]?.text === 'soy' && words[next]?.text === 'pero' && cueAt[next + 1]?.value === 'here';
-        const isVisit =
-            after && [next, next + 1].some((one) => cueAt[one]?.value === 'away' && sameClause(words, next, one));
+        const isVisit = after && (cueAt[next] ?? cueAt[next + 1])?.value === 'away';
         const isAsked = kind === 'offer' && words[next]?.gap.includes('?');
         const isAway = scopes[name.at] === 'elsewhere' || isBirthplace || isVisit || isAsked;
         if (!isNamesake && !isAway && (paired || !isSomethingElse) && !hasOtherSubject(passage, at, cueAt))

@@ -46,8 +46,7 @@ export function findScopes(
     let hasDestination = false;
     let isAside = false;
     const isRemote = (at: number) =>
-        !isSpeaker(words[at]) &&
-        [at - 1, at - 2].some((one) => cueAt[one]?.value === 'remote' && sameClause(words, one, at));
+        (cueAt[at - 1] ?? cueAt[at - 2])?.value === 'remote' && sameClause(words, at - 1, at) && !isSpeaker(words[at]);
     return words.map((word, at) => {
         const before = words[at - 1];
         if (word.sentence !== before?.sentence) {
@@ -74,7 +73,7 @@ export function findScopes(
             hasDestination &&= next === scope;
             isAside = (cue.value === 'aside' || cue.value === 'remote') && (isAside || scope !== 'elsewhere');
             scope = next;
-        } else if (!cue && !scope && isTowards(word) && before?.text !== 'frente' && nameAt[at + 1]) {
+        } else if (!cue && !scope && nameAt[at + 1] && isTowards(word) && before?.text !== 'frente') {
             // Whatever the verb, one goes or sends to a place where one is not.
             scope = 'elsewhere';
             isAside = true;
