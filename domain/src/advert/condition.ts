@@ -21,6 +21,7 @@ import {
 } from './passage';
 import type { Amount } from './price/amount';
 import { isPricedAsNew } from './price/amounts';
+import { isEquipment } from './price/unit';
 import type { AdvertProduct } from './types';
 import { PARTICIPLE, tellsOfPast } from './understood';
 
@@ -29,7 +30,7 @@ type Cue = Span & { value: string };
 /** Words that may stand beside "nueva" in a clause without being what is new. */
 const isNeutral =
     oneOf(`es son esta estan totalmente completamente 100 % todo toda todos todas estado condicion condiciones producto productos equipo equipos
-    maquina maquinas tela material mercancia articulo pieza piezas rollo rollos la el las los y pero se vende vendo entrega ambas dos muy ya
+    maquina maquinas tela material mercancia articulo pieza piezas rollo rollos cajas paquetes la el las los y pero se vende vendo entrega ambas dos muy ya
     de preferencia que sea este puede ser solo aunque original originales generico genericos industrial electronica automatica computarizada vertical
     pulgadas estaciones colores completa completo tengo una uno
         queremos quiero forzosamente necesariamente unicamente sean debe deben vienen viene van va
@@ -56,6 +57,11 @@ const isSupposing = oneOf(
 const isWanting = oneOf('quiero queremos necesito ocupo busco');
 const STATED = ['new', 'used', 'worn', 'ofUse'];
 const isTime = oneOf('dias semanas mes meses año años');
+const isDenial = oneOf('no ni nunca jamas sin cero');
+const isIdle = oneOf('guardada guardado guardadas guardados parada parado paradas parados arrumbada lleva llevan');
+const isSince = oneOf('desde hace');
+const leadsToNoun = oneOf('el del al de tu su mi un para buen mas menos cualquier mucho');
+const isSome = oneOf('algunas algunos unas unos varias varios');
 const startsAnother = oneOf('con c incluye trae tiene regalo y su sus otra otro');
 
 /** Whether some words bring in a thing other than the goods: "con motor", "agujas". */
@@ -141,6 +147,20 @@ function isPredicate(passage: Passage, cue: Cue): boolean {
     return cue.value === 'used' || (isGoods && (!after || mayFollow(after)));
 }
 
+/** Whether only some of the goods are new, or only for some time: "dos piezas son nuevas", "un año guardada, sin uso". */
+function isPartlyNew(passage: Passage, cue: Span): boolean {
+    const { words, goods } = passage;
+    const lead = wordsOf(passage, leadUpTo(words, cue.at));
+    if (words[cue.at]?.text === 'sin' && words[cue.at + 1]?.text.startsWith('us')) {
+        const near = words.slice(Math.max(0, cue.at - NEAR), cue.at);
+        const isPause = near.some(isIdle) || lead.slice(-2).some(isTime) || isSince(wordAfter(words, cue));
+        return isPause && goods?.category === 'machinery';
+    }
+    const isCounted = lead.length <= 3 && (lead[0]?.type === 'number' || isSome(lead[0]));
+    const namesParts = isWholeMachine(goods) && lead.slice(-2).some(({ text }) => text === 'piezas');
+    return namesParts || (isCounted && isCopula(words[cue.at - 1]));
+}
+
 /** Whether a cue is about the goods themselves. */
 function isAboutGoods(passage: Passage, cue: Cue): boolean {
     const { words } = passage;
@@ -151,6 +171,10 @@ function isAboutGoods(passage: Passage, cue: Cue): boolean {
         return !namesAnother(passage, { at: lead.at, next: cue.at - Number(words[cue.at - 1]?.text === 'y') });
     if (cue.value === 'worn' && wordBefore(words, cue)?.text === '0') return false;
     if (cue.value === 'ofUse' && wordAfter(words, cue) && !mayFollow(words[cue.next])) return false;
+    // "No gotea" may be a shop's boast, and "el trabajo" only sounds like "trabajó".
+    const isRuledOut = words[cue.at]?.text === 'trabajo' ? leadsToNoun : isDenial;
+    if (cue.value === 'works' && isRuledOut(wordBefore(words, cue))) return false;
+    if (cue.value === 'new' && isPartlyNew(passage, cue)) return false;
     if (['praise', 'works', 'worn'].includes(cue.value))
         return !wordsOf(passage, lead)
             .slice(1 - NEAR)
@@ -208,6 +232,8 @@ export function statedCondition(passage: Passage, amounts: Amount[] = [], isOffe
     // A buyer who wants to see it working has not ruled out a new one.
     if (!isMachinery || !isOffer || said.has('untouched')) return undefined;
     const calledNew = found.filter(({ value }) => value === 'new');
+    // Needles and spares have no parts of their own, so a story does not outweigh any "nuevas" beside it.
+    if (calledNew.length > 0 && !isEquipment(passage.goods)) return undefined;
     const isPraised = said.has('praise') && !said.has('shop') && isOwnersPraise(passage, found);
     return isPraised || said.has('works') || said.has('boughtNew') || hasHistory(passage, calledNew)
         ? 'used'

@@ -1,13 +1,17 @@
+import { isWholeMachine } from '../catalog';
 import { type Head, findHead } from '../search/headNoun';
 import { type Mention, hasStrength, mayMean, namesGoods } from '../search/mentions';
 import { namedPhrases } from '../search/phrases';
 import type { Word } from '../search/words';
+import { modelOf } from './codes';
 import type { StatedKind } from './kind';
 import { isName, likeliestName } from './likeliestName';
-import { type Passage, oneOf, withHead, withWords, wordBefore } from './passage';
+import { type Passage, oneOf, restAfter, withHead, withWords, within, wordBefore } from './passage';
 
 /** The goods are named early. Further on come uses and terms. */
 const MOST_MENTIONS = 24;
+/** Services that are done to machines, or with hired ones. */
+const FOR_MACHINES = ['mecanico', 'fletes-renta', 'calidad-capacitacion'];
 
 const asides = namedPhrases({
     also: `también|tmb|tb|además vendo|vendemos|tengo|tenemos|manejo|manejamos|hay|remato|contamos|cuento, tengo|tenemos|vendo|manejamos también,
@@ -21,7 +25,7 @@ const leadsToTerm = oneOf('el la las del de con sin mas y o incluye');
 const isTermOfSale = (words: Word[], { at }: Mention) =>
     isCharge(words[at]) && leadsToTerm(wordBefore(words, { at })) && words[at - 2]?.text !== 'servicio';
 
-function readHead(passage: Passage, stated: Partial<StatedKind> = {}): Head | undefined {
+function likeliestHead(passage: Passage, stated: Partial<StatedKind> = {}): Head | undefined {
     const { words, mentionAt } = passage;
     const mentions = passage.mentions
         .slice(0, MOST_MENTIONS)
@@ -39,6 +43,18 @@ function readHead(passage: Passage, stated: Partial<StatedKind> = {}): Head | un
         !usual.isGeneral &&
         name.at > usual.mention.at;
     return isRepeat ? usual : { ...head, mention: mentionAt[head.mention.at] ?? head.mention };
+}
+
+/** A word that may name a service gives way to the make and model of a machine beside it: "ojal de bota Reece 101". */
+function readHead(passage: Passage, stated?: StatedKind): Head | undefined {
+    const { words, mentionAt } = passage;
+    const head = likeliestHead(passage, stated);
+    if (head?.subcategory.category !== 'services' || hasStrength(head.mention, 'nouns')) return head;
+    const rest = restAfter(words, head.mention);
+    const machines = within(mentionAt, rest).filter((one) => !one.link && mayMean(one, isWholeMachine));
+    const brand = machines.find((one) => hasStrength(one, 'brands'));
+    const isTool = FOR_MACHINES.includes(head.subcategory.slug) || words[(machines[0]?.at ?? 0) - 1]?.text === 'en';
+    return (brand && !isTool && modelOf(passage, brand) ? findHead(words, machines) : undefined) ?? head;
 }
 
 /** In "Telas Lupita⏎Llegó lino" the first noun is the shop's, so the head moves to the clause that names the linen. */

@@ -5,7 +5,7 @@ const NEW = 'nuev@|nuevecit@|nuevit@';
 export const conditionCues = namedPhrases({
     /** These two count only when they describe the goods, and not a part or another thing. */
     new: `${NEW}, sin usar|uso|estrenar|abrir, a|para estrenar, cero uso, sellad@,
-        en su? caja cerrada|sellada|original, de paquete, estrena, estrene, sin desempacar, caja sellada`,
+        en su? caja cerrada|sellada|original, de paquete, estrena, estrene, sin desempacar, caja sellada, caja cerrada con sus? sellos`,
     used: `usad@, usadit@, segunda|2da mano, reacondicionad@, reconstruid@, restaurad@, refurbished, 2a mano,
         cabezal(es)|cabeza usad@`,
     neverUsed: `sigue(n) en su? caja, nunca|no|ni la|lo|se estrené|estrenó|estrenamos, en su caja sin abrir,
@@ -33,7 +33,7 @@ export const conditionCues = namedPhrases({
     /** "De uso" alone means used, but not in "de uso rudo". */
     ofUse: 'de uso',
     /** An owner says these of an old machine, but a shop may say them of a new one. */
-    praise: `funcionando, funcional, trabajando, cosiendo, jalando, tejiendo, bordando, imprimiendo, produciendo,
+    praise: `funcionando, %|totalmente|completamente|tod@|sigue|aún|todavía|pero|está funcional, trabajando, cosiendo, jalando, tejiendo, bordando, imprimiendo, produciendo,
         funciona(n)|trabaja(n)|cose(n)|jala(n) muy? bien|bonito|perfecto|perfectamente|excelente, al 100|cien,
         cose(n)|corta(n)|calienta(n)|borda(n) parejito, renovamos, cambio de aceite`,
     shop: `en existencia|stock, existencias, nuestra(s) tienda(s)|sucursal(es), showroom, somos distribuidores|importadores,
@@ -82,7 +82,8 @@ export const conditionCues = namedPhrases({
         nadie la|lo|las|los ocupa|usa, marcas normales, la|lo sigo|seguimos usando|ocupando, años de servicio,
         planta|maquila|maquiladora|fábrica|taller que cerró, recibid@|tomad@ a cuenta`,
     /** It may be a shop's, or never have been used, so its having a past settles nothing. */
-    untouched: `sellad@, emplayad@, embalad@, flejad@, en su? caja|empaque|huacal, sus plásticos,
+    untouched: `sellad@, emplayad@, embalad@, flejad@, en su? caja|empaque|huacal, sus plásticos|sellos, caja cerrada,
+        en la|una|un rifa|sorteo,
         sin armar|desempacar|usar|estrenar|abrir, de exhibición|demostración,
         nunca|jamás|ni se|la|lo ha|he? armó|armé|armado|conectó|conecté|instaló|instalé|prendí|saqué|desempacó,
         meses sin intereses, msi, distribuidor(es) autorizad@, garantía de fábrica, un|1|2|3 año(s) de garantía,
@@ -99,7 +100,8 @@ export const conditionCues = namedPhrases({
     /** A buyer who would put up with a condition has not asked for it. */
     tolerated: `no me|nos? importa, me|nos? da igual, aunque sea(n)|esté(n), también, no le hace, no hay problema,
         acepto|aceptamos, incluso, puede(n) ser, sin importar, ya sea`,
-    none: `nuevo León|Laredo, de nuevo, año nuevo, precio de? ${NEW}, de segunda calidad,
+    none: `trabajo pesado|rudo|continuo|ligero|industrial|garantizado,
+        nuevo León|Laredo, de nuevo, año nuevo, precio de? ${NEW}, de segunda calidad,
         entrega(n)|entregamos|entrego armada|probada? y? funcionando|trabajando, no ${NEW},
         no la|lo uso|usé|ocupo|ocupé,
         ${NEW} colección|temporada|colores|tonos|diseños|modelos|precios|generación|versión|línea|lote|estampado(s)|llegada,

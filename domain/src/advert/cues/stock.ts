@@ -3,7 +3,7 @@ import { namedPhrases } from '../../search/phrases';
 /** Words before a count that say what it counts. */
 export const cuesBefore = namedPhrases({
     /** It overrules any other count. */
-    remaining: `queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@, o sea, es decir,
+    remaining: `queda(n), quedaron, sobran, sobraron, restan, total, en total, últim@, o sea, osea, es decir, equivalen a,
         en total pesé|medí|conté|pesa(n)|mide(n)|suman|junté, suman, sumando, en conjunto, va(n) quedando, sobrando`,
     stock: `tengo, tenemos, hay, existen, son, cantidad, existencia(s), disponible(s), disponibilidad, nada más, stock,
         inventario, cuento|contamos con, tengo|tenemos|hay en piso|bodega|tienda|almacén, llegaron, entraron, juntaron,
@@ -36,7 +36,7 @@ export const cuesBefore = namedPhrases({
         línea, año, del, velocidad, cada, cortes|tramos|piezas|retazos de, taller con, eran, tenía, había, compré,
         vendí, vendieron, usé, ocupé, regalo, incluye, muestra(s), presentación, consumo, consumimos, local, bodega,
         km, ya tengo|tenemos, producción|capacidad|consumo diari@|semanal|mensual, el|del día, ayer|ya salieron,
-        se fueron|llevaron, soporte(n), aguante(n), resista(n),
+        se fueron|llevaron, lo menos|último son|sería(n), soporte(n), aguante(n), resista(n),
         tengo|tenemos|hay|mandaron|llegaron|quedan|necesito|ocupo|busco|quiero de`,
     none: `rollo(s)|caja(s)|paquete(s)|bolsa(s)|cono(s)|pieza(s) son|pesa(n), línea de producción`,
 });

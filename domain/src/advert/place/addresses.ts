@@ -26,6 +26,8 @@ export interface Address extends Span {
     paired?: Place;
     /** A cue says that the seller or the goods are there. */
     isCued: boolean;
+    /** It is a delivery point or someone else's, and is kept only because it is written with its state. */
+    isAway: boolean;
     scope: Scope;
 }
 
@@ -94,9 +96,9 @@ export function findAddresses(passage: Passage, cueAt: CueAt, kind?: Kind): Addr
             words[at - 2]?.text === 'soy' && words[next]?.text === 'pero' && cueAt[next + 1]?.value === 'here';
         const isVisit = after && (cueAt[next] ?? cueAt[next + 1])?.value === 'away';
         const isAsked = kind === 'offer' && words[next]?.gap.includes('?');
-        const isAway = scopes[name.at] === 'elsewhere' || isBirthplace || isVisit || isAsked;
-        if (!isNamesake && !isAway && (paired || !isSomethingElse) && !hasOtherSubject(passage, at, cueAt))
-            addresses.push({ at, next, name, paired, isCued, scope: scopes[name.at] });
+        const isAway = Boolean(scopes[name.at] === 'elsewhere' || isBirthplace || isVisit || isAsked);
+        if (!isNamesake && (paired || !(isAway || isSomethingElse)) && !hasOtherSubject(passage, at, cueAt))
+            addresses.push({ at, next, name, paired, isCued, isAway, scope: scopes[name.at] });
     }
     return addresses;
 }
@@ -112,7 +114,7 @@ export function leadsElsewhere({ words }: Passage, address: Address, cueAt: CueA
         (after.gap.includes('-') || after.text === '/' || after.text === 'y' || !wordBefore(words, address));
     return within(cueAt, restAfter(words, address)).some(
         ({ value, at, next }) =>
-            (value === 'elsewhere' || value === 'aside') &&
+            (value === 'elsewhere' || value === 'aside' || (value === 'remote' && isFronted)) &&
             !(isParted && (isDirection(words[next]) || isDoing(words[at - 1]))),
     );
 }

@@ -23,9 +23,9 @@ const isConjunction = oneOf('y o');
 const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
 const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion ciudad rumbo');
 
-/** Whether an address stands where a location does: after its cue, alone in its clause, or in "recta en Puebla". */
+/** Whether an address stands where a location does: after its cue, with its state, or alone in its clause. */
 function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
-    const { words, head } = passage;
+    const { words } = passage;
     const { at, name, paired, isCued } = address;
     const [before, after] = [wordBefore(words, address), wordAfter(words, address)];
 
@@ -51,11 +51,17 @@ function isPlaced(passage: Passage, address: Address, cueAt: CueAt): boolean {
             cueAt[at - Number(before?.text === 'a') - 1] !== undefined ||
             cueAt[at - 1] !== undefined
         );
-    // "En Puebla" must be said of the goods, and not of a guarantee or a customer.
-    const subject = wordBefore(words, { at: at - 1 });
+    return false;
+}
+
+/** A bare "en Puebla" must be said of the goods, and not of a guarantee or a customer. */
+function isWhereGoodsAre(passage: Passage, address: Address, cueAt: CueAt): boolean {
+    const { words, head } = passage;
+    const before = wordBefore(words, address);
+    const subject = wordBefore(words, { at: address.at - 1 });
     const isAboutGoods =
         !subject || leadsToPlace(subject) || subject.type === 'number' || before?.clause === head?.mention.clause;
-    return before?.text === 'en' && isAboutGoods;
+    return before?.text === 'en' && isAboutGoods && !leadsElsewhere(passage, address, cueAt);
 }
 
 /** An address ends in its state, which overrules the namesakes of its street and its village: "Ocotlán, Tlaxcala". */
@@ -107,7 +113,8 @@ export function readPlace(
         mentioned: [],
         unsure: [],
     };
-    const addresses = findAddresses(passage, cueAt, kind).filter((one) => !isVillage(passage, one));
+    const named = findAddresses(passage, cueAt, kind);
+    const addresses = named.filter((one) => !one.isAway && !isVillage(passage, one));
     const lastOf = new Map(addresses.map((address) => [words[address.at]?.sentence, address]));
     let settled: number | undefined;
     for (const address of addresses) {
@@ -120,11 +127,12 @@ export function readPlace(
             continue;
         const meanings = paired ? [choiceOf(paired)] : meaningsOf(name);
         const isClear = meanings.length === 1 && !mayBeSurname(passage, address);
-        if (!isPlaced(passage, address, cueAt)) {
+        const isStated = isPlaced(passage, address, cueAt);
+        if (!isStated && !isWhereGoodsAre(passage, address, cueAt)) {
             if (isClear && isMentioned(passage, address, cueAt)) found.mentioned.push(...meanings);
             else if (isClear && wordBefore(words, address)?.text === 'en') found.unsure.push(...meanings);
         } else if (isClear) {
-            found[isCued ? 'cued' : 'plain'].push(...meanings);
+            found[isStated ? (isCued ? 'cued' : 'plain') : 'mentioned'].push(...meanings);
             if (isCued) settled = sentence;
         } else if (isCued || name.state || meanings.length > 1) {
             found.unsure.push(...meanings);
@@ -137,8 +145,13 @@ export function readPlace(
     const sure = [found.cued, found.plain].find(({ length }) => length > 0) ?? mentioned;
     const [state, otherState] = new Set(sure.map((choice) => choice.state));
     const [municipality, otherTown] = new Set(sure.flatMap((choice) => choice.municipality ?? []));
-    if (state && !otherState && !otherTown) return { state, municipality };
-    if (state && !otherState) return { state };
-    const choices = withoutRepeats([...new Set([...sure, ...found.unsure, ...found.mentioned])]).slice(0, MOST_CHOICES);
+    // "Town, State" rivals any place that is not written so, and as a delivery point still rivals one named in passing.
+    const written = (sure === mentioned ? named : addresses).flatMap(({ paired }) => paired ?? []);
+    const rivals = !state || written.some((place) => place.state === state) ? [] : written.map(choiceOf);
+    if (state && !otherState && rivals.length === 0) return otherTown ? { state } : { state, municipality };
+    const choices = withoutRepeats([...new Set([...sure, ...rivals, ...found.unsure, ...found.mentioned])]).slice(
+        0,
+        MOST_CHOICES,
+    );
     return choices.length > 0 ? { placeQuestion: { choices } } : {};
 }

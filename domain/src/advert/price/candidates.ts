@@ -22,9 +22,17 @@ const preferring = <Item>(items: Item[], test: (item: Item) => boolean) =>
     items.some(test) ? items.filter(test) : items;
 
 /** Whether an amount depends on an "if", on who buys or on a count: "a partir de 50 m te lo dejo en $58". */
-export function isConditional(passage: Passage, { at }: Amount): boolean {
+export function isConditional(passage: Passage, { at, per }: Amount): boolean {
     const lead = wordsOf(passage, leadUpTo(passage.words, at, 'sentence'));
     if (isFor(lead[0]) && opensBuyers(lead[1])) return true;
+    // "Por rollo te queda en $98 el metro"
+    if (
+        isBy(lead[0]) &&
+        measureNames.startingAt(lead, 1)?.value.isContainer &&
+        per?.measure?.size === 1 &&
+        !per.measure.isContainer
+    )
+        return true;
     // "Cono de 4,000 m" is a size, where "por rollo de 40 m" is a volume.
     const isSize = (index: number) => measureNames.startingAt(lead, index)?.value.isContainer && !isBy(lead[index - 1]);
     const isCount = (index: number) =>
@@ -137,8 +145,11 @@ export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | u
     const [first] = sellable;
     // A machine has no measure to choose, and "c/u" is already the smallest.
     if (!first || isWholeMachine(goods) || (first.per && !first.per.measure)) return first;
+    const smallest = sellable.filter(({ per }) => per?.measure?.size === 1);
     return (
-        sellable.find(({ per }) => per?.measure?.size === 1) ??
+        // A measure whose price is stated comes before one whose price is only inferred.
+        (smallest[0]?.role === 'likely' ? smallest.find(isCalledPrice) : undefined) ??
+        smallest[0] ??
         (first.per?.measure &&
             sellable.find(
                 (amount) => amount.per?.measure?.size && (amount === first || isFractionOf(amount, first)),

@@ -50,7 +50,7 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
     const isHomeMachine = goods?.slug === 'familiar' || goods?.slug === 'planchado';
     if (isWholeMachine(goods) && value < (isHomeMachine ? CHEAPEST_HOME_MACHINE : CHEAPEST_MACHINE)) return false;
     if (isCalledPrice(amount)) return true;
-    if (role === 'likely') return !isUndisclosed;
+    if (role === 'likely') return !isUndisclosed && (!per?.measure || isPlausible(value, per.measure, goods));
     return !isUndisclosed || per !== undefined || isEmpty(lead) || holdsHead(passage, lead);
 }
 

@@ -46,6 +46,7 @@ const isFiller = oneOf(
 const joinsFeature = oneOf('de con para hasta');
 const joinsSeries = oneOf('a al y o');
 const leadsToMoney = oneOf('a en');
+const isArticle = oneOf('los las');
 const isMachineName = oneOf('maquinas equipos');
 const isPieceName = oneOf('pieles cueros hojas madejas carretes tubos');
 export const isWanting = oneOf('necesito necesitamos ocupo ocupamos quiero queremos busco buscamos requerimos urge');
@@ -191,6 +192,8 @@ function readCount(
         words[figure.at]?.sentence !== words[earlier?.at ?? -1]?.sentence;
     // "La pagué a 240"
     if (!measure && !cued && leadsToMoney(wordBefore(words, figure))) return undefined;
+    // "Cotícenme las dos" points back at two choices.
+    if (!measure && value <= 3 && before !== 'remaining' && isArticle(wordBefore(words, figure))) return undefined;
     if (countsOther || isBare || isSpecification(passage, count, cued !== undefined)) return undefined;
 
     const holder = holderAfter(passage, figure, earlier) ?? (isAnnounced ? undefined : holderBefore(passage, figure));
@@ -201,7 +204,8 @@ function readCount(
     // The count of what is named next, or of the garments that a workshop is to sew: "3 rectas", "taller para 800 blusas".
     const isInName = words[figure.at]?.clause === head?.mention.clause;
     const isWork = goods?.category === 'services' && (isByName || !joinsFeature(words[figure.at - 1]));
-    const countsHead = isInName && (figure.at < (head?.mention.at ?? 0) || isWork);
+    const isPurpose = wordBefore(words, figure)?.text === 'para';
+    const countsHead = isInName && ((figure.at < (head?.mention.at ?? 0) && !isPurpose) || isWork);
     // "Mezclilla 300 m" is stock, where "caldera de 2 planchas" tells what one caldera is like.
     const standsFree = (opensClause || isInName) && !isByName && !joinsFeature(wordBefore(words, figure));
     const isPlain = measure && (value > 1 || isByName) && (countsHead || standsFree);

@@ -33,6 +33,9 @@ export function holderBefore(passage: Passage, figure: Figure): Measure | undefi
     const at = figure.at - Number(words[figure.at - 1]?.text === 'aprox' && words[figure.at]?.gap === '. ');
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(');
     const lead = wordsOf(passage, leadUpTo(words, at, isInBrackets ? 'sentence' : 'clause'));
+    // "7 rollos de a 100 vienen siendo 700 metros" has been multiplied already.
+    const [count = 0, each = 0] = lead.filter(({ type }) => type === 'number').map(({ sound }) => Number(sound));
+    if (count > 1 && count * each === Number(figure.amount.replace(',', ''))) return undefined;
     const holders = measureNames.findAll(lead).filter(({ value }) => canHold(value, figure.measure));
     return holders
         .reverse()

@@ -7,9 +7,12 @@ import { isOrderSize, isUnqualified, mayBeWanted } from './unqualified';
 
 /** A smaller count among unknown words is more often an example: "con 3 metros te queda un vestido". */
 const SMALLEST_LOOSE_STOCK = 20;
+/** As a share of the price. */
+const LOWEST_OFFER = 0.6;
 
 /** These lead to what a buyer has, or makes of the goods. */
 const leadsToOwn = oneOf('tengo tenemos quedan hacer sacar entregar terminar confeccionar producir');
+const wouldBe = oneOf('seria serian');
 const namesLot = oneOf('lote todo toda todos todas');
 
 const doubted = (count: Count): Count => ({ ...count, role: 'loose' });
@@ -32,7 +35,14 @@ export function withoutOrders(
     );
     const isPriced = ({ at, next }: Count) =>
         bundles.has(next) || bundles.has(next + 1) || (volumeEnds.has(at) && sameSentence(words, at - 1, at));
-    return counts.filter((count) => !thresholds.includes(count) && !(count.role === 'plain' && isPriced(count)));
+    // "$27,000, ya con ganas serían 25"
+    const isHaggled = ({ at, value, measure }: Count) =>
+        !measure &&
+        wouldBe(words[at - 1]) &&
+        [value, value * 1000].some((sum) => sum < Number(price) && sum > Number(price) * LOWEST_OFFER);
+    return counts.filter(
+        (count) => !thresholds.includes(count) && !isHaggled(count) && !(count.role === 'plain' && isPriced(count)),
+    );
 }
 
 /** The counts that are of the poster's own goods, or of those that a buyer wants. */

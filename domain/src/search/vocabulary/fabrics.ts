@@ -99,7 +99,7 @@ export const FABRICS: Section = {
     },
     lona: { nouns: 'lona, loneta, canvas, poliéster 600', hints: 'mochila, toldo, 600 D' },
     hogar: {
-        nouns: `jacquard, chenille, blackout, black out, percal, tapiz, gobelino, damasco, bouclé, cretona, visillo,
+        nouns: `jacquard, chenille, chenilla, blackout, black out, percal, tapiz, gobelino, damasco, bouclé, cretona, visillo,
             cotí, tela de? toalla, felpa de toalla, rizo, tela de? tapicería, loneta para tapicería,
             lino para tapicería, bramante hotelero, bramante blanco|liso|estampado? 0? para sábana, bramante de? 0 hilos`,
         broad: 'tapicería, toalla, mantelería',

@@ -38,7 +38,7 @@ export const MACHINERY: Section = {
         brands: 'Union Special',
     },
     ojaladora: {
-        nouns: `ojaladora, ojaleadora, ojalera, ojalilladora, máquina de|para ojal, ojal de bola, ojal camisero,
+        nouns: `ojaladora, ojaleadora, ojalera, ojalilladora, máquina de|para ojal, ojal de bola|bota|botella, ojal camisero,
             ojal de ojillo, máquina de|para hacer ojal, ojal electrónico|computarizado`,
         hints: 'LBH',
         brands: 'Reece',
@@ -107,7 +107,7 @@ export const MACHINERY: Section = {
         brands: 'Eastman, KM, Gerber, Lectra, Lejiang, Maimin',
     },
     planchado: {
-        nouns: `plancha industrial, plancha de|a vapor, plancha de gravedad, caldera, calderín, generador de vapor,
+        nouns: `plancha industrial, plancha de|a vapor, plancha de gravedad, caldera, calderita, calderín, generador de vapor,
             vaporeta, vaporizador, vaporizadora, fusionadora, mesa de vacío|planchado|planchar, burro de planchar,
             tabla de planchar, centro de planchado, mangle, mesa de succión, estación de planchado|vapor, desarrugador,
             prensa de planchado|vapor, prensa para planchar, mesa de aspiración, maniquí de planchado|vapor, topper,
