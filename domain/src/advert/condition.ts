@@ -37,7 +37,7 @@ const isNeutral =
     busco buscamos ocupo necesito necesitamos prefiero preferimos compro sigue siguen aun todavia mejor preferentemente
     tiene tienen asi llegaron te damos tenemos hay quedan lo le les w v watts volts hp cm`);
 const mayFollow = oneOf(
-    `y en con de sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
+    `y en con de del sin a por pero para que $ marca modelo nunca solo lista listo original originales al muy
     esta garantia incluye incluyen trae traen tiene viene vienen sellada selladas recien
     porque pues ya me yo el la les le se no aun todavia claro obviamente`,
 );

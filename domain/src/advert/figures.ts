@@ -103,7 +103,10 @@ function hundredsAt(words: Word[], at: number, mayCount: boolean) {
 function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, 'amount' | 'next'> | undefined {
     const isBareThousand =
         words[at]?.text === 'mil' &&
-        (!wordBefore(words, { at }) || leadsToThousand(words[at - 1]) || spelledValue(words[at + 1]) >= 100);
+        (!wordBefore(words, { at }) ||
+            words[at]?.gap.includes(':') ||
+            leadsToThousand(words[at - 1]) ||
+            spelledValue(words[at + 1]) >= 100);
     const start = isBareThousand ? { digits: '1', next: at } : digitsAt(words, at);
     if (!start) return undefined;
 

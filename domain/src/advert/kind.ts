@@ -84,7 +84,8 @@ function sellsGarments({ words, mentionAt }: Passage, { at, next }: Span): boole
 function asksForGoods({ words, mentions, mentionAt }: Passage, verb?: Span): boolean {
     if (!verb || within(mentionAt, restAfter(words, verb)).length === 0) return false;
     const goods = mentions.find((one) => namesGoods(one) && !isGarment(one));
-    return isQuestionWord(words[verb.at]) || (isSeeking(words[verb.at]) && Number(goods?.at) > verb.at);
+    const isBuying = isSeeking(words[verb.at]) || /^comprar/.test(words[verb.next - 1]?.text ?? '');
+    return isQuestionWord(words[verb.at]) || (isBuying && Number(goods?.at) > verb.at);
 }
 
 /** What the verbs of a message say. Where it has both kinds, the first decides. */

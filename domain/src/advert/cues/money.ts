@@ -70,6 +70,8 @@ export const cuesBefore = namedPhrases({
         msi, semanas de, quincenas de, sueldo, salario, comisión, recargo, cargo, resto, debo,
         compra(s)|pedido(s)|monto mínim@, mínimo de compra, en|por compra(s)|pedidos,
         compras|pedidos|órdenes mayores|arriba|de|superiores, mayor(es)|superior(es) a|de, equivale(n) a,
+        subió|subieron la renta, ticket|nota|recibo de|por, pasa(n) de los, costo por metro|prenda|impresión de,
+        proveedor la|lo|las|los tiene|da|vende|maneja, dejaron,
         sale(n)|saliendo|saldría como en|a, gratis a partir de, gratis desde|arriba|en|comprando,
         ${SHIPPING} gratis a partir de, ${SHIPPING} gratis desde|arriba|en|comprando, muestrario, muestra(s), catálogo,
         diferencia, a cuenta, doy, damos, us, usd, dólares, dlls, €, ofertas menores|arriba|abajo,
@@ -87,7 +89,8 @@ export const cuesBefore = namedPhrases({
     /** A charge on top, unless it has the goods' own unit: "envíos a todo México $85 el metro". */
     extra: `${SHIPPING}, enviamos, mando, guía, maniobra(s), llevo, llevamos, traslado, a domicilio, aparte, adicional,
         extra, opcional, agrega(n), ocurre, gasolina, instalamos, instalo, precio|costo de|del ${SHIPPING},
-        pagas el|la ${SHIPPING}|guía, correos, Estafeta, DHL, FedEx, Paquetexpress, Uber, Didi, o exprés`,
+        pagas el|la ${SHIPPING}|guía, correos, Estafeta, DHL, FedEx, Paquetexpress, Uber, Didi, o exprés,
+        medida(s)|color(es)|largo(s) especial(es)`,
     /** A cost of upkeep, unless the advert offers that service. */
     upkeep: 'reparación, repararla, arreglo, arreglarla, compostura, mantenimiento, servicio, ajuste, afinación, renta',
     /** Charged once before a service. */
@@ -113,7 +116,7 @@ export const cuesAfter = namedPhrases({
         parejo, de aquí a|al, solo? por hoy, refacciones|piezas|material|flete|envío aparte, +|más $? 0 de|del ${SHIPPING}|iva`,
     retail: `de|al|a|en|por? menudeo, al? público, al corte, suelta, cortada, metread@, kilead@, a|para? los|las demás`,
     wholesale: `de|al|a|en|por? mayoreo, por|x|en rollo, llevando|llevándose tod@, si se|te llevan|llevas|lleva tod@,
-        llevando|llevándose|comprando el|la|un|una? ${BULK},
+        si se? sale(n)|va(n) tod@, llevando|llevándose|comprando el|la|un|una? ${BULK},
         si te|se? lleva(s)|llevan|compra(s) el|la|un|una? ${BULK}|pieza`,
     secondary: 'con factura|iva|tarjeta, ya con iva, facturad@, a crédito|meses, lo menos',
     limit: 'aprox, aproximadamente, o menos, menos el? 0, máximo, de presupuesto, en adelante',
@@ -127,6 +130,9 @@ export const cuesAfter = namedPhrases({
         invertid@, libres cada|por|al|a la? semana|mes|día|quincena, cada semana|mes|quincena`,
     none: 'más|menos de 0',
 });
+
+/** Words beside an amount that make it the price of several. */
+export const bundles = namedPhrases({ several: 'todos, todas, los|las 2|3|4|5|6, 2|3|4|5|6|10|12 por|x $' });
 
 /** What a message says about its price as a whole. */
 export const priceTerms = namedPhrases({

@@ -20,6 +20,7 @@ export const placeCues = namedPhrases({
         se carga(n)|prueba(n)|ve(n)|muestra(n) en, pick up, viviendo, escribo|escribimos de|desde, conmigo en,
         véal@|véanl@|pruébel@|pruébal@|chécal@|checarl@|revisarl@|conócel@|conózcal@,
         pasar|pasen|pase|venir|vengan a buscar|buscarl@|ver|recoger, caigan|cáigale|cáiganme|caile|lléguenle a|en,
+        presencial en, cedis en, está(n) instalad@ en, hech@ por nosotros en, trabajo en casa,
         salgo de, saludos desde, es|sería en, estamos|estoy montando|abriendo|poniendo|armando, ahora en,
         tienda|venta|bodega y entrega(s) en, ya nos cambiamos|mudamos a, puesto fijo en, lab, ubi,
         ven|venga|pasa|pase por él|ella(s)|ellos a, venir|vengan hasta,
@@ -29,7 +30,7 @@ export const placeCues = namedPhrases({
     /** The poster's own words about themselves, after which even "de" leads to their place: "somos artesanas de Tekit". */
     own: `somos, soy, nuestr@, represento, ${PREMISES}, cooperativa, boutique, empresa, escuela, mercería,
         mercado|centro|ciudad de, parque|zona|corredor industrial|textil|comercial de, comercializadora, plantel, academia, maquiladora,
-        central de abasto(s) de, marca|empresa es de`,
+        central de abasto(s) de, marca|empresa es de, tengo|tenemos una marca, parroquia, asociación, fundación`,
     /** A seller's goods are collected where the seller is, and a buyer or a workshop collects elsewhere. */
     collection: 'recoger, recogerl@, recolección|recoge|recoja|recojan|recógel@ en',
     /** A buyer has goods brought to where the buyer is. */
@@ -64,7 +65,9 @@ export const placeCues = namedPhrases({
         no la|lo encuentra(s)|encuentran, andaré, estaré, procedencia, proviene(n), proveniente(s),
         que esté(n)|sea(n)|quede(n), vi, vio, vimos, dicen, dijeron, quién vende|tiene|maneja|hace|venda|tenga|haga en,
         busqué, pregunté, llegamos a|hasta, esta semana estoy|estamos|ando|andamos en, hoy|mañana estaré|estaremos en,
-        reenviado de, paso|pasamos también? por, boda|fiesta|desfile|graduación|concurso|festival en`,
+        reenviado de, aceptamos|acepto|ser talleres de, agentes|representantes en, que sale de,
+        mecánico|técnico a verl@|probarl@|calarl@|checarl@|revisarl@,
+        paso|pasamos también? por, boda|fiesta|desfile|graduación|concurso|festival en`,
     /** What follows is denied, over, yet to be or someone else's, even with a cue: "no tenemos sucursal en Puebla". */
     remote: `no|ni tengo|tenemos|hay|manejo|manejamos, no cuento|contamos con, tenía(n), teníamos, tuve, tuvimos,
         abriremos, tendremos, próximamente, próxima apertura, pronto, sé|dice(n)|dijo|dijeron|supe que, casi tod@,

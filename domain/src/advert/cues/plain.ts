@@ -10,7 +10,7 @@ export const plainWords = namedPhrases({
     goods: `máquina(s), equipo, tela, material, producto, mercancía, complet@, armad@, cabezal, suelt@, cortad@,
         enter@, cerrad@, lis@, estampad@, color(es), tono(s), surtid@, cualquier, vari@, diferentes, mism@, igual(es),
         chic@, median@, grande(s), ancho, talla(s), medida(s), general, básic@, base, sencill@, clásic@, terminad@,
-        instalad@, incluid@, parej@, mano de obra, hechura, proceso, trabajo, garantía, de primera, calidad,
+        instalad@, incluid@, parej@, pura? mano de obra, hechura, proceso, trabajo, garantía, de primera, calidad,
         original(es), marca, modelo, list@, con todo, así como está, tal cual, como está, con mesa|mueble y motor,
         con mesa|mueble|motor, a escoger|elegir`,
     sale: `accesible, económic@, excelente, atractivo, para ti|usted|ustedes, puede ser tuy@, es tuy@, hoy mismo,

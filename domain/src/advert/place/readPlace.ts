@@ -20,6 +20,8 @@ const mayFollow = oneOf(`capital a cerca por para con
     sobre calle col colonia av avenida barrio frente atras rumbo salida carretera junto
     blvd calz calzada fracc parque entrego entregamos mando envio envios`);
 const isConjunction = oneOf('y o');
+/** "En Monterrey me dicen" */
+const isHearsay = oneOf('me');
 const isNearby = oneOf('alrededores cerca cercanias zona area municipios');
 const isDistrict = oneOf('centro historico puerto zona norte sur oriente poniente alcaldia delegacion ciudad rumbo');
 
@@ -130,7 +132,8 @@ export function readPlace(
         const isStated = isPlaced(passage, address, cueAt);
         if (!isStated && !isWhereGoodsAre(passage, address, cueAt)) {
             if (isClear && isMentioned(passage, address, cueAt)) found.mentioned.push(...meanings);
-            else if (isClear && wordBefore(words, address)?.text === 'en') found.unsure.push(...meanings);
+            else if (isClear && wordBefore(words, address)?.text === 'en' && !isHearsay(words[address.next]))
+                found.unsure.push(...meanings);
         } else if (isClear) {
             found[isStated ? (isCued ? 'cued' : 'plain') : 'mentioned'].push(...meanings);
             if (isCued) settled = sentence;

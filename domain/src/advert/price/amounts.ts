@@ -51,7 +51,8 @@ function leadOf({ words }: Passage, { at }: Figure, from: number, cueAt: CueAt):
 
     const cued = cueAt.slice(label.at, at).map(Boolean);
     const endsInCue = words[at - 1]?.sentence === words[at]?.sentence && cued.slice(-SHORT_LABEL).includes(true);
-    const isAnnounced = /[:(]/.test(words[at]?.gap ?? '') || words[label.at]?.text.startsWith('precio');
+    // An arrow that opens a line is a bullet, and makes no label of the line above.
+    const isAnnounced = /^[^\n]*:|\(/.test(words[at]?.gap ?? '') || words[label.at]?.text.startsWith('precio');
     return endsInCue || isAnnounced || !cued.includes(false) ? label : own;
 }
 

@@ -1,4 +1,5 @@
 import { isWholeMachine } from '../../catalog';
+import { bundles } from '../cues/money';
 import { cuesAfter } from '../cues/stock';
 import { MEASURES, measureNames } from '../measures';
 import { type Passage, leadUpTo, oneOf, restAfter, wordsOf } from '../passage';
@@ -7,6 +8,8 @@ import { isPlausible } from './unit';
 
 /** No advert of one product has more prices. */
 const MOST_AMOUNTS = 12;
+/** Two cost at least this many times the price of one. */
+const SMALLEST_BUNDLE = 1.5;
 
 const isBy = oneOf('por x');
 const isFor = oneOf('a para');
@@ -160,9 +163,13 @@ export function findAnchor({ goods }: Passage, candidates: Amount[]): Amount | u
 }
 
 /** Whether a candidate prices the same measure as the anchor. A workshop's rate with no unit rivals all its others. */
-export function isRival({ goods }: Passage, amount: Amount, anchor: Amount): boolean {
+export function isRival({ words, goods }: Passage, amount: Amount, anchor: Amount): boolean {
     const [measure, anchored] = [amount.per?.measure, anchor.per?.measure];
     if (goods?.category === 'services' && !anchored && measure !== MEASURES.other) return true;
+    // "$4,800 cada una, $9,000 por las dos"
+    const mayBeBundle = anchor.per && !anchored && !amount.per && amount.value > anchor.value * SMALLEST_BUNDLE;
+    if (mayBeBundle && bundles.findAll(words.slice(amount.lead.at, restAfter(words, amount).next)).length > 0)
+        return false;
     if (!measure) return !anchored || isNear(amount, anchor);
     return anchored ? measure === anchored : measure === MEASURES.piece || (!measure.basis && isNear(amount, anchor));
 }

@@ -3,7 +3,7 @@ import { PRICE_PLACES, fitsPlaces } from '../../amounts';
 import { isWholeMachine } from '../../catalog';
 import type { Kind } from '../../listing/terms';
 import { mayMean, namesGoods } from '../../search/mentions';
-import { priceTerms } from '../cues/money';
+import { isFiller, priceTerms } from '../cues/money';
 import { MEASURES, type Measure, measureNames, unitFields } from '../measures';
 import { type Passage, holdsHead, isEmpty, leadUpTo, oneOf, wordsOf } from '../passage';
 import { type Count, isStock } from '../stock/counts';
@@ -35,6 +35,10 @@ function isSwap(passage: Passage): boolean {
     return lead.some(isBarter) && !lead.some(isSale);
 }
 
+/** "Pagamos $21,000" is a buyer's rate, but a seller's cost. */
+const isPaidByPoster = ({ words }: Passage, { at }: Amount) =>
+    words[at - 1 - Number(isFiller(words[at - 1]))]?.text === 'pagamos';
+
 /** Whether the words, and for a machine the size of the amount, are enough to call it the price. */
 function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: boolean): boolean {
     const { goods } = passage;
@@ -55,11 +59,15 @@ function isEvident(passage: Passage, amount: Amount, kind: Kind, isUndisclosed: 
 }
 
 /** Whether a lower amount is for buying more: "mayoreo $75", "desde 50 m $75", "por rollo $75 el metro". */
-function isVolumePrice(passage: Passage, amount: Amount, thresholds: Map<Amount, Count>): boolean {
+function isVolumePrice(passage: Passage, amount: Amount, base: Amount, thresholds: Map<Amount, Count>): boolean {
     const named = measureNames.findAll(wordsOf(passage, leadUpTo(passage.words, amount.at, 'sentence')));
     const isBulk = (measure: Measure) =>
         measure.isContainer ?? (measure.unit === 'piece' || measure === MEASURES.several);
-    const isByBulk = named.some(({ value }) => isBulk(value) && value !== (amount.per?.measure ?? MEASURES.piece));
+    const isByBulk = named.some(
+        ({ value }) =>
+            isBulk(value) &&
+            (Number(value.size) > 1 ? value !== base.per?.measure : value !== (amount.per?.measure ?? MEASURES.piece)),
+    );
     return (
         hasRole(amount, 'wholesale', 'limit') || thresholds.has(amount) || isByBulk || isConditional(passage, amount)
     );
@@ -115,7 +123,8 @@ export const plusVatOf = (terms: string[]) =>
 
 /** The one price of a passage with its volume prices, or the question that its amounts raise. */
 export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], kind: Kind): PriceReading {
-    const candidates = findCandidates(passage, amounts);
+    const asked = kind === 'offer' ? amounts.filter((amount) => !isPaidByPoster(passage, amount)) : amounts;
+    const candidates = findCandidates(passage, asked);
     const anchor = findAnchor(passage, candidates);
     if (!anchor) return {};
 
@@ -129,7 +138,7 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
     const measure = measureOf(passage, base === anchor ? base : { ...base, per: anchor.per }, counts, counted);
 
     const terms = priceTerms.findAll(passage.words).map(({ value }) => value);
-    const isSole = cheaper.every((amount) => isVolumePrice(passage, amount, starts));
+    const isSole = cheaper.every((amount) => isVolumePrice(passage, amount, base, starts));
     // A doubtful amount before it, and a little dearer, may be the base price of which this is only a volume price.
     const isOutranked =
         !isCalledPrice(base) &&

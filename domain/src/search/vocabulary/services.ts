@@ -102,7 +102,8 @@ export const SERVICES: Section = {
         broad: 'suéter, sweater, calcetín',
     },
     'procesos-especiales': {
-        nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, plisamos, servicio|maquila de ojal|presilla,
+        nouns: `ojal y botón, pegado|forrado de botón|pedrería|broche, se hacen ojales,
+            plisamos, servicio|maquila de ojal|presilla,
             smock, plisa, plise, plisar,
             pegamos|ponemos|forramos|aplicamos|colocamos botón|broche|ojillo|remache|pedrería, presillado, presillamos,
             maquila de resorte|botón|broche, servicio|maquila de capitonado|acolchado, capitonamos,
