@@ -1,6 +1,5 @@
-import { fitsPlaces } from '../amounts';
+import { PRICE_PLACES, fitsPlaces } from '../amounts';
 import { isMachinePart } from '../catalog';
-import { parseAmount } from '../input/amount';
 import {
     type AttributeKey,
     type AttributeValue,
@@ -14,6 +13,7 @@ import { namedPhrases, phraseTable } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { modelOf, partNumberOf, fitsOf } from './codes';
 import { colorNames } from './cues/colors';
+import { readingsOf } from './figures';
 import { type Passage, type Span, textOf } from './passage';
 
 const FIBER = 'algodón|poliéster|poly|elastano|spandex|licra|nylon|lino|lana|rayón|viscosa|acrílico|seda';
@@ -42,8 +42,8 @@ const only = <Value>(values: Value[]) => (values.every((value) => value === valu
 
 function numberIn({ words }: Passage, { at, next }: Span): number | undefined {
     const digits = words.slice(at, next).filter(({ type, text }) => type === 'number' || text === 'mil');
-    const parsed = parseAmount(digits.map(({ text }) => text).join(' '));
-    return 'value' in parsed ? parsed.value : undefined;
+    const [value, another] = readingsOf({ amount: digits.map(({ text }) => text).join(' ') }, PRICE_PLACES);
+    return another === undefined ? value : undefined;
 }
 
 /** A width is written in meters or in centimeters. */
@@ -66,6 +66,8 @@ const ownBrands = (passage: Passage) =>
 const written = (passage: Passage, spans: Span[]) => spans.map((span) => textOf(passage, span).toLowerCase());
 const number = (passage: Passage, spans: Span[]) => only(spans.map((span) => numberIn(passage, span)));
 const isPart = ({ goods }: Passage) => goods !== undefined && isMachinePart(goods);
+
+const WITHOUT_FACTS = new Set<AttributeKey>(['brand', 'model', 'partNumber', 'fits', 'color']);
 
 /** Each reader is given the `facts` that bear its attribute's name. */
 const READERS: Partial<Record<AttributeKey, (passage: Passage, spans: Span[]) => AttributeValue | undefined>> = {
@@ -92,10 +94,9 @@ export function readAttributes(passage: Passage, kind: Kind): Attributes | undef
     const found = facts.findAll(passage.words);
     let stated: Attributes | undefined;
     for (const attribute of attributesFor(goods.category, kind)) {
-        const value = READERS[attribute.key]?.(
-            passage,
-            found.filter((fact) => fact.value === attribute.key),
-        );
+        const spans = found.length > 0 ? found.filter((fact) => fact.value === attribute.key) : found;
+        if (spans.length === 0 && !WITHOUT_FACTS.has(attribute.key)) continue;
+        const value = READERS[attribute.key]?.(passage, spans);
         if (!value) continue;
         const fits =
             attribute.type === 'number'

@@ -146,6 +146,7 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
     const figures: Figure[] = [];
     const isMachine = isWholeMachine(goods);
     for (let at = 0; at < words.length; at++) {
+        if (words[at]?.type === 'sign') continue;
         const isNumeral = mayStartNumber(words[at]);
         if (!isNumeral && !standsForNumber(words[at])) continue;
         // "Una" is an article, except in "solo hay una".
@@ -210,6 +211,10 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
 export function readingsOf({ amount }: Pick<Figure, 'amount'>, places: number): number[] {
     // Most figures are plain, and a message may hold two thousand.
     if (/^[1-9](?:\d{0,8}|\d{0,5}\.\d\d|\d{0,2},\d{3})$/.test(amount)) return [Number(amount.replace(',', ''))];
+    if (amount === '0') return [];
+    const thousands = /^([1-9]\d{0,2}) mil(?: ([1-9]\d\d))?$/.exec(amount);
+    if (thousands) return [Number(thousands[1]) * 1000 + Number(thousands[2] ?? 0)];
+    if (/^(?:[1-9]\d?\.\d|0\.[1-9]\d?)$/.test(amount)) return [Number(amount)];
     const parsed = parseAmount(amount, places);
     return ('value' in parsed ? [parsed.value] : (parsed.readings ?? [])).filter((value) => value > 0);
 }

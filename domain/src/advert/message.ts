@@ -26,7 +26,7 @@ const closedUp = (letters: string, at: number, text: string) =>
 export function cleanMessage(pasted: string): string {
     const text = cleanParagraphs(readablePart(pasted))
         .replace(SPACED_OUT, closedUp)
-        .replace(/[^\S\n]+/g, ' ')
+        .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
         .replace(CHAT_HEADER, '')
         .replace(FORWARDED, '')
         .replace(STRUCK_OUT, '')
@@ -34,8 +34,8 @@ export function cleanMessage(pasted: string): string {
         .replace(/_+/g, '_')
         .replace(ITALICS, '$1');
     return hidePhones(text)
-        .replace(/ +/g, ' ')
-        .replace(/ ?\n ?/g, '\n')
+        .replace(/ {2,}/g, ' ')
+        .replace(/ \n ?|\n /g, '\n')
         .replace(/\n{3,}/g, '\n\n')
         .trim();
 }

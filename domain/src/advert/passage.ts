@@ -51,7 +51,9 @@ const undecorated = (message: string) =>
         .replace(/\$\.(?=\d)/g, () => '$0.')
         // An arrow or a row of dots leads from a label to its value, and ends no sentence.
         .replace(/ ?(?:\.{2,40}|…|-{0,2}>|→|➡\ufe0f?|👉|💲|💵|💰) ?(?=\$)/g, ': ')
-        .replace(/(\p{L}) ?(?:[→➜➔⇒]|->|➡\ufe0f?) ?(?=[\p{L}\d])/gu, '$1: ');
+        .replace(/ ?(?:[→➜➔⇒]|->|➡\ufe0f?) ?(?=[\p{L}\d])/gu, (arrow, at: number, text: string) =>
+            /\p{L}/u.test(text[at - 1] ?? '') ? ': ' : arrow,
+        );
 
 function passageFrom(text: string, words: Word[]): Passage {
     const mentions = findMentions(words);
@@ -90,11 +92,15 @@ export const textOf = ({ text, words }: Passage, { at, next }: Span) =>
 export const isCapitalized = ({ text, words }: Passage, at: number) =>
     /\p{Lu}/u.test(text[words[at]?.start ?? -1] ?? '');
 
+/** Reading outside an array is slow, and the rows of a list are short enough to do it all the time. */
+const areInside = ({ length }: readonly Word[], one: number, other: number) =>
+    one >= 0 && other >= 0 && one < length && other < length;
+
 export const sameClause = (words: readonly Word[], one: number, other: number) =>
-    words[one] !== undefined && words[one]?.clause === words[other]?.clause;
+    areInside(words, one, other) && words[one]?.clause === words[other]?.clause;
 
 export const sameSentence = (words: readonly Word[], one: number, other: number) =>
-    words[one] !== undefined && words[one]?.sentence === words[other]?.sentence;
+    areInside(words, one, other) && words[one]?.sentence === words[other]?.sentence;
 
 /** The word before a span, if it is of the same clause. */
 export const wordBefore = (words: readonly Word[], { at }: Pick<Span, 'at'>) =>

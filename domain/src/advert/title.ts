@@ -96,6 +96,16 @@ function namingWords(passage: Passage, head: Span, figures: Span[]): string {
     return textOf(passage, { at, next });
 }
 
+/** Empty if the words are too few. Kept, since the wizard and an import read the same names again. */
+const asTitle = memoize((naming) => {
+    const named = inSentenceCase(cleanLine(naming))
+        .replace(SERVICE_VERB, (_verb, stem: string, link = ' de') => `${SERVICE_NOUNS[stem.toLowerCase()]}${link}`)
+        .replace(/ de$/, '')
+        .replace(TOO_VAGUE, '');
+    const title = cutText(named, TITLE_LENGTH.max).trim();
+    return countCharacters(title) >= TITLE_LENGTH.min ? title : '';
+});
+
 /** A title from the naming words, or from the subcategory where those are too few. */
 export function titleOf(passage: Passage, figures: Span[]): string | undefined {
     if (!passage.head) return undefined;
@@ -105,10 +115,5 @@ export function titleOf(passage: Passage, figures: Span[]): string | undefined {
         passage.goods?.slug.startsWith('maquila-') &&
         hasStrength(passage.head.mention, 'broad') &&
         !/maquila/i.test(naming);
-    const named = inSentenceCase(cleanLine(isGarment ? `maquila de ${naming.toLowerCase()}` : naming))
-        .replace(SERVICE_VERB, (_verb, stem: string, link = ' de') => `${SERVICE_NOUNS[stem.toLowerCase()]}${link}`)
-        .replace(/ de$/, '')
-        .replace(TOO_VAGUE, '');
-    const title = cutText(named, TITLE_LENGTH.max).trim();
-    return countCharacters(title) >= TITLE_LENGTH.min ? title : passage.goods?.name.es;
+    return asTitle(isGarment ? `maquila de ${naming.toLowerCase()}` : naming) || passage.goods?.name.es;
 }

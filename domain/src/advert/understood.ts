@@ -125,14 +125,9 @@ function nameEnd(words: Word[], { at, next }: Span): number {
 export function tellsOfPast(passage: Passage, { at, next }: Span): boolean {
     for (let index = at; index < next; index++) {
         const written = textOf(passage, { at: index, next: index + 1 });
+        if (!PAST_TENSE.test(written) && !isIrregularPast(passage.words[index])) continue;
         const isProperName = /^\p{Lu}\p{Ll}/u.test(written) && sameClause(passage.words, index - 1, index);
-        if (
-            (PAST_TENSE.test(written) || isIrregularPast(passage.words[index])) &&
-            !isProperName &&
-            !passage.mentionAt[index] &&
-            afterDescription(passage, index) === index
-        )
-            return true;
+        if (!isProperName && !passage.mentionAt[index] && afterDescription(passage, index) === index) return true;
     }
     return false;
 }
@@ -187,7 +182,8 @@ export function isRestUnderstood(passage: Passage, number: Pick<Span, 'next'>): 
     for (let at = rest.at; at < rest.next;) {
         if (words[at]?.type !== 'word') return true;
         const counting = stock.cuesBefore.startingAt(words, at);
-        const isStatement = afterLongest(STATEMENTS, words, at) > at || (counting && counting.value !== 'other');
+        const isStatement =
+            STATEMENTS.some((table) => table.startingAt(words, at)) || (counting && counting.value !== 'other');
         // The repair in "$500 de arreglo" starts no statement.
         if (isStatement && !takesObject(words[at - 1])) return true;
         const next = afterDescription(passage, at);

@@ -40,6 +40,7 @@ const DISTANT = 0.25;
 /** A list's heading counts for more than a brand, and less than a word of the title. */
 const HEADING = 0.96;
 const SURE_ENOUGH = 1;
+const NAMING: Strength[] = ['nouns', 'broad', 'general'];
 const PRINTING = ['serigrafia', 'sublimacion-dtf'];
 
 const isName = (mention: Mention) => hasStrength(mention, 'nouns', 'broad', 'general');
@@ -50,7 +51,8 @@ const unlinked = (mention: Mention) => ({ ...mention, link: undefined });
 
 /** Files a head that is not a sure noun, by weighing every mention of the categories that it may belong to. */
 function weigh(head: Mention, mentions: readonly Mention[], section?: Subcategory): Head | undefined {
-    const own = head.senses.filter((sense) => !isName(head) || isName({ ...head, senses: [sense] }));
+    const isNamed = isName(head);
+    const own = head.senses.filter((sense) => !isNamed || NAMING.includes(sense.strength));
     const categories = new Set(own.map(({ subcategory }) => subcategory.category));
     // The motor and the scissors that come with a machine are not what is sold.
     const takesAccessories = own.some(({ subcategory }) => isAccessory(subcategory));
@@ -71,6 +73,7 @@ function weigh(head: Mention, mentions: readonly Mention[], section?: Subcategor
             ({ subcategory }) =>
                 categories.has(subcategory.category) && (takesAccessories || !isAccessory(subcategory)),
         );
+        if (senses.length === 0) continue;
         const share = mention.clause === head.clause && !mention.link ? 1 : distant;
         for (const sense of senses) add(sense.subcategory, weightOf(sense) * share);
         if (share < 1 && namesGoods({ ...mention, senses })) distant *= DISTANT;
@@ -81,6 +84,18 @@ function weigh(head: Mention, mentions: readonly Mention[], section?: Subcategor
 
     const [best] = [...scores].sort((one, other) => other[1] - one[1]);
     return best && { mention: head, subcategory: best[0], isGeneral: best[1] < SURE_ENOUGH };
+}
+
+const filedAlone = new WeakMap<readonly Sense[], { section?: Subcategory; head?: Head }>();
+
+/** Most rows of a price list hold one name, which is weighed once for all the rows of a section. */
+function weighAlone(mention: Mention, section?: Subcategory): Head | undefined {
+    let filed = filedAlone.get(mention.senses);
+    if (!filed || filed.section !== section) {
+        filed = { section, head: weigh(mention, [], section) };
+        filedAlone.set(mention.senses, filed);
+    }
+    return filed.head && { mention, subcategory: filed.head.subcategory, isGeneral: filed.head.isGeneral };
 }
 
 /** "Juki 8700, motor nuevo" is a machine, but "Juki motor" is a motor. */
@@ -103,7 +118,7 @@ function headNamed(name: Mention, mentions: readonly Mention[], section?: Subcat
     const sure = asPart || name.senses.find(({ strength }) => strength === 'nouns');
     if (sure) return { mention: name, subcategory: sure.subcategory, isGeneral: false };
 
-    const head = weigh(name, mentions, section);
+    const head = mentions.length === 1 ? weighAlone(name, section) : weigh(name, mentions, section);
     const later = mentions.find((mention) => mention.at > name.at && !mention.link && hasStrength(mention, 'nouns'));
     if (!head || !later) return head;
     // "Saldo de listón" and "Mercería Lupita. Tul" name their goods later, and in another category.

@@ -71,6 +71,8 @@ const vocabulary = phraseTable<Sense | Link | 'none' | 'everyday'>(
     'stem',
 );
 
+const isSense = (value: Sense | string) => typeof value !== 'string';
+
 /** The trade's phrases in a text, in order. A link such as "para" applies to the phrases that follow it closely in its clause. */
 export function findMentions(words: readonly Word[]): Mention[] {
     const mentions: Mention[] = [];
@@ -83,7 +85,7 @@ export function findMentions(words: readonly Word[]): Mention[] {
         linkedClause = clause;
         lastEnd = next;
         if (typeof value !== 'string') {
-            mentions.push({ at, next, clause, link, senses: values.filter((sense) => typeof sense !== 'string') });
+            mentions.push({ at, next, clause, link, senses: values.every(isSense) ? values : values.filter(isSense) });
         } else if (value === 'another') {
             // Before any goods, "y" joins something else: "buenas tardes y bendiciones, vendo…".
             if (mentions[mentions.length - 1]?.clause === clause) link ??= value;
@@ -94,8 +96,12 @@ export function findMentions(words: readonly Word[]): Mention[] {
     return mentions;
 }
 
-export const hasStrength = (mention: Mention | undefined, ...strengths: Strength[]) =>
-    mention?.senses.some(({ strength }) => strengths.includes(strength)) ?? false;
+export function hasStrength(mention: Mention | undefined, one: Strength, second = one, third = one): boolean {
+    if (!mention) return false;
+    for (const { strength } of mention.senses)
+        if (strength === one || strength === second || strength === third) return true;
+    return false;
+}
 
 /** Whether a mention names some goods, as a brand, a feature or a general word does not. */
 export const namesGoods = (mention: Mention | undefined) => hasStrength(mention, 'nouns', 'broad');

@@ -17,6 +17,9 @@ interface WordKeys {
 
 /** A word, number or sign, with its place in the text. Unlike `tokenize`, this keeps the small words. */
 export interface Word extends WordKeys {
+    /** Below `HASHES`. With these a phrase table rules out most words without comparing any text. */
+    soundHash: number;
+    stemHash: number;
     start: number;
     end: number;
     /** The spaces and punctuation before it. */
@@ -62,7 +65,21 @@ function workOutKeys(written: string): WordKeys {
     return { type: 'word', text, sound: soundOf(text), stem: meant ? soundKey(meant) : stem };
 }
 
-const keysOf = memoize(workOutKeys);
+export const HASHES = 2048;
+
+function hashOf(key: string): number {
+    let hash = 0;
+    for (let at = 0; at < key.length; at++) hash = (hash * 131 + key.charCodeAt(at)) % HASHES;
+    return hash;
+}
+
+/** One copy of each key, since a text is compared with itself at no cost. */
+const shared = memoize((key) => key);
+
+const keysOf = memoize((written) => {
+    const { type, text, sound, stem } = workOutKeys(written);
+    return { type, text, sound: shared(sound), stem: shared(stem), soundHash: hashOf(sound), stemHash: hashOf(stem) };
+});
 
 const isAbbreviated = (previous: string, next: string) =>
     LABELS.has(previous) || (SHORT_UNITS.has(previous) && /^[a-z$]/.test(next));
@@ -71,26 +88,33 @@ const isAbbreviated = (previous: string, next: string) =>
 export function splitWords(text: string): Word[] {
     const words: Word[] = [];
     let [clause, sentence, line] = [0, 0, 0];
-    for (const { 0: written, index: start } of text.matchAll(PIECE)) {
-        const previous = words[words.length - 1];
+    let previous: Word | undefined;
+    for (const written of text.match(PIECE) ?? []) {
+        const start = text.indexOf(written, previous?.end ?? 0);
         const gap = text.slice(previous?.end ?? 0, start);
-        const marks = gap.startsWith('.') && isAbbreviated(previous?.text ?? '', written) ? gap.slice(1) : gap;
-        if (marks.includes('\n')) line++;
-        if (marks.includes('\n') || SENTENCE_BREAK.test(marks) || written === '📍') sentence++;
-        if (sentence !== previous?.sentence || CLAUSE_BREAK.test(marks)) clause++;
-        const { type, text: folded, sound, stem } = keysOf(written);
-        words.push({
+        const isPlain = gap === ' ' || gap === '';
+        const marks =
+            !isPlain && gap.startsWith('.') && isAbbreviated(previous?.text ?? '', written) ? gap.slice(1) : gap;
+        const opensLine = !isPlain && marks.includes('\n');
+        if (opensLine) line++;
+        if (opensLine || (!isPlain && SENTENCE_BREAK.test(marks)) || written === '📍') sentence++;
+        if (sentence !== previous?.sentence || (!isPlain && CLAUSE_BREAK.test(marks))) clause++;
+        const { type, text: folded, sound, stem, soundHash, stemHash } = keysOf(written);
+        previous = {
             type,
             text: folded,
             sound,
             stem,
+            soundHash,
+            stemHash,
             start,
             end: start + written.length,
             gap,
             clause,
             sentence,
             line,
-        });
+        };
+        words.push(previous);
     }
     return words;
 }

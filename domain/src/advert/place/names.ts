@@ -43,8 +43,13 @@ const gazetteer = lazy(() => {
     return root;
 });
 
+const opensName = memoize((text) => gazetteer().longer?.has(keyOf(text)) ?? false);
+
 function longestNameAt(words: Word[], at: number): Name | undefined {
+    const first = words[at];
+    if (first?.type !== 'word') return undefined;
     const state = stateNames.startingAt(words, at);
+    if (!state && !opensName(first.text)) return undefined;
     let name: Name | undefined;
     let branch: Branch | undefined = gazetteer();
     for (let next = at + 1; branch?.longer && (next === at + 1 || sameClause(words, next - 1, at)); next++) {

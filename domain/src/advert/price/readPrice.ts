@@ -133,7 +133,8 @@ export function readPrice(passage: Passage, amounts: Amount[], counts: Count[], 
     const base = rivals.reduce((dearest, amount) => (amount.value > dearest.value ? amount : dearest), anchor);
     const cheaper = rivals.filter(({ value }) => value < base.value);
     const starts = findThresholds(passage, cheaper.length > 0 ? candidates : [], counts.slice(0, MOST_THRESHOLDS));
-    const thresholds = [...starts].filter(([amount]) => amount !== candidates[0]).map(([, count]) => count);
+    const thresholds =
+        starts.size === 0 ? [] : [...starts].filter(([amount]) => amount !== candidates[0]).map(([, count]) => count);
     const counted = [base, ...cheaper].map((amount) => starts.get(amount)?.measure).find(Boolean);
     const measure = measureOf(passage, base === anchor ? base : { ...base, per: anchor.per }, counts, counted);
 

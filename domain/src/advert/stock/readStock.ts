@@ -15,13 +15,11 @@ const MOST_CHOICES = 4;
 /** A count in another measure, when that is exact: 2 toneladas are 2,000 kilos, and 3,000 piezas are 3 millares. */
 export function countIn({ value, measure }: Pick<Count, 'value' | 'measure'>, target: Measure): number | undefined {
     if (!target.unit) return undefined;
-    let converted: Big | undefined;
-    if (!measure || measure === target) converted = Big(value);
+    let converted: number | undefined;
+    if (!measure || measure === target) converted = value;
     else if (measure.unit === target.unit && measure.size && target.size)
-        converted = Big(value).times(measure.size).div(target.size);
-    return converted && !amountProblem(converted.toNumber(), quantityPlaces(target.unit))
-        ? converted.toNumber()
-        : undefined;
+        converted = Big(value).times(measure.size).div(target.size).toNumber();
+    return converted !== undefined && !amountProblem(converted, quantityPlaces(target.unit)) ? converted : undefined;
 }
 
 /** What the goods are counted by, when no price says. */
@@ -86,6 +84,7 @@ export function readStock(
     const candidates = candidatesOf(counts, target);
     const [first, ...others] = candidates;
     if (!first) return {};
+    if (others.length === 0 && isStock(first)) return { quantity: first.value };
 
     const values = candidates.map(({ value }) => value);
     const sum = values.reduce((total, value) => total.plus(value), Big(0)).toNumber();
