@@ -9,7 +9,7 @@ import {
 } from '../listing/attributes';
 import { joinColors } from '../listing/colors';
 import type { Kind } from '../listing/terms';
-import { namedPhrases, phraseTable } from '../search/phrases';
+import { type Found, namedPhrases, phraseTable } from '../search/phrases';
 import { brandNames } from '../search/vocabulary';
 import { modelOf, partNumberOf, fitsOf } from './codes';
 import { colorNames } from './cues/colors';
@@ -69,34 +69,37 @@ const isPart = ({ goods }: Passage) => goods !== undefined && isMachinePart(good
 
 const WITHOUT_FACTS = new Set<AttributeKey>(['brand', 'model', 'partNumber', 'fits', 'color']);
 
-/** Each reader is given the `facts` that bear its attribute's name. */
-const READERS: Partial<Record<AttributeKey, (passage: Passage, spans: Span[]) => AttributeValue | undefined>> = {
-    brand: (passage) => only(ownBrands(passage).map(({ value }) => value)),
-    model: (passage) => (isPart(passage) ? undefined : modelOf(passage, ownBrands(passage)[0])),
-    partNumber: (passage) => partNumberOf(passage, isPart(passage)),
-    fits: (passage) => (isPart(passage) ? fitsOf(passage) : undefined),
-    voltage: (passage, spans) => number(passage, spans)?.toString(),
-    composition: (passage, spans) => [...new Set(written(passage, spans))].slice(0, 3).join(' '),
-    width: (passage, spans) => inMeters(number(passage, spans)),
-    weight: (passage, spans) => only(written(passage, spans)),
-    color: readColors,
-    size: (passage, spans) => only(written(passage, spans)),
-    weeklyCapacity: number,
-    minimumOrder: number,
-    shipsNationwide: (_passage, spans) => spans.length > 0,
-    givesInvoice: (_passage, spans) => spans.length > 0,
-};
+/** Each reader is given the `facts` that bear its attribute's name. Those of the brand and the model get the brands. */
+const READERS: Partial<Record<AttributeKey, (passage: Passage, spans: Found<string>[]) => AttributeValue | undefined>> =
+    {
+        brand: (_passage, spans) => only(spans.map(({ value }) => value)),
+        model: (passage, spans) => (isPart(passage) ? undefined : modelOf(passage, spans[0])),
+        partNumber: (passage) => partNumberOf(passage, isPart(passage)),
+        fits: (passage) => (isPart(passage) ? fitsOf(passage) : undefined),
+        voltage: (passage, spans) => number(passage, spans)?.toString(),
+        composition: (passage, spans) => [...new Set(written(passage, spans))].slice(0, 3).join(' '),
+        width: (passage, spans) => inMeters(number(passage, spans)),
+        weight: (passage, spans) => only(written(passage, spans)),
+        color: readColors,
+        size: (passage, spans) => only(written(passage, spans)),
+        weeklyCapacity: number,
+        minimumOrder: number,
+        shipsNationwide: (_passage, spans) => spans.length > 0,
+        givesInvoice: (_passage, spans) => spans.length > 0,
+    };
 
 /** The attributes of the goods' category that a passage states plainly. */
 export function readAttributes(passage: Passage, kind: Kind): Attributes | undefined {
     const { goods } = passage;
     if (!goods) return undefined;
     const found = facts.findAll(passage.words);
+    let makes: Found<string>[] | undefined;
     let stated: Attributes | undefined;
     for (const attribute of attributesFor(goods.category, kind)) {
         const spans = found.length > 0 ? found.filter((fact) => fact.value === attribute.key) : found;
         if (spans.length === 0 && !WITHOUT_FACTS.has(attribute.key)) continue;
-        const value = READERS[attribute.key]?.(passage, spans);
+        const isOfMake = attribute.key === 'brand' || attribute.key === 'model';
+        const value = READERS[attribute.key]?.(passage, isOfMake ? (makes ??= ownBrands(passage)) : spans);
         if (!value) continue;
         const fits =
             attribute.type === 'number'

@@ -35,6 +35,7 @@ const isCurrency = oneOf('pesos peso pesitos mxn mn varos baros bolas varitos va
 const isCents = oneOf('centavos ctvs cts');
 const endsCentavos = oneOf('el la por cada x');
 const isScale = oneOf('mil millon millones');
+const extendsNumber = oneOf('millon millones k y con un');
 const leadsToThousand = oneOf(
     'a en de tengo precio ocupo necesito hay quedan son vendo pido quiero tenemos busco compro',
 );
@@ -101,6 +102,10 @@ function hundredsAt(words: Word[], at: number, mayCount: boolean) {
 
 /** The digits and scale words from an index on: "12 500", "15 mil 500", "ocho mil quinientos", "15k". */
 function readNumber(words: Word[], at: number, isMoney: boolean): Pick<Figure, 'amount' | 'next'> | undefined {
+    const [first, second] = [words[at], words[at + 1]];
+    // Most numbers are one word of digits.
+    if (first && /^\d/.test(first.text) && !mayStartNumber(second) && !extendsNumber(second))
+        return { amount: first.text, next: at + 1 };
     const isBareThousand =
         words[at]?.text === 'mil' &&
         (!wordBefore(words, { at }) ||
@@ -183,10 +188,11 @@ export function findFigures({ words, goods }: Pick<Passage, 'words' | 'goods'>):
             !hasSign && after?.text === '$' && wordAfter(words, { next: number.next + 1 })?.type !== 'number';
         const namesCurrency = isCurrency(after) || isCents(after) || hasSignAfter;
         const afterPesos = number.next + Number(namesCurrency);
-        const centavos = /^\d\d?$/.test(number.amount) ? centavosAt(words, afterPesos) : undefined;
+        const mayHaveCentavos = namesCurrency || after?.text === 'con';
+        const centavos = mayHaveCentavos && /^\d\d?$/.test(number.amount) ? centavosAt(words, afterPesos) : undefined;
         const next = centavos?.next ?? afterPesos;
         // "Son 4: tallas 30 a 36"
-        const isParted = wordAfter(words, { next })?.gap.includes(':') ?? true;
+        const isParted = (next === number.next ? after : wordAfter(words, { next }))?.gap.includes(':') ?? true;
         const measure = isParted ? undefined : measureNames.startingAt(words, next);
         const hasCurrency = hasSign || namesCurrency || isCents(words[next - 1]);
         const isCode = !hasCurrency && !measure && after?.type === 'word' && after.gap === '' && !isLink(after);

@@ -26,11 +26,12 @@ function startOfProduct(passage: Passage, amount: Amount, mostLines: number, pre
 
     const names = within(mentionAt, { at: from, next: amount.at }).filter((mention) => {
         const { at, link } = mention;
-        const isProduct = namesGoods(mention) && mayMean(mention, (one) => isService(one) === isService(goods));
         // "Si quiere molde, son $600" is an extra.
         const opensClause = (at - from <= 2 || !sameClause(words, at - 3, at)) && words[at - 2]?.text !== 'si';
         const startsEntry = opensClause && line - Number(words[at]?.line) <= mostLines && (!link || link === 'another');
-        return isProduct && !measureNames.startingAt(words, at)?.value.isContainer && (!previous || startsEntry);
+        if (previous && !startsEntry) return false;
+        const isProduct = namesGoods(mention) && mayMean(mention, (one) => isService(one) === isService(goods));
+        return isProduct && !measureNames.startingAt(words, at)?.value.isContainer;
     });
     const above = !previous && head && !head.isGeneral && names.includes(head.mention) ? head.mention : undefined;
     const name = names.find(({ at }) => words[at]?.line === line) ?? above ?? names[names.length - 1];

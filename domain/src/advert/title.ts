@@ -71,9 +71,9 @@ const isBeforeName = (word?: Word) => FILLER_WORDS.has(word?.text ?? '') || isOp
 function namingWords(passage: Passage, head: Span, figures: Span[]): string {
     const { words } = passage;
     const figureAt = byWord(words, figures);
-    const earliest = Math.max(leadUpTo(words, head.at).at, head.at - LONGEST_LEAD);
-    const opening = earliest < head.at ? words.slice(0, restAfter(words, head).next) : [];
-    const verbAt = byWord(opening, kindCues.findAll(opening));
+    const earliest = head.at && Math.max(leadUpTo(words, head.at).at, head.at - LONGEST_LEAD);
+    const opening = earliest < head.at && words.slice(0, restAfter(words, head).next);
+    const verbAt = opening ? byWord(opening, kindCues.findAll(opening)) : [];
     let at = head.at;
     while (at > earliest && !figureAt[at - 1] && !verbAt[at - 1] && !isBeforeName(words[at - 1])) at--;
 
@@ -96,7 +96,7 @@ function namingWords(passage: Passage, head: Span, figures: Span[]): string {
     return textOf(passage, { at, next });
 }
 
-/** Empty if the words are too few. Kept, since the wizard and an import read the same names again. */
+/** Empty if the words are too few. Kept, since the rows of a list often repeat a name. */
 const asTitle = memoize((naming) => {
     const named = inSentenceCase(cleanLine(naming))
         .replace(SERVICE_VERB, (_verb, stem: string, link = ' de') => `${SERVICE_NOUNS[stem.toLowerCase()]}${link}`)

@@ -163,7 +163,7 @@ export function findHead(
     // In a list of parts, a brand only says which machine the part fits.
     const listsParts = section !== undefined && isMachinePart(section);
     if (name) {
-        const brand = listsParts ? undefined : leadingBrand(words, free, name);
+        const brand = listsParts || name === free[0] ? undefined : leadingBrand(words, free, name);
         return brand ? weigh(brand, mentions) : headNamed(name, mentions, section);
     }
 

@@ -24,7 +24,8 @@ export interface Found<Value> {
 
 /** A word of a phrase, after the words that lead to it. */
 interface Node<Value> {
-    serial: number;
+    /** Its children are filed under this plus their hash. */
+    base: number;
     key: string;
     hash: number;
     isFirst: boolean;
@@ -72,9 +73,9 @@ const bitOf = (hash: number) => 1 << (hash % 30);
 
 const pairOf = (first: number, second: number) => (first * 37 + second) % PAIRS;
 
-function newNode<Value>(serial: number, key: string, hash: number, twin?: Node<Value>): Node<Value> {
+function newNode<Value>(base: number, key: string, hash: number, twin?: Node<Value>): Node<Value> {
     return {
-        serial,
+        base,
         key,
         hash,
         twin,
@@ -105,15 +106,15 @@ export function phraseTable<Value>(
     function childOf(parent: Node<Value>, word: Word): Node<Value> | undefined {
         const hash = byStem ? word.stemHash : word.soundHash;
         if (!(parent.childBits & bitOf(hash))) return undefined;
-        let child = nodes.get(parent.serial * HASHES + hash);
+        let child = nodes.get(parent.base + hash);
         while (child && child.key !== (byStem ? word.stem : word.sound)) child = child.twin;
         return child;
     }
 
     function addChild(parent: Node<Value>, word: Word): Node<Value> {
         const hash = byStem ? word.stemHash : word.soundHash;
-        const slot = parent.serial * HASHES + hash;
-        const child = newNode(++serial, word[key], hash, nodes.get(slot));
+        const slot = parent.base + hash;
+        const child = newNode(++serial * HASHES, word[key], hash, nodes.get(slot));
         nodes.set(slot, child);
         parent.childBits |= bitOf(hash);
         if (parent === root) firstHashes[hash] ||= OPENING;

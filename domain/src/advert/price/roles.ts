@@ -152,7 +152,7 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     if (isPlus(before) && sameClause(words, at - 2, at) && !isConjunction(words[at - 2])) return 'other';
 
     const role = cuedRole(passage, evidence) ?? 'plain';
-    if (hasRole({ role }, 'other', 'unsure', 'limit')) return role;
+    if (role === 'other' || role === 'unsure' || role === 'limit') return role;
     // A word right after a unit only describes it: "$46 por pantalón básico".
     const hasUnitAfter = (per?.isLinked || hasUnitOfGoods(passage, per)) && next > at + 2;
     const isClosed = cueAfter ?? ((hasUnitAfter && words[next]?.text !== 'de') || words[next]?.gap.includes(':'));
@@ -170,8 +170,8 @@ export function roleOf(passage: Passage, evidence: Evidence): Role {
     }
     const isInBrackets = words[leadUpTo(words, at).at]?.gap.includes('(') && !per?.measure;
     // The first rate with a unit of its own may name the goods in any words: "Camisa manga larga $38 por pieza".
-    const namesGoods = lead.at === 0 || holdsHead(passage, lead) || namesOwnGoods(passage, lead.at);
-    const isRenamed = isFirst && namesGoods && (per?.isLinked || per?.measure?.size === 1);
+    const isFirstRate = isFirst && (per?.isLinked || per?.measure?.size === 1);
+    const isRenamed = isFirstRate && (lead.at === 0 || holdsHead(passage, lead) || namesOwnGoods(passage, lead.at));
     // The subject of "cuesta" may stand a clause earlier: "le falta el pedal, cuesta $300".
     const leads = cues.includes('costs') ? [lead, leadUpTo(words, at, 'sentence')] : [lead];
     if (!isRenamed && !leads.every((span) => isLeadUnderstood(passage, span))) {

@@ -243,6 +243,7 @@ const isModel = ({ words, mentionAt }: Passage, { at, measure }: Figure) =>
 /** The figures that count goods: not widths, capacities, models or `amounts` of money. */
 export function findCounts(passage: Passage, figures: Figure[], amounts: Span[]): Count[] {
     const { words, mentionAt } = passage;
+    if (figures.every(({ hasCurrency }) => hasCurrency)) return [];
     const amountAt = byWord(words, amounts);
     const free = figures.filter(
         (figure) => !figure.hasCurrency && !amountAt[figure.at] && !mentionAt[figure.at] && !isModel(passage, figure),
