@@ -139,6 +139,14 @@ function isSpecification(
     if (goods?.category === 'machinery' && measure && measure.unit !== 'piece' && goods.slug !== 'refacciones')
         return true;
     if (isWholeMachine(goods) && words[next - 1]?.text.startsWith('juego')) return true;
+    // "Dos piezas son nuevas" counts a machine's parts.
+    if (
+        isWholeMachine(goods) &&
+        !isCued &&
+        words[next - 1]?.text === 'piezas' &&
+        wordAfter(words, { next })?.text === 'son'
+    )
+        return true;
     if (measure === MEASURES.meter) return value < WIDEST_CLOTH && !(isCued && Number.isInteger(value));
     return measure?.isContainer === true && value > 1 && /^.{3,}[^s]$/.test(words[next - 1]?.text ?? '');
 }
