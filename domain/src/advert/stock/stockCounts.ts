@@ -13,6 +13,7 @@ const LOWEST_OFFER = 0.6;
 /** These lead to what a buyer has, or makes of the goods. */
 const leadsToOwn = oneOf('tengo tenemos quedan hacer sacar entregar terminar confeccionar producir');
 const wouldBe = oneOf('seria serian');
+const namesTotal = oneOf('total todo');
 const namesLot = oneOf('lote todo toda todos todas');
 
 const doubted = (count: Count): Count => ({ ...count, role: 'loose' });
@@ -40,8 +41,16 @@ export function withoutOrders(
         !measure &&
         wouldBe(words[at - 1]) &&
         [value, value * 1000].some((sum) => sum < Number(price) && sum > Number(price) * LOWEST_OFFER);
+    // "140 metros a $70, o 8,400 por todo"
+    const stock = counts.find((count) => count.measure && isStock(count));
+    const worth = stock && stock.value * Number(price);
+    const isTotalPrice = ({ at, next, value, measure }: Count) =>
+        !measure &&
+        [words[at - 2], words[at - 1], words[next + 1]].some(namesTotal) &&
+        (worth ? value <= worth && value > worth * LOWEST_OFFER : value > Number(price));
+    const isMoney = (count: Count) => isHaggled(count) || isTotalPrice(count);
     return counts.filter(
-        (count) => !thresholds.includes(count) && !isHaggled(count) && !(count.role === 'plain' && isPriced(count)),
+        (count) => !thresholds.includes(count) && !isMoney(count) && !(count.role === 'plain' && isPriced(count)),
     );
 }
 
