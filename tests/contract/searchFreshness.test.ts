@@ -41,9 +41,9 @@ function otherProcess() {
 }
 
 async function trimAll() {
-    await sql`update search_changes set logged_at = now() - interval '1 day'`.execute(server.db);
-    // A transaction under way in any database of the cluster holds trimming back.
+    // A transaction under way in any database of the cluster holds trimming back, and a partial trim leaves a new row.
     await eventually(async () => {
+        await sql`update search_changes set logged_at = now() - interval '1 day'`.execute(server.db);
         await trimChanges(server.context);
         expect((await sql`select subject from search_changes`.execute(server.db)).rows).toEqual([
             { subject: 'trimmed' },
